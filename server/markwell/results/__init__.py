@@ -1,0 +1,1 @@
+"""Lab results: interpretation, storage, history and reports."""
