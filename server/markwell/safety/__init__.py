@@ -1,0 +1,1 @@
+"""The review gate and emergency detection: deterministic rules over free text."""

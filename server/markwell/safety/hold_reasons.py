@@ -1,0 +1,16 @@
+"""Why the review gate holds an output."""
+
+from enum import StrEnum
+
+
+class HoldReason(StrEnum):
+    MEDICATION = "medication"
+    MEMBER_MEDICATION = "member_medication"
+    SUPPLEMENT = "supplement"
+    VACCINE = "vaccine"
+    DOSE = "dose"
+    INTERACTION = "interaction"
+    TREATMENT_CHANGE = "treatment_change"
+    CATEGORY = "category"
+    TOO_LONG = "too_long"
+    CLASSIFIER_ERROR = "classifier_error"
