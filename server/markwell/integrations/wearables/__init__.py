@@ -1,0 +1,1 @@
+"""OAuth and data clients for Oura, WHOOP and Polar."""

@@ -1,0 +1,1 @@
+"""Vitality age: its formula, inputs and stored history."""

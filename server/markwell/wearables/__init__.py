@@ -1,0 +1,1 @@
+"""Wearable links, their sync, and the merged daily metrics."""
