@@ -1,0 +1,1 @@
+"""The biomarker catalogue, with name matching, unit conversion and reference ranges."""

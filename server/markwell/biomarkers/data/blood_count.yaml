@@ -1,0 +1,175 @@
+system: { code: blood_count, name: Blood count, sort_order: 5 }
+
+biomarkers:
+  - code: hemoglobin
+    name: Hemoglobin
+    short_name: Hemoglobin
+    loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1]
+    aliases: [Hb, Hgb, Hemoglobin estimation, Hamoglobin, Hemoglobine, Hemoglobina, Emoglobina]
+    us: { unit: g/dL, precision: 1 }
+    si: { unit: g/L, precision: 0 }
+    conversions:
+      - { unit: mmol/L, factor: 0.6206 }
+    ranges:
+      - { sex: female, low: 12, high: 16 }
+      - { sex: male, low: 14, high: 18 }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: <=, limit: 7 }
+      - { operator: '>=', limit: 20 }
+    within_person_cv_percent: 2.7
+    explanation:
+      about: >-
+        Hemoglobin is the protein in red blood cells that carries oxygen from your lungs to your
+        body.
+      low: >-
+        A low level is called anemia, and it can make you tired or short of breath. Low iron, low
+        B12 and blood loss are common causes.
+      normal: Your blood can carry a healthy amount of oxygen.
+      high: >-
+        A high level can come from lack of fluids, smoking, high altitude or sleep apnea. Rarely,
+        the bone marrow makes too many red cells.
+
+  - code: hematocrit
+    name: Hematocrit
+    short_name: Hematocrit
+    loinc_codes: [4544-3, 20570-8, 4545-0, 31100-1, 71833-8]
+    aliases:
+      - Hct
+      - PCV
+      - Packed cell volume
+      - Hamatokrit
+      - Hkt
+      - Hematocrite
+      - Hematocrito
+      - Hematocriet
+      - Ematocrito
+      - EVF
+    us: { unit: '%', precision: 1 }
+    si: { unit: L/L, precision: 2 }
+    conversions:
+      - { unit: '{ratio}', factor: 0.01 }
+    ranges:
+      - { sex: female, low: 37, high: 47 }
+      - { sex: male, low: 42, high: 50 }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: <=, limit: 20 }
+      - { operator: '>=', limit: 60 }
+    within_person_cv_percent: 2.8
+    explanation:
+      about: Hematocrit is the share of your blood that is made of red cells.
+      low: >-
+        You have fewer red cells than expected, which is a sign of anemia. Blood loss, low iron and
+        pregnancy are common causes.
+      normal: Red cells and fluid are in good balance in your blood.
+      high: >-
+        Your blood is thicker than usual, often from lack of fluids. Smoking, high altitude and lung
+        problems can also raise it.
+
+  - code: erythrocytes
+    name: Red blood cell count
+    short_name: Red cells
+    loinc_codes: [789-8, 26453-1]
+    aliases:
+      - RBC
+      - RCC
+      - Erythrocytes
+      - Red blood corpuscles
+      - Erythrozyten
+      - Erytrocyten
+      - Hematies
+      - Eritrocitos
+      - Eritrociti
+      - Globules rouges
+    us: { unit: 10*6/uL, precision: 2 }
+    si: { unit: 10*12/L, precision: 2 }
+    ranges:
+      - { sex: female, low: 4.2, high: 5.4 }
+      - { sex: male, low: 4.7, high: 6.1 }
+    varies_in_pregnancy: true
+    within_person_cv_percent: 2.6
+    explanation:
+      about: This is the number of red blood cells, which carry oxygen around your body.
+      low: >-
+        A low count often goes with anemia. Causes include blood loss, low iron, low B12 and kidney
+        disease.
+      normal: Your bone marrow is making the expected number of red cells.
+      high: >-
+        A high count can come from lack of fluids, smoking or high altitude. Some people inherit
+        many small red cells.
+
+  - code: mcv
+    name: Mean corpuscular volume
+    short_name: MCV
+    loinc_codes: [787-2, 30428-7]
+    aliases: [Mean cell volume, Mean red cell volume, VGM, VCM]
+    us: { unit: fL, precision: 1 }
+    si: { unit: fL, precision: 1 }
+    ranges:
+      - { low: 80, high: 98 }
+    within_person_cv_percent: 0.8
+    explanation:
+      about: MCV is the average size of your red blood cells. It helps show the cause of anemia.
+      low: >-
+        Your red cells are smaller than usual. Low iron is the most common cause, and some people
+        inherit small cells.
+      normal: Your red cells are a typical size.
+      high: >-
+        Your red cells are larger than usual. Low B12, low folate, alcohol and a slow thyroid are
+        common causes.
+
+  - code: rdw
+    name: Red cell distribution width
+    short_name: RDW
+    loinc_codes: [788-0, 30385-9]
+    aliases:
+      - RDW-CV
+      - Red cell distribution width CV
+      - RBC distribution width
+      - Erythrocyte distribution width
+    us: { unit: '%', precision: 1 }
+    si: { unit: '%', precision: 1 }
+    ranges:
+      - { low: 11.5, high: 14.5 }
+    explanation:
+      about: RDW shows how much your red blood cells differ in size.
+      low: Your red cells are very even in size. This is not a concern.
+      normal: Your red cells are close to one another in size, as expected.
+      high: >-
+        Your red cells vary in size more than usual. This can be an early sign of low iron, B12 or
+        folate.
+
+  - code: platelets
+    name: Platelet count
+    short_name: Platelets
+    loinc_codes: [777-3, 26515-7, 778-1]
+    aliases:
+      - Platelet
+      - PLT
+      - Plts
+      - Thrombocytes
+      - Thrombozyten
+      - Trombocyten
+      - Trombocyter
+      - Plaquettes
+      - Plaquetas
+      - Piastrine
+    us: { unit: 10*3/uL, precision: 0 }
+    si: { unit: 10*9/L, precision: 0 }
+    other_entry_units: [/uL, 10*5/uL]
+    ranges:
+      - { low: 150, high: 450 }
+    critical_limits:
+      - { operator: <=, limit: 20 }
+      - { operator: '>=', limit: 1000 }
+    within_person_cv_percent: 7.6
+    explanation:
+      about: Platelets are tiny cells that plug leaks and help your blood clot.
+      low: >-
+        A low count can make you bruise or bleed more easily. Viruses, liver disease and clumping in
+        the sample tube can all lower it.
+      normal: You have enough platelets for normal clotting.
+      high: >-
+        A high count is often a response to infection, inflammation or low iron. Less often, the
+        bone marrow makes too many.

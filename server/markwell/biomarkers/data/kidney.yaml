@@ -1,0 +1,100 @@
+system: { code: kidney, name: Kidney, sort_order: 9 }
+
+biomarkers:
+  - code: creatinine
+    name: Creatinine
+    short_name: Creatinine
+    loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8]
+    aliases: [Creat, CREA, Kreatinin, Creatinina]
+    aliases_by_unit:
+      mg/dL: [Cr]
+      umol/L: [Cr]
+    us: { unit: mg/dL, precision: 2 }
+    si: { unit: umol/L, precision: 0 }
+    conversions:
+      - { unit: umol/L, factor: 88.4 }
+    other_entry_units: [mmol/L, mg/L]
+    ranges:
+      - { sex: female, low: 0.5, high: 1.1 }
+      - { sex: male, low: 0.7, high: 1.3 }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: '>=', limit: 6 }
+    within_person_cv_percent: 4.5
+    explanation:
+      about: >-
+        Creatinine is a waste product from your muscles. Your kidneys filter it out, so its level
+        shows how well they work.
+      low: >-
+        A low level usually reflects less muscle or pregnancy. It is rarely a sign of a kidney
+        problem.
+      normal: Your kidneys are clearing this waste at the expected rate.
+      high: >-
+        A high level can mean your kidneys are filtering less well. Lack of fluids, large muscles or
+        a big meat meal can also raise it.
+
+  - code: egfr
+    name: Estimated glomerular filtration rate
+    short_name: eGFR
+    loinc_codes: [98979-8, 62238-1, 33914-3, 48642-3, 88294-4, 69405-9, 77147-7]
+    aliases:
+      - Estimated GFR
+      - GFR
+      - Glomerular filtration rate
+      - eGFR CKD-EPI
+      - eGFR CKD-EPI 2021
+      - eGFR creat CKD-EPI
+      - eGFR creatinine
+      - eGFRcr
+      - GFR CKD-EPI
+      - eGFR MDRD
+      - eGFR non-African American
+      - eGFR non-Afr. American
+      - eGFR If NonAfricn Am
+      - DFG estime
+    us: { unit: 'mL/min/{1.73_m2}', precision: 0 }
+    si: { unit: 'mL/min/{1.73_m2}', precision: 0 }
+    ranges:
+      - { low: 60 }
+    varies_in_pregnancy: true
+    better_direction: higher
+    explanation:
+      about: >-
+        eGFR estimates how much blood your kidneys filter each minute. It is worked out from your
+        creatinine, age and sex.
+      low: >-
+        Your kidneys may be filtering less than expected. One low result can be short-lived, while
+        three months of them can mean kidney disease.
+      normal: Your kidneys are filtering at a good rate. This number tends to fall slowly with age.
+      high: >-
+        A high result is usually not a concern. It can be seen in pregnancy, with low muscle mass or
+        in early diabetes.
+
+  - code: urea_nitrogen
+    name: Blood urea nitrogen
+    short_name: BUN
+    loinc_codes: [3094-0, 6299-2, 14937-7, 22664-7, 59570-2]
+    aliases: [Urea N, Harnstoff-N, Harnstoff-Stickstoff, Nitrogeno ureico]
+    aliases_by_unit:
+      mmol/L: [Urea, Harnstoff, Uree, Ureum]
+    us: { unit: mg/dL, precision: 0 }
+    si: { unit: mmol/L, precision: 1 }
+    conversions:
+      - { unit: mmol/L, factor: 0.357 }
+    ranges:
+      - { low: 8, high: 20 }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: '>=', limit: 100 }
+    within_person_cv_percent: 13.9
+    explanation:
+      about: >-
+        Urea is a waste product made when your body breaks down protein. Your kidneys remove it from
+        your blood.
+      low: >-
+        A low level often comes from eating little protein or drinking a lot of water. Less often,
+        it points to liver disease.
+      normal: Your body is making and clearing protein waste as expected.
+      high: >-
+        A high level often means you were short of fluids or ate a lot of protein. It can also mean
+        your kidneys are filtering less well.

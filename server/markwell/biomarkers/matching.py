@@ -1,0 +1,135 @@
+"""Identifies the marker that a lab result names. Matches are exact; doubt gives None."""
+
+import re
+from collections.abc import Iterator
+from functools import cache, lru_cache
+
+from markwell.biomarkers.catalogue import list_biomarkers
+from markwell.biomarkers.definitions import Biomarker
+from markwell.biomarkers.name_keys import PERCENT_TOKEN, NameKey, build_name_key, normalize_text
+from markwell.biomarkers.unit_parsing import Dimension, parse_unit
+from markwell.biomarkers.units import can_convert, normalize_unit
+
+MAX_NAME_LENGTH = 200
+
+_NON_BLOOD_SPECIMEN = re.compile(
+    r"\b(urin\w*|ur|ua|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal|fa?eces|saliva\w*|semen"
+    r"|seminal|sweat|sputum|fluid|pleural|peritoneal|synovial|ascit\w+|dialysate|swab|hair)\b"
+    r"|^\s*d?u\s*-"
+)
+# Per microscope field, per day or per creatinine: units used only for urine and other fluids.
+_NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", re.IGNORECASE)
+
+_PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
+_SYNONYM_SEPARATOR = re.compile(r"[/,;]|\s[-–]\s")
+_OPTIONAL_TOKENS = ("total", "count")
+
+
+def match_by_loinc(loinc_code: str) -> Biomarker | None:
+    """Return the marker that has `loinc_code`, or None."""
+    return _index_by_loinc().get(loinc_code.strip())
+
+
+def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
+    """Return the marker for a printed `name`, or None.
+
+    `unit` decides between markers that share a name, such as a percentage and an absolute count.
+    """
+    if len(name) > MAX_NAME_LENGTH or is_non_blood(name, unit):
+        return None
+    biomarker = _match_name(name, _find_dimension(unit))
+    # A percentage under the name of a concentration is a fraction of it, such as free PSA.
+    if biomarker and normalize_unit(unit) == "%" and not can_convert(biomarker, unit):
+        return None
+    return biomarker
+
+
+def is_non_blood(text: str, unit: str | None = None) -> bool:
+    """Return whether `text` (a test name, heading or specimen) or `unit` rules out blood."""
+    return bool(
+        _NON_BLOOD_SPECIMEN.search(normalize_text(text)) or _NON_BLOOD_UNIT.search(unit or "")
+    )
+
+
+def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension | None]]:
+    """Yield each key of `biomarker` with the dimension that it requires, if any."""
+    for name in (biomarker.name, biomarker.short_name, *biomarker.aliases):
+        yield build_name_key(name), None
+    for unit, names in biomarker.aliases_by_unit.items():
+        for name in names:
+            yield build_name_key(name), _find_dimension(unit)
+
+
+@lru_cache(maxsize=4096)
+def _match_name(name: str, dimension: Dimension | None) -> Biomarker | None:
+    return (
+        _match_whole_name(name, dimension)
+        or _match_without_parentheses(name, dimension)
+        or _match_synonym_list(name, dimension)
+    )
+
+
+def _match_whole_name(name: str, dimension: Dimension | None) -> Biomarker | None:
+    key = build_name_key(name)
+    required_key = tuple(token for token in key if token not in _OPTIONAL_TOKENS)
+    biomarker = _look_up_key(key, dimension) or _look_up_key(required_key, dimension)
+    if biomarker or PERCENT_TOKEN not in key:
+        return biomarker
+    key_without_percent = tuple(token for token in required_key if token != PERCENT_TOKEN)
+    biomarker = _look_up_key(key_without_percent, Dimension.FRACTION)
+    return biomarker if biomarker and biomarker.unit == "%" else None
+
+
+def _match_without_parentheses(name: str, dimension: Dimension | None) -> Biomarker | None:
+    """Match "Thyroxine (T4), Free": each parenthesis must hold a unit or the marker's own words."""
+    remarks = ["".join(groups) for groups in _PARENTHESIZED_TEXT.findall(name)]
+    if not remarks:
+        return None
+    unit_dimension = dimension or next(filter(None, map(_find_dimension, remarks)), None)
+    biomarker = _match_name(_PARENTHESIZED_TEXT.sub(" ", name), unit_dimension)
+    if biomarker and all(_is_consistent_remark(biomarker, remark) for remark in remarks):
+        return biomarker
+    return None
+
+
+def _is_consistent_remark(biomarker: Biomarker, remark: str) -> bool:
+    if remark.strip() and can_convert(biomarker, remark):
+        return True
+    return _collect_vocabulary(biomarker).issuperset(build_name_key(remark))
+
+
+def _match_synonym_list(name: str, dimension: Dimension | None) -> Biomarker | None:
+    """Match "ALT/SGPT": every part must name the same marker."""
+    parts = [part for part in _SYNONYM_SEPARATOR.split(name) if build_name_key(part)]
+    matches = {_match_whole_name(part, dimension) for part in parts}
+    return matches.pop() if len(matches) == 1 else None
+
+
+def _look_up_key(key: NameKey, dimension: Dimension | None) -> Biomarker | None:
+    index = _index_by_name_key()
+    return index.get((key, dimension)) or index.get((key, None))
+
+
+def _find_dimension(unit: str | None) -> Dimension | None:
+    parsed_unit = parse_unit(unit or "")
+    return parsed_unit.dimension if parsed_unit else None
+
+
+@cache
+def _collect_vocabulary(biomarker: Biomarker) -> frozenset[str]:
+    tokens = (token for key, _ in iterate_name_keys(biomarker) for token in key)
+    return frozenset((*tokens, *_OPTIONAL_TOKENS))
+
+
+@cache
+def _index_by_name_key() -> dict[tuple[NameKey, Dimension | None], Biomarker]:
+    return {
+        entry: biomarker
+        for biomarker in list_biomarkers()
+        for entry in iterate_name_keys(biomarker)
+    }
+
+
+@cache
+def _index_by_loinc() -> dict[str, Biomarker]:
+    return {code: biomarker for biomarker in list_biomarkers() for code in biomarker.loinc_codes}

@@ -1,0 +1,89 @@
+"""Reduces a printed test name to a key that ignores spelling, qualifiers and word order."""
+
+import re
+import unicodedata
+
+NameKey = tuple[str, ...]
+
+RATIO_TOKEN = "ratio"
+PERCENT_TOKEN = "percent"
+
+# Applied in order to the lowercase text without accents.
+_TEXT_REPLACEMENTS = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        # The property in a LOINC display name: [Mass/volume], [#/volume].
+        (r"\[[^\[\]]*/\s*vol(ume)?\]", " "),
+        (r"\b(serum|ser|s)\s*/\s*(plasma|plas|p)\b", " "),
+        (r"\b(lc\s*[-/]?\s*)?ms\s*/\s*ms\b|\blc\s*/\s*ms\b", " "),
+        # Dotted abbreviations: S.G.P.T.
+        (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
+        # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine.
+        (r"^\s*(f?[spb]|sr)\s*[-.]\s*(?=[a-z]{2})", ""),
+        (r",\s*[spb]\s*$", ""),
+        (r"\+\+", " 2 "),
+        (r"%", f" {PERCENT_TOKEN} "),
+        (r"#", " absolute "),
+        (r"haem", "hem"),
+        (r"oestr", "estr"),
+        (r"leuco", "leuko"),
+        (r"sulph", "sulf"),
+        (r"ionised", "ionized"),
+    ]
+]
+
+_TOKEN = re.compile(r"[^\W\d_]+|\d+|[/:](?=\s*\w)")
+
+_TOKEN_SYNONYMS = {
+    "/": RATIO_TOKEN,
+    ":": RATIO_TOKEN,
+    "ab": "antibody",
+    "abs": "absolute",
+    "antibodies": "antibody",
+    "chol": "cholesterol",
+    "percentage": PERCENT_TOKEN,
+    "relative": PERCENT_TOKEN,
+    "tot": "total",
+    "vit": "vitamin",
+}
+
+# Specimen, method and filler words that never distinguish two markers of the catalogue.
+_QUALIFIERS = frozenset(
+    """
+    serum plasma blood whole venous ser plas serpl bld edta sang serique suero
+    in or by of to the level test assay method measurement concentration result
+    fasting calc calculated calculation derived measured auto automated manual
+    quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
+    photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry
+    impedance hexokinase jaffe ifcc ngsp dcct standardised standardized
+    """.split()  # noqa: SIM905
+)
+_MIN_PLURAL_LENGTH = 5
+
+
+def normalize_text(name: str) -> str:
+    """Return `name` in lowercase, without accents or zero-width characters."""
+    decomposed_name = unicodedata.normalize("NFKD", name.casefold())
+    return "".join(
+        char for char in decomposed_name if unicodedata.category(char) not in ("Mn", "Cf")
+    ).lower()
+
+
+def build_name_key(name: str) -> NameKey:
+    """Return the sorted tokens of `name`. A ratio keeps its order: LDL/HDL is not HDL/LDL."""
+    text = normalize_text(name)
+    for pattern, replacement in _TEXT_REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    tokens = [_normalize_token(token) for token in _TOKEN.findall(text)]
+    tokens = [token for token in tokens if token not in _QUALIFIERS]
+    if RATIO_TOKEN in tokens:
+        return (RATIO_TOKEN, *(token for token in tokens if token != RATIO_TOKEN))
+    return tuple(sorted(tokens))
+
+
+def _normalize_token(token: str) -> str:
+    if token in _TOKEN_SYNONYMS:
+        return _TOKEN_SYNONYMS[token]
+    if token in _QUALIFIERS or len(token) < _MIN_PLURAL_LENGTH:
+        return token
+    return token.removesuffix("s")
