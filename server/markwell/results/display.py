@@ -1,0 +1,87 @@
+"""Formats values and ranges in the member's unit system, at each marker's precision."""
+
+from dataclasses import dataclass
+from functools import cache
+
+from markwell.biomarkers.catalogue import get_biomarker
+from markwell.biomarkers.definitions import Biomarker, UnitSystem
+from markwell.biomarkers.units import convert_to_display, format_unit, get_display_unit
+
+_MAX_EXTRA_DECIMALS = 4
+_REPORTED_DECIMALS = 6
+
+
+@dataclass(frozen=True, slots=True)
+class DisplayScale:
+    """The unit and precision in which one result is shown."""
+
+    unit_label: str
+    # None shows numbers as reported, without conversion or padding.
+    biomarker: Biomarker | None = None
+    unit_system: UnitSystem = "us"
+    precision: int = _REPORTED_DECIMALS
+
+    def convert(self, value: float) -> float:
+        if self.biomarker is None or self.unit_system == "us":
+            return value
+        return convert_to_display(self.biomarker, value, self.unit_system)
+
+    def convert_bound(self, bound: float | None) -> float | None:
+        return None if bound is None else self.convert(bound)
+
+    def format_value(
+        self, value: float, low: float | None = None, high: float | None = None
+    ) -> str:
+        """Format a converted `value`, with extra decimals if rounding would mislead.
+
+        At precision 0, 99.6 below a `low` of 100 is "99.6" and 0.2 is "0.2", not "100" and "0".
+        """
+        if self.biomarker is None:
+            return _strip_trailing_zeros(f"{value:,.{self.precision}f}")
+        limits = [0.0]
+        if low is not None and value < low:
+            limits.append(low)
+        if high is not None and value > high:
+            limits.append(high)
+        decimals = self.precision
+        while decimals < self.precision + _MAX_EXTRA_DECIMALS and any(
+            value != limit and round(value, decimals) == round(limit, decimals) for limit in limits
+        ):
+            decimals += 1
+        return f"{value:,.{decimals}f}"
+
+    def format_range(
+        self,
+        low: float | None,
+        high: float | None,
+        *,
+        is_low_inclusive: bool = True,
+        is_high_inclusive: bool = True,
+    ) -> str | None:
+        """Format converted bounds as "3.5–5.1", "< 100" or "≥ 60"."""
+        if low is not None and high is not None:
+            return f"{self.format_value(low)}–{self.format_value(high)}"
+        if high is not None:
+            return f"{'≤' if is_high_inclusive else '<'} {self.format_value(high)}"
+        if low is not None:
+            return f"{'≥' if is_low_inclusive else '>'} {self.format_value(low)}"
+        return None
+
+
+@cache
+def get_marker_scale(marker_code: str, unit_system: UnitSystem) -> DisplayScale:
+    """Return the scale for values stored in the catalogue unit of `marker_code`."""
+    biomarker = get_biomarker(marker_code)
+    display_unit = get_display_unit(biomarker, unit_system)
+    return DisplayScale(
+        format_unit(display_unit.unit), biomarker, unit_system, display_unit.precision
+    )
+
+
+def build_reported_scale(unit: str | None) -> DisplayScale:
+    """Return the scale for a value that could not be converted from `unit`."""
+    return DisplayScale(format_unit(unit))
+
+
+def _strip_trailing_zeros(number: str) -> str:
+    return number.rstrip("0").rstrip(".")
