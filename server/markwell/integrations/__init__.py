@@ -1,0 +1,1 @@
+"""A Protocol and the real client for each outside service."""

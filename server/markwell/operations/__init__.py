@@ -1,0 +1,1 @@
+"""Probes and logging for whoever runs the server."""

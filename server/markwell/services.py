@@ -1,0 +1,47 @@
+"""The clients for everything outside the process. An entry point hands them to `create_app`."""
+
+from dataclasses import dataclass
+
+import httpx
+from flask import current_app
+
+from markwell.integrations.apple_sign_in import AppleTokenClient, HttpAppleTokenClient
+from markwell.integrations.identity_tokens import (
+    IdentitySettings,
+    TokenVerifier,
+    build_apple_verifier,
+    build_google_verifier,
+)
+from markwell.integrations.job_queue import CeleryJobQueue, JobQueue
+from markwell.integrations.mail import Mailer, MailSettings, SmtpMailer
+from markwell.settings import Settings
+from markwell.storage import Storage
+
+
+@dataclass
+class Services:
+    storage: Storage
+    job_queue: JobQueue
+    mailer: Mailer
+    apple_identity: TokenVerifier
+    apple_tokens: AppleTokenClient
+    google_identity: TokenVerifier
+
+
+def build_services(settings: Settings) -> Services:
+    """Build the real clients. A missing setting raises `ValidationError`."""
+    identity = IdentitySettings()
+    http = httpx.Client(timeout=10)
+    return Services(
+        storage=Storage(settings.storage_url),
+        job_queue=CeleryJobQueue(),
+        mailer=SmtpMailer(MailSettings()),
+        apple_identity=build_apple_verifier(identity, http),
+        apple_tokens=HttpAppleTokenClient(identity, http),
+        google_identity=build_google_verifier(identity.google_client_ids, http),
+    )
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services
