@@ -1,0 +1,1 @@
+"""Memberships, add-ons and store purchases."""

@@ -1,0 +1,1 @@
+"""The onboarding answers, preferences and focus areas of a member."""
