@@ -1,0 +1,1 @@
+"""Everything that the Home screen shows, in one response."""

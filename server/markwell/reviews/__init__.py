@@ -1,0 +1,1 @@
+"""Held drafts, urgent alerts and the clinician queue."""
