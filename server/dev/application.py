@@ -1,0 +1,37 @@
+"""The development app: the product, its stand-ins and the routes that browser tests use."""
+
+from flask import Flask, Response
+from werkzeug.middleware.dispatcher import DispatcherMiddleware
+
+import markwell
+from dev.environment import read_dev_settings
+from dev.routes import blueprint
+from dev.services import StandIns, build_dev_services
+from dev.stand_ins.mail import MailStandIn
+
+
+def create_app() -> Flask:
+    settings = read_dev_settings()
+    stand_ins = StandIns(mail=MailStandIn())
+    app = markwell.create_app(settings, build_dev_services(settings, stand_ins))
+    app.extensions["stand_ins"] = stand_ins
+    app.register_blueprint(blueprint)
+
+    mounts = {
+        f"/dev/{name}": stand_in
+        for name, stand_in in vars(stand_ins).items()
+        if isinstance(stand_in, Flask)
+    }
+    for served_app in (app, *mounts.values()):
+        served_app.after_request(_allow_preview_origin)
+    app.wsgi_app = DispatcherMiddleware(app.wsgi_app, dict(mounts))  # type: ignore[method-assign]
+    return app
+
+
+def _allow_preview_origin(response: Response) -> Response:
+    """The browser preview runs on another port. A phone needs no CORS, so production has none."""
+    response.headers["Access-Control-Allow-Origin"] = "*"
+    response.headers["Access-Control-Allow-Headers"] = "Authorization, *"
+    response.headers["Access-Control-Allow-Methods"] = "*"
+    response.headers["Access-Control-Expose-Headers"] = "*"
+    return response

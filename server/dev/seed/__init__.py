@@ -1,0 +1,64 @@
+"""The test logins, and the scenarios that create them."""
+
+from collections.abc import Callable
+
+from sqlalchemy import select
+
+from dev.seed.members import (
+    create_clinician,
+    create_new_member,
+    create_onboarded_member,
+    seed_focus_areas,
+    set_membership,
+)
+from markwell.auth.models import User
+from markwell.database import db
+from markwell.memberships.models import MembershipStatus
+
+
+def create_active_member(email: str, **answers: object) -> User:
+    user = create_onboarded_member(email, **answers)
+    seed_focus_areas(user.id)
+    set_membership(user.id, MembershipStatus.ACTIVE, 298)
+    return user
+
+
+def create_member_with_history(email: str) -> User:
+    return create_active_member(email)
+
+
+def create_member_with_critical_value(email: str) -> User:
+    return create_active_member(email, first_name="Noor", conditions=[], medications=[])
+
+
+def create_lapsed_member(email: str) -> User:
+    user = create_onboarded_member(email, first_name="Lena")
+    set_membership(user.id, MembershipStatus.EXPIRED, -40)
+    return user
+
+
+SCENARIOS: dict[str, Callable[[str], User]] = {
+    "new": create_new_member,
+    "onboarded": create_onboarded_member,
+    "active": create_active_member,
+    "history": create_member_with_history,
+    "critical": create_member_with_critical_value,
+    "lapsed": create_lapsed_member,
+    "clinician": create_clinician,
+}
+
+TEST_LOGINS = {
+    "maya@example.com": ("history", "five draws over two years"),
+    "new@example.com": ("new", "starts at onboarding"),
+    "critical@example.com": ("critical", "has a critical value"),
+    "lapsed@example.com": ("lapsed", "membership expired"),
+    "clinician@example.com": ("clinician", "opens the review queue"),
+}
+
+
+def seed_test_logins() -> None:
+    """Create the logins that are missing, and leave the others' data as it is."""
+    existing_emails = set(db.session.scalars(select(User.email)))
+    for email, (scenario, _description) in TEST_LOGINS.items():
+        if email not in existing_emails:
+            SCENARIOS[scenario](email)

@@ -1,0 +1,42 @@
+"""The real clients, connected to stand-ins. Development and tests share this wiring."""
+
+from dataclasses import dataclass, field
+
+import httpx
+from flask import Flask
+
+from dev.stand_ins.identity import build_identity_settings, create_identity_stand_in
+from dev.stand_ins.mail import MailStandIn
+from markwell.integrations.apple_sign_in import HttpAppleTokenClient
+from markwell.integrations.identity_tokens import build_apple_verifier, build_google_verifier
+from markwell.integrations.job_queue import CeleryJobQueue
+from markwell.integrations.mail import SmtpMailer
+from markwell.services import Services
+from markwell.settings import Settings
+from markwell.storage import Storage
+
+
+@dataclass
+class StandIns:
+    """The dev entry serves each Flask app at `/dev/<field name>`."""
+
+    mail: MailStandIn
+    identity: Flask = field(default_factory=create_identity_stand_in)
+
+
+def connect_client(stand_in: Flask) -> httpx.Client:
+    """Return a client whose every request, whatever its host, goes to `stand_in` in process."""
+    return httpx.Client(transport=httpx.WSGITransport(stand_in), trust_env=False)
+
+
+def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
+    identity = build_identity_settings()
+    identity_http = connect_client(stand_ins.identity)
+    return Services(
+        storage=Storage(settings.storage_url),
+        job_queue=CeleryJobQueue(),
+        mailer=SmtpMailer(stand_ins.mail.settings),
+        apple_identity=build_apple_verifier(identity, identity_http),
+        apple_tokens=HttpAppleTokenClient(identity, identity_http),
+        google_identity=build_google_verifier(identity.google_client_ids, identity_http),
+    )

@@ -1,0 +1,1 @@
+"""Local servers that follow the protocols of outside services."""

@@ -1,0 +1,365 @@
+"""Create schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column("address_digest", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_address_digest"), "sign_in_codes", ["address_digest"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_digest"), "sign_in_codes", ["email_digest"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("member", "clinician", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "focus_areas",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "longevity",
+                "energy",
+                "sleep",
+                "heart",
+                "metabolic",
+                "fertility",
+                "hormones",
+                "fitness",
+                name="area",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "depth",
+            sa.Enum("light", "standard", "deep", name="depth", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_focus_areas_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "area", name=op.f("pk_focus_areas")),
+    )
+    op.create_table(
+        "identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identities")),
+    )
+    op.create_index(
+        op.f("ix_identities_provider_subject"), "identities", ["provider", "subject"], unique=True
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "none",
+                "active",
+                "grace",
+                "expired",
+                "cancelled",
+                name="membershipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_memberships")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "results_ready",
+                "critical_result",
+                "answer_ready",
+                "next_steps_ready",
+                "meal_plan_ready",
+                "clinician_follow_up",
+                "order_updated",
+                "wearable_disconnected",
+                "export_ready",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_identifier", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "unit_system",
+            sa.Enum("metric", "us", name="unitsystem", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "lab_unit_system",
+            sa.Enum("us", "si", name="labunitsystem", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("first_name", sa.Text(), nullable=True),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column(
+            "sex_at_birth",
+            sa.Enum("female", "male", name="sexatbirth", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("height_cm", sa.Double(), nullable=True),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.Column(
+            "pregnancy_status",
+            sa.Enum(
+                "none",
+                "pregnant",
+                "postpartum",
+                "trying",
+                name="pregnancystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "cycle_status",
+            sa.Enum(
+                "regular",
+                "irregular",
+                "perimenopause",
+                "menopause",
+                "none",
+                name="cyclestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("conditions", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("family_history", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("symptoms", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("medications", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("supplements", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("medication_allergies", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column(
+            "diet",
+            sa.Enum(
+                "omnivore",
+                "pescatarian",
+                "vegetarian",
+                "vegan",
+                name="diet",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("allergies", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("other_allergies", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column(
+            "activity_level",
+            sa.Enum(
+                "sedentary",
+                "light",
+                "moderate",
+                "very_active",
+                name="activitylevel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("exercise_days_per_week", sa.Integer(), nullable=True),
+        sa.Column("sleep_hours", sa.Double(), nullable=True),
+        sa.Column(
+            "stress_level",
+            sa.Enum("low", "moderate", "high", name="stresslevel", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "smoking_status",
+            sa.Enum(
+                "never", "former", "current", name="smokingstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "alcohol_use",
+            sa.Enum(
+                "none",
+                "occasional",
+                "weekly",
+                "daily",
+                name="alcoholuse",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("caffeine_cups_per_day", sa.Integer(), nullable=True),
+        sa.Column("goals", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("onboarding_step", sa.Text(), nullable=True),
+        sa.Column("disclaimer_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("onboarding_complete", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+        sa.UniqueConstraint("patient_identifier", name=op.f("uq_profiles_patient_identifier")),
+    )
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "item_type",
+            sa.Enum(
+                "message",
+                "nextstep",
+                "mealplan",
+                "urgent_message",
+                "urgent_checkin",
+                "critical_result",
+                name="reviewitemtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "draft", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("hold_reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "hold_spans", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "pending",
+                "approved",
+                "edited",
+                "rejected",
+                "closed",
+                name="reviewdecision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("clinician_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_note_for_member", sa.Boolean(), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["clinician_id"],
+            ["users.id"],
+            name=op.f("fk_reviews_clinician_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reviews_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("item_type", "item_id", name=op.f("uq_reviews_item_type_item_id")),
+    )
+    op.create_index(op.f("ix_reviews_user_id"), "reviews", ["user_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
+    op.drop_table("reviews")
+    op.drop_table("profiles")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
+    op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
+    op.drop_table("identities")
+    op.drop_table("focus_areas")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_address_digest"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
