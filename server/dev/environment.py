@@ -28,6 +28,7 @@ def build_dev_settings(database_url: str, api_port: int) -> Settings:
         socket_queue_url=None,
         storage_url=str(storage_directory),
         public_url=f"http://127.0.0.1:{api_port}",
+        app_return_url_pattern=r"(markwell:/|http://(localhost|127\.0\.0\.1):\d+)/connections",
         secret_key=SecretStr("development-only-secret-key-0000"),
         encryption_key=SecretStr("ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="),
         lab_webhook_secret=SecretStr("development-only-webhook-secret0"),

@@ -7,6 +7,11 @@ from flask import Flask
 
 from dev.stand_ins.identity import build_identity_settings, create_identity_stand_in
 from dev.stand_ins.mail import MailStandIn
+from dev.stand_ins.wearables.app import (
+    WearablesStandIn,
+    build_stand_in_wearables,
+    create_wearables_stand_in,
+)
 from markwell.integrations.apple_sign_in import HttpAppleTokenClient
 from markwell.integrations.identity_tokens import build_apple_verifier, build_google_verifier
 from markwell.integrations.job_queue import CeleryJobQueue
@@ -22,6 +27,7 @@ class StandIns:
 
     mail: MailStandIn
     identity: Flask = field(default_factory=create_identity_stand_in)
+    wearables: WearablesStandIn = field(default_factory=create_wearables_stand_in)
 
 
 def connect_client(stand_in: Flask) -> httpx.Client:
@@ -39,4 +45,7 @@ def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
         apple_identity=build_apple_verifier(identity, identity_http),
         apple_tokens=HttpAppleTokenClient(identity, identity_http),
         google_identity=build_google_verifier(identity.google_client_ids, identity_http),
+        wearables=build_stand_in_wearables(
+            stand_ins.wearables, f"{settings.public_url}/dev/wearables"
+        ),
     )

@@ -14,6 +14,11 @@ from markwell.integrations.identity_tokens import (
 )
 from markwell.integrations.job_queue import CeleryJobQueue, JobQueue
 from markwell.integrations.mail import Mailer, MailSettings, SmtpMailer
+from markwell.integrations.wearables.clients import (
+    WearableClients,
+    WearablesSettings,
+    build_wearables,
+)
 from markwell.settings import Settings
 from markwell.storage import Storage
 
@@ -26,6 +31,7 @@ class Services:
     apple_identity: TokenVerifier
     apple_tokens: AppleTokenClient
     google_identity: TokenVerifier
+    wearables: WearableClients
 
 
 def build_services(settings: Settings) -> Services:
@@ -39,6 +45,7 @@ def build_services(settings: Settings) -> Services:
         apple_identity=build_apple_verifier(identity, http),
         apple_tokens=HttpAppleTokenClient(identity, http),
         google_identity=build_google_verifier(identity.google_client_ids, http),
+        wearables=build_wearables(WearablesSettings()),
     )
 
 

@@ -14,6 +14,7 @@ class Settings(BaseSettings):
     socket_queue_url: str | None = None
     storage_url: str
     public_url: str
+    app_return_url_pattern: str = "markwell://connections"
     secret_key: SecretStr = Field(min_length=32)
     encryption_key: SecretStr = Field(min_length=44, max_length=44)
     lab_webhook_secret: SecretStr = Field(min_length=32)
