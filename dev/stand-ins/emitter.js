@@ -1,0 +1,15 @@
+/** Returns a listener set: `subscribe(listener)` returns the unsubscribe function. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createRemindersStandIn() {
+  return { cancelDrawReminders: async () => {} };
+}

@@ -1,0 +1,25 @@
+import { baseApi } from './baseApi';
+
+export const authApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    requestCode: build.mutation({
+      query: body => ({ url: '/auth/code/request', method: 'POST', body }),
+    }),
+    verifyCode: build.mutation({
+      query: body => ({ url: '/auth/code/verify', method: 'POST', body }),
+    }),
+    verifyIdentity: build.mutation({
+      query: body => ({ url: '/auth/oauth', method: 'POST', body }),
+    }),
+    revokeSession: build.mutation({
+      query: () => ({ url: '/auth/logout', method: 'POST', timeout: 3000 }),
+    }),
+  }),
+});
+
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useVerifyIdentityMutation,
+  useRevokeSessionMutation,
+} = authApi;

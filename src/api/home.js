@@ -1,0 +1,22 @@
+import { baseApi } from './baseApi';
+
+const homeApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getHome: build.query({
+      query: () => '/home',
+      // Home summarizes these resources, so a change to any of them refetches it.
+      providesTags: [
+        'Home',
+        'CheckIns',
+        'NextSteps',
+        'Notifications',
+        'Orders',
+        'Results',
+        'Vitality',
+        'Wearables',
+      ],
+    }),
+  }),
+});
+
+export const { useGetHomeQuery } = homeApi;

@@ -1,0 +1,36 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { Touchable } from './Touchable';
+
+/** A bordered surface; a button when it has `onPress`. */
+export function Card({ style, ...containerProps }) {
+  const { tw } = useTheme();
+  const Container = containerProps.onPress ? Touchable : View;
+  return (
+    <Container
+      style={[tw`rounded-2xl border border-border bg-card p-4`, style]}
+      {...containerProps}
+    />
+  );
+}
+
+export function Divider({ style }) {
+  const { tw } = useTheme();
+  return <View style={[tw`h-px bg-border`, style]} />;
+}
+
+/** A card of rows, with a divider between each two. */
+export function ListCard({ children, style }) {
+  const { tw } = useTheme();
+  return (
+    <Card style={[tw`py-0.5`, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

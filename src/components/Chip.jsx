@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import { ScrollView } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A pill. `role` is `radio` (one of a set), `checkbox` (shows a tick) or `button`. */
+export function Chip({
+  label,
+  icon,
+  isSelected = false,
+  role = 'radio',
+  style,
+  ...touchableProps
+}) {
+  const { tw, colors } = useTheme();
+  const Icon = role === 'checkbox' && isSelected ? Check : icon;
+  const color = isSelected ? 'white' : 'text';
+
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      style={[
+        tw`min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1`,
+        isSelected ? tw`border-action bg-action` : tw`border-border bg-card`,
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {Icon && <Icon size={16} color={colors[color]} />}
+      <Text weight="medium" color={color} style={tw`shrink text-[14px]`}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A horizontally scrolling single choice that extends over the screen's gutters. */
+export function ChipBar({ options, value, onChange, leading }) {
+  const { tw } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={tw`-mx-4 shrink-0 grow-0`}
+      contentContainerStyle={tw`items-center gap-2 px-4`}
+    >
+      {leading}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

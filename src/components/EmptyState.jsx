@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+/** `action` holds the props of a `Button`. */
+export function EmptyState({ icon, tone, title, message, action, children }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`grow items-center justify-center gap-2 px-6 py-10`}>
+      <IconTile icon={icon} tone={tone} size={64} />
+      <Text role="heading" variant="subtitle" style={tw`mt-2 text-center`}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" style={tw`text-center`}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button style={tw`mt-3 px-6`} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+export function LapsedState({ message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={Lock}
+      title={t('states.lapsedTitle')}
+      message={message ?? t('states.lapsedMessage')}
+      action={{
+        label: t('states.lapsedAction'),
+        onPress: () => navigation.navigate('Membership'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Switch, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** With `onPress` the row is a button, and `trailing` defaults to a chevron. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  titleColor,
+  trailing,
+  style,
+  ...containerProps
+}) {
+  const { tw, colors } = useTheme();
+  const Container = containerProps.onPress ? Touchable : View;
+  const chevron = containerProps.onPress && (
+    <ChevronRight size={18} color={colors.muted} />
+  );
+
+  return (
+    <Container
+      style={[tw`min-h-14 flex-row items-center gap-3 py-3`, style]}
+      {...containerProps}
+    >
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={tw`flex-1`}>
+        <Text variant="label" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          trackColor={{ false: colors.outline, true: colors.action }}
+          thumbColor={colors.white}
+        />
+      }
+    />
+  );
+}

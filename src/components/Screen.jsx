@@ -1,0 +1,81 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import { useIsOnline } from '../store/connection';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+/**
+ * A screen's frame: safe areas, header, offline banner, keyboard avoidance and a pinned footer.
+ * `header` replaces the default header. Pass `scrolls={false}` when the body is a virtualized list.
+ */
+export function Screen({
+  title,
+  eyebrow,
+  headerVariant = 'back',
+  headerRight,
+  onBack,
+  header,
+  footer,
+  scrolls = true,
+  onRefresh,
+  offlineMessage,
+  isDisconnected = false,
+  children,
+}) {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bodyInset = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
+      <View style={{ paddingTop: insets.top }}>
+        {header ?? (
+          <ScreenHeader
+            variant={headerVariant}
+            title={title}
+            eyebrow={eyebrow}
+            right={headerRight}
+            onBack={onBack}
+          />
+        )}
+      </View>
+      {(!isOnline || isDisconnected) && (
+        <OfflineBanner message={offlineMessage} />
+      )}
+      <View style={tw`flex-1`}>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              tw`grow gap-3 px-4 pt-1`,
+              { paddingBottom: bodyInset + 32 },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View
+            style={[tw`flex-1 gap-3 px-4 pt-1`, { paddingBottom: bodyInset }]}
+          >
+            {children}
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <View
+          style={[
+            tw`gap-2 border-t border-border bg-card px-4 pt-3`,
+            { paddingBottom: Math.max(insets.bottom, 12) },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import '../i18n';
+import { subscribeToDeviceEvents } from '../store/deviceEvents';
+import { ServicesContext } from './ServicesContext';
+import { ThemeProvider } from './ThemeContext';
+import { ToastProvider } from './ToastContext';
+
+export function AppProviders({ services, store, persistor, children }) {
+  useEffect(
+    () => subscribeToDeviceEvents(store.dispatch, services.network),
+    [store, services],
+  );
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <PersistGate persistor={persistor}>
+              <ThemeProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </ThemeProvider>
+            </PersistGate>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

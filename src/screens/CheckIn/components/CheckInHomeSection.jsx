@@ -1,0 +1,3 @@
+export function CheckInHomeSection() {
+  return null;
+}

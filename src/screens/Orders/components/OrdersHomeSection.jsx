@@ -1,0 +1,3 @@
+export function OrdersHomeSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResultsHomeSection() {
+  return null;
+}

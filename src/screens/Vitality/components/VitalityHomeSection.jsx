@@ -1,0 +1,3 @@
+export function VitalityHomeSection() {
+  return null;
+}

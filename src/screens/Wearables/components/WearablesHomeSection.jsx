@@ -1,0 +1,3 @@
+export function WearablesHomeSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createReminders() {
+  return { cancelDrawReminders: async () => {} };
+}

@@ -1,0 +1,46 @@
+/** The API uses kilograms and centimeters. `bodyUnits` is `metric` or `us`. */
+import { formatNumber, roundNumber } from './numbers';
+
+const KILOGRAMS_PER_POUND = 0.45359237;
+const CENTIMETERS_PER_INCH = 2.54;
+
+export function getWeightUnit(bodyUnits) {
+  return bodyUnits === 'us' ? 'lb' : 'kg';
+}
+
+export function fromKilograms(weightKg, bodyUnits) {
+  return roundNumber(
+    bodyUnits === 'us' ? weightKg / KILOGRAMS_PER_POUND : weightKg,
+    1,
+  );
+}
+
+export function toKilograms(weight, bodyUnits) {
+  return roundNumber(
+    bodyUnits === 'us' ? weight * KILOGRAMS_PER_POUND : weight,
+    2,
+  );
+}
+
+/** "64.2 kg" or "141.5 lb" */
+export function formatWeight(weightKg, bodyUnits) {
+  return `${formatNumber(fromKilograms(weightKg, bodyUnits))} ${getWeightUnit(bodyUnits)}`;
+}
+
+export function toFeetAndInches(heightCm) {
+  const totalInches = Math.round(heightCm / CENTIMETERS_PER_INCH);
+  return { feet: Math.floor(totalInches / 12), inches: totalInches % 12 };
+}
+
+export function toCentimeters({ feet, inches }) {
+  return roundNumber((feet * 12 + inches) * CENTIMETERS_PER_INCH, 1);
+}
+
+/** "168 cm" or "5 ft 6 in" */
+export function formatHeight(heightCm, bodyUnits) {
+  if (bodyUnits !== 'us') {
+    return `${formatNumber(heightCm, 0)} cm`;
+  }
+  const { feet, inches } = toFeetAndInches(heightCm);
+  return `${feet} ft ${inches} in`;
+}

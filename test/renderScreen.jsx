@@ -1,0 +1,44 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+import { accountApi } from '../src/api/account';
+import { AppProviders } from '../src/context/AppProviders';
+import { navigationRef } from '../src/navigation/openRoute';
+import { createEnvironment } from './environment';
+
+export * from './cannedApi';
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * Renders one screen or component with the account loaded. `onNavigate(name, params)`
+ * and `onGoBack()` are spies for its navigation. Options are those of `createEnvironment`.
+ */
+export async function renderScreen(Component, { params, ...options } = {}) {
+  const environment = await createEnvironment(options);
+  await environment.store.dispatch(accountApi.endpoints.getAccount.initiate());
+  const onNavigate = jest.fn();
+  const onGoBack = jest.fn();
+
+  function handleAction({ type, payload }) {
+    return payload?.name
+      ? onNavigate(payload.name, payload.params)
+      : onGoBack(type);
+  }
+
+  render(
+    <AppProviders {...environment}>
+      <NavigationContainer ref={navigationRef} onUnhandledAction={handleAction}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen
+            name="ScreenUnderTest"
+            component={Component}
+            initialParams={params}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await act(async () => {});
+  return { ...environment, onNavigate, onGoBack };
+}
