@@ -1,0 +1,1 @@
+"""Lab report parsing, the partner lab's webhook, and members' imports."""

@@ -1,0 +1,1 @@
+"""Parsers that turn a lab file into observations, without a database."""

@@ -1,0 +1,95 @@
+"""The parser of CSV files, as people and spreadsheets save them."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from dataclasses import replace
+from itertools import islice
+
+from markwell.labs.parsing.columns import ColumnRole
+from markwell.labs.parsing.csv_layouts import Header, RowReader, build_header, select_row_reader
+from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
+from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
+from markwell.labs.parsing.limits import MAX_RESULT_COUNT, check_result_count, clean_text
+from markwell.labs.parsing.report import ParsedReport, ReportedPatient
+from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
+
+DELIMITERS = ",;\t|"
+MAX_TITLE_ROW_COUNT = 40
+MAX_ROW_COUNT = 5 * MAX_RESULT_COUNT
+MAX_COLUMN_COUNT = 500
+
+_MISSING_VALUE = re.compile(r"[-–—.?]*|#?n/?a|null|none|nan|pending|not done", re.IGNORECASE)
+
+
+def parse_csv(text: str) -> ParsedReport:
+    for delimiter in DELIMITERS:
+        rows = _iterate_rows(text, delimiter)
+        title_rows: list[list[str]] = []
+        for row in islice(rows, MAX_TITLE_ROW_COUNT):
+            header = build_header(row)
+            if len(row) > 1 and (read_row := select_row_reader(header)):
+                return _read_table(header, read_row, title_rows, rows)
+            title_rows.append(row)
+    raise UnreadableFileError(
+        FailureCause.UNSUPPORTED_FORMAT,
+        "The file is not PDF, FHIR JSON, HL7 v2, or UTF-8 CSV with a header row that names a "
+        "test column and a result or date column.",
+    )
+
+
+def _iterate_rows(text: str, delimiter: str) -> Iterator[list[str]]:
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    try:
+        for row in reader:
+            if reader.line_num > MAX_ROW_COUNT or len(row) > MAX_COLUMN_COUNT:
+                raise UnreadableFileError(
+                    FailureCause.TOO_MANY_RESULTS,
+                    f"The file has more than {MAX_ROW_COUNT} lines or {MAX_COLUMN_COUNT} columns.",
+                )
+            # A leading apostrophe is how a spreadsheet marks a cell as text.
+            cells = [clean_text(cell).removeprefix("'") for cell in row]
+            if any(cells):
+                yield cells
+    except csv.Error as error:
+        raise UnreadableFileError(
+            FailureCause.MALFORMED_FILE, f"Line {reader.line_num} is not valid CSV: {error}."
+        ) from error
+
+
+def _read_table(
+    header: Header, read_row: RowReader, title_rows: list[list[str]], rows: Iterator[list[str]]
+) -> ParsedReport:
+    title_dates: dict[DateKind, str] = {}
+    for row in title_rows:
+        title_dates = find_labelled_dates(row) | title_dates
+    collection_date, issue_date = select_dates(title_dates)
+
+    results: list[TextRow] = []
+    patients: dict[str, None] = {}
+    for row in rows:
+        if row == header.cells or row[0].startswith("#"):
+            continue
+        _check_row_width(header, row)
+        for result in read_row(row):
+            if result.name and not _MISSING_VALUE.fullmatch(result.value):
+                date = result.collection_date or collection_date
+                results.append(replace(result, collection_date=date, issue_date=issue_date))
+                patients[header.get_cell(row, ColumnRole.PATIENT)] = None
+        check_result_count(len(results))
+
+    return ParsedReport(
+        rows=convert_text_rows(results, [*header.cells, *title_dates.values()]),
+        patients=[ReportedPatient((patient,)) for patient in patients if patient],
+    )
+
+
+def _check_row_width(header: Header, row: list[str]) -> None:
+    """Refuse a row whose cells are shifted, as by an unquoted "4,9" in a comma-separated file."""
+    if any(row[len(header.cells) :]):
+        raise UnreadableFileError(
+            FailureCause.MALFORMED_FILE,
+            f'The row that starts with "{", ".join(row[:3])}" has more cells than the header. '
+            "Quote each cell that contains the delimiter.",
+        )

@@ -1,0 +1,159 @@
+"""The table layouts of CSV files: a row per result, a column per date, or a column per marker."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+
+from markwell.biomarkers.matching import match_by_name
+from markwell.biomarkers.units import format_unit, normalize_unit
+from markwell.labs.parsing.columns import MAX_HEADING_LENGTH, ColumnRole, classify_heading
+from markwell.labs.parsing.dates import parse_date
+from markwell.labs.parsing.ranges import RANGE_PATTERN
+from markwell.labs.parsing.specimens import classify_specimen
+from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow, is_unit
+
+_TRAILING_UNIT = re.compile(r"(.+?)\s*(?:\(([^()]+)\)|\[([^\[\]]+)\]|[ ,_](\S+))")
+_UNIT_SUFFIX = re.compile(r"(.+?)_(?:([a-z]{1,4})_?(?:per_)?([dmu]?l)|(pct|percent))", re.I)
+_NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
+
+
+@dataclass(frozen=True)
+class Header:
+    cells: list[str]
+    roles: list[ColumnRole | None]
+
+    def get_cell(self, row: list[str], *roles: ColumnRole) -> str:
+        """Return the first filled cell of `row` under the first of `roles` that has one."""
+        for role in roles:
+            for cell_role, cell in zip(self.roles, row, strict=False):
+                if cell_role is role and cell:
+                    return cell
+        return ""
+
+    def get_date(self, row: list[str]) -> str:
+        """Return the collection date, skipping a column that holds only the time of day."""
+        cells = (
+            cell
+            for role in (ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE)
+            for cell_role, cell in zip(self.roles, row, strict=False)
+            if cell_role is role and parse_date(cell)
+        )
+        return next(cells, "")
+
+
+RowReader = Callable[[list[str]], list[TextRow]]
+
+
+def build_header(cells: list[str]) -> Header:
+    return Header(cells, [classify_heading(cell) for cell in cells])
+
+
+def select_row_reader(header: Header) -> RowReader | None:
+    """Return the reader for the rows under `header`, or None if it is not a header."""
+    roles = set(header.roles)
+    name_roles = {ColumnRole.NAME, ColumnRole.FALLBACK_NAME, ColumnRole.CODE}
+    if ColumnRole.VALUE in roles and roles & name_roles:
+        return lambda row: _read_result_row(header, row)
+
+    date_indexes = [index for index, cell in enumerate(header.cells) if _is_date_heading(cell)]
+    has_name_column = roles & name_roles or not header.cells[0] or len(date_indexes) > 1
+    if date_indexes and date_indexes[0] > 0 and has_name_column:
+        return lambda row: _read_date_columns(header, date_indexes, row)
+
+    headings = [split_trailing_unit(cell) for cell in header.cells]
+    marker_count = sum(match_by_name(name, unit) is not None for name, unit in headings)
+    has_date_column = roles & {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE}
+    if marker_count >= (1 if has_date_column else 3):
+        return lambda row: _read_marker_columns(header, headings, row)
+    return None
+
+
+def split_trailing_unit(text: str) -> tuple[str, str]:
+    """Split "Glucose (mg/dL)" or "glucose_mg_dl" into the name and the unit."""
+    if len(text) > MAX_HEADING_LENGTH:
+        return text, ""
+    if match := _UNIT_SUFFIX.fullmatch(text):
+        unit = "%" if match[4] else f"{match[2]}/{match[3]}"
+        if normalize_unit(unit):
+            return match[1], unit
+    if match := _TRAILING_UNIT.fullmatch(text):
+        unit = match[2] or match[3] or match[4]
+        if is_unit(unit) and normalize_unit(unit) and format_unit(unit):
+            return match[1].rstrip(","), unit
+    return text, ""
+
+
+def _is_date_heading(cell: str) -> bool:
+    return not cell.isdigit() and bool(parse_date(cell)) and classify_heading(cell) is not ColumnRole.BIRTH_DATE
+
+
+def _read_result_row(header: Header, row: list[str]) -> list[TextRow]:
+    if _NON_LABORATORY_CATEGORY.fullmatch(header.get_cell(row, ColumnRole.CATEGORY)):
+        return []
+    value = header.get_cell(row, ColumnRole.VALUE)
+    comparator = header.get_cell(row, ColumnRole.COMPARATOR) if value else ""
+    value_heading = header.cells[header.roles.index(ColumnRole.VALUE)]
+    result = _describe_test(header, row, "")
+    return [
+        replace(
+            result,
+            value=comparator + value,
+            unit=result.unit or split_trailing_unit(value_heading)[1],
+            flag=" ".join(
+                cell
+                for role, cell in zip(header.roles, row, strict=False)
+                if role is ColumnRole.FLAG
+            ),
+            collection_date=header.get_date(row),
+        )
+    ]
+
+
+def _read_date_columns(header: Header, date_indexes: list[int], row: list[str]) -> list[TextRow]:
+    result = _describe_test(header, row, row[0])
+    return [
+        replace(result, value=row[index], collection_date=header.cells[index])
+        for index in date_indexes
+        if index < len(row)
+    ]
+
+
+def _read_marker_columns(
+    header: Header, headings: list[tuple[str, str]], row: list[str]
+) -> list[TextRow]:
+    collection_date = header.get_date(row)
+    return [
+        TextRow(name=name, value=cell, unit=unit, collection_date=collection_date)
+        for (name, unit), role, cell in zip(headings, header.roles, row, strict=False)
+        if match_by_name(name, unit) or (unit and role is None)
+    ]
+
+
+def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow:
+    """Read the cells of `row` that do not depend on the layout."""
+    code = header.get_cell(row, ColumnRole.CODE)
+    name = header.get_cell(row, ColumnRole.NAME, ColumnRole.FALLBACK_NAME) or default_name or code
+    unit = header.get_cell(row, ColumnRole.UNIT)
+    if not unit:
+        name, unit = split_trailing_unit(name)
+    return TextRow(
+        name=name,
+        value="",
+        unit=unit,
+        reference_range=_read_range(header, row),
+        loinc_codes=(code,) if LOINC_CODE.fullmatch(code) else (),
+        specimen=classify_specimen(header.get_cell(row, ColumnRole.SPECIMEN, ColumnRole.CATEGORY)),
+    )
+
+
+def _read_range(header: Header, row: list[str]) -> str:
+    low = header.get_cell(row, ColumnRole.RANGE_LOW)
+    high = header.get_cell(row, ColumnRole.RANGE_HIGH)
+    has_low, has_high = (any(character.isdigit() for character in text) for text in (low, high))
+    if has_low and has_high:
+        return f"{low} to {high}"
+    if has_low:
+        return low if RANGE_PATTERN.search(low) else f">={low}"
+    if has_high:
+        return high if RANGE_PATTERN.search(high) else f"<={high}"
+    return header.get_cell(row, ColumnRole.RANGE)

@@ -1,0 +1,64 @@
+"""The collection date in a report's heading, told apart from its other dates by its label."""
+
+import re
+from enum import IntEnum
+
+from markwell.labs.parsing.dates import DATE_PATTERN
+
+MAX_LABEL_LENGTH = 45
+
+
+class DateKind(IntEnum):
+    """Higher values are better evidence of the day of the draw."""
+
+    BIRTH = 0
+    ISSUE = 1
+    RECEIPT = 2
+    GENERIC = 3
+    COLLECTION = 4
+
+
+_LABELS = re.compile(
+    r"(?P<BIRTH>birth|\bd\.?o\.?b|\bborn|geb(?:oren|urt)|naissance|nacimiento)"
+    r"|(?P<COLLECTION>collect|\bcoll\b|drawn?\b|sampl(?:ed|ing)|taken|(?:sample|specimen) date|"
+    r"\bsct\b|pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|coleta|prelievo|\btoma\b)"
+    r"|(?P<RECEIPT>rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang)"
+    r"|(?P<ISSUE>report|print|releas|approv|issued|result(?:ed)?\b|authori[sz]|generated)"
+    r"|(?P<GENERIC>(?:^|test |exam |visit |lab |service )(?:date|datum|fecha)\b|tested|"
+    r"date of (?:test|service|visit|exam))",
+    re.IGNORECASE,
+)
+
+
+def classify_date_label(label: str) -> DateKind | None:
+    """Return the kind of date that follows `label`, judged by the last keyword in it."""
+    matches = list(_LABELS.finditer(label.strip()[-MAX_LABEL_LENGTH:]))
+    if not matches or re.search(r"previous|prior|\blast\b", label[-MAX_LABEL_LENGTH:], re.I):
+        return None
+    return DateKind[str(matches[-1].lastgroup)]
+
+
+def find_labelled_dates(cells: list[str]) -> dict[DateKind, str]:
+    """Find the dates in one line whose label is in the same cell or in the cells before it."""
+    dates: dict[DateKind, str] = {}
+    label = ""
+    for cell in cells:
+        # A cell without letters continues the label, as ":" or a time of day does.
+        if re.match(r"[^\W\d]", cell) and not DATE_PATTERN.match(cell):
+            label = ""
+        position = 0
+        for match in DATE_PATTERN.finditer(cell):
+            kind = classify_date_label(f"{label} {cell[position : match.start()]}")
+            if kind is not None:
+                dates.setdefault(kind, match[0])
+            label, position = "", match.end()
+        label = f"{label} {cell[position:]}"
+    return dates
+
+
+def select_dates(dates: dict[DateKind, str]) -> tuple[str, str]:
+    """Return the collection date, and the date to offer in its absence. Either can be ""."""
+    return (
+        dates.get(DateKind.COLLECTION) or dates.get(DateKind.GENERIC, ""),
+        dates.get(DateKind.RECEIPT) or dates.get(DateKind.ISSUE, ""),
+    )

@@ -1,0 +1,144 @@
+"""The parser of PDFs that have a text layer."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, field, replace
+
+from markwell.labs.parsing.dates import DATE_PATTERN, detect_date_order, parse_date
+from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
+from markwell.labs.parsing.pdf_headers import Column, read_header, split_side_by_side
+from markwell.labs.parsing.pdf_names import complete_name
+from markwell.labs.parsing.pdf_rows import read_results
+from markwell.labs.parsing.pdf_text import Line, extract_pages, join_text
+from markwell.labs.parsing.report import ParsedReport, ReportedPatient
+from markwell.labs.parsing.specimens import classify_specimen
+from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
+from markwell.results.observations import Specimen
+
+MAX_HEADING_WORD_COUNT = 8
+
+_SPECIMEN_LABEL = re.compile(r"(?:specimen|sample)(?: type)? ?: ?(.{0,30})", re.IGNORECASE)
+_BLOOD_PANEL = re.compile(
+    r"h(?:a?e)mat|h(?:a?e)mogram|cbc|fbc|lipid|thyroid|liver|hepatic|kidney|renal|metabolic|"
+    r"electrolyte|iron|vitamin|hormon|endocrin|diabet|serolog|immuno|coagul|(?:bio)?chemistry$",
+    re.IGNORECASE,
+)
+
+
+@dataclass(slots=True)
+class _Context:
+    """What the lines read so far say about the next result."""
+
+    dates: dict[DateKind, str]
+    columns: list[Column] = field(default_factory=list)
+    specimen: Specimen | None = None
+
+
+def parse_pdf(content: bytes) -> ParsedReport:
+    pages = extract_pages(content)
+    first_dates: dict[DateKind, str] = {}
+    for lines in pages:
+        for index in range(len(lines)):
+            first_dates = _find_dates(lines, index) | first_dates
+
+    context = _Context(dict(first_dates))
+    results = [result for lines in pages for result in _read_page(lines, context)]
+    texts = [join_text(line) for lines in pages for line in lines]
+    birth_dates = parse_date(first_dates.get(DateKind.BIRTH, ""), detect_date_order(texts))
+    return ParsedReport(
+        rows=convert_text_rows(_remove_repeats(results), texts),
+        patients=[ReportedPatient(date_of_birth=birth_dates[0])] if len(birth_dates) == 1 else [],
+        pdf=content,
+    )
+
+
+def _read_page(lines: list[Line], context: _Context) -> Iterator[TextRow]:
+    for index, line in enumerate(lines):
+        if (columns := read_header(line)) is not None:
+            context.columns = columns
+            continue
+        results = _read_line(line, context.columns)
+        if not results:
+            context.dates.update(_find_dates(lines, index))
+            context.specimen = _update_specimen(context.specimen, line)
+            continue
+
+        above, below = (_get_text_line(lines, index + step, context.columns) for step in (-1, 1))
+        collection_date, issue_date = select_dates(context.dates)
+        for result in results:
+            named_result = complete_name(result, line, above, below)
+            if named_result.name:
+                yield replace(
+                    named_result,
+                    collection_date=result.collection_date or collection_date,
+                    issue_date=issue_date,
+                    specimen=_find_own_specimen(line, below) or context.specimen,
+                )
+
+
+def _read_line(line: Line, columns: list[Column]) -> list[TextRow]:
+    return [
+        result
+        for table_columns, cells in split_side_by_side(columns, line)
+        for result in read_results(cells, table_columns)
+    ]
+
+
+def _get_text_line(lines: list[Line], index: int, columns: list[Column]) -> Line | None:
+    """Return the line at `index` unless it is a header, a result or off the page."""
+    if not 0 <= index < len(lines):
+        return None
+    line = lines[index]
+    return None if read_header(line) is not None or _read_line(line, columns) else line
+
+
+def _find_dates(lines: list[Line], index: int) -> dict[DateKind, str]:
+    """Find the dates of one line, whose labels are beside them or directly above them."""
+    line = lines[index]
+    dates = find_labelled_dates([cell.text for cell in line])
+    for cell in line:
+        if index and DATE_PATTERN.match(cell.text):
+            for label in lines[index - 1]:
+                is_above = label.left < cell.right and cell.left < label.right
+                if is_above and not re.search(r"[0-9]", label.text) and not dates.get(DateKind.COLLECTION):
+                    if cell.text not in dates.values():
+                        dates = find_labelled_dates([label.text, cell.text]) | dates
+    return dates
+
+
+def _update_specimen(specimen: Specimen | None, line: Line) -> Specimen | None:
+    """Return the specimen that applies after `line`, which may be a heading or a label."""
+    text = join_text(line)
+    if label := _SPECIMEN_LABEL.search(text):
+        return _classify_single_specimen(label[1], specimen)
+    is_heading = len(text.split()) <= MAX_HEADING_WORD_COUNT and not text.endswith(".")
+    if not is_heading or len(line) > 2 or text[0].islower():
+        return specimen
+    if len(line) == 2 and not re.search(r"sample|specimen", text, re.IGNORECASE):
+        return specimen
+    return _classify_single_specimen(text, None if _BLOOD_PANEL.search(text) else specimen)
+
+
+def _classify_single_specimen(text: str, default: Specimen | None) -> Specimen | None:
+    """Classify `text`. One that names two specimens, such as "Serum, urine", settles nothing."""
+    specimens = {classify_specimen(word) for word in text.split()} - {None}
+    if not specimens:
+        return default
+    return specimens.pop() if len(specimens) == 1 else None
+
+
+def _find_own_specimen(line: Line, below: Line | None) -> Specimen | None:
+    """Return the specimen in the small print under a result."""
+    if below is None or below[0].height >= line[0].height:
+        return None
+    label = _SPECIMEN_LABEL.match(below[0].text)
+    return classify_specimen(label[1]) if label else None
+
+
+def _remove_repeats(results: list[TextRow]) -> list[TextRow]:
+    """Keep one of the rows that a summary page repeats."""
+    unique_results: dict[tuple[object, ...], TextRow] = {}
+    for result in results:
+        key = (result.name.lower(), result.value, result.unit, result.collection_date, result.specimen)
+        unique_results.setdefault(key, result)
+    return list(unique_results.values())

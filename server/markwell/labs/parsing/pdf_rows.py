@@ -1,0 +1,186 @@
+"""Reading of one PDF line as a result, with the table's columns when it has a header."""
+
+import re
+from dataclasses import replace
+
+from markwell.biomarkers.matching import match_by_name
+from markwell.biomarkers.units import normalize_unit
+from markwell.labs.parsing.columns import ColumnRole
+from markwell.labs.parsing.csv_layouts import split_trailing_unit
+from markwell.labs.parsing.dates import DATE_PATTERN
+from markwell.labs.parsing.flags import split_flags
+from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
+from markwell.labs.parsing.pdf_headers import Column, find_column
+from markwell.labs.parsing.pdf_text import Line
+from markwell.labs.parsing.ranges import RANGE_PATTERN
+from markwell.labs.parsing.text_rows import TextRow, is_unit
+
+MAX_NAME_WORD_COUNT = 10
+MAX_UNIT_WORD_COUNT = 4
+
+_VALUE = re.compile(
+    rf"(?P<flag>[HL] |[*↑↓▲▼] ?)?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
+    rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
+    r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])(?P<suffix>.*)"
+)
+_TEXT_VALUE = re.compile(
+    r"(?:negative|positive|(?:non[- ]?)?reactive|(?:not )?detected|absent|present|trace|nil)\b",
+    re.IGNORECASE,
+)
+# Labels of interpretation tables and of the patient block, which also precede numbers.
+_NOT_A_TEST = re.compile(
+    r"(?:very |near |above |borderline )?(?:normal|optimal|desirable|borderline|high|low|"
+    r"(?:in)?sufficien\w+|deficien\w+|toxic\w*|(?:non|pre)?[- ]?diabet\w+|(?:fe)?males?|adults?|"
+    r"age|page|phone|tel|fax|ref\w*|range|stage|goal|target|note|comments?)\b"
+    r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|with(?! \w+$)|between|may)\b",
+    re.IGNORECASE,
+)
+_SKIPPED_ROLES = {ColumnRole.IGNORED, ColumnRole.CODE, ColumnRole.SPECIMEN, ColumnRole.CATEGORY}
+_DATE_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE}
+
+
+def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
+    """Return the results in `line`: several when the table has a value column for each date.
+
+    A result has an empty name when its name is wrapped onto the adjacent lines.
+    """
+    results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
+    if not results and not _has_previous_value_only(line, columns):
+        results = _read_by_order(line)
+    return [result for result in results if _is_plausible_name(result.name)]
+
+
+def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:
+    cells = [(find_column(columns, cell), cell.text.lstrip(": ")) for cell in line]
+    values = [
+        (index, column, text)
+        for index, (column, text) in enumerate(cells)
+        if column.role is ColumnRole.VALUE and (_VALUE.match(text) or _TEXT_VALUE.match(text))
+    ]
+    if not values:
+        return []
+    name_parts, details, bounds, date = [], [], [], ""
+    value_indexes = [index for index, _, _ in values]
+    for index, (column, text) in enumerate(cells):
+        if column.role in _DATE_ROLES and DATE_PATTERN.search(text):
+            date = text
+        elif column.role in (ColumnRole.RANGE_LOW, ColumnRole.RANGE_HIGH):
+            bounds.append(text)
+        elif index in value_indexes or (index and column.role in _SKIPPED_ROLES):
+            continue
+        elif index < value_indexes[0] and _is_name_cell(column, text, index):
+            name_parts.append(text)
+        else:
+            details.append(text)
+    details.append(" to ".join(bounds) if len(bounds) == 2 else "")
+
+    is_dated = all(column.date for _, column, _ in values)
+    results = [
+        replace(_build_result(name_parts, text, details), collection_date=column.date or date)
+        for _, column, text in (values if is_dated else values[:1])
+    ]
+    return [result for result in results if _has_evidence(result, is_in_value_column=True)]
+
+
+def _is_name_cell(column: Column, text: str, index: int) -> bool:
+    if column.role in (ColumnRole.UNIT, ColumnRole.RANGE, ColumnRole.FLAG):
+        return index == 0 and not is_unit(text)
+    return index == 0 or bool(split_flags(text)[1])
+
+
+def _has_previous_value_only(line: Line, columns: list[Column]) -> bool:
+    """Tell whether the first number in `line` is in a column that is never the result."""
+    first_number = next((cell for cell in line[1:] if _VALUE.match(cell.text)), None)
+    if not columns or first_number is None:
+        return False
+    return find_column(columns, first_number).role in (ColumnRole.IGNORED, ColumnRole.RANGE)
+
+
+def _read_by_order(line: Line) -> list[TextRow]:
+    """Read "name, value, then unit and range in any order", at the first number that fits."""
+    text = " \t".join(cell.text for cell in line)
+    for boundary in re.finditer(r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])", text):
+        name, remainder = text[: boundary.start()], text[boundary.end() :]
+        value, *details = remainder.split(" \t")
+        if re.search(r"(?:\t|: )[0-9<>]|[-–<>=]$", name):
+            break
+        if _VALUE.match(value):
+            result = _build_result(name.split(" \t"), value, details)
+            is_separated = boundary[0] != " " or name.endswith(":")
+            if _has_evidence(result, is_in_value_column=False) and (
+                (is_separated and len(line) > 2) or _is_unit_first(result, remainder)
+            ):
+                return [result]
+    return []
+
+
+def _is_unit_first(result: TextRow, remainder: str) -> bool:
+    """Tell whether only flags or a range separate the value from its unit, unlike in prose."""
+    match = _VALUE.match(" ".join(remainder.split()))
+    suffix = RANGE_PATTERN.sub(" ", match["suffix"]) if match else ""
+    return bool(result.unit) and split_flags(suffix)[1].lstrip("([ )]").startswith(result.unit)
+
+
+def _build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
+    name_parts = [part for part in name_parts if re.search("[A-Za-z]", part)]
+    name, name_unit = split_trailing_unit(_clean_name(name_parts))
+    match = _VALUE.match(value_text)
+    if match is None:
+        return TextRow(name=name, value=value_text)
+    details = [detail for detail in (match["suffix"].strip(), *details) if detail]
+    details = [DATE_PATTERN.sub("", detail) for detail in details]
+    unit = next(filter(None, map(_find_unit, details)), name_unit)
+    ranges = [detail for detail in details if RANGE_PATTERN.search(detail)]
+    flag_cells = [detail.replace(unit, " ") for detail in details if detail not in ranges]
+    reference_range = ranges[0].replace(unit, " ") if ranges and unit else "".join(ranges[:1])
+    return TextRow(
+        name=name,
+        value=match["value"],
+        unit=unit,
+        # A flag that shares the range's cell is not a label of the range.
+        reference_range=re.sub(r"^\W*(?:high|low|borderline) (?!:)", "", reference_range.strip(), flags=re.I),
+        flag=" ".join([match["flag"] or "", *(cell for cell in flag_cells if len(cell.split()) < 4)]),
+    )
+
+
+def _clean_name(parts: list[str]) -> str:
+    """Join the cells of a name. A translation or method in a later cell is dropped if need be."""
+    name = " ".join(parts)
+    if len(parts) > 1 and not match_by_name(name) and not name.isascii():
+        name = parts[0]
+    name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·] ?)", "", name)
+    return name.rstrip(" :*†‡=.")
+
+
+def _find_unit(text: str) -> str:
+    """Return the first run of words in `text` that is a unit, preferring a known one."""
+    words = re.sub(r"[\[\]]|\((?=\D)|\)(?!\S)|\($", " ", RANGE_PATTERN.sub(" ", text)).split()
+    for start in range(len(words)):
+        for end in range(min(len(words), start + MAX_UNIT_WORD_COUNT), start, -1):
+            candidate = " ".join(words[start:end]).strip("(,;")
+            flags, _ = split_flags(f"{words[start]} {words[end - 1]}")
+            if not flags and not candidate.isdigit() and normalize_unit(candidate):
+                return candidate
+        if is_unit(words[start]):
+            return words[start]
+    return ""
+
+
+def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
+    """Tell whether `result` has enough of a result's parts to rule out prose and addresses."""
+    is_known = match_by_name(result.name, result.unit) is not None
+    has_unit, has_range = bool(result.unit), bool(result.reference_range)
+    if _TEXT_VALUE.match(result.value):
+        return bool(result.name)
+    if result.value[0] in "<>≤≥":
+        # Without these, "LDL <100 mg/dL" is more likely a target than a result.
+        return has_range or (is_in_value_column and has_unit)
+    if is_in_value_column:
+        return has_unit or has_range or is_known
+    return (has_unit and has_range) or (is_known and (has_unit or has_range))
+
+
+def _is_plausible_name(name: str) -> bool:
+    if match_by_name(name):
+        return True
+    return len(name.split()) <= MAX_NAME_WORD_COUNT and not _NOT_A_TEST.match(name)

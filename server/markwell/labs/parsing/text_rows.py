@@ -1,0 +1,135 @@
+"""Conversion of results whose fields are all text, using the conventions of the whole file."""
+
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
+
+from markwell.labs.parsing.dates import DateOrder, detect_date_order, parse_date, parse_timestamp
+from markwell.labs.parsing.flags import is_critical_flag, split_flags
+from markwell.labs.parsing.limits import (
+    MAX_NAME_LENGTH,
+    MAX_UNIT_LENGTH,
+    check_result_count,
+    clean_text,
+)
+from markwell.labs.parsing.numbers import (
+    DecimalSeparator,
+    Measurement,
+    detect_decimal_separator,
+    parse_number,
+    split_measurement,
+)
+from markwell.labs.parsing.ranges import RANGE_PATTERN, parse_range
+from markwell.labs.parsing.report import ParsedRow
+from markwell.labs.parsing.specimens import classify_specimen
+from markwell.results.observations import Observation, ResultStatus, Specimen
+
+LOINC_CODE = re.compile(r"[0-9]{1,6}-[0-9]")
+_UNIT = re.compile(
+    r"%|(?:[x×*] ?)?(?:10[\^*eE]?[0-9⁰-⁹¹²³]{1,2} ?)?[^\s0-9/:+\-–]{0,10}(?: ?/ ?[\w.^²³{}*]+){1,3}"
+    r"(?: ?m[2²])?|(?i:f[lL]|pg|ratio|index|sec(?:onds)?|s|mmhg|bpm|[imk]{0,2}u|c[um]mm?|"
+    r"femtolit(?:re|er)s?|picograms?|(?:m?gm?s?|vol) ?%|percent)"
+)
+
+
+@dataclass(frozen=True, slots=True, kw_only=True)
+class TextRow:
+    name: str
+    value: str
+    unit: str = ""
+    reference_range: str = ""
+    flag: str = ""
+    collection_date: str = ""
+    # Offered to the member when `collection_date` is absent.
+    issue_date: str = ""
+    loinc_codes: tuple[str, ...] = ()
+    specimen: Specimen | None = None
+    status: ResultStatus = ResultStatus.FINAL
+    identifier: str | None = None
+
+
+def is_unit(text: str) -> bool:
+    """Tell whether `text` has the form of a unit, whether or not a conversion is known."""
+    return _UNIT.fullmatch(text) is not None and text.lower() != "n/a"
+
+
+def convert_text_rows(rows: Sequence[TextRow], context: Iterable[str] = ()) -> list[ParsedRow]:
+    """Convert `rows`. Other dates of the file, given in `context`, help to settle date order."""
+    check_result_count(len(rows))
+    separator = detect_decimal_separator(
+        text
+        for row in rows
+        for text in (_get_number(row.value), _get_range_numbers(row.reference_range))
+    )
+    order = detect_date_order({*context, *(row.collection_date for row in rows)})
+    return [convert_text_row(row, separator, order) for row in rows]
+
+
+def convert_text_row(
+    row: TextRow, separator: DecimalSeparator | None, order: DateOrder | None = None
+) -> ParsedRow:
+    dates = parse_date(row.collection_date, order)
+    observation = Observation(
+        name=clean_text(row.name, MAX_NAME_LENGTH),
+        loinc_codes=row.loinc_codes,
+        specimen=resolve_specimen(row.name, row.specimen),
+        raw_value=clean_text(row.value),
+        raw_unit=clean_text(row.unit, MAX_UNIT_LENGTH) or None,
+        lab_range=parse_range(clean_text(row.reference_range), separator),
+        is_lab_critical=is_critical_flag(row.flag),
+        status=row.status,
+        identifier=row.identifier,
+        collected_on=dates[0] if len(dates) == 1 else None,
+        collected_at=parse_timestamp(row.collection_date),
+    )
+    observation, value_options = read_value(observation, separator)
+    date_options = () if len(dates) == 1 else dates or parse_date(row.issue_date, order)
+    return ParsedRow(observation, value_options, date_options)
+
+
+def resolve_specimen(name: str, stated_specimen: Specimen | None) -> Specimen | None:
+    """Return the specimen of a test. A name such as "Urine glucose" overrides its panel's."""
+    named_specimen = classify_specimen(name)
+    if named_specimen in (Specimen.URINE, Specimen.OTHER):
+        return named_specimen
+    return stated_specimen
+
+
+def read_value(
+    observation: Observation, separator: DecimalSeparator | None
+) -> tuple[Observation, tuple[float, ...]]:
+    """Fill in the number or the text that `raw_value` holds, and return any competing readings."""
+    measurement = split_numeric_value(observation.raw_value)
+    readings = parse_number(measurement.number, separator) if measurement else ()
+    if measurement is None or not readings:
+        return replace(observation, text_value=observation.raw_value or None), ()
+
+    flags, unit = split_flags(measurement.suffix)
+    observation = replace(
+        observation,
+        value=readings[0] if len(readings) == 1 else None,
+        comparator=measurement.comparator,
+        raw_value=f"{measurement.comparator or ''}{measurement.number}",
+        raw_unit=observation.raw_unit or unit[:MAX_UNIT_LENGTH] or None,
+        is_lab_critical=observation.is_lab_critical or is_critical_flag(flags),
+    )
+    return observation, readings if len(readings) > 1 else ()
+
+
+def split_numeric_value(text: str) -> Measurement | None:
+    """Split a number with its optional flag and unit. Return None for "1+", "1:40" or "2-5"."""
+    measurement = split_measurement(re.sub(r"^(?:[HL] |[*↑↓▲▼] ?)", "", text))
+    if measurement is None:
+        return None
+    _, unit = split_flags(measurement.suffix)
+    is_fraction = re.match(r"/ ?[0-9]", unit) is not None and not unit.startswith("/100")
+    return measurement if not unit or (is_unit(unit) and not is_fraction) else None
+
+
+def _get_number(value: str) -> str:
+    measurement = split_numeric_value(clean_text(value))
+    return measurement.number if measurement else ""
+
+
+def _get_range_numbers(text: str) -> str:
+    return " ".join(match[0] for match in RANGE_PATTERN.finditer(clean_text(text)))
