@@ -84,7 +84,11 @@ def split_trailing_unit(text: str) -> tuple[str, str]:
 
 
 def _is_date_heading(cell: str) -> bool:
-    return not cell.isdigit() and bool(parse_date(cell)) and classify_heading(cell) is not ColumnRole.BIRTH_DATE
+    return (
+        not cell.isdigit()
+        and bool(parse_date(cell))
+        and classify_heading(cell) is not ColumnRole.BIRTH_DATE
+    )
 
 
 def _read_result_row(header: Header, row: list[str]) -> list[TextRow]:

@@ -56,9 +56,7 @@ class ResourceIndex:
         )
         return entry if entry and isinstance(entry.resource, model) else None
 
-    def _add_node(
-        self, node: object, full_url: object = None
-    ) -> None:
+    def _add_node(self, node: object, full_url: object = None) -> None:
         """Add the resources in `node`: a resource, a bundle, a bundle entry or any wrapper."""
         if isinstance(node, list):
             for item in node:

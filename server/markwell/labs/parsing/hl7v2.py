@@ -54,7 +54,9 @@ def parse_hl7(text: str) -> ParsedReport:
         if _get_field(result, 2) not in _ATTACHMENT_TYPES
     ]
     attachments = (
-        decode_pdf(_get_field(result, 5, 5)) for _, result in results if _get_field(result, 2) == "ED"
+        decode_pdf(_get_field(result, 5, 5))
+        for _, result in results
+        if _get_field(result, 2) == "ED"
     )
     references = (clean_text(_get_field(item, 2)) for item in _filter(segments, "ORC", "OBR"))
     lab_names = (_get_field(header, 4) for header in _filter(segments, "MSH"))

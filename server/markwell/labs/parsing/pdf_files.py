@@ -100,7 +100,11 @@ def _find_dates(lines: list[Line], index: int) -> dict[DateKind, str]:
         if index and DATE_PATTERN.match(cell.text):
             for label in lines[index - 1]:
                 is_above = label.left < cell.right and cell.left < label.right
-                if is_above and not re.search(r"[0-9]", label.text) and not dates.get(DateKind.COLLECTION):
+                if (
+                    is_above
+                    and not re.search(r"[0-9]", label.text)
+                    and not dates.get(DateKind.COLLECTION)
+                ):
                     if cell.text not in dates.values():
                         dates = find_labelled_dates([label.text, cell.text]) | dates
     return dates
@@ -139,6 +143,12 @@ def _remove_repeats(results: list[TextRow]) -> list[TextRow]:
     """Keep one of the rows that a summary page repeats."""
     unique_results: dict[tuple[object, ...], TextRow] = {}
     for result in results:
-        key = (result.name.lower(), result.value, result.unit, result.collection_date, result.specimen)
+        key = (
+            result.name.lower(),
+            result.value,
+            result.unit,
+            result.collection_date,
+            result.specimen,
+        )
         unique_results.setdefault(key, result)
     return list(unique_results.values())

@@ -99,7 +99,9 @@ def _has_previous_value_only(line: Line, columns: list[Column]) -> bool:
 def _read_by_order(line: Line) -> list[TextRow]:
     """Read "name, value, then unit and range in any order", at the first number that fits."""
     text = " \t".join(cell.text for cell in line)
-    for boundary in re.finditer(r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])", text):
+    for boundary in re.finditer(
+        r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])", text
+    ):
         name, remainder = text[: boundary.start()], text[boundary.end() :]
         value, *details = remainder.split(" \t")
         if re.search(r"(?:\t|: )[0-9<>]|[-–<>=]$", name):
@@ -138,8 +140,12 @@ def _build_result(name_parts: list[str], value_text: str, details: list[str]) ->
         value=match["value"],
         unit=unit,
         # A flag that shares the range's cell is not a label of the range.
-        reference_range=re.sub(r"^\W*(?:high|low|borderline) (?!:)", "", reference_range.strip(), flags=re.I),
-        flag=" ".join([match["flag"] or "", *(cell for cell in flag_cells if len(cell.split()) < 4)]),
+        reference_range=re.sub(
+            r"^\W*(?:high|low|borderline) (?!:)", "", reference_range.strip(), flags=re.I
+        ),
+        flag=" ".join(
+            [match["flag"] or "", *(cell for cell in flag_cells if len(cell.split()) < 4)]
+        ),
     )
 
 
