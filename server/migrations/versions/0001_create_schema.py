@@ -41,6 +41,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "daily_metrics",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("oura", "whoop", "polar", name="provider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sleep_min", sa.Integer(), nullable=True),
+        sa.Column("recovery_score", sa.Integer(), nullable=True),
+        sa.Column("recharge_level", sa.Integer(), nullable=True),
+        sa.Column("steps", sa.Integer(), nullable=True),
+        sa.Column("resting_hr", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_metrics_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day", "source", name=op.f("pk_daily_metrics")),
+    )
+    op.create_table(
         "focus_areas",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -344,9 +363,88 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "wearable_authorizations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("oura", "whoop", "polar", name="provider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("return_url", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=True),
+        sa.Column("ticket_digest", sa.Text(), nullable=True),
+        sa.Column("encrypted_code", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_wearable_authorizations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "provider", name=op.f("pk_wearable_authorizations")),
+        sa.UniqueConstraint("state", name=op.f("uq_wearable_authorizations_state")),
+        sa.UniqueConstraint("ticket_digest", name=op.f("uq_wearable_authorizations_ticket_digest")),
+    )
+    op.create_table(
+        "wearable_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("oura", "whoop", "polar", name="provider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("linked", "error", "unlinked", name="linkstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "sync_error",
+            sa.Enum(
+                "authorization_expired",
+                "access_denied",
+                "provider_unavailable",
+                "rate_limited",
+                name="syncerror",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("encrypted_tokens", sa.Text(), nullable=False),
+        sa.Column("clinician_consent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unlinked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_sync_pending", sa.Boolean(), nullable=False),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wearable_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wearable_links")),
+    )
+    op.create_index(
+        op.f("ix_wearable_links_next_attempt_at"),
+        "wearable_links",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wearable_links_user_id_provider"),
+        "wearable_links",
+        ["user_id", "provider"],
+        unique=True,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_wearable_links_user_id_provider"), table_name="wearable_links")
+    op.drop_index(op.f("ix_wearable_links_next_attempt_at"), table_name="wearable_links")
+    op.drop_table("wearable_links")
+    op.drop_table("wearable_authorizations")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
@@ -359,6 +457,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
     op.drop_table("identities")
     op.drop_table("focus_areas")
+    op.drop_table("daily_metrics")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_address_digest"), table_name="sign_in_codes")
