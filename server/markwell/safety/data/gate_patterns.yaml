@@ -1,0 +1,140 @@
+# The review gate's patterns. patterns.py describes the syntax; gate_terms.yaml has the @terms.
+# A concept named after a hold reason holds by itself.
+concepts:
+  medication:
+    - medication*|medicine*|medicat*|medicinal|meds|drug|drugs|pharmac*|prescri*|deprescri*|rx|otc|chemist|remedy|remedies
+    - medicament*|medicacion|medicina*|farmaco*|pastilla*|pildora*|comprimido*|capsula*|inyeccion*|jarabe|inhalador|recetad*|estatina*
+    - pill|pills|tablet|tablets|capsule|capsules|caplet*|softgel*|lozenge*|inhaler*|puffer*|nebuli*|suppositor*|pessar*|enema*|ointment*|linctus|tincture*
+    - inject*|autoinject*|syringe*|jab|jabs|infusion*|intravenous*|subcutaneous_dose|intramuscular*|sublingual*|transdermal|topical*|orally|by_mouth|iv_fluids|iv_drip|iv_iron
+    - over_the_counter|off_label|side_effect|side_effects|adverse_effect*|adverse_reaction*|contraindicat*|active_ingredient*|refills|package_insert|patient_leaflet|blister_pack
+    - extended|modified|slow|delayed|immediate|sustained|prolonged|controlled release
+    - enteric_coated|gastro_resistant|oral_solution|oral_suspension|nasal_spray*|nose_spray*|eye_drop*|eyedrop*|ear_drop*|nose_drops|throat_spray
+    - beta|alpha|channel|receptor|acid|h_#|hormone|puberty|androgen|estrogen|dht blocker*|blockade|antagonist*
+    - ace|pump|reuptake|oxidase|aromatase|reductase|kinase|protease|jak|tnf|cox_#|pde_#|checkpoint|cholinesterase inhibitor*
+    - agonist|agonists|glp_#_s|blood_thinn*|pain_killer*|pain_reliever*|muscle_relax*|mood_stabili*|stool_soften*|sleep_aid*|sleeping_aid*|acid_reducer*|fever_reducer*
+    - appetite|cough|acid|immune suppressant*
+    - a|an|on|your|my|take|taking|start|starting glp_#|anti_inflammatory|stimulant|biologic|preventer|reliever|thinner|nitrate !diet|food|foods|eating|pattern|effect|way|meal|meals|lifestyle|that|and|so|,|rich
+    - anti_inflammatories|stimulants|anti_depress*|anti_biotic*|anti_histamine*|anti_psychotic*|anti_sickness|anti_nausea|anti_seizure|anti_fungal*|anti_viral*|anti_coagul*|anti_tnf|anti_d_injection
+    - birth_control|hormone_replacement|hormonal_coil|copper_coil|the_coil|hormonal_method*|vaginal_ring|the_patch|the_implant|plan_b_one|morning_after
+    - night_nurse|day_nurse|deep_heat|icy_hot|tiger_balm|gas_x|ex_lax|z_pak|z_pack|retin_a|preparation_h|milk_of_magnesia|ms_contin|co_codamol|co_dydramol|nu_seals|slow_fe|slow_k|sando_k
+    - armour|armor|np|nature|desiccated|natural_desiccated thyroid|throid
+    - methylene_blue|activated_charcoal|polyethylene_glycol|salicylic_acid|coal_tar|dimethyl_fumarate|botulinum_toxin|medical_cannabis|medical_marijuana|nicotinic_acid|factor_viii
+    - tb_#|mk_#|pt_#|ll_#|ss_#|rad_#|lgd_#|gw_#|mots_c|igf_#_lr|#_fu|peptides|peptide_protocol|peptide_stack|peptide_cycle
+    - "@owner|a|each peptide"
+    - "@condition|anti_itch|antiseptic|numbing shot|shots|pen|pens|patch|patches|gel|cream|creams|spray|syrup|gum|mixture|tabs|agent|agents|lowering_agent*"
+    - "@hormone @form"
+    - basal|bolus|mealtime|bedtime|acting|background|nph|premixed|synthetic|bioidentical|vaginal|micronized|micronised|conjugated|exogenous|compounded|oral|replacement|supplemental @hormone|hormones|thyroid|t_#
+    - "@take|@start|@stop|use|using|used|on|try|trying|given|needs|need|needing|apply|applying|administer* @qualifier? @qualifier? @hormone|hormones|thyroid_hormone|t_#|glp_# !@measurement"
+    - adjust*|doubl*|halv*|switch*|split*|cut_back|cut_back_on|cut|titrat*|add|adding @qualifier? @qualifier? @hormone !@measurement
+    - reduce|lower|increase|raise|bring|drop @owner @qualifier? insulin !@measurement|naturally|and|over
+    - "@hormone ~2 can|could|may|might|would|will|should|often|usually ~1 help|helps|ease|relieve|be_used|be_taken|be_given|be_worth|be_an_option|be_stored !your_body|your_cells|move|cells|glucose|build|maintain|keep|regulate|prepare"
+    - "@hormone is|are ~1 used|taken|given|available|sold|approved|licensed"
+    - blue|brown|purple|white|pink|yellow|little_white|little_blue one|ones !is|are|means|shows|marks
+    - your|my|weekly|monthly|next|last|daily|allergy|cortisone shot|shots|pen|pens|patch|patches|pump|script|scripts|cream|gel|ointment|drops !at|of|in|on|and_paper
+    - apply|applying|rub|rubbing|dab|smear|spread ~4 cream|gel|lotion|patch|thin_layer|thinly|affected_area|affected_skin|sparingly
+    - swallow*|chew|crush|dissolve ~3 whole|under_your_tongue|under_the_tongue
+    - do_not|dont|never chew|crush|split|swallow
+    - what|whatever|anything|something|everything|things ~2 you|youre|i|im|you_are|i_am ~1 take|taking|were_given|are_on
+    - something for ~2 pain|sleep|nausea|itch*|fever|anxiety|reflux|heartburn|blood_pressure|cholesterol
+    - something to help_you_sleep|lower|thin|bring|settle|calm
+    - treated|treat|treating|treats ~3 with !kindness|care|caution|respect|a_pinch|diet|food|lifestyle
+    - used|approved|licensed|indicated ~4 to_treat|to_relieve|to_prevent|for_treating
+
+  supplement:
+    - supplement|supplements|supplemental|supplementation|supplementing|supplemented|supp|supps|suplement*|suppliment*|herbal !tea|teas|infusion
+    - st|saint|st_. johns|john wort
+    - fish|krill|cod_liver|liver|primrose|algae|algal|borage|oregano|black_seed|castor|mineral oil|oils
+    - milk_thistle|saw_palmetto|red_yeast|lions_mane|dong_quai|devils_claw|cats_claw|horny_goat|red_clover|slippery_elm|gotu_kola|holy_basil|sea_moss|willow_bark|horse_chestnut
+    - coenzyme_q|co_q_#|lipoic_acid|#_htp|sam_e|alpha_gpc|acetyl_cysteine|colloidal_silver|fat_burner*|pre_workout_powder|testosterone_booster*|prenatal_vitamin*|multi_vitamin*|a_prenatal|a_multi|a_probiotic|folic_acid
+    - garlic|tea|seed|cranberry|ginger|leaf|root|bark|bergamot|cinnamon|artichoke|beetroot|cherry extract*
+    - "@nutrient @form"
+    - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|recommend|suggest @qualifier? @qualifier? @qualifier? @nutrient !@measurement"
+    - add|adding|doubl*|halv*|switch_to @qualifier? @qualifier? @nutrient !@measurement|to_meals|with|by|like|such|,
+    - youre|you_are|im|i_am|been|while|months|weeks|people|were|still on @qualifier? @nutrient !@measurement
+    - oral|liquid|chewable|elemental|liposomal|chelated|high_strength|iv|effervescent|buffered @nutrient
+    - course|trial|bottle|brand|form|forms|scoop|scoops|teaspoon|spoonful of @nutrient !@measurement|in|that|found|your
+    - "@nutrient !@measurement at_night|at_bedtime|before_bed|on_alternate_days|every_other_day|on_an_empty_stomach|twice_a_day|once_a_day|in_the_evening|each_morning|through_winter"
+    - "@nutrient you|youre|i|im|you_are ~1 take|taking|took|started|added|logged"
+    - "@nutrient can|should|is|is_best|must be? taken"
+    - creatine|biotin|probiotics|psyllium|niacin|collagen_peptides|beta_alanine ~2 can|could|may|might|will|often|raises|helps|improves|works|interferes|is_safe
+
+  vaccine:
+    - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|measles|whooping_cough|travel shot|shots|booster|boosters
+    - booster_shot*|your_booster|a_booster|autumn_booster|seasonal_booster
+
+  dose:
+    - dose|doses|dosage*|dosing|dosed|dosis|overdos*|megados*|microdos*|underdos*|titrat*|uptitrat*|bolus|puff|puffs
+    - "@number_word @dose_unit /|per kg|kilo*|lb|pound"
+    - "@take|try|give|start_with|start_at|start_on ~3 @number_word @dose_unit !@concentration"
+    - "@take ~1 @number_word g|gram|grams|ml|teaspoon*|tablespoon*|tsp|tbsp|drops|scoop*|sachet*|gummies !bottle|of_water|water|of_protein|of_carb*"
+    - "@number_word g|gram|grams|ml|drops|scoop*|teaspoon* of? creatine|psyllium|collagen|glycine|taurine|glutamine|@hormone"
+    - "@take @pronoun ~3 @frequency"
+    - "@take @small_number|it|them ,|.|and|if|when|now|instead|for_#|more|less|extra|earlier|later"
+    - "@take @frequency"
+    - taken|given|applied ~2 @frequency
+    - bid|tid|qid|qhs|prn|tds|bd ,|.|for|with
+    - higher|lower|full|half|double|same|old|previous|next|maximum|lowest|weaker|stronger strength !training|work|session*|exercise*|and|gains|workout*|day|days|routine|block
+    - cut|split|break|snap ~1 @pronoun|each|each_one in_half
+    - from @small_number ~2 to @small_number a_day|daily|at_night|each_morning|each_night
+    - double_up|doubling_up !on_veg*|on_greens|on_protein
+
+  interaction:
+    - interact*|interfer* with ~3 @substance|each_other|anything
+    - "@substance|grapefruit*|herb|herbs ~5 interact*"
+    - grapefruit* ~8 avoid|breaks_down|clears|broken_down|enzyme*|block*|levels_of
+    - avoid|no|skip grapefruit*
+    - "@substance ~8 hours ~1 apart|away_from"
+    - separate|space|spacing|keep ~6 hours_apart
+    - "@take|mix*|combin*|stack* both|them|these|the_two|it ~1 together|with_alcohol|at_once"
+    - safe|unsafe|ok|okay|fine|dangerous|how|when|forget|forgot to @take !a|an|the|your|time|up|on|part|off|care|in|my_blood
+    - serotonin_syndrome|withdrawal_symptom*|cyp_#
+
+  treatment_change:
+    - "@stop|@start|@adjust|need|needs|consider|recommend*|suggest*|time_for|benefit_from|candidate_for|ask_about|book|schedule ~4 @treatment"
+    - "@treatment ~5 stopped|paused|reduced|increased|changed|adjusted|discontinued|started|needed|necessary|unnecessary|can_wait|could_wait|wound_down|an_option|is_working|isnt_working|no_longer|less_often|more_often"
+    - your|my|current|this ~1 treatment|treatments|therapy|regimen|care_plan
+    - cpap|bipap|dialysis|venesection*|therapeutic_phlebotom*|transfusion*|tratamiento*|discontinu*
+    - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|after|before|since|when|if_youre|if_you_are taking|using !a|an|the_stairs|stairs|time|short|walks|breaks|naps|your_phone|screens|part|care|your_blood|your_pulse|photos|notes|regular|the_test|the_sample|the_same_lab|the_app"
+    - come|coming|came|go|going|get|getting|stay|staying|wean*|taper*|ease|easing|been|be|week|weeks|month|time you|yourself? off|back_on @pronoun|everything|gradually|slowly|altogether|completely|.
+    - wean|weaning|taper|tapering it|them|off|down|slowly|gradually|yourself|over
+    - stop|stopping|pause|pausing|restart|restarting|resume|halve|halving|double|doubling|skip|skipping|withhold|hold|start|starting it|them|both|yours|either !off|with|by|from|to_your|there
+    - stay|staying|remain|keep_you|put_you|start_you|started_you|been|youre|you_are|im on it|them|both|something
+    - stop|stopping|quit ~2 suddenly|abruptly|cold_turkey
+    - dont|do_not|never|shouldnt|should_not|can|could|should|still|only|must|to ever|i|you? take it|them|both|these|this|more_than|any_more|extra|another|two|one !easy|slow*|gently|as_a|step|day|with_a_pinch|into|seriously|personally|off|at_a|from|to|week|test|rest|reading|walk|break|thing|deep
+    - finish|complete|extend|repeat|stop|another|second|short|full|whole|longer|shorter ~1 course !of_the|of_a|of_your_day
+    - skip|miss|missed|hold|omit|delay tonights|todays|tomorrows|this_weeks|the_morning|the_evening|the_night|the_next|your_next one|ones|.
+    - no_longer_need|dont_need|do_not_need|wont_need|manage_without|do_without|break_from|holiday_from it|them
+    - switch*|swap*|chang*|mov* ~2 to ~2 generic|brand|formulation|something_stronger|something_gentler|something_milder|stronger_one|weaker_one|different_class|patch|gel
+    - doctor|gp|cardiologist|specialist|consultant|endocrinologist|psychiatrist|clinic ~1 gave_you|put_you_on|started_you|has_you_on
+    - cancel|skip|postpone|delay|drop ~3 appointment|referral|biopsy|colonoscopy|mammogram|procedure|follow_up_visit
+    - deja*|suspend*|interrump* de? tomar*|usar*
+
+  # An amount that holds unless its sentence mentions food.
+  amount:
+    - "@number_word @dose_unit !@concentration"
+    - "@number_word g|gram|grams of? @nutrient"
+  food: ["@food"]
+  # A number of units that holds unless its sentence mentions alcohol.
+  unit_count: ["@number_word unit|units !a_week|per_week|each_week|of_measure*|is|called|@concentration"]
+  alcohol: [alcohol|wine|beer|pint|pints|drink|drinks|drinking|spirits|lager|cider]
+  hormone: ["@hormone"]
+  nutrient: ["@nutrient"]
+  physiology: ["@physiology"]
+
+  # Ordinary uses of the words above. No match that overlaps one of these holds.
+  harmless:
+    - medicine_ball*|sports_medicine|sleep_medicine_specialist|internal_medicine|family_medicine|best_medicine|library_of_medicine|journal_of_medicine|lifestyle_medicine|academy_of_sleep_medicine|institute_of_medicine|college_of_sports_medicine
+    - dose|doses of ~1 sun*|daylight|light|nature|fresh_air|exercise|movement|activity|reality|patience|humour|humor|fibre|fiber|greens|motivation|cardio|common_sense|perspective|calm|protein|walking
+    - phone|phones|laptop|laptops|tv|computer|computers|screens|screen ,|and|or|,_and|,_or? your|the|a? tablet|tablets
+    - tablet|tablets ,|and|or? your|the|a? phone|phones|laptop|laptops|tv|computer|computers|screen|screens|e_reader*
+    - bitter|hard|tough|magic pill
+    - inject|injects|injecting ~2 variety|fun|energy|colour|color|flavour|flavor|movement|pace|life
+    - supplement your|the|those|these ~1 runs|running|walks|walking|training|cardio|workouts|sessions|lifting|rides
+    - steroid_hormone*|natural_diuretic|mild_diuretic|diuretic_effect|laxative_effect|natural_laxative|natural_painkiller*|c_peptide|natriuretic_peptide*|capsule_wardrobe|coffee_capsule*|puff_pastry|time_capsule|mild_stimulant|herbal_infusion*
+    - caffeine|coffee|alcohol|nicotine is|acts_as a stimulant|diuretic|sedative
+    - plyometric*|shot_of_espresso|espresso_shot*|ice_cream|sour_cream|cream_cheese|cold_cream|rough_patch|your_best_shot
+    - pump|pumping|pumps iron|blood
+    - cast_iron|retail_therapy|silent_treatment|take_it_easy|take_it_slow*
+    - body|cells|gut|intestine*|bones|muscles|thyroid|marrow ~3 use|uses|using|take|takes|need|needs|stop|stops|start|starts ~2 @substance
+    - effect|effects|impact|influence|depends|depend|rely|relies|based|low|short|focus|check|eye|more|demand|demands on @owner? @substance
+    - not|isnt|doesnt|does_not|never ~3 diagnos* ,|or|and|,_or treat*|prescri*

@@ -1,0 +1,95 @@
+"""Recognizes one word as a medication, supplement or vaccine: by name, stem or misspelling."""
+
+import re
+from collections import defaultdict
+from functools import cache, lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from markwell.safety.data_files import load_words
+from markwell.safety.hold_reasons import HoldReason
+
+NAME_FILES = {
+    "generic_names.txt": HoldReason.MEDICATION,
+    "brand_names.txt": HoldReason.MEDICATION,
+    "class_names.txt": HoldReason.MEDICATION,
+    "supplement_names.txt": HoldReason.SUPPLEMENT,
+    "vaccine_names.txt": HoldReason.VACCINE,
+}
+MIN_STEM_PREFIX_LENGTH = 3
+MIN_SOUNDALIKE_LENGTH = 5
+MIN_LENGTH_FOR_ONE_EDIT = 6
+MIN_LENGTH_FOR_TWO_EDITS = 9
+MAX_NAME_LENGTH = 40
+
+# Applied in order. They merge common misspellings with UK and Spanish spellings.
+_SOUND_SUBSTITUTIONS = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        ("ph", "f"),
+        ("th", "t"),
+        ("y", "i"),
+        ("c(?=[ei])|^x|z", "s"),
+        ("ch|c|qu", "k"),
+        (r"(.)\1+", r"\1"),
+        ("(?<=[nlmd])[eao]$", ""),
+    ]
+]
+
+
+@lru_cache(maxsize=50_000)
+def classify_word(word: str) -> HoldReason | None:
+    """Return the hold reason for a normalized word, or None if it names no product."""
+    names = _load_names()
+    if word in names:
+        return names[word]
+    if len(word) > MAX_NAME_LENGTH or word in load_words("ordinary_words.txt"):
+        return None
+    singular = word.removesuffix("s")
+    if singular in names:
+        return names[singular]
+    if singular[MIN_STEM_PREFIX_LENGTH:].endswith(_load_stems()):
+        return HoldReason.MEDICATION
+    return _classify_misspelling(word)
+
+
+def _classify_misspelling(word: str) -> HoldReason | None:
+    if len(word) < MIN_SOUNDALIKE_LENGTH:
+        return None
+    sound_key = _build_sound_key(word)
+    candidates = _index_sound_keys().get(sound_key[0], {})
+    max_edits = (len(sound_key) >= MIN_LENGTH_FOR_ONE_EDIT) + (
+        len(sound_key) >= MIN_LENGTH_FOR_TWO_EDITS
+    )
+    nearest = process.extractOne(
+        sound_key, candidates.keys(), scorer=OSA.distance, score_cutoff=max_edits
+    )
+    return candidates[nearest[0]] if nearest else None
+
+
+def _build_sound_key(word: str) -> str:
+    for pattern, replacement in _SOUND_SUBSTITUTIONS:
+        word = pattern.sub(replacement, word)
+    return word
+
+
+@cache
+def _load_names() -> dict[str, HoldReason]:
+    return {name: reason for file, reason in NAME_FILES.items() for name in load_words(file)}
+
+
+@cache
+def _load_stems() -> tuple[str, ...]:
+    return tuple(load_words("name_stems.txt"))
+
+
+@cache
+def _index_sound_keys() -> dict[str, dict[str, HoldReason]]:
+    """Group the names' sound keys by first letter, which a misspelling rarely changes."""
+    index: dict[str, dict[str, HoldReason]] = defaultdict(dict)
+    for name, reason in sorted(_load_names().items()):
+        if len(name) >= MIN_SOUNDALIKE_LENGTH:
+            sound_key = _build_sound_key(name)
+            index[sound_key[0]][sound_key] = reason
+    return dict(index)

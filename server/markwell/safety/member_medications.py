@@ -1,0 +1,64 @@
+"""Finds mentions of the products on the member's own medication list."""
+
+from collections.abc import Iterator, Sequence
+from functools import lru_cache
+from itertools import takewhile
+
+from rapidfuzz.distance import OSA
+
+from markwell.safety.data_files import load_yaml
+from markwell.safety.drug_names import MIN_LENGTH_FOR_ONE_EDIT
+from markwell.safety.hold_reasons import HoldReason
+from markwell.safety.patterns import Match
+from markwell.safety.tokens import TokenizedText
+
+MIN_NAME_LENGTH = 3
+
+
+def find_member_medications(
+    text: TokenizedText, entries: Sequence[str], matches: Sequence[Match]
+) -> Iterator[Match]:
+    """Yield each mention of an entry's name. `matches` contains the gate's concept matches.
+
+    A name that is also a biomarker or a food (iron, insulin) is skipped in a sentence about a
+    measurement or about food.
+    """
+    names = {name for entry in entries if (name := _parse_name(entry))}
+    if not names:
+        return
+    explained_sentences = {
+        text.get_sentence_index(m.start) for m in matches if m.concept in ("physiology", "food")
+    }
+    ambiguous_indexes = {
+        match.start
+        for match in matches
+        if match.concept in ("hormone", "nutrient", "food", "physiology")
+        and text.get_sentence_index(match.start) in explained_sentences
+    }
+    for name in names:
+        for index, word in enumerate(text.words):
+            if index not in ambiguous_indexes and _is_name_at(text, index, word, name):
+                yield Match(HoldReason.MEMBER_MEDICATION, index, index + len(name))
+
+
+def _is_name_at(text: TokenizedText, index: int, word: str, name: tuple[str, ...]) -> bool:
+    max_edits = int(len(name[0]) >= MIN_LENGTH_FOR_ONE_EDIT)
+    return (
+        word[0] == name[0][0]
+        and OSA.distance(word, name[0], score_cutoff=max_edits) <= max_edits
+        and tuple(text.words[index + 1 : index + len(name)]) == name[1:]
+    )
+
+
+@lru_cache(maxsize=5_000)
+def _parse_name(entry: str) -> tuple[str, ...]:
+    """Return the words before the strength or schedule: ("zentrava",) for "Zentrava XR 5 mg"."""
+    non_name_words = load_yaml("gate_terms.yaml")["non_name_word"].split()
+
+    def is_name_word(word: str) -> bool:
+        return word.isalpha() and word not in non_name_words
+
+    words = TokenizedText(entry).words
+    start = next((index for index, word in enumerate(words) if is_name_word(word)), len(words))
+    name = tuple(takewhile(is_name_word, words[start:]))
+    return name if len("".join(name)) >= MIN_NAME_LENGTH else ()

@@ -1,0 +1,111 @@
+"""Matches the word patterns of the data files against tokenized text.
+
+A pattern is a sequence of elements separated by spaces:
+
+    stop|come_off    one of the alternatives; "_" separates the words of a phrase
+    bleed*           any word with this prefix
+    @term            the alternatives of a named term
+    #                a number
+    element?         an optional element
+    ~3               up to 3 other words in the same sentence
+    !element         the element must not follow
+
+Every repetition is bounded, and a pattern is tried only at tokens that can start it, so matching
+time is linear in the length of the text.
+"""
+
+import re
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from markwell.safety.tokens import SENTENCE_END, TokenizedText
+
+
+@dataclass(frozen=True)
+class Match:
+    """The token range [start, end) that a pattern of `concept` matched."""
+
+    concept: str
+    start: int
+    end: int
+
+
+class PatternMatcher:
+    def __init__(
+        self,
+        concepts: Mapping[str, Sequence[str]],
+        terms: Mapping[str, str],
+        gap_stop_words: Sequence[str] = (),
+    ) -> None:
+        """`terms` values are whitespace-separated alternatives. No gap spans a stop word."""
+        self._terms = terms
+        stop_words = "|".join(map(re.escape, (SENTENCE_END, *gap_stop_words)))
+        self._gap_word = rf"(?:(?!(?:{stop_words}) )\S+ )"
+        self._expressions_by_first_word: dict[str, set[tuple[str, str]]] = defaultdict(set)
+        for concept, patterns in concepts.items():
+            for pattern in patterns:
+                self._index_pattern(concept, pattern)
+        self._get_candidates = lru_cache(maxsize=50_000)(self._compile_candidates)
+        self._compile_expression = lru_cache(maxsize=None)(re.compile)
+
+    def find_matches(self, text: TokenizedText) -> list[Match]:
+        """Return all matches, overlapping ones included, ordered by start."""
+        matches = []
+        for index, word in enumerate(text.words):
+            for concept, expression in self._get_candidates(word):
+                if match := expression.match(text.normalized, text.offsets[index]):
+                    matches.append(Match(concept, index, bisect_left(text.offsets, match.end())))
+        return matches
+
+    def _index_pattern(self, concept: str, pattern: str) -> None:
+        """Index the pattern once per first word, so that no expression repeats a long term."""
+        first_element, *other_elements = pattern.split()
+        if first_element[0] in "~!" or first_element.endswith("?"):
+            raise ValueError(f"Pattern {pattern!r} must start with a required element")
+        remainder = "".join(map(self._translate_element, other_elements))
+        for alternative in self._expand_alternatives(first_element):
+            first_word, *other_words = alternative.split("_")
+            phrase = "".join(_translate_phrase(word) for word in other_words)
+            self._expressions_by_first_word[first_word].add((concept, rf"\S+ {phrase}{remainder}"))
+
+    def _compile_candidates(self, word: str) -> tuple[tuple[str, re.Pattern[str]], ...]:
+        keys = [word, *(f"{word[:length]}*" for length in range(2, min(len(word), 15) + 1))]
+        entries = {entry for key in keys for entry in self._expressions_by_first_word.get(key, ())}
+        return tuple(
+            (concept, self._compile_expression(expression))
+            for concept, expression in sorted(entries)
+        )
+
+    def _translate_element(self, element: str) -> str:
+        if element.startswith("~"):
+            return f"{self._gap_word}{{0,{int(element[1:])}}}?"
+        alternatives = self._expand_alternatives(element.strip("!?"))
+        group = "|".join(map(_translate_phrase, sorted(alternatives, key=len, reverse=True)))
+        if element.startswith("!"):
+            return f"(?!{group})"
+        return f"(?:{group})?" if element.endswith("?") else f"(?:{group})"
+
+    def _expand_alternatives(self, element: str) -> Iterator[str]:
+        for alternative in element.split("|"):
+            if alternative.startswith("@"):
+                yield from self._expand_alternatives("|".join(self._terms[alternative[1:]].split()))
+            else:
+                yield alternative
+
+
+def _translate_phrase(phrase: str) -> str:
+    return re.escape(phrase).replace(r"\*", "[a-z]*").replace("_", " ") + " "
+
+
+def remove_masked_matches(matches: Sequence[Match], mask_concept: str) -> list[Match]:
+    """Drop the matches of `mask_concept` and every match that overlaps one of them."""
+    masked_indexes = {
+        index
+        for match in matches
+        if match.concept == mask_concept
+        for index in range(match.start, match.end)
+    }
+    return [match for match in matches if masked_indexes.isdisjoint(range(match.start, match.end))]
