@@ -69,6 +69,10 @@ class Biomarker(Definition):
     aliases: tuple[str, ...] = ()
     # Names that identify this marker only with a unit of the same dimension as the key.
     aliases_by_unit: dict[str, tuple[str, ...]] = {}
+    # Specimen words that make the name another test, such as folate in whole blood.
+    excluded_specimens: tuple[str, ...] = ()
+    # Members' informal terms, for search and the advisor. They never match a lab result.
+    search_terms: tuple[str, ...] = ()
     us: DisplayUnit
     si: DisplayUnit
     # One entry per dimension other than the canonical unit's; prefixes scale without an entry.

@@ -8,12 +8,12 @@ from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.name_keys import PERCENT_TOKEN, NameKey, build_name_key, normalize_text
 from markwell.biomarkers.unit_parsing import Dimension, parse_unit
-from markwell.biomarkers.units import can_convert, normalize_unit
+from markwell.biomarkers.units import GIGA_PER_LITER_SPELLINGS, can_convert
 
 MAX_NAME_LENGTH = 200
 
 _NON_BLOOD_SPECIMEN = re.compile(
-    r"\b(urin\w*|ur|ua|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal|fa?eces|saliva\w*|semen"
+    r"\b(urin(e|es|a|ary|aire|alysis)?|ur|ua|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal|fa?eces|saliva\w*|semen"
     r"|seminal|sweat|sputum|fluid|pleural|peritoneal|synovial|ascit\w+|dialysate|swab|hair)\b"
     r"|^\s*d?u\s*-"
 )
@@ -21,8 +21,12 @@ _NON_BLOOD_SPECIMEN = re.compile(
 _NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", re.IGNORECASE)
 
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
-_SYNONYM_SEPARATOR = re.compile(r"[/,;]|\s[-–]\s")
-_OPTIONAL_TOKENS = ("total", "count")
+_SYNONYM_SEPARATOR = re.compile(r"[/,;\s–-]+")
+_OPTIONAL_TOKENS = ("total", "count", "concentration")
+
+# Labs differ by up to 1000 times for one analyte (creatinine in umol/L and mmol/L). A larger
+# difference means another test: "Albumin" in mg/L is urine, and "TG" in ng/mL is thyroglobulin.
+_MAX_MASS_SCALE_RATIO = 5000
 
 
 def match_by_loinc(loinc_code: str) -> Biomarker | None:
@@ -38,8 +42,11 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
     if len(name) > MAX_NAME_LENGTH or is_non_blood(name, unit):
         return None
     biomarker = _match_name(name, _find_dimension(unit))
-    # A percentage under the name of a concentration is a fraction of it, such as free PSA.
-    if biomarker and normalize_unit(unit) == "%" and not can_convert(biomarker, unit):
+    if biomarker is None and unit in GIGA_PER_LITER_SPELLINGS:
+        biomarker = _match_name(name, Dimension.CELL_CONCENTRATION)
+    if biomarker is None or _implies_another_test(biomarker, unit):
+        return None
+    if any(specimen in normalize_text(name) for specimen in biomarker.excluded_specimens):
         return None
     return biomarker
 
@@ -58,6 +65,18 @@ def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension
     for unit, names in biomarker.aliases_by_unit.items():
         for name in names:
             yield build_name_key(name), _find_dimension(unit)
+
+
+def _implies_another_test(biomarker: Biomarker, unit: str | None) -> bool:
+    reported_unit, canonical_unit = parse_unit(unit or ""), parse_unit(biomarker.unit)
+    if reported_unit is None or canonical_unit is None:
+        return False
+    # A percentage under the name of a concentration is a fraction of it, such as free PSA.
+    if reported_unit.dimension is Dimension.FRACTION:
+        return not can_convert(biomarker, unit)
+    if reported_unit.dimension is canonical_unit.dimension is Dimension.MASS_CONCENTRATION:
+        return canonical_unit.scale / reported_unit.scale > _MAX_MASS_SCALE_RATIO
+    return False
 
 
 @lru_cache(maxsize=4096)
@@ -99,10 +118,12 @@ def _is_consistent_remark(biomarker: Biomarker, remark: str) -> bool:
 
 
 def _match_synonym_list(name: str, dimension: Dimension | None) -> Biomarker | None:
-    """Match "ALT/SGPT": every part must name the same marker."""
-    parts = [part for part in _SYNONYM_SEPARATOR.split(name) if build_name_key(part)]
-    matches = {_match_whole_name(part, dimension) for part in parts}
-    return matches.pop() if len(matches) == 1 else None
+    """Match "ALT/SGPT" and "TSH Thyroid Stimulating Hormone": both parts name one marker."""
+    for separator in _SYNONYM_SEPARATOR.finditer(name):
+        biomarker = _match_whole_name(name[: separator.start()], dimension)
+        if biomarker and biomarker is _match_whole_name(name[separator.end() :], dimension):
+            return biomarker
+    return None
 
 
 def _look_up_key(key: NameKey, dimension: Dimension | None) -> Biomarker | None:

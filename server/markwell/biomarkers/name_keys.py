@@ -20,7 +20,8 @@ _TEXT_REPLACEMENTS = [
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
         # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine.
         (r"^\s*(f?[spb]|sr)\s*[-.]\s*(?=[a-z]{2})", ""),
-        (r",\s*[spb]\s*$", ""),
+        # Blood specimen suffixes: "Ferritin, S". Hemoglobin S is a variant, not a specimen.
+        (r"(?<!globin)(?<!hb),\s*[spb]\s*$", ""),
         (r"\+\+", " 2 "),
         (r"%", f" {PERCENT_TOKEN} "),
         (r"#", " absolute "),
@@ -51,11 +52,11 @@ _TOKEN_SYNONYMS = {
 _QUALIFIERS = frozenset(
     """
     serum plasma blood whole venous ser plas serpl bld edta sang serique suero
-    in or by of to the level test assay method measurement concentration result
+    in or by of to the level test assay method measurement result
     fasting calc calculated calculation derived measured auto automated manual
     quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
     photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry
-    impedance hexokinase jaffe ifcc ngsp dcct standardised standardized
+    impedance jaffe ifcc ngsp dcct standardised standardized
     """.split()  # noqa: SIM905
 )
 _MIN_PLURAL_LENGTH = 5

@@ -58,6 +58,7 @@ _BASE_UNITS = {
 _SPELLING_REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
+        (r"(?<=.)calc$", ""),
         (r"^(mc|micro)(?=g|mol|iu|u|l)", "u"),
         (r"(gms?|grams?|gr)(?=/|%|$)", "g"),
         (r"(?<=g)%$", "/dl"),
@@ -81,7 +82,7 @@ _FIXED_UNITS = [
         ),
         (r"l/l", Unit("L/L", "L/L", Dimension.FRACTION)),
         (r"mmol/mol(hb|ifcc)?", Unit("mmol/mol", "mmol/mol", Dimension.MOLAR_FRACTION)),
-        (r"1|ratio|index|inr|calc|fraction", Unit("{ratio}", "", Dimension.RATIO)),
+        (r"1|ratio|index|inr|calc|fraction|mg/mg", Unit("{ratio}", "", Dimension.RATIO)),
         (r"fl|um[*^]?3|cumicrons?|femtolit(er|re)s?", Unit("fL", "fL", Dimension.CELL_VOLUME)),
         (r"pg(/|/cell)?|picograms?", Unit("pg", "pg", Dimension.CELL_MASS)),
         (r"fmol", Unit("fmol", "fmol", Dimension.CELL_AMOUNT)),
@@ -112,7 +113,7 @@ _CELL_COUNT_EXPONENTS = [
     ]
 ]
 
-_ANNOTATION_ONLY = re.compile(r"\{(ratio|inr|index|score|calc)\}")
+_ANNOTATION_ONLY = re.compile(r"\{(ratio|inr|index|index_val|score|calc)\}")
 _IGNORED_TEXT = re.compile(r"\{(?!1[.,]73)[^}]*\}|[\s_\[\](){}]|(?<!\d)\.|\.(?!\d)")
 _CONCENTRATION = re.compile(r"([kmunp]??)(g|mol|eq|iu|u|kat)/([dm]?l)(?:feu)?")
 _CELL_COUNT = re.compile(r"[x*]?(.*?)(?:cells?)?/([munp]?l)")

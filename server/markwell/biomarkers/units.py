@@ -1,5 +1,6 @@
 """Converts a marker's values between reported, canonical and display units."""
 
+import re
 from functools import lru_cache
 
 from markwell.biomarkers.definitions import Biomarker, Conversion, DisplayUnit, UnitSystem
@@ -7,6 +8,9 @@ from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
 
 # Removes binary rounding error, so that 0.07 L/L converts to exactly 7 % at a range boundary.
 _SIGNIFICANT_DIGITS = 12
+
+# French and Swiss labs write giga per litre like grams per litre.
+GIGA_PER_LITER_SPELLINGS = ("G/L", "G/l")
 
 
 def normalize_unit(unit: str | None) -> str | None:
@@ -16,9 +20,9 @@ def normalize_unit(unit: str | None) -> str | None:
 
 
 def format_unit(unit: str | None) -> str:
-    """Return a readable label for `unit`. A ratio has none; an unknown unit stays as written."""
+    """Return a readable label for `unit`. A ratio has none; an unknown unit loses its brackets."""
     parsed_unit = parse_unit(unit or "")
-    return parsed_unit.label if parsed_unit else (unit or "").strip()
+    return parsed_unit.label if parsed_unit else re.sub(r"[{}\[\]]", "", unit or "").strip()
 
 
 def can_convert(biomarker: Biomarker, unit: str | None) -> bool:
@@ -79,8 +83,7 @@ def _resolve_unit(biomarker: Biomarker, unit: str) -> Unit | None:
     dimension = canonical_unit.dimension if canonical_unit else None
     if not unit and dimension is Dimension.RATIO:
         return canonical_unit
-    # French and Swiss labs write giga per litre as G/L.
-    if unit in ("G/L", "G/l") and dimension is Dimension.CELL_CONCENTRATION:
+    if unit in GIGA_PER_LITER_SPELLINGS and dimension is Dimension.CELL_CONCENTRATION:
         return parse_unit("10*9/L")
     return parse_unit(unit)
 

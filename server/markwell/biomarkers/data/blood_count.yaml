@@ -4,8 +4,9 @@ biomarkers:
   - code: hemoglobin
     name: Hemoglobin
     short_name: Hemoglobin
-    loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1]
+    loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1, 105274-5, 93846-4]
     aliases: [Hb, Hgb, Hemoglobin estimation, Hamoglobin, Hemoglobine, Hemoglobina, Emoglobina]
+    excluded_specimens: [serum, plasma]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:
@@ -70,7 +71,7 @@ biomarkers:
   - code: erythrocytes
     name: Red blood cell count
     short_name: Red cells
-    loinc_codes: [789-8, 26453-1]
+    loinc_codes: [789-8, 26453-1, 790-6]
     aliases:
       - RBC
       - RCC
@@ -82,6 +83,7 @@ biomarkers:
       - Eritrocitos
       - Eritrociti
       - Globules rouges
+    search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
     si: { unit: 10*12/L, precision: 2 }
     ranges:
@@ -119,10 +121,53 @@ biomarkers:
         Your red cells are larger than usual. Low B12, low folate, alcohol and a slow thyroid are
         common causes.
 
+  - code: mch
+    name: Mean corpuscular hemoglobin
+    short_name: MCH
+    loinc_codes: [785-6, 28539-5]
+    aliases: [Mean cell hemoglobin, Mean cell Hb, Mean corpuscular Hb, TCMH, HCM]
+    us: { unit: pg, precision: 1 }
+    si: { unit: pg, precision: 1 }
+    conversions:
+      - { unit: fmol, factor: 0.06206 }
+    ranges:
+      - { low: 27, high: 33 }
+    explanation:
+      about: MCH is the average amount of hemoglobin in each red blood cell.
+      low: Each red cell carries less hemoglobin than usual. Low iron is the most common cause.
+      normal: Each red cell carries a typical amount of hemoglobin.
+      high: This usually means your red cells are large, as with low B12, low folate or alcohol use.
+
+  - code: mchc
+    name: Mean corpuscular hemoglobin concentration
+    short_name: MCHC
+    loinc_codes: [786-4, 28540-3]
+    aliases:
+      - Mean cell hemoglobin concentration
+      - Mean corpuscular Hb concentration
+      - Mean cell Hb concentration
+      - Mean corpuscular hemoglobin conc
+      - CCMH
+      - CHCM
+    us: { unit: g/dL, precision: 1 }
+    si: { unit: g/L, precision: 0 }
+    conversions:
+      - { unit: mmol/L, factor: 0.6206 }
+      - { unit: '%', factor: 1 }
+    ranges:
+      - { low: 32, high: 36 }
+    explanation:
+      about: MCHC shows how tightly hemoglobin is packed inside your red blood cells.
+      low: Your red cells are paler than usual, most often from low iron.
+      normal: Your red cells are filled with hemoglobin as expected.
+      high: >-
+        A high result is often caused by the sample itself. Less often, red cells are rounder and
+        denser than usual.
+
   - code: rdw
     name: Red cell distribution width
     short_name: RDW
-    loinc_codes: [788-0, 30385-9]
+    loinc_codes: [788-0, 30385-9, 115741-1]
     aliases:
       - RDW-CV
       - Red cell distribution width CV
@@ -140,6 +185,24 @@ biomarkers:
         Your red cells vary in size more than usual. This can be an early sign of low iron, B12 or
         folate.
 
+  - code: rdw_sd
+    name: Red cell distribution width (SD)
+    short_name: RDW-SD
+    loinc_codes: [115742-9, 21000-5, 30384-2]
+    aliases_by_unit:
+      fL: [RDW, Red cell distribution width, RBC distribution width, Erythrocyte distribution width]
+    us: { unit: fL, precision: 1 }
+    si: { unit: fL, precision: 1 }
+    ranges:
+      - { low: 37, high: 54 }
+    explanation:
+      about: RDW-SD is the spread in size between your smaller and larger red blood cells.
+      low: A narrow spread means your red cells are much alike. It is rarely a concern.
+      normal: The spread of your red cell sizes is typical.
+      high: >-
+        You have a mix of small and large red cells. This can go with low iron, B12 or folate, or
+        with recovery from anemia.
+
   - code: platelets
     name: Platelet count
     short_name: Platelets
@@ -155,6 +218,7 @@ biomarkers:
       - Plaquettes
       - Plaquetas
       - Piastrine
+    excluded_specimens: [serum, plasma]
     us: { unit: 10*3/uL, precision: 0 }
     si: { unit: 10*9/L, precision: 0 }
     other_entry_units: [/uL, 10*5/uL]
@@ -173,3 +237,63 @@ biomarkers:
       high: >-
         A high count is often a response to infection, inflammation or low iron. Less often, the
         bone marrow makes too many.
+
+  - code: mpv
+    name: Mean platelet volume
+    short_name: MPV
+    loinc_codes: [32623-1, 28542-9, 776-5]
+    aliases: [VPM]
+    us: { unit: fL, precision: 1 }
+    si: { unit: fL, precision: 1 }
+    ranges:
+      - { low: 7.5, high: 12.5 }
+    explanation:
+      about: MPV is the average size of your platelets. Young platelets are larger than old ones.
+      low: Your platelets are on the small side. With a normal count, this rarely matters.
+      normal: Your platelets are a typical size.
+      high: >-
+        Your body may be making new platelets quickly. They also swell when a sample waits before
+        testing.
+
+  - code: reticulocyte_percent
+    name: Reticulocytes, percent
+    short_name: Reticulocytes %
+    loinc_codes: [4679-7, 17849-1]
+    aliases: [Retic %, Reticulocytes/100 erythrocytes]
+    aliases_by_unit:
+      '%': [Reticulocytes, Retic, Retics]
+    us: { unit: '%', precision: 1 }
+    si: { unit: '%', precision: 1 }
+    ranges:
+      - { low: 0.5, high: 2.5 }
+    varies_in_pregnancy: true
+    explanation:
+      about: >-
+        This is the share of your red cells that are brand new. It shows how fast your bone marrow
+        is working.
+      low: >-
+        Few new red cells are being made. With anemia, this can point to low iron, low B12 or kidney
+        disease.
+      normal: Your red cells are being replaced at a steady pace.
+      high: Your marrow has sped up, often after blood loss or while you recover from anemia.
+
+  - code: reticulocyte_count
+    name: Reticulocyte count, absolute
+    short_name: Reticulocytes (abs)
+    loinc_codes: [60474-4, 14196-0, 40665-2]
+    aliases: [Retic absolute]
+    aliases_by_unit:
+      10*3/uL: [Reticulocytes, Retic, Retics]
+    us: { unit: 10*3/uL, precision: 0 }
+    si: { unit: 10*9/L, precision: 0 }
+    other_entry_units: [/uL, 10*6/uL]
+    ranges:
+      - { low: 25, high: 100 }
+    varies_in_pregnancy: true
+    explanation:
+      about: This is the number of brand new red cells in your blood.
+      low: Your bone marrow is releasing few new red cells. It may be short of iron, B12 or folate.
+      normal: Your bone marrow is releasing new red cells at a typical rate.
+      high: >-
+        Your body is replacing red cells quickly. This happens after bleeding or when red cells
+        break down early.

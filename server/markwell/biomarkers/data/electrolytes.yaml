@@ -4,7 +4,7 @@ biomarkers:
   - code: sodium
     name: Sodium
     short_name: Sodium
-    loinc_codes: [2951-2, 2947-0, 77139-4]
+    loinc_codes: [2951-2, 2947-0, 77139-4, 39791-9]
     aliases: [Natrium, Sodio]
     aliases_by_unit:
       mmol/L: [Na]
@@ -33,7 +33,7 @@ biomarkers:
   - code: potassium
     name: Potassium
     short_name: Potassium
-    loinc_codes: [2823-3, 6298-4, 77142-8]
+    loinc_codes: [2823-3, 6298-4, 77142-8, 39789-3]
     aliases: [Kalium, Potasio, Potassio]
     aliases_by_unit:
       mmol/L: [K]
@@ -61,7 +61,7 @@ biomarkers:
   - code: chloride
     name: Chloride
     short_name: Chloride
-    loinc_codes: [2075-0, 2069-3, 77138-6]
+    loinc_codes: [2075-0, 2069-3, 77138-6, 41649-5]
     aliases: [Cl, Chlorid, Chlorure, Chlore, Cloro]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
@@ -84,7 +84,17 @@ biomarkers:
   - code: carbon_dioxide
     name: Bicarbonate (total CO2)
     short_name: Bicarbonate
-    loinc_codes: [2028-9, 1963-8, 20565-8, 14627-4, 77143-6]
+    loinc_codes:
+      - 2028-9
+      - 1963-8
+      - 20565-8
+      - 14627-4
+      - 77143-6
+      - 1959-6
+      - 2027-1
+      - 34728-6
+      - 48391-7
+      - 57922-7
     aliases: [Carbon dioxide, CO2, TCO2, HCO3, Bicarb, Bikarbonat, Bicarbonato]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
@@ -109,10 +119,29 @@ biomarkers:
         A high level can follow vomiting or loss of fluids. It can also go with long-term lung
         problems.
 
+  - code: anion_gap
+    name: Anion gap
+    short_name: Anion gap
+    loinc_codes: [33037-3, 10466-1, 1863-0, 41276-7]
+    aliases: [AGAP]
+    us: { unit: meq/L, precision: 0 }
+    si: { unit: mmol/L, precision: 0 }
+    conversions:
+      - { unit: mmol/L, factor: 1 }
+    explanation:
+      about: >-
+        The anion gap is worked out from the salts in your blood to check for extra acid. Labs use
+        different formulas, so ranges vary.
+      low: A low gap is uncommon. It most often reflects low albumin or a quirk of the test.
+      normal: There is no sign of extra acid building up in your blood.
+      high: >-
+        A high gap can mean acid is building up. Fasting, hard exercise, kidney disease and
+        uncontrolled diabetes are possible causes.
+
   - code: calcium
     name: Calcium
     short_name: Calcium
-    loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8]
+    loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8, 42857-3]
     aliases: [Kalzium, Calcio]
     aliases_by_unit:
       mg/dL: [Ca]
@@ -141,6 +170,60 @@ biomarkers:
       high: >-
         A high level is most often due to an overactive parathyroid gland. It can cause thirst,
         constipation or kidney stones.
+
+  - code: corrected_calcium
+    name: Corrected calcium
+    short_name: Corrected calcium
+    loinc_codes: [46099-8, 29265-6]
+    aliases:
+      - Adjusted calcium
+      - Calcium corrected for albumin
+      - Albumin-corrected calcium
+      - Albumin-adjusted calcium
+      - Calcium adj
+      - Calcium corr
+      - Calcium corrige
+    us: { unit: mg/dL, precision: 1 }
+    si: { unit: mmol/L, precision: 2 }
+    conversions:
+      - { unit: mmol/L, factor: 0.2495 }
+    ranges:
+      - { low: 8.6, high: 10.2 }
+    critical_limits:
+      - { operator: <=, limit: 7 }
+      - { operator: '>=', limit: 13 }
+    explanation:
+      about: This is your calcium level, adjusted for the amount of albumin that carries it.
+      low: >-
+        Your calcium is low even after allowing for albumin. Low vitamin D, low magnesium and kidney
+        disease are common causes.
+      normal: Your calcium is at a healthy level once albumin is allowed for.
+      high: >-
+        Your calcium is high even after allowing for albumin. An overactive parathyroid gland is the
+        most common cause.
+
+  - code: ionized_calcium
+    name: Ionized calcium
+    short_name: Ionized calcium
+    loinc_codes: [17864-0, 1995-0, 1994-3, 12180-6, 13959-2, 17863-2, 38230-9, 41645-3, 59471-3]
+    aliases: [Free calcium, iCa, Ca++, Calcium ionise]
+    us: { unit: mg/dL, precision: 2 }
+    si: { unit: mmol/L, precision: 2 }
+    conversions:
+      - { unit: mmol/L, factor: 0.2495 }
+      - { unit: meq/L, factor: 0.499 }
+    ranges:
+      - { low: 4.5, high: 5.3 }
+    critical_limits:
+      - { operator: <, limit: 3.2 }
+      - { operator: '>', limit: 6.4 }
+    explanation:
+      about: This is the free, active calcium that your nerves, muscles and heart use.
+      low: A low level can cause tingling, cramps or an uneven heartbeat.
+      normal: Your active calcium is at the level your body needs.
+      high: >-
+        A high level can cause thirst, tiredness or constipation. It often comes from an overactive
+        parathyroid gland.
 
   - code: magnesium
     name: Magnesium
@@ -176,3 +259,55 @@ biomarkers:
       high: >-
         A high level is uncommon and most often means the kidneys are clearing less. It can cause
         weakness or nausea.
+
+  - code: phosphate
+    name: Phosphate
+    short_name: Phosphate
+    loinc_codes: [2777-1, 14879-1]
+    aliases:
+      - Phosphorus
+      - Phosphorous
+      - Inorganic phosphate
+      - Inorganic phosphorus
+      - Phosphate (as phosphorus)
+      - PHOS
+      - PO4
+      - Phosphat
+      - Phosphore
+      - Fosfaat
+      - Fosforo
+    us: { unit: mg/dL, precision: 1 }
+    si: { unit: mmol/L, precision: 2 }
+    conversions:
+      - { unit: mmol/L, factor: 0.3229 }
+    ranges:
+      - { low: 2.5, high: 4.5 }
+    critical_limits:
+      - { operator: <=, limit: 1 }
+    explanation:
+      about: Phosphate works with calcium to build bone, and your cells use it to store energy.
+      low: >-
+        A low level can go with low vitamin D, alcohol or a recent meal. A very low level causes
+        weakness.
+      normal: Your kidneys and hormones are keeping phosphate in balance.
+      high: >-
+        A high level most often means your kidneys are clearing less. A delay in testing the sample
+        can also raise it.
+
+  - code: osmolality
+    name: Osmolality
+    short_name: Osmolality
+    loinc_codes: [2692-2, 18182-6]
+    aliases: [Osmolalitat, Osmolalite]
+    us: { unit: mosm/kg, precision: 0 }
+    si: { unit: mosm/kg, precision: 0 }
+    ranges:
+      - { low: 275, high: 295 }
+    varies_in_pregnancy: true
+    explanation:
+      about: Osmolality shows how concentrated your blood is.
+      low: Your blood is more dilute than usual, often along with low sodium.
+      normal: The water and salts in your blood are in balance.
+      high: >-
+        Your blood is more concentrated than usual. Lack of fluids and high blood sugar are common
+        causes.

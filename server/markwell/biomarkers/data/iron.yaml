@@ -6,6 +6,7 @@ biomarkers:
     short_name: Ferritin
     loinc_codes: [2276-4, 20567-4, 14723-1]
     aliases: [Ferritine, Ferritina, FERR]
+    search_terms: [iron stores]
     us: { unit: ng/mL, precision: 0 }
     si: { unit: ug/L, precision: 0 }
     conversions:
@@ -87,3 +88,61 @@ biomarkers:
       high: >-
         Your iron carriers are fuller than usual. If this repeats on a fasting test, it can point to
         iron overload, which runs in families.
+
+  - code: tibc
+    name: Total iron-binding capacity
+    short_name: TIBC
+    loinc_codes: [2500-7, 14800-7, 35215-3]
+    aliases: [Iron binding capacity, Iron Bind.Cap., Total iron binding, Eisenbindungskapazitat]
+    us: { unit: ug/dL, precision: 0 }
+    si: { unit: umol/L, precision: 0 }
+    conversions:
+      - { unit: umol/L, factor: 0.1791 }
+    ranges:
+      - { low: 250, high: 450 }
+    varies_in_pregnancy: true
+    explanation:
+      about: TIBC shows how much iron your blood could carry if it were full.
+      low: A low result can go with inflammation, liver disease or too much stored iron.
+      normal: Your blood has a typical amount of room to carry iron.
+      high: >-
+        Your body makes more carriers when iron is scarce, so a high result often means low iron. It
+        also rises in pregnancy.
+
+  - code: uibc
+    name: Unsaturated iron-binding capacity
+    short_name: UIBC
+    loinc_codes: [2501-5, 22753-8]
+    aliases: [Latent iron binding capacity]
+    us: { unit: ug/dL, precision: 0 }
+    si: { unit: umol/L, precision: 0 }
+    conversions:
+      - { unit: umol/L, factor: 0.1791 }
+    ranges:
+      - { low: 110, high: 370 }
+    varies_in_pregnancy: true
+    explanation:
+      about: UIBC shows how much spare room your blood has to carry more iron.
+      low: Your iron carriers are nearly full, which can be a sign of too much iron.
+      normal: Your iron carriers have a typical amount of spare room.
+      high: Many of your iron carriers are empty, which often means low iron.
+
+  - code: transferrin
+    name: Transferrin
+    short_name: Transferrin
+    loinc_codes: [3034-6, 22674-6]
+    aliases: [Transferrine, Transferrina]
+    us: { unit: mg/dL, precision: 0 }
+    si: { unit: g/L, precision: 2 }
+    conversions:
+      - { unit: umol/L, factor: 0.1256 }
+    ranges:
+      - { low: 200, high: 400 }
+    varies_in_pregnancy: true
+    explanation:
+      about: Transferrin is the protein that carries iron through your blood. Your liver makes it.
+      low: A low level can go with inflammation, liver disease, poor nutrition or iron overload.
+      normal: You have a typical amount of this iron carrier.
+      high: >-
+        Your liver makes more when iron is scarce, so a high level often means low iron. Pregnancy
+        also raises it.

@@ -4,11 +4,10 @@ biomarkers:
   - code: creatinine
     name: Creatinine
     short_name: Creatinine
-    loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8]
+    loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8, 101475-2, 103616-9, 77140-2]
     aliases: [Creat, CREA, Kreatinin, Creatinina]
     aliases_by_unit:
       mg/dL: [Cr]
-      umol/L: [Cr]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -52,6 +51,7 @@ biomarkers:
       - eGFR non-Afr. American
       - eGFR If NonAfricn Am
       - DFG estime
+    search_terms: [kidney function]
     us: { unit: 'mL/min/{1.73_m2}', precision: 0 }
     si: { unit: 'mL/min/{1.73_m2}', precision: 0 }
     ranges:
@@ -73,7 +73,7 @@ biomarkers:
   - code: urea_nitrogen
     name: Blood urea nitrogen
     short_name: BUN
-    loinc_codes: [3094-0, 6299-2, 14937-7, 22664-7, 59570-2]
+    loinc_codes: [3094-0, 6299-2, 14937-7, 22664-7, 59570-2, 12962-7, 72903-8, 72926-9, 77136-0]
     aliases: [Urea N, Harnstoff-N, Harnstoff-Stickstoff, Nitrogeno ureico]
     aliases_by_unit:
       mmol/L: [Urea, Harnstoff, Uree, Ureum]
@@ -98,3 +98,71 @@ biomarkers:
       high: >-
         A high level often means you were short of fluids or ate a lot of protein. It can also mean
         your kidneys are filtering less well.
+
+  - code: urea
+    name: Urea
+    short_name: Urea
+    loinc_codes: [3091-6, 20977-5]
+    aliases: [Harnstoff, Uree, Ureum]
+    us: { unit: mg/dL, precision: 0 }
+    si: { unit: mmol/L, precision: 1 }
+    conversions:
+      - { unit: mmol/L, factor: 0.1665 }
+    other_entry_units: [g/L]
+    ranges:
+      - { low: 17, high: 43 }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: '>=', limit: 214 }
+    within_person_cv_percent: 13.9
+    explanation:
+      about: >-
+        Urea is the waste left when your body uses protein. This test weighs all of it, so the
+        number is about twice a BUN result.
+      low: A low level often reflects a low-protein diet, lots of water or pregnancy.
+      normal: Your kidneys are clearing urea as expected.
+      high: >-
+        Lack of fluids and a high-protein diet often raise urea. It also rises when the kidneys
+        filter less well.
+
+  - code: bun_creatinine_ratio
+    name: BUN to creatinine ratio
+    short_name: BUN/creatinine
+    loinc_codes: [3097-3]
+    aliases: [BUN/Creat, BUN/Cr, Urea nitrogen/Creatinine, BUN/Sr. Creatinine]
+    us: { unit: '{ratio}', precision: 0 }
+    si: { unit: '{ratio}', precision: 0 }
+    ranges:
+      - { low: 6, high: 22 }
+    varies_in_pregnancy: true
+    explanation:
+      about: This compares two waste products. It helps show why a kidney result is out of range.
+      low: >-
+        A low ratio can go with eating little protein. With normal kidney results, it rarely
+        matters.
+      normal: These two waste products are in their usual balance.
+      high: >-
+        A high ratio most often means you were short of fluids. A high-protein diet or bleeding in
+        the gut can also raise it.
+
+  - code: cystatin_c
+    name: Cystatin C
+    short_name: Cystatin C
+    loinc_codes: [33863-2]
+    aliases: [Cystatine C, Cistatina C]
+    us: { unit: mg/L, precision: 2 }
+    si: { unit: mg/L, precision: 2 }
+    ranges:
+      - { max_age: 49, low: 0.6, high: 1 }
+      - { min_age: 50, low: 0.6, high: 1.2 }
+    varies_in_pregnancy: true
+    better_direction: lower
+    explanation:
+      about: >-
+        This is a small protein that your kidneys filter out. Unlike creatinine, it depends little
+        on muscle.
+      low: A low level usually means your kidneys are filtering well.
+      normal: Your kidneys are clearing this protein at the expected rate.
+      high: >-
+        Your kidneys may be filtering less well. Thyroid problems, smoking and inflammation can also
+        raise it.

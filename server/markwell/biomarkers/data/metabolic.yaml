@@ -4,9 +4,26 @@ biomarkers:
   - code: glucose
     name: Fasting glucose
     short_name: Glucose
-    loinc_codes: [2345-7, 1558-6, 2339-0, 1554-5, 14771-0, 14749-6, 15074-8, 76629-5, 41604-0]
+    loinc_codes:
+      - 2345-7
+      - 1558-6
+      - 2339-0
+      - 1554-5
+      - 14771-0
+      - 14749-6
+      - 15074-8
+      - 76629-5
+      - 41604-0
+      - 101476-0
+      - 1557-8
+      - 39480-9
+      - 41652-9
+      - 74774-1
+      - 77135-2
+      - 77145-1
     aliases:
       - Blood sugar
+      - Glucose (hexokinase)
       - FBS
       - FBG
       - FPG
@@ -21,6 +38,7 @@ biomarkers:
       - Glicemia
       - Nuchternglukose
       - Blutzucker
+    search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -45,10 +63,46 @@ biomarkers:
         A high fasting level can be a sign of prediabetes or diabetes. Food before the test, stress
         or illness can also raise it.
 
+  - code: glucose_non_fasting
+    name: Non-fasting glucose
+    short_name: Random glucose
+    loinc_codes: [1521-4, 14761-1]
+    aliases:
+      - Random blood sugar
+      - RBS
+      - PPBS
+      - Postprandial glucose
+      - Post prandial glucose
+      - Postprandial blood sugar
+      - Post prandial blood sugar
+      - Glucose (PP)
+      - Nonfasting glucose
+    us: { unit: mg/dL, precision: 0 }
+    si: { unit: mmol/L, precision: 1 }
+    conversions:
+      - { unit: mmol/L, factor: 0.05551 }
+    ranges:
+      - { low: 70, high: 140, is_high_inclusive: false }
+    varies_in_pregnancy: true
+    critical_limits:
+      - { operator: <=, limit: 50 }
+      - { operator: '>=', limit: 500 }
+    explanation:
+      about: >-
+        This is your blood sugar at a time when you had not fasted. It depends on what and when you
+        last ate.
+      low: >-
+        Low blood sugar can cause shaking, sweating or confusion. In some people it dips a few hours
+        after a meal.
+      normal: Your body is handling the sugar from food as expected.
+      high: >-
+        Your blood sugar was higher than expected after food. This can be a sign of prediabetes or
+        diabetes.
+
   - code: hba1c
     name: Hemoglobin A1c
     short_name: HbA1c
-    loinc_codes: [4548-4, 17856-6, 59261-8, 4549-2, 17855-8, 62388-4]
+    loinc_codes: [4548-4, 17856-6, 59261-8, 4549-2, 17855-8]
     aliases:
       - A1c
       - Hgb A1c
@@ -61,6 +115,7 @@ biomarkers:
       - Hemoglobine glyquee
       - Hemoglobina glicosilada
       - Emoglobina glicata
+    search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }
     si: { unit: mmol/mol, precision: 0 }
     conversions:
@@ -82,10 +137,34 @@ biomarkers:
         Your blood sugar has been running high, which can point to prediabetes or diabetes. Low iron
         can also nudge this result up.
 
+  - code: estimated_average_glucose
+    name: Estimated average glucose
+    short_name: eAG
+    loinc_codes: [27353-2, 53553-4]
+    aliases: [Average glucose, Mean glucose, Estimated mean glucose, Estim. Avg Glu]
+    us: { unit: mg/dL, precision: 0 }
+    si: { unit: mmol/L, precision: 1 }
+    conversions:
+      - { unit: mmol/L, factor: 0.05551 }
+    ranges:
+      - { low: 68, high: 117, is_high_inclusive: false }
+    varies_in_pregnancy: true
+    better_direction: lower
+    explanation:
+      about: >-
+        This turns your HbA1c into the units of a blood sugar test. It estimates your average over
+        two to three months.
+      low: >-
+        A low estimate follows from a low HbA1c. That can happen when red cells are replaced faster
+        than usual.
+      normal: Your estimated average blood sugar is in a healthy range.
+      high: >-
+        Your blood sugar has likely been high on average. This can point to prediabetes or diabetes.
+
   - code: insulin
     name: Fasting insulin
     short_name: Insulin
-    loinc_codes: [20448-7, 27873-9, 14796-7]
+    loinc_codes: [20448-7, 27873-9, 14796-7, 59179-2]
     aliases: [Insuline, Insulina]
     us: { unit: 'u[IU]/mL', precision: 1 }
     si: { unit: pmol/L, precision: 0 }
@@ -109,11 +188,59 @@ biomarkers:
         A high fasting level often means your cells respond less well to insulin. This can show up
         years before blood sugar rises.
 
+  - code: homa_ir
+    name: Insulin resistance score (HOMA-IR)
+    short_name: HOMA-IR
+    loinc_codes: [47214-2]
+    aliases: [HOMA index, HOMA-IR index, HOMA insulin resistance]
+    search_terms: [insulin resistance]
+    us: { unit: '{ratio}', precision: 1 }
+    si: { unit: '{ratio}', precision: 1 }
+    ranges:
+      - { high: 2.5, is_high_inclusive: false }
+    varies_in_pregnancy: true
+    better_direction: lower
+    explanation:
+      about: >-
+        This score combines fasting glucose and insulin. It estimates how well your cells respond to
+        insulin.
+      low: A low score usually means your cells respond very well to insulin.
+      normal: Your body needs only a modest amount of insulin to keep blood sugar steady.
+      high: >-
+        Your body needs extra insulin to control blood sugar. This raises the risk of type 2
+        diabetes. The score only holds if you fasted.
+
+  - code: c_peptide
+    name: C-peptide
+    short_name: C-peptide
+    loinc_codes: [1986-9, 14633-2, 13037-7, 42180-0]
+    aliases: [C-Peptid, Connecting peptide]
+    us: { unit: ng/mL, precision: 1 }
+    si: { unit: nmol/L, precision: 2 }
+    conversions:
+      - { unit: nmol/L, factor: 0.331 }
+    other_entry_units: [pmol/L]
+    ranges:
+      - { low: 0.8, high: 3.1 }
+    varies_in_pregnancy: true
+    explanation:
+      about: >-
+        Your pancreas releases C-peptide along with insulin. It shows how much insulin your own body
+        makes.
+      low: >-
+        Your pancreas is making little insulin. That is expected after a long fast, but with high
+        blood sugar it can point to diabetes.
+      normal: Your pancreas is making a typical amount of insulin.
+      high: >-
+        Your body is making a lot of insulin, often because cells respond less well to it. A recent
+        meal or slower kidneys can also raise it.
+
   - code: uric_acid
     name: Uric acid
     short_name: Uric acid
-    loinc_codes: [3084-1, 14933-6]
+    loinc_codes: [3084-1, 14933-6, 98981-4]
     aliases: [Urate, Harnsaure, Acide urique, Acido urico, Urinezuur, Urat]
+    search_terms: [gout marker]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -136,3 +263,40 @@ biomarkers:
       high: >-
         Extra uric acid can form crystals that cause gout or kidney stones. Many people with a high
         level have no symptoms.
+
+  - code: fructosamine
+    name: Fructosamine
+    short_name: Fructosamine
+    loinc_codes: [15069-8]
+    aliases: [Fructosamin]
+    us: { unit: umol/L, precision: 0 }
+    si: { unit: umol/L, precision: 0 }
+    ranges:
+      - { low: 200, high: 285 }
+    varies_in_pregnancy: true
+    better_direction: lower
+    explanation:
+      about: Fructosamine shows your average blood sugar over the past two to three weeks.
+      low: A low result can reflect low blood protein rather than low blood sugar.
+      normal: Your blood sugar has been in a healthy range in recent weeks.
+      high: Your blood sugar has been running high in recent weeks.
+
+  - code: leptin
+    name: Leptin
+    short_name: Leptin
+    loinc_codes: [21365-2]
+    aliases: [Leptine]
+    us: { unit: ng/mL, precision: 1 }
+    si: { unit: ug/L, precision: 1 }
+    varies_in_pregnancy: true
+    explanation:
+      about: >-
+        Leptin is a hormone from fat cells that tells your brain how much energy you have stored.
+        Its range depends on your sex and body size.
+      low: >-
+        A low level goes with low body fat or eating too little. It can raise hunger and pause
+        periods.
+      normal: Your level is typical for the range your lab uses.
+      high: >-
+        A high level usually reflects more body fat. The brain may respond less to its signal that
+        you are full.

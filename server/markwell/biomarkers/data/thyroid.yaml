@@ -20,6 +20,7 @@ biomarkers:
       - TSH with reflex to free T4
       - Thyreostimuline
       - Tirotropina
+    search_terms: [thyroid function]
     us: { unit: 'u[IU]/mL', precision: 2 }
     si: { unit: 'm[IU]/L', precision: 2 }
     ranges:
@@ -41,7 +42,7 @@ biomarkers:
   - code: free_t4
     name: Free thyroxine
     short_name: Free T4
-    loinc_codes: [3024-7, 14920-3, 6892-4]
+    loinc_codes: [3024-7, 14920-3, 6892-4, 83121-4, 83122-2]
     aliases:
       - FT4
       - T4 free direct
@@ -72,3 +73,145 @@ biomarkers:
       high: >-
         A high level suggests too much thyroid hormone, above all when TSH is low. It can cause a
         racing heart, shaking and poor sleep.
+
+  - code: free_t3
+    name: Free triiodothyronine
+    short_name: Free T3
+    loinc_codes: [3051-0, 14928-6]
+    aliases:
+      - FT3
+      - Free triiodothyronine T3
+      - Free tri-iodothyronine
+      - Freies T3
+      - T3 libre
+      - T3L
+      - Vrij T3
+      - Fritt T3
+    us: { unit: pg/mL, precision: 1 }
+    si: { unit: pmol/L, precision: 1 }
+    conversions:
+      - { unit: pmol/L, factor: 1.536 }
+    other_entry_units: [ng/dL]
+    ranges:
+      - { low: 2.3, high: 4.2 }
+    varies_in_pregnancy: true
+    explanation:
+      about: >-
+        T3 is the active thyroid hormone, made mostly from T4. The free part acts on your cells.
+      low: >-
+        A low level can go with a slow thyroid. It also drops during illness or when you eat very
+        little.
+      normal: Your cells have the expected amount of active thyroid hormone.
+      high: >-
+        A high level suggests a fast thyroid, above all when TSH is low. It can cause a racing heart
+        and weight loss.
+
+  - code: total_t4
+    name: Total thyroxine
+    short_name: Total T4
+    loinc_codes: [3026-2, 14921-1, 83119-8, 83120-6]
+    aliases: [T4, TT4, Thyroxine, Thyroxine T4]
+    us: { unit: ug/dL, precision: 1 }
+    si: { unit: nmol/L, precision: 0 }
+    conversions:
+      - { unit: nmol/L, factor: 12.87 }
+    ranges:
+      - { low: 5, high: 12 }
+    varies_in_pregnancy: true
+    explanation:
+      about: This is all the T4 in your blood, both free and bound to proteins.
+      low: A low level can mean a slow thyroid, or just less of the protein that carries T4.
+      normal: Your thyroid is putting out a typical amount of T4.
+      high: >-
+        A high level can mean a fast thyroid. Pregnancy and estrogen also raise it by adding carrier
+        protein.
+
+  - code: total_t3
+    name: Total triiodothyronine
+    short_name: Total T3
+    loinc_codes: [3053-6, 14930-2, 83124-8, 83125-5]
+    aliases: [T3, TT3, Triiodothyronine T3, Triiodothyronine, Tri-iodothyronine]
+    us: { unit: ng/dL, precision: 0 }
+    si: { unit: nmol/L, precision: 1 }
+    conversions:
+      - { unit: nmol/L, factor: 0.01536 }
+    other_entry_units: [ng/mL]
+    ranges:
+      - { low: 80, high: 180 }
+    varies_in_pregnancy: true
+    explanation:
+      about: This is all the T3 in your blood, both free and bound to proteins.
+      low: A low level is common during illness or fasting. It can also go with a slow thyroid.
+      normal: Your body is making a typical amount of T3.
+      high: A high level can be an early sign of a fast thyroid. It also rises in pregnancy.
+
+  - code: reverse_t3
+    name: Reverse T3
+    short_name: Reverse T3
+    loinc_codes: [3052-8]
+    aliases: [rT3, Reverse triiodothyronine]
+    us: { unit: ng/dL, precision: 1 }
+    si: { unit: nmol/L, precision: 2 }
+    conversions:
+      - { unit: nmol/L, factor: 0.01536 }
+    ranges:
+      - { low: 9, high: 24 }
+    varies_in_pregnancy: true
+    explanation:
+      about: >-
+        Reverse T3 is an inactive form of thyroid hormone. Your body makes more of it when it is
+        saving energy.
+      low: A low level can follow low T4. On its own, it means little.
+      normal: Your body is turning a typical share of T4 into this inactive form.
+      high: >-
+        A high level is common with illness, stress or eating very little. On its own, it does not
+        show a thyroid problem.
+
+  - code: tpo_antibodies
+    name: Thyroid peroxidase antibodies
+    short_name: TPO antibodies
+    loinc_codes: [8099-4, 56477-3]
+    aliases:
+      - Anti-TPO
+      - Anti-TPO antibodies
+      - TPOAb
+      - TPO-AK
+      - Anti-thyroid peroxidase
+      - Anti-thyroid peroxidase antibodies
+      - Thyroperoxidase antibodies
+    us: { unit: '[IU]/mL', precision: 0 }
+    si: { unit: 'k[IU]/L', precision: 0 }
+    better_direction: lower
+    explanation:
+      about: >-
+        These antibodies show whether your immune system is targeting your thyroid. Each lab method
+        has its own limit.
+      low: Few or none is the expected result.
+      normal: There is no sign here that your immune system is attacking your thyroid.
+      high: >-
+        A high level often points to Hashimoto's disease. It raises the chance of a slow thyroid
+        later, even if your TSH is fine now.
+
+  - code: thyroglobulin_antibodies
+    name: Thyroglobulin antibodies
+    short_name: Tg antibodies
+    loinc_codes: [8098-6, 56536-6]
+    aliases:
+      - Anti-Tg
+      - Anti-Tg antibodies
+      - TgAb
+      - Anti-thyroglobulin
+      - Anti-thyroglobulin antibodies
+      - Antithyroglobulin antibodies
+    us: { unit: '[IU]/mL', precision: 0 }
+    si: { unit: 'k[IU]/L', precision: 0 }
+    better_direction: lower
+    explanation:
+      about: >-
+        These antibodies target a protein your thyroid uses to make hormones. Each lab method has
+        its own limit.
+      low: Most healthy people have few or none.
+      normal: Your immune system does not appear to be reacting to this thyroid protein.
+      high: >-
+        A high level can go with an immune condition of the thyroid. Some healthy people have them
+        too.
