@@ -4,7 +4,7 @@ import math
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 
-ADULT_AGE_YEARS = 18
+from markwell.biomarkers.ranges import ADULT_AGE
 
 # CKD-EPI 2021 (Inker et al., NEJM 385:1737): kappa, alpha and the sex factor.
 _CKD_EPI_CONSTANTS = {"female": (0.7, -0.241, 1.012), "male": (0.9, -0.302, 1.0)}
@@ -54,7 +54,7 @@ def calculate_markers(
     if (
         "creatinine" in inputs
         and age_years is not None
-        and age_years >= ADULT_AGE_YEARS
+        and age_years >= ADULT_AGE
         and sex_at_birth in _CKD_EPI_CONSTANTS
         and not is_pregnant
     ):

@@ -1,6 +1,7 @@
 """Formats values and ranges in the member's unit system, at each marker's precision."""
 
 from dataclasses import dataclass
+from datetime import date
 from functools import cache
 
 from markwell.biomarkers.catalogue import get_biomarker
@@ -26,8 +27,11 @@ class DisplayScale:
             return value
         return convert_to_display(self.biomarker, value, self.unit_system)
 
-    def convert_bound(self, bound: float | None) -> float | None:
-        return None if bound is None else self.convert(bound)
+    def convert_optional(self, value: float | None) -> float | None:
+        return None if value is None else self.convert(value)
+
+    def round_value(self, value: float) -> float:
+        return round(value, self._count_decimals(value, 0.0))
 
     def format_value(
         self, value: float, low: float | None = None, high: float | None = None
@@ -38,16 +42,11 @@ class DisplayScale:
         """
         if self.biomarker is None:
             return _strip_trailing_zeros(f"{value:,.{self.precision}f}")
-        limits = [0.0]
+        decimals = self._count_decimals(value, 0.0)
         if low is not None and value < low:
-            limits.append(low)
+            decimals = max(decimals, self._count_decimals(value, low))
         if high is not None and value > high:
-            limits.append(high)
-        decimals = self.precision
-        while decimals < self.precision + _MAX_EXTRA_DECIMALS and any(
-            value != limit and round(value, decimals) == round(limit, decimals) for limit in limits
-        ):
-            decimals += 1
+            decimals = max(decimals, self._count_decimals(value, high))
         return f"{value:,.{decimals}f}"
 
     def format_range(
@@ -67,6 +66,15 @@ class DisplayScale:
             return f"{'≥' if is_low_inclusive else '>'} {self.format_value(low)}"
         return None
 
+    def _count_decimals(self, value: float, limit: float) -> int:
+        """Return the fewest decimals, from `precision`, at which `value` differs from `limit`."""
+        if value == limit:
+            return self.precision
+        for decimals in range(self.precision, self.precision + _MAX_EXTRA_DECIMALS):
+            if round(value, decimals) != round(limit, decimals):
+                return decimals
+        return self.precision + _MAX_EXTRA_DECIMALS
+
 
 @cache
 def get_marker_scale(marker_code: str, unit_system: UnitSystem) -> DisplayScale:
@@ -81,6 +89,10 @@ def get_marker_scale(marker_code: str, unit_system: UnitSystem) -> DisplayScale:
 def build_reported_scale(unit: str | None) -> DisplayScale:
     """Return the scale for a value that could not be converted from `unit`."""
     return DisplayScale(format_unit(unit))
+
+
+def format_date(value: date) -> str:
+    return f"{value.day} {value:%B %Y}"
 
 
 def _strip_trailing_zeros(number: str) -> str:

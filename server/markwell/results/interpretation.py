@@ -3,13 +3,12 @@
 from dataclasses import dataclass, replace
 from datetime import date
 
-from dateutil.relativedelta import relativedelta
-
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.matching import match_by_loinc, match_by_name
 from markwell.biomarkers.ranges import find_reference_range, is_critical
 from markwell.biomarkers.units import can_convert, convert_to_canonical
+from markwell.clock import calculate_age
 from markwell.results.flags import Flag, compute_flag
 from markwell.results.observations import LabRange, Observation, Specimen
 
@@ -28,7 +27,7 @@ class MemberTraits:
     def get_age(self, on_date: date | None) -> int | None:
         if self.date_of_birth is None or on_date is None:
             return None
-        return relativedelta(on_date, self.date_of_birth).years
+        return calculate_age(self.date_of_birth, on_date)
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,0 +1,105 @@
+"""A marker's results over time. Each function runs one query."""
+
+from collections.abc import Collection
+from typing import NamedTuple
+from uuid import UUID
+
+from markwell.biomarkers.catalogue import find_biomarker, get_biomarker
+from markwell.biomarkers.definitions import UnitSystem
+from markwell.errors import NotFoundError
+from markwell.results.display import get_marker_scale
+from markwell.results.models import Result
+from markwell.results.presentation import (
+    format_reported_value,
+    get_catalogue_index,
+    present_personal_range,
+    present_result,
+)
+from markwell.results.records import (
+    ResultRecord,
+    find_previous_record,
+    group_by_marker,
+    list_current_records,
+    list_marker_records,
+    list_records_by_id,
+)
+from markwell.results.schemas import MarkerHistory, PersonalRangeItem, ResultItem
+
+
+class LatestResult(NamedTuple):
+    # In the catalogue's unit, for rules.
+    record: ResultRecord
+    # In the member's unit system, for text.
+    item: ResultItem
+    personal_range: PersonalRangeItem | None
+
+
+def get_marker_history(user_id: UUID, marker_code: str, unit_system: UnitSystem) -> MarkerHistory:
+    records = list_marker_records(user_id, marker_code) if find_biomarker(marker_code) else []
+    if not records:
+        raise NotFoundError("result")
+    return _present_history(marker_code, records, unit_system)
+
+
+def list_marker_histories(
+    user_id: UUID, unit_system: UnitSystem, marker_codes: Collection[str] | None = None
+) -> list[MarkerHistory]:
+    """Return the history of each of `marker_codes` (default: all) that has a result."""
+    return [
+        _present_history(code, records, unit_system)
+        for code, records in _fetch_histories(user_id, marker_codes).items()
+    ]
+
+
+def get_latest_results(
+    user_id: UUID, unit_system: UnitSystem, marker_codes: Collection[str] | None = None
+) -> dict[str, LatestResult]:
+    """Return the newest result of each of `marker_codes` (default: all), in catalogue order."""
+    return {
+        code: LatestResult(
+            records[-1],
+            present_result(records[-1], unit_system, find_previous_record(records[-1], records)),
+            present_personal_range(records, get_marker_scale(code, unit_system)),
+        )
+        for code, records in _fetch_histories(user_id, marker_codes).items()
+    }
+
+
+def get_results_by_id(
+    user_id: UUID, result_ids: Collection[UUID], unit_system: UnitSystem
+) -> dict[UUID, ResultItem]:
+    """Return the member's own results among `result_ids`, superseded ones included."""
+    records = list_records_by_id(user_id, result_ids)
+    return {record.id: present_result(record, unit_system) for record in records}
+
+
+def _fetch_histories(
+    user_id: UUID, marker_codes: Collection[str] | None
+) -> dict[str, list[ResultRecord]]:
+    conditions = [] if marker_codes is None else [Result.marker_code.in_(marker_codes)]
+    histories = group_by_marker(list_current_records(user_id, *conditions))
+    return dict(sorted(histories.items(), key=lambda entry: get_catalogue_index(entry[1][0])))
+
+
+def _present_history(
+    marker_code: str, records: list[ResultRecord], unit_system: UnitSystem
+) -> MarkerHistory:
+    biomarker = get_biomarker(marker_code)
+    scale = get_marker_scale(marker_code, unit_system)
+    latest = records[-1]
+    # The calm wording for a flag would contradict the urgent message.
+    has_meaning = latest.flag is not None and not latest.is_critical
+    return MarkerHistory(
+        marker_code=marker_code,
+        name=biomarker.short_name,
+        full_name=biomarker.name,
+        unit=scale.unit_label,
+        about=biomarker.explanation.about,
+        meaning=getattr(biomarker.explanation, str(latest.flag)) if has_meaning else None,
+        reported_text=format_reported_value(latest, scale),
+        personal_range=present_personal_range(records, scale),
+        results=[
+            present_result(record, unit_system, find_previous_record(record, records))
+            for record in records
+        ],
+    )
