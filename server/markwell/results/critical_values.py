@@ -6,12 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
-from markwell.biomarkers.definitions import UnitSystem
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.errors import NotFoundError
 from markwell.notifications.models import NotificationKind
 from markwell.notifications.service import create_notification
+from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import format_date
 from markwell.results.members import Member
 from markwell.results.models import IS_FLAGGED_RESULT, LabReport, ReportSource, Result
@@ -38,18 +38,20 @@ def raise_critical_alerts(member: Member, report: LabReport, result_ids: list[UU
     for record in list_records_by_id(member.user_id, result_ids):
         item = present_result(record, member.unit_system)
         measurement = f"{item.name} {item.value_text} {item.unit}".strip()
-        origin = "reported by the lab" if report.source is ReportSource.LAB else "added by the member"
+        origin = (
+            "reported by the lab" if report.source is ReportSource.LAB else "added by the member"
+        )
         summary = f"{measurement}, collected {format_date(item.collected_on)}, {origin}."
         open_urgent_alert(member.user_id, ReviewItemType.CRITICAL_RESULT, record.id, summary)
 
 
-def list_urgent_results(user_id: UUID, unit_system: UnitSystem) -> UrgentResults:
+def list_urgent_results(user_id: UUID, unit_system: LabUnitSystem) -> UrgentResults:
     records = list_current_records(user_id, IS_FLAGGED_RESULT, IS_UNACKNOWLEDGED)
     return present_urgent_results(records, unit_system)
 
 
 def present_urgent_results(
-    records: Iterable[ResultRecord], unit_system: UnitSystem
+    records: Iterable[ResultRecord], unit_system: LabUnitSystem
 ) -> UrgentResults:
     items = [present_result(record, unit_system) for record in records]
     return UrgentResults(message=CRITICAL_VALUE_MESSAGE, items=items)

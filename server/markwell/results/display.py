@@ -7,6 +7,7 @@ from functools import cache
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.definitions import Biomarker, UnitSystem
 from markwell.biomarkers.units import convert_to_display, format_unit, get_display_unit
+from markwell.profiles.choices import LabUnitSystem
 
 _MAX_EXTRA_DECIMALS = 4
 _REPORTED_DECIMALS = 6
@@ -77,13 +78,12 @@ class DisplayScale:
 
 
 @cache
-def get_marker_scale(marker_code: str, unit_system: UnitSystem) -> DisplayScale:
+def get_marker_scale(marker_code: str, unit_system: LabUnitSystem) -> DisplayScale:
     """Return the scale for values stored in the catalogue unit of `marker_code`."""
     biomarker = get_biomarker(marker_code)
-    display_unit = get_display_unit(biomarker, unit_system)
-    return DisplayScale(
-        format_unit(display_unit.unit), biomarker, unit_system, display_unit.precision
-    )
+    system: UnitSystem = "si" if unit_system == LabUnitSystem.SI else "us"
+    display_unit = get_display_unit(biomarker, system)
+    return DisplayScale(format_unit(display_unit.unit), biomarker, system, display_unit.precision)
 
 
 def build_reported_scale(unit: str | None) -> DisplayScale:

@@ -5,8 +5,8 @@ from typing import NamedTuple
 from uuid import UUID
 
 from markwell.biomarkers.catalogue import find_biomarker, get_biomarker
-from markwell.biomarkers.definitions import UnitSystem
 from markwell.errors import NotFoundError
+from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import get_marker_scale
 from markwell.results.models import Result
 from markwell.results.presentation import (
@@ -34,7 +34,9 @@ class LatestResult(NamedTuple):
     personal_range: PersonalRangeItem | None
 
 
-def get_marker_history(user_id: UUID, marker_code: str, unit_system: UnitSystem) -> MarkerHistory:
+def get_marker_history(
+    user_id: UUID, marker_code: str, unit_system: LabUnitSystem
+) -> MarkerHistory:
     records = list_marker_records(user_id, marker_code) if find_biomarker(marker_code) else []
     if not records:
         raise NotFoundError("result")
@@ -42,7 +44,7 @@ def get_marker_history(user_id: UUID, marker_code: str, unit_system: UnitSystem)
 
 
 def list_marker_histories(
-    user_id: UUID, unit_system: UnitSystem, marker_codes: Collection[str] | None = None
+    user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
 ) -> list[MarkerHistory]:
     """Return the history of each of `marker_codes` (default: all) that has a result."""
     return [
@@ -52,7 +54,7 @@ def list_marker_histories(
 
 
 def get_latest_results(
-    user_id: UUID, unit_system: UnitSystem, marker_codes: Collection[str] | None = None
+    user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
 ) -> dict[str, LatestResult]:
     """Return the newest result of each of `marker_codes` (default: all), in catalogue order."""
     return {
@@ -66,7 +68,7 @@ def get_latest_results(
 
 
 def get_results_by_id(
-    user_id: UUID, result_ids: Collection[UUID], unit_system: UnitSystem
+    user_id: UUID, result_ids: Collection[UUID], unit_system: LabUnitSystem
 ) -> dict[UUID, ResultItem]:
     """Return the member's own results among `result_ids`, superseded ones included."""
     records = list_records_by_id(user_id, result_ids)
@@ -82,7 +84,7 @@ def _fetch_histories(
 
 
 def _present_history(
-    marker_code: str, records: list[ResultRecord], unit_system: UnitSystem
+    marker_code: str, records: list[ResultRecord], unit_system: LabUnitSystem
 ) -> MarkerHistory:
     biomarker = get_biomarker(marker_code)
     scale = get_marker_scale(marker_code, unit_system)

@@ -45,7 +45,7 @@ _FLAGGED_RESULTS = select(
 
 def get_home_results(member: Principal) -> HomeResults:
     """Return the markers whose latest result is flagged, and the unacknowledged critical values."""
-    unit_system = member.lab_unit_system.value
+    unit_system = member.lab_unit_system
     rows = db.session.execute(_FLAGGED_RESULTS, {"user_id": member.user_id}).all()
     flagged, urgent = [], []
     for _, is_latest, is_unacknowledged, *columns in rows:

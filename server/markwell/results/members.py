@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from markwell.biomarkers.definitions import UnitSystem
 from markwell.clock import get_local_today
 from markwell.database import acquire_lock, db
 from markwell.profiles.choices import LabUnitSystem, PregnancyStatus, SexAtBirth
@@ -22,12 +21,8 @@ class Member:
     sex_at_birth: SexAtBirth | None
     dob: date | None
     pregnancy_status: PregnancyStatus | None
-    lab_unit_system: LabUnitSystem
+    unit_system: LabUnitSystem
     today: date
-
-    @property
-    def unit_system(self) -> UnitSystem:
-        return self.lab_unit_system.value
 
     def get_traits(self, collected_on: date, *, was_pregnant: bool = False) -> MemberTraits:
         """Return the traits on `collected_on`. `was_pregnant` is what an earlier call decided.

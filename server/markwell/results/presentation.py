@@ -6,7 +6,7 @@ from functools import cache
 from typing import Literal
 
 from markwell.biomarkers.catalogue import get_biomarker, list_biomarkers
-from markwell.biomarkers.definitions import UnitSystem
+from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import DisplayScale, build_reported_scale, get_marker_scale
 from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 from markwell.results.observations import Comparator, Specimen
@@ -30,7 +30,7 @@ _MOVES_TOWARD_RANGE = {
 
 
 def present_result(
-    record: ResultRecord, unit_system: UnitSystem, previous: ResultRecord | None = None
+    record: ResultRecord, unit_system: LabUnitSystem, previous: ResultRecord | None = None
 ) -> ResultItem:
     """Build the item for `record`, with its change from `previous`."""
     scale = _get_scale(record, unit_system)
@@ -123,7 +123,7 @@ def _index_catalogue() -> dict[str | None, int]:
     return {biomarker.code: index for index, biomarker in enumerate(list_biomarkers())}
 
 
-def _get_scale(record: ResultRecord, unit_system: UnitSystem) -> DisplayScale:
+def _get_scale(record: ResultRecord, unit_system: LabUnitSystem) -> DisplayScale:
     if record.marker_code is None or record.value is None:
         return build_reported_scale(record.unit)
     return get_marker_scale(record.marker_code, unit_system)

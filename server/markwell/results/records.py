@@ -82,9 +82,7 @@ def group_by_marker(records: Iterable[ResultRecord]) -> dict[str, list[ResultRec
     return groups
 
 
-def find_previous_record(
-    record: ResultRecord, history: list[ResultRecord]
-) -> ResultRecord | None:
+def find_previous_record(record: ResultRecord, history: list[ResultRecord]) -> ResultRecord | None:
     """Return the newest converted result in `history` from a draw before that of `record`."""
     for candidate in reversed(history):
         if candidate.collected_on < record.collected_on and candidate.value is not None:

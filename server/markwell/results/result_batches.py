@@ -76,7 +76,9 @@ def prepare_batch(
     outcome = reconcile_results([_restore_version(*pair) for pair in related], incoming)
     for version in outcome.added:
         if version.superseded_by_id:
-            rows_by_id[version.id].update(superseded_by_id=version.superseded_by_id, is_urgent=False)
+            rows_by_id[version.id].update(
+                superseded_by_id=version.superseded_by_id, is_urgent=False
+            )
     return ResultBatch(
         rows=[rows_by_id[version.id] for version in outcome.added],
         superseded=[(stored_by_id[old.id], old.superseded_by_id) for old in outcome.superseded],
