@@ -60,6 +60,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "day", "source", name=op.f("pk_daily_metrics")),
     )
     op.create_table(
+        "draws",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("collected_on", sa.Date(), nullable=False),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("detail_json", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_draws_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "collected_on", name=op.f("pk_draws")),
+    )
+    op.create_table(
         "focus_areas",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -110,6 +123,30 @@ def upgrade() -> None:
         op.f("ix_identities_provider_subject"), "identities", ["provider", "subject"], unique=True
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
+    op.create_table(
+        "lab_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("lab", "import", "manual", name="reportsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("lab_name", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("pdf_path", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lab_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lab_reports")),
+        sa.UniqueConstraint(
+            "user_id", "content_hash", name=op.f("uq_lab_reports_user_id_content_hash")
+        ),
+    )
     op.create_table(
         "memberships",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -438,9 +475,133 @@ def upgrade() -> None:
         ["user_id", "provider"],
         unique=True,
     )
+    op.create_table(
+        "results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "lab",
+                "import",
+                "manual",
+                "calculated",
+                name="resultsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("superseded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("was_pregnant", sa.Boolean(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("loinc_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("selected_marker_code", sa.Text(), nullable=True),
+        sa.Column(
+            "specimen",
+            sa.Enum("blood", "urine", "other", name="specimen", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("reported_value", sa.Double(), nullable=True),
+        sa.Column(
+            "comparator",
+            sa.Enum("<", "<=", ">", ">=", name="comparator", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("text_value", sa.Text(), nullable=True),
+        sa.Column("raw_value", sa.Text(), nullable=False),
+        sa.Column("raw_unit", sa.Text(), nullable=True),
+        sa.Column("ucum_unit", sa.Text(), nullable=True),
+        sa.Column(
+            "lab_range", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_lab_critical", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preliminary",
+                "final",
+                "corrected",
+                "cancelled",
+                name="resultstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("identifier", sa.Text(), nullable=True),
+        sa.Column("collected_on", sa.Date(), nullable=False),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("marker_code", sa.Text(), nullable=True),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("ref_low", sa.Double(), nullable=True),
+        sa.Column("ref_high", sa.Double(), nullable=True),
+        sa.Column("is_low_inclusive", sa.Boolean(), nullable=False),
+        sa.Column("is_high_inclusive", sa.Boolean(), nullable=False),
+        sa.Column("is_catalogue_range", sa.Boolean(), nullable=False),
+        sa.Column(
+            "flag",
+            sa.Enum("low", "normal", "high", name="flag", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("is_critical", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["lab_reports.id"], name=op.f("fk_results_report_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["superseded_by_id"],
+            ["results.id"],
+            name=op.f("fk_results_superseded_by_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_results")),
+    )
+    op.create_index(
+        "ix_results_flagged",
+        "results",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("flag IN ('low', 'high') OR is_critical"),
+    )
+    op.create_index(op.f("ix_results_report_id"), "results", ["report_id"], unique=False)
+    op.create_index(
+        op.f("ix_results_superseded_by_id"),
+        "results",
+        ["superseded_by_id"],
+        unique=False,
+        postgresql_where=sa.text("superseded_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_results_user_id_marker_code_collected_on"),
+        "results",
+        ["user_id", "marker_code", "collected_on"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_results_user_id_marker_code_collected_on"), table_name="results")
+    op.drop_index(
+        op.f("ix_results_superseded_by_id"),
+        table_name="results",
+        postgresql_where=sa.text("superseded_by_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_results_report_id"), table_name="results")
+    op.drop_index(
+        "ix_results_flagged",
+        table_name="results",
+        postgresql_where=sa.text("flag IN ('low', 'high') OR is_critical"),
+    )
+    op.drop_table("results")
     op.drop_index(op.f("ix_wearable_links_user_id_provider"), table_name="wearable_links")
     op.drop_index(op.f("ix_wearable_links_next_attempt_at"), table_name="wearable_links")
     op.drop_table("wearable_links")
@@ -453,10 +614,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("memberships")
+    op.drop_table("lab_reports")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
     op.drop_table("identities")
     op.drop_table("focus_areas")
+    op.drop_table("draws")
     op.drop_table("daily_metrics")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
