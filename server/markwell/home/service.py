@@ -3,7 +3,11 @@
 from markwell.auth.principal import Principal
 from markwell.home.schemas import HomeSummary
 from markwell.notifications.service import count_unread_notifications
+from markwell.results.home import get_home_results
 
 
 def build_home_summary(member: Principal) -> HomeSummary:
-    return HomeSummary(unread_notification_count=count_unread_notifications(member.user_id))
+    return HomeSummary(
+        unread_notification_count=count_unread_notifications(member.user_id),
+        results=get_home_results(member),
+    )
