@@ -32,6 +32,8 @@ class LatestResult(NamedTuple):
     # In the member's unit system, for text.
     item: ResultItem
     personal_range: PersonalRangeItem | None
+    # Oldest first, ending with `record`.
+    history: list[ResultRecord]
 
 
 def get_marker_history(
@@ -62,6 +64,7 @@ def get_latest_results(
             records[-1],
             present_result(records[-1], unit_system, find_previous_record(records[-1], records)),
             present_personal_range(records, get_marker_scale(code, unit_system)),
+            records,
         )
         for code, records in _fetch_histories(user_id, marker_codes).items()
     }
