@@ -15,6 +15,7 @@ from dev.stand_ins.wearables.app import (
 from markwell.integrations.apple_sign_in import HttpAppleTokenClient
 from markwell.integrations.identity_tokens import build_apple_verifier, build_google_verifier
 from markwell.integrations.job_queue import CeleryJobQueue
+from markwell.integrations.language_model import LanguageModelSettings, build_language_model
 from markwell.integrations.mail import SmtpMailer
 from markwell.services import Services
 from markwell.settings import Settings
@@ -45,6 +46,7 @@ def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
         apple_identity=build_apple_verifier(identity, identity_http),
         apple_tokens=HttpAppleTokenClient(identity, identity_http),
         google_identity=build_google_verifier(identity.google_client_ids, identity_http),
+        language_model=build_language_model(LanguageModelSettings(), httpx.Client()),
         wearables=build_stand_in_wearables(
             stand_ins.wearables, f"{settings.public_url}/dev/wearables"
         ),

@@ -13,6 +13,11 @@ from markwell.integrations.identity_tokens import (
     build_google_verifier,
 )
 from markwell.integrations.job_queue import CeleryJobQueue, JobQueue
+from markwell.integrations.language_model import (
+    LanguageModel,
+    LanguageModelSettings,
+    build_language_model,
+)
 from markwell.integrations.mail import Mailer, MailSettings, SmtpMailer
 from markwell.integrations.wearables.clients import (
     WearableClients,
@@ -31,6 +36,7 @@ class Services:
     apple_identity: TokenVerifier
     apple_tokens: AppleTokenClient
     google_identity: TokenVerifier
+    language_model: LanguageModel | None
     wearables: WearableClients
 
 
@@ -45,6 +51,7 @@ def build_services(settings: Settings) -> Services:
         apple_identity=build_apple_verifier(identity, http),
         apple_tokens=HttpAppleTokenClient(identity, http),
         google_identity=build_google_verifier(identity.google_client_ids, http),
+        language_model=build_language_model(LanguageModelSettings(), http),
         wearables=build_wearables(WearablesSettings()),
     )
 

@@ -63,6 +63,7 @@ def services(settings, stand_ins, tmp_path):
     return replace(
         build_dev_services(settings, stand_ins),
         storage=Storage(str(tmp_path / "storage")),
+        language_model=None,
         job_queue=RecordingJobQueue(),
     )
 
