@@ -1,12 +1,14 @@
-"""The vitality age formula. docs/vitality-age.md gives the source of each constant."""
+"""The vitality age formula. docs/vitality-age.md describes where the constants come from."""
 
 import math
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
+from datetime import date
 from enum import StrEnum
 
 MIN_INPUT_COUNT = 4
 MAX_OFFSET_YEARS = 15
+DAYS_PER_YEAR = 365.2425
 
 
 class InputName(StrEnum):
@@ -85,6 +87,10 @@ TERMS = {
 class Estimate:
     vitality_age: float
     years_by_input: dict[InputName, float]
+
+
+def calculate_fractional_age(date_of_birth: date, on_date: date) -> float:
+    return (on_date - date_of_birth).days / DAYS_PER_YEAR
 
 
 def estimate_vitality_age(age: float, values: Mapping[InputName, float]) -> Estimate | None:

@@ -60,7 +60,7 @@ def accept_callback(state: str, code: str) -> str:
     if _is_expired(authorization):
         outcome = {"error": "authorization_expired"}
     elif not code:
-        outcome = {"error": "denied"}
+        outcome = {"error": "authorization_denied"}
     else:
         ticket = secrets.token_urlsafe()
         authorization.ticket_digest = _hash_ticket(ticket)

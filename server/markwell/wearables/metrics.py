@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 
 from markwell.database import db
+from markwell.results.models import Draw
 from markwell.wearables.merging import FIELD_BY_METRIC, Metric, Series, compute_average, merge_rows
 from markwell.wearables.models import DailyMetric, LinkStatus, WearableLink
 from markwell.wearables.schemas import (
@@ -72,7 +73,7 @@ def list_draw_averages(user_id: UUID, draw_dates: Collection[date]) -> DrawAvera
     )
 
 
-def get_trends(user_id: UUID, today: date, day_count: int, draw_dates: list[date]) -> Trends:
+def get_trends(user_id: UUID, today: date, day_count: int) -> Trends:
     """Return each metric's last `day_count` days, and its average in the period before them."""
     start_day = get_start_day(today, day_count)
     previous_start_day = get_start_day(today, 2 * day_count)
@@ -92,7 +93,7 @@ def get_trends(user_id: UUID, today: date, day_count: int, draw_dates: list[date
     return Trends(
         start_date=start_day,
         end_date=today,
-        draw_dates=sorted({day for day in draw_dates if start_day <= day <= today}),
+        draw_dates=_list_draw_dates(user_id, start_day, today),
         metrics=trends,
     )
 
@@ -124,6 +125,13 @@ def get_wearables_summary(user_id: UUID, today: date) -> WearablesSummary:
             if values
         ],
     )
+
+
+def _list_draw_dates(user_id: UUID, start_day: date, end_day: date) -> list[date]:
+    query = select(Draw.collected_on).where(
+        Draw.user_id == user_id, Draw.collected_on.between(start_day, end_day)
+    )
+    return sorted(db.session.scalars(query))
 
 
 def _average_series(series: Series, start_day: date, end_day: date) -> list[MetricAverage]:
