@@ -401,6 +401,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "vitality_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("computed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scored",
+                "not_enough_data",
+                "paused",
+                name="vitalitystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("chronological_age", sa.Double(), nullable=False),
+        sa.Column("vitality_age", sa.Double(), nullable=True),
+        sa.Column(
+            "inputs", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("input_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sources", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("result_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_vitality_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day", name=op.f("pk_vitality_scores")),
+    )
+    op.create_table(
         "wearable_authorizations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -606,6 +636,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_wearable_links_next_attempt_at"), table_name="wearable_links")
     op.drop_table("wearable_links")
     op.drop_table("wearable_authorizations")
+    op.drop_table("vitality_scores")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")

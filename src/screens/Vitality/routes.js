@@ -1,1 +1,5 @@
-export const routes = [];
+import { VitalityDetailScreen } from './VitalityDetailScreen';
+
+export const routes = [
+  { name: 'VitalityDetail', component: VitalityDetailScreen },
+];

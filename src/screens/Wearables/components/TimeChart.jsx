@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { Text } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+import { fonts } from '../../../theme/tokens';
+import { formatDayMonth } from '../../../utils/dates';
+
+const CHART_HEIGHT = 200;
+
+/** A full-width `LineChart` whose rows have a `date` of type Date. `onSelect` gets the tapped row. */
+export function TimeChart({ onSelect, ...chartProps }) {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const theme = {
+    background: colors.card,
+    plotBackground: colors.card,
+    grid: colors.border,
+    axis: colors.border,
+    text: colors.text,
+    mutedText: colors.muted,
+    typography: { fontFamily: fonts.regular, axisLabelSize: 12 },
+  };
+
+  return (
+    <View
+      style={{ height: CHART_HEIGHT }}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <LineChart
+          xKey="date"
+          width={width}
+          height={CHART_HEIGHT}
+          theme={theme}
+          curve="linear"
+          legend={false}
+          tooltip={false}
+          crosshair
+          showHorizontalGridLines
+          labelStrategy="skip"
+          labelMinGap={28}
+          formatXLabel={date => formatDayMonth(date)}
+          interaction={{
+            mode: 'tap',
+            onSelect: event => onSelect(chartProps.data[event.index]),
+          }}
+          {...chartProps}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Each item is `{ label, color, shape }`, drawn as a line unless `shape` is `dot`. */
+export function ChartLegend({ items }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1`}>
+      {items.map(({ label, color, shape }) => (
+        <View key={label} style={tw`max-w-full flex-row items-center gap-1.5`}>
+          <View
+            style={[
+              shape === 'dot' ? tw`h-2.5 w-2.5 rounded-full` : tw`h-0.5 w-4`,
+              { backgroundColor: color },
+            ]}
+          />
+          <Text
+            variant="small"
+            weight="regular"
+            color="muted"
+            style={tw`shrink`}
+          >
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
