@@ -11,6 +11,7 @@ from dev.seed.members import (
     seed_focus_areas,
     set_membership,
 )
+from dev.seed.wearables import seed_wearables
 from markwell.auth.models import User
 from markwell.database import db
 from markwell.memberships.models import MembershipStatus
@@ -24,7 +25,9 @@ def create_active_member(email: str, **answers: object) -> User:
 
 
 def create_member_with_history(email: str) -> User:
-    return create_active_member(email)
+    user = create_active_member(email)
+    seed_wearables(user.id)
+    return user
 
 
 def create_member_with_critical_value(email: str) -> User:

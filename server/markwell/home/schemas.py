@@ -2,8 +2,12 @@
 
 from markwell.results.schemas import HomeResults
 from markwell.schemas import ApiModel
+from markwell.vitality.schemas import VitalitySummary
+from markwell.wearables.schemas import WearablesSummary
 
 
 class HomeSummary(ApiModel):
     unread_notification_count: int
     results: HomeResults
+    vitality: VitalitySummary
+    wearables: WearablesSummary

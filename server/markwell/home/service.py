@@ -4,10 +4,14 @@ from markwell.auth.principal import Principal
 from markwell.home.schemas import HomeSummary
 from markwell.notifications.service import count_unread_notifications
 from markwell.results.home import get_home_results
+from markwell.vitality.service import get_vitality_summary
+from markwell.wearables.metrics import get_wearables_summary
 
 
 def build_home_summary(member: Principal) -> HomeSummary:
     return HomeSummary(
         unread_notification_count=count_unread_notifications(member.user_id),
         results=get_home_results(member),
+        vitality=get_vitality_summary(member.user_id),
+        wearables=get_wearables_summary(member.user_id, member.today),
     )
