@@ -22,6 +22,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow, SwitchRow } from './ListRow';
 export { Notice } from './Notice';
+export { PageTitle } from './PageTitle';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
 export { RangeBar } from './RangeBar';

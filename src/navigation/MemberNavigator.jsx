@@ -4,6 +4,7 @@ import { useLiveUpdates } from '../api/useLiveUpdates';
 import { useOutboxSync } from '../screens/Log/useOutboxSync';
 import { usePurchaseRecovery } from '../screens/Membership/usePurchaseRecovery';
 import { usePushRegistration } from '../screens/Notifications/usePushRegistration';
+import { useTimeZoneSync } from '../screens/Profile/useTimeZoneSync';
 import { usePendingRoute } from './deepLinks';
 import { DrawerContent } from './DrawerContent';
 import { memberRoutes } from './routes';
@@ -19,6 +20,7 @@ function BackgroundTasks() {
   useOutboxSync();
   usePurchaseRecovery();
   usePushRegistration();
+  useTimeZoneSync();
   usePendingRoute(memberRoutes);
   return null;
 }

@@ -11,6 +11,7 @@ import { routes as nextStepsRoutes } from '../screens/NextSteps/routes';
 import { routes as notificationsRoutes } from '../screens/Notifications/routes';
 import { routes as onboardingRoutes } from '../screens/Onboarding/routes';
 import { routes as ordersRoutes } from '../screens/Orders/routes';
+import { routes as profileRoutes } from '../screens/Profile/routes';
 import { routes as resultsRoutes } from '../screens/Results/routes';
 import { routes as reviewsRoutes } from '../screens/Reviews/routes';
 import { routes as settingsRoutes } from '../screens/Settings/routes';
@@ -29,7 +30,7 @@ import { routes as wearablesRoutes } from '../screens/Wearables/routes';
 
 export const signedOutRoutes = signInRoutes;
 
-export const newMemberRoutes = [...onboardingRoutes, ...focusAreasRoutes];
+export const newMemberRoutes = onboardingRoutes;
 
 export const clinicianRoutes = [...reviewsRoutes, ...notificationsRoutes];
 
@@ -46,6 +47,7 @@ export const memberRoutes = [
   ...nextStepsRoutes,
   ...notificationsRoutes,
   ...ordersRoutes,
+  ...profileRoutes,
   ...resultsRoutes,
   ...settingsRoutes,
   ...vitalityRoutes,

@@ -1,30 +1,30 @@
-/** The API uses kilograms and centimeters. `bodyUnits` is `metric` or `us`. */
+/** The API uses kilograms and centimeters. `unitSystem` is `metric` or `us`. */
 import { formatNumber, roundNumber } from './numbers';
 
 const KILOGRAMS_PER_POUND = 0.45359237;
 const CENTIMETERS_PER_INCH = 2.54;
 
-export function getWeightUnit(bodyUnits) {
-  return bodyUnits === 'us' ? 'lb' : 'kg';
+export function getWeightUnit(unitSystem) {
+  return unitSystem === 'us' ? 'lb' : 'kg';
 }
 
-export function fromKilograms(weightKg, bodyUnits) {
+export function fromKilograms(weightKg, unitSystem) {
   return roundNumber(
-    bodyUnits === 'us' ? weightKg / KILOGRAMS_PER_POUND : weightKg,
+    unitSystem === 'us' ? weightKg / KILOGRAMS_PER_POUND : weightKg,
     1,
   );
 }
 
-export function toKilograms(weight, bodyUnits) {
+export function toKilograms(weight, unitSystem) {
   return roundNumber(
-    bodyUnits === 'us' ? weight * KILOGRAMS_PER_POUND : weight,
+    unitSystem === 'us' ? weight * KILOGRAMS_PER_POUND : weight,
     2,
   );
 }
 
 /** "64.2 kg" or "141.5 lb" */
-export function formatWeight(weightKg, bodyUnits) {
-  return `${formatNumber(fromKilograms(weightKg, bodyUnits))} ${getWeightUnit(bodyUnits)}`;
+export function formatWeight(weightKg, unitSystem) {
+  return `${formatNumber(fromKilograms(weightKg, unitSystem))} ${getWeightUnit(unitSystem)}`;
 }
 
 export function toFeetAndInches(heightCm) {
@@ -37,8 +37,8 @@ export function toCentimeters({ feet, inches }) {
 }
 
 /** "168 cm" or "5 ft 6 in" */
-export function formatHeight(heightCm, bodyUnits) {
-  if (bodyUnits !== 'us') {
+export function formatHeight(heightCm, unitSystem) {
+  if (unitSystem !== 'us') {
     return `${formatNumber(heightCm, 0)} cm`;
   }
   const { feet, inches } = toFeetAndInches(heightCm);

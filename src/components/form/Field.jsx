@@ -7,7 +7,7 @@ export function Field({ label, hint, error, style, children }) {
   const { tw } = useTheme();
   const note = error ?? hint;
   return (
-    <View style={[tw`gap-1.5`, style]}>
+    <View style={[tw`gap-2`, style]}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {note ? (

@@ -1,0 +1,77 @@
+import { baseApi } from './baseApi';
+
+/** Returns an `onQueryStarted` handler that stores the response as the data of `endpointName`. */
+function storeResponseAs(endpointName) {
+  return async (_body, { dispatch, queryFulfilled }) => {
+    // The caller of the mutation handles its error.
+    const result = await queryFulfilled.catch(() => null);
+    if (result) {
+      dispatch(
+        baseApi.util.updateQueryData(
+          endpointName,
+          undefined,
+          () => result.data,
+        ),
+      );
+    }
+  };
+}
+
+function invalidateOnSuccess(tags) {
+  return (_result, error) => (error ? [] : tags);
+}
+
+const profileApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['ProfileDetail']} */
+    getProfile: build.query({
+      query: () => '/profile',
+      providesTags: ['Profile'],
+    }),
+    updateProfile: build.mutation({
+      query: body => ({ url: '/profile', method: 'PATCH', body }),
+      onQueryStarted: storeResponseAs('getProfile'),
+      // The server derives ranges, units and estimates from the profile.
+      invalidatesTags: invalidateOnSuccess([
+        'Account',
+        'Biomarkers',
+        'CheckIns',
+        'MealPlans',
+        'NextSteps',
+        'Results',
+        'Vitality',
+      ]),
+    }),
+    completeOnboarding: build.mutation({
+      query: () => ({
+        url: '/profile/onboarding/complete',
+        method: 'POST',
+        body: { disclaimerAccepted: true },
+      }),
+      onQueryStarted: storeResponseAs('getProfile'),
+      invalidatesTags: invalidateOnSuccess(['Account']),
+    }),
+    getFocusAreas: build.query({
+      query: () => '/profile/focus-areas',
+      providesTags: ['FocusAreas'],
+    }),
+    saveFocusAreas: build.mutation({
+      query: items => ({
+        url: '/profile/focus-areas',
+        method: 'PUT',
+        body: { items },
+      }),
+      onQueryStarted: storeResponseAs('getFocusAreas'),
+      // Depth decides which add-ons are suggested.
+      invalidatesTags: invalidateOnSuccess(['Membership']),
+    }),
+  }),
+});
+
+export const {
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useCompleteOnboardingMutation,
+  useGetFocusAreasQuery,
+  useSaveFocusAreasMutation,
+} = profileApi;

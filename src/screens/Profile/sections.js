@@ -1,0 +1,121 @@
+/** The questionnaire, shared by onboarding and profile editing. Its text is in `profile.json`. */
+import Activity from 'lucide-react-native/icons/activity';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Egg from 'lucide-react-native/icons/egg';
+import Fish from 'lucide-react-native/icons/fish';
+import Flag from 'lucide-react-native/icons/flag';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Pill from 'lucide-react-native/icons/pill';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Sprout from 'lucide-react-native/icons/sprout';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Utensils from 'lucide-react-native/icons/utensils';
+
+const DIET_ICONS = {
+  omnivore: Utensils,
+  pescatarian: Fish,
+  vegetarian: Egg,
+  vegan: Sprout,
+};
+
+export const SECTIONS = [
+  {
+    id: 'about',
+    icon: UserRound,
+    tone: 'primary',
+    isRequired: true,
+    questions: [
+      { name: 'firstName', type: 'name' },
+      { name: 'dob', type: 'birthDate' },
+      { name: 'sexAtBirth', type: 'choice', layout: 'tile' },
+    ],
+  },
+  {
+    id: 'body',
+    icon: Ruler,
+    tone: 'success',
+    questions: [
+      { name: 'unitSystem', type: 'units' },
+      { name: 'heightCm', type: 'height' },
+      { name: 'weightKg', type: 'weight' },
+      { name: 'pregnancyStatus', type: 'choice', isFemaleOnly: true },
+      { name: 'cycleStatus', type: 'choice', isFemaleOnly: true },
+    ],
+  },
+  {
+    id: 'health',
+    icon: HeartPulse,
+    tone: 'danger',
+    questions: [
+      { name: 'conditions', type: 'list' },
+      { name: 'familyHistory', type: 'list' },
+      { name: 'symptoms', type: 'list' },
+    ],
+  },
+  {
+    id: 'medications',
+    icon: Pill,
+    tone: 'clinician',
+    questions: [
+      { name: 'medications', type: 'list' },
+      { name: 'supplements', type: 'list' },
+      { name: 'medicationAllergies', type: 'list' },
+    ],
+  },
+  {
+    id: 'food',
+    icon: Utensils,
+    tone: 'warning',
+    questions: [
+      { name: 'diet', type: 'choice', layout: 'row', icons: DIET_ICONS },
+      { name: 'allergies', type: 'list' },
+    ],
+  },
+  {
+    id: 'routine',
+    icon: Activity,
+    tone: 'primary',
+    questions: [
+      { name: 'activityLevel', type: 'choice' },
+      {
+        name: 'exerciseDaysPerWeek',
+        type: 'number',
+        min: 0,
+        max: 7,
+        isInteger: true,
+      },
+      { name: 'sleepHours', type: 'number', min: 2, max: 16 },
+      { name: 'stressLevel', type: 'choice' },
+    ],
+  },
+  {
+    id: 'habits',
+    icon: Coffee,
+    tone: 'warning',
+    questions: [
+      { name: 'smokingStatus', type: 'choice' },
+      { name: 'alcoholUse', type: 'choice' },
+      {
+        name: 'caffeineCupsPerDay',
+        type: 'number',
+        min: 0,
+        max: 20,
+        isInteger: true,
+      },
+    ],
+  },
+  {
+    id: 'goals',
+    icon: Flag,
+    tone: 'success',
+    questions: [
+      { name: 'goals', type: 'choice', layout: 'row', isMultiple: true },
+    ],
+  },
+];
+
+export function getApplicableQuestions(section, profile) {
+  return section.questions.filter(
+    question => !question.isFemaleOnly || profile.sexAtBirth === 'female',
+  );
+}

@@ -1,0 +1,27 @@
+import { useForm } from 'react-hook-form';
+import { applyFieldErrors, getErrorMessage } from '../../api/errors';
+import { useUpdateProfileMutation } from '../../api/profile';
+import { useToast } from '../../context/ToastContext';
+import { toAnswers, toFormValues } from './formValues';
+
+/** The form of one section. `submitSection` validates, saves with `extraAnswers`, and calls `onSaved`. */
+export function useSectionForm({ section, profile, extraAnswers, onSaved }) {
+  const { showError } = useToast();
+  const [updateProfile, { isLoading, isSuccess }] = useUpdateProfileMutation();
+  const form = useForm({ defaultValues: toFormValues(profile) });
+
+  const submitSection = form.handleSubmit(async values => {
+    const answers = toAnswers(section, values);
+    const { error } = await updateProfile({ ...answers, ...extraAnswers });
+    if (!error) {
+      onSaved?.();
+    } else if (error.code === 'underage') {
+      form.setError('dob', { message: getErrorMessage(error) });
+    } else {
+      applyFieldErrors(error, form.setError, Object.keys(answers));
+      showError(error);
+    }
+  });
+
+  return { form, submitSection, isSaving: isLoading, isSaved: isSuccess };
+}

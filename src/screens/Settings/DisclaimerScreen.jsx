@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useGetProfileQuery } from '../../api/profile';
+import { Screen, Text } from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { formatDate } from '../../utils/dates';
+import { DisclaimerPoints } from '../Profile/components/DisclaimerPoints';
+
+export function DisclaimerScreen() {
+  const { t } = useTranslation('settings');
+  const { tw } = useTheme();
+  const acceptedAt = useGetProfileQuery().data?.disclaimerAcceptedAt;
+
+  return (
+    <Screen title={t('rows.Disclaimer.title')}>
+      <DisclaimerPoints />
+      {acceptedAt && (
+        <Text variant="caption" color="muted" style={tw`text-center`}>
+          {t('disclaimerAccepted', { date: formatDate(acceptedAt) })}
+        </Text>
+      )}
+    </Screen>
+  );
+}

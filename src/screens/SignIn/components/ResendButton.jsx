@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestCodeMutation } from '../../../api/auth';
+import { Button } from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+
+const COOLDOWN_SECONDS = 30;
+
+export function ResendButton({ email, onResent }) {
+  const { t } = useTranslation('signIn');
+  const { showToast, showError } = useToast();
+  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const [seconds, setSeconds] = useState(COOLDOWN_SECONDS);
+  const isCoolingDown = seconds > 0;
+
+  useEffect(() => {
+    if (!isCoolingDown) {
+      return undefined;
+    }
+    const timer = setInterval(() => setSeconds(previous => previous - 1), 1000);
+    return () => clearInterval(timer);
+  }, [isCoolingDown]);
+
+  async function resendCode() {
+    const { error } = await requestCode({ email });
+    if (error) {
+      showError(error);
+      return;
+    }
+    setSeconds(COOLDOWN_SECONDS);
+    showToast(t('code.resent'));
+    onResent();
+  }
+
+  return (
+    <Button
+      variant="link"
+      size="small"
+      label={
+        isCoolingDown
+          ? t('code.resendCountdown', { seconds })
+          : t('code.resend')
+      }
+      disabled={isCoolingDown}
+      isLoading={isLoading}
+      onPress={resendCode}
+    />
+  );
+}
