@@ -49,8 +49,7 @@ def present_result(
         unit="" if value is None else scale.unit_label,
         ref_low=low,
         ref_high=high,
-        ref_low_text=None if low is None else scale.format_value(low),
-        ref_high_text=None if high is None else scale.format_value(high),
+        precision=scale.precision if scale.biomarker else None,
         range_text=scale.format_range(
             low,
             high,

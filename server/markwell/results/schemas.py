@@ -35,8 +35,7 @@ class ResultItem(ApiModel):
     unit: str
     ref_low: float | None
     ref_high: float | None
-    ref_low_text: str | None
-    ref_high_text: str | None
+    precision: int | None = Field(description="Decimal places. Null if shown as reported.")
     range_text: str | None
     is_catalogue_range: bool = Field(description="The report had no range of its own.")
     flag: Flag | None

@@ -1,3 +1,5 @@
-export function UrgentHomeSection() {
-  return null;
+import { UrgentMessage } from './UrgentMessage';
+
+export function UrgentHomeSection({ home }) {
+  return <UrgentMessage urgent={home.results?.urgent} />;
 }

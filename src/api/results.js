@@ -1,0 +1,55 @@
+import { baseApi } from './baseApi';
+import { paginateByCursor } from './pagination';
+
+const providesTags = ['Results'];
+
+export const resultsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listDraws: build.infiniteQuery({
+      ...paginateByCursor(() => ({ url: '/results' })),
+      providesTags,
+    }),
+    getDraw: build.query({
+      query: collectedOn => `/results/draws/${collectedOn}`,
+      providesTags,
+    }),
+    compareDraws: build.query({
+      query: params => ({ url: '/results/comparison', params }),
+      providesTags,
+    }),
+    getMarkerHistory: build.query({
+      query: markerCode => `/results/markers/${encodeURIComponent(markerCode)}`,
+      providesTags,
+    }),
+    listMarkerHistories: build.query({
+      query: () => '/results/markers',
+      providesTags,
+    }),
+    listUrgentResults: build.query({
+      query: () => '/results/urgent',
+      providesTags,
+    }),
+    acknowledgeResult: build.mutation({
+      query: resultId => ({
+        url: `/results/urgent/${resultId}/acknowledge`,
+        method: 'POST',
+      }),
+      invalidatesTags: (_data, error) => (error ? [] : providesTags),
+    }),
+    listBiomarkers: build.query({
+      query: () => '/results/biomarkers',
+      providesTags: ['Biomarkers'],
+    }),
+  }),
+});
+
+export const {
+  useAcknowledgeResultMutation,
+  useCompareDrawsQuery,
+  useGetDrawQuery,
+  useGetMarkerHistoryQuery,
+  useListBiomarkersQuery,
+  useListDrawsInfiniteQuery,
+  useListMarkerHistoriesQuery,
+  useListUrgentResultsQuery,
+} = resultsApi;

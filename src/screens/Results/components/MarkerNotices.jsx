@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useListUrgentResultsQuery } from '../../../api/results';
+import { Notice } from '../../../components';
+import { formatDate } from '../../../utils/dates';
+import { UrgentMessage } from './UrgentMessage';
+
+function CriticalNotice({ result, isLatest }) {
+  const { t } = useTranslation('results');
+  const { data: urgent } = useListUrgentResultsQuery();
+  const items = urgent?.items.filter(item => item.id === result.id) ?? [];
+
+  if (items.length > 0) {
+    return <UrgentMessage urgent={{ ...urgent, items }} />;
+  }
+  const isCurrent = result.isUrgent && isLatest;
+  return (
+    <Notice
+      tone="danger"
+      title={t('urgent.datedTitle', { date: formatDate(result.collectedOn) })}
+      message={
+        isCurrent ? t('urgent.currentMessage') : t('urgent.datedMessage')
+      }
+    />
+  );
+}
+
+/** Warnings about the latest result, and about the one with `resultId` that opened the screen. */
+export function MarkerNotices({ history, resultId }) {
+  const { t } = useTranslation('results');
+  const latest = history.results.at(-1);
+  const results = history.results.filter(
+    result => result === latest || result.id === resultId,
+  );
+  const critical = results.findLast(result => result.isCritical);
+
+  return (
+    <>
+      {critical && (
+        <CriticalNotice result={critical} isLatest={critical === latest} />
+      )}
+      {results.some(result => result.hasUnknownUnit) && (
+        <Notice
+          tone="warning"
+          title={t('marker.unknownUnitTitle')}
+          message={t('marker.unknownUnit')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { FlatList, View } from 'react-native';
+import {
+  ListCard,
+  SectionHeader,
+  useRefreshControl,
+} from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+
+const INITIAL_SECTION_COUNT = 3;
+
+/** A virtualized list of body systems, each a titled card of `renderRows(section)`. */
+export function SectionCardList({
+  sections,
+  renderRows,
+  onRefresh,
+  ...listProps
+}) {
+  const { tw } = useTheme();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <FlatList
+      data={sections}
+      keyExtractor={section => section.code}
+      renderItem={({ item: section }) => (
+        <View style={tw`gap-2`}>
+          <SectionHeader variant="overline" title={section.name} />
+          <ListCard>{renderRows(section)}</ListCard>
+        </View>
+      )}
+      initialNumToRender={INITIAL_SECTION_COUNT}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={tw`-mx-4`}
+      contentContainerStyle={tw`gap-3 px-4 pb-8`}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { getPageItems } from '../../api/pagination';
+import {
+  resultsApi,
+  useListDrawsInfiniteQuery,
+  useListMarkerHistoriesQuery,
+} from '../../api/results';
+
+const OFFLINE_DRAW_COUNT = 5;
+const MAX_AGE_SECONDS = 60 * 60;
+
+/** Loads recent draws and every marker's history, so that they open offline without a prior visit. */
+export function useOfflineResults() {
+  const dispatch = useDispatch();
+  const { data } = useListDrawsInfiniteQuery();
+  const drawDates = (data ? getPageItems(data) : [])
+    .slice(0, OFFLINE_DRAW_COUNT)
+    .map(draw => draw.collectedOn)
+    .join();
+  // This response is large, so it is not refetched on each return to the foreground.
+  useListMarkerHistoriesQuery(undefined, {
+    skip: !drawDates,
+    refetchOnFocus: false,
+    refetchOnMountOrArgChange: MAX_AGE_SECONDS,
+  });
+
+  useEffect(() => {
+    for (const collectedOn of drawDates.split(',').filter(Boolean)) {
+      dispatch(
+        resultsApi.util.prefetch('getDraw', collectedOn, {
+          ifOlderThan: MAX_AGE_SECONDS,
+        }),
+      );
+    }
+  }, [dispatch, drawDates]);
+}
