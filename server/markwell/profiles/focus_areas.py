@@ -8,6 +8,7 @@ from markwell.database import acquire_lock, db
 from markwell.profiles.choices import Area, Depth
 from markwell.profiles.models import FocusArea
 from markwell.profiles.schemas import FocusAreaList, FocusAreaSetting
+from markwell.profiles.signals import focus_areas_changed
 
 
 def list_focus_areas(user_id: UUID) -> FocusAreaList:
@@ -29,5 +30,6 @@ def save_focus_areas(user_id: UUID, settings: list[FocusAreaSetting]) -> FocusAr
     acquire_lock(f"focus-areas:{user_id}")
     for setting in settings:
         db.session.merge(FocusArea(user_id=user_id, **setting.model_dump(by_alias=False)))
+    focus_areas_changed.send(user_id)
     db.session.commit()
     return list_focus_areas(user_id)
