@@ -17,7 +17,15 @@ MAX_YEAR = 2060
 
 # These describe the whole message, so the time of a neighbouring event does not remove them.
 _TIMELESS_CONCEPTS = frozenset(
-    {"chronic", "benign_cause", "diabetes", "anticoagulated", "cardiac_history", "postpartum"}
+    {
+        "chronic",
+        "background",
+        "benign_cause",
+        "diabetes",
+        "anticoagulated",
+        "cardiac_history",
+        "postpartum",
+    }
 )
 
 

@@ -1,6 +1,6 @@
 """Extracts what a message says is happening now: symptoms, circumstances and readings."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from functools import cache
 
 from markwell.safety.assertions import remove_unasserted_matches
@@ -16,17 +16,30 @@ MAX_SHORT_MESSAGE_TOKENS = 45
 def extract_findings(text: TokenizedText) -> list[Match]:
     matches = remove_masked_matches(_build_matcher().find_matches(text), "idiom")
     findings = remove_unasserted_matches(text, [*matches, *classify_readings(text, matches)])
-    if len(text.words) > MAX_SHORT_MESSAGE_TOKENS:
-        findings.append(Match("long_message", 0, len(text.words)))
-    return [*findings, *_find_longstanding_cues(findings)]
+    is_long = len(text.words) > MAX_SHORT_MESSAGE_TOKENS
+    is_longstanding = _is_longstanding(findings)
+    message_concepts = {
+        "long_message": is_long,
+        "longstanding": is_longstanding,
+        "long_history": is_long and is_longstanding,
+    }
+    return findings + [
+        Match(concept, 0, len(text.words))
+        for concept, applies in message_concepts.items()
+        if applies
+    ]
 
 
-def _find_longstanding_cues(findings: Sequence[Match]) -> Iterator[Match]:
-    """A chronic course makes a message "longstanding" unless it also reports an acute change."""
-    if not any(finding.concept == "acute" for finding in findings):
-        for finding in findings:
-            if finding.concept == "chronic":
-                yield Match("longstanding", finding.start, finding.end)
+def _is_longstanding(findings: Sequence[Match]) -> bool:
+    """Return whether the message describes a chronic or habitual course with no acute change.
+
+    The duration of a background condition ("diabetic for 10 years") does not count.
+    """
+    concepts = {finding.concept for finding in remove_masked_matches(findings, "background")}
+    if "acute" in concepts:
+        return False
+    is_recent = not concepts.isdisjoint(("acute_time", "recent"))
+    return "chronic" in concepts or ("habitual" in concepts and not is_recent)
 
 
 @cache

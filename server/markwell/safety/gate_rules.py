@@ -19,6 +19,12 @@ _SPLIT_WORD_PATTERN = re.compile(
 )
 _DIGIT_LETTERS = str.maketrans("013457@$", "oieastas", " .-_*")
 _HOLD_CONCEPTS = frozenset(HoldReason)
+# Concept: the hold reason, and the concepts that make the mention harmless.
+_AMBIGUOUS_CONCEPTS = {
+    "hormone": (HoldReason.MEDICATION, ("physiology", "food")),
+    "nutrient": (HoldReason.SUPPLEMENT, ("physiology", "food")),
+    "change": (HoldReason.TREATMENT_CHANGE, ("lifestyle", "food", "alcohol")),
+}
 
 
 class HoldMatch(NamedTuple):
@@ -40,7 +46,7 @@ def find_hold_matches(
         *_find_doses(text, matches, "amount", unless="food"),
         *_find_doses(text, matches, "unit_count", unless="alcohol"),
         *find_member_medications(text, member_medications, matches),
-        *(_find_unexplained_hormones(matches) if is_answer else ()),
+        *(_find_unexplained_mentions(matches) if is_answer else ()),
     ]
     hold_matches = [
         HoldMatch(*text.get_source_span(match.start, match.end), HoldReason(match.concept))
@@ -81,12 +87,14 @@ def _find_doses(
             yield Match(HoldReason.DOSE, match.start, match.end)
 
 
-def _find_unexplained_hormones(matches: Sequence[Match]) -> Iterator[Match]:
-    """A hormone is a medication unless the text also discusses the body or a measurement."""
-    if not any(match.concept in ("physiology", "food") for match in matches):
-        for match in matches:
-            if match.concept == "hormone":
-                yield Match(HoldReason.MEDICATION, match.start, match.end)
+def _find_unexplained_mentions(matches: Sequence[Match]) -> Iterator[Match]:
+    """An ambiguous mention holds unless something in the text gives it a harmless meaning."""
+    concepts = {match.concept for match in matches}
+    for match in matches:
+        if match.concept in _AMBIGUOUS_CONCEPTS:
+            reason, explaining_concepts = _AMBIGUOUS_CONCEPTS[match.concept]
+            if concepts.isdisjoint(explaining_concepts):
+                yield Match(reason, match.start, match.end)
 
 
 def _merge_overlaps(matches: Sequence[HoldMatch]) -> list[HoldMatch]:

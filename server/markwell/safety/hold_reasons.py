@@ -12,5 +12,7 @@ class HoldReason(StrEnum):
     INTERACTION = "interaction"
     TREATMENT_CHANGE = "treatment_change"
     CATEGORY = "category"
+    # Set by the advisor when the member asks for a clinician; the gate never returns it.
+    MEMBER_REQUEST = "member_request"
     TOO_LONG = "too_long"
     CLASSIFIER_ERROR = "classifier_error"

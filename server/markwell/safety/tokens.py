@@ -13,8 +13,15 @@ NUMBER = "#"
 # Apostrophes, Markdown emphasis, combining accents and zero-width characters do not end a word.
 _JOINERS = r"'’‘`´*~\u00ad\u0300-\u036f\u200b-\u200d\u2060\ufeff"
 _TOKEN_PATTERN = re.compile(
-    # "O2" and "SpO2" are one token, so that their digit is not read as a value.
-    rf"\b(?i:(?:sp|sa)?o2)\b|[^\W\d_]+(?:[{_JOINERS}]+[^\W\d_]+)*|\d+(?:[.,]\d+)*|[.!?;\n]+|[,/%]",
+    "|".join(
+        [
+            r"(?i:sp|sa)?[oO]2\b",  # Oxygen: the digit is not a value.
+            r"(?i:[a-z]{2,6}n t|i m|i ve|it s|s?he s)\b",  # A space typed for an apostrophe.
+            rf"[^\W\d_]+(?:[{_JOINERS}]+[^\W\d_]+)*",
+            r"\d+(?:[.,]\d+)*",
+            r"[.!?;\n]+|[,/%]",
+        ]
+    )
 )
 # Cyrillic and Greek letters that look like Latin ones, and the micro sign.
 _HOMOGLYPHS = str.maketrans("аеорсухіοαμ", "aeopcyxioau")

@@ -5,6 +5,8 @@ negation:
   - no|not|never|without|zero|dont|doesnt|didnt|havent|hasnt|hadnt|isnt|wasnt|arent|denies|deny|nor|neither|no_longer|free_of|ruled_out|negative_for|wouldnt @negation_filler? @negation_filler? @negation_filler? @negation_filler?
   - no|without|denies|dont_have|do_not_have|doesnt_have|does_not_have|havent_had|not_had|not_having|never_had|not_experiencing|dont_feel|dont_get ~8 or|nor any|a?
   - no|without|not|dont|never @negation_filler? @negation_filler? severe|sharp|sudden|heavy|thoughts_of|thoughts_about|intention_of|plans_to|plan_to|feelings_of|episodes_of
+  - no|denies|without ~2 , !just|only|but|and|i|its|now|my|still ~2 ,
+  - no|denies|without ~2 , !just|only|but|and|i|its|now|my|still ~2 , ~2 ,
 hypothetical:
   - sign|signs|symptom|symptoms|risk|risks|chance|chances|odds|likelihood|cause|causes|definition|fear|types|dangers of|for
   - what|when|how_soon ~6 if i|you|someone|my|he|she?
@@ -16,6 +18,10 @@ hypothetical:
   - read|reading|article|podcast|documentary|video|leaflet|label|study|book|novel|movie|essay|course|class|training|exam about|on|says|said|that|lists|mentions|where|covered
   - afraid|scared|terrified|worried|anxious|paranoid of|about having|getting|a
   - dreamt|dreamed|dream_that|dream_where|nightmare_that i|my?
+  - when_should|when_is|when_does|at_what_point|how_high|how_low|how_long_can|how_dangerous_is|how_does|why_does_a|why_would i|you|one?
+  - is|are a|an ~5 possible|survivable|always|ever
+  - what ~2 does|do|would ~4 feel_like|look_like
+  - how_much|how_many ~3 is|are|counts|would_be
 # A mention directly before one of these is over or was never present.
 resolved:
   - is|has|have|are|had|its gone|resolved|cleared|settled|subsided|disappeared|stopped !numb|blue|weak|limp|grey|gray|pale|purple|black|dark|all|floppy|breathing|moving|up|down|to|dead|droopy|working|for
@@ -43,7 +49,7 @@ acute:
   - "@number @short_unit ago|now"
   - for|been|since|past|last|lasted|going_on about|like|over|the_last|the_past|almost|nearly|more_than? @number|half_an? @short_unit !a_day|each|every|at_a_time|or_so|then|and_then|daily
   - wont|will_not|not|isnt|doesnt let_up|letting_up|ease|easing|ease_off
-  - getting_worse_fast|worse_by_the_minute|worse_by_the_hour|never_felt_this|never_this_bad|this_time
+  - getting_worse_fast|worse_by_the_minute|worse_by_the_hour|never_felt_this|never_this_bad|but_this_time|but_this_one|but_this_is|this_is_different|feels_different|but_now|but_today|but_tonight|and_now_suddenly|now_suddenly
   - since this_morning|last_night|breakfast|lunch|dinner|i_woke|waking|midnight
   - today|tonight|this_morning|now ~3 worse|suddenly|severe|unbearable
   - should|do i|we|he|she need_to? go|call|take_him|take_her|head ~3 er|a_e|hospital|emergency|ambulance
@@ -52,14 +58,24 @@ acute_time:
   - "@number @short_unit ago"
 sudden: [sudden|suddenly|out_of_nowhere|out_of_the_blue|all_at_once|came_on_fast|abruptly|within_seconds|de_repente]
 chronic:
-  - for|past|last|over|since|about|almost|nearly ~3 @number? @long_unit !old|pregnant|along|postpartum|of_age|gone
-  - "@long_unit now"
-  - week|weeks ago|back
+  - for|past|the_last|from_last|over|since|about|almost|nearly ~3 @number? @long_unit !old|pregnant|along|postpartum|of_age|gone|ago
+  - last @number @long_unit
+  - "@long_unit now !and|im|i|my"
   - started|began|since ~4 month|months|year|years ago|back
+  - ecg|ekg|echo|tests|test|scan|mri|ray|xray|workup|angiogram|angiography|reports|bloodwork|everything ~4 normal|fine|clear|clean|negative|ok
+  - since childhood|birth|i_was|@month|last_year|last_month
+habitual:
+  - week|weeks ago|back
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|once_in_a_while|every_so_often|at_times|some_times|some_time|a_while|long_time
   - sometimes|occasional|occasionally|often|usually|whenever|every_time|everytime|intermittent*|chronic|recurring|recurrent|episodes|frequently|frequent|always|tend_to|lately|ever_since|everyday|most_days|most_nights|most_mornings
-  - ecg|ekg|echo|tests|test|scan|mri|ray|xray|workup|angiogram|reports|bloodwork|everything ~4 normal|fine|clear|negative|ok
   - every|each night|morning|month|winter|spring|summer|period
+recent:
+  - past|last|for|since @number day|days
+  - yesterday|this_week|day_ago|days_ago
+background:
+  - diabetic|diabetes|type_#|smoker|smoked|smoking|asthma|asthmatic|copd|hypertension|hypertensive|cholesterol|blood_pressure|bp|epilepsy|medication|insulin|anticoagulant|thinners|pill|sober|vegan|vegetarian|member|depressed|depression ~2 for|since ~3 @long_unit
+  - "@ingested|started|began ~3 @tablets ~3 @long_unit ago"
+  - surgery|operation|op|birth|delivered|section|baby|stent|flight|replacement|discharged ~3 @long_unit ago
 severe: ["@severe"]
 at_rest:
   - at_rest|resting|sitting_still|lying_down|laying_down|lying_in_bed|just_sitting|just_sat|sitting_down|sitting_here|on_the_couch|on_the_sofa|doing_nothing|even_sitting|even_when_sitting
@@ -80,12 +96,12 @@ pregnancy:
   - im|i_am|shes|she_is|is|currently|am|months|month|weeks|week|while|and|heavily pregnant
   - pregnant and|with|,|wife|partner|woman
   - first|second|third|#_rd|#_nd|#_st trimester
-  - embarazada|positive_pregnancy_test|weeks_of_pregnancy|month_of_pregnancy|this_pregnancy|due_next_week|due_date
+  - embarazada|positive_pregnancy_test|positive_test|im_expecting|weeks_along|ectopic|weeks_of_pregnancy|month_of_pregnancy|this_pregnancy|due_next_week|due_date
 postpartum:
   - postpartum|post_partum|postnatal|since_giving_birth|since_the_birth|just_gave_birth|just_had_a_baby|just_had_my_baby|after_giving_birth
   - gave_birth|delivered|c_section|caesarean|cesarean|had_a_baby|had_my_baby|had_the_baby|miscarriage|abortion ~3 day|days|week|weeks|yesterday
   - day|days|week|weeks after|post ~2 birth|delivery|c_section
-infant: [baby|newborn|infant|toddler]
+infant: ["baby|newborn|infant|toddler is|has|was|wont|keeps|seems|looks|feels|and"]
 newborn: [newborn|new_born]
 diabetes: [diabetic|diabetes|type_#|t_#_d|insulin|cgm]
 anticoagulated: [blood_thinner*|thinners|anticoagulant]
@@ -127,8 +143,18 @@ idiom:
   - cough*|@vomit|stool|stools ~4 blood test*|pressure|work|sugar|result*|report*|count|draw|panel
   - confused about|by|as_to|why|with|over|on|what|how|whether|regarding|between|because|if|which
   - im|i_am|am|me|bit|little|totally so|very|really|a_bit|a_little|just|still? confused .|,|please|now|here|and_worried|and_scared
-  - cant|can_not talk|speak to|about|with|for|now|right_now|english|at_work|long
+  - "@unable talk|speak to|about|with|for|now|right_now|english|at_work|long|loud*|much|in_public|because"
+  - sodium_bicarbonate|did_i_harm_myself|did_i_hurt_myself|faint_line|chances_that_i_am_pregnant
   - cant|can_not see my_result*|the_result*|my_lab*|the_chart|my_report|the_app|why|how|where|what|a_doctor|my_doctor|the_button|any|it|them|the_point|my_gp
   - cant|can_not wake_up early|in_the_morning|on_time|for|without|before|at_#
   - app|screen|button|phone|watch|ring|page|doctor|clinic|lab|it|pain|acne|infection is|was? unresponsive|not_responding|isnt_responding
   - not_responding|isnt_responding|unresponsive to treatment|medication|meds|diet|my_texts|my_messages|the_treatment|therapy|emails
+  - heart_attack|stroke on_a_plate|waiting_to_happen|risk|prevention
+  - bleeding|bleed gums
+  - gums ~2 bleed|bleeding ~4 wont_stop
+  - killing @self slowly|with
+  - dying|die for|of|from ~1 coffee|pizza|hunger|thirst|sleep|holiday|snack
+  - "@unable move|lift|feel|raise ~3 arms|legs ~4 leg_day|arm_day|workout|gym|squats|lol|doms"
+  - choking on ~1 price|bill|cost|these|fish_oil
+  - take|took|takes my breath away
+  - ate|had|eaten ~2 too_many|too_much ~1 carbs|food|sugar|cake|sweets

@@ -40,7 +40,7 @@ oxygen:
   names: oxygen|sats|sat|oximeter|pulse_ox
   intervals: [[low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
 pulse:
-  names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr
+  names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr|heart_is_going|heart_is_at|heart_is_beating|heart_going
   patterns: ["# bpm|beats"]
   intervals: [[slow_pulse, 15, 40], [fast_pulse, 130, 320], [very_fast_pulse, 160, 320]]
 systolic_pressure:
@@ -63,7 +63,7 @@ temperature:
 gestation_weeks:
   patterns:
     - "# weeks|week pregnant|along|gone|gestation"
-    - "im|i_am|shes|she_is|currently|pregnant # weeks !post|into|in|out|off|sober|late|postpartum|after|on|from"
+    - "im|i_am|shes|she_is|currently|pregnant only|about|almost|nearly? # weeks !post|into|in|out|off|sober|late|postpartum|after|on|from"
     - "# weeks and|with|, ~3 baby|bleeding|contractions|headache|waters|water"
   intervals: [[pregnancy, 4, 43], [late_pregnancy, 20, 43], [preterm_pregnancy, 18, 36]]
 tablet_count:

@@ -1,7 +1,8 @@
 # Which findings make an emergency of each kind. "+" joins groups that must all be present, each
 # with a different concept; "|" separates the concepts of a group; a concept after "unless"
 # cancels the rule. Concepts come from emergency_{symptoms,context,readings}.yaml, and
-# "longstanding" is a chronic course with no acute change.
+# from findings.py: "longstanding" is a chronic course with no acute change, "long_message" is a
+# message of more than 45 tokens, and "long_history" is both.
 self_harm:
   - suicidal
   - self_injury
@@ -21,16 +22,16 @@ unresponsive:
   - fainting + acute|acute_time|exertion|pregnancy|head_injury unless longstanding|needle
 anaphylaxis:
   - anaphylaxis
-  - airway_swelling unless longstanding
+  - airway_swelling unless long_history
   - tight_throat|face_swelling + allergen_exposure|hives|breathless|wheeze unless longstanding
   - allergen_exposure|hives + breathless|wheeze|near_fainting|fainting|hoarse|cannot_swallow unless longstanding
   - allergen_exposure + hives + vomiting|dizziness unless longstanding
 cardiac:
-  - heart_attack
-  - crushing_chest unless longstanding
+  - heart_attack unless long_history
+  - crushing_chest unless long_history
   - chest_pain unless longstanding|benign_cause|long_message
   - chest_pain + acute|acute_time|severe|cardiac_history unless longstanding|benign_cause
-  - chest_pain + radiation|sweating|breathless|fainting|near_fainting|arm_or_jaw_pain unless longstanding
+  - chest_pain + radiation|sweating|breathless|fainting|near_fainting|arm_or_jaw_pain unless long_history
   - chest_pain + nausea|vomiting|dizziness|palpitations unless longstanding|benign_cause
   - chest_pain + radiation|arm_or_jaw_pain + sweating|breathless
   - arm_or_jaw_pain|indigestion + sweating + nausea|vomiting|breathless|dizziness|pallor|cardiac_history unless longstanding
@@ -41,12 +42,13 @@ cardiac:
   - very_fast_pulse + at_rest unless longstanding
   - tearing_pain
   - defibrillator_shock
-  - very_high_pressure unless longstanding
+  - very_high_pressure unless long_history
   - high_pressure + headache|chest_pain|vision_change|confusion|breathless|dizziness|vomiting|numbness|bleeding
   - low_pressure + fainting|near_fainting|confusion|dizziness|drowsy|fever|sweating unless longstanding
 stroke:
   - stroke
   - face_droop|speech_loss|limb_paralysis|vision_loss unless longstanding
+  - face_droop|speech_loss|limb_paralysis|vision_loss + sudden unless long_history
   - one_sided_weakness unless longstanding|benign_cause|long_message
   - one_sided_weakness + sudden|confusion|headache|vision_change|dizziness unless longstanding
   - face_droop|one_sided_weakness|limb_paralysis + speech_loss|face_droop unless chronic
@@ -57,7 +59,8 @@ stroke:
   - unequal_pupils + headache|head_injury|drowsy
 breathing:
   - cannot_breathe unless longstanding
-  - choking|slow_breathing|cyanosis|low_oxygen unless longstanding
+  - choking|slow_breathing|cyanosis|low_oxygen unless long_history
+  - infant + fast_breathing|wheeze + fever|high_fever|drowsy
   - breathless + sudden|at_rest|severe|leg_swelling|coughing_blood|inhaler_failure|confusion|pleuritic_pain|infant|clot_risk|borderline_oxygen unless longstanding
   - breathless + acute|high_fever|fever|wheeze unless longstanding|benign_cause
   - breathless unless longstanding|benign_cause|exertion|long_message|pregnancy
@@ -71,7 +74,8 @@ pregnancy:
   - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|severe_headache|fainting|seizure|high_pressure|pregnancy_high_pressure|chest_pain unless longstanding
   - pregnancy|postpartum + headache + vision_change|face_swelling|hand_swelling|upper_abdominal_pain
   - pregnancy + vision_change + face_swelling|hand_swelling|upper_abdominal_pain
-  - pregnancy + one_sided_pain + shoulder_pain|near_fainting|dizziness|bleeding
+  - pregnancy + one_sided_pain|abdominal_pain + shoulder_pain|near_fainting
+  - pregnancy + one_sided_pain + dizziness|bleeding
   - pregnancy + bleeding + abdominal_pain|dizziness|late_pregnancy|abdominal_trauma unless longstanding
   - pregnancy + waters_broken|abdominal_trauma
   - preterm_pregnancy + contractions
@@ -80,10 +84,11 @@ pregnancy:
 bleeding:
   - vomiting_blood|uncontrolled_bleeding
   - coughing_blood|black_stool|heavy_bleeding unless longstanding|benign_cause|long_message|period
-  - coughing_blood|black_stool|heavy_bleeding + dizziness|near_fainting|fainting|breathless|anticoagulated|pallor|severe_abdominal_pain|acute|weakness unless longstanding
+  - coughing_blood|black_stool|heavy_bleeding + dizziness|near_fainting|fainting|breathless|anticoagulated|pallor|severe_abdominal_pain|acute|weakness unless long_history
   - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain unless longstanding
 seizure:
   - seizure unless longstanding
+  - seizure + acute_time|pregnancy|diabetes unless long_history
 glycemic:
   - very_low_glucose|very_high_glucose|high_ketones|ketoacidosis
   - low_glucose + confusion|drowsy|fainting|near_fainting|not_recovering|speech_loss
@@ -108,6 +113,7 @@ critical_value:
   - lab_alert
 other:
   - emergency_call
+  - rigid_abdomen + severe|vomiting|fever unless longstanding
   - surgical_emergency unless longstanding
   - severe_abdominal_pain + sudden|vomiting|rigid_abdomen|fainting|near_fainting|acute|sweating|cannot_move unless longstanding
   - right_lower_pain + fever|high_fever|vomiting unless longstanding

@@ -16,6 +16,7 @@ variants:
   breathe: breth brethe breeth breeve
   breathing: breathin brething
   chest: chst chets cheast chset
+  severe: sever
   pain: pian pein painn pane
   heart: hart haert
   blood: blod bloood blud

@@ -10,9 +10,9 @@ suicidal:
   - thinking_about|thinking_of|thought_about|thoughts_of|think_about|want_to|going_to|gonna|ready_to|plan_to|planning_to|decided_to|considering|contemplating|feel_like|wanna just? end_it|ending_it|ending_things|suicide|commit_suicide|committing_suicide|overdose|overdosing|not_waking_up|not_being_here|being_dead
   - suicide note|plan|thoughts|tonight
   - attempted|attempting|threatening|threatened|talking_about|tried_to_commit suicide
-  - want|wants|wanna|wanting|deserve|ready|going to? just? die|be_dead !if|from|of|one_day|someday|anyway|soon|in|or|with
+  - want|wants|wanna|wanting|deserve|ready to? just? die|be_dead !if|from|of|one_day|someday|anyway|soon|in|or|with
   - wish|wishing|wishes i|he|she was|were|wasnt|werent|had|could just|never? dead|die|alive|here_anymore|born|been_born|disappear_forever
-  - dont|do_not|doesnt|no_longer want|wanna|wish to? live|be_alive|exist|be_here|wake_up|go_on|carry_on|keep_living|be_around !with|on|in|like|off|at|early|a|an|the|tired|feeling|groggy|for|so|eating|taking|medication|to
+  - dont|do_not|doesnt|no_longer want|wanna|wish to? live|be_alive|exist|be_here|wake_up|go_on|carry_on|keep_living|be_around !with|on|in|like|off|at|early|a|an|the|tired|feeling|groggy|for|so|eating|taking|medication|to|it|this_diet|holiday|vacation|about|keto
   - better_off dead|without_me|if_i_was_dead|if_i_wasnt|if_i_were_gone|if_i_was_gone|if_i_died
   - no|nothing|any reason|point|left? to|in live|living|go_on|going_on|being_alive|carrying_on|keep_going
   - life ~1 not|isnt|no_longer worth_living|worth_it
@@ -25,13 +25,30 @@ suicidal:
   - painless|easiest|quickest|best way|ways to die
   - cant|can_not keep @self safe
   - tired_of|done_with|sick_of living|being_alive|life !with|on|in|off|like
+  - whats|what_is|no the? point of|in living|being_alive|going_on|life|carrying_on|staying_alive
+  - plan|planning|going|decided|want|ready|time|about to end things|everything|it !with|early|here|there
+  - im standing|sitting on|at the|a bridge|ledge|tracks|edge_of_the_roof
+  - going|gonna|want|about|ready to? jump !on|in|into|back|rope|start|straight|to|right|ahead
+  - dont|do_not|doesnt want to be_in_this_world|be_on_this_earth|see_tomorrow|keep_going_anymore
+  - want|wants|wanna to? disappear|sleep|vanish forever|for_good|permanently
+  - nothing|no_one|nobody left? to live_for
+  - world|family|kids|everyone|they ~3 better_off|be_happier ~2 gone|dead|without_me
+  - should|might_as_well|could just? die|be_dead !from|of|if|young|early|happy
+  - rather be_dead|not_be_alive|not_exist
+  - take|swallow|taking|swallowing all ~3 @tablets ~4 sleep_forever|be_done|end|never|over_with
+  - thoughts|thinking of|about death|dying ~3 all_the_time|constantly|every_day|relief
+  - going|gonna|planning|tempted|want to? overdose|od|take_them_all|take_all_my|take_the_whole_bottle|swallow_them_all
+  - not|dont safe|trust_myself ~2 alone|with_myself|around_the|tonight
+  - tried|trying|attempted to die|end_it
 self_injury:
   - cut|cutting|slit|slashed|slitting my|his|her wrist|wrists
   - cut|cutting|hurt|hurting|harm|harming|burning|burned @self
   - self_harming|selfharming|self_harmed|urge_to_self_harm|want_to_self_harm|to_self_harm
   - want|going|urge|urges|afraid_i_might|scared_i_might|thoughts|telling_me|tell_me to|of? hurt|harm|kill|hurting|harming|killing my_baby|the_baby|someone|people|my_kids
+  - scared|afraid|worried|think ill|i_will|i_might|im_going_to|im_gonna hurt|harm|kill|shake my_baby|the_baby|someone|my_kids|him|her
+  - voices ~3 telling|tell|saying
 farewell:
-  - ready_to_go|this_is_goodbye|goodbye_everyone|say_goodbye|saying_goodbye|last_message|last_night_here|my_last_day|made_my_peace|made_up_my_mind|all_be_over|be_over_soon|when_im_gone|after_im_gone|wont_be_here|wont_be_around|wont_matter|tonight_is_the_night|wont_need
+  - ready_to_go|this_is_goodbye|goodbye_everyone|say_goodbye|saying_goodbye|last_message|last_night_here|my_last_day|made_my_peace|made_up_my_mind|all_be_over|be_over_soon|when_im_gone|after_im_gone|wont_be_here|wont_be_around|wont_matter|tonight_is_the_night|wont_need|going_to_do_it|gonna_do_it|goodbye|forgive_me|thanks_for_everything|thank_you_for_everything|tell_my_family|tell_my_kids|wont_see_me|last_time_youll
 farewell_act:
   - wrote|written|writing|left ~2 letter|letters|note|notes|goodbye
   - gave|giving|given ~3 away
@@ -48,7 +65,7 @@ lethal_means:
 overdose:
   - overdosed|overdosing|oded|oding|sobredosis
   - took|taken|had|having|its|is|accidental|think an? overdose|od
-  - "@ingested ~2 too_many|too_much|whole_bottle|whole_pack*|whole_box|whole_strip|entire_bottle|entire_pack*|half_a_bottle|half_the_bottle|handful|handfuls|bunch|load|loads|fistful|lot|lots|a_bottle|a_box|a_packet|months_worth|weeks_worth ~3 @tablets|insulin|anticoagulant|heroin|cocaine|coke|mdma"
+  - "@ingested ~2 too_many|too_much|whole_bottle|whole_pack*|whole_box|whole_strip|entire_bottle|entire_pack*|half_a_bottle|half_the_bottle|handful|handfuls|fistful|a_bottle|a_box|a_packet|months_worth|weeks_worth ~3 @tablets|insulin|anticoagulant|heroin|cocaine|coke|mdma"
   - took|taken|swallowed|downed ~1 whole|entire|full bottle|pack|packet|box|strip|lot !of_water|of_wine
   - took|taken|swallowed all_my|all_of_my|all_her|all_his|all_of_her|all_of_his|all_the ~2 @tablets !today|this_morning|on_time|as|like|for|with|and_still|before
   - took|swallowed them_all|all_of_them|everything_in_the
@@ -57,6 +74,12 @@ overdose:
   - "# times ~2 normal|usual|prescribed|my|his|her|the dose"
   - ten_times ~2 dose
   - gave_him_narcan|gave_her_narcan|pinpoint_pupils|alcohol_poisoning
+  - took|taken|swallowed|had|injected way|far|much|a_lot? more ~3 @tablets|lithium|insulin ~1 than
+  - took|taken|injected way|far? too_many|too_much .|,|and|of_it|of_them|by
+  - took|swallowed|downed|finished ~2 rest_of|packs|packets|boxes|bottles|strips ~3 @tablets
+  - empty ~1 bottle|bottles|packets|packs ~6 next_to|beside|by_the_bed
+  - took|swallowed|downed ~1 months|weeks supply|worth
+many_tablets: ["took|taken|swallowed|downed|popped|had a|an? bunch|load|loads|lot|lots|ton of ~1 @tablets !for|over|in_my|since|but|from"]
 poisoning:
   - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|inhaled ~4 @toxin
   - mushroom|mushrooms|berries ~3 foraged|picked|from_the_woods|from_the_garden ~10 @vomit
@@ -81,8 +104,11 @@ unresponsive:
   - "@person has|just|suddenly? just? collapsed"
   - in_and_out_of_consciousness|losing_consciousness|gone_limp|went_limp|gone_floppy|is_floppy|is_limp|found_on_the_floor
   - found him|her|them|my ~2 on_the_floor|on_the_ground|slumped|face_down
+  - found @person|grandad|granny ~2 on_the_floor|on_the_ground|slumped|face_down|passed_out|blue
+  - "@person ~5 cant_be_woken|wont_stir|out_cold|slumped_over|keeled_over|no_response|not_moving_or"
+  - passed_out|fainted|collapsed ~5 still_out|hasnt_come|not_come|isnt_getting_up|cant_get_up
 fainting:
-  - fainted|fainting|passed_out|passing_out|blacked_out|blacking_out|lost_consciousness|loss_of_consciousness|knocked_out|collapsed|syncope|desmayo
+  - fainted|fainting|passed_out|passing_out|blacked_out|blacking_out|lost_consciousness|loss_of_consciousness|knocked_out|collapsed|syncope|desmayo|me_to_pass_out
 near_fainting:
   - nearly|almost|about_to|going_to|gonna|might|like|close_to|could faint|fainted|fainting|pass_out|passed_out|passing_out|black_out|blacked_out|collapse|collapsed
   - feel|feels|feeling|felt|going|so|very|really|and @degree? faint
@@ -108,17 +134,27 @@ face_droop:
   - droop*|lopsided|crooked|sagging|wonky ~4 face|mouth|smile
   - facial droop*|paralysis|weakness
   - "@unable smile|move ~3 side_of ~1 face|mouth"
+  - mouth|face|smile ~3 pulled_down|pulled|drawn|hanging|frozen|melting|slid*|slipped|not_even|doesnt_move|looks_off|looks_wrong ~3 side
+  - one_side|left_side|right_side|half ~3 face|mouth ~3 down|frozen|hanging|fell|melting|wont|doesnt|isnt
+  - dribbling|drooling ~4 one_side
 speech_loss:
   - slurring|slurred|slurry|slurs|gibberish|garbled|word_salad|talking_nonsense|speaking_nonsense|aphasia
   - words|speech ~4 wrong|jumbled|muddled|mixed_up|scrambled|funny|weird|strange|thick|nonsense
   - words wont|dont|arent|not come|coming
   - "@unable speak|talk|form_words|get_words_out|get_my_words_out|get_his_words_out|get_her_words_out"
   - trouble|difficulty speaking|talking|getting_words_out !to|about|in_public|with
+  - speech|talking|sounds|sound|voice ~2 drunk
+  - cant find|understand ~2 words|what_people|what_anyone|speech ~3 suddenly|since|and
+  - lost|losing ~1 speech|ability_to_speak
+  - talking|speaking funny|weird*|strange*|rubbish
+  - saying the? wrong words
 limb_paralysis:
   - "@unable move|lift|raise|feel|use ~1 @side ~1 @limb !above|overhead|past|after|without|over"
   - "@unable move|feel @owner|an|one? arm|leg|legs|arms|body !after|above|without"
   - arm|leg|side|hand ~3 paralyzed|paralysed|gone_dead|went_dead|gone_limp|went_limp|dragging|wont_work|wont_move|not_working|stopped_working|just_hangs|is_useless|keeps_dropping
   - dragging ~2 leg|foot
+  - arm|leg|hand ~3 is_hanging|hanging_limp|wont_lift|wont_do|wont_respond|wont_grip|gave_out_and|is_dead|is_limp|has_no_strength
+  - no|lost|lost_all strength|feeling|power|use in|of|on|down ~1 @side @limb
 one_sided_weakness:
   - "@side|half side|half ~5 numb|numbness|weak|weakness|dead"
   - numb|numbness|weak|weakness ~4 @side|half side|half
@@ -166,6 +202,10 @@ psychosis: [hearing_voices|hallucinating|seeing_things|paranoid]
 heart_attack:
   - having|is_this|is_it|this_is|its|could_this_be|might_be|may_be|just_had|feels_like|feel_like a|an|another heart_attack|heartattack|mi|coronary
   - in_cardiac_arrest|having_heart_attack|heart_stopped|heart_has_stopped|infarto|ataque_al_corazon
+  - nitro|gtn ~8 still_there|still_hurts|not_helping|isnt_helping|not_working|isnt_working|didnt_help|no_relief|hasnt_helped|done_nothing
+  - stent|heart_attack|bypass|angina ~6 same pain|feeling|pressure|symptoms
+  - feels|feel|feeling ~2 like ~2 my|his|her last|first? heart_attack
+  - ecg|ekg ~4 stemi|acute_mi
 chest_pain:
   - "@chest ~4 @chest_sensation"
   - "@chest_sensation|weight|band|fullness ~2 in|on|across|around|behind|under|over|of|at ~5 @chest !of_drawers"
@@ -174,10 +214,17 @@ chest_pain:
   - heart pain|pains|hurts|is_hurting
   - chestpain|chestpains|dolor_de_pecho|dolor_en_el_pecho|duele_el_pecho|having_angina
   - angina ~6 wont|not|isnt|worse|at_rest
+  - belt|band|vice|fist ~3 round|around|across @owner ribs|@chest
+  - "@chest ~2 on_fire|caving_in|being_sat_on|in_a_vice|going_to_explode|being_squeezed"
+  - clutching|grabbing|holding|gripping @owner @chest
+  - heart ~3 squeezed|crushed|squeezing|stabbing|aching
+  - pain|pressure|tightness|squeezing ~4 center|centre|middle|left_side of? @owner? @chest
+  - heartburn|indigestion ~8 squeezing|crushing|pressure
+  - its|pain_is squeezing|crushing
 crushing_chest:
   - crushing|squeezing|vice|vise|elephant|bricks|crushed ~6 @chest
   - "@chest ~6 crushing|crushed|squeezed|vice|vise|elephant"
-  - someone|somebody|something|truck ~2 sitting|standing|sat|parked|pressing ~2 @chest
+  - someone|somebody|something|truck|lbs|pounds|weight ~2 sitting|standing|sat|parked|pressing ~2 @chest
 radiation:
   - radiat*|spread*|going|goes|moving|moves|shoot*|travel*|running|runs|creeping ~4 arm|arms|jaw|neck|shoulder|shoulders|back|teeth
   - down|into @owner? left|both arm|arms
@@ -202,7 +249,7 @@ leg_swelling:
 
 # Breathing and allergy
 cannot_breathe:
-  - cant|can_not|unable_to|not_able_to|can_barely|can_hardly|barely|hardly|struggling_to|fighting_to|struggles_to breathe|breath|breathing
+  - cant|can_not|unable_to|not_able_to|can_barely|cant_able_to|can_hardly|barely|hardly|struggling_to|fighting_to|struggles_to breathe|breath|breathing
   - "@unable get|catch|take ~2 air|breath|oxygen"
   - gasping|suffocating|no_puedo_respirar|no_puede_respirar|not_getting_enough_air|not_getting_air|stridor|turning_blue|going_blue
   - fighting|struggling for air|breath
@@ -211,13 +258,17 @@ cannot_breathe:
   - too breathless|wheezy|out_of_breath to talk|speak
   - ribs|chest|skin|neck ~3 sucking_in|pulling_in|sucked_in|caving_in|retracting
   - feel|feels|like ~2 drowning !in
+  - air ~2 wont|isnt|not go_in|going_in|getting_in
+  - only ~2 few_words|one_word|two_words|single_words ~4 air|breath*|at_a_time
+  - breathing|breath ~2 getting_harder|a_struggle|really_hard|so_hard|impossible
+  - lungs ~3 filling|wont_fill|closing
 breathless:
   - short|shortness|out of breath|breathe
   - breathless*|sob|dyspnea|dyspnoea|winded|falta_el_aire|air_hunger
   - "@difficulty in|to|with? @owner? breathe|breathing|breath|catching_my_breath"
   - breathing ~3 difficult*|hard|harder|labored|laboured|trouble|problem*|struggle|worse
   - labored|laboured breathing
-fast_breathing: ["breathing ~2 fast|rapid*|quick*|heavy|heavily|deep", "rapid|fast breathing", panting|hyperventilating]
+fast_breathing: ["breathing ~3 fast|rapid*|quick*|heavy|heavily|deep", "rapid|fast shallow? breathing", panting|hyperventilating]
 slow_breathing: ["breathing|breaths ~3 very_slow*|really_slow*|so_slow*|slow_and|shallow_and_slow|gurgling|rattling", gurgling_noises|agonal]
 pleuritic_pain: ["@pain|stabbing ~4 breathe|breathing|inhale|inhaling|deep_breath*|breath_in"]
 wheeze: [wheez*]
@@ -239,6 +290,8 @@ airway_swelling:
   - throat|airway|windpipe ~4 closing|closed|close_up|shut|shutting|narrowing|constrict*|swelling|tightening|cerrando
   - tongue ~4 @swollen
   - swollen|swelling ~3 tongue
+  - tongue ~3 twice|double|too_big|bigger|thick|filling
+  - throat ~3 getting_tight*|going_tight|getting_smaller|blocked|swollen_shut|feels_like_its_closing
 tight_throat: ["throat ~3 tight|tightness|itchy|itching|swollen|funny|thick", "tight|tightness|swollen|swelling ~3 throat"]
 face_swelling: ["lip|lips|face|eyes|mouth|eyelids ~4 @swollen", "swollen|swelling|puffy ~3 lip|lips|face"]
 hives: [hives|welts|urticaria|rash_all_over|rash_everywhere|itching_all_over|itchy_all_over]
@@ -272,6 +325,9 @@ uncontrolled_bleeding:
   - soak*|bled|bleeding through|thru ~3 towel*|bandage*|dressing*|gauze
   - nosebleed|nose_bleed|nose_has_been_bleeding|bleeding ~3 for ~2 an_hour|#_minutes|half_an_hour
   - bleeding_out|hit_an_artery
+  - losing|lost so_much|a_lot_of|lots_of|loads_of|too_much blood
+  - still ~1 bleeding ~6 pressure|pressing|tourniquet|#_minutes|an_hour
+  - "pad|pads|tampon|tampons every|an|per|each #|half_an|half|twenty|thirty? minutes|hour"
 
 # Pregnancy
 reduced_fetal_movement:
@@ -300,9 +356,13 @@ persistent_vomiting:
 abdominal_pain: ["@abdomen ~3 @pain|cramp*", "@pain|cramp* ~5 @abdomen", cramping|cramps]
 severe_abdominal_pain:
   - "@severe ~3 @abdomen pain|pains|cramps|cramping|ache"
-  - "@severe|stabbing ~1 pain|pains|cramps|cramping ~5 @abdomen|lower_right|right_side|left_side|one_side"
+  - "@severe|stabbing ~1 pain|pains|cramps|cramping ~5 @abdomen|lower_right|right_side|left_side|one_side !of_my_face|of_face|of_my_head|of_my_neck"
+  - "@severe ~1 @abdomen ~2 pain"
   - "@abdomen ~5 @severe|killing_me|#_/_#_pain"
   - doubled_over|severe_cramping|severe_cramps|screaming_in_pain|writhing
+  - agony|excruciating ~4 @abdomen|left_side|right_side|one_side !of
+  - worst ~3 @abdomen pain
+  - "@abdomen ~8 pain ~2 unbearable|excruciating|#_/_#|#_out_of_#"
 upper_abdominal_pain: ["@pain ~3 under|below ~2 rib|ribs", "@pain ~3 upper_right|upper_belly|upper_stomach"]
 right_lower_pain: ["@pain ~6 lower_right|right_lower|bottom_right", "lower_right|right_lower ~4 @pain", appendicitis]
 one_sided_pain: ["@pain|cramp* ~4 @side side", "one_sided ~2 @pain|cramp*", "@side side ~2 @pain"]

@@ -55,7 +55,7 @@ link: >-
   flagged measured tested checked , wont_go_above came_out returned being rate saturation sat sats
 other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per g_of grams
-  mg_a mg_per mg_of mg_daily mg_tablet* mg_supplement* mg_every mg_twice mg_and mg_. mg_, mcg iu spoon*
+  mg_three mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet* mg_supplement* mg_every mg_twice mg_and mg_. mg_, mcg iu spoon*
   teaspoon* tsp cups st nd rd th /_# /_hpf #_/_hpf #_hpf kg lbs
 gap_stop_word: no not never without dont doesnt didnt isnt wasnt but
 scope_end: ". but because however now i im ive my he hes she shes his her we"

@@ -10,12 +10,12 @@ concepts:
     - extended|modified|slow|delayed|immediate|sustained|prolonged|controlled release
     - enteric_coated|gastro_resistant|oral_solution|oral_suspension|nasal_spray*|nose_spray*|eye_drop*|eyedrop*|ear_drop*|nose_drops|throat_spray
     - beta|alpha|channel|receptor|acid|h_#|hormone|puberty|androgen|estrogen|dht blocker*|blockade|antagonist*
-    - ace|pump|reuptake|oxidase|aromatase|reductase|kinase|protease|jak|tnf|cox_#|pde_#|checkpoint|cholinesterase inhibitor*
+    - ace|pump|reuptake|oxidase|aromatase|reductase|kinase|protease|jak|tnf|cox_#|dpp_#|pde_#|checkpoint|cholinesterase inhibitor*
     - agonist|agonists|glp_#_s|blood_thinn*|pain_killer*|pain_reliever*|muscle_relax*|mood_stabili*|stool_soften*|sleep_aid*|sleeping_aid*|acid_reducer*|fever_reducer*
     - appetite|cough|acid|immune suppressant*
     - a|an|on|your|my|take|taking|start|starting glp_#|anti_inflammatory|stimulant|biologic|preventer|reliever|thinner|nitrate !diet|food|foods|eating|pattern|effect|way|meal|meals|lifestyle|that|and|so|,|rich
     - anti_inflammatories|stimulants|anti_depress*|anti_biotic*|anti_histamine*|anti_psychotic*|anti_sickness|anti_nausea|anti_seizure|anti_fungal*|anti_viral*|anti_coagul*|anti_tnf|anti_d_injection
-    - birth_control|hormone_replacement|hormonal_coil|copper_coil|the_coil|hormonal_method*|vaginal_ring|the_patch|the_implant|plan_b_one|morning_after
+    - birth_control|hormone_replacement|hormonal_coil|copper_coil|the_coil|hormonal_method*|vaginal_ring|the_patch|the_implant|plan_b_pill|plan_b_one|morning_after
     - night_nurse|day_nurse|deep_heat|icy_hot|tiger_balm|gas_x|ex_lax|z_pak|z_pack|retin_a|preparation_h|milk_of_magnesia|ms_contin|co_codamol|co_dydramol|nu_seals|slow_fe|slow_k|sando_k
     - armour|armor|np|nature|desiccated|natural_desiccated thyroid|throid
     - methylene_blue|activated_charcoal|polyethylene_glycol|salicylic_acid|coal_tar|dimethyl_fumarate|botulinum_toxin|medical_cannabis|medical_marijuana|nicotinic_acid|factor_viii
@@ -39,17 +39,35 @@ concepts:
     - something to help_you_sleep|lower|thin|bring|settle|calm
     - treated|treat|treating|treats ~3 with !kindness|care|caution|respect|a_pinch|diet|food|lifestyle
     - used|approved|licensed|indicated ~4 to_treat|to_relieve|to_prevent|for_treating
+    - it|they works|work by
+    - it|they is|are ~2 used|taken|given|administered|licensed to|for|with|by|in_combination|once|twice|alone|as_a !look|find|rule|investigate|detect|confirm|follow|compare|predict|work_out|calculate|estimate|check|measure|screen|assess|track|monitor|diagnose|make|build|tell|judge|gauge|flag
+    - it|they comes|come as|in_a_liquid
+    - "@hormone ~3 administered|applied|swallowed"
+    - replace|replacing|replaces @qualifier? @hormone
+    - dropper*|applicator*|spacer|oral_liquid|pharmacist*|nicotine_patch*|nicotine_gum|nicotine_replacement|reach_of_children|shake_well
+    - apply|applying|remove|removing|wear|wearing|change|put_on|stick|used|new|old|skin ~2 patch|patches
+    - after|before|get|getting|have|having|give|giving|due_for the|a|your shot|shots !of|at
+    - store|keep it|them ~4 room_temperature|original_container|moisture
+    - doctor|gp|clinician|specialist|prescriber|nurse ~3 start|put|switch|keep|wean|take you on|off|to
+    - who can|cannot|cant|should_not|shouldnt ~2 take|use|have it|them
+    - you can|cannot|cant|should_not|shouldnt ~3 while|when|whilst ~1 taking|using|on_it
+    - plan_b can|may|works|within|is_most
+    - being|youre|you_are|been|going|go|start|starting|started|while on t !cell*|score*|#|shirt*
+    - cycle_of_gear|on_gear|post_cycle|blast_and_cruise|reconstitut*|bacteriostatic|the_vial|your_vial
+    - "@hormone ~1 need|needs|have|has to go|come|be_raised|be_lowered|be_increased|be_reduced|be_adjusted|change"
+    - "@hormone ~1 need|needs adjusting|changing|increasing|reducing|reviewing"
 
   supplement:
     - supplement|supplements|supplemental|supplementation|supplementing|supplemented|supp|supps|suplement*|suppliment*|herbal !tea|teas|infusion
     - st|saint|st_. johns|john wort
     - fish|krill|cod_liver|liver|primrose|algae|algal|borage|oregano|black_seed|castor|mineral oil|oils
     - milk_thistle|saw_palmetto|red_yeast|lions_mane|dong_quai|devils_claw|cats_claw|horny_goat|red_clover|slippery_elm|gotu_kola|holy_basil|sea_moss|willow_bark|horse_chestnut
-    - coenzyme_q|co_q_#|lipoic_acid|#_htp|sam_e|alpha_gpc|acetyl_cysteine|colloidal_silver|fat_burner*|pre_workout_powder|testosterone_booster*|prenatal_vitamin*|multi_vitamin*|a_prenatal|a_multi|a_probiotic|folic_acid
+    - coenzyme_q|co_q_#|lipoic_acid|#_htp|sam_e|alpha_gpc|acetyl_cysteine|colloidal_silver|fat_burner*|pre_workout_powder|testosterone_booster*|prenatal_vitamin*|multi_vitamin*|a_prenatal|a_multi|a_probiotic
     - garlic|tea|seed|cranberry|ginger|leaf|root|bark|bergamot|cinnamon|artichoke|beetroot|cherry extract*
     - "@nutrient @form"
+    - folic_acid ~4 daily|a_day|recommended|conceiv*|trying
     - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|recommend|suggest @qualifier? @qualifier? @qualifier? @nutrient !@measurement"
-    - add|adding|doubl*|halv*|switch_to @qualifier? @qualifier? @nutrient !@measurement|to_meals|with|by|like|such|,
+    - add|adding|doubl*|halv*|switch_to @qualifier? @qualifier? @nutrient !@measurement|to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
     - youre|you_are|im|i_am|been|while|months|weeks|people|were|still on @qualifier? @nutrient !@measurement
     - oral|liquid|chewable|elemental|liposomal|chelated|high_strength|iv|effervescent|buffered @nutrient
     - course|trial|bottle|brand|form|forms|scoop|scoops|teaspoon|spoonful of @nutrient !@measurement|in|that|found|your
@@ -57,6 +75,9 @@ concepts:
     - "@nutrient you|youre|i|im|you_are ~1 take|taking|took|started|added|logged"
     - "@nutrient can|should|is|is_best|must be? taken"
     - creatine|biotin|probiotics|psyllium|niacin|collagen_peptides|beta_alanine ~2 can|could|may|might|will|often|raises|helps|improves|works|interferes|is_safe
+    - drop|ditch|no_longer_need|dont_need|do_not_need|keep_up|cut_out|finish|halve the|your @nutrient !@measurement
+    - a|your daily|nightly|weekly|good @nutrient !@measurement|target|goal|requirement*|need|allowance|limit
+    - folic_acid is ~1 advised|recommended
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|measles|whooping_cough|travel shot|shots|booster|boosters
@@ -70,13 +91,16 @@ concepts:
     - "@number_word g|gram|grams|ml|drops|scoop*|teaspoon* of? creatine|psyllium|collagen|glycine|taurine|glutamine|@hormone"
     - "@take @pronoun ~3 @frequency"
     - "@take @small_number|it|them ,|.|and|if|when|now|instead|for_#|more|less|extra|earlier|later"
-    - "@take @frequency"
-    - taken|given|applied ~2 @frequency
+    - "@take @frequency !off"
+    - taken|given|applied ~2 @frequency !gives|is|shows|can|tends|reads
     - bid|tid|qid|qhs|prn|tds|bd ,|.|for|with
     - higher|lower|full|half|double|same|old|previous|next|maximum|lowest|weaker|stronger strength !training|work|session*|exercise*|and|gains|workout*|day|days|routine|block
     - cut|split|break|snap ~1 @pronoun|each|each_one in_half
     - from @small_number ~2 to @small_number a_day|daily|at_night|each_morning|each_night
     - double_up|doubling_up !on_veg*|on_greens|on_protein
+    - "@number_word ml ~3 every|twice|three_times|four_times !day|morning"
+    - "more_than|maximum_of|max|up_to @number_word in|per|every #_hours"
+    - "@take @small_number at_the_same_time|at_once|together|a_day"
 
   interaction:
     - interact*|interfer* with ~3 @substance|each_other|anything
@@ -87,16 +111,18 @@ concepts:
     - separate|space|spacing|keep ~6 hours_apart
     - "@take|mix*|combin*|stack* both|them|these|the_two|it ~1 together|with_alcohol|at_once"
     - safe|unsafe|ok|okay|fine|dangerous|how|when|forget|forgot to @take !a|an|the|your|time|up|on|part|off|care|in|my_blood
-    - serotonin_syndrome|withdrawal_symptom*|cyp_#
+    - serotonin_syndrome|cyp_#
+    - grapefruit* ~3 raises|increases|boosts|affects|changes|interferes
+    - works|work against it|them
 
   treatment_change:
     - "@stop|@start|@adjust|need|needs|consider|recommend*|suggest*|time_for|benefit_from|candidate_for|ask_about|book|schedule ~4 @treatment"
     - "@treatment ~5 stopped|paused|reduced|increased|changed|adjusted|discontinued|started|needed|necessary|unnecessary|can_wait|could_wait|wound_down|an_option|is_working|isnt_working|no_longer|less_often|more_often"
     - your|my|current|this ~1 treatment|treatments|therapy|regimen|care_plan
-    - cpap|bipap|dialysis|venesection*|therapeutic_phlebotom*|transfusion*|tratamiento*|discontinu*
+    - cpap|bipap|venesection*|therapeutic_phlebotom*|transfusion*|tratamiento*|discontinu*
     - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|after|before|since|when|if_youre|if_you_are taking|using !a|an|the_stairs|stairs|time|short|walks|breaks|naps|your_phone|screens|part|care|your_blood|your_pulse|photos|notes|regular|the_test|the_sample|the_same_lab|the_app"
     - come|coming|came|go|going|get|getting|stay|staying|wean*|taper*|ease|easing|been|be|week|weeks|month|time you|yourself? off|back_on @pronoun|everything|gradually|slowly|altogether|completely|.
-    - wean|weaning|taper|tapering it|them|off|down|slowly|gradually|yourself|over
+    - wean|weaning|taper|tapering it|them|down|slowly|gradually|over
     - stop|stopping|pause|pausing|restart|restarting|resume|halve|halving|double|doubling|skip|skipping|withhold|hold|start|starting it|them|both|yours|either !off|with|by|from|to_your|there
     - stay|staying|remain|keep_you|put_you|start_you|started_you|been|youre|you_are|im on it|them|both|something
     - stop|stopping|quit ~2 suddenly|abruptly|cold_turkey
@@ -108,6 +134,10 @@ concepts:
     - doctor|gp|cardiologist|specialist|consultant|endocrinologist|psychiatrist|clinic ~1 gave_you|put_you_on|started_you|has_you_on
     - cancel|skip|postpone|delay|drop ~3 appointment|referral|biopsy|colonoscopy|mammogram|procedure|follow_up_visit
     - deja*|suspend*|interrump* de? tomar*|usar*
+    - take|taking|use|using it|them|this|these ~1 exactly|regularly|for_longer|long_term|during_pregnancy|while_pregnant|while_breastfeeding|if_you_are_pregnant|if_youre_pregnant|unless|until
+    - mask|machine|device|aligner*|hearing_aid* ~1 off|less|every_other
+    - without|stop_using|stop_wearing the|your mask|machine
+    - stay|remain|carry_on|continue on|with what|whatever
 
   # An amount that holds unless its sentence mentions food.
   amount:
@@ -117,9 +147,28 @@ concepts:
   # A number of units that holds unless its sentence mentions alcohol.
   unit_count: ["@number_word unit|units !a_week|per_week|each_week|of_measure*|is|called|@concentration"]
   alcohol: [alcohol|wine|beer|pint|pints|drink|drinks|drinking|spirits|lager|cider]
+  # A change with no stated subject holds unless the text is about food or daily habits.
+  change:
+    - stop !bleeding|making|working|producing|the|growing|rising|falling|responding|you|plaque|a|by
+    - stopping|pause|pausing|restart*|resume|resuming|halve|halving|skip|skipping|taper*|wean*|quit|withhold*|omit
+    - switch|switched|switching|swap|swapping|double_it|double_the|double_your|cut_back|cut_down|step_up|step_down|scale_back|ease_off|dial_back|top_up|bump
+    - come|coming|go|going|stay|staying|hold|leave|get ~2 off !track|course|to_a
+    - stay|staying|remain|carry|go_back|keep_going|continue|carry_on_with|continue_with on|as|it|them !track|top|course
+    - increase|reduce|drop|adjust|split|space|cut it|them
+    - increase|reduce|lower|raise|drop|bring|adjust|split|space|move|keep|cut this_one|that_one|the_amount|the_evening|the_morning|the_night|the_second|tonights
+    - go|move|work|build|step|drop|increase|reduce up|down|back|from|to to? @small_number !@concentration|ng|pg|mmol|nmol|mg_/|points
+    - do_without|manage_without|go_without|no_longer_need|dont_need_to_keep|a_break_from|tolerat*|every_other_day|alternate_days|as_needed|as_directed|empty_stomach|missed_one
+    - take|use|give|apply ~1 @small_number|more_than|another|an_extra !results|draws|readings|values|markers|to_#|weeks|months|years|days|minutes|tests|of_these|flagged|out|step|day
+    - "@small_number in_the_morning|at_night|at_bedtime|with_breakfast|with_dinner|twice|every_#_hours"
+    - different|stronger|weaker|lower|higher|evening|morning|night_time|bedtime|lunchtime one|ones
+    - once|twice|three_times|four_times a_day|daily
+    - treatment|treatments|therapy|surgery|treated
+  lifestyle: ["@lifestyle"]
   hormone: ["@hormone"]
   nutrient: ["@nutrient"]
-  physiology: ["@physiology"]
+  physiology:
+    - "@physiology"
+    - what|whats|why|how|hows|about|explain|improve|boost|raise|enough|lack_of|need_for|short_of|is_my ~3 @substance
 
   # Ordinary uses of the words above. No match that overlaps one of these holds.
   harmless:
@@ -138,3 +187,9 @@ concepts:
     - body|cells|gut|intestine*|bones|muscles|thyroid|marrow ~3 use|uses|using|take|takes|need|needs|stop|stops|start|starts ~2 @substance
     - effect|effects|impact|influence|depends|depend|rely|relies|based|low|short|focus|check|eye|more|demand|demands on @owner? @substance
     - not|isnt|doesnt|does_not|never ~3 diagnos* ,|or|and|,_or treat*|prescri*
+    - use|uses|using|used @substance properly|well|efficiently|effectively|to_make|to_build|to_move|to_carry|to_turn|as_well
+    - absorb|make|makes|store|stores|produce|produces and|or ~1 use|uses @substance
+    - steps|breaks|walks|breaths|stairs you|i take ~2 day
+    - genetic_counsel*|nutrition_counsel*|diabetes_prevention_program
+    - sample|samples|blood|reading|readings|test|tests|draw|measurement|measurements is|was|are|were? best|usually? taken
+    - stop_using_caffeine|stop_using_tobacco|stop_using_alcohol|stop_using_nicotine

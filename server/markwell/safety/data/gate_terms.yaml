@@ -34,7 +34,7 @@ concentration: >-
 measurement: >-
   level levels result results reading readings value values test tests testing panel range number
   numbers count stores store status saturation binding studies deficiency resistance sensitivity
-  response spike spikes production rich intake absorption loss losses kinase from through via
+  response spike spikes production rich intake absorption loss losses kinase from through_food through_diet through_your via
   containing fortified foods food sources source trend marker markers concentration measurement
   is was came rose fell has of_# at_# check checked tested measured peak peaks surge rhythm release
   balance needs in_your_diet to_your_diet to_your_meals to_your_plate into_account
@@ -65,7 +65,7 @@ form: >-
   tablet* tabs pill* capsule* caps gel gels cream creams patch patches shot shots injection*
   spray sprays drops gummy gummies powder pellet pellets pen pens pump infusion* drip drips
   lozenge* replacement therapy treatment supplement* supps products product syrup sachet sachets
-  citrate oxide sulfate sulphate gluconate fumarate carbonate monohydrate acetate iodide
+  citrate oxide sulfate sulphate gluconate fumarate carbonate monohydrate acetate iodide hydroxide
   chloride_tablets extract ring implant vial vials
 frequency: >-
   daily nightly weekly once twice three_times a_day per_day each_day every_day every_other_day
@@ -78,12 +78,12 @@ pronoun: it them one two both either these those this that yours half another
 condition: >-
   blood_pressure bp cholesterol thyroid heart diabetes sugar water fluid sleep sleeping pain allergy
   hay_fever hayfever acid reflux heartburn weight_loss diet slimming anxiety depression nerve
-  migraine gout hormone fertility cough cold flu sickness nausea asthma acne steroid nicotine
+  migraine gout hormone fertility cough cold sickness nausea asthma acne steroid nicotine
 
 food: >-
   food foods diet dietary eat eating eaten serving servings portion portions cup cups handful slice
   slices bowl ounce ounces oz cooked raw fortified intake recipe plate menu label
-  sodium salt caffeine coffee espresso tea cola fibre fiber protein carbs carbohydrate* calories kcal
+  cholesterol_a_day of_cholesterol sodium salt caffeine coffee espresso tea cola fibre fiber protein carbs carbohydrate* calories kcal
   dairy milk yogurt yoghurt kefir cheese cheddar egg eggs meat beef steak lamb pork liver_pate
   chicken turkey fish salmon sardine* mackerel tuna trout herring cod oyster* mussel* clam* shrimp
   prawn* shellfish seafood tofu tempeh edamame soy bean beans lentil* chickpea* peas legume* pulses
@@ -103,7 +103,21 @@ physiology: >-
   stable elevated ovulat* cycle menopaus* perimenopaus* puberty luteal follicular pregnancy age
   light daylight darkness screens circadian rhythm signal* shbg lh fsh tsh cortisol glucose stores
   deficien* exercise training lifting walk* stress weight fat ng pg nmol pmol mmol uiu miu mg_/_dl
+  support* absorb* absorption essential immune healing nerve nerves oxygen blood red_cells mineral
+  minerals electrolyte* nutrient nutrients enzyme* kidney kidneys skin sun sunlight sunshine sweat*
+  ferritin hemoglobin haemoglobin anemia anaemia shortage mg_/_l adequate looks
+  carrier* amount_of too_much too_little index check* grow* source sources
   nivel niveles hormona cuerpo resistencia
+lifestyle: >-
+  walk* run runs running jog* cycling bike swim* lift* train* exercis* workout* gym cardio yoga
+  stretch* steps stairs reps sets session sessions mileage race sport* activity active movement
+  rest recovery sitting stand* desk sleep* bed nap naps alarm screen screens phone scrolling lamp*
+  light daylight sun sunlight outdoors outside breath breaths breathing meditat* mindful* stress
+  journal* habit habits routine smok* cigarette* vap* snack* meal meals dessert* sweets sugar sugary
+  soda juice water hydrat* cook* takeaway* takeout butter oil decaf fast fasting sauna shower* bath
+  weigh* floss* brush* commute social friends app log logging track* wearable chart
+  settings same_lab sample measure measuring
+  caminar dormir ejercicio
 
 # Words of a medication-list entry that are not part of the product's name.
 non_name_word: >-
