@@ -1,11 +1,13 @@
-"""A member's current membership period."""
+"""Verified store purchases, and the membership state that is derived from them."""
 
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from markwell.database import Model, UserId
+from markwell.database import CreatedAt, Model, PrimaryKey, UserId
+from markwell.integrations.store_purchases import Store
 
 
 class MembershipStatus(StrEnum):
@@ -24,3 +26,26 @@ class Membership(Model):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     status: Mapped[MembershipStatus]
     period_end: Mapped[date]
+
+
+class Purchase(Model):
+    """One payment, worth one panel: an add-on, or a membership period with its baseline."""
+
+    __tablename__ = "purchases"
+    __table_args__ = (UniqueConstraint("store", "transaction_id"),)
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    store: Mapped[Store]
+    transaction_id: Mapped[str]
+    store_reference: Mapped[str] = mapped_column(index=True)
+    panel_id: Mapped[str]
+    created_at: Mapped[CreatedAt]
+    reported_at: Mapped[datetime]
+    refunded_at: Mapped[datetime | None]
+
+    # These columns are null for an add-on.
+    expires_at: Mapped[datetime | None]
+    will_renew: Mapped[bool | None]
+    grace_ends_at: Mapped[datetime | None]
+    renewal_reported_at: Mapped[datetime | None]

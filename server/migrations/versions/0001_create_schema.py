@@ -124,6 +124,65 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
+        "lab_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "scheduled",
+                "drawn",
+                "resulted",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("panel_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("site", "home", name="drawmode", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "site", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("slot", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("drawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resulted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("needs_lab_cancellation", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lab_orders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lab_orders")),
+        sa.UniqueConstraint("reference", name=op.f("uq_lab_orders_reference")),
+    )
+    op.create_index(
+        op.f("ix_lab_orders_user_id_created_at_id"),
+        "lab_orders",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_lab_orders_pending",
+        "lab_orders",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "lab_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -330,6 +389,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("patient_identifier", name=op.f("uq_profiles_patient_identifier")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("store_reference", sa.Text(), nullable=False),
+        sa.Column("panel_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=True),
+        sa.Column("grace_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renewal_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint(
+            "store", "transaction_id", name=op.f("uq_purchases_store_transaction_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_purchases_store_reference"), "purchases", ["store_reference"], unique=False
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -506,6 +596,30 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "redemptions",
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["lab_orders.id"],
+            name=op.f("fk_redemptions_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"],
+            ["purchases.id"],
+            name=op.f("fk_redemptions_purchase_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_redemptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("purchase_id", name=op.f("pk_redemptions")),
+    )
+    op.create_index(op.f("ix_redemptions_order_id"), "redemptions", ["order_id"], unique=False)
+    op.create_index(op.f("ix_redemptions_user_id"), "redemptions", ["user_id"], unique=False)
+    op.create_table(
         "results",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -632,6 +746,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("flag IN ('low', 'high') OR is_critical"),
     )
     op.drop_table("results")
+    op.drop_index(op.f("ix_redemptions_user_id"), table_name="redemptions")
+    op.drop_index(op.f("ix_redemptions_order_id"), table_name="redemptions")
+    op.drop_table("redemptions")
     op.drop_index(op.f("ix_wearable_links_user_id_provider"), table_name="wearable_links")
     op.drop_index(op.f("ix_wearable_links_next_attempt_at"), table_name="wearable_links")
     op.drop_table("wearable_links")
@@ -641,11 +758,21 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_store_reference"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_table("profiles")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("memberships")
     op.drop_table("lab_reports")
+    op.drop_index(
+        "uq_lab_orders_pending",
+        table_name="lab_orders",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_lab_orders_user_id_created_at_id"), table_name="lab_orders")
+    op.drop_table("lab_orders")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
     op.drop_table("identities")

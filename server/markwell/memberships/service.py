@@ -1,0 +1,70 @@
+"""Purchases that the app submits, and the store side of account deletion."""
+
+import logging
+from uuid import UUID
+
+from markwell.database import db
+from markwell.errors import ApiError
+from markwell.integrations.store_purchases import (
+    InvalidPurchaseError,
+    PendingPurchaseError,
+    Store,
+    VerifiedPurchase,
+)
+from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID, find_panel_by_product_id
+from markwell.memberships.ledger import find_owner_id, record_purchase
+from markwell.memberships.periods import find_latest_period, list_purchases
+from markwell.memberships.schemas import PurchaseRequest
+from markwell.services import get_services
+
+logger = logging.getLogger(__name__)
+
+
+def submit_purchase(user_id: UUID, request: PurchaseRequest) -> None:
+    try:
+        verified = _verify_request(request)
+        if find_owner_id(verified) != user_id:
+            raise ApiError(409, "purchase_not_owned", "The purchase is not bound to this account.")
+        commit_purchase(user_id, verified)
+    except InvalidPurchaseError as error:
+        raise ApiError(422, "invalid_purchase", f"{error}.") from error
+    except PendingPurchaseError as error:
+        raise ApiError(409, "purchase_pending", "The store has not collected payment.") from error
+
+
+def commit_purchase(user_id: UUID, verified: VerifiedPurchase) -> None:
+    """Store the purchase before acknowledging it, so that a failure in between can be retried."""
+    record_purchase(user_id, verified)
+    db.session.commit()
+    if verified.needs_acknowledgement:
+        get_services().play_store.acknowledge_purchase(verified)
+
+
+def verify_play_purchase(product_id: str, token: str) -> VerifiedPurchase:
+    if product_id == MEMBERSHIP_PRODUCT_ID:
+        return get_services().play_store.verify_subscription(token)
+    if find_panel_by_product_id(product_id) is None:
+        raise InvalidPurchaseError("productId is not in the catalogue")
+    return get_services().play_store.verify_product(product_id, token)
+
+
+def cancel_store_renewal(user_id: UUID) -> None:
+    """Stop a Google Play renewal. Apple lets only the subscriber cancel.
+
+    Raises `ServiceUnavailableError` when the call should be retried. Does not commit.
+    """
+    purchases = [purchase for purchase in list_purchases(user_id) if purchase.store is Store.GOOGLE]
+    period = find_latest_period(purchases)
+    if period is None or not period.will_renew:
+        return
+    try:
+        get_services().play_store.cancel_renewal(period.store_reference)
+    except InvalidPurchaseError:
+        logger.info("Google Play has no cancellable subscription for purchase %s.", period.id)
+    period.will_renew = False
+
+
+def _verify_request(request: PurchaseRequest) -> VerifiedPurchase:
+    if request.store is Store.APPLE:
+        return get_services().app_store.verify_transaction(request.proof)
+    return verify_play_purchase(request.product_id, request.proof)

@@ -1,0 +1,1 @@
+"""Lab orders: booking a draw and following it until results arrive."""
