@@ -35,8 +35,8 @@ class PrintedResult(ApiModel):
 
 
 class PrintedReport(ApiModel):
-    results: list[PrintedResult] = []
-    unmatched_results: list[PrintedResult] = []
+    results: list[PrintedResult]
+    unmatched_results: list[PrintedResult]
 
 
 @click.command("parse", short_help="Print the results in a lab file as JSON.")
@@ -48,7 +48,7 @@ def print_parsed_file(file: BinaryIO) -> None:
     except UnreadableFileError as error:
         raise click.ClickException(str(error)) from error
 
-    report = PrintedReport()
+    report = PrintedReport(results=[], unmatched_results=[])
     for row in rows:
         if row.observation.status is not ResultStatus.CANCELLED:
             result = _describe_row(row)

@@ -65,6 +65,7 @@ def parse_fhir(text: str) -> ParsedReport:
     return ParsedReport(
         rows=rows,
         lab_name=_get_first(_iterate_lab_names(index, events)),
+        title=_get_title(reports),
         patients=_list_patients(index, events),
         order_references=tuple(dict.fromkeys(_iterate_order_references(index, events))),
         pdf=_get_first(decode_pdf(data) for data in attachments if data),
@@ -150,6 +151,11 @@ def _get_specimen(index: ResourceIndex, entry: Entry[Event]) -> Specimen | None:
     ] or [reference.display or "" for reference in entry.resource.specimen]
     specimens = {classify_specimen(description) for description in descriptions}
     return specimens.pop() if len(specimens) == 1 else None
+
+
+def _get_title(reports: list[Entry[DiagnosticReport]]) -> str | None:
+    titles = {clean_text(entry.resource.code.text, MAX_NAME_LENGTH) for entry in reports}
+    return titles.pop() or None if len(titles) == 1 else None
 
 
 def _iterate_lab_names(index: ResourceIndex, events: list[Entry[Event]]) -> Iterator[str]:

@@ -125,6 +125,7 @@ class Attachment(Element):
 
 
 class DiagnosticReport(Event):
+    code: CodeableConcept = CodeableConcept()
     result: Repeated[Reference] = ()
     presented_form: Repeated[Attachment] = ()
 

@@ -28,6 +28,8 @@ class ReportedPatient:
 class ParsedReport:
     rows: list[ParsedRow]
     lab_name: str | None = None
+    # The name of the panel, when the file holds exactly one.
+    title: str | None = None
     # One entry for each distinct person that the rows describe.
     patients: list[ReportedPatient] = field(default_factory=list)
     order_references: tuple[str, ...] = ()
