@@ -1,9 +1,7 @@
 """Ingestion of the reports that the partner lab delivers."""
 
 from dataclasses import replace
-from datetime import timedelta
 
-from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.errors import ApiError
 from markwell.labs.parsing.files import FileFormat, detect_format
@@ -15,16 +13,13 @@ from markwell.results.models import ReportSource
 from markwell.results.observations import Observation, ResultStatus
 from markwell.results.reports import IncomingReport, StoredReport, store_report
 
-# The date at the place of collection can be one day ahead of the date in UTC.
-_MAX_ZONE_LEAD = timedelta(days=1)
-
 
 def ingest_delivery(content: bytes) -> StoredReport:
     """Store a FHIR or HL7 v2 report and commit. A refused report stores nothing."""
     if detect_format(content) not in (FileFormat.FHIR, FileFormat.HL7_V2):
         raise ApiError(415, "unsupported_format", "The body must be FHIR R4 JSON or HL7 v2.")
     report = parse_upload(content)
-    observations = [_complete_observation(row) for row in report.rows if not _is_void(row)]
+    observations = [_get_observation(row) for row in report.rows if not _is_void(row)]
     recipient = find_recipient(report)
     if recipient.order:
         mark_order_resulted(recipient.order)
@@ -50,16 +45,8 @@ def _is_void(row: ParsedRow) -> bool:
     return observation.status is ResultStatus.CANCELLED and observation.collected_on is None
 
 
-def _complete_observation(row: ParsedRow) -> Observation:
-    """Check the date of `row`. No member reviews a delivery, so an ambiguous number stays text."""
-    observation = row.observation
-    latest_date = get_utc_now().date() + _MAX_ZONE_LEAD
-    if observation.collected_on is None or observation.collected_on > latest_date:
-        raise ApiError(
-            422,
-            "invalid_collection_date",
-            f'The collection date of "{observation.name}" is missing or in the future.',
-        )
+def _get_observation(row: ParsedRow) -> Observation:
+    """No member reviews a delivery, so an ambiguous number is stored as text."""
     if row.value_options:
-        return replace(observation, text_value=observation.raw_value, comparator=None)
-    return observation
+        return replace(row.observation, text_value=row.observation.raw_value, comparator=None)
+    return row.observation

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
+from itertools import product
 
 from markwell.labs.parsing.dates import DATE_PATTERN, detect_date_order, parse_date
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
@@ -20,7 +21,7 @@ MAX_HEADING_WORD_COUNT = 8
 _SPECIMEN_LABEL = re.compile(r"(?:specimen|sample)(?: type)? ?: ?(.{0,30})", re.IGNORECASE)
 _BLOOD_PANEL = re.compile(
     r"h(?:a?e)mat|h(?:a?e)mogram|cbc|fbc|lipid|thyroid|liver|hepatic|kidney|renal|metabolic|"
-    r"electrolyte|iron|vitamin|hormon|endocrin|diabet|serolog|immuno|coagul|(?:bio)?chemistry$",
+    r"electrolyte|iron|vitamin|hormon|endocrin|diabet|sedimentation|esr|serolog|immuno|coagul|(?:bio)?chemistry$",
     re.IGNORECASE,
 )
 
@@ -94,19 +95,13 @@ def _get_text_line(lines: list[Line], index: int, columns: list[Column]) -> Line
 
 def _find_dates(lines: list[Line], index: int) -> dict[DateKind, str]:
     """Find the dates of one line, whose labels are beside them or directly above them."""
-    line = lines[index]
-    dates = find_labelled_dates([cell.text for cell in line])
-    for cell in line:
-        if index and DATE_PATTERN.match(cell.text):
-            for label in lines[index - 1]:
-                is_above = label.left < cell.right and cell.left < label.right
-                if (
-                    is_above
-                    and not re.search(r"[0-9]", label.text)
-                    and not dates.get(DateKind.COLLECTION)
-                ):
-                    if cell.text not in dates.values():
-                        dates = find_labelled_dates([label.text, cell.text]) | dates
+    dates = find_labelled_dates([cell.text for cell in lines[index]])
+    if dates or index == 0:
+        return dates
+    for cell, label in product(lines[index], lines[index - 1]):
+        is_above = label.left < cell.right and cell.left < label.right
+        if is_above and DATE_PATTERN.match(cell.text) and not re.search(r"[0-9]", label.text):
+            dates = find_labelled_dates([label.text, cell.text]) | dates
     return dates
 
 

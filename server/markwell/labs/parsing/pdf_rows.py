@@ -24,7 +24,8 @@ _VALUE = re.compile(
     r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])(?P<suffix>.*)"
 )
 _TEXT_VALUE = re.compile(
-    r"(?:negative|positive|(?:non[- ]?)?reactive|(?:not )?detected|absent|present|trace|nil)\b",
+    r"(?:negative|positive|(?:non[- ]?)?reactive|(?:not )?detected|absent|present|trace|nil)\b"
+    r"|[1-4]\+",
     re.IGNORECASE,
 )
 # Labels of interpretation tables and of the patient block, which also precede numbers.
@@ -32,7 +33,7 @@ _NOT_A_TEST = re.compile(
     r"(?:very |near |above |borderline )?(?:normal|optimal|desirable|borderline|high|low|"
     r"(?:in)?sufficien\w+|deficien\w+|toxic\w*|(?:non|pre)?[- ]?diabet\w+|(?:fe)?males?|adults?|"
     r"age|page|phone|tel|fax|ref\w*|range|stage|goal|target|note|comments?)\b"
-    r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|with(?! \w+$)|between|may)\b",
+    r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|between|may|years)\b",
     re.IGNORECASE,
 )
 _SKIPPED_ROLES = {ColumnRole.IGNORED, ColumnRole.CODE, ColumnRole.SPECIMEN, ColumnRole.CATEGORY}
@@ -47,7 +48,15 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     if not results and not _has_previous_value_only(line, columns):
         results = _read_by_order(line)
+    if _is_guideline(line):
+        return []
     return [result for result in results if _is_plausible_name(result.name)]
+
+
+def _is_guideline(line: Line) -> bool:
+    """Tell whether `line` lists risk bands, such as "LDL  <100  100-129  130-159"."""
+    numeric_cells = [cell.text for cell in line[1:] if re.match(r"[<>≤≥0-9]", cell.text)]
+    return len(numeric_cells) >= 3 and all(map(RANGE_PATTERN.match, numeric_cells[:3]))
 
 
 def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:
@@ -154,7 +163,7 @@ def _clean_name(parts: list[str]) -> str:
     name = " ".join(parts)
     if len(parts) > 1 and not match_by_name(name) and not name.isascii():
         name = parts[0]
-    name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·] ?)", "", name)
+    name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·| ]+)", "", name)
     return name.rstrip(" :*†‡=.")
 
 
@@ -179,8 +188,8 @@ def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
     if _TEXT_VALUE.match(result.value):
         return bool(result.name)
     if result.value[0] in "<>≤≥":
-        # Without these, "LDL <100 mg/dL" is more likely a target than a result.
-        return has_range or (is_in_value_column and has_unit)
+        # With less, "LDL <100 mg/dL" is more likely a target than a result.
+        return has_unit + has_range + (is_in_value_column and is_known) >= 2
     if is_in_value_column:
         return has_unit or has_range or is_known
     return (has_unit and has_range) or (is_known and (has_unit or has_range))

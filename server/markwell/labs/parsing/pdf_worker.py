@@ -9,10 +9,12 @@ import json
 import resource
 import statistics
 import sys
+from itertools import product
 from typing import Any
 
 import pdfplumber
 from pdfminer.pdfdocument import PDFEncryptionError
+from pdfplumber import utils
 from pdfplumber.page import Page
 
 # Characters that are this many times larger than the body text belong to a logo or watermark.
@@ -39,11 +41,26 @@ def extract_words(page: Page) -> list[list[str | float]]:
     if not page.chars:
         return []
     max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
-    body = page.filter(lambda item: item["object_type"] == "char" and is_body_text(item, max_size))
-    # Some producers print each character several times to make it bold.
-    words = body.dedupe_chars().extract_words(x_tolerance_ratio=0.17, extra_attrs=["size"])
+    chars = remove_overprints([char for char in page.chars if is_body_text(char, max_size)])
+    words = utils.extract_words(chars, x_tolerance_ratio=0.17, extra_attrs=["size"])
     page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
+
+
+def remove_overprints(chars: list[dict[str, Any]]) -> list[dict[str, Any]]:
+    """Drop the copies of a character that imitate bold. `dedupe_chars` takes quadratic time."""
+    unique_chars: dict[tuple[str, int, int], dict[str, Any]] = {}
+    for char in chars:
+        text, column, row = char["text"], round(char["x0"]), round(char["top"])
+        neighbours = (
+            unique_chars.get((text, column + column_step, row + row_step))
+            for column_step, row_step in product((-1, 0, 1), repeat=2)
+        )
+        if not any(
+            other and abs(other["x0"] - char["x0"]) < char["width"] / 2 for other in neighbours
+        ):
+            unique_chars[text, column, row] = char
+    return list(unique_chars.values())
 
 
 def is_body_text(char: dict[str, Any], max_size: float) -> bool:

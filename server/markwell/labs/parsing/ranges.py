@@ -26,10 +26,10 @@ _HEALTHY_LABEL = re.compile(
     r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)\W*$",
     re.IGNORECASE,
 )
-_CONDITIONAL_LABEL = re.compile(
-    r"\b(?:(?:fe)?males?|(?:wo)?men|[mf](?=\s?:)|child\w*|\w*menopaus\w+|follicular|luteal|"
-    r"trimester|years?|yrs?|deficien\w+|insufficien\w+|borderline|high|low|risk|(?:pre)?diabet\w+)"
-    r"\b[^0-9]*$",
+# Words before a range that do not restrict whom it applies to, and units.
+_NEUTRAL_LABEL = re.compile(
+    r"\b(?:ref\w*|range|interval|values?|bio\w*|adults?|fasting|expected|nr|from|between)\b"
+    r"|\S*/\S+",
     re.IGNORECASE,
 )
 
@@ -45,9 +45,10 @@ def parse_range(text: str, separator: DecimalSeparator | None) -> LabRange | Non
     for match in matches:
         if _HEALTHY_LABEL.search(text[: match.start()]):
             return _build_range(match, separator)
-    if len(matches) != 1 or _CONDITIONAL_LABEL.search(text[: matches[0].start()]):
+    if len(matches) != 1:
         return None
-    return _build_range(matches[0], separator)
+    label = _NEUTRAL_LABEL.sub("", text[: matches[0].start()])
+    return None if any(map(str.isalpha, label)) else _build_range(matches[0], separator)
 
 
 def _build_range(match: re.Match[str], separator: DecimalSeparator | None) -> LabRange | None:
