@@ -44,7 +44,7 @@ def build_observation(result: ConfirmedResult) -> Observation:
     return Observation(
         **result.model_dump(by_alias=False, exclude={"lab_range", "raw_value"}),
         raw_value=result.raw_value or result.text_value or number,
-        lab_range=result.lab_range and LabRange(**result.lab_range.model_dump(by_alias=False)),
+        lab_range=LabRange(**dict(result.lab_range)) if result.lab_range else None,
     )
 
 

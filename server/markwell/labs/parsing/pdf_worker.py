@@ -14,8 +14,8 @@ from typing import Any
 
 import pdfplumber
 from pdfminer.pdfdocument import PDFEncryptionError
-from pdfplumber import utils
 from pdfplumber.page import Page
+from pdfplumber.utils.text import extract_words
 
 # Characters that are this many times larger than the body text belong to a logo or watermark.
 MAX_RELATIVE_SIZE = 2.5
@@ -27,7 +27,7 @@ def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
         with pdfplumber.open(io.BytesIO(content)) as pdf:
             if len(pdf.pages) > max_page_count:
                 return {"failure": "too_many_pages"}
-            return {"pages": [extract_words(page) for page in pdf.pages]}
+            return {"pages": [list_words(page) for page in pdf.pages]}
     except MemoryError:
         return {"failure": "too_complex"}
     # pdfminer raises many built-in exception types on a damaged file.
@@ -36,13 +36,13 @@ def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
         return {"failure": "password_protected" if is_encrypted else "malformed_file"}
 
 
-def extract_words(page: Page) -> list[list[str | float]]:
+def list_words(page: Page) -> list[list[str | float]]:
     """Return the text, left, right, top and bottom of each word of the body text."""
     if not page.chars:
         return []
     max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
     chars = remove_overprints([char for char in page.chars if is_body_text(char, max_size)])
-    words = utils.extract_words(chars, x_tolerance_ratio=0.17, extra_attrs=["size"])
+    words = extract_words(chars, x_tolerance_ratio=0.17, extra_attrs=["size"])
     page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
 
