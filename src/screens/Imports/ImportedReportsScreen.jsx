@@ -1,0 +1,96 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Files from 'lucide-react-native/icons/files';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useGetImportsQuery } from '../../api/imports';
+import {
+  EmptyState,
+  IconButton,
+  ListCard,
+  ListRow,
+  QueryState,
+  Screen,
+  useRefreshControl,
+} from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { formatDate, formatMonthYear } from '../../utils/dates';
+
+function formatDateSpan({ firstCollectedOn, lastCollectedOn, createdAt }) {
+  return firstCollectedOn === lastCollectedOn
+    ? formatDate(firstCollectedOn ?? createdAt)
+    : `${formatMonthYear(firstCollectedOn)} – ${formatMonthYear(lastCollectedOn)}`;
+}
+
+function ReportCard({ report, onPress }) {
+  const { t } = useTranslation('imports');
+  const isManual = report.source === 'manual';
+  const summary = [
+    t(`reports.sources.${report.source}`),
+    t('reports.count', { count: report.resultCount }),
+  ].join(' · ');
+  const origin = report.labName ?? report.fileName;
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={isManual ? PencilLine : FileText}
+        tone={isManual ? 'success' : 'primary'}
+        title={formatDateSpan(report)}
+        subtitle={origin ? `${summary}\n${origin}` : summary}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+export function ImportedReportsScreen({ navigation }) {
+  const { t } = useTranslation('imports');
+  const { tw } = useTheme();
+  const reportsQuery = useGetImportsQuery();
+  const refreshControl = useRefreshControl(reportsQuery.refetch);
+  const addAction = {
+    label: t('start.title'),
+    onPress: () =>
+      navigation.navigate('ImportResults', undefined, { pop: true }),
+  };
+
+  return (
+    <Screen
+      scrolls={false}
+      title={t('reports.title')}
+      headerRight={<IconButton icon={Plus} {...addAction} />}
+    >
+      <QueryState
+        query={reportsQuery}
+
+        isEmpty={({ items }) => items.length === 0}
+        empty={
+          <EmptyState
+            icon={Files}
+            title={t('reports.emptyTitle')}
+            message={t('reports.emptyMessage')}
+            action={addAction}
+          />
+        }
+      >
+        {({ items }) => (
+          <FlatList
+            data={items}
+            refreshControl={refreshControl}
+            contentContainerStyle={tw`gap-3 pb-8`}
+            renderItem={({ item }) => (
+              <ReportCard
+                report={item}
+                onPress={() =>
+                  navigation.navigate('ImportReview', { reportId: item.id })
+                }
+              />
+            )}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
