@@ -8,6 +8,7 @@ from markwell.labs.parsing.files import FileFormat, detect_format
 from markwell.labs.parsing.report import ParsedRow
 from markwell.labs.recipients import find_recipient
 from markwell.labs.uploads import compute_content_hash, parse_upload
+from markwell.orders.status_updates import mark_order_resulted
 from markwell.results.models import ReportSource
 from markwell.results.observations import Observation, ResultStatus
 from markwell.results.reports import IncomingReport, StoredReport, store_report
@@ -20,6 +21,8 @@ def ingest_delivery(content: bytes) -> StoredReport:
     report = parse_upload(content)
     observations = [_get_observation(row) for row in report.rows if not _is_void(row)]
     recipient = find_recipient(report)
+    if recipient.order:
+        mark_order_resulted(recipient.order)
     stored_report = store_report(
         recipient.user_id,
         IncomingReport(
@@ -28,6 +31,7 @@ def ingest_delivery(content: bytes) -> StoredReport:
             title=report.title,
             content_hash=compute_content_hash(content),
             observations=observations,
+            order_id=recipient.order.id if recipient.order else None,
             pdf=report.pdf,
         ),
     )

@@ -3,18 +3,23 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from markwell.auth.models import User
 from markwell.database import db
 from markwell.errors import ApiError
 from markwell.labs.parsing.report import ParsedReport
+from markwell.orders.lookup import find_order_by_reference
+from markwell.orders.models import LabOrder
 from markwell.profiles.models import Profile
+
+MAX_ORDER_REFERENCE_COUNT = 20
 
 
 @dataclass(frozen=True, slots=True)
 class Recipient:
     user_id: UUID
+    order: LabOrder | None
 
 
 def find_recipient(report: ParsedReport) -> Recipient:
@@ -22,12 +27,16 @@ def find_recipient(report: ParsedReport) -> Recipient:
     if len(report.patients) != 1:
         raise ApiError(422, "patient_required", "The report must describe exactly one patient.")
     patient = report.patients[0]
+    orders = _find_orders(report)
     members = db.session.execute(
         select(Profile.user_id, Profile.dob)
         .join(User, User.id == Profile.user_id)
         .where(
             User.deleted_at.is_(None),
-            Profile.patient_identifier.in_([item.upper() for item in patient.identifiers]),
+            or_(
+                Profile.user_id.in_([order.user_id for order in orders]),
+                Profile.patient_identifier.in_([item.upper() for item in patient.identifiers]),
+            ),
         )
     ).all()
     if not members:
@@ -45,4 +54,14 @@ def find_recipient(report: ParsedReport) -> Recipient:
             "date_of_birth_mismatch",
             "The patient's date of birth is missing or differs from the member's.",
         )
-    return Recipient(user_id)
+    return Recipient(user_id, next((order for order in orders if order.user_id == user_id), None))
+
+
+def _find_orders(report: ParsedReport) -> list[LabOrder]:
+    if len(report.order_references) > MAX_ORDER_REFERENCE_COUNT:
+        raise ApiError(
+            422,
+            "too_many_orders",
+            f"The report has more than {MAX_ORDER_REFERENCE_COUNT} order references.",
+        )
+    return list(filter(None, map(find_order_by_reference, report.order_references)))

@@ -8,8 +8,9 @@ from sqlalchemy import func, select
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.labs.signatures import build_signature_headers
+from markwell.orders.models import LabOrder, OrderStatus
 from markwell.profiles.models import Profile
-from markwell.results.models import Result
+from markwell.results.models import LabReport, Result
 from markwell.results.reports import read_original_pdf
 from tests.support.clients import record_queries
 from tests.support.lab_files import build_bundle, build_hl7_message, build_observation, build_pdf
@@ -51,6 +52,15 @@ def deliver_report(client, sign_body):
     return lambda body: client.post(PATH, data=body, headers=sign_body(body))
 
 
+@pytest.fixture
+def order_reference(app, member):
+    with app.app_context():
+        order = LabOrder(user_id=member.user_id, status=OrderStatus.DRAWN, panel_ids=["baseline"])
+        db.session.add(order)
+        db.session.commit()
+        return order.reference
+
+
 def test_a_fhir_report_is_stored_for_the_identified_member(app, member, patient, deliver_report):
     response = deliver_report(build_bundle(patient, build_observation(subject=SUBJECT)))
 
@@ -67,6 +77,27 @@ def test_an_hl7_report_is_stored(patient, deliver_report):
     )
 
     assert deliver_report(message).json["resultCount"] == 1
+
+
+def test_an_order_reference_identifies_the_member(app, patient, order_reference, deliver_report):
+    observation = build_observation(basedOn=[{"identifier": {"value": order_reference}}])
+
+    deliver_report(build_bundle({**patient, "identifier": []}, observation))
+
+    with app.app_context():
+        order = db.session.scalars(select(LabOrder)).one()
+        assert order.status is OrderStatus.RESULTED
+        assert db.session.scalar(select(LabReport.order_id)) == order.id
+
+
+def test_an_order_and_an_identifier_of_different_members_are_refused(
+    app, create_user, order_reference, deliver_report
+):
+    observation = build_observation(basedOn=[{"identifier": {"value": order_reference}}])
+
+    response = deliver_report(build_bundle(build_patient(app, create_user()), observation))
+
+    assert (response.status_code, response.json["code"]) == (422, "conflicting_patient")
 
 
 def test_a_redelivery_adds_nothing(app, patient, deliver_report):
