@@ -1,0 +1,1 @@
+"""The AI advisor: conversations, answer generation and memory."""

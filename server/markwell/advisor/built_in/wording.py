@@ -1,0 +1,120 @@
+"""Sentences about results. Every number in them is copied from the context."""
+
+from collections.abc import Iterable, Sequence
+from datetime import date
+
+from markwell.advisor.context import MarkerResult
+from markwell.biomarkers.catalogue import get_biomarker
+from markwell.results.flags import Flag
+
+# Beyond this, a month name alone could mean either of two years.
+MAX_DAYS_WITHOUT_YEAR = 330
+MAX_HISTORY_LENGTH = 5
+
+
+def join_words(words: Iterable[str], conjunction: str = "and") -> str:
+    *leading_words, last_word = words
+    return f"{', '.join(leading_words)} {conjunction} {last_word}" if leading_words else last_word
+
+
+def format_marker_name(marker_code: str) -> str:
+    """Return the name as it is written inside a sentence: "ferritin", "vitamin D", "ApoB"."""
+    name = get_biomarker(marker_code).short_name
+    first_word = name.split()[0]
+    return name[0].lower() + name[1:] if first_word.isalpha() and first_word.istitle() else name
+
+
+def join_marker_names(results: Iterable[MarkerResult]) -> str:
+    return join_words(format_marker_name(result.marker_code) for result in results)
+
+
+def choose_verb(results: Sequence[MarkerResult]) -> str:
+    is_plural = len(results) > 1 or results[0].biomarker.short_name.endswith("s")
+    return "are" if is_plural else "is"
+
+
+def format_month(day: date, today: date) -> str:
+    return f"{day:%B}" if (today - day).days <= MAX_DAYS_WITHOUT_YEAR else f"{day:%B %Y}"
+
+
+def format_quantity(number: str, unit: str) -> str:
+    return f"{number}{unit}" if unit in ("%", "") else f"{number} {unit}"
+
+
+def format_value(result: MarkerResult) -> str:
+    return format_quantity(result.latest.display_value, result.unit)
+
+
+def describe_position(result: MarkerResult) -> str:
+    """Return a phrase such as "below the lab range of 24 to 307"."""
+    low, high = result.ref_low, result.ref_high
+    if result.flag is None:
+        return "with no lab range that applies to you"
+    if low is not None and high is not None:
+        relation = {Flag.LOW: "below", Flag.NORMAL: "within", Flag.HIGH: "above"}[result.flag]
+        return f"{relation} the lab range of {low} to {high}"
+    if high is not None:
+        return f"{'over' if result.is_flagged else 'under'} the lab's limit of {high}"
+    return f"{'below' if result.is_flagged else 'above'} the lab's minimum of {low}"
+
+
+def describe_status(result: MarkerResult) -> str:
+    name = format_marker_name(result.marker_code)
+    value = format_value(result)
+    return f"Your **{name} {choose_verb([result])} {value}**, {describe_position(result)}."
+
+
+def describe_list_item(result: MarkerResult) -> str:
+    return f"**{result.biomarker.short_name} {format_value(result)}**, {describe_position(result)}"
+
+
+def describe_movement(result: MarkerResult) -> str:
+    """Return a phrase such as "fell from 41 to 12 ng/mL". Needs an earlier result."""
+    previous, latest = result.earlier[-1], result.latest
+    if previous.display_value == latest.display_value:
+        return f"stayed at {format_value(result)}"
+    verb = "rose" if latest.value > previous.value else "fell"
+    return f"{verb} from {previous.display_value} to {format_value(result)}"
+
+
+def describe_finding(result: MarkerResult, today: date) -> str:
+    """Return a clause such as "**ferritin fell from 41 to 12 ng/mL** since June and is low"."""
+    name, verb = format_marker_name(result.marker_code), choose_verb([result])
+    status = result.flag if result.is_flagged else "in range"
+    if result.flag is None:
+        return f"**{name} {verb} {format_value(result)}**"
+    if not result.has_large_change:
+        return f"**{name} {verb} {status} at {format_value(result)}**"
+    month = format_month(result.earlier[-1].collected_on, today)
+    return f"**{name} {describe_movement(result)}** since {month} and {verb} {status}"
+
+
+def describe_change(result: MarkerResult, today: date) -> str:
+    """Say how the result moved, and whether that exceeds the reference change value."""
+    if not result.earlier:
+        return "This is your first result for it, so there is no trend yet."
+    previous = result.earlier[-1]
+    month = format_month(previous.collected_on, today)
+    if previous.display_value == result.latest.display_value:
+        return f"That is unchanged since {month}."
+    direction = "up" if result.latest.value > previous.value else "down"
+    movement = f"That is {direction} from {previous.display_value} in {month}"
+    if result.has_large_change:
+        return f"{movement}, which is more than normal variation explains."
+    if result.change is None:
+        return f"{movement}."
+    return f"{movement}, which is within normal variation."
+
+
+def describe_history(result: MarkerResult) -> str:
+    if len(result.earlier) < 2:
+        return ""
+    history = (*result.earlier, result.latest)[-MAX_HISTORY_LENGTH:]
+    values = join_words(measurement.display_value for measurement in history)
+    name = format_marker_name(result.marker_code)
+    return f"Since {history[0].collected_on:%B %Y}, your {name} results have been {values}."
+
+
+def describe_in_range(results: Sequence[MarkerResult]) -> str:
+    """Return a clause such as "TSH and hemoglobin are in range"."""
+    return f"{join_marker_names(results)} {choose_verb(results)} in range"

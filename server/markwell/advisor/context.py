@@ -1,0 +1,119 @@
+"""What a generator knows about the member. Plain data, in the member's display units."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass, field
+from datetime import date
+from enum import StrEnum
+from typing import Literal
+from uuid import UUID
+
+from markwell.biomarkers.catalogue import get_biomarker
+from markwell.biomarkers.definitions import Biomarker
+from markwell.profiles.choices import Depth
+from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
+from markwell.results.trends import ChangeSignificance
+
+
+@dataclass(frozen=True, slots=True)
+class Measurement:
+    # NaN for a result that the lab reported as text.
+    value: float
+    # Rounded to the marker's precision, with any comparator: "12", "<0.3".
+    display_value: str
+    collected_on: date
+
+
+@dataclass(frozen=True, slots=True)
+class MarkerResult:
+    """The member's latest result for one catalogue marker."""
+
+    result_id: UUID
+    marker_code: str
+    latest: Measurement
+    unit: str
+    flag: Flag | None
+    # The bounds of the lab range, as displayed.
+    ref_low: str | None
+    ref_high: str | None
+    is_critical: bool = False
+    change: ChangeSignificance | None = None
+    # Oldest first.
+    earlier: tuple[Measurement, ...] = ()
+
+    @property
+    def biomarker(self) -> Biomarker:
+        return get_biomarker(self.marker_code)
+
+    @property
+    def is_flagged(self) -> bool:
+        return self.flag in OUT_OF_RANGE_FLAGS
+
+    @property
+    def has_large_change(self) -> bool:
+        return self.change in (ChangeSignificance.LARGE_DROP, ChangeSignificance.LARGE_RISE)
+
+
+class SignalKind(StrEnum):
+    SLEEP = "sleep"
+    RECOVERY = "recovery"
+    STEPS = "steps"
+    RESTING_HEART_RATE = "resting_heart_rate"
+    ENERGY = "energy"
+    MOOD = "mood"
+    SLEEP_QUALITY = "sleep_quality"
+    WEIGHT = "weight"
+    WORKOUTS = "workouts"
+
+
+SIGNAL_WINDOW_DAYS = 30
+
+
+@dataclass(frozen=True, slots=True)
+class Signal:
+    """A daily measure's mean over the last `SIGNAL_WINDOW_DAYS`, and over the window before."""
+
+    kind: SignalKind
+    source: Literal["wearable", "check_in", "log"]
+    recent: float
+    baseline: float | None
+    # Set for weight only, whose unit is a preference.
+    unit: str = ""
+    # False if Oura contributed, because its terms bar input to AI models.
+    allows_language_model: bool = True
+
+
+@dataclass(frozen=True, slots=True)
+class Turn:
+    """An earlier exchange. `answer` is empty unless the member was shown generated text."""
+
+    question: str
+    answer: str = ""
+    marker_code: str | None = None
+    # Whether `answer` may quote data that must not go to a language model.
+    may_contain_restricted_data: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class MemberContext:
+    today: date
+    first_name: str | None = None
+    age: int | None = None
+    sex_at_birth: str | None = None
+    is_pregnant: bool = False
+    depth: Depth = Depth.STANDARD
+    # Only the markers that the question needs, by code.
+    results: Mapping[str, MarkerResult] = field(default_factory=dict)
+    signals: tuple[Signal, ...] = ()
+    medications: tuple[str, ...] = ()
+    supplements: tuple[str, ...] = ()
+    medication_allergies: tuple[str, ...] = ()
+    # The diet and the food allergies.
+    food_restrictions: tuple[str, ...] = ()
+    # Profile answers as statements, such as "Family history: heart disease".
+    profile_facts: tuple[str, ...] = ()
+    # Newest first. Includes `new_memory_facts`, which came from the current question.
+    memory_facts: tuple[str, ...] = ()
+    new_memory_facts: tuple[str, ...] = ()
+
+    def select_results(self, marker_codes: Iterable[str]) -> list[MarkerResult]:
+        return [self.results[code] for code in dict.fromkeys(marker_codes) if code in self.results]

@@ -1,0 +1,413 @@
+# Sleep, food, training, fertility, test preparation and long-term health.
+# `is_broad` topics yield to any more specific topic that the question also matches.
+
+# Sleep
+- id: sleep
+  title: sleep
+  is_broad: true
+  keywords: [sleep, sleeping, slept, bedtime]
+  signals: [sleep, sleep_quality]
+  summary: Most adults do best on seven to nine hours, and regular timing matters almost as much as length.
+  tips:
+    - Get up at the same time every day, and see daylight soon after.
+    - Keep caffeine to the morning, and alcohol three hours from bed.
+    - Keep the bedroom dark, quiet and cool.
+  detail: A week of short nights measurably raises blood sugar and appetite, so sleep often shows up in your bloodwork.
+- id: insomnia
+  title: trouble falling asleep
+  keywords: [insomnia, cant sleep, fall asleep, falling asleep, trouble sleeping, lie awake]
+  related_markers: [tsh, ferritin]
+  signals: [sleep, sleep_quality]
+  summary: Lying awake teaches your brain that bed is a place to be alert. Breaking that link works better than trying harder.
+  tips:
+    - Go to bed only when sleepy, and get up for a while if you are awake after 20 minutes.
+    - Keep your wake time fixed, even after a bad night.
+    - Write tomorrow's worries down before you wind down.
+  seek_care: See a doctor if it happens three nights a week for three months.
+- id: night_waking
+  title: waking at night
+  keywords: ["wake|waking|woke + night|early|3am|4am|2am|3 am", stay asleep, staying asleep]
+  signals: [sleep, sleep_quality]
+  summary: Brief waking is normal in the lighter second half of the night. Alcohol, a warm room, stress and a full bladder turn it into long waking.
+  tips:
+    - Go without evening alcohol for two weeks and compare.
+    - Turn the clock away, and get up briefly if you feel wide awake.
+  seek_care: See a doctor if you wake gasping, drenched in sweat or persistently low.
+- id: sleep_apnea
+  title: snoring and sleep apnea
+  keywords: [snore, snoring, sleep apnea, apnea, apnoea]
+  signals: [sleep]
+  summary: Loud snoring with pauses in breathing, morning headaches or daytime sleepiness suggests sleep apnea. It takes an overnight study to tell, since blood tests and wearables cannot.
+  tips:
+    - Sleep on your side and avoid evening alcohol.
+  seek_care: Ask a doctor about a sleep study if this sounds like you, and don't drive when sleepy.
+- id: naps
+  title: naps
+  keywords: [nap, napping]
+  signals: [sleep]
+  summary: A nap of 10 to 20 minutes before 3 pm restores alertness without harming the night. Skip naps if you struggle to fall asleep.
+- id: body_clock
+  title: jet lag and shift work
+  keywords: [jet lag, jetlag, shift work, night shift, time zones, body clock, circadian]
+  summary: Your body clock moves about an hour a day, and light is its strongest signal.
+  tips:
+    - Seek morning light to shift earlier, and evening light to shift later.
+    - After a night shift, wear sunglasses home and sleep in a fully dark room.
+- id: sleep_stages
+  title: deep and REM sleep
+  keywords: [deep sleep, rem, sleep stages, sleep score]
+  signals: [sleep]
+  summary: Deep sleep comes mostly early in the night and REM mostly late. Wearables estimate total sleep well but stages only roughly, so trust the trend over any one night.
+  tips:
+    - Exercise in the daytime, keep a steady bedtime and avoid evening alcohol.
+
+# Food
+- id: healthy_eating
+  title: healthy eating
+  is_broad: true
+  uses_flagged_results: true
+  keywords: [diet, nutrition, eat, food, breakfast, lunch, dinner, snack, meal]
+  summary: The best-supported pattern is mostly vegetables, legumes, whole grains and unsaturated fats, with few sweet drinks and little processed meat.
+  foods: [leafy greens, beans, oats, berries, olive oil, salmon]
+  tips:
+    - Fill half of each plate with vegetables or fruit.
+    - Open Meal plan in the menu for a week of meals fitted to your results.
+- id: mediterranean_diet
+  title: the Mediterranean diet
+  keywords: [mediterranean, dash diet]
+  related_markers: [ldl_cholesterol, hba1c, hs_crp]
+  summary: The Mediterranean pattern has the strongest trial evidence of any diet for preventing heart attacks and strokes.
+  foods: [olive oil, beans, leafy greens, sardines, walnuts, barley]
+  tips:
+    - Begin with two swaps, olive oil for butter and legumes for two meals a week.
+- id: protein
+  title: protein needs
+  keywords: [protein]
+  related_markers: [egfr]
+  summary: Adults need at least 0.8 g of protein per kg of body weight a day from food. Active and older people do better on 1.2 to 1.6 g per kg.
+  foods: [chicken, salmon, eggs, plain yogurt, tofu, lentils, beans]
+  tips:
+    - Spread it over three meals.
+  seek_care: Ask a clinician first if you have kidney disease.
+- id: fiber
+  title: fiber and gut health
+  keywords: [fiber, fibre, gut health, microbiome, gut]
+  related_markers: [ldl_cholesterol, hba1c]
+  summary: Aim for 25 to 30 g of fiber a day from food. It lowers LDL, steadies blood sugar and feeds your gut bacteria.
+  foods: [beans, lentils, oats, berries, barley, apples]
+  tips:
+    - Build up over a few weeks, and drink more water as you do.
+- id: alcohol
+  title: alcohol
+  keywords: [alcohol, wine, beer, booze, hangover, cocktails]
+  related_markers: [alt, ggt, triglycerides]
+  summary: No amount of alcohol improves health, and risk climbs clearly above about one drink a day. It raises triglycerides, liver enzymes and blood pressure, and breaks up sleep.
+  tips:
+    - Keep several days a week alcohol-free.
+    - Avoid it entirely when pregnant or trying to conceive.
+  seek_care: If you drink heavily every day, see a doctor before you quit, since sudden withdrawal is dangerous.
+- id: caffeine
+  title: coffee and caffeine
+  keywords: [coffee, caffeine, espresso, energy drinks, tea]
+  related_markers: [ferritin, ldl_cholesterol]
+  signals: [sleep]
+  summary: Three or four cups of coffee a day are fine for most adults, and about half that in pregnancy. Half of the caffeine is still in your body five hours later.
+  tips:
+    - Have your last cup at least eight hours before bed.
+    - Keep coffee and tea an hour from meals if your iron stores are low.
+    - Use a paper filter if your LDL is high.
+- id: sugar
+  title: sugar and sweeteners
+  keywords: [added sugar, sugar, sweets, sweetener, soda, dessert]
+  related_markers: [hba1c, triglycerides]
+  summary: Sugar in drinks does the most harm, because it arrives fast and does not fill you up. Whole fruit is not a concern for most people.
+  tips:
+    - Replace sweet drinks first, and keep dessert for after a meal.
+- id: salt
+  title: salt
+  keywords: [salt, salty]
+  summary: Most salt comes from bread, processed meat, sauces and restaurant food. It raises blood pressure, but your blood sodium reflects water balance and not how much salt you eat.
+  tips:
+    - Compare labels on the foods you buy most, and season with herbs, lemon and spices.
+- id: hydration
+  title: hydration
+  keywords: [hydration, hydrated, dehydrated, dehydration, "water + drink|drinking|much|enough"]
+  related_markers: [sodium, urea_nitrogen]
+  summary: Thirst and pale yellow urine are good guides. For most adults that means six to eight glasses of fluid a day, and more in heat or training.
+- id: plant_based
+  title: plant-based eating
+  keywords: [vegan, vegetarian, plant based, pescatarian]
+  related_markers: [vitamin_b12, ferritin, vitamin_d]
+  summary: Eating little or no meat tends to lower LDL. The results to watch are B12, iron stores and vitamin D.
+  foods: [lentils, tofu, chickpeas, pumpkin seeds, fortified nutritional yeast]
+- id: low_carb
+  title: low-carb diets
+  keywords: [keto, ketogenic, low carb, carnivore, carbs, atkins]
+  related_markers: [ldl_cholesterol, apolipoprotein_b, hba1c, triglycerides]
+  summary: Cutting carbohydrate usually lowers triglycerides and blood sugar, but it can raise LDL and ApoB sharply, so it is a poor fit when those are already high.
+  tips:
+    - If you try it, get your fat from olive oil and avocado instead of butter, and retest after three months.
+  seek_care: Ask a clinician first if you have diabetes or kidney disease, or are pregnant.
+- id: intermittent_fasting
+  title: intermittent fasting
+  keywords: [intermittent fasting, time restricted, eating window, skip breakfast, skipping breakfast, omad]
+  related_markers: [hba1c, glucose]
+  summary: Intermittent fasting works about as well as any other way of eating less, so it is worth doing only if you find it easier.
+  tips:
+    - An earlier eating window suits blood sugar and sleep better than a late one.
+  seek_care: Avoid it in pregnancy or after an eating disorder, and ask a clinician first if you have diabetes.
+- id: weight_loss
+  title: losing weight
+  keywords: [lose weight, losing weight, weight loss, belly fat, lose fat, calories, bmi, my weight, overweight]
+  related_markers: [hba1c, tsh, triglycerides]
+  signals: [weight, steps]
+  summary: A pace of up to 1% of body weight a week is the easiest to keep. Losing 5 to 10% improves blood sugar, blood pressure and triglycerides in people who carry extra weight.
+  tips:
+    - Build meals on protein and vegetables, and cut liquid calories first.
+    - Lift weights twice a week to keep your muscle.
+  seek_care: Don't aim to lose weight while pregnant or underweight.
+- id: eggs
+  title: eggs and dietary cholesterol
+  keywords: [eggs, dietary cholesterol]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  summary: An egg a day has little effect on most people's LDL, and saturated fat matters more. If your LDL is high, three or four yolks a week is a sensible limit.
+- id: dietary_fats
+  title: fats and oils
+  keywords: [butter, coconut oil, seed oils, olive oil, cheese, red meat, healthy fats]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  summary: Butter, coconut oil, cheese and fatty meat raise LDL. Olive oil and seed oils lower it when they replace them, and trials do not show that seed oils cause inflammation.
+- id: gluten
+  title: gluten and celiac disease
+  keywords: [gluten, celiac, coeliac, food intolerance, lactose]
+  related_markers: [ferritin, vitamin_b12, vitamin_d]
+  summary: Celiac disease affects about 1 in 100 people and can show up only as low iron stores. It needs its own antibody test, which works only while you are still eating gluten.
+  seek_care: See a doctor for that test before you cut gluten out.
+
+# Training
+- id: exercise
+  title: exercise
+  is_broad: true
+  keywords: [exercise, exercising, workout, work out, working out, training, train, gym, fitness, get fit]
+  related_markers: [ferritin, hemoglobin]
+  signals: [workouts, steps]
+  summary: The target is 150 minutes of moderate activity a week, plus two strength sessions. If your iron stores are low, keep most of it easy until they recover.
+  tips:
+    - Add no more than about 10% to your weekly volume at a time.
+    - Keep most sessions at a pace where you can talk.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+- id: strength_training
+  title: strength training
+  keywords: [strength training, lifting, lift weights, build muscle, gain muscle, resistance training, weight training, get stronger]
+  signals: [workouts]
+  summary: Two or three full-body sessions a week build muscle and bone, and improve blood sugar.
+  tips:
+    - Cover a squat, a hinge, a push and a pull, with two or three sets of 6 to 12 repetitions.
+    - Finish each set with a couple of repetitions to spare, and add weight when that gets easy.
+- id: endurance
+  title: endurance training
+  keywords: [running, runner, keep running, i run, my run, a run, to run, marathon, cycling, triathlon, endurance, 10k, 5k, jogging, swimming]
+  related_markers: [ferritin, hemoglobin]
+  signals: [workouts, resting_heart_rate]
+  summary: Endurance depends on iron, and distance training uses it up. Low stores make a familiar pace feel harder well before anemia appears.
+  tips:
+    - Keep about 80% of your time easy, and postpone hard blocks while iron stores are low.
+    - Eat enough to match your training, especially carbohydrate around long sessions.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+- id: aerobic_fitness
+  title: zone 2 and VO2 max
+  keywords: [zone 2, vo2, vo2max, hiit, intervals, cardio]
+  signals: [workouts, resting_heart_rate]
+  summary: Aerobic fitness is one of the strongest predictors of a long life. Zone 2 is the pace at which you can still speak in full sentences.
+  tips:
+    - Do two or three easy sessions of 30 to 60 minutes a week.
+    - Once that feels routine, add one session of four hard four-minute efforts.
+- id: recovery
+  title: recovery and overtraining
+  keywords: [recovery, recover, overtraining, overtrained, rest day, readiness, soreness, doms]
+  related_markers: [ferritin, hs_crp]
+  signals: [recovery, resting_heart_rate, sleep]
+  summary: Falling performance, a rising resting heart rate and poor sleep together mean that you are doing more than you recover from. Eating too little is often the hidden cause.
+  tips:
+    - Keep at least one full rest day a week, and a lighter week every month.
+- id: heart_rate
+  title: resting heart rate and HRV
+  keywords: [resting heart rate, heart rate, hrv, pulse, rhr]
+  related_markers: [tsh, hemoglobin]
+  signals: [resting_heart_rate, recovery]
+  summary: A resting rate of 60 to 100 is normal, and fit people often sit lower. Heart rate variability differs widely between people, so compare both only with your own baseline.
+  tips:
+    - Expect alcohol, illness and short sleep to worsen both for a day or two.
+  seek_care: See a doctor if your resting rate stays above 100, or is low and you feel dizzy.
+- id: walking
+  title: daily steps
+  keywords: [steps, walking, step count, sedentary, how active]
+  signals: [steps]
+  summary: The benefit of walking climbs steeply up to about 7,000 to 8,000 steps a day, then levels off.
+  tips:
+    - Add 1,000 steps a day each week, ideally after meals.
+
+# Fertility and life stages
+- id: conception
+  title: trying to conceive
+  keywords: [conceive, conceiving, get pregnant, getting pregnant, fertility, fertile, "trying|try + baby", ttc, infertility, ivf]
+  related_markers: [tsh, ferritin, vitamin_d, hba1c, amh]
+  summary: Thyroid, iron stores and blood sugar are the results worth getting in range before pregnancy. No blood test can say whether you will conceive.
+  tips:
+    - Have sex every one to two days in the six days that end with ovulation.
+    - Avoid alcohol and tobacco, and book a preconception visit.
+  seek_care: See a doctor after a year of trying, after six months from age 35, and straight away from 40.
+- id: ovarian_reserve
+  title: ovarian reserve
+  keywords: [ovarian reserve, egg count, egg freezing, "freeze + eggs", egg quality, eggs left]
+  related_markers: [amh, fsh]
+  summary: AMH estimates how many eggs remain and how the ovaries would respond in IVF. It does not measure egg quality or your chance of conceiving naturally, which age predicts better.
+- id: cycle_timing
+  title: ovulation and cycle timing
+  keywords: [ovulation, ovulating, cycle day, day of my cycle, menstrual cycle, luteal, "period|cycle + test|draw|results"]
+  related_markers: [fsh, estradiol, progesterone]
+  summary: FSH and estradiol are read on cycle days 2 to 4, and progesterone about a week before your period is due. Most other markers can be drawn on any day.
+- id: pcos
+  title: polycystic ovary syndrome
+  keywords: [pcos, polycystic]
+  related_markers: [testosterone, hba1c, insulin, amh]
+  summary: PCOS is diagnosed from two of three findings, which are irregular cycles, raised androgens and polycystic ovaries. Blood results alone cannot confirm it.
+  tips:
+    - Regular exercise and fiber-rich meals help the insulin resistance that often comes with it.
+  seek_care: See a doctor if your cycles are longer than 35 days.
+- id: pregnancy
+  title: blood results in pregnancy
+  keywords: [pregnant, pregnancy, trimester]
+  related_markers: [hemoglobin, ferritin, tsh, glucose]
+  summary: Pregnancy shifts many results. Hemoglobin, ferritin and creatinine fall while cholesterol and white cells rise, so ordinary lab ranges often do not apply.
+  tips:
+    - Share your results with your midwife or obstetrician.
+  seek_care: Bleeding, a severe headache, vision changes or fewer movements from the baby need care now.
+- id: postpartum
+  title: recovery after birth
+  keywords: [postpartum, post partum, after birth, giving birth, breastfeeding, had a baby]
+  related_markers: [ferritin, hemoglobin, tsh]
+  summary: Low iron stores and thyroid swings are both common in the year after a birth, and easy to mistake for ordinary tiredness.
+  seek_care: Heavy bleeding, fever or a severe headache needs care now. Tell a doctor if low mood lasts two weeks.
+- id: menopause
+  title: perimenopause and menopause
+  keywords: [menopause, perimenopause, perimenopausal, menopausal, hot flashes, hot flushes]
+  related_markers: [fsh, estradiol, tsh]
+  summary: Perimenopause usually begins in the 40s with changing cycles, hot flashes and broken sleep. Hormones swing so much that one blood test can neither confirm nor exclude it.
+  tips:
+    - Track your cycles and symptoms for three months.
+    - Do strength training for your bones, and watch LDL, which tends to rise.
+  seek_care: See a doctor if symptoms affect your life, or for any bleeding after a year without periods.
+- id: male_fertility
+  title: male fertility
+  keywords: [sperm, semen, male fertility]
+  related_markers: [testosterone, fsh]
+  summary: A semen analysis says far more than a blood test. Sperm take about three months to form, so changes in habits take that long to show.
+  tips:
+    - Avoid tobacco, heavy drinking and hot tubs.
+
+# Test preparation
+- id: draw_preparation
+  title: preparing for a blood draw
+  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs"]
+  summary: The aim is to make each draw comparable with the last one.
+  tips:
+    - Book a morning slot, and have only water for 8 to 12 hours before it.
+    - Avoid alcohol and hard exercise for two days.
+    - Drink a couple of glasses of water that morning, and rebook if you are unwell.
+- id: fasting_for_a_draw
+  title: fasting before a draw
+  keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs"]
+  summary: Fast for 8 to 12 hours, with plain water only, so leave coffee and tea until afterwards. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, ApoB or ferritin.
+  seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
+- id: exercise_before_a_draw
+  title: exercise before a draw
+  keywords: ["exercise|workout|work out|run|gym|lift|train|training + before + test|draw|bloodwork|blood work|labs", "exercise|workout|training + affect + results|test"]
+  summary: Hard exercise can raise AST, ALT, creatinine, hs-CRP and white cells for several days. Keep to easy walking for two days before a draw.
+- id: retesting
+  title: when to retest
+  is_broad: true
+  uses_flagged_results: true
+  keywords: [retest, re test, recheck, test again, tested again, next test, next draw, "how often + test|tested|bloodwork|draw"]
+  summary: Once a year is enough for results that are in range. After a change in habits, most markers need about three months to show it.
+- id: needle_fear
+  title: nerves about needles
+  keywords: [needle, "faint|scared|afraid|nervous|hurt + draw|blood test"]
+  summary: A draw takes a couple of minutes, and feeling nervous about it is very common.
+  tips:
+    - Tell the phlebotomist, ask to lie down and look away.
+    - If you tend to faint, tense your leg muscles for ten seconds at a time.
+    - Book an at-home visit if that would feel calmer.
+- id: reference_ranges
+  title: lab ranges
+  keywords: [reference range, lab range, optimal range, "optimal + normal", out of range mean]
+  summary: A lab range usually covers the middle 95% of healthy people, so on a large panel a few slightly flagged results are expected by chance. How far out a result is, and whether it repeats, matter more than the flag.
+- id: personal_range
+  title: your personal range
+  keywords: [personal range]
+  summary: Your personal range is the average of your own recent results, plus or minus two standard deviations. It appears after three tests and shows what is usual for you, which is not always the same as healthy.
+- id: result_variation
+  title: why results vary
+  keywords: [lab error, normal variation, "results|labs + vary|fluctuate|accurate|reliable"]
+  summary: Every marker drifts from day to day with sleep, meals, hydration and the measurement itself. Markwell calls a change bigger than usual only when it exceeds that marker's known variation.
+- id: blood_donation
+  title: donating blood
+  keywords: [donate blood, donating blood, blood donation, give blood, giving blood, blood donor]
+  related_markers: [ferritin, hemoglobin]
+  summary: One donation uses iron stores that take months to rebuild, and the donor center checks only hemoglobin. If your ferritin is low, wait until it has recovered.
+
+# Long-term health
+- id: heart_risk
+  title: heart risk
+  keywords: [heart disease, heart risk, heart health, cardiovascular, heart attack risk, "risk + heart|stroke", plaque, arteries]
+  related_markers: [apolipoprotein_b, ldl_cholesterol, lipoprotein_a, hs_crp, hba1c]
+  summary: Blood results are only part of heart risk. Blood pressure, smoking, age and family history count as much, so I can't give you a risk figure from these alone.
+  tips:
+    - Measure your blood pressure at home for a week.
+    - Find out whether a close relative had heart disease before 60.
+- id: blood_pressure
+  title: blood pressure
+  keywords: [blood pressure, hypertension, bp]
+  related_markers: [egfr, potassium]
+  summary: A blood panel does not measure blood pressure. Below 120/80 is ideal, and a home average of 130/80 or more counts as high.
+  tips:
+    - Measure seated and rested, morning and evening, for a week.
+    - Less salt and alcohol, regular exercise and weight loss each lower it by several points.
+  seek_care: A reading above 180/120 needs care today, and is an emergency with chest pain or a severe headache.
+- id: longevity
+  title: healthy aging
+  keywords: [longevity, live longer, aging, ageing, healthspan, lifespan]
+  related_markers: [apolipoprotein_b, hba1c, hs_crp]
+  signals: [sleep, steps]
+  summary: The things that reliably add healthy years are not smoking, staying fit and strong, sleeping well, and keeping blood pressure, ApoB and blood sugar low.
+- id: vitality_age
+  title: vitality age
+  keywords: [vitality age, biological age, vitality]
+  related_markers: [apolipoprotein_b, hba1c, hs_crp]
+  summary: Vitality age adjusts your real age using sleep, resting heart rate, HbA1c, ApoB, hs-CRP and BMI. It is an estimate for tracking progress, and its card on Home shows the years that each input adds or removes.
+- id: stress
+  title: stress
+  keywords: [stress, stressed, overwhelmed, adrenal fatigue, relax, meditation]
+  signals: [mood, sleep]
+  summary: No blood test measures everyday stress, and a single cortisol result says little about it. Its effects show mostly through sleep, appetite and blood pressure.
+  tips:
+    - Walk outdoors daily, and set a fixed time when work ends.
+    - Breathe slowly for five minutes, with a longer out-breath.
+  seek_care: See a doctor if you feel unable to cope.
+- id: smoking
+  title: smoking and vaping
+  keywords: [smoking, smoke, vaping, vape, cigarettes, tobacco]
+  related_markers: [hdl_cholesterol, hs_crp, leukocytes]
+  summary: Quitting does more for your health than any other change, and heart risk falls sharply within a year or two. People who get support are far more likely to succeed.
+  tips:
+    - Set a date, tell someone, and call a free quitline such as 1-800-QUIT-NOW.
+- id: bone_health
+  title: bone health
+  keywords: [bone health, bones, osteoporosis, bone density, osteopenia]
+  related_markers: [vitamin_d, calcium]
+  summary: Blood calcium stays normal even while bone thins, so only a density scan shows bone strength. Strength training and calcium-rich food protect it.
+  foods: [plain yogurt, sardines, tofu, leafy greens, fortified milk]
+- id: cancer_worry
+  title: blood tests and cancer
+  keywords: [cancer, tumor, tumour, leukemia, leukaemia, lymphoma]
+  summary: A routine blood panel can neither find nor rule out most cancers, and flagged results nearly always have a more ordinary cause. Screening for your age is the reliable check.
+  seek_care: See a doctor within two weeks for a new lump, a changing mole, unexplained bleeding or weight loss.

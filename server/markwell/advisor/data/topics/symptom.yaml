@@ -1,0 +1,320 @@
+# Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
+- id: tiredness
+  title: tiredness
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout]
+  markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
+  signals: [sleep, energy]
+  summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
+  tips:
+    - Keep the same wake time for two weeks and get daylight within an hour of it.
+    - Swap one hard workout for a walk until your energy returns.
+    - Use the daily check-in, so that a pattern has a chance to show.
+  detail: Tiredness that lifts after a few good nights usually comes from sleep or workload. Tiredness that rest does not touch, for more than a month, is more likely to have a physical cause.
+  seek_care: Get care today if you feel faint or breathless.
+- id: hair_loss
+  title: hair shedding
+  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose", bald, balding, alopecia]
+  markers: {ferritin: low, tsh: any, vitamin_d: low, zinc: low}
+  summary: Shedding often begins two to three months after an illness, a birth, fast weight loss or a stressful stretch, and settles within about six months.
+  tips:
+    - Include protein at every meal and avoid crash diets.
+    - Photograph your parting once a month in the same light.
+  detail: Even shedding from the whole scalp usually grows back. A widening parting or receding temples points to inherited pattern loss.
+  seek_care: See a doctor if you have bald patches, or a sore or scaly scalp.
+- id: brain_fog
+  title: brain fog
+  keywords: [brain fog, foggy, concentrate, concentration, cant focus, forgetful, memory problems, cant think]
+  markers: {ferritin: low, vitamin_b12: low, tsh: any, hemoglobin: low, hba1c: high}
+  signals: [sleep, mood]
+  summary: Poor sleep, stress, alcohol and the years around menopause are common causes that blood tests miss.
+  tips:
+    - Protect seven to nine hours in bed for two weeks and see what is left.
+    - Do demanding work in the morning, in blocks, with a short walk between them.
+  seek_care: Sudden confusion, slurred speech or one-sided weakness is an emergency. See a doctor if memory lapses keep getting worse.
+- id: headache
+  title: headaches
+  keywords: [headache, migraine, head hurts, head ache, sore head]
+  markers: {hemoglobin: any, ferritin: low, tsh: any, glucose: any}
+  signals: [sleep]
+  summary: Most headaches are tension headaches or migraine, and neither shows on a blood test. Short sleep, missed meals, alcohol and swings in caffeine are the usual triggers.
+  tips:
+    - Keep sleep, meals and caffeine at steady times, weekends included.
+    - Note the day, length and likely trigger of each one for a month.
+    - Check your blood pressure if you have not this year.
+  seek_care: A sudden severe headache, or one with fever, a stiff neck, weakness or vision loss, is an emergency.
+- id: dizziness
+  title: lightheadedness
+  keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush]
+  markers: {hemoglobin: low, ferritin: low, glucose: low, sodium: low, vitamin_b12: low}
+  summary: Feeling light-headed on standing usually comes from too little fluid, a missed meal or low blood pressure. A spinning feeling more often comes from the inner ear.
+  tips:
+    - Stand up in stages, and drink regularly through the day.
+    - Avoid driving and ladders while it is happening.
+  seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness.
+- id: feeling_cold
+  title: feeling cold
+  keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing]
+  markers: {tsh: high, free_t4: low, ferritin: low, hemoglobin: low, vitamin_b12: low}
+  summary: Eating too little, low body weight and sensitive blood vessels in the fingers are other common causes.
+  tips:
+    - Eat regular meals and move for a few minutes every hour.
+    - Keep your core warm, since your hands and feet follow it.
+  seek_care: See a doctor if your fingers turn white or blue, or develop sores.
+- id: sweating
+  title: sweating and feeling hot
+  keywords: [night sweats, sweating, sweaty, always hot, heat intolerance, overheating]
+  markers: {tsh: low, free_t4: high, glucose: low, leukocytes: high, hs_crp: high}
+  summary: A warm bedroom, alcohol, anxiety and the hormone swings around menopause are the most common causes.
+  tips:
+    - Keep the bedroom cool and use layers that you can throw off.
+    - Skip alcohol and spicy food in the evening for two weeks and compare.
+  seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss.
+- id: palpitations
+  title: palpitations
+  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|skips|skipping", skipped beats]
+  markers: {tsh: low, hemoglobin: low, ferritin: low, potassium: any, magnesium: low}
+  signals: [resting_heart_rate]
+  summary: Brief flutters are often set off by caffeine, alcohol, poor sleep or stress. Only a heart tracing can show the rhythm itself.
+  tips:
+    - Cut caffeine and alcohol for two weeks.
+    - Note your pulse, how long each episode lasts and what you were doing.
+  seek_care: Get emergency care if they come with chest pain, breathlessness or fainting. See a doctor if they keep returning.
+- id: breathlessness
+  title: breathlessness on effort
+  keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed]
+  markers: {hemoglobin: low, ferritin: low, tsh: any}
+  signals: [resting_heart_rate]
+  summary: Lost fitness, asthma and heart problems can all cause it, and a blood panel cannot rule those out.
+  tips:
+    - Keep exercise at a pace where you can talk until you know the cause.
+    - Note what brings it on, such as how many stairs.
+  seek_care: New breathlessness needs a doctor this week. At rest, or with chest pain or a swollen calf, it is an emergency.
+- id: weight_gain
+  title: weight gain
+  keywords: [weight gain, "gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier]
+  markers: {tsh: high, hba1c: high, insulin: high, glucose: high}
+  signals: [weight, sleep, steps]
+  summary: Gradual gain mostly comes from small shifts in food, movement and sleep. Hormones explain only a small share of cases.
+  tips:
+    - Log meals and drinks for one ordinary week before changing anything.
+    - Build meals around protein and vegetables, and add a daily walk.
+  seek_care: See a doctor promptly if you gain weight within days and have swollen legs or breathlessness.
+- id: unexplained_weight_loss
+  title: unplanned weight loss
+  keywords: ["weight + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite]
+  markers: {tsh: low, hba1c: high, hemoglobin: low, hs_crp: high, albumin: low}
+  signals: [weight]
+  summary: Stress and low mood can blunt appetite, but weight that falls without a reason always deserves an examination.
+  tips:
+    - Weigh yourself weekly at the same time of day, and bring the record along.
+  seek_care: See a doctor within two weeks if you have lost 5% of your weight in six months without trying.
+- id: low_mood
+  title: low mood
+  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood, irritable]
+  markers: {tsh: any, vitamin_b12: low, ferritin: low, vitamin_d: low}
+  signals: [mood, sleep]
+  summary: Low mood is real whatever your results show, and no blood test can confirm or exclude depression.
+  tips:
+    - Tell one person you trust how you have been feeling.
+    - Get outside for a short walk each morning, even when you don't feel like it.
+  seek_care: See a doctor if it lasts two weeks or more. If you ever feel unsafe, tap Get urgent help below.
+- id: anxiety
+  title: feeling anxious
+  keywords: [anxious, anxiety, panic, nervous, on edge, jittery]
+  markers: {tsh: low, free_t4: high, glucose: low, ferritin: low}
+  signals: [mood, sleep]
+  summary: Anxiety rarely has a cause in the blood. Caffeine, alcohol and short sleep all make it stronger.
+  tips:
+    - Breathe in for four seconds and out for six, for five minutes.
+    - Halve your caffeine for two weeks and compare.
+  seek_care: See a doctor if worry gets in the way of work, sleep or relationships.
+- id: muscle_cramps
+  title: muscle cramps
+  keywords: [muscle cramps, leg cramps, cramps, cramping, twitching, spasms, charley horse]
+  markers: {magnesium: low, potassium: any, calcium: low, sodium: low, tsh: high}
+  summary: Most cramps come from tired muscles, heavy sweating or long spells in one position.
+  tips:
+    - Stretch your calves for a minute before bed.
+    - Build up training gradually, and replace fluid and salt after long, hot sessions.
+  seek_care: Get care today if one calf is swollen, warm or red.
+- id: muscle_aches
+  title: muscle aches and weakness
+  keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness]
+  markers: {vitamin_d: low, tsh: any, potassium: any, hs_crp: high, ferritin: low}
+  signals: [workouts]
+  summary: New or harder exercise and viral infections cause most aches, and both clear within a week or so.
+  tips:
+    - Keep moving gently, and wait for the ache to fade before your next hard session.
+  seek_care: Get care today if your urine turns dark brown or the weakness is getting worse.
+- id: joint_pain
+  title: joint pain
+  keywords: ["joint|knee|hip|shoulder|wrist|ankle|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis]
+  markers: {hs_crp: high, uric_acid: high, vitamin_d: low}
+  summary: Pain that follows use and eases with rest is usually mechanical. Morning stiffness that lasts over half an hour suggests inflammation.
+  tips:
+    - Stay active with low-impact movement, such as cycling or swimming.
+    - Strengthen the muscles around the joint twice a week, within comfort.
+  seek_care: Get care today for a hot, swollen joint, especially with fever. See a doctor if pain lasts over six weeks.
+- id: back_pain
+  title: back pain
+  keywords: [back pain, back hurts, backache, sore back, lower back, sciatica]
+  summary: Most back pain is a strain that eases within six weeks, and blood tests say little about it.
+  tips:
+    - Keep walking and doing ordinary things, since bed rest slows recovery.
+    - Change position every half hour.
+  seek_care: Numbness between the legs, leg weakness or loss of bladder control is an emergency. See a doctor promptly if you also have fever or weight loss.
+- id: tingling
+  title: tingling
+  keywords: [tingling, tingle, pins and needles, numb, numbness, burning feet, neuropathy]
+  markers: {vitamin_b12: low, hba1c: high, tsh: high, calcium: low, folate: low}
+  summary: Tingling in one hand or foot is usually pressure on a nerve. Tingling in both feet is more likely to have a cause in the blood.
+  tips:
+    - Note where it is, and whether a posture brings it on.
+  seek_care: Sudden numbness on one side of the body is an emergency. See a doctor if tingling is constant or spreading.
+- id: restless_legs
+  title: restless legs
+  keywords: [restless legs, "legs + restless|jumpy|twitchy"]
+  markers: {ferritin: low, transferrin_saturation: low, egfr: low}
+  signals: [sleep]
+  summary: Restless legs are closely tied to iron stores, even at levels that a lab still calls normal. Caffeine and alcohol make them worse.
+  tips:
+    - Avoid caffeine after midday and alcohol in the evening.
+    - Walk or stretch your legs before bed.
+  seek_care: See a doctor if it disturbs your sleep on two or more nights a week.
+- id: thirst
+  title: thirst and frequent urination
+  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth]
+  markers: {hba1c: high, glucose: high, calcium: high, sodium: high, egfr: low}
+  summary: Salty food, heat, caffeine and evening drinks are the harmless causes. Constant thirst is a classic sign of high blood sugar.
+  tips:
+    - Note how much you drink and how often you go for two days.
+  seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy.
+- id: bloating
+  title: bloating
+  keywords: [bloated, bloating, gassy, ibs, irritable bowel, "stomach|tummy|belly + ache|pain|upset|hurts|cramps"]
+  markers: {tsh: high, hs_crp: high}
+  summary: Constipation, fizzy drinks, fast eating and fermentable foods such as onions and beans cause most bloating. Celiac disease is worth excluding when iron stores are low too.
+  tips:
+    - Log meals and symptoms for two weeks before you cut any food out.
+    - Eat slowly, and walk for ten minutes after meals.
+  seek_care: See a doctor if it happens most days for three weeks, or comes with weight loss or blood in your stool. Severe pain needs care now.
+- id: constipation
+  title: constipation
+  keywords: [constipated, constipation, hard stools, cant poop]
+  markers: {tsh: high, calcium: high, potassium: low}
+  summary: Too little fiber, fluid or movement is the usual cause.
+  tips:
+    - Add fiber gradually. Two kiwis or a handful of prunes a day work well.
+    - Drink more water, and allow unhurried time after breakfast.
+  seek_care: See a doctor if the change lasts over three weeks, or you notice blood or weight loss.
+- id: diarrhea
+  title: diarrhea
+  keywords: [diarrhea, diarrhoea, loose stools]
+  markers: {tsh: low, hs_crp: high}
+  summary: Most bouts are infections that pass within a week. Longer spells can come from a food intolerance, celiac disease or bowel inflammation.
+  tips:
+    - Sip fluids often and eat small, plain meals.
+  seek_care: Get care today for blood, a high fever or very little urine. See a doctor if it lasts over a week.
+- id: heartburn
+  title: heartburn
+  keywords: [heartburn, reflux, gerd, indigestion]
+  summary: Heartburn is stomach acid rising into the gullet, and it does not show on a blood panel.
+  tips:
+    - Finish eating three hours before bed, and keep evening meals small.
+    - Cut back on alcohol, coffee and rich food to find your triggers.
+  seek_care: Chest pressure with sweating or breathlessness is an emergency. See a doctor if food sticks or heartburn lasts three weeks.
+- id: nausea
+  title: nausea
+  keywords: [nausea, nauseous, nauseated, queasy, feel sick]
+  markers: {alt: high, calcium: high, sodium: low, egfr: low}
+  summary: Infections, reflux, migraine, anxiety and early pregnancy are the common causes.
+  tips:
+    - Eat small, plain meals and sip fluids between them.
+  seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow.
+- id: bruising
+  title: easy bruising
+  keywords: [bruise, bruising, nosebleeds, bleeding gums]
+  markers: {platelets: low, alt: high, albumin: low}
+  summary: Small bruises on the shins and forearms are common, and become more so as skin thins with age.
+  tips:
+    - Photograph any bruise that you cannot explain, with the date.
+  seek_care: Get care today for large unexplained bruises, pinpoint red spots or bleeding that will not stop.
+- id: frequent_infections
+  title: frequent infections
+  keywords: [keep getting sick, always sick, getting sick, "colds + keep|always|frequent|many", immune system, immunity]
+  markers: {leukocytes: low, hba1c: high, vitamin_d: low, ferritin: low}
+  signals: [sleep]
+  summary: Two to four colds a year is normal for an adult, and more if you live with young children.
+  tips:
+    - Sleep seven hours or more, since short sleepers catch more colds.
+    - Wash your hands before meals, and leave recovery days between hard workouts.
+  seek_care: See a doctor if infections are severe, last for weeks or keep returning to the same spot.
+- id: cold_and_flu
+  title: a cold or flu
+  keywords: [have a cold, got a cold, flu, sore throat, cough, fever, runny nose, covid]
+  summary: Most colds clear in seven to ten days, though a cough can linger for three weeks. An infection also distorts several blood results for a while.
+  tips:
+    - Rest, drink plenty, and leave hard exercise until the fever has gone.
+    - Wait two weeks after you recover before a routine draw.
+  seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days.
+- id: dry_skin
+  title: dry skin and brittle nails
+  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|breaking|ridges|weak|break"]
+  markers: {tsh: high, ferritin: low, total_bilirubin: high, egfr: low}
+  summary: Dry air, hot showers and frequent hand washing are the usual causes.
+  tips:
+    - Keep showers short and lukewarm, and wear gloves for wet work.
+  seek_care: See a doctor if you itch all over with no rash, and the same day if your skin or eyes look yellow.
+- id: acne
+  title: adult acne
+  keywords: [acne, breakouts, pimples, facial hair]
+  markers: {testosterone: high, insulin: high}
+  summary: Most adults with acne have normal hormone levels. With irregular periods or coarse facial hair, it can point to polycystic ovary syndrome.
+  tips:
+    - Wash gently twice a day, and avoid picking.
+  seek_care: See a doctor if spots are painful or leave scars.
+- id: low_libido
+  title: low sex drive
+  keywords: [libido, sex drive, erectile, erections]
+  markers: {testosterone: low, prolactin: high, tsh: any, ferritin: low, hba1c: high}
+  signals: [sleep, mood]
+  summary: Tiredness, stress, alcohol and relationship strain affect desire more often than hormones do.
+  tips:
+    - Work on sleep and alcohol first, since both move desire within weeks.
+  seek_care: See a doctor if it lasts for months or troubles you. Erection problems can be an early sign of artery disease.
+- id: swelling
+  title: swollen ankles
+  keywords: ["ankles|legs|feet + swollen|swelling|puffy", water retention, edema]
+  markers: {albumin: low, egfr: low, tsh: high}
+  summary: Mild swelling in both ankles by evening usually comes from long sitting or standing, heat or salty food.
+  tips:
+    - Walk for a few minutes each hour, and raise your feet when you rest.
+  seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant.
+- id: cravings
+  title: cravings and energy dips
+  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals"]
+  markers: {glucose: any, hba1c: high, insulin: high, ferritin: low}
+  signals: [sleep]
+  summary: Short sleep and meals that are low in protein and fiber are the main drivers. A mild dip after lunch is part of the normal body clock.
+  tips:
+    - Put protein and fiber in breakfast and lunch.
+    - Walk for ten minutes after eating.
+  seek_care: See a doctor if you get shaky, sweaty or confused between meals, or crave ice.
+- id: heavy_periods
+  title: heavy periods
+  keywords: ["period + heavy|heavier|clots|painful|cramps", heavy bleeding, menorrhagia]
+  markers: {tsh: high, platelets: low}
+  related_markers: [ferritin, hemoglobin]
+  summary: Heavy periods are the most common reason for low iron stores before menopause. Fibroids and hormone shifts are frequent causes, and both can be checked.
+  tips:
+    - Track the days you bleed and how often you change protection, for two cycles.
+  seek_care: Get care now if you soak a pad an hour for two hours or feel faint. See a doctor if periods last over seven days.
+- id: irregular_periods
+  title: irregular periods
+  keywords: ["period|cycle + irregular|missed|late|stopped|missing"]
+  markers: {tsh: any, prolactin: high, testosterone: high, fsh: high}
+  summary: Pregnancy is the first thing to exclude. After that, stress, eating too little for your training, polycystic ovary syndrome and perimenopause are the common causes.
+  tips:
+    - Do a home pregnancy test if there is any chance.
+    - Record the first day of each period.
+  seek_care: See a doctor after three missed periods. A late period with one-sided pain is an emergency.

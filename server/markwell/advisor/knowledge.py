@@ -1,0 +1,90 @@
+"""The bundled knowledge base in `data/`, parsed once per process."""
+
+from collections.abc import Mapping
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
+from typing import Any, Literal
+
+import yaml
+from pydantic import BaseModel, ConfigDict
+
+from markwell.advisor.context import MarkerResult, SignalKind
+from markwell.results.flags import Flag
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+Direction = Literal["low", "high", "any"]
+
+
+class TopicKind(StrEnum):
+    """Each value names a file in `data/topics/`. Earlier kinds win a tie between matches."""
+
+    SYMPTOM = "symptom"
+    IMPROVEMENT = "improvement"
+    GENERAL = "general"
+    MEDICATION = "medication"
+
+
+class Entry(BaseModel):
+    model_config = ConfigDict(frozen=True, extra="forbid")
+
+
+class Indication(Entry):
+    """`text` applies when the marker has `flag`, and `otherwise` in every other case."""
+
+    marker_code: str
+    flag: Flag
+    text: str
+    otherwise: str
+
+
+class Topic(Entry):
+    id: str
+    kind: TopicKind
+    title: str
+    # A keyword is a phrase, or phrases joined by "+" (all, in any order) and "|" (any).
+    keywords: tuple[str, ...]
+    is_broad: bool = False
+    uses_flagged_results: bool = False
+    markers: dict[str, Direction] = {}
+    related_markers: tuple[str, ...] = ()
+    signals: tuple[SignalKind, ...] = ()
+    summary: str
+    foods: tuple[str, ...] = ()
+    tips: tuple[str, ...] = ()
+    detail: str = ""
+    retest: str = ""
+    seek_care: str = ""
+    indication: Indication | None = None
+    # Keyed by the id of the medication topic that the member already takes.
+    interactions: dict[str, str] = {}
+
+    @property
+    def marker_codes(self) -> tuple[str, ...]:
+        return (*self.markers, *self.related_markers)
+
+
+def read_data_file(name: str) -> Any:
+    return yaml.load((DATA_DIRECTORY / f"{name}.yaml").read_bytes(), Loader=yaml.CSafeLoader)
+
+
+@cache
+def load_topics() -> dict[str, Topic]:
+    """Return every topic by its id."""
+    return {
+        fields["id"]: Topic(kind=kind, **fields)
+        for kind in TopicKind
+        for fields in read_data_file(f"topics/{kind}")
+    }
+
+
+def matches_direction(result: MarkerResult, directions: Mapping[str, Direction]) -> bool:
+    """Return whether `result` is flagged in the direction that `directions` gives its marker."""
+    return result.is_flagged and directions.get(result.marker_code) in (result.flag, "any")
+
+
+def find_improvement_topic(result: MarkerResult) -> Topic | None:
+    """Return the topic that says how to bring a flagged `result` into range."""
+    topics = (topic for topic in load_topics().values() if topic.kind is TopicKind.IMPROVEMENT)
+    return next((topic for topic in topics if matches_direction(result, topic.markers)), None)
