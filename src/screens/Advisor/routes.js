@@ -1,1 +1,11 @@
-export const routes = [];
+import { AdvisorScreen } from './AdvisorScreen';
+import { ConversationsScreen } from './ConversationsScreen';
+import { MemoryScreen } from './MemoryScreen';
+import { UrgentHelpScreen } from './UrgentHelpScreen';
+
+export const routes = [
+  { name: 'Advisor', component: AdvisorScreen, path: 'advisor' },
+  { name: 'Conversations', component: ConversationsScreen },
+  { name: 'Memory', component: MemoryScreen },
+  { name: 'UrgentHelp', component: UrgentHelpScreen, path: 'urgent-help' },
+];

@@ -1,0 +1,95 @@
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/account';
+import { useIsDisconnected, useSocket } from '../../api/socket';
+import { IconButton, LapsedState, QueryState, Screen } from '../../components';
+import { useIsOnline } from '../../store/connection';
+import { ChatSkeleton } from './components/ChatSkeleton';
+import { ChatWelcome } from './components/ChatWelcome';
+import { Composer } from './components/Composer';
+import { LapsedNotice } from './components/LapsedNotice';
+import { MessageList } from './components/MessageList';
+import { UrgentHelpLink } from './components/UrgentHelpLink';
+import { useConversation } from './useConversation';
+
+function Chat({ navigation, conversationId, initialMarkerCode }) {
+  const { t } = useTranslation('advisor');
+  const { hasAccess } = useAccount().membership;
+  const socket = useSocket();
+  const isOnline = useIsOnline();
+  const isDisconnected = useIsDisconnected(socket);
+  const [markerCode, setMarkerCode] = useState(initialMarkerCode);
+  const conversation = useConversation(socket, conversationId);
+  const { messages, messagesQuery, sendQuestion } = conversation;
+  const isConnected = Boolean(socket) && isOnline && !isDisconnected;
+
+  function askQuestion(text) {
+    sendQuestion({ text, markerCode });
+    setMarkerCode(undefined);
+  }
+
+  function renderBody() {
+    if (messages.length > 0) {
+      return (
+        <MessageList conversation={conversation} socket={socket} canSend={isConnected && hasAccess} />
+      );
+    }
+    if (conversationId) {
+      return (
+        <QueryState query={messagesQuery} skeleton={<ChatSkeleton />}>
+          {() => null}
+        </QueryState>
+      );
+    }
+    if (!hasAccess) {
+      return <LapsedState message={t('composer.lapsed')} />;
+    }
+    return <ChatWelcome markerCode={markerCode} canSend={isConnected} onAsk={askQuestion} />;
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      isDisconnected={isDisconnected}
+      offlineMessage={t(isOnline ? 'disconnected' : 'offline')}
+      headerRight={
+        <IconButton
+          icon={History}
+          label={t('conversations.title')}
+          onPress={() => navigation.navigate('Conversations')}
+        />
+      }
+      footer={
+        <>
+          {hasAccess && (
+            <Composer
+              isEnabled={isConnected}
+              markerCode={markerCode}
+              onDetachMarker={() => setMarkerCode(undefined)}
+              onSend={askQuestion}
+            />
+          )}
+          {!hasAccess && messages.length > 0 && <LapsedNotice />}
+          <UrgentHelpLink />
+        </>
+      }
+    >
+      {renderBody()}
+    </Screen>
+  );
+}
+
+/** Params: `conversationId` or `markerCode`. A new `resetKey` starts an empty conversation. */
+export function AdvisorScreen({ navigation, route }) {
+  const { conversationId, markerCode, resetKey } = route.params ?? {};
+  return (
+    <Chat
+      key={conversationId ?? markerCode ?? resetKey}
+      navigation={navigation}
+      conversationId={conversationId}
+      initialMarkerCode={markerCode}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { v4 as createId } from 'uuid';
+import { useGetConversationsInfiniteQuery } from '../../api/advisor';
+import { getPageItems, loadNextPage } from '../../api/pagination';
+import { EmptyState, IconButton, QueryState, Screen, useRefreshControl } from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { ConversationCard } from './components/ConversationCard';
+
+export function ConversationsScreen({ navigation }) {
+  const { t } = useTranslation('advisor');
+  const { tw } = useTheme();
+  const conversationsQuery = useGetConversationsInfiniteQuery();
+  const refreshControl = useRefreshControl(conversationsQuery.refetch);
+  const startConversation = () => navigation.popTo('Advisor', { resetKey: createId() });
+
+  return (
+    <Screen
+      title={t('conversations.title')}
+      scrolls={false}
+      headerRight={
+        <IconButton icon={SquarePen} label={t('conversations.new')} onPress={startConversation} />
+      }
+    >
+      <QueryState
+        query={conversationsQuery}
+        isEmpty={data => getPageItems(data).length === 0}
+        empty={
+          <EmptyState
+            icon={MessagesSquare}
+            title={t('conversations.emptyTitle')}
+            message={t('conversations.emptyMessage')}
+            action={{ label: t('conversations.emptyAction'), onPress: startConversation }}
+          />
+        }
+      >
+        {data => (
+          <FlatList
+            data={getPageItems(data)}
+            refreshControl={refreshControl}
+            contentContainerStyle={tw`gap-2 pb-8`}
+            onEndReached={() => loadNextPage(conversationsQuery)}
+            renderItem={({ item }) => (
+              <ConversationCard
+                conversation={item}
+                onPress={() => navigation.popTo('Advisor', { conversationId: item.id })}
+              />
+            )}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../../api/errors';
+import { Button } from '../../../components';
+import { useStreamedText } from '../useStreamedText';
+import { AnswerMarkdown } from './AnswerMarkdown';
+import { Bubble, StatusBubble } from './Bubble';
+import { ClinicianNote } from './ClinicianNote';
+import { CompleteAnswer } from './CompleteAnswer';
+import { UrgentAnswer } from './UrgentAnswer';
+
+function FailedAnswer({ error, onRetry }) {
+  const { t } = useTranslation('advisor');
+  return (
+    <StatusBubble
+      icon={CloudAlert}
+      tone="warning"
+      title={t('answer.failed')}
+      message={error ? getErrorMessage(error) : t('answer.failedMessage')}
+    >
+      {onRetry && (
+        <Button variant="secondary" size="small" label={t('actions.retry')} onPress={onRetry} />
+      )}
+    </StatusBubble>
+  );
+}
+
+/**
+ * Subscribes to its own deltas, so that streaming re-renders no other bubble.
+ * `onSend` is undefined while nothing can be sent.
+ */
+export const AnswerBubble = memo(function AnswerBubble({
+  message,
+  question,
+  socket,
+  isLatest,
+  onSend,
+}) {
+  const { t } = useTranslation('advisor');
+  const { status, reviewStatus } = message;
+  const stream = useStreamedText(socket, message);
+  const canResend = Boolean(onSend && question);
+
+  if (stream.isRevealing || (status === 'pending' && stream.text)) {
+    return (
+      <Bubble aria-busy>
+        <AnswerMarkdown text={stream.text} />
+      </Bubble>
+    );
+  }
+  if (status === 'pending') {
+    return <StatusBubble icon={Sparkles} title={t('answer.progress')} />;
+  }
+  if (status === 'urgent') {
+    return <UrgentAnswer text={message.text} />;
+  }
+  if (status === 'failed' || status === 'unsent') {
+    return <FailedAnswer error={message.error} onRetry={canResend && (() => onSend(question))} />;
+  }
+  if (reviewStatus === 'held' || reviewStatus === 'rejected') {
+    return (
+      <StatusBubble
+        icon={Stethoscope}
+        tone="clinician"
+        title={t(`answer.${reviewStatus}`)}
+        message={t(`answer.${reviewStatus}Message`)}
+      >
+        <ClinicianNote note={message.clinicianNote} />
+      </StatusBubble>
+    );
+  }
+  const askClinician = () =>
+    onSend({ text: question.text, markerCode: question.markerCode, asksClinician: true });
+  return (
+    <CompleteAnswer
+      message={message}
+      onAskClinician={canResend && isLatest && message.offersClinician && askClinician}
+    />
+  );
+});

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { Text } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+import { fonts, textVariants } from '../../../theme/tokens';
+
+// The `zero` preset parses nothing else, so an answer cannot load an image, a link or HTML.
+const parser = MarkdownIt('zero').enable(['emphasis', 'escape', 'heading', 'list', 'newline', 'table']);
+
+const rules = {
+  // The default bullet on iOS is a middle dot, which is too faint beside body text.
+  list_item: (node, children, [list], styles) => (
+    <View key={node.key} style={styles.list_item}>
+      <Text color="muted">{list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}</Text>
+      <View style={styles.bullet_list_content}>{children}</View>
+    </View>
+  ),
+};
+
+function createStyles(colors) {
+  const heading = { ...textVariants.label, fontWeight: 'normal' };
+  return {
+    body: { ...textVariants.body, color: colors.text, gap: 8 },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    strong: { fontFamily: fonts.semibold, fontWeight: 'normal' },
+    bullet_list: { gap: 4 },
+    ordered_list: { gap: 4 },
+    list_item: { gap: 8 },
+    table: { borderColor: colors.border },
+    tr: { borderColor: colors.border },
+    ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, heading])),
+  };
+}
+
+export function AnswerMarkdown({ text }) {
+  const { colors } = useTheme();
+  const styles = useMemo(() => createStyles(colors), [colors]);
+  return (
+    <Markdown markdownit={parser} rules={rules} style={styles}>
+      {text}
+    </Markdown>
+  );
+}

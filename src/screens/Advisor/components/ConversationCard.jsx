@@ -1,0 +1,24 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+import { formatRelativeDay } from '../../../utils/dates';
+
+export function ConversationCard({ conversation, onPress }) {
+  const { t } = useTranslation('advisor');
+  const { tw } = useTheme();
+  const { title, updatedAt, hasHeldAnswer } = conversation;
+  const day = formatRelativeDay(updatedAt);
+  return (
+    <Card style={tw`py-0.5`}>
+      <ListRow
+        icon={hasHeldAnswer ? Stethoscope : MessageCircle}
+        tone={hasHeldAnswer ? 'clinician' : 'primary'}
+        title={title}
+        subtitle={hasHeldAnswer ? t('conversations.held', { day }) : day}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+/** A question and its answer share a client id, which is known before the server replies. */
+export function getMessageKey({ clientId, role }) {
+  return `${clientId}:${role}`;
+}
+
+/** Orders the states that a message passes through, so that a stale copy never wins. */
+function getProgress({ status, reviewStatus }) {
+  if (status === 'unsent') {
+    return 0;
+  }
+  if (status === 'pending' || status === 'failed') {
+    return 1;
+  }
+  return reviewStatus === 'held' ? 2 : 3;
+}
+
+/**
+ * Combines `storedMessages` (newest first) with those that this screen sent or received
+ * (oldest first). Returns them newest first.
+ */
+export function mergeMessages(storedMessages, liveMessages) {
+  const messagesByKey = new Map(
+    [...storedMessages].reverse().map(message => [getMessageKey(message), message]),
+  );
+  for (const message of liveMessages) {
+    const stored = messagesByKey.get(getMessageKey(message));
+    if (!stored || getProgress(message) >= getProgress(stored)) {
+      messagesByKey.set(getMessageKey(message), message);
+    }
+  }
+  return [...messagesByKey.values()].reverse();
+}
+
+/** Returns the answer to show for a refused or undelivered question. */
+export function createUnsentAnswer(clientId, error) {
+  const urgentText = error.details?.urgentText;
+  return urgentText
+    ? { clientId, role: 'assistant', status: 'urgent', text: urgentText }
+    : { clientId, role: 'assistant', status: 'unsent', error };
+}
