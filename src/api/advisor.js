@@ -14,7 +14,10 @@ const advisorApi = baseApi.injectEndpoints({
       providesTags: ['Messages'],
     }),
     getStarters: build.query({
-      query: markerCode => ({ url: '/advisor/starters', params: { markerCode } }),
+      query: markerCode => ({
+        url: '/advisor/starters',
+        params: { markerCode },
+      }),
       providesTags: ['Results'],
     }),
     getMemoryFacts: build.query({

@@ -21,7 +21,10 @@ const TAGS_BY_NOTIFICATION_KIND = {
   wearable_disconnected: ['Wearables'],
 };
 const ALL_TAGS = [
-  ...new Set(['Notifications', ...Object.values(TAGS_BY_NOTIFICATION_KIND).flat()]),
+  ...new Set([
+    'Notifications',
+    ...Object.values(TAGS_BY_NOTIFICATION_KIND).flat(),
+  ]),
 ];
 
 /** socket.io retries by itself only after transport errors, and with a growing delay. */
@@ -47,7 +50,10 @@ export function useLiveUpdates() {
   useReconnection(socket);
 
   useSocketEvent(socket, 'notification:created', ({ kind }) =>
-    invalidateTags(['Notifications', ...(TAGS_BY_NOTIFICATION_KIND[kind] ?? [])]),
+    invalidateTags([
+      'Notifications',
+      ...(TAGS_BY_NOTIFICATION_KIND[kind] ?? []),
+    ]),
   );
   useSocketEvent(socket, 'message:done', () => invalidateTags(MESSAGE_TAGS));
   useSocketEvent(socket, 'message:held', () => invalidateTags(MESSAGE_TAGS));

@@ -32,7 +32,11 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
   function renderBody() {
     if (messages.length > 0) {
       return (
-        <MessageList conversation={conversation} socket={socket} canSend={isConnected && hasAccess} />
+        <MessageList
+          conversation={conversation}
+          socket={socket}
+          canSend={isConnected && hasAccess}
+        />
       );
     }
     if (conversationId) {
@@ -45,7 +49,13 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
     if (!hasAccess) {
       return <LapsedState message={t('composer.lapsed')} />;
     }
-    return <ChatWelcome markerCode={markerCode} canSend={isConnected} onAsk={askQuestion} />;
+    return (
+      <ChatWelcome
+        markerCode={markerCode}
+        canSend={isConnected}
+        onAsk={askQuestion}
+      />
+    );
   }
 
   return (

@@ -5,7 +5,13 @@ import { FlatList } from 'react-native';
 import { v4 as createId } from 'uuid';
 import { useGetConversationsInfiniteQuery } from '../../api/advisor';
 import { getPageItems, loadNextPage } from '../../api/pagination';
-import { EmptyState, IconButton, QueryState, Screen, useRefreshControl } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  useRefreshControl,
+} from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { ConversationCard } from './components/ConversationCard';
 
@@ -14,14 +20,19 @@ export function ConversationsScreen({ navigation }) {
   const { tw } = useTheme();
   const conversationsQuery = useGetConversationsInfiniteQuery();
   const refreshControl = useRefreshControl(conversationsQuery.refetch);
-  const startConversation = () => navigation.popTo('Advisor', { resetKey: createId() });
+  const startConversation = () =>
+    navigation.popTo('Advisor', { resetKey: createId() });
 
   return (
     <Screen
       title={t('conversations.title')}
       scrolls={false}
       headerRight={
-        <IconButton icon={SquarePen} label={t('conversations.new')} onPress={startConversation} />
+        <IconButton
+          icon={SquarePen}
+          label={t('conversations.new')}
+          onPress={startConversation}
+        />
       }
     >
       <QueryState
@@ -32,7 +43,10 @@ export function ConversationsScreen({ navigation }) {
             icon={MessagesSquare}
             title={t('conversations.emptyTitle')}
             message={t('conversations.emptyMessage')}
-            action={{ label: t('conversations.emptyAction'), onPress: startConversation }}
+            action={{
+              label: t('conversations.emptyAction'),
+              onPress: startConversation,
+            }}
           />
         }
       >
@@ -45,7 +59,9 @@ export function ConversationsScreen({ navigation }) {
             renderItem={({ item }) => (
               <ConversationCard
                 conversation={item}
-                onPress={() => navigation.popTo('Advisor', { conversationId: item.id })}
+                onPress={() =>
+                  navigation.popTo('Advisor', { conversationId: item.id })
+                }
               />
             )}
           />

@@ -3,7 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useDeleteMemoryFactMutation, useGetMemoryFactsQuery } from '../../api/advisor';
+import {
+  useDeleteMemoryFactMutation,
+  useGetMemoryFactsQuery,
+} from '../../api/advisor';
 import {
   Card,
   ConfirmSheet,
@@ -89,14 +92,19 @@ export function MemoryScreen({ navigation }) {
                 {t('memory.intro')}
               </Text>
             }
-            renderItem={({ item }) => <FactCard fact={item} onDelete={() => setSelectedFact(item)} />}
+            renderItem={({ item }) => (
+              <FactCard fact={item} onDelete={() => setSelectedFact(item)} />
+            )}
           />
         )}
       </QueryState>
       <ConfirmSheet
         isOpen={selectedFact !== null}
         title={t('memory.confirmTitle')}
-        message={selectedFact && t('memory.confirmMessage', { fact: selectedFact.fact })}
+        message={
+          selectedFact &&
+          t('memory.confirmMessage', { fact: selectedFact.fact })
+        }
         confirmLabel={t('actions.delete')}
         isDestructive
         isLoading={isDeleting}

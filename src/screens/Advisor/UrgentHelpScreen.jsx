@@ -4,13 +4,29 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { Button, Card, ChipBar, ListCard, ListRow, Screen, SectionHeader, Text } from '../../components';
+import {
+  Button,
+  Card,
+  ChipBar,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { getDeviceTimeZone } from '../../utils/dates';
 import { getDefaultRegion, NUMBERS_BY_REGION } from './emergencyNumbers';
 
-const WARNING_SIGNS = ['chest', 'stroke', 'collapse', 'allergy', 'bleeding', 'harm'];
+const WARNING_SIGNS = [
+  'chest',
+  'stroke',
+  'collapse',
+  'allergy',
+  'bleeding',
+  'harm',
+];
 
 function WarningSigns() {
   const { t } = useTranslation('advisor');
@@ -31,7 +47,9 @@ export function UrgentHelpScreen() {
   const { t } = useTranslation('advisor');
   const { tw, colors } = useTheme();
   const { showToast } = useToast();
-  const [region, setRegion] = useState(() => getDefaultRegion(getDeviceTimeZone()));
+  const [region, setRegion] = useState(() =>
+    getDefaultRegion(getDeviceTimeZone()),
+  );
   const { emergency, lines } = NUMBERS_BY_REGION[region];
   const regionOptions = Object.keys(NUMBERS_BY_REGION).map(value => ({
     value,

@@ -20,7 +20,9 @@ function getProgress({ status, reviewStatus }) {
  */
 export function mergeMessages(storedMessages, liveMessages) {
   const messagesByKey = new Map(
-    [...storedMessages].reverse().map(message => [getMessageKey(message), message]),
+    [...storedMessages]
+      .reverse()
+      .map(message => [getMessageKey(message), message]),
   );
   for (const message of liveMessages) {
     const stored = messagesByKey.get(getMessageKey(message));

@@ -16,28 +16,47 @@ export function useConversation(socket, storedConversationId) {
   const [conversationId] = useState(() => storedConversationId ?? createId());
   const [isStored, setIsStored] = useState(Boolean(storedConversationId));
   const [liveMessages, setLiveMessages] = useState(new Map());
-  const messagesQuery = useGetMessagesInfiniteQuery(isStored ? conversationId : skipToken);
+  const messagesQuery = useGetMessagesInfiniteQuery(
+    isStored ? conversationId : skipToken,
+  );
   const storedPages = messagesQuery.currentData;
 
   const messages = useMemo(
-    () => mergeMessages(storedPages ? getPageItems(storedPages) : [], liveMessages.values()),
+    () =>
+      mergeMessages(
+        storedPages ? getPageItems(storedPages) : [],
+        liveMessages.values(),
+      ),
     [storedPages, liveMessages],
   );
 
   const putMessages = useCallback((...newMessages) => {
-    const entries = newMessages.map(message => [getMessageKey(message), message]);
+    const entries = newMessages.map(message => [
+      getMessageKey(message),
+      message,
+    ]);
     setLiveMessages(current => new Map([...current, ...entries]));
   }, []);
 
   /** Sends a new question, or resends the one with `clientId`. */
   const sendQuestion = useCallback(
     async ({ clientId = createId(), text, markerCode, asksClinician }) => {
-      const payload = { clientId, conversationId, text, markerCode, asksClinician };
+      const payload = {
+        clientId,
+        conversationId,
+        text,
+        markerCode,
+        asksClinician,
+      };
       putMessages(
         { ...payload, role: 'user', status: 'pending' },
         { clientId, role: 'assistant', status: 'pending' },
       );
-      const { error, question, answer } = await emitWithAck(socket, 'message:send', payload);
+      const { error, question, answer } = await emitWithAck(
+        socket,
+        'message:send',
+        payload,
+      );
       if (!error) {
         putMessages(question, answer);
         setIsStored(true);
@@ -52,7 +71,9 @@ export function useConversation(socket, storedConversationId) {
   );
 
   function findQuestion(answer) {
-    return messages.find(({ clientId, role }) => clientId === answer.clientId && role === 'user');
+    return messages.find(
+      ({ clientId, role }) => clientId === answer.clientId && role === 'user',
+    );
   }
 
   function receiveAnswer(answer) {

@@ -14,17 +14,24 @@ export function useStreamedText(socket, { clientId, status }) {
   const [revealedCount, setRevealedCount] = useState(1);
   const isRevealing = !prefersReducedMotion && revealedCount < deltas.length;
 
-  useSocketEvent(status === 'pending' ? socket : null, 'message:delta', delta => {
-    if (delta.clientId === clientId) {
-      setDeltas(current => [...current, delta.text]);
-    }
-  });
+  useSocketEvent(
+    status === 'pending' ? socket : null,
+    'message:delta',
+    delta => {
+      if (delta.clientId === clientId) {
+        setDeltas(current => [...current, delta.text]);
+      }
+    },
+  );
 
   useEffect(() => {
     if (!isRevealing) {
       return undefined;
     }
-    const timer = setInterval(() => setRevealedCount(count => count + 1), DELTA_INTERVAL_MS);
+    const timer = setInterval(
+      () => setRevealedCount(count => count + 1),
+      DELTA_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [isRevealing]);
 

@@ -22,7 +22,12 @@ function FailedAnswer({ error, onRetry }) {
       message={error ? getErrorMessage(error) : t('answer.failedMessage')}
     >
       {onRetry && (
-        <Button variant="secondary" size="small" label={t('actions.retry')} onPress={onRetry} />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('actions.retry')}
+          onPress={onRetry}
+        />
       )}
     </StatusBubble>
   );
@@ -58,7 +63,12 @@ export const AnswerBubble = memo(function AnswerBubble({
     return <UrgentAnswer text={message.text} />;
   }
   if (status === 'failed' || status === 'unsent') {
-    return <FailedAnswer error={message.error} onRetry={canResend && (() => onSend(question))} />;
+    return (
+      <FailedAnswer
+        error={message.error}
+        onRetry={canResend && (() => onSend(question))}
+      />
+    );
   }
   if (reviewStatus === 'held' || reviewStatus === 'rejected') {
     return (
@@ -73,11 +83,17 @@ export const AnswerBubble = memo(function AnswerBubble({
     );
   }
   const askClinician = () =>
-    onSend({ text: question.text, markerCode: question.markerCode, asksClinician: true });
+    onSend({
+      text: question.text,
+      markerCode: question.markerCode,
+      asksClinician: true,
+    });
   return (
     <CompleteAnswer
       message={message}
-      onAskClinician={canResend && isLatest && message.offersClinician && askClinician}
+      onAskClinician={
+        canResend && isLatest && message.offersClinician && askClinician
+      }
     />
   );
 });

@@ -6,13 +6,22 @@ import { useTheme } from '../../../context/ThemeContext';
 import { fonts, textVariants } from '../../../theme/tokens';
 
 // The `zero` preset parses nothing else, so an answer cannot load an image, a link or HTML.
-const parser = MarkdownIt('zero').enable(['emphasis', 'escape', 'heading', 'list', 'newline', 'table']);
+const parser = MarkdownIt('zero').enable([
+  'emphasis',
+  'escape',
+  'heading',
+  'list',
+  'newline',
+  'table',
+]);
 
 const rules = {
   // The default bullet on iOS is a middle dot, which is too faint beside body text.
   list_item: (node, children, [list], styles) => (
     <View key={node.key} style={styles.list_item}>
-      <Text color="muted">{list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}</Text>
+      <Text color="muted">
+        {list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
+      </Text>
       <View style={styles.bullet_list_content}>{children}</View>
     </View>
   ),
@@ -29,7 +38,9 @@ function createStyles(colors) {
     list_item: { gap: 8 },
     table: { borderColor: colors.border },
     tr: { borderColor: colors.border },
-    ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, heading])),
+    ...Object.fromEntries(
+      [1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, heading]),
+    ),
   };
 }
 

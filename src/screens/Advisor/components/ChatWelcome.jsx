@@ -3,9 +3,19 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useGetConversationsInfiniteQuery, useGetStartersQuery } from '../../../api/advisor';
+import {
+  useGetConversationsInfiniteQuery,
+  useGetStartersQuery,
+} from '../../../api/advisor';
 import { getPageItems } from '../../../api/pagination';
-import { Gradient, ListCard, ListRow, SectionHeader, Skeleton, Text } from '../../../components';
+import {
+  Gradient,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  Skeleton,
+  Text,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { ConversationCard } from './ConversationCard';
 
@@ -41,7 +51,9 @@ function RecentConversation() {
       <SectionHeader variant="overline" title={t('welcome.recent')} />
       <ConversationCard
         conversation={conversation}
-        onPress={() => navigation.setParams({ conversationId: conversation.id })}
+        onPress={() =>
+          navigation.setParams({ conversationId: conversation.id })
+        }
       />
     </>
   ) : null;
@@ -61,7 +73,10 @@ export function ChatWelcome({ markerCode, canSend, onAsk }) {
       contentContainerStyle={tw`gap-2 pb-4`}
     >
       <View style={tw`items-center gap-2 px-2 py-3`}>
-        <Gradient name="advisor" style={tw`h-14 w-14 items-center justify-center rounded-full`}>
+        <Gradient
+          name="advisor"
+          style={tw`h-14 w-14 items-center justify-center rounded-full`}
+        >
           <Sparkles size={26} color={colors.white} />
         </Gradient>
         <Text role="heading" variant="subtitle" style={tw`mt-1 text-center`}>
@@ -71,8 +86,16 @@ export function ChatWelcome({ markerCode, canSend, onAsk }) {
           {t('welcome.message')}
         </Text>
       </View>
-      {starters && <Starters questions={starters.questions} canSend={canSend} onAsk={onAsk} />}
-      {!starters && isFetching && <Skeleton height={200} radius={16} style={tw`mt-8`} />}
+      {starters && (
+        <Starters
+          questions={starters.questions}
+          canSend={canSend}
+          onAsk={onAsk}
+        />
+      )}
+      {!starters && isFetching && (
+        <Skeleton height={200} radius={16} style={tw`mt-8`} />
+      )}
       {!markerCode && <RecentConversation />}
     </ScrollView>
   );

@@ -16,7 +16,10 @@ const KINDS = {
     icon: FlaskConical,
     open: markerCode => openRoute('BiomarkerDetail', { markerCode }),
   },
-  wearable: { icon: Activity, open: metric => openRoute('WearableTrend', { metric }) },
+  wearable: {
+    icon: Activity,
+    open: metric => openRoute('WearableTrend', { metric }),
+  },
   check_in: { icon: Smile, open: () => openRoute('CheckIn') },
   log: { icon: NotebookPen, open: () => openRoute('Log') },
 };
@@ -24,9 +27,16 @@ const KINDS = {
 function CitationChip({ citation }) {
   const { t } = useTranslation('advisor');
   const { tw } = useTheme();
-  const { kind, subject, label, value, unit, flag, measuredOn, periodDays } = citation;
-  const period = periodDays ? t('answer.days', { count: periodDays }) : formatDayMonth(measuredOn);
-  const description = [`${label} ${value} ${unit}`.trim(), flag && t(`status.${flag}`), period];
+  const { kind, subject, label, value, unit, flag, measuredOn, periodDays } =
+    citation;
+  const period = periodDays
+    ? t('answer.days', { count: periodDays })
+    : formatDayMonth(measuredOn);
+  const description = [
+    `${label} ${value} ${unit}`.trim(),
+    flag && t(`status.${flag}`),
+    period,
+  ];
 
   return (
     <Touchable
@@ -49,7 +59,10 @@ export function Citations({ citations }) {
   return (
     <View style={tw`-my-1 flex-row flex-wrap gap-x-1.5`}>
       {citations.map(citation => (
-        <CitationChip key={`${citation.kind}:${citation.subject}`} citation={citation} />
+        <CitationChip
+          key={`${citation.kind}:${citation.subject}`}
+          citation={citation}
+        />
       ))}
     </View>
   );

@@ -5,6 +5,11 @@ import { Notice } from '../../../components';
 export function ClinicianNote({ note }) {
   const { t } = useTranslation('advisor');
   return note ? (
-    <Notice tone="clinician" icon={MessageSquareText} title={t('answer.note')} message={note} />
+    <Notice
+      tone="clinician"
+      icon={MessageSquareText}
+      title={t('answer.note')}
+      message={note}
+    />
   ) : null;
 }

@@ -26,7 +26,9 @@ export function CompleteAnswer({ message, onAskClinician }) {
       )}
       <AnswerMarkdown text={message.text} />
       <ClinicianNote note={message.clinicianNote} />
-      {message.citations.length > 0 && <Citations citations={message.citations} />}
+      {message.citations.length > 0 && (
+        <Citations citations={message.citations} />
+      )}
       {onAskClinician && (
         <Button
           variant="tinted"
@@ -36,7 +38,9 @@ export function CompleteAnswer({ message, onAskClinician }) {
           onPress={onAskClinician}
         />
       )}
-      {message.reasoning ? <Reasoning steps={message.reasoning.split('\n')} /> : null}
+      {message.reasoning ? (
+        <Reasoning steps={message.reasoning.split('\n')} />
+      ) : null}
       {!isByClinician && (
         <Text variant="small" weight="regular" color="muted">
           {t(`answer.${generator}`)}

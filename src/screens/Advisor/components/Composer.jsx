@@ -41,7 +41,9 @@ export function Composer({ isEnabled, markerCode, onDetachMarker, onSend }) {
   return (
     <>
       <DiscardGuard isActive={question !== ''} />
-      {markerCode && <AttachedMarker markerCode={markerCode} onDetach={onDetachMarker} />}
+      {markerCode && (
+        <AttachedMarker markerCode={markerCode} onDetach={onDetachMarker} />
+      )}
       <View style={tw`flex-row items-end gap-2`}>
         <TextInput
           multiline

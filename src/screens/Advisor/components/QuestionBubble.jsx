@@ -8,7 +8,9 @@ export const QuestionBubble = memo(function QuestionBubble({ message }) {
   const { t } = useTranslation('advisor');
   const { tw } = useTheme();
   return (
-    <View style={tw`max-w-[86%] self-end rounded-[18px] rounded-br-md bg-action px-4 py-2.5`}>
+    <View
+      style={tw`max-w-[86%] self-end rounded-[18px] rounded-br-md bg-action px-4 py-2.5`}
+    >
       {message.asksClinician && (
         <Text variant="small" color="white">
           {t('answer.forClinician')}

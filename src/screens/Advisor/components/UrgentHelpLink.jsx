@@ -12,7 +12,12 @@ export function UrgentHelpLink() {
       style={tw`-my-2 min-h-11 justify-center`}
       onPress={() => navigation.navigate('UrgentHelp')}
     >
-      <Text variant="small" weight="regular" color="muted" style={tw`text-center`}>
+      <Text
+        variant="small"
+        weight="regular"
+        color="muted"
+        style={tw`text-center`}
+      >
         {`${t('composer.disclaimer')} `}
         <Text variant="small" color="danger">
           {t('urgent.link')}

@@ -1,0 +1,245 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+import time_machine
+
+from markwell.advisor import answering, service, tasks
+from markwell.clock import get_utc_now
+from markwell.safety import gate
+from markwell.safety.emergency_kinds import URGENT_MESSAGE
+from tests.advisor.chat import Chat, store_falling_ferritin
+from tests.results.reports import get_past_date, store_values
+from tests.support.clients import record_queries
+
+EMERGENCY_TEXT = "I have crushing chest pain and my left arm is numb"
+
+
+def raise_error(*_arguments, **_keywords):
+    raise RuntimeError
+
+
+def get_event_names(chat):
+    return [name for name, _payload in chat.take_events()]
+
+
+def test_deltas_concatenate_to_the_final_answer(chat):
+    chat.ask_question("How can I sleep better?")
+
+    *deltas, (last_name, answer) = chat.take_events()
+
+    assert last_name == "message:done"
+    assert {name for name, _payload in deltas} == {"message:delta"}
+    assert "".join(payload["text"] for _name, payload in deltas) == answer["text"]
+
+
+def test_citation_resolves_to_the_members_record(chat):
+    store_falling_ferritin(chat.member)
+
+    (citation,) = chat.ask_question("Is this bad?", markerCode="ferritin")["citations"]
+
+    record = chat.member.get("/results/markers/ferritin").json["results"][-1]
+    assert (citation["recordId"], citation["measuredOn"]) == (record["id"], record["collectedOn"])
+    assert (citation["value"], citation["unit"], citation["flag"]) == ("12", "ng/mL", "low")
+
+
+def test_answer_uses_the_members_lab_units(create_user):
+    chat = Chat(create_user(lab_unit_system="si"))
+    store_values(chat.member, "glucose", {get_past_date(5): 90})
+
+    assert "5.0 mmol/L" in chat.ask_question("What is my glucose?")["text"]
+
+
+def test_focus_depth_sets_the_detail_of_its_own_area(chat):
+    standard_text = chat.ask_question("How can I sleep better?")["text"]
+    setting = {"area": "sleep", "enabled": True, "depth": "light"}
+    chat.member.put("/profile/focus-areas", json={"items": [setting]})
+
+    assert len(chat.ask_question("How can I sleep better?")["text"]) < len(standard_text)
+
+
+def test_medication_question_is_held_without_a_delta(chat):
+    answer = chat.ask_question("should I stop my metformin?")
+
+    assert answer["text"] == "Sent to a clinician, usually within 24 h"
+    assert get_event_names(chat) == ["message:held"]
+    assert "Don't stop metformin" in chat.list_reviews()[0].draft["text"]
+
+
+def test_follow_up_to_a_held_question_is_held(chat):
+    chat.ask_question("Can I skip my clozapine?")
+
+    assert chat.ask_question("Are you sure?")["reviewStatus"] == "held"
+
+
+def test_new_subject_after_a_held_question_is_answered(chat):
+    chat.ask_question("should I stop my metformin?")
+
+    assert chat.ask_question("What is ApoB?")["reviewStatus"] == "none"
+
+
+def test_classifier_exception_holds_the_answer(chat, monkeypatch):
+    monkeypatch.setattr(gate, "find_hold_matches", raise_error)
+
+    chat.ask_question("How can I sleep better?")
+
+    assert get_event_names(chat) == ["message:held"]
+    assert chat.list_reviews()[0].hold_reasons == ["classifier_error"]
+
+
+def test_asking_for_a_clinician_puts_the_question_in_the_queue(chat):
+    chat.ask_question("Can I scuba dive next week?", asksClinician=True)
+
+    (review,) = chat.list_reviews()
+    assert review.hold_reasons == ["member_request"]
+    assert review.draft["question"] == "Can I scuba dive next week?"
+
+
+@pytest.mark.parametrize("scenario", ["active", "lapsed", "new"])
+def test_emergency_gets_the_fixed_text_and_an_alert_in_every_status(create_user, scenario):
+    chat = Chat(create_user(scenario))
+
+    answer = chat.ask_question(EMERGENCY_TEXT)
+
+    assert (answer["status"], answer["text"]) == ("urgent", URGENT_MESSAGE)
+    assert get_event_names(chat) == ["message:done"]
+    assert [review.item_type for review in chat.list_reviews()] == ["urgent_message"]
+
+
+def test_emergency_in_an_overlong_message_is_detected(chat):
+    text = f"{'Some background. ' * 200}{EMERGENCY_TEXT}"
+
+    assert chat.ask_question(text)["status"] == "urgent"
+
+
+def test_draw_with_an_undecided_critical_alert_gets_no_generated_text(chat):
+    store_values(chat.member, "potassium", {get_past_date(1): 6.6})
+    store_values(chat.member, "ferritin", {get_past_date(1): 12})
+
+    answer = chat.ask_question("Why is my ferritin low?")
+
+    assert (answer["text"], answer["generator"]) == (answering.CRITICAL_DRAW_TEXT, None)
+
+
+def test_lapsed_member_is_refused(create_user):
+    receipt = Chat(create_user("lapsed")).send_message("What is ApoB?")
+
+    assert receipt["error"]["code"] == "membership_lapsed"
+
+
+def test_clinician_is_refused(clinician):
+    assert Chat(clinician).send_message("What is ApoB?")["error"]["code"] == "forbidden"
+
+
+def test_open_socket_is_refused_after_sign_out(chat):
+    chat.member.post("/auth/logout")
+
+    assert chat.send_message("What is ApoB?")["error"]["code"] == "unauthorized"
+
+
+def test_another_members_conversation_cannot_be_joined(chat, create_user):
+    chat.ask_question("What is ApoB?")
+
+    receipt = Chat(create_user()).send_message("And LDL?", conversationId=chat.conversation_id)
+
+    assert receipt["error"]["code"] == "not_found"
+
+
+def test_events_reach_only_their_own_member(chat, create_user):
+    other_chat = Chat(create_user())
+
+    chat.ask_question("What is ApoB?")
+
+    assert other_chat.take_events() == []
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{"text": " "}, {"text": "a\x00b"}, {"text": 5}, {"clientId": "1"}, {"markerCode": "unknown"}],
+)
+def test_invalid_field_is_named_in_the_refusal(chat, fields):
+    payload = {"clientId": str(uuid4()), "text": "Hello"} | fields
+
+    error = chat.socket.emit("message:send", payload, callback=True)["error"]
+
+    assert list(error["details"]["fields"]) == list(fields)
+
+
+def test_overlong_question_is_refused_with_the_limit(chat):
+    assert chat.send_message("word " * 500)["error"]["details"] == {"maxLength": 2000}
+
+
+def test_question_over_the_hourly_limit_is_refused(chat, monkeypatch):
+    monkeypatch.setattr(service, "MAX_QUESTIONS_PER_HOUR", 1)
+    chat.ask_question("What is ApoB?")
+
+    assert chat.send_message("What is LDL?")["error"]["code"] == "rate_limited"
+
+
+def test_emergency_is_answered_after_the_hourly_limit(chat, monkeypatch):
+    monkeypatch.setattr(service, "MAX_QUESTIONS_PER_HOUR", 0)
+
+    assert chat.ask_question(EMERGENCY_TEXT)["status"] == "urgent"
+
+
+def test_refusal_of_excess_emergencies_contains_the_urgent_text(chat, monkeypatch):
+    monkeypatch.setattr(service, "MAX_URGENT_MESSAGES_PER_HOUR", 0)
+
+    assert chat.send_message(EMERGENCY_TEXT)["error"]["details"] == {"urgentText": URGENT_MESSAGE}
+
+
+def test_resend_creates_no_duplicate(chat):
+    client_id = str(uuid4())
+
+    receipts = [chat.send_message("Should I take iron?", clientId=client_id) for _ in range(2)]
+
+    assert receipts[0] == receipts[1]
+    assert (len(chat.list_messages()), len(chat.list_reviews())) == (2, 1)
+
+
+def test_failed_answer_is_generated_again_on_resend(chat, monkeypatch):
+    client_id = str(uuid4())
+    with monkeypatch.context() as patch:
+        patch.setattr(answering, "generate_answer", raise_error)
+        assert chat.ask_question("What is ApoB?", clientId=client_id)["status"] == "failed"
+
+    assert chat.ask_question("What is ApoB?", clientId=client_id)["status"] == "complete"
+
+
+def test_answer_is_stored_when_the_connection_drops_during_generation(chat, monkeypatch):
+    generate_answer = answering.generate_answer
+
+    def disconnect_and_generate(*arguments, **keywords):
+        chat.socket.disconnect()
+        return generate_answer(*arguments, **keywords)
+
+    monkeypatch.setattr(answering, "generate_answer", disconnect_and_generate)
+
+    chat.send_message("How can I sleep better?")
+
+    assert "seven to nine hours" in chat.list_messages()[-1]["text"]
+
+
+@pytest.mark.usefixtures("model_script")
+def test_answer_left_pending_by_a_crash_is_finished_by_the_periodic_job(app, chat, monkeypatch):
+    def exit_process(*_arguments):
+        raise SystemExit
+
+    monkeypatch.setattr(answering, "generate_model_answer", exit_process)
+    with pytest.raises(SystemExit):
+        chat.send_message("How can I sleep better?")
+    assert chat.list_messages()[-1]["status"] == "pending"
+
+    with time_machine.travel(get_utc_now() + timedelta(minutes=3)), app.app_context():
+        tasks.finish_abandoned_answers()
+
+    assert "seven to nine hours" in chat.list_messages()[-1]["text"]
+
+
+def test_marker_question_queries_no_daily_data(app, chat):
+    store_falling_ferritin(chat.member)
+
+    with record_queries(app) as statements:
+        chat.ask_question("Why is my ferritin low?")
+
+    assert not any("daily_metrics" in statement for statement in statements)

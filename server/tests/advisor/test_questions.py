@@ -1,0 +1,83 @@
+import pytest
+
+from markwell.advisor.context import Turn
+from markwell.advisor.questions import parse_question
+from markwell.advisor.vocabulary import Intent
+
+FERRITIN_TURN = Turn("Why is my ferritin low?")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"),
+    [
+        ("why is my feritin low", "ferritin"),
+        ("hows my cholestrol", "ldl_cholesterol"),
+        ("tryglicerides?", "triglycerides"),
+        ("is my thyriod ok", "tsh"),
+        ("What's my bad cholesterol?", "ldl_cholesterol"),
+        ("A1C", "hba1c"),
+        ("explain Lp(a)", "lipoprotein_a"),
+    ],
+)
+def test_marker_is_recognized_despite_typos_and_lay_names(text, expected_code):
+    assert expected_code in parse_question(text).named_marker_codes
+
+
+@pytest.mark.parametrize("text", ["I tried fried rice", "Is scuba diving fun?", "I need to cancel"])
+def test_ordinary_word_is_not_corrected_to_a_keyword(text):
+    assert not parse_question(text).has_subject
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"),
+    [
+        ("Can I drink coffee before my blood test?", "fasting_for_a_draw"),
+        ("Does coffee affect my sleep?", "caffeine"),
+        ("I'm tired even though I sleep 8 hours", "tiredness"),
+        ("my hair keeps falling out", "hair_loss"),
+    ],
+)
+def test_most_specific_topic_wins(text, expected_id):
+    assert parse_question(text).topic.id == expected_id
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_intent"),
+    [
+        ("How do I raise my ferritin?", Intent.IMPROVE),
+        ("What should I eat for my LDL?", Intent.FOOD),
+        ("Is the drop in my ferritin real?", Intent.CHANGE),
+        ("Should I be worried about my LDL?", Intent.CONCERN),
+        ("What is ApoB?", Intent.DEFINE),
+    ],
+)
+def test_intent_is_recognized(text, expected_intent):
+    assert parse_question(text).intent is expected_intent
+
+
+def test_attached_marker_is_the_subject():
+    assert parse_question("Is this bad?", "tsh").named_marker_codes == ("tsh",)
+
+
+def test_follow_up_inherits_the_subject_across_several_turns():
+    turns = [FERRITIN_TURN, Turn("Is that serious?")]
+
+    question = parse_question("What should I eat?", None, turns)
+
+    assert (question.named_marker_codes, question.referenced_turn_count) == (("ferritin",), 2)
+
+
+def test_elliptical_follow_up_inherits_the_intent():
+    question = parse_question("What about LDL?", None, [Turn("Has my ferritin changed?")])
+
+    assert (question.named_marker_codes, question.intent) == (("ldl_cholesterol",), Intent.CHANGE)
+
+
+def test_unrelated_question_does_not_inherit_the_subject():
+    assert not parse_question("Why is the sky blue?", None, [FERRITIN_TURN]).has_subject
+
+
+def test_question_with_its_own_subject_refers_to_no_earlier_turn():
+    question = parse_question("Is it bad that my LDL is high?", None, [FERRITIN_TURN])
+
+    assert not question.is_follow_up
