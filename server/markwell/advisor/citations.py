@@ -2,6 +2,8 @@
 
 from datetime import date
 
+from pydantic.alias_generators import to_camel
+
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in.signal_wording import SIGNAL_STYLES, format_signal_value
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, MarkerResult, Signal
@@ -31,7 +33,7 @@ def _cite_result(result: MarkerResult) -> Citation:
 def _cite_signal(signal: Signal, today: date) -> Citation:
     return Citation(
         kind=signal.source,
-        subject=signal.kind,
+        subject=to_camel(signal.kind),
         label=SIGNAL_STYLES[signal.kind].label,
         value=format_signal_value(signal, signal.recent),
         unit="",

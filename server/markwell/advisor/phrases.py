@@ -18,7 +18,8 @@ Phrase = tuple[str, ...]
 
 def tokenize(text: str) -> Phrase:
     """Return lowercase words without apostrophes and without a plural or possessive "s"."""
-    words = re.findall(r"[^\W_]+", re.sub("['’]", "", text.casefold()))
+    text = re.sub(r"\bwhats\b", "what is", re.sub("['’]", "", text.casefold()))
+    words = re.findall(r"[^\W_]+", text)
     return tuple(re.sub(r"(?<=\w\w[^s])s$", "", word) for word in words)
 
 

@@ -25,6 +25,7 @@ class Intent(StrEnum):
     CHANGE = "change"
     MORE = "more"
     DEFINE = "define"
+    STATUS = "status"
     THANKS = "thanks"
     GREETING = "greeting"
 
@@ -82,7 +83,7 @@ def load_vocabulary() -> Vocabulary:
 def list_marker_names() -> Iterator[tuple[str, str]]:
     """Yield (lowercase name, marker code). A later pair overrides an earlier one of that name."""
     for marker in list_biomarkers():
-        for name in (*marker.aliases, marker.name):
+        for name in (*marker.search_terms, *marker.aliases, marker.name):
             if (
                 len(name) >= MIN_ALIAS_LENGTH
                 and tokenize(name)[0] not in load_vocabulary().filler_words
@@ -107,7 +108,8 @@ def _list_subject_keywords(
     for group in _list_catalogue_groups():
         for keyword in group.keywords:
             phrase = tokenize(keyword)
-            if len(keyword) >= MIN_ALIAS_LENGTH and phrase not in claimed_phrases:
+            is_distinct = len(keyword) >= MIN_ALIAS_LENGTH or keyword == group.label
+            if is_distinct and phrase not in claimed_phrases:
                 claimed_phrases.add(phrase)
                 yield " ".join(phrase), group
 

@@ -41,6 +41,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_user_id_updated_at"),
+        "conversations",
+        ["user_id", "updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "daily_metrics",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -71,6 +89,15 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_draws_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "collected_on", name=op.f("pk_draws")),
+    )
+    op.create_table(
+        "fact_fingerprints",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_fact_fingerprints_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "fingerprint", name=op.f("pk_fact_fingerprints")),
     )
     op.create_table(
         "focus_areas",
@@ -596,6 +623,96 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "complete",
+                "urgent",
+                "failed",
+                name="messagestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("marker_code", sa.Text(), nullable=True),
+        sa.Column("asks_clinician", sa.Boolean(), nullable=False),
+        sa.Column("reasoning", sa.Text(), nullable=False),
+        sa.Column(
+            "citations", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "none",
+                "held",
+                "approved",
+                "edited",
+                "rejected",
+                name="reviewstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "generator",
+            sa.Enum(
+                "built_in",
+                "language_model",
+                "clinician",
+                name="generator",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("offers_clinician", sa.Boolean(), nullable=False),
+        sa.Column("clinician_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "user_id", "client_id", "role", name=op.f("uq_messages_user_id_client_id_role")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at"),
+        "messages",
+        ["conversation_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_messages_pending",
+        "messages",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_messages_user_id_created_at"), "messages", ["user_id", "created_at"], unique=False
+    )
+    op.create_table(
         "redemptions",
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -730,9 +847,37 @@ def upgrade() -> None:
         ["user_id", "marker_code", "collected_on"],
         unique=False,
     )
+    op.create_table(
+        "memory_facts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("fact", sa.Text(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["source_message_id"],
+            ["messages.id"],
+            name=op.f("fk_memory_facts_source_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memory_facts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memory_facts")),
+    )
+    op.create_index(
+        op.f("ix_memory_facts_source_message_id"),
+        "memory_facts",
+        ["source_message_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_memory_facts_user_id"), "memory_facts", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_memory_facts_user_id"), table_name="memory_facts")
+    op.drop_index(op.f("ix_memory_facts_source_message_id"), table_name="memory_facts")
+    op.drop_table("memory_facts")
     op.drop_index(op.f("ix_results_user_id_marker_code_collected_on"), table_name="results")
     op.drop_index(
         op.f("ix_results_superseded_by_id"),
@@ -749,6 +894,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_redemptions_user_id"), table_name="redemptions")
     op.drop_index(op.f("ix_redemptions_order_id"), table_name="redemptions")
     op.drop_table("redemptions")
+    op.drop_index(op.f("ix_messages_user_id_created_at"), table_name="messages")
+    op.drop_index(
+        "ix_messages_pending", table_name="messages", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_created_at"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_wearable_links_user_id_provider"), table_name="wearable_links")
     op.drop_index(op.f("ix_wearable_links_next_attempt_at"), table_name="wearable_links")
     op.drop_table("wearable_links")
@@ -777,8 +928,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
     op.drop_table("identities")
     op.drop_table("focus_areas")
+    op.drop_table("fact_fingerprints")
     op.drop_table("draws")
     op.drop_table("daily_metrics")
+    op.drop_index(op.f("ix_conversations_user_id_updated_at"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_address_digest"), table_name="sign_in_codes")

@@ -34,6 +34,11 @@ LOW_FERRITIN = build_result(
     "ferritin", 12, "low", 41, ref_low="24", ref_high="307", change=ChangeSignificance.LARGE_DROP
 )
 NORMAL_TSH = build_result(
-    "tsh", 1.8, previous=1.9, ref_low="0.5", ref_high="4", change=ChangeSignificance.WITHIN_VARIATION
+    "tsh",
+    1.8,
+    previous=1.9,
+    ref_low="0.5",
+    ref_high="4",
+    change=ChangeSignificance.WITHIN_VARIATION,
 )
 HIGH_LDL = build_result("ldl_cholesterol", 142, "high", ref_low=None, ref_high="100")

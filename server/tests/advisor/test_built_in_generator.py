@@ -47,7 +47,9 @@ def test_symptom_answer_uses_and_cites_daily_data():
 
 def test_reasoning_separates_results_read_from_results_missing():
     read_step, *_, missing_step = [
-        step for step in answer_question("Why am I tired?").reasoning_steps if "result for" in step or "Read" in step
+        step
+        for step in answer_question("Why am I tired?").reasoning_steps
+        if "result for" in step or "Read" in step
     ]
 
     assert "ferritin and TSH" in read_step
@@ -121,7 +123,9 @@ def test_relevant_memory_fact_is_used():
 def test_newer_negated_fact_overrides_an_older_one():
     facts = ("I no longer donate blood", "I donate blood often")
 
-    assert "You've told me" not in answer_question("Why is my ferritin low?", memory_facts=facts).text
+    assert (
+        "You've told me" not in answer_question("Why is my ferritin low?", memory_facts=facts).text
+    )
 
 
 def test_answer_length_grows_with_focus_depth():

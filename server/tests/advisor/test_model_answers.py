@@ -92,4 +92,7 @@ def test_prompt_contains_only_the_turns_that_the_gate_sees(chat, model_script):
 
     chat.ask_question(QUESTION)
 
-    assert [message["role"] for message in model_script.requests[1]["messages"]] == ["system", "user"]
+    assert [message["role"] for message in model_script.requests[1]["messages"]] == [
+        "system",
+        "user",
+    ]

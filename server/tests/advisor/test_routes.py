@@ -40,7 +40,12 @@ def test_another_members_conversation_is_not_found(chat, create_user):
 def test_each_list_route_runs_one_query_after_the_session_check(app, chat):
     chat.ask_question("I am vegan and I work nights")
     Chat(chat.member).ask_question("What is TSH?")
-    paths = ["conversations", f"conversations/{chat.conversation_id}/messages", "memory", "starters"]
+    paths = [
+        "conversations",
+        f"conversations/{chat.conversation_id}/messages",
+        "memory",
+        "starters",
+    ]
 
     with record_queries(app) as statements:
         for path in paths:

@@ -14,7 +14,7 @@ RESULTS = build_context(HIGH_LDL, LOW_FERRITIN, NORMAL_TSH).results
         "Your ferritin is low and your TSH is normal at 1.8.",
         "Retest ferritin in 8 to 12 weeks.",
         "Your LDL was 142 mg/dL on 12 December.",
-        "| LDL | 142 mg/dL |\n| TSH | 1.8 mIU/L |",
+        f"| LDL | 142 mg/dL |\n| TSH | 1.8 {NORMAL_TSH.unit} |",
         "Your ferritin is low. Walk for 30 minutes and sleep 8 hours.",
     ],
 )

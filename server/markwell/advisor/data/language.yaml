@@ -10,12 +10,13 @@ intents:
   cause: [why, cause, caused, causing, reason, how come]
   change: [change, changed, changing, trend, trending, over time, since last, compare, compared, history, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, improved, got better, getting better, got worse, getting worse, real, noise, previous, last time, progress]
   more: [tell me more, more detail, explain more, go on, elaborate, go deeper, what else, anything else]
-  define: [what is, what are, whats, what does, explain, meaning, mean, measure]
+  define: [what is, what are, what does, explain, meaning, mean, measure]
+  status: [what is my, what are my]
   thanks: [thanks, thank you, thx, cheers, got it, bye, goodbye]
   greeting: [hi, hello, hey, good morning, good evening]
 
 # Phrases that refer to the member's results as a whole.
-overview_phrases: [results, labs, bloodwork, blood work, bloods, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong, ask my doctor, tell my doctor]
+overview_phrases: [results, labs, bloodwork, blood work, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong, ask my doctor, tell my doctor]
 
 # Words that point back to an earlier turn.
 reference_words: [it, its, that, thats, this, these, those, they, them, instead, both]
@@ -57,8 +58,8 @@ marker_groups:
   - {label: HbA1c, keywords: [a1c], marker_codes: [hba1c]}
   - {label: vitamin D, keywords: [vit d, d3], marker_codes: [vitamin_d]}
   - {label: B12, keywords: [b12, vit b12, b 12], marker_codes: [vitamin_b12]}
-  - {label: hsCRP, keywords: [crp, inflammation], marker_codes: [hs_crp]}
+  - {label: hsCRP, keywords: [crp, inflammation], marker_codes: [hs_crp, crp]}
   - {label: ApoB, keywords: [apo b], marker_codes: [apolipoprotein_b]}
-  - {label: Lp(a), keywords: [lpa], marker_codes: [lipoprotein_a]}
+  - {label: Lp(a), keywords: [lpa, lp a, lipoprotein a], marker_codes: [lipoprotein_a, lipoprotein_a_molar]}
   - {label: blood count, keywords: [cbc, fbc], marker_codes: [hemoglobin, hematocrit, mcv, leukocytes, platelets]}
   - {label: vitamin, keywords: [vitamins, vitamin levels, nutrients], marker_codes: [vitamin_d, vitamin_b12, folate]}

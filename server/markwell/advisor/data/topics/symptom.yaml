@@ -148,7 +148,7 @@
   seek_care: Get care today if your urine turns dark brown or the weakness is getting worse.
 - id: joint_pain
   title: joint pain
-  keywords: ["joint|knee|hip|shoulder|wrist|ankle|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis]
+  keywords: ["joint|knee|hip|shoulder|wrist|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis]
   markers: {hs_crp: high, uric_acid: high, vitamin_d: low}
   summary: Pain that follows use and eases with rest is usually mechanical. Morning stiffness that lasts over half an hour suggests inflammation.
   tips:
