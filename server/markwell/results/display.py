@@ -42,7 +42,7 @@ class DisplayScale:
         At precision 0, 99.6 below a `low` of 100 is "99.6" and 0.2 is "0.2", not "100" and "0".
         """
         if self.biomarker is None:
-            return _strip_trailing_zeros(f"{value:,.{self.precision}f}")
+            return strip_trailing_zeros(f"{value:,.{self.precision}f}")
         decimals = self._count_decimals(value, 0.0)
         if low is not None and value < low:
             decimals = max(decimals, self._count_decimals(value, low))
@@ -95,5 +95,5 @@ def format_date(value: date) -> str:
     return f"{value.day} {value:%B %Y}"
 
 
-def _strip_trailing_zeros(number: str) -> str:
-    return number.rstrip("0").rstrip(".")
+def strip_trailing_zeros(number: str) -> str:
+    return number.rstrip("0").rstrip(".") if "." in number else number

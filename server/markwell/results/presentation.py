@@ -7,7 +7,12 @@ from typing import Literal
 
 from markwell.biomarkers.catalogue import get_biomarker, list_biomarkers
 from markwell.profiles.choices import LabUnitSystem
-from markwell.results.display import DisplayScale, build_reported_scale, get_marker_scale
+from markwell.results.display import (
+    DisplayScale,
+    build_reported_scale,
+    get_marker_scale,
+    strip_trailing_zeros,
+)
 from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 from markwell.results.observations import Comparator, Specimen
 from markwell.results.records import ResultRecord
@@ -43,9 +48,7 @@ def present_result(
         collected_on=record.collected_on,
         value=value,
         comparator=record.comparator,
-        value_text=(record.text_value or "")
-        if value is None
-        else _COMPARATOR_PREFIXES[record.comparator] + scale.format_value(value, low, high),
+        value_text=_format_value_text(record, scale, value, low, high),
         unit="" if value is None else scale.unit_label,
         ref_low=low,
         ref_high=high,
@@ -126,6 +129,22 @@ def _get_scale(record: ResultRecord, unit_system: LabUnitSystem) -> DisplayScale
     if record.marker_code is None or record.value is None:
         return build_reported_scale(record.unit)
     return get_marker_scale(record.marker_code, unit_system)
+
+
+def _format_value_text(
+    record: ResultRecord,
+    scale: DisplayScale,
+    value: float | None,
+    low: float | None,
+    high: float | None,
+) -> str:
+    if value is None:
+        return record.text_value or ""
+    number = scale.format_value(value, low, high)
+    if record.comparator is None:
+        return number
+    # A detection limit is not a measurement, so padding it would imply a false precision.
+    return _COMPARATOR_PREFIXES[record.comparator] + strip_trailing_zeros(number)
 
 
 def _get_display_name(record: ResultRecord) -> str:

@@ -3,14 +3,16 @@
 from datetime import date
 from uuid import UUID
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, FileSchema
 from flask import Response
 
 from markwell.auth.access import get_principal, member_auth
 from markwell.errors import NotFoundError
 from markwell.profiles.choices import LabUnitSystem
-from markwell.results import comparison, critical_values, draws, history
+from markwell.results import comparison, critical_values, draws, history, reports
 from markwell.results.biomarker_list import build_biomarker_list
+from markwell.results.commands import rebuild_results
+from markwell.results.draw_pdf import render_draw_pdf
 from markwell.results.schemas import (
     BiomarkerList,
     ComparisonQuery,
@@ -24,6 +26,9 @@ from markwell.results.schemas import (
 )
 
 blueprint = APIBlueprint("results", __name__, url_prefix="/results", cli_group="results")
+blueprint.cli.add_command(rebuild_results)
+
+PDF_TYPE = "application/pdf"
 
 
 @blueprint.get("")
@@ -42,6 +47,25 @@ def get_draw(collected_on: str) -> Response:
     """Get the results of one collection date (YYYY-MM-DD), by body system."""
     detail_json = draws.get_draw_json(get_principal().user_id, _parse_draw_date(collected_on))
     return Response(detail_json, mimetype="application/json")
+
+
+@blueprint.get("/draws/<collected_on>/pdf")
+@blueprint.auth_required(member_auth)
+@blueprint.output(FileSchema(), content_type=PDF_TYPE)
+def get_draw_pdf(collected_on: str) -> Response:
+    """Render a draw's results as a PDF."""
+    member = get_principal()
+    draw = draws.get_draw(member.user_id, _parse_draw_date(collected_on))
+    return Response(render_draw_pdf(draw, member.first_name, member.dob), mimetype=PDF_TYPE)
+
+
+@blueprint.get("/reports/<uuid:report_id>/pdf")
+@blueprint.auth_required(member_auth)
+@blueprint.output(FileSchema(), content_type=PDF_TYPE)
+def get_report_pdf(report_id: UUID) -> Response:
+    """Get the PDF that came with a report."""
+    pdf = reports.read_original_pdf(get_principal().user_id, report_id)
+    return Response(pdf, mimetype=PDF_TYPE)
 
 
 @blueprint.get("/comparison")
