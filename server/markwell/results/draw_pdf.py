@@ -35,7 +35,7 @@ CATALOGUE_RANGE_NOTE = "* A typical adult range, used because the report gave no
 
 
 def render_draw_pdf(draw: DrawDetail, first_name: str | None, dob: date | None) -> bytes:
-    identity = [first_name, dob and f"born {format_date(dob)}", draw.title]
+    identity = [first_name, f"born {format_date(dob)}" if dob else None, draw.title]
     counts = f"{draw.in_range_count} of {draw.result_count} in range"
     content: list[Flowable] = [
         build_text(" · ".join(filter(None, identity)), layout.MUTED),

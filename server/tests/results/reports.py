@@ -50,6 +50,10 @@ def get_value_texts(member, marker_code):
 
 
 def get_draw_results(member, collected_on=MARCH):
-    """Return the draw's results by name."""
+    """Return the draw's results by marker code, and other analytes by name."""
     sections = member.get(f"/results/draws/{collected_on}").json["sections"]
-    return {result["name"]: result for section in sections for result in section["results"]}
+    return {
+        result["markerCode"] or result["name"]: result
+        for section in sections
+        for result in section["results"]
+    }

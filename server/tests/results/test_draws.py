@@ -103,7 +103,7 @@ def test_lapsed_member_can_read_a_draw(create_user):
 
     store_observations(member, HIGH_LDL)
 
-    assert get_draw_results(member)["LDL cholesterol"]["flag"] == "high"
+    assert get_draw_results(member)["ldl_cholesterol"]["flag"] == "high"
 
 
 def test_comparison_measures_change_between_the_chosen_draws(member):

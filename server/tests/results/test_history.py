@@ -63,7 +63,7 @@ def test_history_follows_collection_order_rather_than_entry_order(member):
 def test_draw_follows_collection_order_rather_than_entry_order(member):
     store_values(member, "ldl_cholesterol", OUT_OF_ORDER_LDL)
 
-    change = get_draw_results(member)["LDL cholesterol"]["change"]
+    change = get_draw_results(member)["ldl_cholesterol"]["change"]
 
     assert (change["direction"], change["amountText"]) == ("down", "20")
 

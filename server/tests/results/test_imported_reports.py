@@ -61,7 +61,7 @@ def test_replacement_updates_the_change_shown_in_a_later_draw(member):
 
     replace_report(member, report_id, replace(FERRITIN, value=45))
 
-    assert get_draw_results(member)["Ferritin"]["change"]["amountText"] == "5"
+    assert get_draw_results(member)["ferritin"]["change"]["amountText"] == "5"
 
 
 def test_replacement_with_a_recent_critical_value_is_urgent(member):

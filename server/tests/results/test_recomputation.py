@@ -23,7 +23,7 @@ def test_change_of_sex_selects_the_other_range(member):
 
     member.patch("/profile", json={"sexAtBirth": "male"})
 
-    assert get_draw_results(member)["Hemoglobin"]["flag"] == "low"
+    assert get_draw_results(member)["hemoglobin"]["flag"] == "low"
 
 
 def test_change_of_birth_date_recalculates_egfr(member):
@@ -39,7 +39,7 @@ def test_change_of_unit_system_converts_stored_draws(member):
 
     member.patch("/profile", json={"labUnitSystem": "si"})
 
-    glucose = get_draw_results(member)["Glucose"]
+    glucose = get_draw_results(member)["glucose"]
     assert (glucose["valueText"], glucose["unit"]) == ("5.0", "mmol/L")
 
 
@@ -76,4 +76,4 @@ def test_rebuild_command_restores_the_stored_draws(app, member):
 
     app.test_cli_runner().invoke(args=["results", "rebuild"])
 
-    assert get_draw_results(member)["Glucose"]["valueText"] == "90"
+    assert get_draw_results(member)["glucose"]["valueText"] == "90"

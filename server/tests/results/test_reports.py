@@ -155,7 +155,7 @@ def test_marker_reported_by_the_lab_is_not_calculated(member):
 def test_calculated_marker_is_labelled(member):
     store_observations(member, build_observation("creatinine", 0.8))
 
-    assert get_draw_results(member)["eGFR"]["source"] == "calculated"
+    assert get_draw_results(member)["egfr"]["source"] == "calculated"
 
 
 @pytest.mark.parametrize(
