@@ -11,6 +11,7 @@ from dev.seed.members import (
     seed_focus_areas,
     set_membership,
 )
+from dev.seed.results import seed_critical_result, seed_past_results, seed_result_history
 from dev.seed.wearables import seed_wearables
 from markwell.auth.models import User
 from markwell.database import db
@@ -26,17 +27,26 @@ def create_active_member(email: str, **answers: object) -> User:
 
 def create_member_with_history(email: str) -> User:
     user = create_active_member(email)
+    seed_result_history(user.id)
     seed_wearables(user.id)
     return user
 
 
 def create_member_with_critical_value(email: str) -> User:
-    return create_active_member(email, first_name="Noor", conditions=[], medications=[])
+    user = create_active_member(email, first_name="Noor", conditions=[], medications=[])
+    seed_critical_result(user.id)
+    return user
 
 
 def create_lapsed_member(email: str) -> User:
     user = create_onboarded_member(email, first_name="Lena")
     set_membership(user.id, MembershipStatus.EXPIRED, -40)
+    return user
+
+
+def create_lapsed_member_with_history(email: str) -> User:
+    user = create_lapsed_member(email)
+    seed_past_results(user.id)
     return user
 
 
@@ -47,6 +57,7 @@ SCENARIOS: dict[str, Callable[[str], User]] = {
     "history": create_member_with_history,
     "critical": create_member_with_critical_value,
     "lapsed": create_lapsed_member,
+    "lapsed_history": create_lapsed_member_with_history,
     "clinician": create_clinician,
 }
 
@@ -54,7 +65,7 @@ TEST_LOGINS = {
     "maya@example.com": ("history", "five draws over two years"),
     "new@example.com": ("new", "starts at onboarding"),
     "critical@example.com": ("critical", "has a critical value"),
-    "lapsed@example.com": ("lapsed", "membership expired"),
+    "lapsed@example.com": ("lapsed_history", "membership expired"),
     "clinician@example.com": ("clinician", "opens the review queue"),
 }
 
