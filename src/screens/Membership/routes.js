@@ -1,1 +1,5 @@
-export const routes = [];
+import { MembershipScreen } from './MembershipScreen';
+
+export const routes = [
+  { name: 'Membership', component: MembershipScreen, path: 'membership' },
+];

@@ -1,0 +1,38 @@
+import { baseApi } from './baseApi';
+
+const membershipApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getMembership: build.query({
+      query: () => '/membership',
+      // Focus areas decide which add-ons are suggested.
+      providesTags: ['Membership', 'FocusAreas'],
+    }),
+
+    /** Maps each product id to the price that the store formats. */
+    getStorePrices: build.query({
+      async queryFn(productIds, { extra: services }) {
+        try {
+          const products = await services.billing.getProducts(productIds);
+          const entries = products.map(({ id, displayPrice }) => [
+            id,
+            displayPrice,
+          ]);
+          return { data: Object.fromEntries(entries) };
+        } catch {
+          return { error: { code: 'store_unavailable' } };
+        }
+      },
+    }),
+
+    submitPurchase: build.mutation({
+      query: body => ({ url: '/membership/purchases', method: 'POST', body }),
+      invalidatesTags: ['Account', 'Membership', 'Orders'],
+    }),
+  }),
+});
+
+export const {
+  useGetMembershipQuery,
+  useGetStorePricesQuery,
+  useSubmitPurchaseMutation,
+} = membershipApi;

@@ -1,0 +1,3 @@
+export function hasAccess(membership) {
+  return ['active', 'grace', 'cancelled'].includes(membership.status);
+}

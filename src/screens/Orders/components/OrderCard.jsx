@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Divider, ListRow, Text } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+import { formatDate } from '../../../utils/dates';
+import {
+  describeStatus,
+  formatPanelNames,
+  formatTimeAndLocation,
+} from '../orderText';
+import { STATUS_APPEARANCES } from '../statusAppearance';
+
+function describeVisit(order) {
+  if (order.status === 'scheduled' || !order.schedule) {
+    return describeStatus(order);
+  }
+  return {
+    title: formatDate(order.schedule.localSlot),
+    message: formatTimeAndLocation(order),
+  };
+}
+
+/** A pending order opens the booking form; any other opens its details. */
+export function OrderCard({ order }) {
+  const { t } = useTranslation('orders');
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const { title, message } = describeVisit(order);
+  const { icon, tone } = STATUS_APPEARANCES[order.status];
+
+  function openOrder() {
+    if (order.status === 'pending') {
+      navigation.navigate('BookDraw');
+    } else {
+      navigation.navigate('OrderDetail', { orderId: order.id });
+    }
+  }
+
+  return (
+    <Card onPress={openOrder} style={tw`pb-3 pt-0.5`}>
+      <ListRow icon={icon} tone={tone} title={title} subtitle={message} />
+      <Divider />
+      <View style={tw`flex-row items-center gap-3 pt-3`}>
+        <Text variant="caption" color="muted" style={tw`flex-1`}>
+          {formatPanelNames(order)}
+        </Text>
+        <Badge tone={tone} label={t(`status.${order.status}.label`)} />
+      </View>
+    </Card>
+  );
+}
