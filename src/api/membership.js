@@ -26,6 +26,19 @@ const membershipApi = baseApi.injectEndpoints({
 
     submitPurchase: build.mutation({
       query: body => ({ url: '/membership/purchases', method: 'POST', body }),
+      // Shows the result at once, so that the product cannot be bought again during the refetch.
+      async onQueryStarted(_body, { dispatch, queryFulfilled }) {
+        const { data } = await queryFulfilled.catch(() => ({}));
+        if (data) {
+          dispatch(
+            membershipApi.util.updateQueryData(
+              'getMembership',
+              undefined,
+              () => data,
+            ),
+          );
+        }
+      },
       invalidatesTags: ['Account', 'Membership', 'Orders'],
     }),
   }),

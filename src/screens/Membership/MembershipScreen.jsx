@@ -125,7 +125,7 @@ export function MembershipScreen({ navigation, route }) {
       <LoadedMembership
         query={query}
         screenProps={screenProps}
-        onBook={() => navigation.replace('BookDraw')}
+        onBook={() => navigation.popTo('BookDraw')}
       />
     );
   }

@@ -6,7 +6,9 @@ import { getPanelAppearance } from '../panelAppearance';
 export function AddOnRow({ addOn, price, onPress }) {
   const { t } = useTranslation('membership');
   const subtitle = addOn.suggestedFor
-    ? t('addOns.suggestedFor', { area: t(`areas.${addOn.suggestedFor}`) })
+    ? t('addOns.suggestedFor', {
+        area: t(`focusAreas:areas.${addOn.suggestedFor}.title`),
+      })
     : t('markerCount', { count: addOn.markerNames.length });
   const ownedBadge = (
     <Badge

@@ -89,7 +89,7 @@ export function OrderActions({ order }) {
   return (
     <Button
       label={t('book.title')}
-      onPress={() => navigation.replace('BookDraw')}
+      onPress={() => navigation.popTo('BookDraw')}
     />
   );
 }
