@@ -1,11 +1,11 @@
-"""The clinician's work items."""
+"""The clinician's work items, and the audit trail of their use."""
 
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from markwell.database import CreatedAt, Model, PrimaryKey, UserId
@@ -20,19 +20,37 @@ class ReviewItemType(StrEnum):
     CRITICAL_RESULT = "critical_result"
 
 
+URGENT_ITEM_TYPES = (
+    ReviewItemType.URGENT_MESSAGE,
+    ReviewItemType.URGENT_CHECK_IN,
+    ReviewItemType.CRITICAL_RESULT,
+)
+
+
+class ReviewSection(StrEnum):
+    URGENT = "urgent"
+    HELD = "held"
+    FOLLOW_UP = "follow_up"
+
+
 class ReviewDecision(StrEnum):
     PENDING = "pending"
     APPROVED = "approved"
     EDITED = "edited"
     REJECTED = "rejected"
     CLOSED = "closed"
+    # The draft became outdated before a clinician decided.
+    WITHDRAWN = "withdrawn"
 
 
 class Review(Model):
     """A held draft or an urgent alert. A draft is stored here only, until it is approved."""
 
     __tablename__ = "reviews"
-    __table_args__ = (UniqueConstraint("item_type", "item_id"),)
+    __table_args__ = (
+        UniqueConstraint("item_type", "item_id"),
+        Index(None, "decision", "follow_up_closed_at", "created_at"),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserId] = mapped_column(index=True)
@@ -49,6 +67,35 @@ class Review(Model):
     is_note_for_member: Mapped[bool] = mapped_column(default=False)
     decided_at: Mapped[datetime | None]
 
+    # A rejection opens a follow-up, which ends with or without a reply.
+    follow_up_reply: Mapped[str | None]
+    follow_up_closed_at: Mapped[datetime | None]
+
     @property
     def member_note(self) -> str | None:
         return self.note if self.is_note_for_member else None
+
+
+class AuditAction(StrEnum):
+    LIST = "list"
+    READ = "read"
+    APPROVE = "approve"
+    EDIT = "edit"
+    REJECT = "reject"
+    CLOSE_ALERT = "close_alert"
+    REPLY = "reply"
+    CLOSE_FOLLOW_UP = "close_follow_up"
+
+
+class ReviewAuditEvent(Model):
+    """One access by a clinician. It has no foreign keys, so it outlives an account's erasure."""
+
+    __tablename__ = "review_audit_events"
+
+    id: Mapped[PrimaryKey]
+    clinician_id: Mapped[UUID]
+    action: Mapped[AuditAction]
+    # Both are null for a listing of the queue.
+    member_id: Mapped[UUID | None] = mapped_column(index=True)
+    review_id: Mapped[UUID | None]
+    created_at: Mapped[CreatedAt]

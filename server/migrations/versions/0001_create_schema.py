@@ -10,6 +10,35 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "review_audit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("clinician_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "list",
+                "read",
+                "approve",
+                "edit",
+                "reject",
+                "close_alert",
+                "reply",
+                "close_follow_up",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("review_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_review_audit_events")),
+    )
+    op.create_index(
+        op.f("ix_review_audit_events_member_id"), "review_audit_events", ["member_id"], unique=False
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email_digest", sa.Text(), nullable=False),
@@ -257,6 +286,83 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_memberships")),
     )
     op.create_table(
+        "muted_push_topics",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "results",
+                "clinician",
+                "next_steps",
+                "orders",
+                "account",
+                name="pushtopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_push_topics_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "topic", name=op.f("pk_muted_push_topics")),
+    )
+    op.create_table(
+        "next_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "held",
+                "released",
+                "done",
+                "dismissed",
+                "rejected",
+                name="stepstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "lifestyle",
+                "nutrition",
+                "test",
+                "medication",
+                "careplan",
+                name="stepcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "citation", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_reviewed", sa.Boolean(), nullable=False),
+        sa.Column("clinician_note", sa.Text(), nullable=True),
+        sa.Column("template_key", sa.Text(), nullable=False),
+        sa.Column("collected_on", sa.Date(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_next_steps_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_next_steps")),
+    )
+    op.create_index(
+        op.f("ix_next_steps_user_id_state"), "next_steps", ["user_id", "state"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -272,6 +378,7 @@ def upgrade() -> None:
                 "order_updated",
                 "wearable_disconnected",
                 "export_ready",
+                "urgent_alert",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -482,6 +589,7 @@ def upgrade() -> None:
                 "edited",
                 "rejected",
                 "closed",
+                "withdrawn",
                 name="reviewdecision",
                 native_enum=False,
                 length=40,
@@ -492,6 +600,8 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("is_note_for_member", sa.Boolean(), nullable=False),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_reply", sa.Text(), nullable=True),
+        sa.Column("follow_up_closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["clinician_id"],
             ["users.id"],
@@ -504,7 +614,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
         sa.UniqueConstraint("item_type", "item_id", name=op.f("uq_reviews_item_type_item_id")),
     )
+    op.create_index(
+        op.f("ix_reviews_decision_follow_up_closed_at_created_at"),
+        "reviews",
+        ["decision", "follow_up_closed_at", "created_at"],
+        unique=False,
+    )
     op.create_index(op.f("ix_reviews_user_id"), "reviews", ["user_id"], unique=False)
+    op.create_table(
+        "step_generation_requests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_blocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_step_generation_requests_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_step_generation_requests")),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -713,6 +842,29 @@ def upgrade() -> None:
         op.f("ix_messages_user_id_created_at"), "messages", ["user_id", "created_at"], unique=False
     )
     op.create_table(
+        "push_devices",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
         "redemptions",
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -872,9 +1024,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_memory_facts_user_id"), "memory_facts", ["user_id"], unique=False)
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_push_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["push_devices.session_id"],
+            name=op.f("fk_push_deliveries_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("push_deliveries")
     op.drop_index(op.f("ix_memory_facts_user_id"), table_name="memory_facts")
     op.drop_index(op.f("ix_memory_facts_source_message_id"), table_name="memory_facts")
     op.drop_table("memory_facts")
@@ -894,6 +1068,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_redemptions_user_id"), table_name="redemptions")
     op.drop_index(op.f("ix_redemptions_order_id"), table_name="redemptions")
     op.drop_table("redemptions")
+    op.drop_index(op.f("ix_push_devices_user_id"), table_name="push_devices")
+    op.drop_table("push_devices")
     op.drop_index(op.f("ix_messages_user_id_created_at"), table_name="messages")
     op.drop_index(
         "ix_messages_pending", table_name="messages", postgresql_where=sa.text("status = 'pending'")
@@ -907,7 +1083,9 @@ def downgrade() -> None:
     op.drop_table("vitality_scores")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("step_generation_requests")
     op.drop_index(op.f("ix_reviews_user_id"), table_name="reviews")
+    op.drop_index(op.f("ix_reviews_decision_follow_up_closed_at_created_at"), table_name="reviews")
     op.drop_table("reviews")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_store_reference"), table_name="purchases")
@@ -915,6 +1093,9 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_next_steps_user_id_state"), table_name="next_steps")
+    op.drop_table("next_steps")
+    op.drop_table("muted_push_topics")
     op.drop_table("memberships")
     op.drop_table("lab_reports")
     op.drop_index(
@@ -937,3 +1118,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_address_digest"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_review_audit_events_member_id"), table_name="review_audit_events")
+    op.drop_table("review_audit_events")

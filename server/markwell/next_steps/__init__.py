@@ -1,0 +1,1 @@
+"""Personal next steps, generated from results and passed through the review gate."""

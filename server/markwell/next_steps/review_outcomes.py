@@ -1,0 +1,18 @@
+"""Applies a clinician's decision to a step. The caller commits and creates the notification."""
+
+from markwell.database import db
+from markwell.next_steps.models import NextStep, StepState
+from markwell.next_steps.publishing import publish_step
+from markwell.reviews.drafts import Draft
+from markwell.reviews.models import Review
+
+
+def release_draft(review: Review, draft: Draft) -> None:
+    step = db.session.get_one(NextStep, review.item_id)
+    publish_step(step, draft)
+    step.is_reviewed = True
+    step.clinician_note = review.member_note
+
+
+def reject_draft(review: Review) -> None:
+    db.session.get_one(NextStep, review.item_id).state = StepState.REJECTED

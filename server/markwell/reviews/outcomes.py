@@ -1,0 +1,62 @@
+"""Hands a decision to the feature that owns the item, and notifies the member."""
+
+from importlib import import_module
+from typing import Protocol, cast
+
+from markwell.advisor.review_outcomes import deliver_follow_up, get_conversation_id
+from markwell.notifications.models import NotificationKind
+from markwell.notifications.service import create_notification
+from markwell.reviews.drafts import Draft
+from markwell.reviews.models import Review, ReviewItemType
+
+_PACKAGES_BY_ITEM_TYPE = {
+    ReviewItemType.MESSAGE: "advisor",
+    ReviewItemType.NEXT_STEP: "next_steps",
+    ReviewItemType.MEAL_PLAN: "meal_plans",
+}
+_RELEASE_KINDS = {
+    ReviewItemType.NEXT_STEP: NotificationKind.NEXT_STEPS_READY,
+    ReviewItemType.MEAL_PLAN: NotificationKind.MEAL_PLAN_READY,
+}
+_CONVERSATION_ITEM_TYPES = (ReviewItemType.MESSAGE, ReviewItemType.URGENT_MESSAGE)
+
+
+class ReviewOutcomes(Protocol):
+    """The interface of `markwell.<feature>.review_outcomes`. Neither function commits."""
+
+    def release_draft(self, review: Review, draft: Draft) -> None: ...
+
+    def reject_draft(self, review: Review) -> None: ...
+
+
+def release_item(review: Review, draft: Draft) -> None:
+    _load_outcomes(review).release_draft(review, draft)
+    if review.item_type in _RELEASE_KINDS:
+        create_notification(review.user_id, _RELEASE_KINDS[review.item_type], review.item_id)
+    else:
+        _notify_of_response(review)
+
+
+def reject_item(review: Review) -> None:
+    _load_outcomes(review).reject_draft(review)
+    _notify_of_response(review)
+
+
+def send_clinician_message(review: Review, text: str) -> None:
+    """Append `text` to the item's conversation. Without one, the member reads it on the review."""
+    if review.item_type in _CONVERSATION_ITEM_TYPES:
+        deliver_follow_up(review, text)
+    _notify_of_response(review)
+
+
+def _notify_of_response(review: Review) -> None:
+    if review.item_type in _CONVERSATION_ITEM_TYPES:
+        conversation_id = get_conversation_id(review)
+        create_notification(review.user_id, NotificationKind.ANSWER_READY, conversation_id)
+    else:
+        create_notification(review.user_id, NotificationKind.CLINICIAN_FOLLOW_UP, review.id)
+
+
+def _load_outcomes(review: Review) -> ReviewOutcomes:
+    package = _PACKAGES_BY_ITEM_TYPE[review.item_type]
+    return cast(ReviewOutcomes, import_module(f"markwell.{package}.review_outcomes"))

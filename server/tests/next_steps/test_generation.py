@@ -1,0 +1,188 @@
+from datetime import timedelta
+
+import time_machine
+
+from markwell.clock import get_utc_now
+from markwell.next_steps.planning import MAX_STEP_COUNT
+from markwell.next_steps.tasks import enqueue_unfinished_generations
+from markwell.results.observations import LabRange
+from markwell.safety import gate
+from tests.next_steps.steps import get_steps, get_titles, set_state, store_draw
+from tests.results.reports import build_observation, get_past_date, store_observations
+from tests.reviews.queue import decide, get_first_review, list_notification_kinds, list_section
+
+IRON_FOOD_TITLE = "Add iron-rich food four days a week"
+FIBER_TITLE = "Eat soluble fiber every day"
+
+
+def test_a_step_cites_its_result(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    citation = get_steps(member)["items"][0]["citation"]
+    assert (citation["subject"], citation["value"], citation["flag"]) == ("ferritin", "12", "low")
+
+
+def test_food_steps_follow_the_diet_and_allergies(create_user, run_jobs):
+    member = create_user(diet="vegan", allergies=["soy"])
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    assert "lentils, chickpeas or pumpkin seeds" in get_steps(member)["items"][0]["text"]
+
+
+def test_a_new_allergy_rewrites_the_open_step(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    member.patch("/profile", json={"allergies": ["fish"]})
+    run_jobs()
+
+    assert IRON_FOOD_TITLE in get_titles(member)
+    assert "sardines" not in member.get("/nextsteps").text
+
+
+def test_a_postpartum_member_gets_no_strength_training_step(create_user, run_jobs):
+    member = create_user(pregnancy_status="postpartum")
+    store_draw(member, hba1c=5.1)
+    run_jobs()
+
+    assert [step["category"] for step in get_steps(member)["items"]] == ["test"]
+
+
+def test_a_medication_step_shows_only_as_a_count(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    response = member.get("/nextsteps")
+    assert response.json["heldCount"] == 1
+    assert "65 mg" not in response.text + member.get("/home").text
+
+
+def test_a_gate_failure_holds_every_step(member, run_jobs, monkeypatch):
+    monkeypatch.setattr(gate, "find_hold_matches", None)
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    steps = get_steps(member)
+    assert (steps["items"], steps["heldCount"]) == ([], 3)
+
+
+def test_many_flags_give_a_limited_number_of_steps(member, run_jobs):
+    store_draw(
+        member, ferritin=12, ldl_cholesterol=170, hba1c=6.1, vitamin_d=14, alt=90, triglycerides=260
+    )
+    run_jobs()
+
+    steps = get_steps(member)
+    assert len(steps["items"]) + steps["heldCount"] == MAX_STEP_COUNT
+
+
+def test_a_deep_focus_area_moves_its_step_first(member, run_jobs):
+    store_draw(member, ferritin=12, ldl_cholesterol=170)
+    run_jobs()
+    assert get_titles(member)[0] == IRON_FOOD_TITLE
+
+    setting = {"area": "heart", "enabled": True, "depth": "deep"}
+    member.put("/profile/focus-areas", json={"items": [setting]})
+    run_jobs()
+
+    assert get_titles(member)[0] == FIBER_TITLE
+
+
+def test_a_large_drop_within_the_range_gives_a_step(member, run_jobs):
+    store_draw(member, days_ago=200, ferritin=120)
+    store_draw(member, ferritin=45)
+    run_jobs()
+
+    assert get_titles(member)[0] == "Keep an eye on Ferritin"
+
+
+def test_a_result_older_than_a_year_gives_no_step(member, run_jobs):
+    store_draw(member, days_ago=400, ferritin=12)
+    run_jobs()
+
+    assert get_titles(member) == []
+
+
+def test_a_newer_result_supersedes_the_open_steps(member, run_jobs):
+    store_draw(member, days_ago=90, ferritin=12)
+    run_jobs()
+
+    store_draw(member, ferritin=60)
+    run_jobs()
+
+    assert IRON_FOOD_TITLE not in get_titles(member)
+
+
+def test_a_superseded_held_step_leaves_the_queue(member, clinician, run_jobs):
+    store_draw(member, days_ago=90, ferritin=12)
+    run_jobs()
+
+    store_draw(member, ferritin=60)
+    run_jobs()
+
+    assert (list_section(clinician), get_steps(member)["heldCount"]) == ([], 0)
+
+
+def test_a_dismissed_step_does_not_return_for_the_same_draw(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+    set_state(member, get_steps(member)["items"][0], "dismissed")
+
+    member.patch("/profile", json={"diet": "vegan"})
+    run_jobs()
+
+    assert IRON_FOOD_TITLE not in get_titles(member)
+
+
+def test_an_unchanged_plan_sends_no_second_notification(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    member.patch("/profile", json={"alcoholUse": "none"})
+    run_jobs()
+
+    assert list_notification_kinds(member).count("next_steps_ready") == 1
+
+
+def test_an_undecided_critical_alert_blocks_generation(member, run_jobs):
+    store_draw(member, ferritin=12, potassium=6.4)
+    run_jobs()
+
+    steps = get_steps(member)
+    assert (steps["status"], steps["items"], steps["heldCount"]) == ("blocked", [], 0)
+
+
+def test_closing_the_critical_alert_resumes_generation(member, clinician, run_jobs):
+    store_draw(member, ferritin=12, potassium=6.4)
+    run_jobs()
+
+    decide(clinician, get_first_review(clinician, "urgent"), "closed", note="Reached by phone.")
+    run_jobs()
+
+    assert IRON_FOOD_TITLE in get_titles(member)
+
+
+def test_the_periodic_job_recovers_a_lost_job(app, member, services, run_jobs):
+    store_draw(member, ferritin=12)
+    services.job_queue.pending_jobs.clear()
+    assert get_steps(member)["status"] == "preparing"
+
+    with time_machine.travel(get_utc_now() + timedelta(minutes=6)), app.app_context():
+        enqueue_unfinished_generations()
+    run_jobs()
+
+    assert IRON_FOOD_TITLE in get_titles(member)
+
+
+def test_a_flag_during_pregnancy_gives_only_a_held_step(create_user, run_jobs):
+    member = create_user(pregnancy_status="pregnant")
+    lab_range = LabRange(low=16, high=154)
+    store_observations(
+        member, build_observation("ferritin", 12, get_past_date(3), lab_range=lab_range)
+    )
+    run_jobs()
+
+    steps = get_steps(member)
+    assert (steps["items"], steps["heldCount"]) == ([], 1)
