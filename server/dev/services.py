@@ -7,6 +7,7 @@ from flask import Flask
 
 from dev.stand_ins.identity import build_identity_settings, create_identity_stand_in
 from dev.stand_ins.mail import MailStandIn
+from dev.stand_ins.push import PushStandIn, build_dev_push_senders, create_push_stand_in
 from dev.stand_ins.wearables.app import (
     WearablesStandIn,
     build_stand_in_wearables,
@@ -28,6 +29,7 @@ class StandIns:
 
     mail: MailStandIn
     identity: Flask = field(default_factory=create_identity_stand_in)
+    push: PushStandIn = field(default_factory=create_push_stand_in)
     wearables: WearablesStandIn = field(default_factory=create_wearables_stand_in)
 
 
@@ -47,6 +49,7 @@ def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
         apple_tokens=HttpAppleTokenClient(identity, identity_http),
         google_identity=build_google_verifier(identity.google_client_ids, identity_http),
         language_model=build_language_model(LanguageModelSettings(), httpx.Client()),
+        push=build_dev_push_senders(connect_client(stand_ins.push)),
         wearables=build_stand_in_wearables(
             stand_ins.wearables, f"{settings.public_url}/dev/wearables"
         ),

@@ -19,6 +19,7 @@ from markwell.integrations.language_model import (
     build_language_model,
 )
 from markwell.integrations.mail import Mailer, MailSettings, SmtpMailer
+from markwell.integrations.push.senders import PushSenders, build_push_senders
 from markwell.integrations.wearables.clients import (
     WearableClients,
     WearablesSettings,
@@ -37,6 +38,7 @@ class Services:
     apple_tokens: AppleTokenClient
     google_identity: TokenVerifier
     language_model: LanguageModel | None
+    push: PushSenders
     wearables: WearableClients
 
 
@@ -52,6 +54,7 @@ def build_services(settings: Settings) -> Services:
         apple_tokens=HttpAppleTokenClient(identity, http),
         google_identity=build_google_verifier(identity.google_client_ids, http),
         language_model=build_language_model(LanguageModelSettings(), http),
+        push=build_push_senders(),
         wearables=build_wearables(WearablesSettings()),
     )
 

@@ -12,10 +12,12 @@ from dev.seed.members import (
     set_membership,
 )
 from dev.seed.results import seed_critical_result, seed_past_results, seed_result_history
+from dev.seed.reviews import seed_review_queue
 from dev.seed.wearables import seed_wearables
 from markwell.auth.models import User
 from markwell.database import db
 from markwell.memberships.models import MembershipStatus
+from markwell.next_steps.generation import generate_steps
 
 
 def create_active_member(email: str, **answers: object) -> User:
@@ -29,12 +31,14 @@ def create_member_with_history(email: str) -> User:
     user = create_active_member(email)
     seed_result_history(user.id)
     seed_wearables(user.id)
+    generate_steps(user.id)
     return user
 
 
 def create_member_with_critical_value(email: str) -> User:
     user = create_active_member(email, first_name="Noor", conditions=[], medications=[])
     seed_critical_result(user.id)
+    generate_steps(user.id)
     return user
 
 
@@ -47,6 +51,7 @@ def create_lapsed_member(email: str) -> User:
 def create_lapsed_member_with_history(email: str) -> User:
     user = create_lapsed_member(email)
     seed_past_results(user.id)
+    generate_steps(user.id)
     return user
 
 
@@ -76,3 +81,4 @@ def seed_test_logins() -> None:
     for email, (scenario, _description) in TEST_LOGINS.items():
         if email not in existing_emails:
             SCENARIOS[scenario](email)
+    seed_review_queue()

@@ -1,5 +1,6 @@
 """The body of the Home route."""
 
+from markwell.next_steps.schemas import HomeNextSteps
 from markwell.results.schemas import HomeResults
 from markwell.schemas import ApiModel
 from markwell.vitality.schemas import VitalitySummary
@@ -11,3 +12,4 @@ class HomeSummary(ApiModel):
     results: HomeResults
     vitality: VitalitySummary
     wearables: WearablesSummary
+    next_steps: HomeNextSteps

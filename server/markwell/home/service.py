@@ -2,6 +2,7 @@
 
 from markwell.auth.principal import Principal
 from markwell.home.schemas import HomeSummary
+from markwell.next_steps.service import get_home_next_steps
 from markwell.notifications.service import count_unread_notifications
 from markwell.results.home import get_home_results
 from markwell.vitality.service import get_vitality_summary
@@ -14,4 +15,5 @@ def build_home_summary(member: Principal) -> HomeSummary:
         results=get_home_results(member),
         vitality=get_vitality_summary(member.user_id),
         wearables=get_wearables_summary(member.user_id, member.today),
+        next_steps=get_home_next_steps(member.user_id),
     )
