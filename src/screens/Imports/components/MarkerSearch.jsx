@@ -2,26 +2,23 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, TextField } from '../../../components';
+import { createSearchMatcher } from '../../Results/resultFilters';
 
 const MAX_MATCH_COUNT = 8;
 const MAX_NAME_LENGTH = 200;
 
-function normalizeName(name) {
-  return name.toLowerCase().replace(/[\s,.()/-]/g, '');
-}
-
-/** Returns the markers that match `query`, those whose own name starts with it first. */
+/** Returns the markers that match `query`, those whose own name matches first. */
 function searchMarkers(markers, query) {
-  const text = normalizeName(query);
-  const prefixMatches = markers.filter(({ name }) =>
-    normalizeName(name).startsWith(text),
-  );
-  const otherMatches = markers.filter(({ name, fullName, searchTerms }) =>
-    [name, fullName, ...searchTerms].some(term =>
-      normalizeName(term).includes(text),
-    ),
-  );
-  return [...new Set([...prefixMatches, ...otherMatches])];
+  const matchesName = createSearchMatcher(query);
+  const matchesSynonym = createSearchMatcher(query, markers);
+  return [
+    ...new Set([
+      ...markers.filter(matchesName),
+      ...markers.filter(({ name, code }) =>
+        matchesSynonym({ name, markerCode: code }),
+      ),
+    ]),
+  ];
 }
 
 export function MarkerSearch({ markers, onSelect }) {
