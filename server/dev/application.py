@@ -7,6 +7,7 @@ import markwell
 from dev.environment import read_dev_settings
 from dev.routes import blueprint
 from dev.services import StandIns, build_dev_services
+from dev.stand_ins.lab import STEP_SECONDS, connect_lab_webhooks
 from dev.stand_ins.mail import MailStandIn
 
 
@@ -16,6 +17,7 @@ def create_app() -> Flask:
     app = markwell.create_app(settings, build_dev_services(settings, stand_ins))
     app.extensions["stand_ins"] = stand_ins
     app.register_blueprint(blueprint)
+    connect_lab_webhooks(stand_ins.lab, app, STEP_SECONDS)
 
     mounts = {
         f"/dev/{name}": stand_in

@@ -5,8 +5,11 @@ from dataclasses import dataclass, field
 import httpx
 from flask import Flask
 
+from dev.stand_ins.app_store import build_dev_app_store, create_app_store_stand_in
 from dev.stand_ins.identity import build_identity_settings, create_identity_stand_in
+from dev.stand_ins.lab import build_dev_lab, create_lab_stand_in
 from dev.stand_ins.mail import MailStandIn
+from dev.stand_ins.play_store import build_dev_play_store, create_play_store_stand_in
 from dev.stand_ins.push import PushStandIn, build_dev_push_senders, create_push_stand_in
 from dev.stand_ins.wearables.app import (
     WearablesStandIn,
@@ -30,6 +33,9 @@ class StandIns:
     mail: MailStandIn
     identity: Flask = field(default_factory=create_identity_stand_in)
     push: PushStandIn = field(default_factory=create_push_stand_in)
+    app_store: Flask = field(default_factory=create_app_store_stand_in)
+    play_store: Flask = field(default_factory=create_play_store_stand_in)
+    lab: Flask = field(default_factory=create_lab_stand_in)
     wearables: WearablesStandIn = field(default_factory=create_wearables_stand_in)
 
 
@@ -50,6 +56,9 @@ def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
         google_identity=build_google_verifier(identity.google_client_ids, identity_http),
         language_model=build_language_model(LanguageModelSettings(), httpx.Client()),
         push=build_dev_push_senders(connect_client(stand_ins.push)),
+        app_store=build_dev_app_store(),
+        play_store=build_dev_play_store(connect_client(stand_ins.play_store), identity_http),
+        lab=build_dev_lab(connect_client(stand_ins.lab)),
         wearables=build_stand_in_wearables(
             stand_ins.wearables, f"{settings.public_url}/dev/wearables"
         ),

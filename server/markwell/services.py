@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import httpx
 from flask import current_app
 
+from markwell.integrations.app_store import AppStore, AppStoreSettings, build_app_store
 from markwell.integrations.apple_sign_in import AppleTokenClient, HttpAppleTokenClient
 from markwell.integrations.identity_tokens import (
     IdentitySettings,
@@ -13,12 +14,14 @@ from markwell.integrations.identity_tokens import (
     build_google_verifier,
 )
 from markwell.integrations.job_queue import CeleryJobQueue, JobQueue
+from markwell.integrations.lab import Lab, LabSettings, build_lab
 from markwell.integrations.language_model import (
     LanguageModel,
     LanguageModelSettings,
     build_language_model,
 )
 from markwell.integrations.mail import Mailer, MailSettings, SmtpMailer
+from markwell.integrations.play_store import PlayStore, PlayStoreSettings, build_play_store
 from markwell.integrations.push.senders import PushSenders, build_push_senders
 from markwell.integrations.wearables.clients import (
     WearableClients,
@@ -37,6 +40,9 @@ class Services:
     apple_identity: TokenVerifier
     apple_tokens: AppleTokenClient
     google_identity: TokenVerifier
+    app_store: AppStore
+    play_store: PlayStore
+    lab: Lab
     language_model: LanguageModel | None
     push: PushSenders
     wearables: WearableClients
@@ -55,6 +61,9 @@ def build_services(settings: Settings) -> Services:
         google_identity=build_google_verifier(identity.google_client_ids, http),
         language_model=build_language_model(LanguageModelSettings(), http),
         push=build_push_senders(),
+        app_store=build_app_store(AppStoreSettings()),
+        play_store=build_play_store(PlayStoreSettings(), http),
+        lab=build_lab(LabSettings()),
         wearables=build_wearables(WearablesSettings()),
     )
 

@@ -9,21 +9,20 @@ from dev.seed.members import (
     create_new_member,
     create_onboarded_member,
     seed_focus_areas,
-    set_membership,
 )
+from dev.seed.memberships import seed_membership
 from dev.seed.results import seed_critical_result, seed_past_results, seed_result_history
 from dev.seed.reviews import seed_review_queue
 from dev.seed.wearables import seed_wearables
 from markwell.auth.models import User
 from markwell.database import db
-from markwell.memberships.models import MembershipStatus
 from markwell.next_steps.generation import generate_steps
 
 
 def create_active_member(email: str, **answers: object) -> User:
     user = create_onboarded_member(email, **answers)
     seed_focus_areas(user.id)
-    set_membership(user.id, MembershipStatus.ACTIVE, 298)
+    seed_membership(user.id)
     return user
 
 
@@ -44,7 +43,7 @@ def create_member_with_critical_value(email: str) -> User:
 
 def create_lapsed_member(email: str) -> User:
     user = create_onboarded_member(email, first_name="Lena")
-    set_membership(user.id, MembershipStatus.EXPIRED, -40)
+    seed_membership(user.id, age_in_days=405)
     return user
 
 

@@ -8,7 +8,6 @@ from markwell.auth.models import Role, User
 from markwell.auth.users import get_or_create_user, set_user_role
 from markwell.clock import get_utc_now
 from markwell.database import db
-from markwell.memberships.models import Membership, MembershipStatus
 from markwell.profiles.choices import Area, Depth
 from markwell.profiles.focus_areas import save_focus_areas
 from markwell.profiles.schemas import FocusAreaSetting, ProfileAnswers
@@ -67,9 +66,3 @@ def seed_focus_areas(user_id: UUID) -> None:
         for area in (Area.LONGEVITY, Area.ENERGY)
     ]
     save_focus_areas(user_id, settings)
-
-
-def set_membership(user_id: UUID, status: MembershipStatus, remaining_days: int) -> None:
-    period_end = get_utc_now().date() + timedelta(days=remaining_days)
-    db.session.merge(Membership(user_id=user_id, status=status, period_end=period_end))
-    db.session.commit()

@@ -1,6 +1,7 @@
 """The body of the Home route."""
 
 from markwell.next_steps.schemas import HomeNextSteps
+from markwell.orders.schemas import Order
 from markwell.results.schemas import HomeResults
 from markwell.schemas import ApiModel
 from markwell.vitality.schemas import VitalitySummary
@@ -9,6 +10,7 @@ from markwell.wearables.schemas import WearablesSummary
 
 class HomeSummary(ApiModel):
     unread_notification_count: int
+    upcoming_order: Order | None
     results: HomeResults
     vitality: VitalitySummary
     wearables: WearablesSummary
