@@ -6,7 +6,8 @@ from uuid import uuid4
 
 from sqlalchemy import select, update
 
-from dev.seed.members import create_onboarded_member, set_membership
+from dev.seed.members import create_onboarded_member
+from dev.seed.memberships import seed_membership
 from dev.seed.results import seed_past_results
 from markwell.advisor.schemas import MessageSend
 from markwell.advisor.service import send_message
@@ -15,7 +16,6 @@ from markwell.auth.sessions import authenticate_token
 from markwell.auth.users import sign_in_user
 from markwell.clock import get_utc_now
 from markwell.database import db
-from markwell.memberships.models import MembershipStatus
 from markwell.reviews.models import Review
 
 # (hours waiting, age, question, profile answers)
@@ -61,7 +61,7 @@ def seed_review_queue() -> None:
             continue
         dob = (get_utc_now() - timedelta(days=age * 365.25 + 90)).date()
         user = create_onboarded_member(email, dob=dob, **answers)
-        set_membership(user.id, MembershipStatus.ACTIVE, 200)
+        seed_membership(user.id)
         seed_past_results(user.id)
         principal = authenticate_token(sign_in_user(user).token)
         send_message(principal, MessageSend(client_id=uuid4(), text=question), lambda _delta: None)
