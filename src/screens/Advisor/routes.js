@@ -6,6 +6,6 @@ import { UrgentHelpScreen } from './UrgentHelpScreen';
 export const routes = [
   { name: 'Advisor', component: AdvisorScreen, path: 'advisor' },
   { name: 'Conversations', component: ConversationsScreen },
-  { name: 'Memory', component: MemoryScreen },
+  { name: 'Memory', component: MemoryScreen, path: 'memory' },
   { name: 'UrgentHelp', component: UrgentHelpScreen, path: 'urgent-help' },
 ];

@@ -1,0 +1,48 @@
+const { askAdvisor } = require('../support/advisor');
+const { expect, openApp, test } = require('../support/fixtures');
+const { captureScreen } = require('../support/screenshots');
+
+test('Advisor conversation', async ({ context, page, openAs }) => {
+  await openAs('history', 'advisor');
+  await expect(page.getByText('Why is my ferritin low?')).toBeVisible();
+  await captureScreen(page, 'advisor-welcome');
+
+  await askAdvisor(page, 'Why have I been so tired lately?');
+  await page.getByRole('button', { name: 'Reasoning' }).click();
+  await captureScreen(page, 'advisor-answer');
+
+  await askAdvisor(page, 'Should I start an iron supplement?');
+  await askAdvisor(page, 'I have chest pain and feel faint');
+  await expect(page.getByText('Get help now')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'advisor-held-urgent-offline');
+
+  await page.getByRole('button', { name: 'Call for help' }).click();
+  await captureScreen(page, 'advisor-urgent-help');
+});
+
+test('Advisor with a marker, history and memory', async ({ page, openAs }) => {
+  const member = await openAs('history', 'advisor?markerCode=ferritin');
+  await expect(page.getByText('About Ferritin')).toBeVisible();
+  await captureScreen(page, 'advisor-marker');
+
+  await askAdvisor(
+    page,
+    "I donate blood every three months and I'm training for a marathon",
+  );
+  await page.getByRole('button', { name: 'Conversations' }).click();
+  await expect(page.getByText('Today', { exact: true })).toBeVisible();
+  await captureScreen(page, 'advisor-conversations');
+
+  await openApp(page, member, 'memory');
+  await expect(page.getByText("I'm training for a marathon")).toBeVisible();
+  await captureScreen(page, 'advisor-memory');
+});
+
+test('Advisor for a lapsed member', async ({ page, openAs }) => {
+  await openAs('lapsed', 'advisor');
+  await expect(
+    page.getByRole('button', { name: 'See membership' }),
+  ).toBeVisible();
+  await captureScreen(page, 'advisor-lapsed');
+});
