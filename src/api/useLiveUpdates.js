@@ -18,6 +18,7 @@ const TAGS_BY_NOTIFICATION_KIND = {
   next_steps_ready: ['NextSteps'],
   order_updated: ['Orders'],
   results_ready: RESULT_TAGS,
+  urgent_alert: ['Reviews'],
   wearable_disconnected: ['Wearables'],
 };
 const ALL_TAGS = [
