@@ -20,8 +20,8 @@ PANEL_CODES = """
     neutrophil_count neutrophil_percent lymphocyte_count lymphocyte_percent monocyte_count
     monocyte_percent eosinophil_count eosinophil_percent basophil_count basophil_percent
     hs_crp alt ast ggt alkaline_phosphatase total_bilirubin albumin total_protein globulin
-    creatinine urea_nitrogen sodium potassium chloride carbon_dioxide calcium magnesium
-    phosphate cortisol vitamin_d vitamin_b12 folate zinc
+    creatinine urea_nitrogen cystatin_c sodium potassium chloride carbon_dioxide calcium
+    magnesium phosphate cortisol vitamin_d vitamin_b12 folate zinc
 """.split()  # noqa: SIM905
 HEART_CODES = ["lipoprotein_a", "apolipoprotein_a1", "homocysteine", "nt_probnp"]
 
@@ -36,9 +36,9 @@ HISTORY_TRENDS: dict[str, tuple[float, ...]] = {
     "mcv": (89.9, 89.8, 89.3, 89.6, 86.9),
     "apolipoprotein_b": (84, 88, 93, 99, 104),
     "ldl_cholesterol": (96, 99, 110, 119, 128),
-    "hdl_cholesterol": (60, 62, 61, 64, 63),
-    "triglycerides": (88, 80, 95, 84, 78),
-    "total_cholesterol": (174, 177, 190, 199, 207),
+    "hdl_cholesterol": (60, 62, 59, 58, 56),
+    "triglycerides": (88, 80, 95, 84, 71),
+    "total_cholesterol": (174, 177, 188, 194, 198),
     "glucose": (91, 94, 96, 101, 88),
     "hba1c": (5.3, 5.4, 5.4, 5.3, 5.2),
     "hs_crp": (1.1, 0.9, 1.4, 0.6, 0.2),

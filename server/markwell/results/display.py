@@ -1,8 +1,9 @@
 """Formats values and ranges in the member's unit system, at each marker's precision."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from functools import cache
+from typing import Self
 
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.definitions import Biomarker, UnitSystem
@@ -34,21 +35,18 @@ class DisplayScale:
     def round_value(self, value: float) -> float:
         return round(value, self._count_decimals(value, 0.0))
 
-    def format_value(
-        self, value: float, low: float | None = None, high: float | None = None
-    ) -> str:
-        """Format a converted `value`, with extra decimals if rounding would mislead.
-
-        At precision 0, 99.6 below a `low` of 100 is "99.6" and 0.2 is "0.2", not "100" and "0".
-        """
-        if self.biomarker is None:
-            return strip_trailing_zeros(f"{value:,.{self.precision}f}")
-        decimals = self._count_decimals(value, 0.0)
+    def fit_precision(self, value: float, low: float | None, high: float | None) -> Self:
+        """Add decimals if `value` would round onto a bound that it is outside: 99.4 above 99."""
         if low is not None and value < low:
-            decimals = max(decimals, self._count_decimals(value, low))
+            return replace(self, precision=self._count_decimals(value, low))
         if high is not None and value > high:
-            decimals = max(decimals, self._count_decimals(value, high))
-        return f"{value:,.{decimals}f}"
+            return replace(self, precision=self._count_decimals(value, high))
+        return self
+
+    def format_value(self, value: float) -> str:
+        """Format a converted `value`. One that would round to zero gets extra decimals."""
+        number = f"{value:,.{self._count_decimals(value, 0.0)}f}"
+        return number if self.biomarker else strip_trailing_zeros(number)
 
     def format_range(
         self,
@@ -69,7 +67,7 @@ class DisplayScale:
 
     def _count_decimals(self, value: float, limit: float) -> int:
         """Return the fewest decimals, from `precision`, at which `value` differs from `limit`."""
-        if value == limit:
+        if value == limit or abs(value - limit) > 1:
             return self.precision
         for decimals in range(self.precision, self.precision + _MAX_EXTRA_DECIMALS):
             if round(value, decimals) != round(limit, decimals):

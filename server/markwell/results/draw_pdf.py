@@ -5,6 +5,7 @@ from datetime import date
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Spacer
 
+from markwell.biomarkers.catalogue import get_biomarker
 from markwell.results import pdf_layout as layout
 from markwell.results.display import format_date
 from markwell.results.flags import Flag
@@ -66,7 +67,7 @@ def _build_row(item: ResultItem) -> list[Flowable]:
         notes.append("Unit not recognised")
     range_mark = " *" if _has_catalogue_range(item) else ""
     return [
-        build_text(item.name),
+        build_text(get_biomarker(item.marker_code).name if item.marker_code else item.name),
         build_text(item.value_text, get_flag_style(item)),
         build_text(item.unit, layout.MUTED),
         build_text(f"{item.range_text or ''}{range_mark}", layout.MUTED),

@@ -1,6 +1,7 @@
 """Builds and reads the stored responses for each draw date."""
 
 from datetime import date
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, insert, select
@@ -9,13 +10,13 @@ from markwell.database import db
 from markwell.errors import NotFoundError
 from markwell.results.flags import Flag
 from markwell.results.members import Member
-from markwell.results.models import Draw, LabReport, ReportSource
+from markwell.results.models import Draw, LabReport, ReportSource, Result
 from markwell.results.presentation import group_by_section, is_out_of_range, present_result
 from markwell.results.records import (
-    ResultRecord,
     find_previous_record,
     group_by_marker,
     list_current_records,
+    list_last_records_before,
 )
 from markwell.results.schemas import (
     DrawDetail,
@@ -59,14 +60,15 @@ def get_draw(user_id: UUID, collected_on: date) -> DrawDetail:
 
 def rebuild_draws(member: Member, since: date) -> None:
     """Rebuild every draw from `since` on, because a change also affects the later comparisons."""
-    records = list_current_records(member.user_id)
-    histories = group_by_marker(records)
+    records = list_current_records(member.user_id, Result.collected_on >= since)
+    histories = group_by_marker([*list_last_records_before(member.user_id, since), *records])
     reports = db.session.scalars(
         select(LabReport).where(LabReport.user_id == member.user_id).order_by(LabReport.created_at)
     ).all()
 
     rows = []
-    for collected_on, draw_records in _group_by_date(records, since).items():
+    for collected_on, group in groupby(records, key=lambda record: record.collected_on):
+        draw_records = list(group)
         items = [
             present_result(
                 record,
@@ -94,14 +96,6 @@ def rebuild_draws(member: Member, since: date) -> None:
     )
     if rows:
         db.session.execute(insert(Draw), rows)
-
-
-def _group_by_date(records: list[ResultRecord], since: date) -> dict[date, list[ResultRecord]]:
-    groups: dict[date, list[ResultRecord]] = {}
-    for record in records:
-        if record.collected_on >= since:
-            groups.setdefault(record.collected_on, []).append(record)
-    return groups
 
 
 def _summarize_draw(

@@ -41,6 +41,7 @@ def present_result(
     scale = _get_scale(record, unit_system)
     value = scale.convert_optional(record.reported_value if record.value is None else record.value)
     low, high = scale.convert_optional(record.ref_low), scale.convert_optional(record.ref_high)
+    fitted = scale if value is None else scale.fit_precision(value, low, high)
     return ResultItem(
         id=record.id,
         marker_code=record.marker_code,
@@ -48,12 +49,12 @@ def present_result(
         collected_on=record.collected_on,
         value=value,
         comparator=record.comparator,
-        value_text=_format_value_text(record, scale, value, low, high),
+        value_text=_format_value_text(record, value, fitted),
         unit="" if value is None else scale.unit_label,
         ref_low=low,
         ref_high=high,
-        precision=scale.precision if scale.biomarker else None,
-        range_text=scale.format_range(
+        precision=fitted.precision if scale.biomarker else None,
+        range_text=fitted.format_range(
             low,
             high,
             is_low_inclusive=record.is_low_inclusive,
@@ -131,16 +132,10 @@ def _get_scale(record: ResultRecord, unit_system: LabUnitSystem) -> DisplayScale
     return get_marker_scale(record.marker_code, unit_system)
 
 
-def _format_value_text(
-    record: ResultRecord,
-    scale: DisplayScale,
-    value: float | None,
-    low: float | None,
-    high: float | None,
-) -> str:
+def _format_value_text(record: ResultRecord, value: float | None, scale: DisplayScale) -> str:
     if value is None:
         return record.text_value or ""
-    number = scale.format_value(value, low, high)
+    number = scale.format_value(value)
     if record.comparator is None:
         return number
     # A detection limit is not a measurement, so padding it would imply a false precision.

@@ -6,6 +6,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from markwell.database import db
 from markwell.results.flags import Flag
@@ -48,10 +49,11 @@ class ResultRecord(NamedTuple):
 
 RECORD_COLUMNS = [Result.__table__.c[field] for field in ResultRecord._fields]
 
+_ORDER_COLUMNS = (Result.collected_on, Result.collected_at, Result.name, Result.id)
 _MEMBER_RECORDS = (
     select(*RECORD_COLUMNS)
     .where(Result.user_id == bindparam("user_id"))
-    .order_by(Result.collected_on, Result.collected_at.nulls_first(), Result.name, Result.id)
+    .order_by(*(column.nulls_first() for column in _ORDER_COLUMNS))
 )
 _CURRENT_RECORDS = _MEMBER_RECORDS.where(IS_CURRENT_RESULT)
 # Built once, because constructing a statement costs about as much as running this one.
@@ -66,6 +68,18 @@ def list_current_records(user_id: UUID, *conditions: ColumnElement[bool]) -> lis
 def list_marker_records(user_id: UUID, marker_code: str) -> list[ResultRecord]:
     """Return the member's current results for one marker, oldest first."""
     return _fetch_records(_MARKER_RECORDS, user_id=user_id, marker_code=marker_code)
+
+
+def list_last_records_before(user_id: UUID, before: date) -> list[ResultRecord]:
+    """Return each marker's newest converted result from a draw earlier than `before`."""
+    last_ids = (
+        select(Result.id)
+        .where(Result.user_id == user_id, IS_CURRENT_RESULT)
+        .where(Result.collected_on < before, Result.value.is_not(None))
+        .ext(distinct_on(Result.marker_code))
+        .order_by(Result.marker_code, *(column.desc().nulls_last() for column in _ORDER_COLUMNS))
+    )
+    return _fetch_records(select(*RECORD_COLUMNS).where(Result.id.in_(last_ids)))
 
 
 def list_records_by_id(user_id: UUID, result_ids: Collection[UUID]) -> list[ResultRecord]:

@@ -90,9 +90,11 @@ def list_marker_histories() -> MarkerHistoryList:
 @blueprint.get("/markers/<marker_code>")
 @blueprint.auth_required(member_auth)
 @blueprint.output(MarkerHistory)
-def get_marker_history(marker_code: str) -> MarkerHistory:
+def get_marker_history(marker_code: str) -> Response:
     """Get one marker's results, personal range and explanation."""
-    return history.get_marker_history(get_principal().user_id, marker_code, _get_unit_system())
+    body = history.get_marker_history(get_principal().user_id, marker_code, _get_unit_system())
+    # Skips APIFlask's intermediate dictionary on the most frequent read.
+    return Response(body.model_dump_json(), mimetype="application/json")
 
 
 @blueprint.get("/urgent")

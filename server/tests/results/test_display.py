@@ -14,7 +14,9 @@ def test_si_scale_converts_the_value_and_names_its_unit():
 
 
 def test_value_just_outside_the_range_is_not_rounded_onto_the_bound():
-    assert get_marker_scale("glucose", "us").format_value(99.4, 70, 99) == "99.4"
+    scale = get_marker_scale("glucose", "us").fit_precision(99.4, 70, 99)
+
+    assert (scale.format_value(99.4), scale.format_range(70, 99)) == ("99.4", "70.0–99.0")
 
 
 def test_small_value_is_not_rounded_to_zero():

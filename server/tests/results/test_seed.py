@@ -10,7 +10,7 @@ def test_history_ends_with_low_ferritin_and_high_lipids(app, member):
     assert {result["markerCode"]: result["flag"] for result in flagged} == {
         "apolipoprotein_b": "high",
         "ldl_cholesterol": "high",
-        "total_cholesterol": "high",
+        "non_hdl_cholesterol": "high",
         "ferritin": "low",
     }
 
