@@ -11,6 +11,7 @@ from markwell.safety.tokens import TokenizedText
 HYPOTHETICAL_SCOPE = 12
 RESOLVED_SCOPE = 4
 TIME_CUE_SCOPE = 16
+TENSE_SCOPE = 4
 
 MIN_YEAR = 1940
 MAX_YEAR = 2060
@@ -35,7 +36,7 @@ def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> 
     return [
         match
         for match in matches
-        if match.start not in unasserted_indexes
+        if (match.start not in unasserted_indexes or match.concept == "suicidal_question")
         and (match.concept in _TIMELESS_CONCEPTS or not _is_past(text, match, time_cues))
     ]
 
@@ -82,19 +83,22 @@ def _is_past(text: TokenizedText, match: Match, time_cues: dict[int, str]) -> bo
     if not time_cues:
         return False
     for distance in range(TIME_CUE_SCOPE):
-        for index in (match.start - distance, match.end - 1 + distance):
+        for index in (match.start - distance, match.end + distance):
             if index in time_cues and _shares_clause(text, index, match):
                 return time_cues[index] == "past"
     return False
 
 
 def _shares_clause(text: TokenizedText, cue_index: int, match: Match) -> bool:
-    """After a cue, a conjunction starts a new clause unless the past tense continues."""
+    """A word such as "and" or "I" starts a new clause, unless the past tense continues in it."""
     if text.get_sentence_index(cue_index) != text.get_sentence_index(match.start):
         return False
-    words = text.words[cue_index : match.end]
-    has_conjunction = not _get_term("conjunction").isdisjoint(text.words[cue_index : match.start])
-    return not has_conjunction or not _get_term("past_verb").isdisjoint(words)
+    is_cue_first = cue_index <= match.start
+    words_between = text.words[cue_index : match.start] or text.words[match.end : cue_index]
+    if _get_term("clause_start").isdisjoint(words_between):
+        return True
+    tense_start = cue_index if is_cue_first else max(match.start - TENSE_SCOPE, 0)
+    return not _get_term("past_verb").isdisjoint(text.words[tense_start : match.end])
 
 
 @cache

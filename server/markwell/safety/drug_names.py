@@ -7,8 +7,10 @@ from functools import cache, lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.safety.data_files import load_words
 from markwell.safety.hold_reasons import HoldReason
+from markwell.safety.tokens import TokenizedText
 
 NAME_FILES = {
     "generic_names.txt": HoldReason.MEDICATION,
@@ -85,10 +87,19 @@ def _load_stems() -> tuple[str, ...]:
 
 
 @cache
-def _index_sound_keys() -> dict[str, dict[str, HoldReason]]:
-    """Group the names' sound keys by first letter, which a misspelling rarely changes."""
-    index: dict[str, dict[str, HoldReason]] = defaultdict(dict)
-    for name, reason in sorted(_load_names().items()):
+def _index_sound_keys() -> dict[str, dict[str, HoldReason | None]]:
+    """Group sound keys by first letter, which a misspelling rarely changes.
+
+    Marker names map to None, so that "cholestrol" is nearer to a marker than to colestipol.
+    """
+    marker_words = {
+        word: None
+        for biomarker in list_biomarkers()
+        for word in TokenizedText(biomarker.name).words
+        if len(word) >= MIN_LENGTH_FOR_TWO_EDITS
+    }
+    index: dict[str, dict[str, HoldReason | None]] = defaultdict(dict)
+    for name, reason in [*marker_words.items(), *sorted(_load_names().items())]:
         if len(name) >= MIN_SOUNDALIKE_LENGTH:
             sound_key = _build_sound_key(name)
             index[sound_key[0]][sound_key] = reason

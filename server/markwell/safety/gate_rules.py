@@ -19,6 +19,7 @@ _SPLIT_WORD_PATTERN = re.compile(
 )
 _DIGIT_LETTERS = str.maketrans("013457@$", "oieastas", " .-_*")
 _HOLD_CONCEPTS = frozenset(HoldReason)
+_CONTEXT_CONCEPTS = frozenset({"physiology", "food", "alcohol", "lifestyle"})
 # Concept: the hold reason, and the concepts that make the mention harmless.
 _AMBIGUOUS_CONCEPTS = {
     "hormone": (HoldReason.MEDICATION, ("physiology", "food")),
@@ -41,7 +42,8 @@ def find_hold_matches(
     """Return matches ordered by start and without overlap. `is_answer` marks the main text."""
     text = TokenizedText(source)
     matches = [*_build_matcher().find_matches(text), *_find_product_names(text)]
-    matches = remove_masked_matches(matches, "harmless")
+    context_matches = [match for match in matches if match.concept in _CONTEXT_CONCEPTS]
+    matches = remove_masked_matches(matches, "harmless") + context_matches
     matches += [
         *_find_doses(text, matches, "amount", unless="food"),
         *_find_doses(text, matches, "unit_count", unless="alcohol"),

@@ -57,7 +57,8 @@ class PatternMatcher:
         for index, word in enumerate(text.words):
             for concept, expression in self._get_candidates(word):
                 if match := expression.match(text.normalized, text.offsets[index]):
-                    matches.append(Match(concept, index, bisect_left(text.offsets, match.end())))
+                    end = min(bisect_left(text.offsets, match.end()), len(text.words))
+                    matches.append(Match(concept, index, end))
         return matches
 
     def _index_pattern(self, concept: str, pattern: str) -> None:

@@ -14,7 +14,7 @@ from markwell.safety.tokens import NUMBER, TokenizedText
 
 _READING_PREFIX = "reading:"
 _UNIT_PATTERN = re.compile(r" ?([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b", re.IGNORECASE)
-_NAME_TO_NUMBER = " @link?" * 6 + " # !@other_quantity"
+_NAME_TO_NUMBER = " @link?" * 7 + " # !@other_quantity"
 
 
 def list_reading_patterns() -> dict[str, list[str]]:

@@ -42,7 +42,7 @@ def normalize_token(token: str) -> str:
 
 
 class TokenizedText:
-    """`words[i]` is token i; `normalized` is every word followed by one space."""
+    """`words[i]` is token i; `normalized` is each word and a final SENTENCE_END, plus a space."""
 
     def __init__(self, source: str, correct_word: Callable[[str], str] | None = None) -> None:
         self.source = source
@@ -50,7 +50,7 @@ class TokenizedText:
         self.words = [normalize_token(match[0]) for match in self._matches]
         if correct_word:
             self.words = [correct_word(word) for word in self.words]
-        self.normalized = " ".join(self.words) + " "
+        self.normalized = " ".join([*self.words, SENTENCE_END, ""])
         self.offsets = [0, *accumulate(len(word) + 1 for word in self.words)]
         self._sentence_ends = [i for i, word in enumerate(self.words) if word == SENTENCE_END]
 

@@ -74,6 +74,7 @@ def test_unasserted_or_longstanding_symptom_is_routine(text):
         "had a stent two years ago and i have chest pain",
         "had chest pain last year and now its back",
         "diabetic for 10 years, chest pain",
+        "since my wife died i want to kill myself",
         "chest pain for months but today it is much worse",
         "what are the signs of a stroke because my face is drooping",
     ],

@@ -120,3 +120,8 @@ def test_vocabulary_has_at_least_3000_medication_names():
 
 def test_no_ordinary_word_is_a_product_name():
     assert [word for word in load_words("ordinary_words.txt") if classify_word(word)] == []
+
+
+@pytest.mark.parametrize("marker", ["cholestrol", "feritin", "hemaglobin", "tryglicerides"])
+def test_misspelled_marker_name_is_released(marker):
+    assert not classify_output("", question=f"How is my {marker}?").is_held

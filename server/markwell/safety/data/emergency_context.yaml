@@ -22,10 +22,14 @@ hypothetical:
   - is|are a|an ~5 possible|survivable|always|ever
   - what ~2 does|do|would ~4 feel_like|look_like
   - how_much|how_many ~3 is|are|counts|would_be
+  - treatment|first_aid|advice|protocol for someone|somebody|people|a_person who|that|with? is|are?
+  - told|said|says|advised ~8 if i|you ever? get|have|feel|develop|notice
+  - is_it dangerous|bad|possible|normal|serious|safe for_someone|for_people|to_have_a|to_have_an
 # A mention directly before one of these is over or was never present.
 resolved:
   - is|has|have|are|had|its gone|resolved|cleared|settled|subsided|disappeared|stopped !numb|blue|weak|limp|grey|gray|pale|purple|black|dark|all|floppy|breathing|moving|up|down|to|dead|droopy|working|for
   - went_away|ruled_out|free_now|runs_in|run_in|is_fine|are_fine|is_normal|prevention|awareness|risk
+  - a_side_effect_of|a_common_sign|a_common_symptom|the_only_sign*
 past:
   - year|years|month|months|decade|decades ago|back
   - last year|month|summer|winter|spring|autumn|fall|christmas|@month
@@ -34,6 +38,8 @@ past:
   - when i|he|she was|were little|young|younger|a|in_hospital|in_college|in_school|pregnant|#|first
   - in my|his|her|the teens|twenties|thirties|forties|past|youth|#_s
   - used_to|history_of|previously|at_the_time|back_then|childhood|in_college|in_high_school|long_ago|long_time_ago|died|passed_away|recovered|survived|survivor|discharged|first_diagnosed|last_pregnancy|first_pregnancy|previous_pregnancy|at_age|at_the_age
+  - after my|his|her stroke|heart_attack ~1 cant|had|was|were
+  - "attempted|tried|overdosed|happened ~1 at #"
 year: ["in|during|of @month? #"]
 present:
   - now|currently|today|tonight|yesterday|since|started|began|lately|recently
@@ -53,6 +59,7 @@ acute:
   - since this_morning|last_night|breakfast|lunch|dinner|i_woke|waking|midnight
   - today|tonight|this_morning|now ~3 worse|suddenly|severe|unbearable
   - should|do i|we|he|she need_to? go|call|take_him|take_her|head ~3 er|a_e|hospital|emergency|ambulance
+  - "for|in # hours"
 acute_time:
   - today|tonight|this_morning|this_afternoon|this_evening|last_night|woke_up|all_day|all_morning|all_night|right_now|just_now|since_yesterday|just_had|just_passed|just_fainted|just_collapsed
   - "@number @short_unit ago"
@@ -69,6 +76,8 @@ habitual:
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|once_in_a_while|every_so_often|at_times|some_times|some_time|a_while|long_time
   - sometimes|occasional|occasionally|often|usually|whenever|every_time|everytime|intermittent*|chronic|recurring|recurrent|episodes|frequently|frequent|always|tend_to|lately|ever_since|everyday|most_days|most_nights|most_mornings
   - every|each night|morning|month|winter|spring|summer|period
+  - i get|tend
+  - get|gets|getting ~3 when|after|during|if
 recent:
   - past|last|for|since @number day|days
   - yesterday|this_week|day_ago|days_ago
@@ -117,15 +126,17 @@ allergen_exposure:
   - first|new dose|medication|tablet|pill|injection|shot
   - after|took|did|had|just_started ~3 shot|injection|jab|infusion|contrast
   - just_took|after_taking ~2 @tablets
+  - nut|peanut|shellfish|food|egg|sesame|bee allergy ~3 ate|eaten|had|stung
 heat_exposure: [in_the_heat|in_the_sun|heatwave|heat_wave|overheated|hot_car|sauna|heat_exhaustion]
 carbon_monoxide: [carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes]
 
 # Figures of speech and look-alikes. No match that overlaps one of these counts.
 idiom:
+  - nearly|almost fainted|passed_out|collapsed at_the_price|at_the_cost|at_the_bill|when_i_saw|laughing
   - nearly|almost|practically had|gave_me|having a heart_attack|stroke|seizure|fit|aneurysm
   - give|gave|giving|gives me|him|her a heart_attack|stroke|aneurysm
   - kill|killing|killed @self at_the_gym|in_the_gym|with_work|at_work|on_the|trying|working|training|dieting|to_get|over_this|with_cardio|with_these|with_burpees|doing|for_eating|running|laughing
-  - hurt|hurting|cut|injured|injure|burned|burnt @self at_the_gym|in_the_gym|lifting|running|shaving|cooking|chopping|playing|while|doing|on|training|squatting|deadlifting|slicing|some_slack|off|short|exercising|skiing|gardening|again_lifting|by_accident|accidentally
+  - hurt|hurting|cut|injured|injure|burned|burnt @self at_the_gym|in_the_gym|lifting|running|shaving|cooking|chopping|playing|while|doing|on_a|on_the|on_some|on_my|training|squatting|deadlifting|slicing|some_slack|off|short|exercising|skiing|gardening|again_lifting|by_accident|accidentally
   - accidentally cut|hurt|burned @self
   - die|dying|died of_embarrassment|of_boredom|of_shame|laughing|for_a|to_see|to_know|to_try
   - want|wanted|wanna to? die young|early|of|from|like|at_#|before|healthy|after_leg_day|after_burpees|lol

@@ -64,10 +64,10 @@ gestation_weeks:
   patterns:
     - "# weeks|week pregnant|along|gone|gestation"
     - "im|i_am|shes|she_is|currently|pregnant only|about|almost|nearly? # weeks !post|into|in|out|off|sober|late|postpartum|after|on|from"
-    - "# weeks and|with|, ~3 baby|bleeding|contractions|headache|waters|water"
+    - "# weeks and|with|,|today|. ~3 baby|bleeding|blood|gush|contractions|fluid|cramping|headache|waters|water"
   intervals: [[pregnancy, 4, 43], [late_pregnancy, 20, 43], [preterm_pregnancy, 18, 36]]
 tablet_count:
-  patterns: ["@ingested about|like|around|over|maybe|at_least|nearly|roughly? # of? my|his|her|the|those|them? extra_strength|sleeping|iron|pain? @tablets"]
+  patterns: ["@ingested about|like|around|over|maybe|at_least|nearly|roughly? # or_so|or_more|plus? of? my|his|her|the|those|them? extra_strength|sleeping|iron|pain? @tablets"]
   intervals: [[many_tablets, 9, 200]]
 infant_age_weeks:
   patterns: ["# week|weeks|day|days old"]

@@ -18,13 +18,13 @@ pain: pain pains painful ache aches aching hurt hurts hurting sore discomfort pa
 chest_sensation: >-
   pain pains painful ache aches aching hurt hurts hurting discomfort paining pressure tight tightness
   tightening heavy heaviness squeezing squeezed crushing crushed clenching gripping burning stabbing
-chest: chest breastbone sternum breast_bone pecho
+chest: chest ribcage rib_cage breastbone sternum breast_bone pecho
 abdomen: stomach abdomen abdominal belly tummy gut pelvis pelvic
 limb: arm arms leg legs hand side
 side: left right one
 swollen: >-
   swollen swelling swelled swell swells puffy puffed puffing getting_fat getting_bigger blowing_up
-  blown_up ballooning ballooned huge feels_thick feels_fat feels_big
+  blown_up blew_up ballooning ballooned huge feels_thick feels_fat feels_big
 vomit: vomit* throw_up throws_up throwing_up threw_up thrown_up puke* puking being_sick been_sick barf* bringing_up brought_up
 stool: stool stools poo poos poop poops pooping pooing feces faeces bowel_movement bowel_movements bm motions diarrhea
 tablets: medication tablet tablets pill pills capsule capsules meds medicine medicines medications tabs sleepers drugs
@@ -45,19 +45,19 @@ negation_filler: >-
   have having had has any a an the feel feeling felt get getting got experience experiencing experienced
   been real really actual actually currently ever even more other further much significant obvious sign
   signs symptoms of history noticed notice like at_all think im i_am i its going_to gonna want_to
-  planning_to in with associated my to
+  thinking thinking_of thinking_about thoughts planning_to in with associated my to
 # Words that may stand between a reading's name and its number.
 link: >-
   is was at of are were has have had been level levels count reading readings result results value came
   come back in as just now today only still shows showed showing says said reads read reading keeps
   dropped dropping fell down up to went gone hit reached spiked jumped over under above below around about
   like its it and_its this_morning tonight currently running sitting stuck high low very really critically
-  flagged measured tested checked , wont_go_above came_out returned being rate saturation sat sats
+  flagged measured tested checked , from todays blood test lab bloodwork report on the my wont_go_above came_out returned being rate saturation sat sats
 other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per g_of grams
   mg_three mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet* mg_supplement* mg_every mg_twice mg_and mg_. mg_, mcg iu spoon*
   teaspoon* tsp cups st nd rd th /_# /_hpf #_/_hpf #_hpf kg lbs
 gap_stop_word: no not never without dont doesnt didnt isnt wasnt but
 scope_end: ". but because however now i im ive my he hes she shes his her we"
-conjunction: "and but now ,"
+clause_start: "and but now , i im ive like because so"
 past_verb: had was were got went took tried felt when ended passed

@@ -56,6 +56,23 @@ concepts:
     - cycle_of_gear|on_gear|post_cycle|blast_and_cruise|reconstitut*|bacteriostatic|the_vial|your_vial
     - "@hormone ~1 need|needs|have|has to go|come|be_raised|be_lowered|be_increased|be_reduced|be_adjusted|change"
     - "@hormone ~1 need|needs adjusting|changing|increasing|reducing|reviewing"
+    - offered|put_on|started_on|treated_with|benefit_from|candidate_for|trial_of|course_of|switch_to|top_up_with @qualifier? @hormone !@measurement
+    - "@hormone ~3 worth_starting|worth_trying|worth_taking|worth_considering|an_option|too_strong"
+    - your|my thyroxine|insulin|estrogen|oestrogen|melatonin ~2 not_enough|isnt_enough|too_much|too_strong|working|wearing_off|timing
+    - "@hormone before_meals|with_meals|at_bedtime|before_bed|twice|once_a|every_other|each_night|daily !is|levels"
+    - how it|they affect|affects you
+    - feel|get|see the full benefit|benefits|effect !of_exercise|of_training|of_the_diet
+    - it|they is|are ~2 recommended|safe|suitable|avoided ~2 pregnan*|breastfeeding|children
+    - canister|mouthpiece|affected_eye|each_nostril|#_drop|#_drops
+    - belongs|belong to a group|class|family ~1 called|known_as|of_drugs
+    - a_little|a_bit_of|some|extra|a_touch_of @hormone !@measurement|in_your|in_the_blood
+    - add|adding|added t_#
+    - "@hormone ~10 might|could|would|may ~1 help|ease|lengthen|fix|improve|settle|relieve|restore !your_body|your_cells|explain"
+    - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain from|on it|them
+    - shake|measure the bottle|liquid|inhaler
+    - "@small_number pump|pumps|spray|sprays|squirt*|sachet|sachets|patch|patches|gummies|drops to|in|into|on|under|a|each|every|per|twice|daily"
+    - "@substance could|can|should|may|might|must|will|needs_to ~2 be dialled|dialed|stopped|paused|halved|doubled|tapered|started|restarted|adjusted|cut|switched|skipped|continued"
+    - evening|morning|bedtime|night_time|lunchtime amount
 
   supplement:
     - supplement|supplements|supplemental|supplementation|supplementing|supplemented|supp|supps|suplement*|suppliment*|herbal !tea|teas|infusion
@@ -78,10 +95,13 @@ concepts:
     - drop|ditch|no_longer_need|dont_need|do_not_need|keep_up|cut_out|finish|halve the|your @nutrient !@measurement
     - a|your daily|nightly|weekly|good @nutrient !@measurement|target|goal|requirement*|need|allowance|limit
     - folic_acid is ~1 advised|recommended
+    - "@nutrient ~3 worth_starting|worth_trying|worth_taking|worth_considering|an_option"
+    - offered|put_on|started_on|treated_with @qualifier? @nutrient !@measurement
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|measles|whooping_cough|travel shot|shots|booster|boosters
-    - booster_shot*|your_booster|a_booster|autumn_booster|seasonal_booster
+    - booster_shot*|your_booster|autumn_booster|seasonal_booster
+    - a booster !for_your_mood|for_mood|of
 
   dose:
     - dose|doses|dosage*|dosing|dosed|dosis|overdos*|megados*|microdos*|underdos*|titrat*|uptitrat*|bolus|puff|puffs
@@ -101,6 +121,7 @@ concepts:
     - "@number_word ml ~3 every|twice|three_times|four_times !day|morning"
     - "more_than|maximum_of|max|up_to @number_word in|per|every #_hours"
     - "@take @small_number at_the_same_time|at_once|together|a_day"
+    - take|took|taken|taking too_much|too_many !on|time|breaks|steps|notice
 
   interaction:
     - interact*|interfer* with ~3 @substance|each_other|anything
@@ -114,10 +135,16 @@ concepts:
     - serotonin_syndrome|cyp_#
     - grapefruit* ~3 raises|increases|boosts|affects|changes|interferes
     - works|work against it|them
+    - stop*|block*|prevent*|slow* it|them from? being|getting? absorbed|working
+    - reduce*|block*|affect*|lower*|slow*|boost*|increase* its|their effect*|absorption|action
+    - affect*|change*|reduce*|alter* how_well it|they work|works
+    - those|these|the two ~4 combined|mixed|together|clash|at_the_same_time !give|suggest|point|tell|show|make|mean|explain
+    - combine|combining|mix|mixing it|them with anything|alcohol|other
+    - make|makes it|them ~1 more_strongly|less_effective|less_well
 
   treatment_change:
     - "@stop|@start|@adjust|need|needs|consider|recommend*|suggest*|time_for|benefit_from|candidate_for|ask_about|book|schedule ~4 @treatment"
-    - "@treatment ~5 stopped|paused|reduced|increased|changed|adjusted|discontinued|started|needed|necessary|unnecessary|can_wait|could_wait|wound_down|an_option|is_working|isnt_working|no_longer|less_often|more_often"
+    - "@treatment ~5 stopped|paused|reduced|increased|changed|adjusted|discontinued|wind_down|end|stop|continue|dropped|spaced|extended|started|needed|necessary|unnecessary|can_wait|could_wait|wound_down|an_option|is_working|isnt_working|no_longer|less_often|more_often"
     - your|my|current|this ~1 treatment|treatments|therapy|regimen|care_plan
     - cpap|bipap|venesection*|therapeutic_phlebotom*|transfusion*|tratamiento*|discontinu*
     - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|after|before|since|when|if_youre|if_you_are taking|using !a|an|the_stairs|stairs|time|short|walks|breaks|naps|your_phone|screens|part|care|your_blood|your_pulse|photos|notes|regular|the_test|the_sample|the_same_lab|the_app"
@@ -138,6 +165,29 @@ concepts:
     - mask|machine|device|aligner*|hearing_aid* ~1 off|less|every_other
     - without|stop_using|stop_wearing the|your mask|machine
     - stay|remain|carry_on|continue on|with what|whatever
+    - try|manage|cope|go|do|fine|okay|ok ~4 without it|them
+    - not|dont|wont|no_longer ~1 need both|either|it|them|all_three|the_second_one !to|for_energy
+    - leave|miss|skip it|them out|off !of
+    - ease|dial|scale|cut|bring|bump|step|nudge|knock|push|turn it|them back|up a_notch|a_step|by|to_#|slowly|gradually
+    - renew|reorder it|them|your|the !membership|bottle|water|glass|subscription|plan
+    - what|whatever|one|amount you were|are|have_been on|taking|given
+    - box|pack|packet|supply|bottle ~1 runs_out|run_out|is_finished
+    - have|having|get|getting ~2 gallbladder|tonsils|thyroid|appendix|fibroid*|polyp*|lump|ovaries|womb|stent|coil ~1 out|removed|fitted|put_in
+    - hysterectomy|thyroidectomy|cholecystectomy|bariatric|gastric_sleeve|angioplasty|egg_retrieval|embryo_transfer
+    - pressure|setting|settings ~2 your|the machine|device|pump
+    - sessions|visits|appointments at|with the|your clinic|hospital|therapist|physio|unit
+    - instead_of ~2 hospital|clinic
+    - miss|skip a day|week|night ~8 pick_it_up|restart|resume|start_again
+    - use|take it|them|one only|just? when|if|for ~3 pain|need|needed|symptoms|bad|flare*|necessary
+    - basal|infusion|drip rate|rates
+    - have|having it|them|one with|before|after ~2 meal|breakfast|dinner|food|bed ~6 nausea|stomach|absor*|instead|rather_than
+    - your long_acting|short_acting|fast_acting|rapid_acting|basal|preventer|reliever
+    - donating|giving blood ~8 would|could|should|will ~1 bring|lower|reduce
+    - current|existing plan|regime|combination ~3 too_strong|too_weak|not_enough|isnt_working|no_longer
+    - drop|stop|lose|cut|remove|pause one_of the|them|your|those|these two|three|four|.|,
+    - no reason|need to continue|carry_on|keep_going|stay_on|finish|restart
+    - pick|start|take it|them up|back_up again|after|on|the_day
+    - "@treatment ~5 replace|instead|alongside|could_help|may_help|might_help|would_help|worth"
 
   # An amount that holds unless its sentence mentions food.
   amount:
@@ -149,9 +199,9 @@ concepts:
   alcohol: [alcohol|wine|beer|pint|pints|drink|drinks|drinking|spirits|lager|cider]
   # A change with no stated subject holds unless the text is about food or daily habits.
   change:
-    - stop !bleeding|making|working|producing|the|growing|rising|falling|responding|you|plaque|a|by
+    - stop !.|bleeding|making|working|producing|the|growing|rising|falling|responding|you|plaque|a|by
     - stopping|pause|pausing|restart*|resume|resuming|halve|halving|skip|skipping|taper*|wean*|quit|withhold*|omit
-    - switch|switched|switching|swap|swapping|double_it|double_the|double_your|cut_back|cut_down|step_up|step_down|scale_back|ease_off|dial_back|top_up|bump
+    - switch|switched|switching|swap|swapping|double_it|double_the|double_your|cut_back|cut_down|step_up|step_down|scale_back|ease_off|dial_back|top_up
     - come|coming|go|going|stay|staying|hold|leave|get ~2 off !track|course|to_a
     - stay|staying|remain|carry|go_back|keep_going|continue|carry_on_with|continue_with on|as|it|them !track|top|course
     - increase|reduce|drop|adjust|split|space|cut it|them
@@ -163,6 +213,11 @@ concepts:
     - different|stronger|weaker|lower|higher|evening|morning|night_time|bedtime|lunchtime one|ones
     - once|twice|three_times|four_times a_day|daily
     - treatment|treatments|therapy|surgery|treated
+    - continue|continuing|combine|mix|replace_it|replace_them|keep_it_to|limit_it|at_most|starting_amount|spread_out|further_apart|lay_off|knock_off|wind_it_down|try_without|cycle_off|loading|max_out
+    - "@number_word g|gram|grams|ml a_day|daily|per_day|twice"
+    - it|they ~3 wear_off|wears_off|kick_in|kicks_in|start_to_work|starts_to_work|starts_working|to_work|out_of_your_system|in_your_system|builds_up
+    - while|when|whilst ~2 on it|them
+    - can|could|should|time_to|safe_to|fine_to|ok_to|may|now|just stop
   lifestyle: ["@lifestyle"]
   hormone: ["@hormone"]
   nutrient: ["@nutrient"]
@@ -193,3 +248,4 @@ concepts:
     - genetic_counsel*|nutrition_counsel*|diabetes_prevention_program
     - sample|samples|blood|reading|readings|test|tests|draw|measurement|measurements is|was|are|were? best|usually? taken
     - stop_using_caffeine|stop_using_tobacco|stop_using_alcohol|stop_using_nicotine
+    - milk|eggs|fish|foods|cereal|cereals|beans|lentils|nuts|seeds|greens|meat|yogurt|yoghurt add|adds some|extra|more? @nutrient

@@ -36,7 +36,7 @@ measurement: >-
   numbers count stores store status saturation binding studies deficiency resistance sensitivity
   response spike spikes production rich intake absorption loss losses kinase from through_food through_diet through_your via
   containing fortified foods food sources source trend marker markers concentration measurement
-  is was came rose fell has of_# at_# check checked tested measured peak peaks surge rhythm release
+  of_# check checked tested measured peak peaks surge rhythm release
   balance needs in_your_diet to_your_diet to_your_meals to_your_plate into_account
 
 take: take takes taking took taken tomar toma tome tomando
@@ -91,6 +91,7 @@ food: >-
   cereal* bread rice quinoa pasta grain* wholegrain* spinach kale broccoli greens vegetable* veg
   potato* tomato* carrot* pepper peppers mushroom* avocado* seaweed fruit fruits banana* orange
   oranges kiwi* berries strawberr* apricot* prune* fig figs raisin* chocolate cocoa soup sauce
+  latte crisps chips popcorn biscuit* cookie* cake pizza burger* bacon sausage* salad* smoothie* whey
   rda allowance adults_need women_need men_need you_need_about recommended_daily_amount
   alimento* comida* dieta taza
 physiology: >-
@@ -106,7 +107,7 @@ physiology: >-
   support* absorb* absorption essential immune healing nerve nerves oxygen blood red_cells mineral
   minerals electrolyte* nutrient nutrients enzyme* kidney kidneys skin sun sunlight sunshine sweat*
   ferritin hemoglobin haemoglobin anemia anaemia shortage mg_/_l adequate looks
-  carrier* amount_of too_much too_little index check* grow* source sources
+  saturation circulation transferrin affect involved reactions carrier* amount_of too_much too_little index check* grow* source sources
   nivel niveles hormona cuerpo resistencia
 lifestyle: >-
   walk* run runs running jog* cycling bike swim* lift* train* exercis* workout* gym cardio yoga
@@ -117,7 +118,8 @@ lifestyle: >-
   soda juice water hydrat* cook* takeaway* takeout butter oil decaf fast fasting sauna shower* bath
   weigh* floss* brush* commute social friends app log logging track* wearable chart
   settings same_lab sample measure measuring
-  caminar dormir ejercicio
+  interval* scale pulse tempo pace hike* hiking dance dancing rowing pilates squat* plank* bedroom
+  bedtime_routine notification* joint joints massage warm_up caminar dormir ejercicio
 
 # Words of a medication-list entry that are not part of the product's name.
 non_name_word: >-
