@@ -32,8 +32,7 @@ def step_review(member, clinician, run_jobs):
 
 
 def get_last_message(member, conversation_id):
-    messages = member.get(f"/conversations/{conversation_id}/messages").json["messages"]
-    return max(messages, key=lambda message: message["createdAt"])
+    return member.get(f"/advisor/conversations/{conversation_id}/messages").json["items"][0]
 
 
 def close_follow_up(clinician, review, reply):
