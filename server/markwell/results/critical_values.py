@@ -20,9 +20,13 @@ from markwell.results.records import ResultRecord, list_current_records, list_re
 from markwell.results.schemas import UrgentResults
 from markwell.reviews.models import Review, ReviewDecision, ReviewItemType
 from markwell.reviews.service import open_urgent_alert
-from markwell.safety.emergency_kinds import CRITICAL_VALUE_MESSAGE
 
 MAX_URGENT_IMPORT_AGE = timedelta(days=30)
+URGENT_RESULT_MESSAGE = (
+    "A result at this level can be dangerous, even if you feel well. Call your doctor's urgent "
+    "line or go to the nearest emergency department now. If you feel unwell, call 911 (999 in the "
+    "UK, 112 in Europe)."
+)
 
 IS_UNACKNOWLEDGED = Result.is_urgent & Result.acknowledged_at.is_(None)
 
@@ -54,7 +58,7 @@ def present_urgent_results(
     records: Iterable[ResultRecord], unit_system: LabUnitSystem
 ) -> UrgentResults:
     items = [present_result(record, unit_system) for record in records]
-    return UrgentResults(message=CRITICAL_VALUE_MESSAGE, items=items)
+    return UrgentResults(message=URGENT_RESULT_MESSAGE, items=items)
 
 
 def acknowledge_result(user_id: UUID, result_id: UUID) -> None:

@@ -5,11 +5,10 @@ from sqlalchemy import select, update
 
 from markwell.database import db
 from markwell.notifications.models import Notification, NotificationKind
-from markwell.results.critical_values import list_blocked_draw_dates
+from markwell.results.critical_values import URGENT_RESULT_MESSAGE, list_blocked_draw_dates
 from markwell.results.models import ReportSource
 from markwell.results.observations import ResultStatus
 from markwell.reviews.models import Review, ReviewDecision, ReviewItemType
-from markwell.safety.emergency_kinds import CRITICAL_VALUE_MESSAGE
 from tests.results.reports import (
     MARCH,
     build_observation,
@@ -41,7 +40,7 @@ def test_critical_value_gives_the_fixed_urgent_message(member):
 
     urgent = member.get("/results/urgent").json
 
-    assert (urgent["message"], urgent["items"][0]["valueText"]) == (CRITICAL_VALUE_MESSAGE, "6.4")
+    assert (urgent["message"], urgent["items"][0]["valueText"]) == (URGENT_RESULT_MESSAGE, "6.4")
 
 
 def test_lapsed_member_gets_the_urgent_message(create_user):

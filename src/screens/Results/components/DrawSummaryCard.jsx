@@ -7,14 +7,18 @@ import { joinDetails } from '../resultText';
 import { DrawBadge } from './DrawBadge';
 import { DrawPdfButton } from './DrawPdfButton';
 
+function countUnflagged({ resultCount, inRangeCount, outOfRangeCount }) {
+  return resultCount - inRangeCount - outOfRangeCount;
+}
+
 function FlagShareBar({ draw }) {
   const { tw } = useTheme();
-  const { resultCount, inRangeCount, outOfRangeCount, criticalCount } = draw;
+  const { inRangeCount, outOfRangeCount, criticalCount } = draw;
   const countsByColor = {
     rangeInside: inRangeCount,
     highlight: outOfRangeCount - criticalCount,
     dangerAction: criticalCount,
-    border: resultCount - inRangeCount - outOfRangeCount,
+    border: countUnflagged(draw),
   };
   return (
     <View aria-hidden style={tw`h-2.5 flex-row gap-0.5`}>
@@ -38,8 +42,10 @@ export function DrawSummaryCard({ draw, onPress }) {
     draw.title,
     draw.isImported && t('draw.imported'),
   );
-  const improvedText =
-    draw.improvedCount > 0 && t('draw.improved', { count: draw.improvedCount });
+  const countTexts = Object.entries({
+    improved: draw.improvedCount,
+    unflagged: countUnflagged(draw),
+  }).map(([key, count]) => count > 0 && t(`draw.${key}`, { count }));
 
   return (
     <Card {...(onPress && { onPress })} style={tw`gap-3`}>
@@ -63,7 +69,7 @@ export function DrawSummaryCard({ draw, onPress }) {
               resultCount: draw.resultCount,
             })}
           </Text>
-          {` ${joinDetails(t('draw.inRange'), improvedText)}`}
+          {` ${joinDetails(t('draw.inRange'), ...countTexts)}`}
         </Text>
         {!onPress && <DrawPdfButton draw={draw} />}
       </View>

@@ -3,7 +3,7 @@ import { Card, Divider, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 
 /** The keys of the notes that say where the result and its range came from. */
-function listNoteKeys(result, { reportedText }) {
+function listNoteKeys(result, { reportedText, personalRange }) {
   const isUnflagged =
     result.flag === null && result.value !== null && !result.hasUnknownUnit;
   return Object.entries({
@@ -14,6 +14,7 @@ function listNoteKeys(result, { reportedText }) {
     catalogueRange: result.isCatalogueRange && result.rangeText !== null,
     noRange: isUnflagged && result.rangeText === null,
     undecidedFlag: isUnflagged && result.rangeText !== null,
+    personalRange: personalRange !== null,
     disclaimer: true,
   })
     .filter(([, applies]) => applies)
@@ -32,7 +33,10 @@ export function ExplanationCard({ history }) {
     .filter(Boolean)
     .join(' ');
   const notes = listNoteKeys(latest, history).map(key =>
-    t(key, { measurement: history.reportedText }),
+    t(key, {
+      measurement: history.reportedText,
+      resultCount: history.personalRange?.basedOnCount,
+    }),
   );
 
   return (

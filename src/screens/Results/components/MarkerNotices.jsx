@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useListUrgentResultsQuery } from '../../../api/results';
 import { Notice } from '../../../components';
-import { formatDate } from '../../../utils/dates';
+import { formatShortDate } from '../../../utils/dates';
 import { UrgentMessage } from './UrgentMessage';
 
 function CriticalNotice({ result, isLatest }) {
@@ -16,7 +16,9 @@ function CriticalNotice({ result, isLatest }) {
   return (
     <Notice
       tone="danger"
-      title={t('urgent.datedTitle', { date: formatDate(result.collectedOn) })}
+      title={t('urgent.datedTitle', {
+        date: formatShortDate(result.collectedOn),
+      })}
       message={
         isCurrent ? t('urgent.currentMessage') : t('urgent.datedMessage')
       }

@@ -19,22 +19,23 @@ export function SectionCardList({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <FlatList
-      data={sections}
-      keyExtractor={section => section.code}
-      renderItem={({ item: section }) => (
-        <View style={tw`gap-2`}>
-          <SectionHeader variant="overline" title={section.name} />
-          <ListCard>{renderRows(section)}</ListCard>
-        </View>
-      )}
-      initialNumToRender={INITIAL_SECTION_COUNT}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={tw`-mx-4`}
-      contentContainerStyle={tw`gap-3 px-4 pb-8`}
-      {...listProps}
-    />
+    <View style={tw`-mx-4 flex-1`}>
+      <FlatList
+        data={sections}
+        keyExtractor={section => section.code}
+        renderItem={({ item: section }) => (
+          <View style={tw`gap-2`}>
+            <SectionHeader variant="overline" title={section.name} />
+            <ListCard>{renderRows(section)}</ListCard>
+          </View>
+        )}
+        initialNumToRender={INITIAL_SECTION_COUNT}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={tw`gap-3 px-4 pb-8`}
+        {...listProps}
+      />
+    </View>
   );
 }

@@ -1,7 +1,9 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Table2 from 'lucide-react-native/icons/table-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, Text } from '../../../components';
+import { Badge, Card, IconButton, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { ChartLegend } from '../../Wearables/components/TimeChart';
@@ -36,6 +38,16 @@ function HistoryRow({ result, style }) {
   );
 }
 
+function ChangeBadge({ change }) {
+  const { t } = useTranslation('results');
+  return change?.significance ? (
+    <Badge
+      tone={isLargeChange(change) ? 'clinician' : 'neutral'}
+      label={t(`change.${change.significance}`)}
+    />
+  ) : null;
+}
+
 function RangeLegend({ referenceResult, personalRange }) {
   const { t } = useTranslation('results');
   const { colors } = useTheme();
@@ -47,22 +59,15 @@ function RangeLegend({ referenceResult, personalRange }) {
       color: colors.rangeInside,
       shape: 'band',
     },
-    personalRange && {
-      label: t('trend.personalRange', { range: personalRange.rangeText }),
-      color: colors.clinician,
+    {
+      label: personalRange
+        ? t('trend.personalRange', { range: personalRange.rangeText })
+        : t('trend.personalRangePending'),
+      color: personalRange ? colors.clinician : colors.outline,
       shape: 'dashed',
     },
   ];
-  return (
-    <>
-      <ChartLegend items={items.filter(Boolean)} />
-      <Text variant="small" weight="regular" color="muted">
-        {personalRange
-          ? t('trend.personalRangeNote', { count: personalRange.basedOnCount })
-          : t('trend.personalRangePending')}
-      </Text>
-    </>
-  );
+  return <ChartLegend items={items.filter(Boolean)} />;
 }
 
 export function TrendCard({ history, initialResultId }) {
@@ -76,18 +81,25 @@ export function TrendCard({ history, initialResultId }) {
   const plottable = listPlottableResults(history.results);
   const selectedResult = plottable.find(result => result.id === selectedId);
   const showsTable = prefersTable || plottable.length === 0;
-  const significance = latest.change?.significance;
 
   return (
-    <Card style={tw`gap-2 pb-1`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
-        <Text role="heading" variant="heading">
-          {t('trend.title')}
-        </Text>
-        {significance && (
-          <Badge
-            tone={isLargeChange(latest.change) ? 'clinician' : 'neutral'}
-            label={t(`change.${significance}`)}
+    <Card style={tw`gap-2`}>
+      <View style={tw`flex-row items-center gap-1`}>
+        <View
+          style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-2`}
+        >
+          <Text role="heading" variant="heading">
+            {t('trend.title')}
+          </Text>
+          <ChangeBadge change={latest.change} />
+        </View>
+        {plottable.length > 0 && (
+          <IconButton
+            variant="plain"
+            icon={showsTable ? ChartLine : Table2}
+            label={t(showsTable ? 'trend.showChart' : 'trend.showTable')}
+            onPress={() => setPrefersTable(!prefersTable)}
+            style={tw`-my-2.5 -mr-3`}
           />
         )}
       </View>
@@ -119,17 +131,6 @@ export function TrendCard({ history, initialResultId }) {
         referenceResult={plottable.at(-1)}
         personalRange={history.personalRange}
       />
-      {plottable.length > 0 ? (
-        <Button
-          variant="link"
-          size="small"
-          label={t(showsTable ? 'trend.showChart' : 'trend.showTable')}
-          onPress={() => setPrefersTable(!prefersTable)}
-          style={tw`-mx-1 -mt-2 self-start`}
-        />
-      ) : (
-        <View style={tw`h-1`} />
-      )}
     </Card>
   );
 }
