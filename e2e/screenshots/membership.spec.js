@@ -34,7 +34,7 @@ test('Membership with add-ons', async ({ page, openAs }) => {
 });
 
 test('Membership in the grace period', async ({ page, openAs }) => {
-  await page.route(`${process.env.E2E_API_URL}/membership`, async route => {
+  await page.route('**/api/membership', async route => {
     const response = await route.fetch();
     await route.fulfill({
       response,

@@ -30,7 +30,7 @@ test('Booking a draw', async ({ page, openAs }) => {
   await expect(page.getByText("You're booked")).toBeVisible();
   await captureScreen(page, 'order-confirmation');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByText('Your next draw')).toBeVisible();
   await captureScreen(page, 'order-on-home');
 });

@@ -41,7 +41,11 @@ def find_owner_id(verified: VerifiedPurchase) -> UUID | None:
 def record_purchase(user_id: UUID, verified: VerifiedPurchase) -> None:
     """Insert or update the purchase in the caller's transaction."""
     lock_purchases(user_id)
-    purchase = _find_purchase(user_id, verified) or _add_purchase(user_id, verified)
+    purchase = (
+        _find_purchase(verified)
+        or _transfer_continued_period(user_id, verified)
+        or _add_purchase(user_id, verified)
+    )
     if purchase.user_id != user_id:
         raise InvalidPurchaseError("The transaction is recorded for another account")
     # A differing reference is a token that a resubscription has replaced.
@@ -64,16 +68,29 @@ def refresh_entitlements(user_id: UUID) -> None:
     sync_pending_order(user_id)
 
 
-def _find_purchase(user_id: UUID, verified: VerifiedPurchase) -> Purchase | None:
-    in_store = select(Purchase).filter_by(store=verified.store)
-    purchase = db.session.scalar(in_store.filter_by(transaction_id=verified.transaction_id))
-    if purchase or verified.expires_at is None or verified.previous_store_reference is None:
-        return purchase
-    # Resubscribing on Google Play before the expiry gives the same paid period a new token and
-    # order id. A second row would grant a second baseline.
+def _find_purchase(verified: VerifiedPurchase) -> Purchase | None:
+    is_same_payment = Purchase.transaction_id == verified.transaction_id
+    if verified.expires_at:
+        # The App Store can issue several transaction ids for one period of a subscription.
+        is_same_subscription = Purchase.store_reference == verified.store_reference
+        is_same_payment |= is_same_subscription & (Purchase.expires_at == verified.expires_at)
+    return db.session.scalar(
+        select(Purchase).where(Purchase.store == verified.store, is_same_payment)
+    )
+
+
+def _transfer_continued_period(user_id: UUID, verified: VerifiedPurchase) -> Purchase | None:
+    """Move a paid period to the token that continues it, and return the period.
+
+    Resubscribing on Google Play before the expiry gives the same period a new token and order id.
+    A second row would grant a second baseline.
+    """
+    if verified.expires_at is None or verified.previous_store_reference is None:
+        return None
     references = [verified.store_reference, verified.previous_store_reference]
     purchase = db.session.scalar(
-        in_store.filter_by(user_id=user_id, refunded_at=None)
+        select(Purchase)
+        .filter_by(user_id=user_id, store=verified.store, refunded_at=None)
         .where(Purchase.store_reference.in_(references))
         .where(Purchase.expires_at >= verified.expires_at - SAME_PERIOD_TOLERANCE)
     )

@@ -14,8 +14,10 @@ from markwell.memberships.periods import lock_purchases
 
 @register_periodic_job(timedelta(hours=1))
 def expire_memberships() -> None:
+    # period_end is a local date, which can be one day ahead of the UTC date.
+    latest_local_date = get_utc_now().date() + timedelta(days=1)
     statement = select(Membership.user_id).where(
-        Membership.status != MembershipStatus.EXPIRED, Membership.period_end <= get_utc_now().date()
+        Membership.status != MembershipStatus.EXPIRED, Membership.period_end <= latest_local_date
     )
     for user_id in db.session.scalars(statement).all():
         lock_purchases(user_id)

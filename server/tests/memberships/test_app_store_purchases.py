@@ -18,6 +18,7 @@ from markwell.integrations.app_store import (
     AppStoreVerifier,
     build_app_store,
 )
+from markwell.memberships.periods import list_purchases
 from tests.support.billing import (
     HEART_PRODUCT_ID,
     book_draw,
@@ -62,6 +63,15 @@ def test_replayed_membership_transaction_grants_no_second_baseline(buyer):
     submit_transaction(buyer, transaction)
 
     assert list_order_statuses(buyer) == ["scheduled"]
+
+
+def test_second_transaction_id_for_one_period_adds_no_purchase(app, buyer):
+    transaction = purchase_product(buyer)
+
+    submit_transaction(buyer, transaction | {"transactionId": "2"})
+
+    with app.app_context():
+        assert len(list_purchases(buyer.user_id)) == 1
 
 
 def test_each_add_on_purchase_is_one_credit(member):

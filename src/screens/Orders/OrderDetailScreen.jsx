@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetOrderQuery } from '../../api/orders';
 import {
+  Button,
   QueryState,
   Screen,
   SectionHeader,
@@ -14,8 +14,6 @@ import { OrderHero } from './components/OrderHero';
 import { OrderTimeline } from './components/OrderTimeline';
 import { PreparationGuide } from './components/PreparationGuide';
 
-const POLLING_INTERVAL_MS = 30000;
-
 function OrderSections({ order, isConfirmation }) {
   const { t } = useTranslation('orders');
   const isScheduled = order.status === 'scheduled';
@@ -25,7 +23,7 @@ function OrderSections({ order, isConfirmation }) {
     <>
       <OrderHero
         order={order}
-        eyebrow={isConfirmation && isScheduled ? t('detail.booked') : undefined}
+        eyebrow={isConfirmation ? t('detail.booked') : undefined}
       />
       {isScheduled && visitDetails}
       {isScheduled && <PreparationGuide order={order} />}
@@ -37,23 +35,23 @@ function OrderSections({ order, isConfirmation }) {
   );
 }
 
-export function OrderDetailScreen({ route }) {
+export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation('orders');
-  const { orderId, isConfirmation } = route.params;
-  const isFocused = useIsFocused();
-  const orderQuery = useGetOrderQuery(orderId, {
-    pollingInterval: isFocused ? POLLING_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
+  const { orderId } = route.params;
+  const orderQuery = useGetOrderQuery(orderId);
   const order = orderQuery.currentData;
+  const isConfirmation = route.params.isConfirmation && order?.status === 'scheduled';
+  const footer = isConfirmation ? (
+    <Button label={t('actions.done')} onPress={() => navigation.goBack()} />
+  ) : (
+    order && order.status !== 'drawn' && <OrderActions order={order} />
+  );
 
   return (
     <Screen
       title={t('detail.title')}
       onRefresh={orderQuery.refetch}
-      footer={
-        order && order.status !== 'drawn' && <OrderActions order={order} />
-      }
+      footer={footer}
     >
       <QueryState
         query={orderQuery}
