@@ -65,3 +65,11 @@ test('Orders after the draw', async ({ page }) => {
   await expect(page.getByText(/^Baseline already used/)).toBeVisible();
   await captureScreen(page, 'book-baseline-used');
 });
+
+test('An order on the Home of a member with results', async ({ page }) => {
+  const member = await createMember('history');
+  await bookThroughApi(member);
+  await openApp(page, member);
+  await expect(page.getByText('Scheduled')).toBeVisible();
+  await captureScreen(page, 'order-card-on-home');
+});

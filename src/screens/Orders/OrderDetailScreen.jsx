@@ -40,7 +40,8 @@ export function OrderDetailScreen({ navigation, route }) {
   const { orderId } = route.params;
   const orderQuery = useGetOrderQuery(orderId);
   const order = orderQuery.currentData;
-  const isConfirmation = route.params.isConfirmation && order?.status === 'scheduled';
+  const isConfirmation =
+    route.params.isConfirmation && order?.status === 'scheduled';
   const footer = isConfirmation ? (
     <Button label={t('actions.done')} onPress={() => navigation.goBack()} />
   ) : (

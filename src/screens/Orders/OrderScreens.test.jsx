@@ -134,6 +134,17 @@ describe('Home section', () => {
     expect(screen.getByText('Book your first draw')).toBeVisible();
   });
 
+  test('a pending order of a member with results is not called a first draw', async () => {
+    const home = {
+      upcomingOrder: { ...scheduledOrder, status: 'pending', schedule: null },
+      results: { latestCollectedOn: '2026-12-12' },
+    };
+
+    await renderScreen(() => <OrdersHomeSection home={home} />);
+
+    expect(screen.getByText('Your baseline is ready to book')).toBeVisible();
+  });
+
   test('a scheduled order gets a reminder on the previous evening', async () => {
     const { services } = await renderSection(scheduledOrder);
 

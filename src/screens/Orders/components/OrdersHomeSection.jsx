@@ -19,7 +19,7 @@ export function OrdersHomeSection({ home }) {
   if (!order) {
     return null;
   }
-  if (home.results?.latestDraw) {
+  if (home.results?.latestCollectedOn) {
     return <OrderCard order={order} />;
   }
   if (order.status === 'pending') {
