@@ -36,3 +36,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

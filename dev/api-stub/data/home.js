@@ -1,4 +1,22 @@
 /** Home for a member without results, orders or wearables. */
-export const home = { unreadNotificationCount: 0 };
+export const home = {
+  unreadNotificationCount: 0,
+  results: {
+    latestCollectedOn: null,
+    flaggedCount: 0,
+    flagged: [],
+    urgent: { message: null, items: [] },
+  },
+  vitality: {
+    status: 'not_enough_data',
+    vitalityAge: null,
+    chronologicalAge: 41.04,
+    sources: [],
+    presentInputs: ['bmi'],
+    missingInputs: ['sleep', 'restingHeartRate', 'hba1c', 'apob', 'hsCrp'],
+    neededInputCount: 3,
+  },
+  wearables: { links: [], latestValues: [] },
+};
 
 export const responses = { 'GET /home': home };

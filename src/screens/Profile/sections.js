@@ -27,7 +27,7 @@ export const SECTIONS = [
     questions: [
       { name: 'firstName', type: 'name' },
       { name: 'dob', type: 'birthDate' },
-      { name: 'sexAtBirth', type: 'choice', layout: 'tile' },
+      { name: 'sexAtBirth', type: 'choice', layout: 'row' },
     ],
   },
   {

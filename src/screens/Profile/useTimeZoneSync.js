@@ -1,21 +1,20 @@
 import { useEffect } from 'react';
-import { useGetAccountQuery } from '../../api/account';
+import { useAccount } from '../../api/account';
 import { useUpdateProfileMutation } from '../../api/profile';
+import { useIsOnline } from '../../store/connection';
 import { getDeviceTimeZone } from '../../utils/dates';
 
 /** Keeps the profile's time zone, which defines the member's "today", equal to the device's. */
 export function useTimeZoneSync() {
-  // The account is refetched on foreground and reconnect, and each fetch repeats the comparison.
-  const { data: account, fulfilledTimeStamp } = useGetAccountQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-  });
   const [updateProfile] = useUpdateProfileMutation();
-  const storedTimeZone = account?.timeZone;
+  const isOnline = useIsOnline();
+  // The account is refetched on foreground, and that render reads the device's zone again.
+  const storedTimeZone = useAccount().timeZone;
+  const timeZone = getDeviceTimeZone();
 
   useEffect(() => {
-    const timeZone = getDeviceTimeZone();
-    if (storedTimeZone && storedTimeZone !== timeZone) {
+    if (isOnline && storedTimeZone !== timeZone) {
       updateProfile({ timeZone });
     }
-  }, [fulfilledTimeStamp, storedTimeZone, updateProfile]);
+  }, [isOnline, storedTimeZone, timeZone, updateProfile]);
 }

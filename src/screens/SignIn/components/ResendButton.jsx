@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCodeMutation } from '../../../api/auth';
-import { Button } from '../../../components';
+import { Button, Text } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
 
 const COOLDOWN_SECONDS = 30;
@@ -32,16 +32,18 @@ export function ResendButton({ email, onResent }) {
     onResent();
   }
 
+  if (isCoolingDown) {
+    return (
+      <Text color="muted" style={{ paddingVertical: 12, textAlign: 'center' }}>
+        {t('code.resendCountdown', { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="link"
       size="small"
-      label={
-        isCoolingDown
-          ? t('code.resendCountdown', { seconds })
-          : t('code.resend')
-      }
-      disabled={isCoolingDown}
+      label={t('code.resend')}
       isLoading={isLoading}
       onPress={resendCode}
     />
