@@ -1,14 +1,24 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { accountApi } from '../src/api/account';
 import { AppProviders } from '../src/context/AppProviders';
 import { navigationRef } from '../src/navigation/openRoute';
+import { selectSessionStatus } from '../src/store/session';
 import { createEnvironment } from './environment';
 
 export * from './cannedApi';
 
 const Stack = createNativeStackNavigator();
+
+/** Unmounts its children when the session ends, as the root navigator does. */
+function SessionBoundary({ children }) {
+  const isSignedIn = useSelector(selectSessionStatus) === 'signedIn';
+  const [wasSignedIn] = useState(isSignedIn);
+  return wasSignedIn && !isSignedIn ? null : children;
+}
 
 /**
  * Renders one screen or component with the account loaded. `onNavigate(name, params)`
@@ -28,15 +38,20 @@ export async function renderScreen(Component, { params, ...options } = {}) {
 
   render(
     <AppProviders {...environment}>
-      <NavigationContainer ref={navigationRef} onUnhandledAction={handleAction}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen
-            name="ScreenUnderTest"
-            component={Component}
-            initialParams={params}
-          />
-        </Stack.Navigator>
-      </NavigationContainer>
+      <SessionBoundary>
+        <NavigationContainer
+          ref={navigationRef}
+          onUnhandledAction={handleAction}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen
+              name="ScreenUnderTest"
+              component={Component}
+              initialParams={params}
+            />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </SessionBoundary>
     </AppProviders>,
   );
   await act(async () => {});

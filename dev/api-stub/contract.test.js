@@ -4,6 +4,9 @@ import openApi from '../../server/openapi.json';
 import { findRoutePattern, loadCannedResponses } from './cannedResponses';
 
 const ajv = addFormats(new Ajv({ strict: false, allErrors: true }));
+// The OpenAPI format registry's names for wall-clock values without an offset.
+ajv.addFormat('date-time-local', /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}$/);
+ajv.addFormat('time-local', /^\d{2}:\d{2}:\d{2}$/);
 
 const operationsByRoute = Object.fromEntries(
   Object.entries(openApi.paths).flatMap(([path, operations]) =>

@@ -49,10 +49,8 @@ function createApp(faultsByRoute) {
 async function startApiStub(port = 0) {
   const faultsByRoute = new Map();
   const httpServer = createApp(faultsByRoute).listen(port, '127.0.0.1');
-  const socketServer = new Server(httpServer).on(
-    'connection',
-    attachScriptedAdvisor,
-  );
+  const socketServer = new Server(httpServer);
+  socketServer.on('connection', attachScriptedAdvisor);
   await once(httpServer, 'listening');
 
   return {

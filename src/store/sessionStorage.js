@@ -13,8 +13,8 @@ export function restoreSession() {
   };
 }
 
-/** Mirrors the session to secure storage, and erases the cache and reminders when the session ends. */
-export function createSessionMiddleware({ reminders, secureStorage }) {
+/** Mirrors the session to secure storage, and erases the account's local data when the session ends. */
+export function createSessionMiddleware({ files, reminders, secureStorage }) {
   const listener = createListenerMiddleware();
   listener.startListening({
     actionCreator: signedIn,
@@ -28,6 +28,7 @@ export function createSessionMiddleware({ reminders, secureStorage }) {
       return Promise.all([
         secureStorage.deleteSession(),
         reminders.cancelDrawReminders(),
+        files.deleteDownloads(),
       ]);
     },
   });

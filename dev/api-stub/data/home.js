@@ -5,7 +5,7 @@ export const home = {
     latestCollectedOn: null,
     flaggedCount: 0,
     flagged: [],
-    urgent: { message: null, items: [] },
+    urgent: { message: 'Seek urgent care now.', items: [] },
   },
   vitality: {
     status: 'not_enough_data',
@@ -16,6 +16,8 @@ export const home = {
     missingInputs: ['sleep', 'restingHeartRate', 'hba1c', 'apob', 'hsCrp'],
     neededInputCount: 3,
   },
+  upcomingOrder: null,
+  nextSteps: { unread: [], openCount: 0 },
   wearables: { links: [], latestValues: [] },
 };
 

@@ -26,7 +26,7 @@ import { getGreetingKey } from './greeting';
 
 function HomeSections({ home, navigation }) {
   const { t } = useTranslation('home');
-  const hasResults = Boolean(home.results?.latestCollectedOn);
+  const hasResults = Boolean(home.results.latestCollectedOn);
 
   return (
     <>
