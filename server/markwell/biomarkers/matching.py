@@ -22,6 +22,18 @@ _NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", 
 
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
 _SYNONYM_SEPARATOR = re.compile(r"[/,;\s–-]+")
+_EXPANDED_NAME = re.compile(r"(?P<words>[^()\[\]]+)[(\[](?P<abbreviation>[^()\[\]]+)[)\]]+\s*")
+# UK primary care prints a Read code after the name, such as (XE2q0) or (44P..).
+_LOCAL_CODE = re.compile(r"X[aE7][A-Za-z0-9]{3}|4[24][A-Za-z0-9][A-Za-z0-9.]{2}")
+# Assay methods that are accepted only in parentheses, because some also name an analyte.
+_METHOD_TOKENS = frozenset(
+    build_name_key(
+        "hexokinase GOD POD PAP CHOD GPO oxidase urease uricase GLDH UV kinetic modified biuret "
+        "BCG diazo arsenazo III ferrozine PNPP AMP chemiluminescence immunoturbidimetric "
+        "electrical impedence flow cytometry photometric cyanmethemoglobin SLS"
+    )
+)
+_MIN_PREFIX_LENGTH = 3
 _OPTIONAL_TOKENS = ("total", "count", "concentration")
 
 # Labs differ by up to 1000 times for one analyte (creatinine in umol/L and mmol/L). A larger
@@ -85,6 +97,7 @@ def _match_name(name: str, dimension: Dimension | None) -> Biomarker | None:
         _match_whole_name(name, dimension)
         or _match_without_parentheses(name, dimension)
         or _match_synonym_list(name, dimension)
+        or _match_expansion(name, dimension)
     )
 
 
@@ -112,9 +125,9 @@ def _match_without_parentheses(name: str, dimension: Dimension | None) -> Biomar
 
 
 def _is_consistent_remark(biomarker: Biomarker, remark: str) -> bool:
-    if remark.strip() and can_convert(biomarker, remark):
+    if _LOCAL_CODE.fullmatch(remark) or (remark.strip() and can_convert(biomarker, remark)):
         return True
-    return _collect_vocabulary(biomarker).issuperset(build_name_key(remark))
+    return (_collect_vocabulary(biomarker) | _METHOD_TOKENS).issuperset(build_name_key(remark))
 
 
 def _match_synonym_list(name: str, dimension: Dimension | None) -> Biomarker | None:
@@ -124,6 +137,21 @@ def _match_synonym_list(name: str, dimension: Dimension | None) -> Biomarker | N
         if biomarker and biomarker is _match_whole_name(name[separator.end() :], dimension):
             return biomarker
     return None
+
+
+def _match_expansion(name: str, dimension: Dimension | None) -> Biomarker | None:
+    """Match "Mean Cell Hb Conc (MCHC)": the words outside must all be the marker's own."""
+    match = _EXPANDED_NAME.fullmatch(name)
+    biomarker = _match_whole_name(match["abbreviation"], dimension) if match else None
+    if match is None or biomarker is None or _match_whole_name(match["words"], dimension):
+        return None
+    vocabulary = _collect_vocabulary(biomarker)
+    is_consistent = all(
+        token in vocabulary
+        or (len(token) >= _MIN_PREFIX_LENGTH and any(word.startswith(token) for word in vocabulary))
+        for token in build_name_key(match["words"])
+    )
+    return biomarker if is_consistent else None
 
 
 def _look_up_key(key: NameKey, dimension: Dimension | None) -> Biomarker | None:

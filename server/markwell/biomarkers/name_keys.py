@@ -25,6 +25,9 @@ _TEXT_REPLACEMENTS = [
         (r"\+\+", " 2 "),
         (r"%", f" {PERCENT_TOKEN} "),
         (r"#", " absolute "),
+        (r"\be-gfr", "egfr"),
+        # ALT and AST assays with or without pyridoxal phosphate.
+        (r"\bwith(out)? (plp|p-?5-?p)\b", " "),
         (r"haem", "hem"),
         (r"oestr", "estr"),
         (r"leuco", "leuko"),
@@ -41,8 +44,18 @@ _TOKEN_SYNONYMS = {
     "ab": "antibody",
     "abs": "absolute",
     "antibodies": "antibody",
+    "avg": "average",
     "chol": "cholesterol",
+    "cholestrol": "cholesterol",
+    "cnt": "count",
+    "conc": "concentration",
+    "corp": "corpuscular",
+    "corr": "corrected",
+    "ct": "count",
+    "dist": "distribution",
+    "pct": PERCENT_TOKEN,
     "percentage": PERCENT_TOKEN,
+    "neutro": "neutrophil",
     "relative": PERCENT_TOKEN,
     "tot": "total",
     "vit": "vitamin",
@@ -52,7 +65,7 @@ _TOKEN_SYNONYMS = {
 _QUALIFIERS = frozenset(
     """
     serum plasma blood whole venous ser plas serpl bld edta sang serique suero
-    in or by of to the level test assay method measurement result
+    in or by of to the level lvl observation test assay method measurement result
     fasting calc calculated calculation derived measured auto automated manual
     quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
     photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry

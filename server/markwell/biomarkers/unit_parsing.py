@@ -63,6 +63,11 @@ _SPELLING_REPLACEMENTS = [
         (r"(gms?|grams?|gr)(?=/|%|$)", "g"),
         (r"(?<=g)%$", "/dl"),
         (r"/100ml$", "/dl"),
+        (r"^(?=c[um]mm?$)", "/"),
+        # An exponent of -1 in place of the slash: giga.l-1.
+        (r"^([a-z]+?)([dm]?l)-1$", r"\1/\2"),
+        # A lowercase L that stands for the I of IU in the lab's font.
+        (r"^([mu])lu/", r"\1iu/"),
         (r"/(mcl|microl|cumm|cmm|mm[*^]?3)$", "/ul"),
         (r"/(liter|litre|ltr?)$", "/l"),
         (r"^([kmu]?)(ui|ie|intunits?)/", r"\1iu/"),
@@ -84,7 +89,7 @@ _FIXED_UNITS = [
         (r"mmol/mol(hb|ifcc)?", Unit("mmol/mol", "mmol/mol", Dimension.MOLAR_FRACTION)),
         (r"1|ratio|index|inr|calc|fraction|mg/mg", Unit("{ratio}", "", Dimension.RATIO)),
         (r"fl|um[*^]?3|cumicrons?|femtolit(er|re)s?", Unit("fL", "fL", Dimension.CELL_VOLUME)),
-        (r"pg(/|/cell)?|picograms?", Unit("pg", "pg", Dimension.CELL_MASS)),
+        (r"pg(/|/cell?)?|picograms?", Unit("pg", "pg", Dimension.CELL_MASS)),
         (r"fmol", Unit("fmol", "fmol", Dimension.CELL_AMOUNT)),
         (r"s|secs?|seconds?|sek", Unit("s", "s", Dimension.DURATION)),
         (r"mm/?(in|at)?(1|1st)?(h|hr|hour)", Unit("mm/h", "mm/h", Dimension.SEDIMENTATION_RATE)),
@@ -107,7 +112,7 @@ _CELL_COUNT_EXPONENTS = [
         (r"", 0),
         (r"10[*^e]?3|1000|k|th|thou|thous|thousands?|tsd", 3),
         (r"10[*^e]5|lakhs?|lacs?", 5),
-        (r"10[*^e]?6|m|mill|millions?|mio", 6),
+        (r"10[*^e]?6|m|mill?|millions?|mio", 6),
         (r"10[*^e]?9|giga|gpt", 9),
         (r"10[*^e]?12|t|tera|tpt", 12),
     ]

@@ -9,6 +9,14 @@ from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
 # Removes binary rounding error, so that 0.07 L/L converts to exactly 7 % at a range boundary.
 _SIGNIFICANT_DIGITS = 12
 
+# Labs omit these units, and no other unit is in use where they do.
+_IMPLIED_DIMENSIONS = (
+    Dimension.RATIO,
+    Dimension.FILTRATION_RATE,
+    Dimension.CELL_VOLUME,
+    Dimension.SEDIMENTATION_RATE,
+)
+
 # French and Swiss labs write giga per litre like grams per litre.
 GIGA_PER_LITER_SPELLINGS = ("G/L", "G/l")
 
@@ -81,7 +89,7 @@ def _resolve_unit(biomarker: Biomarker, unit: str) -> Unit | None:
     """Parse `unit`, including the two spellings whose meaning depends on the marker."""
     canonical_unit = parse_unit(biomarker.unit)
     dimension = canonical_unit.dimension if canonical_unit else None
-    if not unit and dimension is Dimension.RATIO:
+    if not unit and dimension in _IMPLIED_DIMENSIONS:
         return canonical_unit
     if unit in GIGA_PER_LITER_SPELLINGS and dimension is Dimension.CELL_CONCENTRATION:
         return parse_unit("10*9/L")

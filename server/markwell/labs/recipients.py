@@ -1,5 +1,6 @@
 """Matches a delivered report to a member, by order reference or patient identifier."""
 
+import re
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -13,7 +14,9 @@ from markwell.orders.lookup import find_order_by_reference
 from markwell.orders.models import LabOrder
 from markwell.profiles.models import Profile
 
-MAX_ORDER_REFERENCE_COUNT = 20
+MAX_ORDER_REFERENCE_COUNT = 500
+# Labs also list their own order numbers, often one for each test. Those need no query.
+_OWN_REFERENCE = re.compile(r"MW-\w+|(?:ServiceRequest/)?[0-9a-f-]{36}", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,10 +61,11 @@ def find_recipient(report: ParsedReport) -> Recipient:
 
 
 def _find_orders(report: ParsedReport) -> list[LabOrder]:
-    if len(report.order_references) > MAX_ORDER_REFERENCE_COUNT:
+    references = list(filter(_OWN_REFERENCE.fullmatch, report.order_references))
+    if len(references) > MAX_ORDER_REFERENCE_COUNT:
         raise ApiError(
             422,
             "too_many_orders",
             f"The report has more than {MAX_ORDER_REFERENCE_COUNT} order references.",
         )
-    return list(filter(None, map(find_order_by_reference, report.order_references)))
+    return list(filter(None, map(find_order_by_reference, references)))

@@ -8,7 +8,12 @@ from apiflask.fields import UploadFile
 from pydantic import AwareDatetime, Field, StringConstraints, field_validator, model_validator
 
 from markwell.biomarkers.catalogue import find_biomarker
-from markwell.labs.parsing.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH, MAX_UNIT_LENGTH
+from markwell.labs.parsing.limits import (
+    MAX_LOINC_CODE_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_TEXT_LENGTH,
+    MAX_UNIT_LENGTH,
+)
 from markwell.labs.parsing.numbers import MAX_MAGNITUDE
 from markwell.labs.questions import Question
 from markwell.labs.uploads import MAX_STORED_RESULT_COUNT
@@ -45,7 +50,7 @@ class ImportResult(RequestModel):
 
     name: Name
     marker_code: Name | None = None
-    loinc_codes: tuple[Name, ...] = Field(default=(), max_length=20)
+    loinc_codes: tuple[Name, ...] = Field(default=(), max_length=MAX_LOINC_CODE_COUNT)
     specimen: Specimen | None = None
     value: LabNumber | None = None
     comparator: Comparator | None = None

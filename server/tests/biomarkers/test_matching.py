@@ -67,6 +67,11 @@ def test_urine_potassium_loinc_code_does_not_match():
         ("Cholesterol/HDL", "cholesterol_hdl_ratio"),
         ("Total Cholesterol : HDL Ratio", "cholesterol_hdl_ratio"),
         ("Neutrophils (Absolute)", "neutrophil_count"),
+        ("Red Cell Dist. Width (RDW-CV)", "rdw"),
+        ("Mean Cell Hb Conc (MCHC)", "mchc"),
+        ("Glucose (Hexokinase)", "glucose"),
+        ("Serum potassium level (XE2pz)", "potassium"),
+        ("ALT (with PLP)", "alt"),
         ("Neutrophils (%)", "neutrophil_percent"),
     ],
 )
@@ -149,6 +154,7 @@ def test_non_blood_result_does_not_match(name, unit):
         ("Free Testosterone %", None),
         ("TG", "ng/mL"),
         ("Urea (BUN)", "mg/dL"),
+        ("Reticulocyte Hemoglobin (MCH)", "pg"),
         ("Ferittin", "ng/mL"),
     ],
 )

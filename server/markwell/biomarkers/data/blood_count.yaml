@@ -83,6 +83,7 @@ biomarkers:
       - Eritrocitos
       - Eritrociti
       - Globules rouges
+      - Rode bloedcellen
     search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
     si: { unit: 10*12/L, precision: 2 }
@@ -149,6 +150,7 @@ biomarkers:
       - Mean corpuscular hemoglobin conc
       - CCMH
       - CHCM
+      - MCH concentration (MCHC)
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:

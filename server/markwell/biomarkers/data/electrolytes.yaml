@@ -62,7 +62,13 @@ biomarkers:
     name: Chloride
     short_name: Chloride
     loinc_codes: [2075-0, 2069-3, 77138-6, 41649-5]
-    aliases: [Cl, Chlorid, Chlorure, Chlore, Cloro]
+    aliases:
+      - Cl
+      - Chlorid
+      - Chlorure
+      - Chlore
+      - Cloro
+      - Chloor
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
     conversions:
@@ -183,6 +189,7 @@ biomarkers:
       - Calcium adj
       - Calcium corr
       - Calcium corrige
+      - Ca corrected
     us: { unit: mg/dL, precision: 1 }
     si: { unit: mmol/L, precision: 2 }
     conversions:

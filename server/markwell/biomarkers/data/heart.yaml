@@ -44,6 +44,7 @@ biomarkers:
       - LDL-Cholesterin
       - Colesterol LDL
       - LDL-kolesterol
+      - LDL (bad) cholesterol
     search_terms: [bad cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -82,6 +83,7 @@ biomarkers:
       - HDL-Cholesterin
       - Colesterol HDL
       - HDL-kolesterol
+      - HDL (good) cholesterol
     search_terms: [good cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -109,7 +111,13 @@ biomarkers:
     name: Non-HDL cholesterol
     short_name: Non-HDL
     loinc_codes: [43396-1, 70204-3]
-    aliases: [Non-HDL-C, NonHDL cholesterol, Non-HDL-Cholesterin, Colesterol no HDL]
+    aliases:
+      - Non-HDL-C
+      - NonHDL cholesterol
+      - Non-HDL-Cholesterin
+      - Colesterol no HDL
+      - Non high density lipoprotein cholesterol
+      - Se non HDL cholesterol
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -142,6 +150,7 @@ biomarkers:
       - Colesterolo totale
       - Kolesterol
       - Cholesterol totaal
+      - T. Cholesterol
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -422,7 +431,11 @@ biomarkers:
     name: Homocysteine
     short_name: Homocysteine
     loinc_codes: [13965-9, 2428-1]
-    aliases: [HCY, Homocystein, Homocisteina]
+    aliases:
+      - HCY
+      - Homocystein
+      - Homocisteina
+      - Homocyst(e)ine
     us: { unit: umol/L, precision: 1 }
     si: { unit: umol/L, precision: 1 }
     conversions:

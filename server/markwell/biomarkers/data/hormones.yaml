@@ -5,7 +5,10 @@ biomarkers:
     name: Total testosterone
     short_name: Testosterone
     loinc_codes: [2986-8, 14913-8, 105121-8, 83115-6, 83116-4]
-    aliases: [Testosteron, Testosterona]
+    aliases:
+      - Testosteron
+      - Testosterona
+      - Testosterone, total, males (adult)
     us: { unit: ng/dL, precision: 0 }
     si: { unit: nmol/L, precision: 1 }
     conversions:
@@ -135,7 +138,9 @@ biomarkers:
     name: Follicle-stimulating hormone
     short_name: FSH
     loinc_codes: [15067-2, 83098-4]
-    aliases: [Follitropin]
+    aliases:
+      - Follitropin
+      - Follicle stim. hormone
     us: { unit: 'm[IU]/mL', precision: 1 }
     si: { unit: '[IU]/L', precision: 1 }
     ranges:

@@ -16,6 +16,8 @@ biomarkers:
       - Leucocitos
       - Leucociti
       - Globules blancs
+      - White blood count
+      - Witte bloedcellen
     search_terms: [white blood cells, white count]
     us: { unit: 10*3/uL, precision: 1 }
     si: { unit: 10*9/L, precision: 1 }

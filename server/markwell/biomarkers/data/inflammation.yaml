@@ -80,6 +80,7 @@ biomarkers:
       - BSG
       - Vitesse de sedimentation
       - VSG
+      - ESR 1st hour
     us: { unit: mm/h, precision: 0 }
     si: { unit: mm/h, precision: 0 }
     ranges:

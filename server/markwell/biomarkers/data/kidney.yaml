@@ -5,7 +5,12 @@ biomarkers:
     name: Creatinine
     short_name: Creatinine
     loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8, 101475-2, 103616-9, 77140-2]
-    aliases: [Creat, CREA, Kreatinin, Creatinina]
+    aliases:
+      - Creat
+      - CREA
+      - Kreatinin
+      - Creatinina
+      - SCr
     aliases_by_unit:
       mg/dL: [Cr]
     us: { unit: mg/dL, precision: 2 }
@@ -51,6 +56,8 @@ biomarkers:
       - eGFR non-Afr. American
       - eGFR If NonAfricn Am
       - DFG estime
+      - GFR calculated abbreviated MDRD
+      - eGFR using creatinine (CKD-EPI) per 1.73 square metres
     search_terms: [kidney function]
     us: { unit: 'mL/min/{1.73_m2}', precision: 0 }
     si: { unit: 'mL/min/{1.73_m2}', precision: 0 }

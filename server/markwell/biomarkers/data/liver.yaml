@@ -5,7 +5,14 @@ biomarkers:
     name: Alanine aminotransferase
     short_name: ALT
     loinc_codes: [1742-6, 1743-4, 1744-2, 76625-3, 77144-4]
-    aliases: [SGPT, GPT, ALAT, Alanine transaminase, Alanine amino transferase, TGP]
+    aliases:
+      - SGPT
+      - GPT
+      - ALAT
+      - Alanine transaminase
+      - Alanine amino transferase
+      - TGP
+      - Alanine transferase
     search_terms: [liver enzyme]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
@@ -28,7 +35,14 @@ biomarkers:
     name: Aspartate aminotransferase
     short_name: AST
     loinc_codes: [1920-8, 30239-8, 88112-8]
-    aliases: [SGOT, GOT, ASAT, Aspartate transaminase, Aspartate amino transferase, TGO]
+    aliases:
+      - SGOT
+      - GOT
+      - ASAT
+      - Aspartate transaminase
+      - Aspartate amino transferase
+      - TGO
+      - Aspartate transferase
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -110,6 +124,7 @@ biomarkers:
       - Bilirubin gesamt
       - Bilirubine totale
       - Bilirrubina total
+      - Bili
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -141,6 +156,7 @@ biomarkers:
       - Bilirubin direkt
       - Bilirubine conjuguee
       - Bilirrubina directa
+      - D. Bilirubin
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -204,7 +220,12 @@ biomarkers:
     name: Total protein
     short_name: Total protein
     loinc_codes: [2885-2]
-    aliases: [Gesamteiweiss, Proteines totales, Proteinas totales, Totaal eiwit]
+    aliases:
+      - Gesamteiweiss
+      - Proteines totales
+      - Proteinas totales
+      - Totaal eiwit
+      - T. Protein
     aliases_by_unit:
       g/dL: [TP]
     us: { unit: g/dL, precision: 1 }
@@ -244,7 +265,9 @@ biomarkers:
     name: Albumin to globulin ratio
     short_name: A/G ratio
     loinc_codes: [1759-0]
-    aliases: [Alb/Glob]
+    aliases:
+      - Alb/Glob
+      - Alb/globulin ratio
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
     ranges:

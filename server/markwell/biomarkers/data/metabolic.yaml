@@ -38,6 +38,7 @@ biomarkers:
       - Glicemia
       - Nuchternglukose
       - Blutzucker
+      - Glucose nuchter
     search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
@@ -77,6 +78,7 @@ biomarkers:
       - Post prandial blood sugar
       - Glucose (PP)
       - Nonfasting glucose
+      - Blood sugar (PP)
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -115,6 +117,7 @@ biomarkers:
       - Hemoglobine glyquee
       - Hemoglobina glicosilada
       - Emoglobina glicata
+      - Hemoglobine A1c
     search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }
     si: { unit: mmol/mol, precision: 0 }
@@ -141,7 +144,12 @@ biomarkers:
     name: Estimated average glucose
     short_name: eAG
     loinc_codes: [27353-2, 53553-4]
-    aliases: [Average glucose, Mean glucose, Estimated mean glucose, Estim. Avg Glu]
+    aliases:
+      - Average glucose
+      - Mean glucose
+      - Estimated mean glucose
+      - Estim. Avg Glu
+      - Average blood glucose (ABG)
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:

@@ -20,6 +20,9 @@ biomarkers:
       - TSH with reflex to free T4
       - Thyreostimuline
       - Tirotropina
+      - TSH ultra
+      - uTSH
+      - TSH ultrasensitive 4th Gen
     search_terms: [thyroid function]
     us: { unit: 'u[IU]/mL', precision: 2 }
     si: { unit: 'm[IU]/L', precision: 2 }

@@ -5,15 +5,13 @@ from collections.abc import Callable
 from dataclasses import dataclass, replace
 
 from markwell.biomarkers.matching import match_by_name
-from markwell.biomarkers.units import format_unit, normalize_unit
-from markwell.labs.parsing.columns import MAX_HEADING_LENGTH, ColumnRole, classify_heading
+from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import parse_date
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 from markwell.labs.parsing.specimens import classify_specimen
-from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow, is_unit
+from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
+from markwell.labs.parsing.unit_text import split_trailing_unit
 
-_TRAILING_UNIT = re.compile(r"(.+?)\s*(?:\(([^()]+)\)|\[([^\[\]]+)\]|[ ,_](\S+))")
-_UNIT_SUFFIX = re.compile(r"(.+?)_(?:([a-z]{1,4})_?(?:per_)?([dmu]?l)|(pct|percent))", re.I)
 _NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
 
 
@@ -66,21 +64,6 @@ def select_row_reader(header: Header) -> RowReader | None:
     if marker_count >= (1 if has_date_column else 3):
         return lambda row: _read_marker_columns(header, headings, row)
     return None
-
-
-def split_trailing_unit(text: str) -> tuple[str, str]:
-    """Split "Glucose (mg/dL)" or "glucose_mg_dl" into the name and the unit."""
-    if len(text) > MAX_HEADING_LENGTH:
-        return text, ""
-    if match := _UNIT_SUFFIX.fullmatch(text):
-        unit = "%" if match[4] else f"{match[2]}/{match[3]}"
-        if normalize_unit(unit):
-            return match[1], unit
-    if match := _TRAILING_UNIT.fullmatch(text):
-        unit = match[2] or match[3] or match[4]
-        if is_unit(unit) and normalize_unit(unit) and format_unit(unit):
-            return match[1].rstrip(","), unit
-    return text, ""
 
 
 def _is_date_heading(cell: str) -> bool:
@@ -137,6 +120,7 @@ def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow
     """Read the cells of `row` that do not depend on the layout."""
     code = header.get_cell(row, ColumnRole.CODE)
     name = header.get_cell(row, ColumnRole.NAME, ColumnRole.FALLBACK_NAME) or default_name or code
+    reference_range = _read_range(header, row)
     unit = header.get_cell(row, ColumnRole.UNIT)
     if not unit:
         name, unit = split_trailing_unit(name)
@@ -144,7 +128,7 @@ def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow
         name=name,
         value="",
         unit=unit,
-        reference_range=_read_range(header, row),
+        reference_range=reference_range,
         loinc_codes=(code,) if LOINC_CODE.fullmatch(code) else (),
         specimen=classify_specimen(header.get_cell(row, ColumnRole.SPECIMEN, ColumnRole.CATEGORY)),
     )

@@ -5,10 +5,16 @@ from decimal import Decimal
 
 from markwell.labs.parsing.fhir_resources import Component, Quantity, ReferenceRange
 from markwell.labs.parsing.flags import is_critical_flag
-from markwell.labs.parsing.limits import MAX_NAME_LENGTH, MAX_UNIT_LENGTH, clean_text
+from markwell.labs.parsing.limits import (
+    MAX_LOINC_CODE_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_UNIT_LENGTH,
+    clean_text,
+)
 from markwell.labs.parsing.numbers import parse_comparator
 from markwell.labs.parsing.ranges import parse_range
-from markwell.labs.parsing.text_rows import LOINC_CODE, read_value, resolve_specimen
+from markwell.labs.parsing.specimens import resolve_specimen
+from markwell.labs.parsing.text_rows import LOINC_CODE, read_value
 from markwell.results.observations import LabRange, Observation
 
 _NORMAL_RANGE_TYPES = {"normal", "recommended"}
@@ -19,12 +25,13 @@ def read_component(
 ) -> tuple[Observation, tuple[float, ...]]:
     """Add the content of `component` to `template`, which holds the dates, specimen and status."""
     labels = component.code.get_labels()
+    loinc_codes = _get_loinc_codes(component)[:MAX_LOINC_CODE_COUNT]
     quantity = component.value_quantity or Quantity()
     observation = replace(
         template,
         name=clean_text(labels[0], MAX_NAME_LENGTH) if labels else "",
-        loinc_codes=_get_loinc_codes(component),
-        specimen=resolve_specimen(clean_text(" ".join(labels)), template.specimen),
+        loinc_codes=loinc_codes,
+        specimen=resolve_specimen(clean_text(" ".join(labels)), loinc_codes, template.specimen),
         raw_unit=clean_text(quantity.unit or quantity.code, MAX_UNIT_LENGTH) or None,
         ucum_unit=clean_text(quantity.code, MAX_UNIT_LENGTH) or None,
         lab_range=_read_range(component),

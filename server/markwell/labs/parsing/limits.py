@@ -6,6 +6,7 @@ from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_RESULT_COUNT = 20_000
+MAX_LOINC_CODE_COUNT = 20
 MAX_NAME_LENGTH = 200
 MAX_UNIT_LENGTH = 40
 MAX_TEXT_LENGTH = 500

@@ -7,10 +7,11 @@ from itertools import product
 
 from markwell.labs.parsing.dates import DATE_PATTERN, detect_date_order, parse_date
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
-from markwell.labs.parsing.pdf_headers import Column, read_header, split_side_by_side
-from markwell.labs.parsing.pdf_names import complete_name
+from markwell.labs.parsing.pdf_cards import read_cards
+from markwell.labs.parsing.pdf_headers import Column, merge_headers, read_header, split_side_by_side
 from markwell.labs.parsing.pdf_rows import read_results
 from markwell.labs.parsing.pdf_text import Line, extract_pages, join_text
+from markwell.labs.parsing.pdf_wrapping import complete_result, join_wrapped_units
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
 from markwell.labs.parsing.specimens import classify_specimen
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
@@ -36,7 +37,11 @@ class _Context:
 
 
 def parse_pdf(content: bytes) -> ParsedReport:
-    pages = extract_pages(content)
+    return read_report(extract_pages(content))
+
+
+def read_report(extracted_pages: list[list[Line]]) -> ParsedReport:
+    pages = [join_wrapped_units(lines) for lines in extracted_pages]
     first_dates: dict[DateKind, str] = {}
     for lines in pages:
         for index in range(len(lines)):
@@ -49,32 +54,40 @@ def parse_pdf(content: bytes) -> ParsedReport:
     return ParsedReport(
         rows=convert_text_rows(_remove_repeats(results), texts),
         patients=[ReportedPatient(date_of_birth=birth_dates[0])] if len(birth_dates) == 1 else [],
-        pdf=content,
     )
 
 
 def _read_page(lines: list[Line], context: _Context) -> Iterator[TextRow]:
     for index, line in enumerate(lines):
         if (columns := read_header(line)) is not None:
-            context.columns = columns
+            context.columns = merge_headers(context.columns, columns)
             continue
-        results = _read_line(line, context.columns)
+        results = _read_results_at(lines, index, context.columns)
         if not results:
             context.dates.update(_find_dates(lines, index))
             context.specimen = _update_specimen(context.specimen, line)
-            continue
 
-        above, below = (_get_text_line(lines, index + step, context.columns) for step in (-1, 1))
         collection_date, issue_date = select_dates(context.dates)
         for result in results:
-            named_result = complete_name(result, line, above, below)
-            if named_result.name:
-                yield replace(
-                    named_result,
-                    collection_date=result.collection_date or collection_date,
-                    issue_date=issue_date,
-                    specimen=_find_own_specimen(line, below) or context.specimen,
-                )
+            yield replace(
+                result,
+                collection_date=result.collection_date or collection_date,
+                issue_date=issue_date,
+                specimen=result.specimen or context.specimen,
+            )
+
+
+def _read_results_at(lines: list[Line], index: int, columns: list[Column]) -> list[TextRow]:
+    line = lines[index]
+    results = _read_line(line, columns)
+    if not results:
+        cards = list(read_cards(lines, index))
+        return cards if cards and _get_text_line(lines, index - 1, columns) else []
+
+    above, below = (_get_text_line(lines, index + step, columns) for step in (-1, 1))
+    specimen = _find_own_specimen(line, below)
+    completed_results = (complete_result(result, line, above, below) for result in results)
+    return [replace(result, specimen=specimen) for result in completed_results if result.name]
 
 
 def _read_line(line: Line, columns: list[Column]) -> list[TextRow]:

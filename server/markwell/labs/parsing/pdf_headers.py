@@ -1,5 +1,6 @@
 """The header line of a PDF table, which locates the column of each cell beneath it."""
 
+import re
 from dataclasses import dataclass
 
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
@@ -19,19 +20,37 @@ class Column:
 
 
 def read_header(line: Line) -> list[Column] | None:
+    """Return the columns that `line` heads, or None if it is not a header."""
     columns = [_read_column(cell) for cell in line]
+    if _is_date_line(columns):
+        return [Column(line[0], ColumnRole.NAME), *columns[1:]]
     roles = {column.role for column in columns}
     has_label = any(cell.text.endswith(":") or cell.text.startswith(":") for cell in line)
     has_number = any(
         column.role is None and column.heading.text[0].isdigit() for column in columns[1:]
     )
-    has_details = roles & (_NAME_ROLES | _DETAIL_ROLES)
-    if has_label or has_number or not has_details:
+    if has_label or has_number or not roles & (_NAME_ROLES | _DETAIL_ROLES):
         return None
     if ColumnRole.VALUE in roles:
         return columns
-    # The headings are too close to be separate cells, so their positions say nothing.
+    # Without a value heading the positions say nothing, but the previous table has ended.
     return [] if roles & _NAME_ROLES and roles & _DETAIL_ROLES else None
+
+
+def merge_headers(previous: list[Column], current: list[Column]) -> list[Column]:
+    """Keep the dates of a cumulative report, whose header is often below its line of dates."""
+    has_values = any(column.role is ColumnRole.VALUE for column in current)
+    is_cumulative = sum(bool(column.date) for column in previous) > 1
+    return previous if is_cumulative and not has_values else current
+
+
+def _is_date_line(columns: list[Column]) -> bool:
+    """Tell whether a line such as "Date  23/04/24  23/04/25" starts a cumulative report."""
+    dates = [column.date for column in columns[1:] if column.date]
+    is_labelled = columns[0].role in (ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE)
+    has_only_dates = all(column.date or column.role in _DETAIL_ROLES for column in columns[1:])
+    is_later_date = re.search(r"rec[ei]|report|print", columns[0].heading.text, re.IGNORECASE)
+    return is_labelled and len(dates) > 1 and has_only_dates and not is_later_date
 
 
 def find_column(columns: list[Column], cell: Box) -> Column:

@@ -4,24 +4,27 @@ import re
 from dataclasses import replace
 
 from markwell.biomarkers.matching import match_by_name
-from markwell.biomarkers.units import normalize_unit
+from markwell.biomarkers.units import can_convert
 from markwell.labs.parsing.columns import ColumnRole
-from markwell.labs.parsing.csv_layouts import split_trailing_unit
 from markwell.labs.parsing.dates import DATE_PATTERN
 from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
 from markwell.labs.parsing.pdf_headers import Column, find_column
 from markwell.labs.parsing.pdf_text import Line
 from markwell.labs.parsing.ranges import RANGE_PATTERN
-from markwell.labs.parsing.text_rows import TextRow, is_unit
+from markwell.labs.parsing.text_rows import TextRow
+from markwell.labs.parsing.unit_text import find_unit, is_unit, split_trailing_unit
 
 MAX_NAME_WORD_COUNT = 10
-MAX_UNIT_WORD_COUNT = 4
+
+VALUE_LABEL = re.compile(r"(?:your |test |observed )?(?:result|value)", re.IGNORECASE)
 
 _VALUE = re.compile(
     rf"(?P<flag>[HL] |[*↑↓▲▼] ?)?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
     rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
-    r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])(?P<suffix>.*)"
+    r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])"
+    # Digits after a space may be the rest of the number, so such a value is not read at all.
+    r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
 )
 _TEXT_VALUE = re.compile(
     r"(?:negative|positive|(?:non[- ]?)?reactive|(?:not )?detected|absent|present|trace|nil)\b"
@@ -46,7 +49,8 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     A result has an empty name when its name is wrapped onto the adjacent lines.
     """
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
-    if not results and not _has_previous_value_only(line, columns):
+    is_cumulative = sum(bool(column.date) for column in columns) > 1
+    if not results and not is_cumulative and not _has_previous_value_only(line, columns):
         results = _read_by_order(line)
     if _is_guideline(line):
         return []
@@ -140,7 +144,7 @@ def _build_result(name_parts: list[str], value_text: str, details: list[str]) ->
         return TextRow(name=name, value=value_text)
     details = [detail for detail in (match["suffix"].strip(), *details) if detail]
     details = [DATE_PATTERN.sub("", detail) for detail in details]
-    unit = next(filter(None, map(_find_unit, details)), name_unit)
+    unit = next(filter(None, map(find_unit, details)), name_unit)
     ranges = [detail for detail in details if RANGE_PATTERN.search(detail)]
     flag_cells = [detail.replace(unit, " ") for detail in details if detail not in ranges]
     reference_range = ranges[0].replace(unit, " ") if ranges and unit else "".join(ranges[:1])
@@ -167,23 +171,10 @@ def _clean_name(parts: list[str]) -> str:
     return name.rstrip(" :*†‡=.")
 
 
-def _find_unit(text: str) -> str:
-    """Return the first run of words in `text` that is a unit, preferring a known one."""
-    words = re.sub(r"[\[\]]|\((?=\D)|\)(?!\S)|\($", " ", RANGE_PATTERN.sub(" ", text)).split()
-    for start in range(len(words)):
-        for end in range(min(len(words), start + MAX_UNIT_WORD_COUNT), start, -1):
-            candidate = " ".join(words[start:end]).strip("(,;")
-            flags, _ = split_flags(f"{words[start]} {words[end - 1]}")
-            if not flags and not candidate.isdigit() and normalize_unit(candidate):
-                return candidate
-        if is_unit(words[start]):
-            return words[start]
-    return ""
-
-
 def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
     """Tell whether `result` has enough of a result's parts to rule out prose and addresses."""
-    is_known = match_by_name(result.name, result.unit) is not None
+    marker = match_by_name(result.name, result.unit)
+    is_known = marker is not None
     has_unit, has_range = bool(result.unit), bool(result.reference_range)
     if _TEXT_VALUE.match(result.value):
         return bool(result.name)
@@ -192,7 +183,12 @@ def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
         return has_unit + has_range + (is_in_value_column and is_known) >= 2
     if is_in_value_column:
         return has_unit or has_range or is_known
-    return (has_unit and has_range) or (is_known and (has_unit or has_range))
+    if has_range:
+        return has_unit or is_known
+    if VALUE_LABEL.fullmatch(result.name):
+        return has_unit
+    # The unit of a dose, as in "Vitamin D3 1000 IU", does not convert.
+    return marker is not None and has_unit and can_convert(marker, result.unit)
 
 
 def _is_plausible_name(name: str) -> bool:

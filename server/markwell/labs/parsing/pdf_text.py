@@ -20,7 +20,11 @@ MAX_WORD_COUNT = 100_000
 _LINE_TOLERANCE = 0.45
 _CELL_GAP = 0.75
 _WORD_GAP = 0.12
+_DIGIT_GAP = 0.4
 _SUPERSCRIPT_HEIGHT = 0.85
+
+# Letter spacing splits an emphasized "59" into the words "5" and "9".
+_SPACED_DIGIT = re.compile(r"[<>]?[0-9.,]+ [0-9.,]|[0-9]+[.,] [0-9]+|[0-9]+ [.,][0-9]+")
 
 _WORKER_PATH = Path(__file__).with_name("pdf_worker.py")
 _FAILURE_MESSAGES = {
@@ -116,7 +120,10 @@ def _merge_cells(words: Line) -> Line:
         if gap > _CELL_GAP * height:
             cells.append(word)
         else:
-            text = _append_word(cell, word, has_space=gap > _WORD_GAP * height)
+            is_spaced_digit = gap < _DIGIT_GAP * height and _SPACED_DIGIT.fullmatch(
+                f"{cell.text} {word.text}"
+            )
+            text = _append_word(cell, word, gap > _WORD_GAP * height and not is_spaced_digit)
             cells[-1] = Box(text, cell.left, max(cell.right, word.right), cell.top, cell.bottom)
     return cells
 

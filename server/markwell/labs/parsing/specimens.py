@@ -17,6 +17,23 @@ _BLOOD = re.compile(
     r"\b(?:blood|serum|plasma|bld[acv]?|ser|plas|wb|119297000|119364003|119361006|122555007)\b",
     re.IGNORECASE,
 )
+# Urine tests that labs often name only by the analyte, such as "Glucose" or "Creatinine".
+_URINE_LOINC_CODES = frozenset(
+    """
+    798-9 1754-1 2078-4 2161-8 2349-9 2350-7 2695-5 2828-2 2888-6 2955-3 3095-7 5770-3 5792-7
+    5794-3 5804-0 5821-4 13945-1 14683-7 14957-5 17862-4 20454-5 20505-4 25428-4 30391-7 30405-5
+    """.split()  # noqa: SIM905
+)
+
+
+def resolve_specimen(
+    name: str, loinc_codes: tuple[str, ...], stated_specimen: Specimen | None
+) -> Specimen | None:
+    """Return the specimen of a test. A name such as "Urine glucose" overrides its panel's."""
+    if not _URINE_LOINC_CODES.isdisjoint(loinc_codes):
+        return Specimen.URINE
+    named_specimen = classify_specimen(name)
+    return stated_specimen if named_specimen in (Specimen.BLOOD, None) else named_specimen
 
 
 def classify_specimen(text: str) -> Specimen | None:

@@ -21,15 +21,11 @@ from markwell.labs.parsing.numbers import (
 )
 from markwell.labs.parsing.ranges import RANGE_PATTERN, parse_range
 from markwell.labs.parsing.report import ParsedRow
-from markwell.labs.parsing.specimens import classify_specimen
+from markwell.labs.parsing.specimens import resolve_specimen
+from markwell.labs.parsing.unit_text import find_unit, is_unit
 from markwell.results.observations import Observation, ResultStatus, Specimen
 
 LOINC_CODE = re.compile(r"[0-9]{1,6}-[0-9]")
-_UNIT = re.compile(
-    r"%|(?:[x×*] ?)?(?:10[\^*eE]?[0-9⁰-⁹¹²³]{1,2} ?)?[^\s0-9/:+\-–]{0,10}(?: ?/ ?[\w.^²³{}*]+){1,3}"
-    r"(?: ?m[2²])?|(?i:f[lL]|pg|ratio|index|sec(?:onds)?|s|mmhg|bpm|[imk]{0,2}u|c[um]mm?|"
-    r"femtolit(?:re|er)s?|picograms?|(?:m?gm?s?|vol) ?%|percent)"
-)
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -46,11 +42,6 @@ class TextRow:
     specimen: Specimen | None = None
     status: ResultStatus = ResultStatus.FINAL
     identifier: str | None = None
-
-
-def is_unit(text: str) -> bool:
-    """Tell whether `text` has the form of a unit, whether or not a conversion is known."""
-    return _UNIT.fullmatch(text) is not None and text.lower() != "n/a"
 
 
 def convert_text_rows(rows: Sequence[TextRow], context: Iterable[str] = ()) -> list[ParsedRow]:
@@ -72,7 +63,7 @@ def convert_text_row(
     observation = Observation(
         name=clean_text(row.name, MAX_NAME_LENGTH),
         loinc_codes=row.loinc_codes,
-        specimen=resolve_specimen(row.name, row.specimen),
+        specimen=resolve_specimen(clean_text(row.name), row.loinc_codes, row.specimen),
         raw_value=clean_text(row.value),
         raw_unit=clean_text(row.unit, MAX_UNIT_LENGTH) or None,
         lab_range=parse_range(clean_text(row.reference_range), separator),
@@ -83,16 +74,11 @@ def convert_text_row(
         collected_at=parse_timestamp(row.collection_date),
     )
     observation, value_options = read_value(observation, separator)
+    if observation.raw_unit is None and observation.lab_range:
+        range_unit = find_unit(clean_text(row.reference_range))
+        observation = replace(observation, raw_unit=range_unit[:MAX_UNIT_LENGTH] or None)
     date_options = () if len(dates) == 1 else dates or parse_date(row.issue_date, order)
     return ParsedRow(observation, value_options, date_options)
-
-
-def resolve_specimen(name: str, stated_specimen: Specimen | None) -> Specimen | None:
-    """Return the specimen of a test. A name such as "Urine glucose" overrides its panel's."""
-    named_specimen = classify_specimen(name)
-    if named_specimen in (Specimen.URINE, Specimen.OTHER):
-        return named_specimen
-    return stated_specimen
 
 
 def read_value(

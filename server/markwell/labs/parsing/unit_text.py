@@ -1,0 +1,54 @@
+"""Finding the unit in text that also holds a name, a range or a flag."""
+
+import re
+
+from markwell.biomarkers.units import format_unit, normalize_unit
+from markwell.labs.parsing.flags import split_flags
+from markwell.labs.parsing.limits import MAX_NAME_LENGTH
+from markwell.labs.parsing.ranges import RANGE_PATTERN
+
+MAX_UNIT_WORD_COUNT = 4
+
+_UNIT = re.compile(
+    r"%|(?:[x×*] ?)?(?:10[\^*eE]?[0-9⁰-⁹¹²³]{1,2} ?)?[^\s0-9/:+\-–]{0,10}(?: ?/ ?[\w.^²³{}*]+){1,3}"
+    r"(?: ?m[2²])?|(?i:f[lL]|pg|ratio|index|sec(?:onds)?|s|mmhg|bpm|[imk]{0,2}u|c[um]mm?|"
+    r"femtolit(?:re|er)s?|picograms?|(?:m?gm?s?|vol) ?%|percent)"
+)
+_TRAILING_UNIT = re.compile(r"(.+?)\s*(?:\(([^()]+)\)|\[([^\[\]]+)\]|[ ,_](\S+))")
+_UNIT_SUFFIX = re.compile(r"(.+?)_(?:([a-z]{1,4})_?(?:per_)?([dmu]?l)|(pct|percent))", re.I)
+
+
+def is_unit(text: str) -> bool:
+    """Tell whether `text` has the form of a unit, whether or not a conversion is known."""
+    if not text or text.isdigit() or text.lower() == "n/a":
+        return False
+    return _UNIT.fullmatch(text) is not None or normalize_unit(text) is not None
+
+
+def find_unit(text: str) -> str:
+    """Return the first run of words in `text` that is a unit, preferring a known one."""
+    words = re.sub(r"[\[\]]|\((?=\D)|\)(?!\S)|\($", " ", RANGE_PATTERN.sub(" ", text)).split()
+    for start in range(len(words)):
+        for end in range(min(len(words), start + MAX_UNIT_WORD_COUNT), start, -1):
+            candidate = " ".join(words[start:end]).strip("(,;")
+            flags, _ = split_flags(f"{words[start]} {words[end - 1]}")
+            if not flags and not candidate.isdigit() and normalize_unit(candidate):
+                return candidate
+        if is_unit(words[start]):
+            return words[start]
+    return ""
+
+
+def split_trailing_unit(text: str) -> tuple[str, str]:
+    """Split "Glucose (mg/dL)" or "glucose_mg_dl" into the name and the unit."""
+    if len(text) > MAX_NAME_LENGTH:
+        return text, ""
+    if match := _UNIT_SUFFIX.fullmatch(text):
+        unit = "%" if match[4] else f"{match[2]}/{match[3]}"
+        if normalize_unit(unit):
+            return match[1], unit
+    if match := _TRAILING_UNIT.fullmatch(text):
+        unit = match[2] or match[3] or match[4]
+        if is_unit(unit) and normalize_unit(unit) and format_unit(unit):
+            return match[1].rstrip(","), unit
+    return text, "%" if text.endswith("%") else ""

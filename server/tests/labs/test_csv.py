@@ -1,0 +1,74 @@
+from datetime import date
+
+import pytest
+
+from markwell.labs.parsing.errors import UnreadableFileError
+from markwell.labs.parsing.files import parse_file
+from markwell.results.observations import LabRange
+from tests.support.lab_files import parse_observations, parse_values
+
+LAYOUTS = {
+    "commas": "Date,Test,Result,Unit\n2025-04-23,Glucose,4.9,mmol/L",
+    "semicolons": "sep=;\r\nDatum;Analyse;Wert;Einheit\r\n23.04.2025;Glucose;4,9;mmol/L\r\n",
+    "tabs": "collectedAt\ttestName\tresultValue\tunits\n20250423\tGlucose\t4.9\tmmol/L",
+    "title rows": "\ufeffLabs\nDrawn:,23 April 2025\n,,\nTest,Result,Unit\n\nGlucose,4.9,mmol/L",
+    "unit in the value": "Date,Test,Result\n2025-04-23,Glucose,4.9 mmol/L",
+    "unit in the range": "Date,Test,Result,Range\n2025-04-23,Glucose,4.9,3.9-6.1 mmol/L",
+    "previous result": "Test,Previous result,Result,Unit,Date\nGlucose,7.7,4.9,mmol/L,2025-04-23",
+    "column per date": "Marker,Unit,2024-01-05,2025-04-23\nGlucose,mmol/L,,4.9",
+    "column per marker": "Date,Glucose (mmol/L),Notes\n2025-04-23,4.9,fasted",
+    "snake case markers": "date,glucose_mmol_l\n2025-04-23,4.9",
+}
+
+
+@pytest.mark.parametrize("content", LAYOUTS.values(), ids=LAYOUTS)
+def test_each_layout_gives_the_same_result(content):
+    (result,) = parse_observations(content)
+
+    assert (result.name.lower(), result.value, result.raw_unit.lower(), result.collected_on) == (
+        "glucose",
+        4.9,
+        "mmol/l",
+        date(2025, 4, 23),
+    )
+
+
+def test_separate_bound_columns_form_the_range():
+    (observation,) = parse_observations("Test,Value,Ref Low,Ref High\nFerritin,12,16,154")
+
+    assert observation.lab_range == LabRange(16, 154)
+
+
+def test_a_loinc_column_identifies_the_marker():
+    assert parse_values("LOINC,Description,Value,Units\n2823-3,K-P,4.2,mmol/L") == [
+        ("potassium", 4.2)
+    ]
+
+
+def test_an_ambiguous_number_has_no_value():
+    (row,) = parse_file(b'Test,Result\nFerritin,"1,250"').rows
+
+    assert (row.observation.value, row.value_options) == (None, (1.25, 1250))
+
+
+def test_another_row_settles_an_ambiguous_number():
+    content = 'Test,Result\nFerritin,"1,250"\nTSH,2.1'
+
+    assert parse_values(content) == [("ferritin", 1250), ("tsh", 2.1)]
+
+
+def test_another_row_settles_the_date_order():
+    content = "Date,Test,Result\n03/04/2025,TSH,2\n23/04/2025,TSH,3"
+
+    assert parse_observations(content)[0].collected_on == date(2025, 4, 3)
+
+
+def test_a_date_of_birth_is_not_the_collection_date():
+    (observation,) = parse_observations("Date of birth,Test,Result\n1985-03-12,TSH,2")
+
+    assert observation.collected_on is None
+
+
+def test_an_unquoted_decimal_comma_is_refused():
+    with pytest.raises(UnreadableFileError, match="more cells than the header"):
+        parse_file(b"Test,Result,Unit\nGlucose,4,9,mmol/L")
