@@ -1,11 +1,26 @@
-"""Maps observations and interpretations to the columns of `Result`, and back."""
+"""Converts between observations and rows of `Result`, and inserts those rows."""
 
 from dataclasses import asdict
 from typing import Any
 
+from pydantic_core import to_json
+from sqlalchemy import text
+
+from markwell.database import db
 from markwell.results.interpretation import Interpretation
 from markwell.results.models import Result
 from markwell.results.observations import LabRange, Observation
+
+# One JSON parameter, because binding every column of every row would be the slowest step of ingestion.
+_INSERT_RESULTS = text(
+    "INSERT INTO results SELECT * FROM json_populate_recordset(NULL::results, CAST(:rows AS json))"
+)
+
+
+def insert_results(rows: list[dict[str, Any]]) -> None:
+    """Insert `rows`, keyed by column name. A missing column is null."""
+    if rows:
+        db.session.execute(_INSERT_RESULTS, {"rows": to_json(rows).decode()})
 
 
 def build_observation_columns(observation: Observation) -> dict[str, Any]:

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID, uuid5
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.database import db
@@ -13,6 +13,7 @@ from markwell.results.calculated_markers import calculate_markers
 from markwell.results.columns import (
     build_interpretation_columns,
     build_observation_columns,
+    insert_results,
     restore_observation,
 )
 from markwell.results.draws import rebuild_draws
@@ -87,8 +88,7 @@ def _replace_calculated_results(member: Member, draw_dates: set[date]) -> set[st
         for collected_on, draw_rows in measured_by_date.items()
         for row in _build_calculated_rows(member, collected_on, draw_rows)
     ]
-    if rows:
-        db.session.execute(insert(Result).execution_options(render_nulls=True), rows)
+    insert_results(rows)
     return {*filter(None, removed_codes), *(row["marker_code"] for row in rows)}
 
 

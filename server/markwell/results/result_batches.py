@@ -6,13 +6,14 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from markwell.database import db
 from markwell.errors import ApiError
 from markwell.results.columns import (
     build_interpretation_columns,
     build_observation_columns,
+    insert_results,
     restore_observation,
 )
 from markwell.results.critical_values import requires_urgent_message
@@ -87,9 +88,7 @@ def prepare_batch(
 
 
 def write_batch(batch: ResultBatch) -> None:
-    if batch.rows:
-        # Without render_nulls, SQLAlchemy sends one statement per combination of null columns.
-        db.session.execute(insert(Result).execution_options(render_nulls=True), batch.rows)
+    insert_results(batch.rows)
     for result, successor_id in batch.superseded:
         result.superseded_by_id = successor_id
     db.session.flush()

@@ -136,3 +136,11 @@ def test_biomarker_list_offers_the_display_unit_first(create_user):
     glucose = next(item for item in items if item["code"] == "glucose")
 
     assert glucose["units"][0]["label"] == "mmol/L"
+
+
+def test_report_with_several_collection_dates_forms_a_draw_for_each(member):
+    dates = [MARCH, FEBRUARY, JANUARY]
+
+    store_observations(member, *(replace(HIGH_LDL, collected_on=date) for date in dates))
+
+    assert [draw["collectedOn"] for draw in list_draws(member)["items"]] == list(map(str, dates))
