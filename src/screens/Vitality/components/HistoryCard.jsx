@@ -6,7 +6,11 @@ import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate, parseDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { computeDomain } from '../../Wearables/chartData';
-import { ChartLegend, TimeChart } from '../../Wearables/components/TimeChart';
+import {
+  ChartLegend,
+  DASH_PATTERN,
+  TimeChart,
+} from '../../Wearables/components/TimeChart';
 import { ValueTable } from '../../Wearables/components/ValueTable';
 
 const AXIS_STEP_YEARS = 2;
@@ -53,7 +57,7 @@ export function HistoryCard({ history }) {
                 yKey: 'chronologicalAge',
                 color: colors.outline,
                 strokeWidth: 1.5,
-                strokeDasharray: [5, 4],
+                strokeDasharray: DASH_PATTERN,
                 dot: false,
               },
             ]}
@@ -67,8 +71,8 @@ export function HistoryCard({ history }) {
           />
           <ChartLegend
             items={[
-              { label: t('title'), color: colors.primary },
-              { label: t('yourAge'), color: colors.outline },
+              { label: t('title'), color: colors.primary, shape: 'line' },
+              { label: t('yourAge'), color: colors.outline, shape: 'dashes' },
             ]}
           />
           <ValueTable

@@ -1,3 +1,12 @@
-export function VitalityHomeSection() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { VitalityCard } from './VitalityCard';
+
+export function VitalityHomeSection({ home }) {
+  const navigation = useNavigation();
+  return (
+    <VitalityCard
+      vitality={home.vitality}
+      onPress={() => navigation.navigate('VitalityDetail')}
+    />
+  );
 }

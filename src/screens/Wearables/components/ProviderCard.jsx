@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns';
 import Activity from 'lucide-react-native/icons/activity';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -11,7 +12,7 @@ import { Badge, Button, Card, ListRow, Notice } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useIsOnline } from '../../../store/connection';
-import { formatRelativeDay, formatTime } from '../../../utils/dates';
+import { formatDayMonth, formatTime, parseDate } from '../../../utils/dates';
 import { formatProviders } from '../metrics';
 
 const PROVIDER_STYLES = {
@@ -129,8 +130,9 @@ function describeSync(t, { isSyncPending, lastSyncAt }) {
   if (!lastSyncAt) {
     return t('connections.neverSynced');
   }
-  return t('connections.lastSync', {
-    day: formatRelativeDay(lastSyncAt),
+  const key = isToday(parseDate(lastSyncAt)) ? 'lastSyncToday' : 'lastSync';
+  return t(`connections.${key}`, {
+    day: formatDayMonth(lastSyncAt),
     time: formatTime(lastSyncAt),
   });
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
+import Svg, { Line } from 'react-native-svg';
 import { Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { fonts } from '../../../theme/tokens';
 import { formatDayMonth } from '../../../utils/dates';
 
+export const DASH_PATTERN = [5, 4];
 const CHART_HEIGHT = 200;
 
 /** A full-width `LineChart` whose rows have a `date` of type Date. `onSelect` gets the tapped row. */
@@ -40,6 +42,7 @@ export function TimeChart({ onSelect, ...chartProps }) {
           showHorizontalGridLines
           labelStrategy="skip"
           labelMinGap={28}
+          yAxisLabelWidth={26}
           formatXLabel={date => formatDayMonth(date)}
           interaction={{
             mode: 'tap',
@@ -52,19 +55,30 @@ export function TimeChart({ onSelect, ...chartProps }) {
   );
 }
 
-/** Each item is `{ label, color, shape }`, drawn as a line unless `shape` is `dot`. */
+/** Each item is `{ label, color, shape }`, where `shape` is `line`, `dashes` or `dot`. */
 export function ChartLegend({ items }) {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1`}>
       {items.map(({ label, color, shape }) => (
         <View key={label} style={tw`max-w-full flex-row items-center gap-1.5`}>
-          <View
-            style={[
-              shape === 'dot' ? tw`h-2.5 w-2.5 rounded-full` : tw`h-0.5 w-4`,
-              { backgroundColor: color },
-            ]}
-          />
+          {shape === 'dot' ? (
+            <View
+              style={[tw`h-2.5 w-2.5 rounded-full`, { backgroundColor: color }]}
+            />
+          ) : (
+            <Svg width={14} height={2}>
+              <Line
+                x1={0}
+                x2={14}
+                y1={1}
+                y2={1}
+                stroke={color}
+                strokeWidth={2}
+                strokeDasharray={shape === 'dashes' ? DASH_PATTERN : undefined}
+              />
+            </Svg>
+          )}
           <Text
             variant="small"
             weight="regular"

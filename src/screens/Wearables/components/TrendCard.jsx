@@ -12,7 +12,7 @@ import {
   formatProviders,
   METRICS,
 } from '../metrics';
-import { ChartLegend, TimeChart } from './TimeChart';
+import { ChartLegend, DASH_PATTERN, TimeChart } from './TimeChart';
 import { ValueTable } from './ValueTable';
 
 const DRAW_LINE_TOP = 12;
@@ -27,7 +27,7 @@ export function TrendCard({ trend, range, dayCount }) {
   const { rows, domain } = buildChartData(trend, range);
 
   const legendItems = [
-    { label: t('trend.legendAverage'), color: colors.outline },
+    { label: t('trend.legendAverage'), color: colors.outline, shape: 'dashes' },
   ];
   if (range.drawDates.length > 0) {
     const dates = range.drawDates.map(date => formatDayMonth(date)).join(', ');
@@ -100,7 +100,7 @@ export function TrendCard({ trend, range, dayCount }) {
           {
             y: average / METRICS[metric].axisDivisor,
             color: colors.outline,
-            strokeDasharray: [5, 4],
+            strokeDasharray: DASH_PATTERN,
           },
         ]}
         formatYLabel={value => formatAxisValue(metric, value)}
