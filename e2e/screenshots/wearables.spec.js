@@ -72,3 +72,11 @@ test('A link that stopped syncing', async ({ page, openAs }) => {
   await openDrawerItem(page, 'Connections');
   await captureScreen(page, 'connections');
 });
+
+test('Wearable averages on a biomarker', async ({ page, openAs }) => {
+  await openAs('history');
+  await page.getByRole('button', { name: /^Vitality age/ }).click();
+  await page.getByRole('button', { name: /^ApoB/ }).click();
+  await page.getByText('Resting HR').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'biomarker-wearables');
+});

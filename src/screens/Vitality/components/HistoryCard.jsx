@@ -61,6 +61,7 @@ export function HistoryCard({ history }) {
                 dot: false,
               },
             ]}
+            yAxisLabelWidth={26}
             yDomain={computeDomain(
               rows.flatMap(row => [row.vitalityAge, row.chronologicalAge]),
               AXIS_STEP_YEARS,
@@ -72,7 +73,7 @@ export function HistoryCard({ history }) {
           <ChartLegend
             items={[
               { label: t('title'), color: colors.primary, shape: 'line' },
-              { label: t('yourAge'), color: colors.outline, shape: 'dashes' },
+              { label: t('yourAge'), color: colors.outline, shape: 'dashed' },
             ]}
           />
           <ValueTable

@@ -42,7 +42,6 @@ export function TimeChart({ onSelect, ...chartProps }) {
           showHorizontalGridLines
           labelStrategy="skip"
           labelMinGap={28}
-          yAxisLabelWidth={26}
           formatXLabel={date => formatDayMonth(date)}
           interaction={{
             mode: 'tap',
@@ -55,30 +54,14 @@ export function TimeChart({ onSelect, ...chartProps }) {
   );
 }
 
-/** Each item is `{ label, color, shape }`, where `shape` is `line`, `dashes` or `dot`. */
+/** Each item is `{ label, color, shape }`, where `shape` is `line`, `dashed`, `dot` or `band`. */
 export function ChartLegend({ items }) {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1`}>
       {items.map(({ label, color, shape }) => (
         <View key={label} style={tw`max-w-full flex-row items-center gap-1.5`}>
-          {shape === 'dot' ? (
-            <View
-              style={[tw`h-2.5 w-2.5 rounded-full`, { backgroundColor: color }]}
-            />
-          ) : (
-            <Svg width={14} height={2}>
-              <Line
-                x1={0}
-                x2={14}
-                y1={1}
-                y2={1}
-                stroke={color}
-                strokeWidth={2}
-                strokeDasharray={shape === 'dashes' ? DASH_PATTERN : undefined}
-              />
-            </Svg>
-          )}
+          <LegendSwatch color={color} shape={shape} />
           <Text
             variant="small"
             weight="regular"
@@ -90,5 +73,27 @@ export function ChartLegend({ items }) {
         </View>
       ))}
     </View>
+  );
+}
+
+function LegendSwatch({ color, shape }) {
+  const { tw } = useTheme();
+  if (shape === 'dot' || shape === 'band') {
+    const classes =
+      shape === 'dot' ? 'h-2.5 w-2.5 rounded-full' : 'h-3 w-3 rounded-sm';
+    return <View style={[tw`${classes}`, { backgroundColor: color }]} />;
+  }
+  return (
+    <Svg aria-hidden width={14} height={2}>
+      <Line
+        x1={0}
+        x2={14}
+        y1={1}
+        y2={1}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray={shape === 'dashed' ? DASH_PATTERN : undefined}
+      />
+    </Svg>
   );
 }

@@ -27,7 +27,7 @@ export function TrendCard({ trend, range, dayCount }) {
   const { rows, domain } = buildChartData(trend, range);
 
   const legendItems = [
-    { label: t('trend.legendAverage'), color: colors.outline, shape: 'dashes' },
+    { label: t('trend.legendAverage'), color: colors.outline, shape: 'dashed' },
   ];
   if (range.drawDates.length > 0) {
     const dates = range.drawDates.map(date => formatDayMonth(date)).join(', ');
@@ -94,6 +94,7 @@ export function TrendCard({ trend, range, dayCount }) {
           { yKey: 'value', color: colors.primary, strokeWidth: 2 },
           { yKey: 'draw', color: colors.highlight, strokeOpacity: 0 },
         ]}
+        yAxisLabelWidth={26}
         yDomain={domain}
         renderDot={renderDot}
         referenceLines={[
