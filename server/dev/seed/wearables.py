@@ -12,21 +12,25 @@ from markwell.profiles.service import get_profile
 from markwell.vitality.scores import record_score
 from markwell.wearables.authorization import get_redirect_uri
 from markwell.wearables.links import save_link
-from markwell.wearables.sync import sync_link
+from markwell.wearables.sync import BACKFILL_PERIOD, store_readings, sync_link
 from markwell.wearables.tokens import get_client
 
 HISTORY_WEEK_COUNT = 24
+# Longer than the backfill, so that the last two sample draws both have data before them.
+WEARING_PERIOD = timedelta(days=270)
 
 
 def seed_wearables(user_id: UUID, provider: Provider = Provider.OURA) -> None:
-    """Link `provider` with six months of data. Call it after the member's results exist."""
+    """Link `provider` with `WEARING_PERIOD` of data. Call it after the member's results exist."""
+    client = get_client(provider)
     code = current_app.extensions["stand_ins"].wearables.oauth_servers[provider].issue_code()
-    link = save_link(
-        user_id, provider, get_client(provider).exchange_code(code, get_redirect_uri())
-    )
+    tokens = client.exchange_code(code, get_redirect_uri())
+    link = save_link(user_id, provider, tokens)
+    today = get_local_today(get_profile(user_id).time_zone)
+    older_readings = client.fetch_readings(tokens, today - WEARING_PERIOD, today - BACKFILL_PERIOD)
+    store_readings(link, older_readings)
     db.session.commit()
     sync_link(link.id)
-    today = get_local_today(get_profile(user_id).time_zone)
     for weeks_ago in reversed(range(HISTORY_WEEK_COUNT + 1)):
         record_score(user_id, today - timedelta(weeks=weeks_ago))
     db.session.commit()

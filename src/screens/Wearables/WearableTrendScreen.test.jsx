@@ -31,7 +31,7 @@ test('the legend names the draw dates', async () => {
 test('the table lists each value', async () => {
   await renderTrend('sleep');
 
-  await userEvent.press(await screen.findByText('Show as a table'));
+  await userEvent.press(await screen.findByText('Show as table'));
 
   expect(screen.getByText('7h 0m')).toBeVisible();
 });

@@ -30,7 +30,7 @@ function ScoredCard({ vitality, onPress }) {
       accessible
       aria-label={t('summaryLabel', { vitalityAge, difference })}
       onPress={onPress}
-      style={tw`flex-row flex-wrap items-center justify-between gap-y-3 px-4.5 py-3.5`}
+      style={tw`flex-row flex-wrap items-center justify-between gap-y-3 px-4 py-3.5`}
     >
       <View style={tw`items-start`}>
         <Text color="onHeroMuted">{t('title')}</Text>

@@ -36,7 +36,8 @@ export function VitalityGauge({ chronologicalAge, offsetYears }) {
     offsetYears > 0 ? palettes.dark.warning : palettes.dark.success;
 
   return (
-    <View style={tw`items-center`}>
+    // The negative margin keeps the gauge beside the text on a 320 pt screen.
+    <View style={tw`-ml-3 items-center`}>
       <Svg aria-hidden width={2 * CENTER} height={CENTER + KNOB_RADIUS}>
         <Path
           {...STROKE}
