@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 
 from markwell.auth.principal import Principal
 from markwell.database import db
@@ -16,22 +16,28 @@ from markwell.vitality.schemas import HistoryPoint, InputDetail, VitalityDetail,
 
 HISTORY_PERIOD = timedelta(days=365)
 
-_SUMMARY_COLUMNS = (
-    VitalityScore.status,
-    VitalityScore.vitality_age,
-    VitalityScore.chronological_age,
-    VitalityScore.input_names,
-    VitalityScore.sources,
+_NEWEST_SCORE = (
+    select(
+        VitalityScore.status,
+        VitalityScore.vitality_age,
+        VitalityScore.chronological_age,
+        VitalityScore.input_names,
+        VitalityScore.sources,
+    )
+    .where(VitalityScore.user_id == bindparam("user_id"))
+    .order_by(VitalityScore.day.desc())
+    .limit(1)
 )
+_NEWEST_SCORE_WITH_INPUTS = _NEWEST_SCORE.add_columns(VitalityScore.inputs)
 
 
 def get_vitality_summary(user_id: UUID) -> VitalitySummary:
     """Return the newest score, in one query."""
-    return _build_summary(_find_newest_score(user_id, *_SUMMARY_COLUMNS))
+    return _build_summary(db.session.execute(_NEWEST_SCORE, {"user_id": user_id}).first())
 
 
 def get_vitality_detail(member: Principal) -> VitalityDetail:
-    score = _find_newest_score(member.user_id, *_SUMMARY_COLUMNS, VitalityScore.inputs)
+    score = db.session.execute(_NEWEST_SCORE_WITH_INPUTS, {"user_id": member.user_id}).first()
     unit_system = member.lab_unit_system
     inputs = [_build_input(stored, unit_system) for stored in score.inputs] if score else []
     return VitalityDetail(
@@ -42,12 +48,7 @@ def get_vitality_detail(member: Principal) -> VitalityDetail:
     )
 
 
-def _find_newest_score(user_id: UUID, *columns: Any) -> Row[Any] | None:
-    query = select(*columns).where(VitalityScore.user_id == user_id)
-    return db.session.execute(query.order_by(VitalityScore.day.desc()).limit(1)).first()
-
-
-def _build_summary(score: Row[Any] | None) -> VitalitySummary:
+def _build_summary(score: Row[*tuple[Any, ...]] | None) -> VitalitySummary:
     present_inputs = score.input_names if score else []
     return VitalitySummary(
         status=score.status if score else VitalityStatus.NOT_ENOUGH_DATA,

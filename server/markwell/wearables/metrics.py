@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from markwell.database import db
 from markwell.results.models import Draw
@@ -33,6 +33,24 @@ _ROW_COLUMNS = (
 )
 _BELONGS_TO_LINK = and_(
     DailyMetric.user_id == WearableLink.user_id, DailyMetric.source == WearableLink.provider
+)
+# Built once, because constructing this statement costs more than running it.
+_LINKS_WITH_DAYS = (
+    select(
+        WearableLink.provider,
+        WearableLink.status,
+        WearableLink.sync_error,
+        WearableLink.is_sync_pending,
+        WearableLink.last_sync_at,
+        *_ROW_COLUMNS,
+    )
+    .select_from(WearableLink)
+    .outerjoin(
+        DailyMetric,
+        _BELONGS_TO_LINK & DailyMetric.day.between(bindparam("start_day"), bindparam("end_day")),
+    )
+    .where(WearableLink.user_id == bindparam("user_id"), WearableLink.status != LinkStatus.UNLINKED)
+    .order_by(WearableLink.linked_at)
 )
 
 
@@ -100,21 +118,9 @@ def get_trends(user_id: UUID, today: date, day_count: int) -> Trends:
 
 def get_wearables_summary(user_id: UUID, today: date) -> WearablesSummary:
     """Return the links, and each metric's newest value of the last week, in one query."""
-    is_recent = DailyMetric.day.between(get_start_day(today, LATEST_VALUE_DAY_COUNT), today)
-    rows = db.session.execute(
-        select(
-            WearableLink.provider,
-            WearableLink.status,
-            WearableLink.sync_error,
-            WearableLink.is_sync_pending,
-            WearableLink.last_sync_at,
-            *_ROW_COLUMNS,
-        )
-        .select_from(WearableLink)
-        .outerjoin(DailyMetric, and_(_BELONGS_TO_LINK, is_recent))
-        .where(WearableLink.user_id == user_id, WearableLink.status != LinkStatus.UNLINKED)
-        .order_by(WearableLink.linked_at)
-    ).all()
+    start_day = get_start_day(today, LATEST_VALUE_DAY_COUNT)
+    parameters = {"user_id": user_id, "start_day": start_day, "end_day": today}
+    rows = db.session.execute(_LINKS_WITH_DAYS, parameters).all()
     rows_by_provider = {row.provider: row for row in rows}
     series = merge_rows(row for row in rows if row.day)
     return WearablesSummary(
