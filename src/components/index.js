@@ -32,5 +32,6 @@ export { SectionHeader } from './SectionHeader';
 export { SignOutButton } from './SignOutButton';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { Text } from './Text';
+export { ChartLegend, DASH_PATTERN, TimeChart } from './TimeChart';
 export { Touchable } from './Touchable';
 export { useRefreshControl } from './useRefreshControl';

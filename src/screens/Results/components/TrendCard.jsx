@@ -3,10 +3,15 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, IconButton, Text } from '../../../components';
+import {
+  Badge,
+  Card,
+  ChartLegend,
+  IconButton,
+  Text,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
-import { ChartLegend } from '../../Wearables/components/TimeChart';
 import {
   formatMeasurement,
   formatReferenceRange,

@@ -1,6 +1,7 @@
 import { differenceInMonths } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
+import { TimeChart } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import {
   formatDayMonth,
@@ -8,7 +9,6 @@ import {
   parseDate,
 } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { TimeChart } from '../../Wearables/components/TimeChart';
 import { isOutOfRange } from '../resultText';
 import { getLabBand, getTrendDomain } from '../trendLayout';
 

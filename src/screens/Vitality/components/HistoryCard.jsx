@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '../../../components';
+import {
+  Card,
+  ChartLegend,
+  DASH_PATTERN,
+  Text,
+  TimeChart,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate, parseDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { computeDomain } from '../../Wearables/chartData';
-import {
-  ChartLegend,
-  DASH_PATTERN,
-  TimeChart,
-} from '../../Wearables/components/TimeChart';
 import { ValueTable } from '../../Wearables/components/ValueTable';
 
 const AXIS_STEP_YEARS = 2;

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, G, Line } from 'react-native-svg';
-import { Card, Text } from '../../../components';
+import {
+  Card,
+  ChartLegend,
+  DASH_PATTERN,
+  Text,
+  TimeChart,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDayMonth, formatRelativeDay } from '../../../utils/dates';
 import { buildChartData } from '../chartData';
@@ -12,7 +18,6 @@ import {
   formatProviders,
   METRICS,
 } from '../metrics';
-import { ChartLegend, DASH_PATTERN, TimeChart } from './TimeChart';
 import { ValueTable } from './ValueTable';
 
 const DRAW_LINE_TOP = 12;

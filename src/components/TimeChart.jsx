@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import Svg, { Line } from 'react-native-svg';
-import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { fonts } from '../../../theme/tokens';
-import { formatDayMonth } from '../../../utils/dates';
+import { Text } from './Text';
+import { useTheme } from '../context/ThemeContext';
+import { fonts } from '../theme/tokens';
+import { formatDayMonth } from '../utils/dates';
 
 export const DASH_PATTERN = [5, 4];
 const CHART_HEIGHT = 200;
