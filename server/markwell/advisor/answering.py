@@ -134,6 +134,7 @@ def _apply_answer(request: Request, message: Message, answer: Answer, generator:
     else:
         copy_draft(message, draft)
         message.offers_clinician = answer.offers_clinician
+        message.suggested_questions = answer.suggested_questions
 
 
 def _add_requested_holds(decision: GateDecision, request: Request, answer: Answer) -> GateDecision:

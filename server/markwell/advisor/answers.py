@@ -13,7 +13,9 @@ class Answer:
     reasoning_steps: list[str] = field(default_factory=list)
     cited_results: list[MarkerResult] = field(default_factory=list)
     cited_signals: list[Signal] = field(default_factory=list)
+    guide_titles: list[str] = field(default_factory=list)
     offers_clinician: bool = False
+    suggested_questions: list[str] = field(default_factory=list)
     # A language model can add a hold or an alarm with these. Nothing can remove one.
     needs_clinician: bool = False
     is_emergency: bool = False

@@ -14,6 +14,11 @@ from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 from markwell.results.trends import ChangeSignificance
 
 
+def parse_number(text: str) -> float:
+    """Parse a displayed number, which may contain thousands separators."""
+    return float(text.replace(",", ""))
+
+
 @dataclass(frozen=True, slots=True)
 class Measurement:
     # NaN for a result that the lab reported as text.
@@ -43,6 +48,14 @@ class MarkerResult:
     @property
     def biomarker(self) -> Biomarker:
         return get_biomarker(self.marker_code)
+
+    @property
+    def low_bound(self) -> float | None:
+        return None if self.ref_low is None else parse_number(self.ref_low)
+
+    @property
+    def high_bound(self) -> float | None:
+        return None if self.ref_high is None else parse_number(self.ref_high)
 
     @property
     def is_flagged(self) -> bool:

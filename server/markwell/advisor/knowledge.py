@@ -31,12 +31,15 @@ class Entry(BaseModel):
 
 
 class Indication(Entry):
-    """`text` applies when the marker has `flag`, and `otherwise` in every other case."""
+    """`text` applies when the marker has `flag`, and `otherwise` when it does not."""
 
     marker_code: str
     flag: Flag
     text: str
     otherwise: str
+
+    def is_met(self, results: Mapping[str, MarkerResult]) -> bool:
+        return self.marker_code in results and results[self.marker_code].flag is self.flag
 
 
 class Topic(Entry):
@@ -54,6 +57,8 @@ class Topic(Entry):
     foods: tuple[str, ...] = ()
     tips: tuple[str, ...] = ()
     detail: str = ""
+    # How much a flagged result matters.
+    concern: str = ""
     retest: str = ""
     seek_care: str = ""
     indication: Indication | None = None

@@ -79,6 +79,7 @@ class Message(Model):
     review_status: Mapped[ReviewStatus] = mapped_column(default=ReviewStatus.NONE)
     generator: Mapped[Generator | None]
     offers_clinician: Mapped[bool] = mapped_column(default=False)
+    suggested_questions: Mapped[list[str]] = mapped_column(default=list)
     clinician_note: Mapped[str | None]
 
 

@@ -1,5 +1,6 @@
 """Works out what a question is about, and what it wants to know."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -11,11 +12,15 @@ from markwell.biomarkers.catalogue import get_biomarker
 
 MAX_ELLIPTICAL_WORDS = 4
 
+_OWN_DATA_OPENER = re.compile(
+    r"\b(?:(?:how|what)(?:['’]?s| is| are| has| was) my|(?:am|have) i|how much do i)\b", re.IGNORECASE
+)
+
 CONVERSATIONAL_INTENTS = frozenset(
     {Intent.MEMORY, Intent.CAPABILITIES, Intent.CLINICIAN, Intent.THANKS, Intent.GREETING}
 )
 OVERVIEW_INTENTS = frozenset(
-    {Intent.CHANGE, Intent.CONCERN, Intent.IMPROVE, Intent.FOOD, Intent.RETEST}
+    {Intent.CHANGE, Intent.CONCERN, Intent.DOCTOR_VISIT, Intent.IMPROVE, Intent.FOOD, Intent.RETEST}
 )
 
 
@@ -33,6 +38,7 @@ class Question:
     has_reference_word: bool
     # How many of the latest turns the question depends on.
     referenced_turn_count: int = 0
+    previous_answer: str = ""
 
     @property
     def is_follow_up(self) -> bool:
@@ -47,6 +53,15 @@ class Question:
             if not (topic.uses_flagged_results and self.marker_groups)
         )
         return next(topics, None)
+
+    @property
+    def asks_about_own_data(self) -> bool:
+        """Whether the member's own figures are the direct answer, as in "How is my sleep?"."""
+        return _OWN_DATA_OPENER.search(self.text) is not None
+
+    @property
+    def is_about_symptom(self) -> bool:
+        return self.topic is not None and self.topic.kind is TopicKind.SYMPTOM
 
     @property
     def named_marker_codes(self) -> tuple[str, ...]:
@@ -92,7 +107,7 @@ def parse_question(
         return question
     *older_turns, previous_turn = earlier_turns
     previous = parse_question(previous_turn.question, previous_turn.marker_code, older_turns)
-    return _merge_with_previous(question, previous)
+    return _merge_with_previous(replace(question, previous_answer=previous_turn.answer), previous)
 
 
 def _parse_text(text: str) -> Question:
@@ -157,11 +172,10 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
     if question.has_subject:
         is_elliptical = _is_elliptical(question)
         # "Could it be my thyroid?" keeps the symptom that "it" stands for.
-        keeps_symptom = previous.topic is not None and previous.topic.kind is TopicKind.SYMPTOM
         return replace(
             question,
             intent=question.intent or (previous.intent if is_elliptical else None),
-            topics=question.topics or (previous.topics if keeps_symptom else ()),
+            topics=question.topics or (previous.topics if previous.is_about_symptom else ()),
             referenced_turn_count=turn_count,
         )
     if question.unknown_word_count:
@@ -172,7 +186,8 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
         return question
     return replace(
         question,
-        marker_groups=previous.marker_groups,
+        # After "Could it be my thyroid?", the subject is still the symptom.
+        marker_groups=() if previous.is_about_symptom else previous.marker_groups,
         topics=previous.topics if previous.has_subject else question.topics,
         medication_topics=previous.medication_topics,
         mentions_all_results=previous.is_overview,

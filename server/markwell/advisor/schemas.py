@@ -56,6 +56,7 @@ class MessageItem(ApiModel):
     review_status: ReviewStatus
     generator: Generator | None = Field(description="Null for a question or a fixed text.")
     offers_clinician: bool
+    suggested_questions: list[str]
     clinician_note: str | None
 
 

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Mapping
 from functools import cache
 
-from markwell.advisor.context import MarkerResult
+from markwell.advisor.context import MarkerResult, parse_number
 from markwell.advisor.vocabulary import list_marker_names
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.units import format_unit
@@ -86,17 +86,13 @@ def _is_other_quantity(match: re.Match[str], prefix: str) -> bool:
 
 
 def _list_recorded_numbers(result: MarkerResult) -> list[float]:
-    bounds = map(_parse_number, filter(None, (result.ref_low, result.ref_high)))
+    bounds = (bound for bound in (result.low_bound, result.high_bound) if bound is not None)
     return [result.latest.value, *(earlier.value for earlier in result.earlier), *bounds]
-
-
-def _parse_number(number: str) -> float:
-    return float(number.replace(",", ""))
 
 
 def _rounds_to(value: float, number: str) -> bool:
     decimal_count = len(number.partition(".")[2])
-    return abs(value - _parse_number(number)) <= 0.5 * 10.0**-decimal_count + 1e-9
+    return abs(value - parse_number(number)) <= 0.5 * 10.0**-decimal_count + 1e-9
 
 
 @cache

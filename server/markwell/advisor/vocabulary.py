@@ -17,6 +17,7 @@ class Intent(StrEnum):
     MEMORY = "memory"
     CAPABILITIES = "capabilities"
     CLINICIAN = "clinician"
+    DOCTOR_VISIT = "doctor_visit"
     RETEST = "retest"
     FOOD = "food"
     IMPROVE = "improve"

@@ -58,7 +58,7 @@ def test_reasoning_separates_results_read_from_results_missing():
 
 @pytest.mark.parametrize(
     ("name", "expected_phrase"),
-    [("ferritin", "more than normal variation explains"), ("TSH", "within normal variation")],
+    [("ferritin", "a real change"), ("TSH", "within normal variation")],
 )
 def test_change_is_judged_against_normal_variation(name, expected_phrase):
     assert expected_phrase in answer_question(f"Is the change in my {name} real?").text

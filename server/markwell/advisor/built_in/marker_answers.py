@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
-from markwell.advisor.built_in.personalization import describe_personal_factors
+from markwell.advisor.built_in.guidance import write_guidance
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, load_topics
 from markwell.advisor.vocabulary import Intent
@@ -12,8 +12,9 @@ from markwell.biomarkers.catalogue import get_biomarker
 from markwell.profiles.choices import Depth
 
 MAX_LISTED_RESULTS = 6
-MAX_ADVICE_TOPICS = 2
 ADVICE_INTENTS = (Intent.IMPROVE, Intent.FOOD)
+# These ask what to do, so their answer states the values only briefly.
+ACTION_INTENTS = (*ADVICE_INTENTS, Intent.RETEST, Intent.CONCERN, Intent.DOCTOR_VISIT)
 
 
 def write_marker_answer(
@@ -23,9 +24,9 @@ def write_marker_answer(
     if not results:
         _write_untested_answer(answer, context, intent, marker_codes)
         return
-    sections.record_results_read(answer, context, results)
+    sections.record_results_read(answer, results)
     flagged = [result for result in results if result.is_flagged]
-    if flagged and intent in (*ADVICE_INTENTS, Intent.RETEST):
+    if flagged and intent in ACTION_INTENTS:
         answer.add_paragraph(sections.describe_results(answer, context, flagged))
     elif len(results) == 1:
         _describe_single_result(answer, context, intent, results[0])
@@ -33,62 +34,23 @@ def write_marker_answer(
         _describe_several_results(answer, context, intent, results)
     if flagged:
         write_guidance(answer, context, intent, flagged)
-    elif intent in (*ADVICE_INTENTS, Intent.RETEST, Intent.CONCERN):
-        _write_in_range_guidance(answer, intent, results)
+    elif intent in ACTION_INTENTS:
+        _write_in_range_guidance(answer, context, intent, results)
 
 
-def write_guidance(
-    answer: Answer, context: MemberContext, intent: Intent | None, flagged: Sequence[MarkerResult]
+def write_condition_answer(
+    answer: Answer, context: MemberContext, intent: Intent | None, topic: Topic
 ) -> None:
-    """Add what `intent` asks about the flagged results: causes, seriousness, steps or timing."""
-    topics = sections.list_improvement_topics(flagged)[:MAX_ADVICE_TOPICS]
-    if not topics:
-        answer.add_paragraph(
-            "One result outside the range is often temporary, so the usual next step is to repeat "
-            "it. A clinician can tell you how soon, and you should see one if you feel unwell."
-        )
-        answer.offers_clinician = True
-    for topic in topics:
+    """Answer a question that names an improvement topic, such as "Am I anemic?"."""
+    indication = topic.indication
+    result = context.results.get(indication.marker_code) if indication else None
+    if indication and result and result.flag and intent not in ADVICE_INTENTS:
+        is_met = indication.is_met(context.results)
+        answer.add_paragraph(indication.text if is_met else indication.otherwise)
+    if intent is Intent.DEFINE:
         sections.record_topic_read(answer, topic)
-        _write_topic_guidance(answer, context, intent, topic, flagged)
-    answer.offers_clinician |= intent in (Intent.CONCERN, Intent.CAUSE)
-
-
-def _write_topic_guidance(
-    answer: Answer,
-    context: MemberContext,
-    intent: Intent | None,
-    topic: Topic,
-    flagged: Sequence[MarkerResult],
-) -> None:
-    results = [result for result in flagged if result.marker_code in topic.markers]
-    heading = topic.title[0].upper() + topic.title[1:]
-    match intent:
-        case Intent.RETEST:
-            answer.add_paragraph(
-                f"Retest {wording.join_marker_names(results)} in **{topic.retest}**."
-                if topic.retest
-                else topic.summary
-            )
-        case Intent.CAUSE | Intent.CONCERN:
-            factors = describe_personal_factors(answer, context, results, topic)
-            answer.add_paragraph(topic.summary, factors)
-            answer.add_paragraph(topic.seek_care or sections.describe_retest(topic))
-        case Intent.IMPROVE | Intent.FOOD:
-            if not topic.foods:
-                answer.add_paragraph(topic.summary)
-            sections.add_advice(answer, context, topic, len(topic.tips), heading)
-            answer.add_paragraph(sections.describe_retest(topic), topic.seek_care)
-        case Intent.CHANGE:
-            answer.add_paragraph(sections.describe_retest(topic), topic.seek_care)
-        case _:
-            answer.add_paragraph(describe_personal_factors(answer, context, results, topic))
-            if context.depth is Depth.DEEP:
-                answer.add_paragraph(topic.detail or topic.summary)
-            if context.depth is not Depth.LIGHT:
-                tip_count = sections.TIP_COUNTS[context.depth]
-                sections.add_advice(answer, context, topic, tip_count, heading)
-            answer.add_paragraph(topic.seek_care)
+        answer.add_paragraph(topic.summary)
+    write_marker_answer(answer, context, None if intent is Intent.DEFINE else intent, topic.marker_codes)
 
 
 def _describe_single_result(
@@ -96,20 +58,20 @@ def _describe_single_result(
 ) -> None:
     explanation = result.biomarker.explanation
     answer.cite_results(result)
-    if intent is Intent.DEFINE:
+    if intent is Intent.DEFINE or result.flag is None:
         answer.add_paragraph(explanation.about)
-    shows_history = intent is Intent.CHANGE or context.depth is Depth.DEEP
     answer.add_paragraph(
         wording.describe_status(result),
         wording.describe_change(result, context.today),
-        wording.describe_history(result) if shows_history else "",
         sections.describe_staleness(context, [result]),
     )
+    if intent is Intent.CHANGE or context.depth is Depth.DEEP:
+        answer.add_paragraph(wording.describe_history(result))
     is_explained_by_topic = intent is Intent.CAUSE and sections.list_improvement_topics([result])
+    is_brief = intent is Intent.CHANGE or (context.depth is Depth.LIGHT and not intent)
     if result.flag is None:
-        answer.add_paragraph(explanation.about)
         answer.offers_clinician = True
-    elif intent is not Intent.CHANGE and not is_explained_by_topic:
+    elif not is_brief and not is_explained_by_topic:
         answer.add_paragraph(getattr(explanation, result.flag))
 
 
@@ -117,56 +79,65 @@ def _describe_several_results(
     answer: Answer, context: MemberContext, intent: Intent | None, results: Sequence[MarkerResult]
 ) -> None:
     flagged = [result for result in results if result.is_flagged]
-    if intent is Intent.DEFINE and not flagged:
+    if intent is Intent.DEFINE:
         answer.add_paragraph(results[0].biomarker.explanation.about)
     if flagged:
         verb = wording.choose_verb(flagged)
         answer.add_paragraph(f"Your {wording.join_marker_names(flagged)} {verb} out of range.")
-    else:
-        answer.add_paragraph("None of these results is out of range.")
+    elif all(result.flag for result in results):
+        answer.add_paragraph(f"Your {len(results)} results here are all in range.")
     ordered = sorted(results, key=lambda result: not result.is_flagged)
     listed = ordered[: max(MAX_LISTED_RESULTS, len(flagged))]
     answer.cite_results(*listed)
     answer.add_list(*(_describe_item(context, intent, result) for result in listed))
-    if unlisted_count := len(results) - len(listed):
-        answer.add_paragraph(f"Results has {unlisted_count} more, with nothing flagged.")
+    if len(listed) < len(results):
+        answer.add_paragraph("The rest are in the Results tab, and none of them is flagged.")
     answer.add_paragraph(sections.describe_staleness(context, listed))
 
 
 def _describe_item(context: MemberContext, intent: Intent | None, result: MarkerResult) -> str:
     item = f"{wording.describe_list_item(result)}."
-    if intent is Intent.CHANGE or result.has_large_change:
+    if intent is Intent.CHANGE or (result.is_flagged and result.has_large_change):
         return f"{item} {wording.describe_change(result, context.today)}"
     return item
 
 
 def _write_in_range_guidance(
-    answer: Answer, intent: Intent | None, results: Sequence[MarkerResult]
+    answer: Answer, context: MemberContext, intent: Intent | None, results: Sequence[MarkerResult]
 ) -> None:
     if any(result.flag is None for result in results):
         answer.add_paragraph("Without a range that applies, a clinician is the one to judge this.")
         answer.offers_clinician = True
-    elif intent is Intent.CONCERN:
-        answer.add_paragraph("Nothing here is a concern, but see a doctor if you feel unwell.")
+    elif intent is Intent.RETEST:
+        answer.add_paragraph("Once a year is enough, unless your doctor has asked for more.")
+    elif intent in ADVICE_INTENTS:
+        answer.add_paragraph("Nothing here needs correcting.")
+        _add_general_advice(answer, context, results[0].marker_code, "To keep it that way")
     else:
-        answer.add_paragraph("Nothing here needs correcting, and a yearly test is enough.")
+        answer.add_paragraph("Nothing here is a concern, but see a doctor if you feel unwell.")
 
 
 def _write_untested_answer(
     answer: Answer, context: MemberContext, intent: Intent | None, marker_codes: Sequence[str]
 ) -> None:
+    sections.record_untested_markers(answer, context, marker_codes[:3])
     names = wording.join_words(map(wording.format_marker_name, marker_codes[:3]), "or")
-    answer.add_reasoning(f"Looked for {names} in your results and found none.")
     answer.add_paragraph(get_biomarker(marker_codes[0]).explanation.about)
     answer.add_paragraph(
         f"I don't have a result for {names} from you yet. You can book a draw from the menu, or "
         "import an earlier report in Results."
     )
-    topics = [
+    if intent in ADVICE_INTENTS:
+        _add_general_advice(answer, context, marker_codes[0], "What generally keeps it in range")
+
+
+def _add_general_advice(
+    answer: Answer, context: MemberContext, marker_code: str, heading: str
+) -> None:
+    topics = (
         topic
         for topic in load_topics().values()
-        if topic.kind is TopicKind.IMPROVEMENT and marker_codes[0] in topic.markers
-    ]
-    if topics and intent in ADVICE_INTENTS:
-        heading = f"General guidance on {topics[0].title}"
-        sections.add_advice(answer, context, topics[0], len(topics[0].tips), heading)
+        if topic.kind is TopicKind.IMPROVEMENT and marker_code in topic.markers and topic.foods
+    )
+    if topic := next(topics, None):
+        sections.add_advice(answer, context, topic, 1, heading)

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
-from markwell.advisor.built_in.marker_answers import write_guidance
+from markwell.advisor.built_in.guidance import write_guidance
+from markwell.advisor.built_in.marker_answers import ACTION_INTENTS
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.vocabulary import Intent
 
@@ -26,7 +27,7 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
             "import an earlier report in Results, and I'll go through it with you."
         )
         return
-    sections.record_results_read(answer, context, results)
+    sections.record_results_read(answer, results)
     flagged = rank_flagged_results(results)
     if intent is Intent.CHANGE:
         _describe_changes(answer, context, results)
@@ -36,7 +37,7 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
             "habits and retest in a year. See a doctor if you feel unwell, whatever the numbers "
             "say."
         )
-    elif intent in (Intent.IMPROVE, Intent.FOOD, Intent.RETEST, Intent.CONCERN):
+    elif intent in ACTION_INTENTS:
         answer.add_paragraph(
             sections.describe_results(answer, context, flagged[:MAX_LISTED_RESULTS])
         )
@@ -53,6 +54,7 @@ def _describe_flags(answer: Answer, context: MemberContext, flagged: list[Marker
     listed = flagged[:MAX_LISTED_RESULTS]
     answer.cite_results(*listed)
     answer.add_list(*map(wording.describe_list_item, listed))
+    answer.suggested_questions = ["What should I focus on first?", "What changed since my last test?"]
     first = flagged[0]
     reason = ", because it also moved more than usual" if first.has_large_change else ""
     answer.add_paragraph(
@@ -85,7 +87,13 @@ def _describe_changes(
             "stayed within normal variation."
         )
     steady_flags = [result for result in compared if result.is_flagged and result not in changed]
-    if steady_flags:
+    if drifting := [result for result in steady_flags if wording.find_drift(result)]:
+        answer.cite_results(*drifting)
+        answer.add_paragraph(
+            f"Your {wording.join_marker_names(drifting)} moved only a little this time, but in the "
+            f"same direction at every draw, and {wording.choose_verb(drifting)} out of range."
+        )
+    if steady_flags := [result for result in steady_flags if result not in drifting]:
         answer.cite_results(*steady_flags)
         answer.add_paragraph(
             f"Your {wording.join_marker_names(steady_flags)} moved little, but "

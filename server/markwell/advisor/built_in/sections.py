@@ -1,6 +1,6 @@
 """Parts that several kinds of answer share."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import wording
@@ -9,8 +9,10 @@ from markwell.advisor.built_in.signal_wording import SIGNAL_STYLES, describe_sig
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, find_improvement_topic
 from markwell.profiles.choices import Depth
+from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 
 STALE_RESULT_DAYS = 365
+MAX_NAMED_RESULTS = 6
 TIP_COUNTS = {Depth.LIGHT: 1, Depth.STANDARD: 2, Depth.DEEP: 4}
 
 
@@ -19,23 +21,29 @@ def list_improvement_topics(results: Sequence[MarkerResult]) -> list[Topic]:
     return list({topic.id: topic for topic in topics}.values())
 
 
-def record_results_read(
-    answer: Answer, context: MemberContext, results: Sequence[MarkerResult]
-) -> None:
+def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None:
     if not results:
         return
     newest_date = max(result.latest.collected_on for result in results)
-    names = wording.join_marker_names(results) if len(results) <= 6 else f"{len(results)} results"
-    answer.add_reasoning(f"Read your {names}, last tested {newest_date.day} {newest_date:%B %Y}.")
+    is_short = len(results) <= MAX_NAMED_RESULTS
+    names = wording.join_marker_names(results) if is_short else f"{len(results)} latest results"
+    answer.add_reasoning(f"Read your {names}, as of {newest_date.day} {newest_date:%b %Y}.")
     changed = [result for result in results if result.has_large_change]
     if changed:
-        answer.add_reasoning(f"Only {wording.join_marker_names(changed)} changed more than usual.")
+        answer.add_reasoning(f"Found a bigger change than usual in {_name_some(changed)}.")
     elif any(result.change for result in results):
         answer.add_reasoning("Found no change beyond normal variation since the draw before.")
 
 
+def record_untested_markers(answer: Answer, context: MemberContext, codes: Iterable[str]) -> None:
+    names = [wording.format_marker_name(code) for code in codes if code not in context.results]
+    if names:
+        answer.add_reasoning(f"Found no result for {wording.join_words(names, 'or')}.")
+
+
 def record_topic_read(answer: Answer, topic: Topic) -> None:
-    answer.add_reasoning(f"Used Markwell's guide to {topic.title}.")
+    if topic.title not in answer.guide_titles:
+        answer.guide_titles.append(topic.title)
 
 
 def describe_staleness(context: MemberContext, results: Sequence[MarkerResult]) -> str:
@@ -46,8 +54,7 @@ def describe_staleness(context: MemberContext, results: Sequence[MarkerResult]) 
     ]
     if not stale_results:
         return ""
-    names = wording.join_marker_names(stale_results)
-    return f"You last tested {names} over a year ago, so things may have changed."
+    return f"You last tested {_name_some(stale_results)} over a year ago, so it may have changed."
 
 
 def describe_signals(answer: Answer, context: MemberContext) -> str:
@@ -58,27 +65,40 @@ def describe_signals(answer: Answer, context: MemberContext) -> str:
     return " ".join(map(describe_signal, context.signals))
 
 
-def describe_results(
-    answer: Answer, context: MemberContext, results: Sequence[MarkerResult]
-) -> str:
-    """State flagged results with their values, and name the ones in range."""
-    in_range = [result for result in results if result.flag and not result.is_flagged]
+def describe_results(answer: Answer, context: MemberContext, results: Sequence[MarkerResult]) -> str:
+    """State the values of results that are not in range, and name the ones that are."""
+    in_range = [result for result in results if result.flag is Flag.NORMAL and len(results) > 1]
     notable = [result for result in results if result not in in_range]
-    if len(results) == 1:
-        notable, in_range = list(results), []
     answer.cite_results(*notable, *in_range)
-    sentences = [f"Your {wording.describe_finding(result, context.today)}." for result in notable]
+    steady_groups = [
+        [result for result in notable if result.flag is flag and not result.has_large_change]
+        for flag in OUT_OF_RANGE_FLAGS
+    ]
+    groups = [group for group in steady_groups if len(group) > 1]
+    singles = [result for result in notable if not any(result in group for group in groups)]
+    clauses = [wording.describe_finding(result, context.today) for result in singles]
+    clauses += map(wording.describe_flag_group, groups)
     if in_range:
-        sentences.append(f"Your {wording.describe_in_range(in_range)}.")
-    return " ".join(filter(None, (*sentences, describe_staleness(context, results))))
+        clauses.append(wording.describe_in_range(in_range))
+    sentences = (*(f"Your {clause}." for clause in clauses), describe_staleness(context, results))
+    return " ".join(filter(None, sentences))
 
 
 def add_advice(
     answer: Answer, context: MemberContext, topic: Topic, tip_count: int, heading: str = ""
 ) -> None:
     record_topic_read(answer, topic)
-    answer.add_list(suggest_foods(answer, topic, context), *topic.tips[:tip_count], heading=heading)
+    items = list(filter(None, (suggest_foods(answer, topic, context), *topic.tips[:tip_count])))
+    if len(items) == 1 and not heading:
+        answer.add_paragraph(*items)
+    else:
+        answer.add_list(*items, heading=wording.capitalize_first(heading))
 
 
 def describe_retest(topic: Topic) -> str:
     return f"Retest in {topic.retest} to see where it stands." if topic.retest else ""
+
+
+def _name_some(results: Sequence[MarkerResult]) -> str:
+    is_short = len(results) <= MAX_NAMED_RESULTS
+    return wording.join_marker_names(results) if is_short else f"{len(results)} markers"

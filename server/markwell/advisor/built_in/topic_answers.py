@@ -4,7 +4,8 @@ from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
-from markwell.advisor.built_in.marker_answers import write_guidance, write_marker_answer
+from markwell.advisor.built_in.guidance import suggest_follow_ups, write_guidance
+from markwell.advisor.built_in.marker_answers import ACTION_INTENTS, write_marker_answer
 from markwell.advisor.built_in.personalization import describe_personal_factors
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, matches_direction
@@ -13,7 +14,7 @@ from markwell.advisor.vocabulary import Intent
 from markwell.profiles.choices import Depth
 from markwell.results.flags import Flag
 
-MARKER_FOLLOW_UP_INTENTS = (Intent.IMPROVE, Intent.FOOD, Intent.RETEST, Intent.CONCERN)
+MAX_CITED_IN_RANGE = 2
 
 
 def write_symptom_answer(
@@ -21,42 +22,43 @@ def write_symptom_answer(
 ) -> None:
     candidates = context.select_results(topic.markers)
     causes = [result for result in candidates if matches_direction(result, topic.markers)]
-    if causes and question.is_follow_up and question.intent is Intent.CHANGE:
+    if causes and question.is_follow_up and question.intent in (Intent.CHANGE, Intent.CAUSE):
         write_marker_answer(answer, context, question.intent, [r.marker_code for r in causes])
         return
-    sections.record_results_read(answer, context, context.select_results(question.marker_codes))
-    _record_untested_markers(answer, context, topic)
-    answer.add_paragraph(_judge_named_markers(answer, context, question, causes))
-    if causes and question.intent in MARKER_FOLLOW_UP_INTENTS:
-        answer.add_paragraph(_describe_causes(answer, context, topic, causes))
+    sections.record_results_read(answer, context.select_results(question.marker_codes))
+    sections.record_untested_markers(answer, context, topic.markers)
+    sections.record_topic_read(answer, topic)
+    answer.offers_clinician = True
+    if question.marker_groups:
+        _judge_named_markers(answer, context, question, topic, causes)
+    elif causes and question.intent in ACTION_INTENTS:
+        if not question.is_follow_up:
+            answer.add_paragraph(_describe_causes(answer, context, topic, causes))
+        answer.cite_results(*causes)
         write_guidance(answer, context, question.intent, causes)
-        return
-    if causes:
+    elif causes:
         _write_explained_symptom(answer, context, topic, causes)
     else:
-        _write_unexplained_symptom(answer, context, topic)
-    sections.record_topic_read(answer, topic)
-    answer.add_paragraph(topic.seek_care)
-    answer.offers_clinician = True
+        _write_unexplained_symptom(answer, context, question.intent, topic)
+    if not (question.is_follow_up and causes):
+        answer.add_paragraph(topic.seek_care)
 
 
 def write_general_answer(
     answer: Answer, context: MemberContext, question: Question, topic: Topic
 ) -> None:
     results = context.select_results(question.marker_codes)
-    sections.record_results_read(answer, context, results)
+    sections.record_results_read(answer, results)
+    sections.record_untested_markers(answer, context, topic.related_markers)
     own_data = (
         sections.describe_signals(answer, context),
         sections.describe_results(answer, context, results),
-        describe_personal_factors(answer, context, results, topic),
+        describe_personal_factors(answer, context, [], topic),
     )
-    if topic.signals and not topic.related_markers:
-        # The member's own average is the direct answer to "How is my sleep?".
-        answer.add_paragraph(*own_data)
+    if question.asks_about_own_data:
+        answer.add_paragraph(*own_data if any(own_data) else [_describe_missing_data(topic)])
     answer.add_paragraph(topic.summary)
     answer.add_paragraph(*own_data)
-    if topic.signals and not context.signals:
-        answer.add_reasoning("Found no recent wearable, log or check-in data on this.")
     if context.depth is Depth.DEEP:
         answer.add_paragraph(topic.detail)
     tip_count = 1 if context.depth is Depth.LIGHT else len(topic.tips)
@@ -64,32 +66,38 @@ def write_general_answer(
     answer.add_paragraph(topic.seek_care)
 
 
+def _describe_missing_data(topic: Topic) -> str:
+    if topic.signals:
+        return "I have no recent wearable, log or check-in data on this from you."
+    if topic.related_markers:
+        names = wording.join_words(map(wording.format_marker_name, topic.related_markers), "or")
+        return f"I don't have a result for {names} from you yet."
+    return ""
+
+
 def _write_explained_symptom(
     answer: Answer, context: MemberContext, topic: Topic, causes: Sequence[MarkerResult]
 ) -> None:
     in_range = [r for r in context.select_results(topic.markers) if r.flag is Flag.NORMAL]
-    ruled_out = "those are" if len(in_range) > 1 else "that is"
+    subject = "those are" if len(in_range) > 1 else "that is"
     answer.add_paragraph(
         _describe_causes(answer, context, topic, causes),
-        f"Your {wording.describe_in_range(in_range)}, so {ruled_out} less likely."
-        if in_range
-        else "",
-    )
-    answer.cite_results(*in_range[:2])
-    answer.add_paragraph(
+        f"Your {wording.describe_in_range(in_range)}, so {subject} less likely." if in_range else "",
         sections.describe_signals(answer, context),
         describe_personal_factors(answer, context, causes, topic),
     )
-    if context.depth is Depth.DEEP:
-        answer.add_paragraph(topic.summary, topic.detail)
+    answer.cite_results(*in_range[:MAX_CITED_IN_RANGE])
     if context.depth is not Depth.LIGHT:
-        for improvement in sections.list_improvement_topics(causes)[:1]:
-            tip_count = sections.TIP_COUNTS[context.depth] - 1
-            heading = improvement.title[0].upper() + improvement.title[1:]
-            sections.add_advice(answer, context, improvement, tip_count, heading)
+        answer.add_paragraph(topic.summary, topic.detail if context.depth is Depth.DEEP else "")
+    if context.depth is Depth.DEEP:
+        sections.add_advice(answer, context, topic, len(topic.tips), "Worth trying")
+    for improvement in sections.list_improvement_topics(causes)[:1]:
+        suggest_follow_ups(answer, None, improvement)
 
 
-def _write_unexplained_symptom(answer: Answer, context: MemberContext, topic: Topic) -> None:
+def _write_unexplained_symptom(
+    answer: Answer, context: MemberContext, intent: Intent | None, topic: Topic
+) -> None:
     candidates = context.select_results(topic.markers)
     related = context.select_results(topic.related_markers)
     in_range = [result for result in candidates if result.flag is Flag.NORMAL]
@@ -97,7 +105,7 @@ def _write_unexplained_symptom(answer: Answer, context: MemberContext, topic: To
     if in_range and not related:
         answer.cite_results(*in_range)
         answer.add_paragraph(
-            f"**Nothing in your results points to a cause of {topic.title}.**",
+            f"**I don't see a cause of {topic.title} in your results.**",
             f"Your {wording.describe_in_range(in_range)}.",
             sections.describe_staleness(context, in_range),
         )
@@ -106,11 +114,13 @@ def _write_unexplained_symptom(answer: Answer, context: MemberContext, topic: To
         answer.add_paragraph(f"For {topic.title} I would check {names}, which you haven't tested.")
     answer.add_paragraph(
         topic.summary,
-        topic.detail if context.depth is Depth.DEEP else "",
         sections.describe_signals(answer, context),
         describe_personal_factors(answer, context, [], topic),
     )
-    sections.add_advice(answer, context, topic, sections.TIP_COUNTS[context.depth])
+    if context.depth is Depth.DEEP or intent is Intent.CONCERN:
+        answer.add_paragraph(topic.detail)
+    tip_count = len(topic.tips) if intent is Intent.IMPROVE else sections.TIP_COUNTS[context.depth]
+    sections.add_advice(answer, context, topic, tip_count)
 
 
 def _describe_causes(
@@ -120,25 +130,32 @@ def _describe_causes(
     findings = wording.join_words(
         f"your {wording.describe_finding(result, context.today)}" for result in causes
     )
-    sentence = f"{findings[0].upper()}{findings[1:]}, which can cause {topic.title}."
+    sentence = f"{wording.capitalize_first(findings)}, which can cause {topic.title}."
     return f"{sentence} {sections.describe_staleness(context, causes)}".strip()
 
 
 def _judge_named_markers(
-    answer: Answer, context: MemberContext, question: Question, causes: Sequence[MarkerResult]
-) -> str:
-    """Answer the yes-or-no part of a question such as "Is my thyroid making me tired?"."""
+    answer: Answer,
+    context: MemberContext,
+    question: Question,
+    topic: Topic,
+    causes: Sequence[MarkerResult],
+) -> None:
+    """Answer a question such as "Is my thyroid making me tired?"."""
     named = context.select_results(question.named_marker_codes)
-    if any(result in causes for result in named):
-        return "It could well be part of it."
-    if not named or any(result.flag is not Flag.NORMAL for result in named):
-        return sections.describe_results(answer, context, named)
-    answer.cite_results(named[0])
-    return f"Probably not. {wording.describe_status(named[0])}"
-
-
-def _record_untested_markers(answer: Answer, context: MemberContext, topic: Topic) -> None:
-    untested_codes = [code for code in topic.markers if code not in context.results]
-    if untested_codes:
-        names = wording.join_words(map(wording.format_marker_name, untested_codes), "or")
-        answer.add_reasoning(f"Found no result for {names}.")
+    if named_causes := [result for result in named if result in causes]:
+        answer.add_paragraph("It could be.", _describe_causes(answer, context, topic, named_causes))
+    elif not named:
+        label = question.marker_groups[0].label
+        answer.add_paragraph(f"I can't tell, because I don't have a {label} result from you yet.")
+    elif all(result.flag is Flag.NORMAL for result in named):
+        answer.cite_results(named[0])
+        answer.add_paragraph("Probably not.", wording.describe_status(named[0]))
+    else:
+        answer.add_paragraph(
+            sections.describe_results(answer, context, named),
+            f"I don't know of a direct link to {topic.title}.",
+        )
+    if causes and not named_causes:
+        answer.add_paragraph(_describe_causes(answer, context, topic, causes))
+    answer.add_paragraph(topic.summary if not question.is_follow_up else "")

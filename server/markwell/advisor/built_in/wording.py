@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import date
+from itertools import pairwise
 
 from markwell.advisor.context import MarkerResult
 from markwell.biomarkers.catalogue import get_biomarker
@@ -10,6 +11,11 @@ from markwell.results.flags import Flag
 # Beyond this, a month name alone could mean either of two years.
 MAX_DAYS_WITHOUT_YEAR = 330
 MAX_HISTORY_LENGTH = 5
+MIN_DRIFT_LENGTH = 4
+
+
+def capitalize_first(text: str) -> str:
+    return text[:1].upper() + text[1:]
 
 
 def join_words(words: Iterable[str], conjunction: str = "and") -> str:
@@ -100,10 +106,27 @@ def describe_change(result: MarkerResult, today: date) -> str:
     direction = "up" if result.latest.value > previous.value else "down"
     movement = f"That is {direction} from {previous.display_value} in {month}"
     if result.has_large_change:
-        return f"{movement}, which is more than normal variation explains."
-    if result.change is None:
-        return f"{movement}."
-    return f"{movement}, which is within normal variation."
+        return f"{movement}. It's a real change, bigger than normal variation explains."
+    variation = ", which is within normal variation" if result.change else ""
+    drift = find_drift(result)
+    drift_clause = f", but it has {drift} at each of your last {len(result.earlier)} draws"
+    return f"{movement}{variation}{drift_clause if drift else ''}."
+
+
+def find_drift(result: MarkerResult) -> str:
+    """Return "risen" or "fallen" if a flagged result moved away from the range at every draw."""
+    values = [measurement.value for measurement in (*result.earlier, result.latest)]
+    if not result.is_flagged or len(values) < MIN_DRIFT_LENGTH:
+        return ""
+    if result.flag is Flag.HIGH:
+        return "risen" if all(older < newer for older, newer in pairwise(values)) else ""
+    return "fallen" if all(older > newer for older, newer in pairwise(values)) else ""
+
+
+def describe_flag_group(results: Sequence[MarkerResult]) -> str:
+    """Return a clause such as "**LDL (128 mg/dL)** and **ApoB (104 mg/dL)** are high"."""
+    items = (f"**{format_marker_name(r.marker_code)} ({format_value(r)})**" for r in results)
+    return f"{join_words(items)} are {results[0].flag}"
 
 
 def describe_history(result: MarkerResult) -> str:

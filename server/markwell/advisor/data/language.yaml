@@ -3,10 +3,11 @@ intents:
   memory: [remember about me, know about me, do you remember, have i told you, did i tell you]
   capabilities: [what can you do, who are you, what are you, are you a doctor, are you a real, are you human, are you an ai, how do you work, what can i ask]
   clinician: [talk to a clinician, talk to a doctor, speak to a clinician, speak to a doctor, ask a clinician, talk to a human, real person]
+  doctor_visit: [ask my doctor, tell my doctor, ask my gp, tell my gp, my appointment, discuss with my doctor]
   retest: [retest, re test, recheck, test again, tested again, check again, check it again, checked again, next test, next draw, how long will, how long until, how long does, how long to]
   food: [eat, eating, food, diet, meal, recipe]
   improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities]
-  concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared, ask my doctor, tell my doctor]
+  concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared]
   cause: [why, cause, caused, causing, reason, how come]
   change: [change, changed, changing, trend, trending, over time, since last, compare, compared, history, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, improved, got better, getting better, got worse, getting worse, real, noise, previous, last time, progress]
   more: [tell me more, more detail, explain more, go on, elaborate, go deeper, what else, anything else]
@@ -16,7 +17,7 @@ intents:
   greeting: [hi, hello, hey, good morning, good evening]
 
 # Phrases that refer to the member's results as a whole.
-overview_phrases: [results, labs, bloodwork, blood work, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong, ask my doctor, tell my doctor]
+overview_phrases: [results, labs, bloodwork, blood work, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong]
 
 # Words that point back to an earlier turn.
 reference_words: [it, its, that, thats, this, these, those, they, them, instead, both]
@@ -38,7 +39,8 @@ filler_words: >-
   than the their there thing think though through time to today try trying understand until up us use
   usual usually value very want was way we week well went were what when where whether which while
   who will with without work worse worst would wrong year yet you your avoid affect
-  yes no also too else either then same one
+  yes no also hows wondering curious rundown
+  too else either then same one
 
 # Everyday words within one edit of a keyword, which must not be corrected to it.
 ordinary_words: >-

@@ -11,7 +11,7 @@
   text: You've mentioned endurance training, which raises your need for iron, food and rest.
 - keywords: [vegan, vegetarian, pescatarian]
   negated_keywords: [eat meat, eat red meat, eating meat]
-  markers: {ferritin: low, transferrin_saturation: low}
+  topic_ids: [iron_stores]
   text: Your diet has little or no meat, which makes iron harder to get.
 - keywords: [vegan, vegetarian]
   markers: {vitamin_b12: low}
@@ -19,7 +19,7 @@
 - keywords: ["mother|father|mom|mum|dad|brother|sister|parents|family + heart|stroke|cholesterol"]
   markers: {apolipoprotein_b: high, ldl_cholesterol: high, lipoprotein_a: high}
   topic_ids: [heart_risk]
-  text: You've mentioned heart or cholesterol problems in your family, which makes this matter more.
+  text: You've mentioned heart or cholesterol problems in your family, which makes your own cholesterol matter more.
 - keywords: ["mother|father|mom|mum|dad|brother|sister|parents|family + diabetes|diabetic"]
   markers: {hba1c: high, glucose: high, insulin: high}
   topic_ids: [blood_sugar]

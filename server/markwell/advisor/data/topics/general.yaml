@@ -182,6 +182,26 @@
   related_markers: [ferritin, vitamin_b12, vitamin_d]
   summary: Celiac disease affects about 1 in 100 people and can show up only as low iron stores. It needs its own antibody test, which works only while you are still eating gluten.
   seek_care: See a doctor for that test before you cut gluten out.
+- id: fruit
+  title: fruit
+  keywords: [fruit, bananas, juice, smoothie]
+  related_markers: [hba1c]
+  summary: Two or three servings of whole fruit a day are linked with less diabetes and heart disease. Juice has the sugar without the fiber, so keep it to a small glass.
+- id: dairy
+  title: dairy and soy
+  keywords: [dairy, milk, yogurt, soy, tofu]
+  related_markers: [ldl_cholesterol]
+  summary: Unless you are allergic, milk, yogurt and soy foods are all sound sources of protein, and ordinary amounts of soy do not disturb hormones. Butter and cream are the dairy foods that raise LDL most.
+- id: processed_food
+  title: processed food
+  keywords: [processed food, ultra processed, junk food, fast food, takeout, fried food, bacon]
+  related_markers: [ldl_cholesterol, triglycerides, hba1c]
+  summary: Heavily processed food makes it easy to overeat, and processed meat and sweet drinks show the clearest harm. What you eat on most days matters far more than an occasional meal.
+- id: oily_fish
+  title: oily fish
+  keywords: [oily fish, salmon, sardines, tuna, seafood, sushi]
+  related_markers: [triglycerides]
+  summary: Unless you are allergic, two servings of fish a week, one of them oily, support heart health. Swordfish, shark and bigeye tuna are high in mercury, and raw fish is best avoided in pregnancy.
 
 # Training
 - id: exercise
@@ -245,6 +265,19 @@
   summary: The benefit of walking climbs steeply up to about 7,000 to 8,000 steps a day, then levels off.
   tips:
     - Add 1,000 steps a day each week, ideally after meals.
+- id: workout_fuel
+  title: eating around exercise
+  keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run"]
+  summary: Sessions under an hour need no special fuel. For longer ones, eat some carbohydrate one to three hours before, and have a meal with protein within a few hours after.
+- id: mobility
+  title: stretching and mobility
+  keywords: [stretching, stretch, yoga, pilates, mobility, flexibility]
+  summary: Stretching and yoga improve range of motion and balance, and help many people unwind. They add to aerobic and strength training instead of replacing it.
+- id: heat_and_cold
+  title: saunas and cold water
+  keywords: [sauna, cold plunge, ice bath, cold shower]
+  summary: Regular sauna use is linked with better heart health, though not proven to cause it. Cold water eases soreness but may blunt strength gains straight after lifting.
+  seek_care: Ask a clinician first if you are pregnant, have heart disease or tend to faint.
 
 # Fertility and life stages
 - id: conception
@@ -354,11 +387,15 @@
   keywords: [donate blood, donating blood, blood donation, give blood, giving blood, blood donor]
   related_markers: [ferritin, hemoglobin]
   summary: One donation uses iron stores that take months to rebuild, and the donor center checks only hemoglobin. If your ferritin is low, wait until it has recovered.
+- id: booking_a_draw
+  title: booking a draw
+  keywords: ["book|schedule|order + draw|test|panel|appointment", add on, home visit, "what|which + other test|more test|extra test"]
+  summary: Choose Book a draw in the menu, then a lab visit or an at-home visit. Your membership includes one baseline panel a year, and Membership lists the add-ons that fit your focus areas.
 
 # Long-term health
 - id: heart_risk
   title: heart risk
-  keywords: [heart disease, heart risk, heart health, cardiovascular, heart attack risk, "risk + heart|stroke", plaque, arteries]
+  keywords: [heart disease, heart attack, heart risk, heart health, cardiovascular, heart attack risk, "risk + heart|stroke", plaque, arteries]
   related_markers: [apolipoprotein_b, ldl_cholesterol, lipoprotein_a, hs_crp, hba1c]
   summary: Blood results are only part of heart risk. Blood pressure, smoking, age and family history count as much, so I can't give you a risk figure from these alone.
   tips:
@@ -406,8 +443,13 @@
   related_markers: [vitamin_d, calcium]
   summary: Blood calcium stays normal even while bone thins, so only a density scan shows bone strength. Strength training and calcium-rich food protect it.
   foods: [plain yogurt, sardines, tofu, leafy greens, fortified milk]
+- id: screening
+  title: screening
+  keywords: [screening, mammogram, colonoscopy, pap smear, smear test]
+  summary: At average risk, US guidance begins cervical screening at 21, mammograms at 40 and bowel screening at 45. A family history can bring each of those forward.
+  seek_care: Ask your doctor which checks are due for you.
 - id: cancer_worry
   title: blood tests and cancer
   keywords: [cancer, tumor, tumour, leukemia, leukaemia, lymphoma]
-  summary: A routine blood panel can neither find nor rule out most cancers, and flagged results nearly always have a more ordinary cause. Screening for your age is the reliable check.
+  summary: A routine blood panel can neither find nor rule out most cancers, and a flagged result usually has a more ordinary cause. Screening for your age is the reliable check.
   seek_care: See a doctor within two weeks for a new lump, a changing mole, unexplained bleeding or weight loss.

@@ -1,17 +1,28 @@
 # How to move a marker. `markers` maps each marker to the direction that the advice corrects.
 - id: iron_stores
   title: rebuilding iron stores
-  keywords: [iron rich, iron deficiency, iron deficient, iron stores, iron absorption, anemia, anaemia, anemic, anaemic]
-  markers: {ferritin: low, hemoglobin: low, transferrin_saturation: low, iron: low, mcv: low, hematocrit: low}
+  keywords: [iron rich, iron deficiency, iron deficient, iron stores, iron absorption]
+  markers: {ferritin: low, transferrin_saturation: low, iron: low, mcv: low}
+  related_markers: [hemoglobin]
   summary: Iron stores fall when losses outpace what you absorb. Periods, blood donation, endurance training and a low-meat diet are the common reasons.
   foods: [lean beef, mussels, sardines, lentils, tofu, chickpeas, pumpkin seeds, spinach]
   tips:
     - Eat peppers, citrus or tomatoes in the same meal, which helps you absorb plant iron.
     - Keep tea and coffee an hour away from meals.
     - Hold off on donating blood until your stores recover.
+  concern: Low iron stores are common and very fixable, but left alone they can progress to anemia, and the reason for the loss needs finding.
   detail: Ferritin falls months before hemoglobin does, so you can feel the effects without being anemic. Food rebuilds stores slowly, and the reason for the loss matters as much as the number.
   retest: 8 to 12 weeks
   seek_care: Low iron stores deserve a clinician's look at the cause. Get care today for black stools, faintness or breathlessness.
+- id: anemia
+  title: anemia
+  keywords: [anemia, anaemia, anemic, anaemic]
+  markers: {hemoglobin: low, hematocrit: low}
+  related_markers: [ferritin, mcv]
+  indication: {marker_code: hemoglobin, flag: low, text: "Your hemoglobin is below the range, which is what anemia means.", otherwise: "Your hemoglobin is not low, so these results don't show anemia."}
+  summary: Anemia means too little hemoglobin to carry oxygen. Low iron stores are the most common cause, but low B12 or folate, blood loss and long-term illness cause it too, so the cause has to be found first.
+  retest: 4 to 8 weeks
+  seek_care: See a doctor this week. Get care today for black stools, faintness, chest pain or breathlessness.
 - id: high_iron
   title: high iron stores
   keywords: [iron overload, hemochromatosis, haemochromatosis]
@@ -26,12 +37,13 @@
   title: lowering LDL and ApoB
   keywords: [high cholesterol, saturated fat]
   markers: {apolipoprotein_b: high, ldl_cholesterol: high, non_hdl_cholesterol: high, total_cholesterol: high}
-  summary: These particles build plaque in artery walls over decades. Genes set much of your level, and food can typically lower it by 10 to 20%.
+  summary: LDL and related particles build plaque in artery walls over decades. Genes set much of your level, and food can typically lower it by 10 to 20%.
   foods: [oats, beans, lentils, barley, walnuts, tofu, olive oil, apples]
   tips:
     - Swap butter, cream, coconut oil and fatty meat for olive or canola oil.
     - Eat something rich in soluble fiber every day.
     - Brew coffee through a paper filter, since French press coffee raises LDL.
+  concern: High LDL and ApoB do their harm over years, not weeks, so there is time to act, and lowering them lowers the risk of heart attack and stroke.
   detail: ApoB counts the particles and LDL measures the cholesterol inside them. When the two disagree, ApoB is the better guide to risk. An underactive thyroid raises both.
   retest: 3 months
   seek_care: Ask a clinician to work out your overall heart risk, sooner if a close relative had heart disease before 60.
@@ -68,12 +80,14 @@
   title: lowering blood sugar
   keywords: [prediabetes, prediabetic, pre diabetes, diabetes, diabetic, insulin resistance, insulin resistant, glucose spikes]
   markers: {hba1c: high, glucose: high, insulin: high}
-  summary: An HbA1c of 5.7 to 6.4% is the prediabetes band, and 6.5% or more on two tests indicates diabetes. In prediabetes, activity and modest weight loss cut the risk of progressing by more than half.
+  indication: {marker_code: hba1c, flag: high, text: "One raised HbA1c is not a diagnosis. The prediabetes band is 5.7 to 6.4%, and diabetes needs 6.5% or more on two tests.", otherwise: "Your HbA1c is not in the prediabetes or diabetes range."}
+  summary: Blood sugar rises when the body responds less to its own insulin, which genes, belly fat, inactivity and short sleep all encourage. In prediabetes, activity and modest weight loss cut the risk of progressing by more than half.
   foods: [lentils, beans, barley, berries, leafy greens, plain yogurt, almonds]
   tips:
     - Walk for 10 to 15 minutes after your largest meal.
     - Replace sweet drinks and juice with water.
     - Do strength training twice a week.
+  concern: Over years, raised blood sugar harms the heart, kidneys, eyes and nerves. Caught early, it can often be brought back into range.
   detail: HbA1c reflects about three months, while glucose is a snapshot. Low iron stores can nudge HbA1c upward without any change in blood sugar.
   retest: 3 months
   seek_care: See a doctor this week if you are very thirsty, urinating often or losing weight.

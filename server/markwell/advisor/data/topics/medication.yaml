@@ -12,6 +12,12 @@
   interactions:
     thyroid_hormone: Take iron four hours apart from your {medication}, because iron blocks its absorption.
     acid_reducers: Your {medication} reduces how much iron you absorb.
+- id: supplements
+  title: supplements
+  is_broad: true
+  keywords: [supplements, multivitamin, "vitamins + take|taking|need"]
+  related_markers: [ferritin, vitamin_d, vitamin_b12, folate, magnesium]
+  summary: A supplement helps when it corrects a measured shortfall. For nutrients that are in range, more has no proven benefit.
 - id: thyroid_hormone
   title: thyroid hormone
   keywords: [levothyroxine, synthroid, levoxyl, euthyrox, eltroxin, liothyronine, armour thyroid, "thyroid + medication|meds|pill|tablet|dose|medicine"]

@@ -318,3 +318,60 @@
     - Do a home pregnancy test if there is any chance.
     - Record the first day of each period.
   seek_care: See a doctor after three missed periods. A late period with one-sided pain is an emergency.
+- id: rash
+  title: a rash
+  keywords: [rash, hives, eczema, psoriasis, red spots, welts]
+  summary: Blood tests rarely explain a rash, and I can't see it. Most come from an irritant, an allergy, eczema or a passing virus.
+  tips:
+    - Photograph it today, and think about new soaps, foods or plants.
+    - Keep it cool, and avoid scratching and scented products.
+  seek_care: Swollen lips, trouble breathing, or a rash with fever that doesn't fade under a pressed glass is an emergency. See a doctor if it spreads, blisters or lasts over a week.
+- id: urinary_symptoms
+  title: burning urination
+  keywords: ["burns|burning|stings|hurts|painful + pee|peeing|urinate|urination", uti, bladder infection, cystitis]
+  summary: Burning and urgency usually mean a bladder infection. It takes a urine test to tell, since a blood panel does not show it.
+  tips:
+    - Drink water regularly, and don't hold urine in.
+  seek_care: See a doctor within two days, and today if you have fever or back pain or are pregnant.
+- id: visible_blood
+  title: blood in stool or urine
+  keywords: ["blood + stool|poop|poo|urine|pee|wipe", rectal bleeding, hemorrhoids]
+  related_markers: [hemoglobin, ferritin]
+  summary: The cause is often minor, such as hemorrhoids or an infection, but visible blood always needs an examination.
+  seek_care: See a doctor this week. Black stools, heavy bleeding or feeling faint is an emergency.
+- id: swollen_glands
+  title: a lump or swollen glands
+  keywords: [lump, swollen glands, lymph nodes, mole]
+  related_markers: [leukocytes]
+  summary: Tender glands during an infection settle in two to three weeks. Any other lump or changing mole can only be judged by an examination, whatever your blood results show.
+  seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats.
+- id: blurred_vision
+  title: blurred vision
+  keywords: [blurry, blurred, dry eyes, eye strain, eyesight]
+  markers: {hba1c: high, glucose: high, tsh: any}
+  summary: Gradual blurring is usually dry eyes, screen strain or a need for new glasses.
+  tips:
+    - Look into the distance for 20 seconds every 20 minutes of screen time.
+  seek_care: Sudden vision loss, flashes or a painful red eye is an emergency. Otherwise book an eye exam.
+- id: ear_symptoms
+  title: ear trouble
+  keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache]
+  summary: Ear symptoms mostly come from wax, congestion, infection or loud noise, and someone needs to look inside to tell which.
+  tips:
+    - Keep cotton swabs out of the ear, and protect it from loud noise.
+  seek_care: Get care today for sudden hearing loss. See a doctor if pain lasts three days, or ringing is one-sided or pulses.
+- id: hay_fever
+  title: hay fever and congestion
+  keywords: [hay fever, hayfever, seasonal allergies, pollen, sneezing, congestion, stuffy nose, sinus]
+  summary: Sneezing and itchy eyes that follow the seasons or a place point to allergy. A routine panel cannot identify the trigger.
+  tips:
+    - Shower after time outdoors, and keep windows shut on high-pollen days.
+  seek_care: See a doctor if you wheeze, or have face pain with fever or for over ten days.
+- id: mouth_sores
+  title: mouth ulcers
+  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips]
+  markers: {ferritin: low, vitamin_b12: low, folate: low}
+  summary: Single ulcers usually follow a small injury or stress, and heal within two weeks.
+  tips:
+    - Use a soft toothbrush, and avoid sharp or acidic food until it heals.
+  seek_care: See a doctor or dentist about any ulcer that lasts three weeks.

@@ -1,0 +1,53 @@
+"""Answers to messages that name no marker and no topic."""
+
+from markwell.advisor.answers import Answer
+from markwell.advisor.context import MemberContext
+from markwell.advisor.questions import Question
+from markwell.advisor.vocabulary import Intent
+
+MAX_RECALLED_FACTS = 10
+
+CAPABILITIES_TEXT = (
+    "I'm Markwell's AI advisor, not a doctor. I can explain any of your results, say what changed "
+    "and whether it matters, check a symptom against your bloodwork, and help with sleep, food, "
+    "training, fertility and preparing for a draw."
+)
+NO_GROUNDS_TEXT = (
+    "I don't have reliable information on that, and I'd rather not guess. If it's about your "
+    "health, a clinician can answer it. Get care today if you feel unwell or are getting worse."
+)
+CLINICIAN_TEXT = "Of course. Tap **Ask a clinician** below and I'll pass this conversation on."
+THANKS_TEXT = "You're welcome. Ask me whenever something else comes up."
+OPENING_QUESTIONS = ["How are my results?", "What should I focus on first?"]
+
+
+def write_conversational_answer(answer: Answer, context: MemberContext, question: Question) -> None:
+    intent = None if question.unknown_word_count > 1 else question.intent
+    match intent:
+        case Intent.MEMORY:
+            _recall_facts(answer, context)
+        case Intent.GREETING | Intent.CAPABILITIES:
+            greeting = f"Hello, {context.first_name}." if intent is Intent.GREETING else ""
+            answer.add_paragraph(greeting, CAPABILITIES_TEXT)
+            answer.suggested_questions = OPENING_QUESTIONS
+        case Intent.THANKS:
+            answer.add_paragraph(THANKS_TEXT)
+        case Intent.CLINICIAN:
+            answer.add_paragraph(CLINICIAN_TEXT)
+            answer.offers_clinician = True
+        case _ if context.new_memory_facts and "?" not in question.text:
+            answer.add_paragraph("You can see or delete it in Settings, under Memory.")
+        case _:
+            answer.add_reasoning("Found no marker or guidance that covers this question.")
+            answer.add_paragraph(NO_GROUNDS_TEXT)
+            answer.offers_clinician = True
+
+
+def _recall_facts(answer: Answer, context: MemberContext) -> None:
+    answer.add_reasoning("Read the facts saved in Memory.")
+    answer.add_paragraph("I can see your profile, results, wearable data, logs and check-ins.")
+    if context.memory_facts:
+        answer.add_list(*context.memory_facts[:MAX_RECALLED_FACTS], heading="You've also told me")
+        answer.add_paragraph("You can delete any of these in Settings, under Memory.")
+    else:
+        answer.add_paragraph("I haven't saved anything from our conversations yet.")
