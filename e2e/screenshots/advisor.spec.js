@@ -1,5 +1,5 @@
 const { askAdvisor } = require('../support/advisor');
-const { expect, openApp, test } = require('../support/fixtures');
+const { callApi, createMember, expect, openApp, test } = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
 test('Advisor conversation', async ({ context, page, openAs }) => {
@@ -8,8 +8,10 @@ test('Advisor conversation', async ({ context, page, openAs }) => {
   await captureScreen(page, 'advisor-welcome');
 
   await askAdvisor(page, 'Why have I been so tired lately?');
-  await page.getByRole('button', { name: 'Reasoning' }).click();
+  await expect(page.getByRole('button', { name: 'Reasoning' })).toBeVisible();
   await captureScreen(page, 'advisor-answer');
+  await page.getByRole('button', { name: 'Reasoning' }).click();
+  await captureScreen(page, 'advisor-reasoning');
 
   await askAdvisor(page, 'Should I start an iron supplement?');
   await askAdvisor(page, 'I have chest pain and feel faint');
@@ -37,6 +39,25 @@ test('Advisor with a marker, history and memory', async ({ page, openAs }) => {
   await openApp(page, member, 'memory');
   await expect(page.getByText("I'm training for a marathon")).toBeVisible();
   await captureScreen(page, 'advisor-memory');
+});
+
+test('Advisor after clinician decisions', async ({ page, openAs }) => {
+  const clinician = await createMember('clinician');
+  const member = await openAs('history', 'advisor');
+  const decide = async body => {
+    await expect(page.getByText('Sent to a clinician')).toBeVisible();
+    const reviewId = await findHeldReviewId(clinician, member);
+    await callApi(`POST /reviews/${reviewId}/decision`, { member: clinician, body });
+    await expect(page.getByText('Sent to a clinician')).toHaveCount(0);
+  };
+
+  await askAdvisor(page, 'Should I start an iron supplement?');
+  await decide({ decision: 'approved' });
+  await captureScreen(page, 'advisor-approved');
+
+  await askAdvisor(page, 'Can I skip my levothyroxine?');
+  await decide({ decision: 'rejected', note: 'Please keep taking it until we talk.', isNoteForMember: true });
+  await captureScreen(page, 'advisor-rejected');
 });
 
 test('Advisor for a lapsed member', async ({ page, openAs }) => {

@@ -15,6 +15,7 @@ export const question = {
   reviewStatus: 'none',
   generator: null,
   offersClinician: false,
+  suggestedQuestions: [],
   clinicianNote: null,
 };
 
@@ -41,6 +42,7 @@ export const answer = {
   ],
   generator: 'built_in',
   offersClinician: true,
+  suggestedQuestions: ['What can I do about it?'],
 };
 
 export const heldAnswer = {
@@ -51,6 +53,7 @@ export const heldAnswer = {
   reviewStatus: 'held',
   generator: null,
   offersClinician: false,
+  suggestedQuestions: [],
 };
 
 export const memoryFact = {

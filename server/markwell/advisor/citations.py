@@ -38,5 +38,5 @@ def _cite_signal(signal: Signal, today: date) -> Citation:
         value=format_signal_value(signal, signal.recent),
         unit="",
         measured_on=today,
-        period_days=SIGNAL_WINDOW_DAYS,
+        period_days=None if signal.source == "vitality" else SIGNAL_WINDOW_DAYS,
     )

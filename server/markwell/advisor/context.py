@@ -42,6 +42,7 @@ class MarkerResult:
     ref_high: str | None
     is_critical: bool = False
     change: ChangeSignificance | None = None
+    is_improved: bool = False
     # Oldest first.
     earlier: tuple[Measurement, ...] = ()
 
@@ -76,6 +77,8 @@ class SignalKind(StrEnum):
     SLEEP_QUALITY = "sleep_quality"
     WEIGHT = "weight"
     WORKOUTS = "workouts"
+    # Not a daily measure: `recent` is the current estimate and `baseline` the real age.
+    VITALITY_AGE = "vitality_age"
 
 
 SIGNAL_WINDOW_DAYS = 30
@@ -86,7 +89,7 @@ class Signal:
     """A daily measure's mean over the last `SIGNAL_WINDOW_DAYS`, and over the window before."""
 
     kind: SignalKind
-    source: Literal["wearable", "check_in", "log"]
+    source: Literal["wearable", "check_in", "log", "vitality"]
     recent: float
     baseline: float | None
     # Set for weight only, whose unit is a preference.

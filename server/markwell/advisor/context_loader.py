@@ -153,5 +153,6 @@ def _build_marker_result(
         ref_high=None if item.ref_high is None else scale.format_value(item.ref_high),
         is_critical=item.is_critical,
         change=item.change.significance if item.change and earlier_measurements else None,
+        is_improved=bool(item.change and item.change.is_improved),
         earlier=earlier_measurements,
     )

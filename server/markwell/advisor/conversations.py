@@ -20,6 +20,7 @@ from markwell.errors import NotFoundError
 from markwell.pagination import PageQuery, fetch_page
 
 MAX_EARLIER_TURNS = 6
+WEARABLE_CITATION_KINDS = ("wearable", "vitality")
 
 _question = aliased(Message)
 _SELECT_EARLIER_TURNS = (
@@ -85,7 +86,7 @@ def load_earlier_turns(question: Message) -> list[Turn]:
             may_contain_restricted_data=row.review_status is ReviewStatus.EDITED
             or (
                 row.generator is Generator.BUILT_IN
-                and any(citation["kind"] == "wearable" for citation in row.citations)
+                and any(citation["kind"] in WEARABLE_CITATION_KINDS for citation in row.citations)
             ),
         )
         for row in reversed(rows)

@@ -13,7 +13,18 @@ from markwell.biomarkers.catalogue import get_biomarker
 MAX_ELLIPTICAL_WORDS = 4
 
 _OWN_DATA_OPENER = re.compile(
-    r"\b(?:(?:how|what)(?:['’]?s| is| are| has| was) my|(?:am|have) i|how much do i)\b", re.IGNORECASE
+    r"\b(?:(?:how|what)(?:['’]?s| is| are| has| was) my|(?:am|have) i|how much do i)\b",
+    re.IGNORECASE,
+)
+_OTHER_PERSON = re.compile(
+    r"\bmy (?:[\w-]+ (?:years?|months?) old|husband|wife|partner|boyfriend|girlfriend|friend|son"
+    r"|daughter|child|kid|toddler|baby|mom|mum|mother|dad|father|brother|sister|dog|cat)"
+    r"(?:['’]s| has| is| keeps| gets| feels)\b",
+    re.IGNORECASE,
+)
+_OWN_RISK = re.compile(
+    r"\b(?:am i|will i|could i|do i have|my (?:own|risk)|(?:for|affect) me|i am|i['’]m|i feel)\b",
+    re.IGNORECASE,
 )
 
 CONVERSATIONAL_INTENTS = frozenset(
@@ -38,7 +49,7 @@ class Question:
     has_reference_word: bool
     # How many of the latest turns the question depends on.
     referenced_turn_count: int = 0
-    previous_answer: str = ""
+    referenced_answers: tuple[str, ...] = ()
 
     @property
     def is_follow_up(self) -> bool:
@@ -58,6 +69,10 @@ class Question:
     def asks_about_own_data(self) -> bool:
         """Whether the member's own figures are the direct answer, as in "How is my sleep?"."""
         return _OWN_DATA_OPENER.search(self.text) is not None
+
+    @property
+    def is_about_other_person(self) -> bool:
+        return bool(_OTHER_PERSON.search(self.text)) and not _OWN_RISK.search(self.text)
 
     @property
     def is_about_symptom(self) -> bool:
@@ -107,7 +122,8 @@ def parse_question(
         return question
     *older_turns, previous_turn = earlier_turns
     previous = parse_question(previous_turn.question, previous_turn.marker_code, older_turns)
-    return _merge_with_previous(replace(question, previous_answer=previous_turn.answer), previous)
+    answers = (*previous.referenced_answers, previous_turn.answer)
+    return _merge_with_previous(replace(question, referenced_answers=answers), previous)
 
 
 def _parse_text(text: str) -> Question:
@@ -122,11 +138,12 @@ def _parse_text(text: str) -> Question:
         *(match.token_indexes for match in overview_matches),
     )
     intents = {match.value for match in intent_matches}
+    intent = next((intent for intent in Intent if intent in intents), None)
     groups = (match.value for match in subject_matches if isinstance(match.value, MarkerGroup))
     topics = _rank_topics(subject_matches)
     return Question(
         text=text,
-        intent=next((intent for intent in Intent if intent in intents), None),
+        intent=Intent.CAUSE if tokens[:1] == ("why",) else intent,
         marker_groups=tuple(dict.fromkeys(groups)),
         topics=tuple(topic for topic in topics if topic.kind is not TopicKind.MEDICATION),
         medication_topics=tuple(topic for topic in topics if topic.kind is TopicKind.MEDICATION),

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, Signal, SignalKind
 from markwell.profiles.choices import UnitSystem
+from markwell.vitality.service import get_vitality_summary
 from markwell.wearables.merging import Metric, compute_average
 from markwell.wearables.metrics import get_start_day, load_series
 from markwell.wearables.models import DailyMetric
@@ -25,7 +26,19 @@ def load_signals(
     user_id: UUID, kinds: Sequence[SignalKind], today: date, unit_system: UnitSystem
 ) -> tuple[Signal, ...]:
     """Return each of `kinds` that has recent data. A source that no kind needs is not queried."""
-    return tuple(_load_wearable_signals(user_id, kinds, today))
+    return (*_load_wearable_signals(user_id, kinds, today), *_load_vitality_signal(user_id, kinds))
+
+
+def _load_vitality_signal(user_id: UUID, kinds: Sequence[SignalKind]) -> Iterator[Signal]:
+    summary = get_vitality_summary(user_id) if SignalKind.VITALITY_AGE in kinds else None
+    if summary and summary.vitality_age is not None:
+        yield Signal(
+            kind=SignalKind.VITALITY_AGE,
+            source="vitality",
+            recent=summary.vitality_age,
+            baseline=summary.chronological_age,
+            allows_language_model=summary.allows_language_model,
+        )
 
 
 def _load_wearable_signals(

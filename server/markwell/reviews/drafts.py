@@ -12,7 +12,7 @@ from markwell.schemas import ApiModel
 class Citation(ApiModel):
     """A record of the member's, resolved by the server to its value, unit and date."""
 
-    kind: Literal["result", "wearable", "check_in", "log"]
+    kind: Literal["result", "wearable", "check_in", "log", "vitality"]
     record_id: UUID | None = Field(default=None, description="Null for a mean over a period.")
     subject: str = Field(description="The marker code, metric name or log type.")
     label: str

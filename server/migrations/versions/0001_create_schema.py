@@ -810,6 +810,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("offers_clinician", sa.Boolean(), nullable=False),
+        sa.Column("suggested_questions", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("clinician_note", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["conversation_id"],

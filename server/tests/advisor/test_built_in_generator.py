@@ -94,6 +94,49 @@ def test_unknown_subject_is_declined_with_an_offer_to_ask_a_clinician():
     assert answer.offers_clinician
 
 
+def test_question_about_someone_else_uses_none_of_the_members_results():
+    answer = answer_question("My husband's LDL is 190, is that bad?")
+
+    assert answer.text.startswith("I only have your records")
+    assert answer.cited_results == []
+
+
+def test_value_that_differs_from_the_records_is_pointed_out():
+    text = answer_question("My ferritin is 80 now, is that good?").text
+
+    assert text.startswith("What you describe differs from your records")
+
+
+def test_value_far_outside_the_range_sends_the_member_to_a_doctor():
+    alt = build_result("alt", 400, "high", ref_high="40")
+
+    assert "see a doctor soon" in answer_question("How do I lower my ALT?", [alt]).text
+
+
+def test_small_steps_in_one_direction_are_reported_as_a_drift():
+    earlier = tuple(Measurement(value, str(value), date(2026, 1, 5)) for value in (120, 128, 135))
+
+    text = answer_question("How is my LDL?", [replace(HIGH_LDL, earlier=earlier)]).text
+
+    assert "has risen at each of your last 3 draws" in text
+
+
+def test_follow_up_with_nothing_new_says_so_instead_of_repeating():
+    turn = Turn("Are naps good?", answer_question("Are naps good?").text)
+
+    assert answer_question("Tell me more", turns=[turn]).text.startswith("That's all I reliably")
+
+
+def test_every_suggested_question_gets_a_new_answer():
+    first = answer_question("Why am I tired?")
+    turns = [Turn("Why am I tired?", first.text)]
+
+    answers = [answer_question(text, turns=turns) for text in first.suggested_questions]
+
+    assert [answer.cited_results for answer in answers] == [[LOW_FERRITIN]] * 2
+    assert len({first.text, *(answer.text for answer in answers)}) == 3
+
+
 def test_follow_up_on_a_symptom_gives_food_for_its_likely_cause():
     assert "lentils" in answer_question("What should I eat?", turns=[Turn("Why am I tired?")]).text
 

@@ -145,6 +145,14 @@ test('images, links and HTML in an answer stay plain text', async () => {
   expect(await screen.findByText(text)).toBeVisible();
 });
 
+test('a suggested question is sent when pressed', async () => {
+  const { socket } = await renderStoredChat();
+
+  await userEvent.press(await screen.findByText('What can I do about it?'));
+
+  expect(getLastSend(socket).payload).toMatchObject({ conversationId, text: 'What can I do about it?' });
+});
+
 test('asking a clinician resends the question for review', async () => {
   const { socket } = await renderStoredChat();
 

@@ -50,7 +50,9 @@ def suggest_follow_ups(answer: Answer, intent: Intent | None, topic: Topic) -> N
     if Intent.IMPROVE in answered:
         answered.add(Intent.RETEST)
     answer.suggested_questions = [
-        question for key, question in questions_by_intent.items() if question and key not in answered
+        question
+        for key, question in questions_by_intent.items()
+        if question and key not in answered
     ][:2]
 
 

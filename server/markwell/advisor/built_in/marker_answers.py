@@ -50,7 +50,9 @@ def write_condition_answer(
     if intent is Intent.DEFINE:
         sections.record_topic_read(answer, topic)
         answer.add_paragraph(topic.summary)
-    write_marker_answer(answer, context, None if intent is Intent.DEFINE else intent, topic.marker_codes)
+    write_marker_answer(
+        answer, context, None if intent is Intent.DEFINE else intent, topic.marker_codes
+    )
 
 
 def _describe_single_result(
@@ -85,7 +87,7 @@ def _describe_several_results(
         verb = wording.choose_verb(flagged)
         answer.add_paragraph(f"Your {wording.join_marker_names(flagged)} {verb} out of range.")
     elif all(result.flag for result in results):
-        answer.add_paragraph(f"Your {len(results)} results here are all in range.")
+        answer.add_paragraph("These are all in range.")
     ordered = sorted(results, key=lambda result: not result.is_flagged)
     listed = ordered[: max(MAX_LISTED_RESULTS, len(flagged))]
     answer.cite_results(*listed)

@@ -54,7 +54,10 @@ def _describe_flags(answer: Answer, context: MemberContext, flagged: list[Marker
     listed = flagged[:MAX_LISTED_RESULTS]
     answer.cite_results(*listed)
     answer.add_list(*map(wording.describe_list_item, listed))
-    answer.suggested_questions = ["What should I focus on first?", "What changed since my last test?"]
+    answer.suggested_questions = [
+        "What should I focus on first?",
+        "What changed since my last test?",
+    ]
     first = flagged[0]
     reason = ", because it also moved more than usual" if first.has_large_change else ""
     answer.add_paragraph(

@@ -65,7 +65,9 @@ def describe_signals(answer: Answer, context: MemberContext) -> str:
     return " ".join(map(describe_signal, context.signals))
 
 
-def describe_results(answer: Answer, context: MemberContext, results: Sequence[MarkerResult]) -> str:
+def describe_results(
+    answer: Answer, context: MemberContext, results: Sequence[MarkerResult]
+) -> str:
     """State the values of results that are not in range, and name the ones that are."""
     in_range = [result for result in results if result.flag is Flag.NORMAL and len(results) > 1]
     notable = [result for result in results if result not in in_range]

@@ -23,6 +23,7 @@ SIGNAL_STYLES = {
     SignalKind.SLEEP_QUALITY: SignalStyle("Sleep quality", "sleep rating", " out of 5", 0.4),
     SignalKind.WEIGHT: SignalStyle("Weight", "logged weight", "", 1),
     SignalKind.WORKOUTS: SignalStyle("Workouts", "logged training", " sessions a week", 1),
+    SignalKind.VITALITY_AGE: SignalStyle("Vitality age", "vitality age", "", 0),
 }
 
 
@@ -42,6 +43,8 @@ def format_signal_value(signal: Signal, value: float) -> str:
 def describe_signal(signal: Signal) -> str:
     style = SIGNAL_STYLES[signal.kind]
     recent = format_signal_value(signal, signal.recent) + style.suffix
+    if signal.kind is SignalKind.VITALITY_AGE:
+        return f"Your vitality age is **{recent}**, against a real age of {signal.baseline:.1f}."
     if signal.baseline is None:
         return f"Your {style.subject} averaged {recent} over the last {SIGNAL_WINDOW_DAYS} days."
     if abs(signal.recent - signal.baseline) < style.min_change:

@@ -82,7 +82,9 @@ def _write_explained_symptom(
     subject = "those are" if len(in_range) > 1 else "that is"
     answer.add_paragraph(
         _describe_causes(answer, context, topic, causes),
-        f"Your {wording.describe_in_range(in_range)}, so {subject} less likely." if in_range else "",
+        f"Your {wording.describe_in_range(in_range)}, so {subject} less likely."
+        if in_range
+        else "",
         sections.describe_signals(answer, context),
         describe_personal_factors(answer, context, causes, topic),
     )
@@ -144,7 +146,7 @@ def _judge_named_markers(
     """Answer a question such as "Is my thyroid making me tired?"."""
     named = context.select_results(question.named_marker_codes)
     if named_causes := [result for result in named if result in causes]:
-        answer.add_paragraph("It could be.", _describe_causes(answer, context, topic, named_causes))
+        answer.add_paragraph("Possibly.", _describe_causes(answer, context, topic, named_causes))
     elif not named:
         label = question.marker_groups[0].label
         answer.add_paragraph(f"I can't tell, because I don't have a {label} result from you yet.")

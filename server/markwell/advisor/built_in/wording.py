@@ -86,7 +86,8 @@ def describe_movement(result: MarkerResult) -> str:
 def describe_finding(result: MarkerResult, today: date) -> str:
     """Return a clause such as "**ferritin fell from 41 to 12 ng/mL** since June and is low"."""
     name, verb = format_marker_name(result.marker_code), choose_verb([result])
-    status = result.flag if result.is_flagged else "in range"
+    in_range = "back in range" if result.is_improved else "in range"
+    status = result.flag if result.is_flagged else in_range
     if result.flag is None:
         return f"**{name} {verb} {format_value(result)}**"
     if not result.has_large_change:

@@ -10,6 +10,7 @@ import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble, StatusBubble } from './Bubble';
 import { ClinicianNote } from './ClinicianNote';
 import { CompleteAnswer } from './CompleteAnswer';
+import { Suggestions } from './Suggestions';
 import { UrgentAnswer } from './UrgentAnswer';
 
 function FailedAnswer({ error, onRetry }) {
@@ -82,18 +83,10 @@ export const AnswerBubble = memo(function AnswerBubble({
       </StatusBubble>
     );
   }
-  const askClinician = () =>
-    onSend({
-      text: question.text,
-      markerCode: question.markerCode,
-      asksClinician: true,
-    });
   return (
-    <CompleteAnswer
-      message={message}
-      onAskClinician={
-        canResend && isLatest && message.offersClinician && askClinician
-      }
-    />
+    <>
+      <CompleteAnswer message={message} />
+      {isLatest && canResend && <Suggestions answer={message} question={question} onSend={onSend} />}
+    </>
   );
 });

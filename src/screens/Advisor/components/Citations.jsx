@@ -20,6 +20,7 @@ const KINDS = {
     icon: Activity,
     open: metric => openRoute('WearableTrend', { metric }),
   },
+  vitality: { icon: Activity, open: () => openRoute('VitalityDetail') },
   check_in: { icon: Smile, open: () => openRoute('CheckIn') },
   log: { icon: NotebookPen, open: () => openRoute('Log') },
 };

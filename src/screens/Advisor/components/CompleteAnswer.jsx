@@ -1,6 +1,6 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Text } from '../../../components';
+import { Badge, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble } from './Bubble';
@@ -8,7 +8,7 @@ import { Citations } from './Citations';
 import { ClinicianNote } from './ClinicianNote';
 import { Reasoning } from './Reasoning';
 
-export function CompleteAnswer({ message, onAskClinician }) {
+export function CompleteAnswer({ message }) {
   const { t } = useTranslation('advisor');
   const { tw } = useTheme();
   const { generator, reviewStatus } = message;
@@ -28,15 +28,6 @@ export function CompleteAnswer({ message, onAskClinician }) {
       <ClinicianNote note={message.clinicianNote} />
       {message.citations.length > 0 && (
         <Citations citations={message.citations} />
-      )}
-      {onAskClinician && (
-        <Button
-          variant="tinted"
-          size="small"
-          icon={Stethoscope}
-          label={t('answer.askClinician')}
-          onPress={onAskClinician}
-        />
       )}
       {message.reasoning ? (
         <Reasoning steps={message.reasoning.split('\n')} />

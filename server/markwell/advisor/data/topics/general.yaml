@@ -66,12 +66,20 @@
   title: healthy eating
   is_broad: true
   uses_flagged_results: true
-  keywords: [diet, nutrition, eat, food, breakfast, lunch, dinner, snack, meal]
+  keywords: [diet, nutrition, eat, food, lunch, dinner, snack, meal]
   summary: The best-supported pattern is mostly vegetables, legumes, whole grains and unsaturated fats, with few sweet drinks and little processed meat.
   foods: [leafy greens, beans, oats, berries, olive oil, salmon]
   tips:
     - Fill half of each plate with vegetables or fruit.
     - Open Meal plan in the menu for a week of meals fitted to your results.
+- id: breakfast
+  title: breakfast
+  keywords: [breakfast]
+  related_markers: [ldl_cholesterol, ferritin, hba1c]
+  summary: A breakfast with protein and fiber keeps you full and steadies blood sugar. Oats also lower LDL.
+  foods: [oats, berries, plain yogurt, eggs, pumpkin seeds, tofu]
+  tips:
+    - If your iron stores are low, have coffee or tea an hour later.
 - id: mediterranean_diet
   title: the Mediterranean diet
   keywords: [mediterranean, dash diet]
@@ -158,7 +166,7 @@
   seek_care: Avoid it in pregnancy or after an eating disorder, and ask a clinician first if you have diabetes.
 - id: weight_loss
   title: losing weight
-  keywords: [lose weight, losing weight, weight loss, belly fat, lose fat, calories, bmi, my weight, overweight]
+  keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, calories, bmi, my weight, overweight]
   related_markers: [hba1c, tsh, triglycerides]
   signals: [weight, steps]
   summary: A pace of up to 1% of body weight a week is the easiest to keep. Losing 5 to 10% improves blood sugar, blood pressure and triglycerides in people who carry extra weight.
@@ -264,7 +272,7 @@
   signals: [steps]
   summary: The benefit of walking climbs steeply up to about 7,000 to 8,000 steps a day, then levels off.
   tips:
-    - Add 1,000 steps a day each week, ideally after meals.
+    - If you are below that, add 1,000 steps a day each week, ideally after meals.
 - id: workout_fuel
   title: eating around exercise
   keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run"]
@@ -400,7 +408,7 @@
   summary: Blood results are only part of heart risk. Blood pressure, smoking, age and family history count as much, so I can't give you a risk figure from these alone.
   tips:
     - Measure your blood pressure at home for a week.
-    - Find out whether a close relative had heart disease before 60.
+  seek_care: Ask a clinician to work out your overall risk, sooner if a close relative had heart disease before 60.
 - id: blood_pressure
   title: blood pressure
   keywords: [blood pressure, hypertension, bp]
@@ -419,6 +427,7 @@
 - id: vitality_age
   title: vitality age
   keywords: [vitality age, biological age, vitality]
+  signals: [vitality_age]
   related_markers: [apolipoprotein_b, hba1c, hs_crp]
   summary: Vitality age adjusts your real age using sleep, resting heart rate, HbA1c, ApoB, hs-CRP and BMI. It is an estimate for tracking progress, and its card on Home shows the years that each input adds or removes.
 - id: stress

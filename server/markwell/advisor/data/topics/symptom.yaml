@@ -52,7 +52,7 @@
     - Avoid driving and ladders while it is happening.
   seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness.
 - id: feeling_cold
-  title: feeling cold
+  title: sensitivity to cold
   keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing]
   markers: {tsh: high, free_t4: low, ferritin: low, hemoglobin: low, vitamin_b12: low}
   summary: Eating too little, low body weight and sensitive blood vessels in the fingers are other common causes.
@@ -119,7 +119,7 @@
     - Get outside for a short walk each morning, even when you don't feel like it.
   seek_care: See a doctor if it lasts two weeks or more. If you ever feel unsafe, tap Get urgent help below.
 - id: anxiety
-  title: feeling anxious
+  title: anxiety
   keywords: [anxious, anxiety, panic, nervous, on edge, jittery]
   markers: {tsh: low, free_t4: high, glucose: low, ferritin: low}
   signals: [mood, sleep]
