@@ -1,5 +1,11 @@
 const { askAdvisor } = require('../support/advisor');
-const { callApi, createMember, expect, openApp, test } = require('../support/fixtures');
+const {
+  callApi,
+  createMember,
+  expect,
+  openApp,
+  test,
+} = require('../support/fixtures');
 const { captureScreen } = require('../support/screenshots');
 
 test('Advisor conversation', async ({ context, page, openAs }) => {
@@ -41,22 +47,39 @@ test('Advisor with a marker, history and memory', async ({ page, openAs }) => {
   await captureScreen(page, 'advisor-memory');
 });
 
-test('Advisor after clinician decisions', async ({ page, openAs }) => {
-  const clinician = await createMember('clinician');
-  const member = await openAs('history', 'advisor');
-  const decide = async body => {
-    await expect(page.getByText('Sent to a clinician')).toBeVisible();
-    const reviewId = await findHeldReviewId(clinician, member);
-    await callApi(`POST /reviews/${reviewId}/decision`, { member: clinician, body });
-    await expect(page.getByText('Sent to a clinician')).toHaveCount(0);
-  };
+/** Asks `question`, then decides its review. Other tests share the queue, so it is searched. */
+async function askAndDecide(page, question, decision) {
+  const clinician = { member: await createMember('clinician') };
+  await askAdvisor(page, question);
+  await expect(page.getByText('Sent to a clinician')).toBeVisible();
+  const { items } = await callApi(
+    'GET /reviews?section=held&limit=100',
+    clinician,
+  );
+  const reviews = await Promise.all(
+    items.map(({ id }) => callApi(`GET /reviews/${id}`, clinician)),
+  );
+  const review = reviews.find(item => JSON.stringify(item).includes(question));
+  await callApi(`POST /reviews/${review.id}/decision`, {
+    ...clinician,
+    body: decision,
+  });
+  await expect(page.getByText('Sent to a clinician')).toHaveCount(0);
+}
 
-  await askAdvisor(page, 'Should I start an iron supplement?');
-  await decide({ decision: 'approved' });
+test('Advisor after clinician decisions', async ({ page, openAs }) => {
+  await openAs('history', 'advisor');
+
+  await askAndDecide(page, 'Would it help to take iron?', {
+    decision: 'approved',
+  });
   await captureScreen(page, 'advisor-approved');
 
-  await askAdvisor(page, 'Can I skip my levothyroxine?');
-  await decide({ decision: 'rejected', note: 'Please keep taking it until we talk.', isNoteForMember: true });
+  await askAndDecide(page, 'Can I pause my levothyroxine on holiday?', {
+    decision: 'rejected',
+    note: 'Please keep taking it until we talk.',
+    isNoteForMember: true,
+  });
   await captureScreen(page, 'advisor-rejected');
 });
 

@@ -150,7 +150,10 @@ test('a suggested question is sent when pressed', async () => {
 
   await userEvent.press(await screen.findByText('What can I do about it?'));
 
-  expect(getLastSend(socket).payload).toMatchObject({ conversationId, text: 'What can I do about it?' });
+  expect(getLastSend(socket).payload).toMatchObject({
+    conversationId,
+    text: 'What can I do about it?',
+  });
 });
 
 test('asking a clinician resends the question for review', async () => {

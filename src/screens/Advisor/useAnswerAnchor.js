@@ -25,8 +25,12 @@ export function useAnswerAnchor(latestKey) {
     },
     handleAnswerLayout: ({ nativeEvent }) => {
       if (releasedKey.current !== latestKey && listHeight.current > 0) {
-        const overflow = nativeEvent.layout.height + CONTEXT_HEIGHT - listHeight.current;
-        listRef.current?.scrollToOffset({ offset: Math.max(0, overflow), animated: false });
+        const overflow =
+          nativeEvent.layout.height + CONTEXT_HEIGHT - listHeight.current;
+        listRef.current?.scrollToOffset({
+          offset: Math.max(0, overflow),
+          animated: false,
+        });
       }
     },
   };

@@ -86,7 +86,9 @@ export const AnswerBubble = memo(function AnswerBubble({
   return (
     <>
       <CompleteAnswer message={message} />
-      {isLatest && canResend && <Suggestions answer={message} question={question} onSend={onSend} />}
+      {isLatest && canResend && (
+        <Suggestions answer={message} question={question} onSend={onSend} />
+      )}
     </>
   );
 });

@@ -9,7 +9,9 @@ import { QuestionBubble } from './QuestionBubble';
 export function MessageList({ conversation, socket, canSend }) {
   const { tw } = useTheme();
   const { messages, messagesQuery, findQuestion, sendQuestion } = conversation;
-  const { listRef, containerProps, handleAnswerLayout } = useAnswerAnchor(getMessageKey(messages[0]));
+  const { listRef, containerProps, handleAnswerLayout } = useAnswerAnchor(
+    getMessageKey(messages[0]),
+  );
 
   function renderMessage({ item, index }) {
     if (item.role === 'user') {

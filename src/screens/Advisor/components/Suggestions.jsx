@@ -14,7 +14,12 @@ export function Suggestions({ answer, question, onSend }) {
   return (
     <View style={tw`mt-3 flex-row flex-wrap gap-2`}>
       {answer.suggestedQuestions.map(text => (
-        <Chip key={text} role="button" label={text} onPress={() => onSend({ text })} />
+        <Chip
+          key={text}
+          role="button"
+          label={text}
+          onPress={() => onSend({ text })}
+        />
       ))}
       {answer.offersClinician && (
         <Chip
@@ -22,7 +27,11 @@ export function Suggestions({ answer, question, onSend }) {
           icon={Stethoscope}
           label={t('answer.askClinician')}
           onPress={() =>
-            onSend({ text: question.text, markerCode: question.markerCode, asksClinician: true })
+            onSend({
+              text: question.text,
+              markerCode: question.markerCode,
+              asksClinician: true,
+            })
           }
         />
       )}
