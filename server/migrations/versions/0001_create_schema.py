@@ -70,6 +70,47 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("energy", sa.Integer(), nullable=False),
+        sa.Column("mood", sa.Integer(), nullable=False),
+        sa.Column("sleep_quality", sa.Integer(), nullable=False),
+        sa.Column("symptoms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "emergency_kind",
+            sa.Enum(
+                "self_harm",
+                "overdose",
+                "unresponsive",
+                "anaphylaxis",
+                "cardiac",
+                "stroke",
+                "breathing",
+                "pregnancy",
+                "bleeding",
+                "seizure",
+                "glycemic",
+                "infection",
+                "injury",
+                "critical_value",
+                "other",
+                name="emergencykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("alerted_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint("user_id", "date", name=op.f("uq_check_ins_user_id_date")),
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -180,6 +221,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
+        "keychain_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_keychain_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_keychain_codes")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_keychain_codes_user_id")),
+    )
+    op.create_table(
         "lab_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -261,6 +313,54 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "content_hash", name=op.f("uq_lab_reports_user_id_content_hash")
         ),
+    )
+    op.create_table(
+        "log_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "workout",
+                "supplement",
+                "medication",
+                "meal",
+                "weight",
+                "sleep",
+                "peptide",
+                name="logtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("quantity", sa.Double(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_log_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_log_entries_user_id_type_at_id"),
+        "log_entries",
+        ["user_id", "type", "at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "log_tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_log_tombstones_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_log_tombstones")),
     )
     op.create_table(
         "memberships",
@@ -1098,6 +1198,9 @@ def downgrade() -> None:
     op.drop_table("next_steps")
     op.drop_table("muted_push_topics")
     op.drop_table("memberships")
+    op.drop_table("log_tombstones")
+    op.drop_index(op.f("ix_log_entries_user_id_type_at_id"), table_name="log_entries")
+    op.drop_table("log_entries")
     op.drop_table("lab_reports")
     op.drop_index(
         "uq_lab_orders_pending",
@@ -1106,6 +1209,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_lab_orders_user_id_created_at_id"), table_name="lab_orders")
     op.drop_table("lab_orders")
+    op.drop_table("keychain_codes")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_index(op.f("ix_identities_provider_subject"), table_name="identities")
     op.drop_table("identities")
@@ -1115,6 +1219,7 @@ def downgrade() -> None:
     op.drop_table("daily_metrics")
     op.drop_index(op.f("ix_conversations_user_id_updated_at"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_table("check_ins")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email_digest"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_address_digest"), table_name="sign_in_codes")

@@ -1,0 +1,1 @@
+"""The daily check-in, and the keychain code that opens it."""

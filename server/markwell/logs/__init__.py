@@ -1,0 +1,1 @@
+"""Workout, supplement, medication, meal, weight, sleep and peptide entries."""
