@@ -1,1 +1,10 @@
-export const routes = [];
+import { NextStepsScreen } from './NextStepsScreen';
+
+export const routes = [
+  {
+    name: 'NextSteps',
+    component: NextStepsScreen,
+    isTab: true,
+    path: 'next-steps',
+  },
+];

@@ -1,0 +1,53 @@
+import { baseApi } from './baseApi';
+import { paginateByCursor } from './pagination';
+
+async function showSettingAtOnce(setting, { dispatch, queryFulfilled }) {
+  const patch = dispatch(
+    baseApi.util.updateQueryData('getPushSettings', undefined, settings => {
+      settings.items = settings.items.map(item =>
+        item.topic === setting.topic ? setting : item,
+      );
+    }),
+  );
+  await queryFulfilled.catch(patch.undo);
+}
+
+export const notificationsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getNotifications: build.infiniteQuery({
+      ...paginateByCursor(() => ({ url: '/notifications' })),
+      providesTags: ['Notifications'],
+    }),
+    markNotificationRead: build.mutation({
+      query: id => ({ url: `/notifications/${id}/read`, method: 'POST' }),
+      invalidatesTags: ['Notifications'],
+    }),
+    markAllNotificationsRead: build.mutation({
+      query: () => ({ url: '/notifications/read', method: 'POST' }),
+      invalidatesTags: ['Notifications'],
+    }),
+    getPushSettings: build.query({
+      query: () => '/notifications/settings',
+      providesTags: ['NotificationSettings'],
+    }),
+    savePushSetting: build.mutation({
+      query: setting => ({
+        url: '/notifications/settings',
+        method: 'PUT',
+        body: { items: [setting] },
+      }),
+      onQueryStarted: showSettingAtOnce,
+    }),
+    registerDevice: build.mutation({
+      query: body => ({ url: '/notifications/device', method: 'PUT', body }),
+    }),
+  }),
+});
+
+export const {
+  useGetNotificationsInfiniteQuery,
+  useGetPushSettingsQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useSavePushSettingMutation,
+} = notificationsApi;

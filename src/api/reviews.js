@@ -1,0 +1,39 @@
+import { baseApi } from './baseApi';
+import { paginateByCursor } from './pagination';
+
+const reviewsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getReviewQueue: build.infiniteQuery({
+      ...paginateByCursor(section => ({
+        url: '/reviews',
+        params: { section },
+      })),
+      providesTags: ['Reviews'],
+    }),
+    getReview: build.query({
+      query: reviewId => `/reviews/${reviewId}`,
+      // Each opening is an audited read, so a member's record is not kept for reuse.
+      keepUnusedDataFor: 0,
+    }),
+    /** `resource` is `decision` or `follow-up`. */
+    resolveReview: build.mutation({
+      query: ({ reviewId, resource, body }) => ({
+        url: `/reviews/${reviewId}/${resource}`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['Reviews'],
+    }),
+    getClinicianNote: build.query({
+      query: reviewId => `/clinician-notes/${reviewId}`,
+      providesTags: ['Notifications'],
+    }),
+  }),
+});
+
+export const {
+  useGetClinicianNoteQuery,
+  useGetReviewQuery,
+  useGetReviewQueueInfiniteQuery,
+  useResolveReviewMutation,
+} = reviewsApi;

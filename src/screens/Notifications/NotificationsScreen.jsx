@@ -1,0 +1,75 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import {
+  useGetNotificationsInfiniteQuery,
+  useMarkAllNotificationsReadMutation,
+} from '../../api/notifications';
+import { getPageItems, loadNextPage } from '../../api/pagination';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  useRefreshControl,
+} from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { useToast } from '../../context/ToastContext';
+import { NotificationCard } from './components/NotificationCard';
+import { PushPermissionNotice } from './components/PushPermissionNotice';
+import { isKnownNotification } from './notificationKinds';
+
+export function NotificationsScreen({ navigation }) {
+  const { t } = useTranslation('notifications');
+  const { tw } = useTheme();
+  const { showError } = useToast();
+  const query = useGetNotificationsInfiniteQuery();
+  const refreshControl = useRefreshControl(query.refetch);
+  const [markAllRead] = useMarkAllNotificationsReadMutation();
+  const notifications = query.data ? getPageItems(query.data) : [];
+  const hasUnread = notifications.some(notification => !notification.readAt);
+
+  return (
+    <Screen
+      title={t('title')}
+      scrolls={false}
+      headerRight={
+        hasUnread && (
+          <IconButton
+            icon={CheckCheck}
+            label={t('markAllRead')}
+            onPress={() => markAllRead().unwrap().catch(showError)}
+          />
+        )
+      }
+    >
+      <QueryState
+        query={query}
+        isEmpty={() => notifications.length === 0}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{
+              label: t('empty.action'),
+              onPress: () => navigation.navigate('NotificationSettings'),
+            }}
+          />
+        }
+      >
+        {() => (
+          <FlatList
+            data={notifications.filter(isKnownNotification)}
+            renderItem={({ item }) => <NotificationCard notification={item} />}
+            ListHeaderComponent={<PushPermissionNotice />}
+            refreshControl={refreshControl}
+            onEndReached={() => loadNextPage(query)}
+            contentContainerStyle={tw`gap-2 pb-8`}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { responses, review } from '../../../dev/api-stub/data/reviews';
+import { renderScreen, replyWithError } from '../../../test/renderScreen';
+import { ReviewDetailScreen } from './ReviewDetailScreen';
+import { applyBoldMarkers } from './reviewText';
+
+const DETAIL_ROUTE = `GET /reviews/${review.id}`;
+const DECISION_ROUTE = `POST /reviews/${review.id}/decision`;
+const FOLLOW_UP_ROUTE = `POST /reviews/${review.id}/follow-up`;
+
+function renderDetail(overrides) {
+  return renderScreen(ReviewDetailScreen, {
+    params: { reviewId: review.id },
+    responses: { ...responses, ...overrides },
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fillField(label, text) {
+  await userEvent.paste(screen.getByLabelText(label), text);
+}
+
+test('approval opens the next item', async () => {
+  const { onNavigate } = await renderDetail({
+    [DECISION_ROUTE]: { nextReviewId: 'next' },
+  });
+
+  await pressButton('Approve');
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('ReviewDetail', {
+      reviewId: 'next',
+    }),
+  );
+});
+
+test('deciding the last item returns to the queue', async () => {
+  const { onGoBack } = await renderDetail();
+
+  await pressButton('Approve');
+
+  await waitFor(() => expect(onGoBack).toHaveBeenCalled());
+});
+
+test('an edit sends the changed text', async () => {
+  const { api } = await renderDetail();
+  await pressButton('Edit');
+  await fillField('Text for the member', 'See your doctor first.');
+
+  await pressButton('Approve with edits');
+
+  expect(api.getRequests(DECISION_ROUTE)[0].body).toEqual({
+    decision: 'edited',
+    text: 'See your doctor first.',
+    note: null,
+    isNoteForMember: false,
+  });
+});
+
+test('a rejection needs a note', async () => {
+  const { api } = await renderDetail();
+  await pressButton('Reject');
+
+  await pressButton('Reject draft');
+
+  expect(await screen.findByText('This is needed to continue.')).toBeVisible();
+  expect(api.getRequests(DECISION_ROUTE)).toEqual([]);
+});
+
+test('a note can be marked for the member', async () => {
+  const { api } = await renderDetail();
+  await pressButton('Reject');
+  await fillField('Note', 'Call me.');
+  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+
+  await pressButton('Reject draft');
+
+  expect(api.getRequests(DECISION_ROUTE)[0].body).toEqual({
+    decision: 'rejected',
+    note: 'Call me.',
+    isNoteForMember: true,
+  });
+});
+
+test('a failed decision shows the reason and keeps the note', async () => {
+  await renderDetail({
+    [DECISION_ROUTE]: replyWithError(409, 'already_decided'),
+  });
+  await pressButton('Reject');
+  await fillField('Note', 'Call me.');
+
+  await pressButton('Reject draft');
+
+  expect(await screen.findByText(/already left the queue/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Call me.')).toBeOnTheScreen();
+});
+
+test('a follow-up takes a reply', async () => {
+  const { api } = await renderDetail({
+    [DETAIL_ROUTE]: { ...review, section: 'follow_up', note: 'Needs a call.' },
+  });
+  await pressButton('Reply');
+  await fillField('Your reply', 'Book a visit.');
+
+  await pressButton('Send reply');
+
+  expect(api.getRequests(FOLLOW_UP_ROUTE)[0].body).toEqual({
+    reply: 'Book a visit.',
+  });
+});
+
+test("a meal plan's days are shown", async () => {
+  const sections = [{ title: 'Monday', lines: ['Breakfast: oats'] }];
+  await renderDetail({
+    [DETAIL_ROUTE]: {
+      ...review,
+      itemType: 'mealplan',
+      draft: { ...review.draft, sections },
+    },
+  });
+
+  expect(await screen.findByText('Breakfast: oats')).toBeVisible();
+});
+
+test('a skipped allergy question does not read as none', async () => {
+  await renderDetail();
+
+  await userEvent.press(await screen.findByText('Medications · 1'));
+
+  expect(screen.getByText('Not answered')).toBeVisible();
+});
+
+test('an item that another clinician decided says so', async () => {
+  await renderDetail({
+    [DETAIL_ROUTE]: replyWithError(409, 'already_decided'),
+  });
+
+  expect(await screen.findByText('This item has left the queue')).toBeVisible();
+});
+
+test('decisions are disabled offline', async () => {
+  const { setOnline } = await renderDetail();
+  const approveButton = await screen.findByRole('button', { name: 'Approve' });
+
+  await setOnline(false);
+
+  expect(approveButton).toBeDisabled();
+});
+
+test('bold text continues across a highlight', () => {
+  const segments = [{ text: 'Do **not ' }, { text: 'stop' }, { text: '** it' }];
+
+  const boldParts = applyBoldMarkers(segments).filter(part => part.isBold);
+
+  expect(boldParts.map(part => part.text).join('')).toBe('not stop');
+});

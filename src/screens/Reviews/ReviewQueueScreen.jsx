@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { getPageItems, loadNextPage } from '../../api/pagination';
+import { useGetReviewQueueInfiniteQuery } from '../../api/reviews';
+import {
+  Button,
+  ChipBar,
+  EmptyState,
+  QueryState,
+  Screen,
+  SectionHeader,
+  SignOutButton,
+  useRefreshControl,
+} from '../../components';
+import { useTheme } from '../../context/ThemeContext';
+import { PushPermissionNotice } from '../Notifications/components/PushPermissionNotice';
+import { QueueCard } from './components/QueueCard';
+
+const POLLING_INTERVAL_MS = 60_000;
+
+function formatCount(t, key, count) {
+  return count ? t('withCount', { label: t(key), count }) : t(key);
+}
+
+function UrgentAlerts({ query }) {
+  const { t } = useTranslation('reviews');
+  return (
+    <QueryState
+      query={query}
+      skeleton={null}
+      isEmpty={data => getPageItems(data).length === 0}
+    >
+      {data => (
+        <>
+          <SectionHeader
+            title={formatCount(t, 'queue.urgent', data.pages[0].counts.urgent)}
+            variant="overline"
+          />
+          {getPageItems(data).map(item => (
+            <QueueCard key={item.id} item={item} />
+          ))}
+          {query.hasNextPage && (
+            <Button
+              label={t('queue.moreAlerts')}
+              variant="secondary"
+              onPress={() => loadNextPage(query)}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+export function ReviewQueueScreen() {
+  const { t } = useTranslation('reviews');
+  const { tw } = useTheme();
+  const [section, setSection] = useState('held');
+  const options = { pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0 };
+  const urgentQuery = useGetReviewQueueInfiniteQuery('urgent', options);
+  const sectionQuery = useGetReviewQueueInfiniteQuery(section, options);
+  const counts = sectionQuery.data?.pages[0].counts;
+
+  function refetchQueue() {
+    return Promise.all([urgentQuery.refetch(), sectionQuery.refetch()]);
+  }
+  const refreshControl = useRefreshControl(refetchQueue);
+
+  const header = (
+    <View style={tw`gap-3`}>
+      {counts && <UrgentAlerts query={urgentQuery} />}
+      <ChipBar
+        value={section}
+        onChange={setSection}
+        options={[
+          { value: 'held', label: formatCount(t, 'queue.held', counts?.held) },
+          {
+            value: 'follow_up',
+            label: formatCount(t, 'queue.followUps', counts?.followUp),
+          },
+        ]}
+      />
+      <QueryState
+        query={{ ...sectionQuery, refetch: refetchQueue }}
+        isEmpty={data => getPageItems(data).length === 0}
+        empty={
+          <EmptyState
+            icon={CircleCheck}
+            tone="success"
+            title={t(`queue.empty.${section}.title`)}
+            message={t(`queue.empty.${section}.message`)}
+            action={{
+              label: t('queue.refresh'),
+              variant: 'secondary',
+              onPress: refetchQueue,
+            }}
+          />
+        }
+      >
+        {() => null}
+      </QueryState>
+    </View>
+  );
+
+  return (
+    <Screen
+      headerVariant="plain"
+      title={t('queue.title')}
+      headerRight={<SignOutButton isCompact />}
+      offlineMessage={t('offline')}
+      scrolls={false}
+    >
+      <FlatList
+        data={
+          sectionQuery.currentData ? getPageItems(sectionQuery.currentData) : []
+        }
+        renderItem={({ item }) => <QueueCard item={item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <PushPermissionNotice message={t('queue.pushMessage')} />
+        }
+        refreshControl={refreshControl}
+        onEndReached={() => loadNextPage(sectionQuery)}
+        style={tw`-mx-4`}
+        contentContainerStyle={tw`gap-3 px-4 pb-8`}
+      />
+    </Screen>
+  );
+}

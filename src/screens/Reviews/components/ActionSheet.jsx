@@ -1,0 +1,104 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../../api/errors';
+import {
+  BottomSheet,
+  Button,
+  FormTextField,
+  Notice,
+  SwitchRow,
+  Text,
+} from '../../../components';
+import { REVIEW_ACTIONS } from '../reviewActions';
+
+const MAX_DRAFT_LENGTH = 20_000;
+const MAX_NOTE_LENGTH = 4000;
+
+function MultilineField({ isRequired = true, ...fieldProps }) {
+  const { t } = useTranslation();
+  const validate = value =>
+    !isRequired || value.trim() !== '' || t('form.required');
+  return (
+    <FormTextField
+      multiline
+      maxLength={MAX_NOTE_LENGTH}
+      rules={{ validate }}
+      {...fieldProps}
+    />
+  );
+}
+
+function NoteFields({ control, isRequired }) {
+  const { t } = useTranslation('reviews');
+  const { field } = useController({ control, name: 'isNoteForMember' });
+  return (
+    <>
+      <MultilineField
+        control={control}
+        name="note"
+        isRequired={isRequired}
+        label={t(isRequired ? 'fields.note' : 'fields.optionalNote')}
+      />
+      <SwitchRow
+        title={t('fields.share')}
+        subtitle={t(field.value ? 'fields.shared' : 'fields.internal')}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </>
+  );
+}
+
+export function ActionSheet({
+  actionName,
+  itemType,
+  control,
+  error,
+  isLoading,
+  onSubmit,
+  onClose,
+}) {
+  const { t } = useTranslation('reviews');
+  const { fields, isDestructive, resource } = REVIEW_ACTIONS[actionName];
+  return (
+    <BottomSheet
+      isOpen
+      title={t(`reviewActions.${actionName}.title`)}
+      onClose={onClose}
+      footer={
+        <>
+          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <Button
+            label={t(`reviewActions.${actionName}.confirm`)}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      <Text color="muted">
+        {t(`reviewActions.${actionName}.message`, { context: itemType })}
+      </Text>
+      {fields.includes('text') && (
+        <MultilineField
+          control={control}
+          name="text"
+          label={t('fields.text')}
+          maxLength={MAX_DRAFT_LENGTH}
+          rows={9}
+        />
+      )}
+      {fields.includes('reply') && (
+        <MultilineField
+          control={control}
+          name="reply"
+          label={t('fields.reply')}
+        />
+      )}
+      {resource === 'decision' && (
+        <NoteFields control={control} isRequired={fields.includes('note')} />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+
+export function HoldReasons({ reasons }) {
+  const { t } = useTranslation('reviews');
+  const { tw } = useTheme();
+  return reasons.length > 0 ? (
+    <View style={tw`flex-row flex-wrap gap-1.5`}>
+      {reasons.map(reason => (
+        <Badge
+          key={reason}
+          tone="clinician"
+          label={t([`reasons.${reason}`, 'reasons.other'])}
+        />
+      ))}
+    </View>
+  ) : null;
+}

@@ -1,0 +1,39 @@
+import i18n from '../../i18n';
+
+const t = i18n.getFixedT(null, 'reviews');
+
+const MINUTES_PER_HOUR = 60;
+const HOURS_PER_DAY = 24;
+const MAX_DISPLAYED_HOURS = 48;
+
+/** "Female, 41" */
+export function formatMember({ sexAtBirth, age }) {
+  const sex = t(`profile:questions.sexAtBirth.options.${sexAtBirth}`);
+  return t('member', { sex, age });
+}
+
+/** "12 min", "19 h" or "3 days" */
+export function formatWaitingTime(minutes) {
+  const hours = Math.floor(minutes / MINUTES_PER_HOUR);
+  if (hours === 0) {
+    return t('waiting.minutes', { minutes: Math.max(minutes, 1) });
+  }
+  return hours < MAX_DISPLAYED_HOURS
+    ? t('waiting.hours', { hours })
+    : t('waiting.days', { days: Math.floor(hours / HOURS_PER_DAY) });
+}
+
+export function joinSegments(segments) {
+  return segments.map(segment => segment.text).join('');
+}
+
+/** Splits `segments` at Markdown's `**` markers, which it replaces with `isBold`. */
+export function applyBoldMarkers(segments) {
+  let isBold = false;
+  return segments.flatMap(segment =>
+    segment.text.split('**').map((text, index) => {
+      isBold = index > 0 ? !isBold : isBold;
+      return { ...segment, text, isBold };
+    }),
+  );
+}
