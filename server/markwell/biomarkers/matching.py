@@ -38,7 +38,7 @@ _OPTIONAL_TOKENS = ("total", "count", "concentration")
 
 # Labs differ by up to 1000 times for one analyte (creatinine in umol/L and mmol/L). A larger
 # difference means another test: "Albumin" in mg/L is urine, and "TG" in ng/mL is thyroglobulin.
-_MAX_MASS_SCALE_RATIO = 5000
+_MAX_SCALE_RATIO = 5000
 
 
 def match_by_loinc(loinc_code: str) -> Biomarker | None:
@@ -80,15 +80,18 @@ def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension
 
 
 def _implies_another_test(biomarker: Biomarker, unit: str | None) -> bool:
-    reported_unit, canonical_unit = parse_unit(unit or ""), parse_unit(biomarker.unit)
-    if reported_unit is None or canonical_unit is None:
+    reported_unit = parse_unit(unit or "")
+    if reported_unit is None:
         return False
     # A percentage under the name of a concentration is a fraction of it, such as free PSA.
     if reported_unit.dimension is Dimension.FRACTION:
         return not can_convert(biomarker, unit)
-    if reported_unit.dimension is canonical_unit.dimension is Dimension.MASS_CONCENTRATION:
-        return canonical_unit.scale / reported_unit.scale > _MAX_MASS_SCALE_RATIO
-    return False
+    is_molar = reported_unit.dimension is Dimension.MOLAR_CONCENTRATION
+    usual_unit = parse_unit(biomarker.si.unit if is_molar else biomarker.unit)
+    if usual_unit is None or usual_unit.dimension is not reported_unit.dimension:
+        return False
+    is_mass = reported_unit.dimension is Dimension.MASS_CONCENTRATION
+    return (is_mass or is_molar) and usual_unit.scale / reported_unit.scale > _MAX_SCALE_RATIO
 
 
 @lru_cache(maxsize=4096)

@@ -1,6 +1,8 @@
 import pytest
 
+from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.matching import is_non_blood, match_by_loinc, match_by_name
+from markwell.biomarkers.units import list_entry_units
 
 
 def match_code(name, unit=None):
@@ -101,6 +103,19 @@ def test_unit_selects_between_markers_with_one_name(name, unit, expected_code):
     assert match_code(name, unit) == expected_code
 
 
+def test_every_name_matches_its_marker_in_each_entry_unit():
+    mismatches = [
+        (name, unit, match_code(name, unit))
+        for biomarker in list_biomarkers()
+        for name in (biomarker.name, biomarker.short_name, *biomarker.aliases)
+        for unit in list_entry_units(biomarker)
+        # Urea in mmol/L is the same quantity as urea nitrogen, and is stored as that marker.
+        if biomarker.code != "urea" and match_code(name, unit) != biomarker.code
+    ]
+
+    assert mismatches == []
+
+
 def test_unknown_unit_does_not_prevent_a_match():
     assert match_code("Hemoglobin", "g/mL") == "hemoglobin"
 
@@ -155,6 +170,7 @@ def test_non_blood_result_does_not_match(name, unit):
         ("TG", "ng/mL"),
         ("Urea (BUN)", "mg/dL"),
         ("Reticulocyte Hemoglobin (MCH)", "pg"),
+        ("LDL", "nmol/L"),
         ("Ferittin", "ng/mL"),
     ],
 )

@@ -411,8 +411,6 @@ biomarkers:
     short_name: LDL-P
     loinc_codes: [54434-6]
     aliases: [LDL particles]
-    aliases_by_unit:
-      nmol/L: [LDL]
     us: { unit: nmol/L, precision: 0 }
     si: { unit: nmol/L, precision: 0 }
     ranges:

@@ -53,8 +53,10 @@ def select_row_reader(header: Header) -> RowReader | None:
     if ColumnRole.VALUE in roles and roles & name_roles:
         return lambda row: _read_result_row(header, row)
 
-    date_indexes = [index for index, cell in enumerate(header.cells) if _is_date_heading(cell)]
-    has_name_column = roles & name_roles or not header.cells[0] or len(date_indexes) > 1
+    date_indexes = [index for index, cell in enumerate(header.cells) if parse_date(cell)]
+    # A number such as 45770 is a spreadsheet's date, but only beside a known heading.
+    written_date_count = sum(not header.cells[index].isdigit() for index in date_indexes)
+    has_name_column = roles & name_roles or written_date_count > (1 if header.cells[0] else 0)
     if date_indexes and date_indexes[0] > 0 and has_name_column:
         return lambda row: _read_date_columns(header, date_indexes, row)
 
@@ -64,14 +66,6 @@ def select_row_reader(header: Header) -> RowReader | None:
     if marker_count >= (1 if has_date_column else 3):
         return lambda row: _read_marker_columns(header, headings, row)
     return None
-
-
-def _is_date_heading(cell: str) -> bool:
-    return (
-        not cell.isdigit()
-        and bool(parse_date(cell))
-        and classify_heading(cell) is not ColumnRole.BIRTH_DATE
-    )
 
 
 def _read_result_row(header: Header, row: list[str]) -> list[TextRow]:

@@ -110,15 +110,16 @@ def _read_rows(
     collection_time = _get_first(_get_collection_time(index, entry) for entry in lineage) or ""
     issue_time = _get_first(entry.resource.issued for entry in lineage) or ""
     identifier = _get_first(item.value for item in resource.identifier) or resource.id
+    dates = parse_date(collection_time)
     template = Observation(
         name="",
         specimen=_get_first(_get_specimen(index, entry) for entry in lineage),
         status=_STATUSES.get((resource.status or "").lower(), ResultStatus.FINAL),
         identifier=clean_text(identifier, MAX_NAME_LENGTH) or None,
-        collected_on=_get_first(parse_date(collection_time)),
+        collected_on=dates[0] if len(dates) == 1 else None,
         collected_at=parse_timestamp(collection_time),
     )
-    date_options = () if template.collected_on else parse_date(issue_time)
+    date_options = () if template.collected_on else dates or parse_date(issue_time)
 
     for position, component in enumerate((resource, *resource.component)):
         observation, value_options = read_component(component, template)

@@ -13,13 +13,15 @@ MAX_TEXT_LENGTH = 500
 
 # Control characters (PostgreSQL rejects NUL), zero-width characters and lone surrogates.
 _INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b-\u200f\ufeff\ud800-\udfff]")
+_FULL_WIDTH_TO_ASCII = {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
 
 
 def clean_text(text: str | None, max_length: int = MAX_TEXT_LENGTH) -> str:
-    """Remove invisible characters, collapse whitespace and truncate to `max_length`."""
+    """Normalize invisible, full-width and space characters, and truncate to `max_length`."""
     if not text:
         return ""
-    return " ".join(_INVISIBLE_CHARACTERS.sub("", text).split())[:max_length]
+    visible_text = _INVISIBLE_CHARACTERS.sub("", text).translate(_FULL_WIDTH_TO_ASCII)
+    return " ".join(visible_text.split())[:max_length]
 
 
 def check_result_count(result_count: int) -> None:

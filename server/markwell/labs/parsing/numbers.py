@@ -11,7 +11,7 @@ DecimalSeparator = Literal[".", ","]
 DECIMAL_SEPARATORS: tuple[DecimalSeparator, ...] = (".", ",")
 
 NUMBER_PATTERN = r"(?:[0-9]{1,12}(?:[.,'’][0-9]{1,20}){0,4}|[.,][0-9]{1,20})"
-COMPARATOR_PATTERN = r"(?:[<>]\s?(?:or\s?|/)?=|=[<>]|[<>≤≥⩽⩾＜＞])"
+COMPARATOR_PATTERN = r"(?:[<>]\s?(?:or\s?|/)?=|=[<>]|[<>≤≥⩽⩾])"
 MAX_MAGNITUDE = 1e12
 
 _NUMBER = re.compile(NUMBER_PATTERN)
@@ -53,9 +53,9 @@ def parse_comparator(text: str | None) -> Comparator | None:
     if not text:
         return None
     is_inclusive = re.search("[=≤≥⩽⩾]", text) is not None
-    if re.search("[<≤⩽＜]|less", text, re.IGNORECASE):
+    if re.search("[<≤⩽]|less", text, re.IGNORECASE):
         return Comparator.LESS_OR_EQUAL if is_inclusive else Comparator.LESS_THAN
-    if re.search("[>≥⩾＞]|greater|more", text, re.IGNORECASE):
+    if re.search("[>≥⩾]|greater|more", text, re.IGNORECASE):
         return Comparator.GREATER_OR_EQUAL if is_inclusive else Comparator.GREATER_THAN
     return None
 

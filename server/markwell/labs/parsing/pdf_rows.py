@@ -50,7 +50,7 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     """
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     is_cumulative = sum(bool(column.date) for column in columns) > 1
-    if not results and not is_cumulative and not _has_previous_value_only(line, columns):
+    if not results and not is_cumulative and not _starts_outside_value_column(line, columns):
         results = _read_by_order(line)
     if _is_guideline(line):
         return []
@@ -101,12 +101,16 @@ def _is_name_cell(column: Column, text: str, index: int) -> bool:
     return index == 0 or bool(split_flags(text)[1])
 
 
-def _has_previous_value_only(line: Line, columns: list[Column]) -> bool:
+def _starts_outside_value_column(line: Line, columns: list[Column]) -> bool:
     """Tell whether the first number in `line` is in a column that is never the result."""
     first_number = next((cell for cell in line[1:] if _VALUE.match(cell.text)), None)
     if not columns or first_number is None:
         return False
-    return find_column(columns, first_number).role in (ColumnRole.IGNORED, ColumnRole.RANGE)
+    column = find_column(columns, first_number)
+    is_under_heading = first_number.right > column.heading.left
+    return column.role is ColumnRole.IGNORED or (
+        column.role is ColumnRole.RANGE and is_under_heading
+    )
 
 
 def _read_by_order(line: Line) -> list[TextRow]:
