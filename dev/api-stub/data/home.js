@@ -1,6 +1,7 @@
 /** Home for a member without results, orders or wearables. */
 export const home = {
   unreadNotificationCount: 0,
+  checkIn: null,
   results: {
     latestCollectedOn: null,
     flaggedCount: 0,

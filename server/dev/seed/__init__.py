@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import select
 
+from dev.seed.daily import seed_daily_use
 from dev.seed.members import (
     create_clinician,
     create_new_member,
@@ -29,6 +30,7 @@ def create_active_member(email: str, **answers: object) -> User:
 def create_member_with_history(email: str) -> User:
     user = create_active_member(email)
     seed_result_history(user.id)
+    seed_daily_use(user.id)
     seed_wearables(user.id)
     generate_steps(user.id)
     return user

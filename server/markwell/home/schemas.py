@@ -1,5 +1,6 @@
 """The body of the Home route."""
 
+from markwell.check_ins.schemas import CheckInItem
 from markwell.next_steps.schemas import HomeNextSteps
 from markwell.orders.schemas import Order
 from markwell.results.schemas import HomeResults
@@ -15,3 +16,4 @@ class HomeSummary(ApiModel):
     vitality: VitalitySummary
     wearables: WearablesSummary
     next_steps: HomeNextSteps
+    check_in: CheckInItem | None

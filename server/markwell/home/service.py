@@ -1,6 +1,7 @@
 """Collects each feature's part of Home."""
 
 from markwell.auth.principal import Principal
+from markwell.check_ins.history import find_check_in
 from markwell.home.schemas import HomeSummary
 from markwell.next_steps.service import get_home_next_steps
 from markwell.notifications.service import count_unread_notifications
@@ -18,4 +19,5 @@ def build_home_summary(member: Principal) -> HomeSummary:
         vitality=get_vitality_summary(member.user_id),
         wearables=get_wearables_summary(member.user_id, member.today),
         next_steps=get_home_next_steps(member.user_id),
+        check_in=find_check_in(member.user_id, member.today),
     )
