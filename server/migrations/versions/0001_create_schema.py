@@ -363,6 +363,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "entry_id", name=op.f("pk_log_tombstones")),
     )
     op.create_table(
+        "meal_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "held",
+                "released",
+                "rejected",
+                "withdrawn",
+                name="planstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=True),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("checked_ingredient_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_reviewed", sa.Boolean(), nullable=False),
+        sa.Column("clinician_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_meal_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meal_plans")),
+    )
+    op.create_index(
+        op.f("ix_meal_plans_user_id_created_at"),
+        "meal_plans",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1198,6 +1235,8 @@ def downgrade() -> None:
     op.drop_table("next_steps")
     op.drop_table("muted_push_topics")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_meal_plans_user_id_created_at"), table_name="meal_plans")
+    op.drop_table("meal_plans")
     op.drop_table("log_tombstones")
     op.drop_index(op.f("ix_log_entries_user_id_type_at_id"), table_name="log_entries")
     op.drop_table("log_entries")

@@ -1,0 +1,1 @@
+"""Weekly meal plans from a bundled recipe library."""
