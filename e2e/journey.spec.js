@@ -1,0 +1,49 @@
+const { advanceOrder, bookHomeDraw } = require('./support/booking');
+const { expect, test } = require('./support/fixtures');
+const { advanceToStep, fillBasics } = require('./support/onboarding');
+const { signInByEmail } = require('./support/signIn');
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+async function completeOnboarding(page) {
+  await fillBasics(page);
+  await advanceToStep(page, 2);
+  for (let stepNumber = 3; stepNumber <= 9; stepNumber += 1) {
+    await advanceToStep(page, stepNumber, 'Skip');
+  }
+  await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
+  await pressButton(page, 'Finish');
+  await page.getByRole('switch', { name: 'Heart' }).click();
+  await pressButton(page, 'Continue');
+}
+
+test('a new account joins, books a draw, and gets results and next steps', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await signInByEmail(page, 'journey@example.com');
+  await completeOnboarding(page);
+
+  await pressButton(page, 'Join for $199.00 a year');
+  await pressButton(page, 'Book a draw');
+  const bookingResponse = page.waitForResponse(
+    response => response.url().endsWith('/orders') && response.status() === 201,
+  );
+  await bookHomeDraw(page);
+  const order = await (await bookingResponse).json();
+
+  await advanceOrder(order.id, 'draw');
+  await expect(
+    page.getByRole('heading', { name: 'Your sample is being tested' }),
+  ).toBeVisible();
+  await advanceOrder(order.id, 'result');
+  await pressButton(page, 'See your results');
+  await expect(page.getByRole('button', { name: /^ApoB.*High/ })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Next steps' }).click();
+  await expect(
+    page.getByRole('button', { name: /^Based on ApoB 104/ }).first(),
+  ).toBeVisible();
+});
