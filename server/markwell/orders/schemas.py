@@ -4,7 +4,7 @@ from datetime import date, datetime, time
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, NaiveDatetime, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, WithJsonSchema, model_validator
 
 from markwell.memberships.catalogue import PreparationNote
 from markwell.orders.contact_fields import Phone, PostalCode, State
@@ -13,6 +13,8 @@ from markwell.schemas import ApiModel, RequestModel, ShortText
 
 # FHIR's id type. It excludes the characters that are special in a FHIR search.
 FhirId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9.-]{1,64}$")]
+LocalDateTime = Annotated[datetime, WithJsonSchema({"type": "string", "format": "date-time-local"})]
+LocalTime = Annotated[time, WithJsonSchema({"type": "string", "format": "time-local"})]
 
 
 class Address(RequestModel):
@@ -48,7 +50,7 @@ class AvailabilityQuery(RequestModel):
 
 class Slot(ApiModel):
     id: str
-    local_time: time
+    local_time: LocalTime
 
 
 class SlotDay(ApiModel):
@@ -91,9 +93,9 @@ class OrderPanel(ApiModel):
 class Schedule(ApiModel):
     """Local values are wall-clock times at the draw's location."""
 
-    local_slot: NaiveDatetime
+    local_slot: LocalDateTime
     time_zone_name: str
-    local_fasting_start: NaiveDatetime | None
+    local_fasting_start: LocalDateTime | None
     reminder_at: datetime
 
 
