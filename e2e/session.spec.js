@@ -51,9 +51,10 @@ test('signing out leaves none of the account on the device', async ({
   page,
   openAs,
 }) => {
-  const { email, token } = await openAs('active');
+  const { email, token } = await openAs('history');
+  await openDrawerItem(page, 'Settings');
 
-  await openDrawerItem(page, 'Sign out');
+  await page.getByRole('button', { name: 'Sign out' }).click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })

@@ -23,3 +23,15 @@ test('leaving with unsaved changes asks first', async ({ page }) => {
     '70,5',
   );
 });
+
+test('swiping a sheet down closes it', async ({ page }) => {
+  await page.getByRole('button', { name: 'Back' }).click();
+  const title = page.getByText('Discard your changes?');
+
+  await title.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 830, { steps: 5 });
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
+});

@@ -23,6 +23,7 @@ function buildMessage({ clientId, conversationId }, fields) {
     reviewStatus: 'none',
     generator: null,
     offersClinician: false,
+    suggestedQuestions: [],
     clinicianNote: null,
     ...fields,
   };

@@ -86,7 +86,8 @@ async function startPreview(outDir) {
     preview: { port: await getPort({ host: '127.0.0.1' }) },
   };
   await vite.build(config);
-  return vite.preview(config);
+  // The proxy logs an error whenever a page closes with its socket open.
+  return vite.preview({ ...config, logLevel: 'silent' });
 }
 
 module.exports = async function startServers() {

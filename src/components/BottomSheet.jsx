@@ -1,8 +1,10 @@
 import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  PanResponder,
   Pressable,
   ScrollView,
   View,
@@ -13,11 +15,27 @@ import { useTheme } from '../context/ThemeContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** A modal sheet. The backdrop, the close button and Android's back button call `onClose`. */
+const DISMISS_DISTANCE = 40;
+
+function useSwipeDownHandlers(onSwipeDown) {
+  return useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderRelease: (_event, { dy }) =>
+          dy > DISMISS_DISTANCE && onSwipeDown(),
+      }).panHandlers,
+    [onSwipeDown],
+  );
+}
+
+/** A modal sheet. The backdrop, the close button, a swipe down and Android's back button call `onClose`. */
 export function BottomSheet({ isOpen, onClose, title, footer, children }) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const swipeHandlers = useSwipeDownHandlers(onClose);
   if (!isOpen) {
     return null;
   }
@@ -44,17 +62,21 @@ export function BottomSheet({ isOpen, onClose, title, footer, children }) {
             { paddingBottom: Math.max(insets.bottom, 16) },
           ]}
         >
-          <View style={tw`mt-2 h-1 w-10 self-center rounded-full bg-border`} />
-          <View style={tw`flex-row items-center gap-2 py-1 pl-4 pr-2`}>
-            <Text role="heading" variant="subtitle" style={tw`flex-1`}>
-              {title}
-            </Text>
-            <IconButton
-              icon={X}
-              variant="plain"
-              label={t('actions.close')}
-              onPress={onClose}
+          <View {...swipeHandlers}>
+            <View
+              style={tw`mt-2 h-1 w-10 self-center rounded-full bg-border`}
             />
+            <View style={tw`flex-row items-center gap-2 py-1 pl-4 pr-2`}>
+              <Text role="heading" variant="subtitle" style={tw`flex-1`}>
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                variant="plain"
+                label={t('actions.close')}
+                onPress={onClose}
+              />
+            </View>
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"

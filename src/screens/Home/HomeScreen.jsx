@@ -33,7 +33,7 @@ function HomeSections({ home, navigation }) {
       <UrgentHomeSection home={home} />
       <ReconnectBanner home={home} />
       {!hasResults && !home.upcomingOrder && <FirstDrawHero />}
-      <OrdersHomeSection home={home} />
+      {!hasResults && <OrdersHomeSection home={home} />}
       <VitalityHomeSection home={home} />
       <CheckInHomeSection home={home} />
       {!hasResults && (
@@ -48,6 +48,7 @@ function HomeSections({ home, navigation }) {
         </ListCard>
       )}
       <ResultsHomeSection home={home} />
+      {hasResults && <OrdersHomeSection home={home} />}
       <WearablesHomeSection home={home} />
       <NextStepsHomeSection home={home} />
     </>
