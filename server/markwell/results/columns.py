@@ -11,7 +11,7 @@ from markwell.results.interpretation import Interpretation
 from markwell.results.models import Result
 from markwell.results.observations import LabRange, Observation
 
-# One JSON parameter, because binding every column of every row would be the slowest step of ingestion.
+# One JSON parameter, because binding each column of each row would dominate ingestion time.
 _INSERT_RESULTS = text(
     "INSERT INTO results SELECT * FROM json_populate_recordset(NULL::results, CAST(:rows AS json))"
 )
