@@ -13,7 +13,7 @@ const MAX_AGE_SECONDS = 60 * 60;
 /** Loads recent draws and every marker's history, so that they open offline without a prior visit. */
 export function useOfflineResults() {
   const dispatch = useDispatch();
-  const { data } = useListDrawsInfiniteQuery();
+  const { data, fulfilledTimeStamp } = useListDrawsInfiniteQuery();
   const drawDates = (data ? getPageItems(data) : [])
     .slice(0, OFFLINE_DRAW_COUNT)
     .map(draw => draw.collectedOn)
@@ -25,6 +25,7 @@ export function useOfflineResults() {
     refetchOnMountOrArgChange: MAX_AGE_SECONDS,
   });
 
+  // Invalidation drops prefetched draws, so they are fetched again whenever the list is.
   useEffect(() => {
     for (const collectedOn of drawDates.split(',').filter(Boolean)) {
       dispatch(
@@ -33,5 +34,5 @@ export function useOfflineResults() {
         }),
       );
     }
-  }, [dispatch, drawDates]);
+  }, [dispatch, drawDates, fulfilledTimeStamp]);
 }

@@ -61,7 +61,7 @@ export function DrawSummaryCard({ draw, onPress }) {
         <DrawBadge draw={draw} />
       </View>
       <FlagShareBar draw={draw} />
-      <View style={tw`flex-row items-center gap-3`}>
+      <View style={tw`flex-row items-center`}>
         <Text variant="caption" color="muted" style={tw`flex-1`}>
           <Text variant="caption" weight="bold">
             {t('draw.inRangeShare', {

@@ -31,14 +31,16 @@ function HistoryRow({ result, style }) {
     ...listOriginLabels(result),
   );
   return (
-    <View accessible style={[tw`flex-row items-center gap-3 py-2`, style]}>
-      <View style={tw`flex-1`}>
-        <Text variant="label">{formatMeasurement(result)}</Text>
-        <Text variant="caption" color="muted">
-          {details}
+    <View accessible style={[tw`py-2`, style]}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <Text variant="label" style={tw`flex-1`}>
+          {formatMeasurement(result)}
         </Text>
+        <ResultBadge result={result} />
       </View>
-      <ResultBadge result={result} />
+      <Text variant="caption" color="muted">
+        {details}
+      </Text>
     </View>
   );
 }
