@@ -6,13 +6,11 @@ from collections.abc import Iterator
 from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import NUMBER_PATTERN
 from markwell.labs.parsing.pdf_text import Box, Line
-from markwell.labs.parsing.ranges import RANGE_PATTERN
+from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow, split_numeric_value
 from markwell.labs.parsing.unit_text import find_unit
 
 MAX_GAUGE_LINE_COUNT = 4
-
-RANGE_LABEL = re.compile(r"(?:normal|standard|ref\w*\.?)(?: (?:range|value|interval))? ?: ?", re.I)
 
 
 def read_cards(lines: list[Line], index: int) -> Iterator[TextRow]:

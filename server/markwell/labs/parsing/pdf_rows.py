@@ -3,7 +3,7 @@
 import re
 from dataclasses import replace
 
-from markwell.biomarkers.matching import match_by_name
+from markwell.biomarkers.matching import is_non_blood, match_by_name
 from markwell.biomarkers.units import can_convert
 from markwell.labs.parsing.columns import ColumnRole
 from markwell.labs.parsing.dates import DATE_PATTERN
@@ -11,7 +11,7 @@ from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
 from markwell.labs.parsing.pdf_headers import Column, find_column
 from markwell.labs.parsing.pdf_text import Line
-from markwell.labs.parsing.ranges import RANGE_PATTERN
+from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow
 from markwell.labs.parsing.unit_text import find_unit, is_unit, split_trailing_unit
 
@@ -25,6 +25,14 @@ _VALUE = re.compile(
     r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])"
     # Digits after a space may be the rest of the number, so such a value is not read at all.
     r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
+)
+_CELL_BREAK = " \t"
+_VALUE_START = re.compile(r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])")
+# Labcorp prints the performing lab's number, such as "01", after the name.
+_FOOTNOTE = re.compile(r"(?<=[\w)]) 0[1-9](?=$|\s+[<>]?[0-9.]+(?:\s(?![-–])|$))")
+_PREVIOUS_RESULT = re.compile(
+    r"(?P<current>\s[<>]?[0-9.]+(?:\s+(?:High|Low))?)\s+[<>]?[0-9.]+\*?(?:\s+(?:High|Low))?"
+    r"\s+[0-9]{2}/[0-9]{2}/[0-9]{4}"
 )
 _TEXT_VALUE = re.compile(
     r"(?:negative|positive|(?:non[- ]?)?reactive|(?:not )?detected|absent|present|trace|nil)\b"
@@ -115,29 +123,32 @@ def _starts_outside_value_column(line: Line, columns: list[Column]) -> bool:
 
 def _read_by_order(line: Line) -> list[TextRow]:
     """Read "name, value, then unit and range in any order", at the first number that fits."""
-    text = " \t".join(cell.text for cell in line)
-    for boundary in re.finditer(
-        r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])", text
-    ):
+    text = _CELL_BREAK.join(cell.text for cell in line)
+    text = _PREVIOUS_RESULT.sub(r"\g<current>", _FOOTNOTE.sub("", text))
+    for boundary in _VALUE_START.finditer(text):
         name, remainder = text[: boundary.start()], text[boundary.end() :]
-        value, *details = remainder.split(" \t")
         if re.search(r"(?:\t|: )[0-9<>]|[-–<>=]$", name):
             break
-        if _VALUE.match(value):
-            result = _build_result(name.split(" \t"), value, details)
-            is_separated = boundary[0] != " " or name.endswith(":")
-            if _has_evidence(result, is_in_value_column=False) and (
-                (is_separated and len(line) > 2) or _is_unit_first(result, remainder)
-            ):
-                return [result]
+        value, *details = remainder.split(_CELL_BREAK)
+        if not _VALUE.match(value):
+            continue
+        result = _build_result(name.split(_CELL_BREAK), value, details)
+        is_separated = boundary[0] != " " or name.endswith(":")
+        # In "Vitamin B 12 412", the first number is part of the name and not a digit group.
+        if " " in result.value and not is_separated and not match_by_name(result.name):
+            continue
+        is_tabular = (is_separated and len(line) > 2) or _has_only_result_parts(result, remainder)
+        if is_tabular and _has_evidence(result, is_in_value_column=False):
+            return [result]
     return []
 
 
-def _is_unit_first(result: TextRow, remainder: str) -> bool:
-    """Tell whether only flags or a range separate the value from its unit, unlike in prose."""
+def _has_only_result_parts(result: TextRow, remainder: str) -> bool:
+    """Tell whether only flags and a range follow the value up to its unit, unlike in prose."""
     match = _VALUE.match(" ".join(remainder.split()))
-    suffix = RANGE_PATTERN.sub(" ", match["suffix"]) if match else ""
-    return bool(result.unit) and split_flags(suffix)[1].lstrip("([ )]").startswith(result.unit)
+    suffix = RANGE_LABEL.sub(" ", RANGE_PATTERN.sub(" ", match["suffix"])) if match else ""
+    rest = split_flags(suffix)[1].lstrip("([ )]")
+    return rest.startswith(result.unit) if result.unit else not rest
 
 
 def _build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
@@ -167,10 +178,13 @@ def _build_result(name_parts: list[str], value_text: str, details: list[str]) ->
 
 
 def _clean_name(parts: list[str]) -> str:
-    """Join the cells of a name. A translation or method in a later cell is dropped if need be."""
-    name = " ".join(parts)
-    if len(parts) > 1 and not match_by_name(name) and not name.isascii():
-        name = parts[0]
+    """Join the cells of a name, without a cell that holds a translation or the lab's own code."""
+    name = _FOOTNOTE.sub("", " ".join(parts))
+    if len(parts) > 1 and not match_by_name(name) and not is_non_blood(name):
+        if re.fullmatch(r"[A-Z0-9-]{2,8}", parts[0]) and match_by_name(parts[1]):
+            name = " ".join(parts[1:])
+        elif not any(character.isascii() for character in parts[1][:2]):
+            name = parts[0]
     name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·| ]+)", "", name)
     return name.rstrip(" :*†‡=.")
 

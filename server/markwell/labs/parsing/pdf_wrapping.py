@@ -6,9 +6,9 @@ from itertools import pairwise
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import normalize_unit
-from markwell.labs.parsing.pdf_cards import RANGE_LABEL
 from markwell.labs.parsing.pdf_rows import VALUE_LABEL
 from markwell.labs.parsing.pdf_text import Box, Line, join_text
+from markwell.labs.parsing.ranges import RANGE_LABEL
 from markwell.labs.parsing.text_rows import TextRow
 
 # The distance between the middles of two lines of one cell, as a multiple of the text height.

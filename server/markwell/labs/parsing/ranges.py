@@ -22,6 +22,7 @@ RANGE_PATTERN = re.compile(
     rf"\s?(?P<bound>{NUMBER_PATTERN})",
     re.IGNORECASE,
 )
+RANGE_LABEL = re.compile(r"(?:normal|standard|ref\w*\.?)(?: (?:range|value|interval))? ?: ?", re.I)
 _HEALTHY_LABEL = re.compile(
     r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)\W*$",
     re.IGNORECASE,
@@ -29,6 +30,7 @@ _HEALTHY_LABEL = re.compile(
 # Words before a range that do not restrict whom it applies to, and units.
 _NEUTRAL_LABEL = re.compile(
     r"\b(?:ref\w*|range|interval|values?|bio\w*|adults?|fasting|expected|nr|from|between)\b"
+    r"|above|below"
     r"|\S*/\S+",
     re.IGNORECASE,
 )
