@@ -24,6 +24,12 @@ test('Next steps', async ({ page, openAs }) => {
   await captureScreen(page, 'next-steps-follow-up');
 });
 
+test('Next steps on Home', async ({ page, openAs }) => {
+  await openAs('history');
+  await page.getByText(/^Retest ApoB/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'next-steps-home');
+});
+
 test('Next steps without results', async ({ page, openAs }) => {
   await openAs('active', 'next-steps');
   await expect(page.getByText(/^Your steps start/)).toBeVisible();

@@ -32,6 +32,9 @@ test('Review queue and detail', async ({ page, openAs }) => {
   await page.getByRole('radio', { name: /^Medications/ }).click();
   await page.getByText('Food allergies').scrollIntoViewIfNeeded();
   await captureScreen(page, 'review-medications');
+  await page.getByRole('radio', { name: 'Profile' }).click();
+  await page.getByText('Family history').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'review-profile');
   await page.getByRole('button', { name: 'Edit' }).click();
   await captureScreen(page, 'review-edit');
 });

@@ -43,6 +43,36 @@ export const review = {
     },
     labs: [],
     wearables: [],
+    loggedSubstances: [
+      {
+        type: 'peptide',
+        name: 'BPC-157',
+        amount: 0.25,
+        unit: 'mg',
+        lastTakenAt: '2026-12-13T12:00:00Z',
+        entryCount: 4,
+      },
+    ],
+    logTotals: {
+      workoutCount: 0,
+      workoutMinutes: 0,
+      mealCount: 0,
+      weightCount: 0,
+      meanWeightKg: null,
+      meanSleepMinutes: null,
+    },
+    checkIns: [
+      {
+        id: '6c8e0a24-7d3f-4b95-84e6-9f2a8b0d5c01',
+        date: '2026-12-13',
+        energy: 2,
+        mood: 3,
+        sleepQuality: 4,
+        symptoms: ['Dizziness'],
+        editedAt: '2026-12-13T12:00:00Z',
+        urgentMessage: null,
+      },
+    ],
   },
 };
 

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from markwell.clock import get_local_today, get_utc_now
 from markwell.database import db
+from markwell.logs.history import list_logged_substances
 from markwell.next_steps.foods import collect_excluded_terms
 from markwell.next_steps.models import NextStep, StepGenerationRequest, StepState
 from markwell.next_steps.planning import PlannedStep, PlanningInputs, plan_steps
@@ -82,8 +83,10 @@ def _add_missing_steps(
         for step in stored_steps
         if step.superseded_at is None or step.state in CLOSED_STATES
     }
+    logged_names = [substance.name for substance in list_logged_substances(profile.user_id)]
+    medications = [*(profile.medications or ()), *logged_names]
     new_steps = [
-        _add_step(profile, planned)
+        _add_step(profile.user_id, planned, medications)
         for planned in planned_steps
         if (planned.template_key, planned.result.collected_on) not in existing_keys
     ]
@@ -91,10 +94,10 @@ def _add_missing_steps(
         create_notification(profile.user_id, NotificationKind.NEXT_STEPS_READY)
 
 
-def _add_step(profile: Profile, planned: PlannedStep) -> NextStep:
+def _add_step(user_id: UUID, planned: PlannedStep, medications: list[str]) -> NextStep:
     step = NextStep(
         id=uuid4(),
-        user_id=profile.user_id,
+        user_id=user_id,
         state=StepState.HELD,
         category=planned.category,
         template_key=planned.template_key,
@@ -105,10 +108,10 @@ def _add_step(profile: Profile, planned: PlannedStep) -> NextStep:
     db.session.add(step)
     draft = build_draft(planned)
     decision = classify_output(
-        draft.text, category=planned.category, member_medications=profile.medications or ()
+        draft.text, category=planned.category, member_medications=medications
     )
     if decision.is_held:
-        hold_draft(profile.user_id, ReviewItemType.NEXT_STEP, step.id, draft, decision)
+        hold_draft(user_id, ReviewItemType.NEXT_STEP, step.id, draft, decision)
     else:
         publish_step(step, draft)
     return step

@@ -1,10 +1,13 @@
 """One open item with the member's record. This is a clinician's only access to member data."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from markwell.auth.models import User
-from markwell.clock import get_local_today
+from markwell.check_ins.history import list_recent_check_ins
+from markwell.clock import get_local_today, get_utc_now
 from markwell.database import db
+from markwell.logs.history import compute_log_totals, list_logged_substances
 from markwell.profiles.models import Profile
 from markwell.profiles.schemas import ProfileAnswers
 from markwell.profiles.service import get_profile
@@ -18,6 +21,9 @@ from markwell.reviews.models import AuditAction, Review
 from markwell.reviews.queue import build_queue_item, get_queue_position, lock_open_review
 from markwell.reviews.schemas import HighlightedDraft, MemberRecord, ReviewDetail
 from markwell.wearables.metrics import list_averages
+
+LOG_TOTALS_PERIOD = timedelta(days=30)
+CHECK_IN_COUNT = 7
 
 
 def get_review_detail(clinician_id: UUID, review_id: UUID) -> ReviewDetail:
@@ -70,9 +76,13 @@ def _load_member_record(profile: Profile, draft: Draft) -> MemberRecord:
         return latest.is_critical, history.marker_code in cited_codes, is_out_of_range(latest)
 
     histories = list_marker_histories(user_id, profile.lab_unit_system)
+    now = get_utc_now()
     return MemberRecord(
         email=db.session.get_one(User, user_id).email,
         profile=ProfileAnswers.model_validate(profile),
         labs=sorted(histories, key=rank_marker, reverse=True),
         wearables=list_averages(user_id, get_local_today(profile.time_zone)),
+        logged_substances=list_logged_substances(user_id),
+        log_totals=compute_log_totals(user_id, now - LOG_TOTALS_PERIOD, now),
+        check_ins=list_recent_check_ins(user_id, CHECK_IN_COUNT),
     )

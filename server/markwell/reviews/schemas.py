@@ -6,6 +6,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from markwell.check_ins.schemas import CheckInItem
+from markwell.logs.history import LoggedSubstance, LogTotals
 from markwell.pagination import PageQuery
 from markwell.profiles.choices import SexAtBirth
 from markwell.profiles.schemas import ProfileAnswers
@@ -68,6 +70,9 @@ class MemberRecord(ApiModel):
     profile: ProfileAnswers
     labs: list[MarkerHistory] = Field(description="Cited markers first, then flagged ones.")
     wearables: list[MetricAverage] = Field(description="Means of the last 30 days.")
+    logged_substances: list[LoggedSubstance] = Field(description="Of the last 90 days.")
+    log_totals: LogTotals = Field(description="Of the last 30 days.")
+    check_ins: list[CheckInItem] = Field(description="The most recent, newest first.")
 
 
 class ReviewDetail(QueueItem):

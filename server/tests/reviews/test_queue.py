@@ -101,6 +101,17 @@ def test_the_detail_has_the_medications_and_allergies(member, clinician):
     assert profile["medicationAllergies"] == ["Penicillin"]
 
 
+def test_the_detail_has_the_recent_check_ins(member, clinician):
+    now = get_utc_now()
+    ratings = {"energy": 1, "mood": 2, "sleepQuality": 3}
+    day = (now - timedelta(days=1)).date().isoformat()
+    member.post("/checkins", json={"date": day, "editedAt": now.isoformat(), **ratings})
+    ask_advisor(member)
+
+    (check_in,) = get_first_review(clinician)["member"]["checkIns"]
+    assert ratings.items() <= check_in.items()
+
+
 def test_the_cited_marker_comes_first_with_its_history(member, clinician, run_jobs):
     store_draw(member, days_ago=200, ferritin=41, hdl_cholesterol=60)
     store_draw(member, ferritin=12, hdl_cholesterol=62)

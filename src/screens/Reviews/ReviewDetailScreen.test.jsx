@@ -138,6 +138,22 @@ test('a skipped allergy question does not read as none', async () => {
   expect(screen.getByText('Not answered')).toBeVisible();
 });
 
+test('a logged dose is shown with the medications', async () => {
+  await renderDetail();
+
+  await userEvent.press(await screen.findByText('Medications · 1'));
+
+  expect(screen.getByText('BPC-157 0.25 mg')).toBeVisible();
+});
+
+test('recent check-ins are shown with their symptoms', async () => {
+  await renderDetail();
+
+  await userEvent.press(await screen.findByText('Check-ins and logs'));
+
+  expect(screen.getByText(/^Energy 2\/5.*Dizziness$/s)).toBeVisible();
+});
+
 test('an item that another clinician decided says so', async () => {
   await renderDetail({
     [DETAIL_ROUTE]: replyWithError(409, 'already_decided'),

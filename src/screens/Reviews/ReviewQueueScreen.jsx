@@ -124,8 +124,7 @@ export function ReviewQueueScreen() {
         }
         refreshControl={refreshControl}
         onEndReached={() => loadNextPage(sectionQuery)}
-        style={tw`-mx-4`}
-        contentContainerStyle={tw`gap-3 px-4 pb-8`}
+        contentContainerStyle={tw`gap-3 pb-8`}
       />
     </Screen>
   );

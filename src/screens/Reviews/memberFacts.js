@@ -1,7 +1,8 @@
 /** Turns a member's record into the `{ label, value }` rows of a `FactList`. */
 import i18n from '../../i18n';
 import { formatHeight, formatWeight } from '../../utils/bodyUnits';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatDuration, formatShortDate } from '../../utils/dates';
+import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../Results/resultText';
 import { formatCompactValue, formatProviders } from '../Wearables/metrics';
 
@@ -31,13 +32,43 @@ function buildFacts(valuesByKey) {
   }));
 }
 
-export function listMedicationFacts({ profile }) {
-  return buildFacts({
+function describeSubstance({
+  type,
+  name,
+  amount,
+  unit,
+  lastTakenAt,
+  entryCount,
+}) {
+  return {
+    label: joinDetails(
+      t(`facts.logged.${type}`),
+      t('facts.entries', {
+        count: entryCount,
+        date: formatShortDate(lastTakenAt),
+      }),
+    ),
+    // Rounding would misreport a small dose, so the amount is shown as logged.
+    value: `${name} ${t(`facts.doses.${unit}`, { amount })}`,
+  };
+}
+
+function describeCheckIn({ date, energy, mood, sleepQuality, symptoms }) {
+  const ratings = t('facts.ratings', { energy, mood, sleepQuality });
+  return {
+    label: t('facts.checkIn', { date: formatShortDate(date) }),
+    value: [ratings, symptoms.join(', ')].filter(Boolean).join('\n'),
+  };
+}
+
+export function listMedicationFacts({ profile, loggedSubstances }) {
+  const profileFacts = buildFacts({
     medications: formatList(profile.medications, '\n'),
     supplements: formatList(profile.supplements, '\n'),
     medicationAllergies: formatList(profile.medicationAllergies),
     foodAllergies: formatFoodAllergies(profile),
   });
+  return [...profileFacts, ...loggedSubstances.map(describeSubstance)];
 }
 
 export function listProfileFacts({ profile, email }) {
@@ -60,6 +91,26 @@ export function listProfileFacts({ profile, email }) {
     dob: formatDate(profile.dob),
     contact: joinDetails(profile.firstName, email),
   });
+}
+
+export function listDailyFacts({ logTotals, checkIns }) {
+  const { workoutCount, workoutMinutes, meanWeightKg, meanSleepMinutes } =
+    logTotals;
+  const totals = {
+    workouts:
+      workoutCount &&
+      joinDetails(
+        formatNumber(workoutCount, 0),
+        formatDuration(workoutMinutes),
+      ),
+    meanWeight: meanWeightKg && formatWeight(meanWeightKg, 'metric'),
+    meanSleep: meanSleepMinutes && formatDuration(meanSleepMinutes),
+  };
+  const loggedTotals = Object.entries(totals).filter(([, value]) => value);
+  return [
+    ...checkIns.map(describeCheckIn),
+    ...buildFacts(Object.fromEntries(loggedTotals)),
+  ];
 }
 
 export function listWearableFacts({ wearables }) {

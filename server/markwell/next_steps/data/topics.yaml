@@ -10,6 +10,15 @@
       title: See a doctor about your {marker} result
       text: It was far enough outside the range to need a repeat test and an examination. If you haven't been seen since this draw, get care today and take your report with you.
 
+- key: heart_strain
+  priority: 120
+  triggers: {high: [troponin_i, troponin_t, nt_probnp, bnp, d_dimer]}
+  steps:
+    - key: assessment
+      category: careplan
+      title: Call your doctor today about {marker}
+      text: This result can reflect strain on the heart or a blood clot, and needs to be read alongside your symptoms. Call emergency services if you have chest pain, are short of breath or have a swollen, painful leg.
+
 - key: pregnancy
   priority: 110
   triggers: {low: ["*"], high: ["*"]}
@@ -19,15 +28,6 @@
       only_for: [pregnant]
       title: Show these results to your midwife or obstetrician
       text: Pregnancy shifts many blood values, so {marker} and any other flagged result should be read against your trimester. Send the report this week and ask whether your care needs to change.
-
-- key: heart_strain
-  priority: 110
-  triggers: {high: [troponin_i, troponin_t, nt_probnp, bnp, d_dimer]}
-  steps:
-    - key: assessment
-      category: careplan
-      title: Call your doctor today about {marker}
-      text: This result can reflect strain on the heart or a blood clot, and needs to be read alongside your symptoms. Call emergency services if you have chest pain, are short of breath or have a swollen, painful leg.
 
 - key: anemia
   priority: 90

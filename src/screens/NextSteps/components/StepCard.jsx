@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSetStepStateMutation } from '../../../api/nextSteps';
@@ -93,6 +94,8 @@ function StepActions({ step }) {
 export function StepCard({ step }) {
   const { t } = useTranslation('nextSteps');
   const { tw } = useTheme();
+  // Showing the card marks it read, and the badge should outlast that refetch.
+  const [wasUnread] = useState(!step.readAt);
   return (
     <Card style={tw`gap-2`}>
       <View style={tw`flex-row flex-wrap items-center gap-1.5`}>
@@ -100,7 +103,9 @@ export function StepCard({ step }) {
           label={t(`categories.${step.category}`)}
           {...CATEGORY_STYLES[step.category]}
         />
-        {!step.readAt && <Badge label={t('step.new')} />}
+        {wasUnread && step.state === 'released' && (
+          <Badge label={t('step.new')} />
+        )}
         <View style={tw`grow`} />
         <CitedResult citation={step.citation} />
       </View>

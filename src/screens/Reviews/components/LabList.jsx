@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ListCard, ListRow, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatMonthYear } from '../../../utils/dates';
+import { formatMonthYear, formatShortDate } from '../../../utils/dates';
 import { ResultRow } from '../../Results/components/ResultRow';
 import { isOutOfRange } from '../../Results/resultText';
 
@@ -14,17 +14,19 @@ function LabRow({ results }) {
   const { t } = useTranslation('reviews');
   const { tw } = useTheme();
   const trend = results.slice(-MAX_TREND_VALUE_COUNT);
+  const latestDate = formatShortDate(results.at(-1).collectedOn);
   return (
     <View>
-      <ResultRow result={results.at(-1)} showsDate isPressable={false} />
-      {trend.length > 1 && (
-        <Text variant="caption" color="muted" style={tw`-mt-1.5 pb-3`}>
-          {t('record.trend', {
-            values: trend.map(result => result.valueText).join(' → '),
-            since: formatMonthYear(trend[0].collectedOn),
-          })}
-        </Text>
-      )}
+      <ResultRow result={results.at(-1)} isPressable={false} />
+      <Text variant="caption" color="muted" style={tw`-mt-1.5 pb-3`}>
+        {trend.length > 1
+          ? t('record.trend', {
+              values: trend.map(result => result.valueText).join(' → '),
+              since: formatMonthYear(trend[0].collectedOn),
+              latestDate,
+            })
+          : latestDate}
+      </Text>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar } from '../../../components';
 import {
+  listDailyFacts,
   listMedicationFacts,
   listProfileFacts,
   listWearableFacts,
@@ -16,6 +17,7 @@ export function MemberRecord({ member }) {
   const factsByTab = {
     medications: listMedicationFacts(member),
     profile: listProfileFacts(member),
+    daily: listDailyFacts(member),
     wearables: listWearableFacts(member),
   };
   const factTabs = Object.keys(factsByTab).filter(
