@@ -12,6 +12,7 @@ from dev.seed.members import (
     seed_focus_areas,
 )
 from dev.seed.memberships import seed_membership
+from dev.seed.notifications import backdate_result_notifications
 from dev.seed.results import seed_critical_result, seed_past_results, seed_result_history
 from dev.seed.reviews import seed_review_queue
 from dev.seed.wearables import seed_wearables
@@ -33,6 +34,7 @@ def create_member_with_history(email: str) -> User:
     seed_daily_use(user.id)
     seed_wearables(user.id)
     generate_steps(user.id)
+    backdate_result_notifications(user.id)
     return user
 
 
@@ -40,6 +42,7 @@ def create_member_with_critical_value(email: str) -> User:
     user = create_active_member(email, first_name="Noor", conditions=[], medications=[])
     seed_critical_result(user.id)
     generate_steps(user.id)
+    backdate_result_notifications(user.id)
     return user
 
 
@@ -53,6 +56,7 @@ def create_lapsed_member_with_history(email: str) -> User:
     user = create_lapsed_member(email)
     seed_past_results(user.id)
     generate_steps(user.id)
+    backdate_result_notifications(user.id)
     return user
 
 
