@@ -1,5 +1,7 @@
 """The application factory."""
 
+from typing import Any
+
 from apiflask import APIFlask
 from flask import Response
 from flask_mail import Mail
@@ -10,6 +12,7 @@ from markwell.errors import register_error_handlers
 from markwell.features import load_feature_blueprints
 from markwell.jobs import init_jobs
 from markwell.json_provider import PydanticJsonProvider
+from markwell.operations.request_logging import init_request_logging
 from markwell.realtime import init_realtime
 from markwell.services import Services, build_services
 from markwell.settings import Settings
@@ -17,15 +20,29 @@ from markwell.settings import Settings
 MAX_REQUEST_BYTES = 1024 * 1024
 
 
+class _Application(APIFlask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Leave out the request's path, which Flask logs and which can name a marker."""
+        self.logger.error("Unhandled exception.", exc_info=exc_info)
+
+
 def create_app(settings: Settings | None = None, services: Services | None = None) -> APIFlask:
     """Build the app. Omitted arguments are read from the environment."""
     settings = settings or Settings()
-    app = APIFlask("markwell", title="Markwell API", version="1.0.0", docs_path=None, spec_path="")
+    app = _Application(
+        "markwell",
+        title="Markwell API",
+        version="1.0.0",
+        docs_path=None,
+        spec_path="",
+        static_folder=None,
+    )
     app.json = PydanticJsonProvider(app)
     app.config.update(OPENAPI_VERSION="3.1.0", MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
     app.extensions["settings"] = settings
     app.extensions["services"] = services or build_services(settings)
 
+    init_request_logging(app)
     register_error_handlers(app)
     app.after_request(_add_privacy_headers)
     for blueprint in load_feature_blueprints():

@@ -4,6 +4,7 @@ Work is recorded in a domain row first. A job takes that row's id and is idempot
 periodic job enqueues unfinished rows again, so a crash or a broker outage loses nothing.
 """
 
+import logging
 from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
@@ -16,6 +17,8 @@ from markwell.database import run_after_commit
 from markwell.integrations.job_queue import Job, get_task_name
 from markwell.services import get_services
 from markwell.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 PeriodicJob = Callable[[], None]
 
@@ -62,6 +65,10 @@ def init_jobs(app: Flask, settings: Settings) -> None:
 def _create_task(celery: Celery, app: Flask, job: Callable[..., None]) -> Any:
     def run_job(*arguments: UUID) -> None:
         with app.app_context():
-            job(*arguments)
+            try:
+                job(*arguments)
+            except Exception:
+                # Celery's own failure log quotes the exception's message, and so member data.
+                logger.exception("Job %s failed.", get_task_name(job))
 
     return celery.task(run_job, name=get_task_name(job), shared=False, lazy=False)

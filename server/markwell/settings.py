@@ -11,7 +11,8 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
     broker_url: str
-    socket_queue_url: str | None = None
+    # None only where the API and the worker share one process, as in development.
+    socket_queue_url: str | None
     storage_url: str
     public_url: str
     app_return_url_pattern: str = "markwell://connections"

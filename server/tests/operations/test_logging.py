@@ -1,0 +1,53 @@
+import io
+import json
+import logging
+
+import pytest
+
+from markwell.operations.json_logging import JsonFormatter
+
+
+@pytest.fixture
+def log_stream(caplog):
+    caplog.set_level(logging.INFO, "markwell")
+    handler = logging.StreamHandler(io.StringIO())
+    handler.setFormatter(JsonFormatter())
+    logging.root.addHandler(handler)
+    yield handler.stream
+    logging.root.removeHandler(handler)
+
+
+def read_entries(log_stream):
+    return [json.loads(line) for line in log_stream.getvalue().splitlines()]
+
+
+def test_log_line_carries_the_responses_request_id(client, log_stream):
+    response = client.get("/health")
+
+    (entry,) = read_entries(log_stream)
+    assert (entry["route"], entry["status"]) == ("/health", 200)
+    assert entry["requestId"] == response.headers["X-Request-Id"]
+
+
+@pytest.mark.parametrize(("proxy_id", "is_kept"), [("proxy-id-1234", True), ("a b <c>", False)])
+def test_only_a_well_formed_proxy_id_is_kept(client, proxy_id, is_kept):
+    response = client.get("/health", headers={"X-Request-Id": proxy_id})
+
+    assert (response.headers["X-Request-Id"] == proxy_id) is is_kept
+
+
+def test_failure_is_logged_without_the_path_or_the_exception_message(
+    app, member, log_stream, monkeypatch
+):
+    def raise_error(**arguments):
+        raise ValueError(arguments)
+
+    endpoint, _arguments = app.url_map.bind("").match("/results/markers/ferritin")
+    monkeypatch.setitem(app.view_functions, endpoint, raise_error)
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+
+    response = member.get("/results/markers/ferritin")
+
+    assert response.json["code"] == "internal_server_error"
+    assert read_entries(log_stream)[0]["exception"] == "ValueError"
+    assert "ferritin" not in log_stream.getvalue()
