@@ -51,7 +51,7 @@ def complete_answer(
     question: Message, answer: Message, model: LanguageModel | None, new_facts: Sequence[str] = ()
 ) -> None:
     """Fill in the pending `answer`. Commits only before a model call; the caller commits last."""
-    request = _build_request(question, new_facts)
+    request = _build_request(question, new_facts, uses_model=model is not None)
     if depends_on_critical_draw(question.user_id, request.context):
         answer.text, answer.status = CRITICAL_DRAW_TEXT, MessageStatus.URGENT
         return
@@ -72,13 +72,16 @@ def raise_alarm(question: Message, answer: Message, text: str) -> None:
     open_urgent_alert(question.user_id, ReviewItemType.URGENT_MESSAGE, question.id, question.text)
 
 
-def _build_request(message: Message, new_facts: Sequence[str]) -> Request:
+def _build_request(message: Message, new_facts: Sequence[str], uses_model: bool) -> Request:
     turns = load_earlier_turns(message)
     question = parse_question(message.text, message.marker_code, turns)
     turn_count = question.referenced_turn_count
     if message.asks_clinician:
         turn_count = max(turn_count, 2)
-    context = replace(load_context(message.user_id, question), new_memory_facts=tuple(new_facts))
+    # A model can answer what the parser does not recognize, so it is given the whole picture.
+    needs_all_results = question.is_overview or (uses_model and not question.has_subject)
+    context = load_context(message.user_id, question, needs_all_results)
+    context = replace(context, new_memory_facts=tuple(new_facts))
     return Request(message, question, context, turns[max(0, len(turns) - turn_count) :])
 
 

@@ -51,10 +51,10 @@ class FocusAreaScope(Entry):
     system_codes: frozenset[str] = frozenset()
 
 
-def load_context(user_id: UUID, question: Question) -> MemberContext:
+def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> MemberContext:
     member = db.session.connection().execute(_SELECT_MEMBER, {"user_id": user_id}).one()
     today = get_local_today(member.time_zone)
-    marker_codes = None if question.is_overview else question.marker_codes
+    marker_codes = None if needs_all_results else question.marker_codes
     allergies = (*(member.allergies or ()), *(member.other_allergies or ()))
     return MemberContext(
         today=today,

@@ -8,11 +8,12 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from markwell.advisor import service
-from markwell.advisor.schemas import MessageDelta, MessageSend
+from markwell.advisor.schemas import MAX_SCREENED_LENGTH, MessageDelta, MessageSend
 from markwell.auth.access import require_member_role
 from markwell.auth.events import authenticate_socket
 from markwell.errors import ApiError, InvalidFieldsError
 from markwell.realtime import socketio
+from markwell.safety.emergency import detect_emergency
 
 logger = logging.getLogger(__name__)
 
@@ -27,9 +28,16 @@ def receive_message(payload: object = None, *_extra_arguments: object) -> dict[s
         return {"error": error.body.model_dump(mode="json")}
     except SQLAlchemyError as error:
         logger.warning("message:send raised %s.", type(error).__name__)
-        outage = ApiError(503, "service_unavailable", "The database is unavailable. Resend later.")
-        return {"error": outage.body.model_dump(mode="json")}
+        return {"error": _build_outage_error(payload).body.model_dump(mode="json")}
     return receipt.model_dump(mode="json")
+
+
+def _build_outage_error(payload: object) -> ApiError:
+    """An emergency still gets its fixed text, although nothing can be stored."""
+    text = payload.get("text") if isinstance(payload, dict) else None
+    emergency = detect_emergency(str(text)[:MAX_SCREENED_LENGTH])
+    details = {"urgentText": emergency.message} if emergency else {}
+    return ApiError(503, "service_unavailable", "The database is unavailable.", details)
 
 
 def _parse_payload(payload: object) -> MessageSend:

@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -34,6 +34,18 @@ MAX_URGENT_MESSAGES_PER_HOUR = 20
 PENDING_TIMEOUT = timedelta(minutes=2)
 
 DeltaSender = Callable[[MessageDelta], object]
+
+_SELECT_EXCHANGE = (
+    select(Message)
+    .filter_by(user_id=bindparam("user_id"), client_id=bindparam("client_id"))
+    .order_by(Message.created_at)
+)
+_COUNT_ANSWERS = select(func.count()).where(
+    Message.user_id == bindparam("user_id"),
+    Message.role == MessageRole.ASSISTANT,
+    Message.created_at > bindparam("since"),
+)
+_COUNT_URGENT_ANSWERS = _COUNT_ANSWERS.where(Message.status == MessageStatus.URGENT)
 
 
 def send_message(
@@ -72,11 +84,8 @@ def finish_abandoned_answers() -> None:
         .limit(1)
     )
     while answer := db.session.scalar(statement):
-        question = db.session.scalars(
-            select(Message).filter_by(
-                user_id=answer.user_id, client_id=answer.client_id, role=MessageRole.USER
-            )
-        ).one()
+        parameters = {"user_id": answer.user_id, "client_id": answer.client_id}
+        question, _ = db.session.scalars(_SELECT_EXCHANGE, parameters).all()
         _complete_or_fail(question, answer, model=None)
         announce_message(answer)
         db.session.commit()
@@ -92,22 +101,17 @@ def _check_question_allowed(principal: Principal, body: MessageSend) -> None:
 
 def _check_rate_limit(user_id: UUID, emergency: Emergency | None) -> None:
     """Urgent messages have their own allowance, so that routine questions cannot use it up."""
-    statement = select(func.count()).where(
-        Message.user_id == user_id,
-        Message.role == MessageRole.ASSISTANT,
-        Message.created_at > get_utc_now() - timedelta(hours=1),
-    )
-    if emergency:
-        statement = statement.where(Message.status == MessageStatus.URGENT)
+    statement = _COUNT_URGENT_ANSWERS if emergency else _COUNT_ANSWERS
+    parameters = {"user_id": user_id, "since": get_utc_now() - timedelta(hours=1)}
     limit = MAX_URGENT_MESSAGES_PER_HOUR if emergency else MAX_QUESTIONS_PER_HOUR
-    if db.session.execute(statement).scalar_one() >= limit:
+    if db.session.execute(statement, parameters).scalar_one() >= limit:
         details = {"urgentText": emergency.message} if emergency else {}
         raise ApiError(429, "rate_limited", f"The limit is {limit} messages per hour.", details)
 
 
 def _find_exchange(user_id: UUID, client_id: UUID) -> tuple[Message, Message] | None:
-    statement = select(Message).filter_by(user_id=user_id, client_id=client_id)
-    messages = db.session.scalars(statement.order_by(Message.created_at)).all()
+    parameters = {"user_id": user_id, "client_id": client_id}
+    messages = db.session.scalars(_SELECT_EXCHANGE, parameters).all()
     if len(messages) == 1:
         raise ApiError(409, "client_id_in_use", "clientId belongs to a clinician's message.")
     return (messages[0], messages[1]) if messages else None
@@ -148,7 +152,9 @@ def _complete_or_fail(
     question: Message, answer: Message, model: LanguageModel | None, new_facts: Sequence[str] = ()
 ) -> None:
     try:
-        complete_answer(question, answer, model, new_facts)
+        # Without a flush in between, the answer is inserted once instead of inserted and updated.
+        with db.session.no_autoflush:
+            complete_answer(question, answer, model, new_facts)
     except SQLAlchemyError:
         raise
     except Exception as error:

@@ -2,14 +2,18 @@ from dataclasses import replace
 from datetime import date
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
 from markwell.advisor.built_in.generator import generate_answer
 from markwell.advisor.context import Measurement, Signal, SignalKind, Turn
 from markwell.advisor.questions import parse_question
+from markwell.advisor.vocabulary import load_vocabulary
 from markwell.profiles.choices import Depth
 from tests.advisor.contexts import HIGH_LDL, LOW_FERRITIN, NORMAL_TSH, build_context, build_result
 
 RESULTS = (HIGH_LDL, NORMAL_TSH, LOW_FERRITIN)
+KEYWORDS = sorted(load_vocabulary().subjects.words | load_vocabulary().intents.words)
 
 
 def answer_question(text, results=RESULTS, turns=(), **fields):
@@ -190,3 +194,9 @@ def test_medication_draft_recommends_no_dose_without_a_low_result():
     answer = answer_question("Should I take iron?", [build_result("ferritin", 90)])
 
     assert "65 mg" not in answer.text
+
+
+@given(st.lists(st.sampled_from(KEYWORDS), max_size=6))
+@settings(max_examples=500)
+def test_any_mix_of_keywords_gets_an_answer(words):
+    assert answer_question(" ".join(words), turns=[Turn("Why am I tired?")]).text

@@ -1,10 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 import time_machine
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+from sqlalchemy.exc import SQLAlchemyError
 
-from markwell.advisor import answering, service, tasks
+from markwell.advisor import answering, events, service, tasks
 from markwell.clock import get_utc_now
 from markwell.safety import gate
 from markwell.safety.emergency_kinds import URGENT_MESSAGE
@@ -13,10 +18,6 @@ from tests.results.reports import get_past_date, store_values
 from tests.support.clients import record_queries
 
 EMERGENCY_TEXT = "I have crushing chest pain and my left arm is numb"
-
-
-def raise_error(*_arguments, **_keywords):
-    raise RuntimeError
 
 
 def get_event_names(chat):
@@ -79,7 +80,7 @@ def test_new_subject_after_a_held_question_is_answered(chat):
 
 
 def test_classifier_exception_holds_the_answer(chat, monkeypatch):
-    monkeypatch.setattr(gate, "find_hold_matches", raise_error)
+    monkeypatch.setattr(gate, "find_hold_matches", Mock(side_effect=RuntimeError))
 
     chat.ask_question("How can I sleep better?")
 
@@ -188,6 +189,31 @@ def test_refusal_of_excess_emergencies_contains_the_urgent_text(chat, monkeypatc
     assert chat.send_message(EMERGENCY_TEXT)["error"]["details"] == {"urgentText": URGENT_MESSAGE}
 
 
+def test_emergency_gets_the_urgent_text_while_the_database_is_down(chat, monkeypatch):
+    monkeypatch.setattr(events, "authenticate_socket", Mock(side_effect=SQLAlchemyError))
+
+    assert chat.send_message(EMERGENCY_TEXT)["error"]["details"] == {"urgentText": URGENT_MESSAGE}
+
+
+def test_simultaneous_sends_of_one_message_create_one_exchange(chat):
+    ids = {"clientId": str(uuid4()), "conversationId": chat.conversation_id}
+    chats = [Chat(chat.member) for _ in range(4)]
+
+    with ThreadPoolExecutor() as pool:
+        answers = list(pool.map(lambda sender: sender.ask_question("What is LDL?", **ids), chats))
+
+    assert len({answer["id"] for answer in answers}) == 1
+
+
+@given(text=st.text(min_size=1, max_size=300))
+@settings(max_examples=40, suppress_health_check=[HealthCheck.function_scoped_fixture])
+def test_arbitrary_text_is_answered_or_refused_as_invalid(chat, text):
+    receipt = chat.send_message(text)
+
+    outcome = receipt["error"]["code"] if "error" in receipt else receipt["answer"]["status"]
+    assert outcome in ("complete", "urgent", "validation_failed")
+
+
 def test_resend_creates_no_duplicate(chat):
     client_id = str(uuid4())
 
@@ -200,7 +226,7 @@ def test_resend_creates_no_duplicate(chat):
 def test_failed_answer_is_generated_again_on_resend(chat, monkeypatch):
     client_id = str(uuid4())
     with monkeypatch.context() as patch:
-        patch.setattr(answering, "generate_answer", raise_error)
+        patch.setattr(answering, "generate_answer", Mock(side_effect=RuntimeError))
         assert chat.ask_question("What is ApoB?", clientId=client_id)["status"] == "failed"
 
     assert chat.ask_question("What is ApoB?", clientId=client_id)["status"] == "complete"
@@ -222,10 +248,7 @@ def test_answer_is_stored_when_the_connection_drops_during_generation(chat, monk
 
 @pytest.mark.usefixtures("model_script")
 def test_answer_left_pending_by_a_crash_is_finished_by_the_periodic_job(app, chat, monkeypatch):
-    def exit_process(*_arguments):
-        raise SystemExit
-
-    monkeypatch.setattr(answering, "generate_model_answer", exit_process)
+    monkeypatch.setattr(answering, "generate_model_answer", Mock(side_effect=SystemExit))
     with pytest.raises(SystemExit):
         chat.send_message("How can I sleep better?")
     assert chat.list_messages()[-1]["status"] == "pending"

@@ -118,9 +118,7 @@ def _warn_of_critical_results(answer: Answer, context: MemberContext) -> None:
 
 def _record_sources(answer: Answer, context: MemberContext, question: Question) -> None:
     if answer.guide_titles:
-        answer.add_reasoning(
-            f"Used Markwell's guides: {'; '.join(answer.guide_titles)}."
-        )
+        answer.add_reasoning(f"Used Markwell's guide to {' and to '.join(answer.guide_titles)}.")
     if context.new_memory_facts:
         answer.add_reasoning("Saved what you said about yourself to Memory.")
         if "?" not in question.text and not answer.needs_clinician:
