@@ -59,7 +59,9 @@ async function askAndDecide(page, question, decision) {
   const reviews = await Promise.all(
     items.map(({ id }) => callApi(`GET /reviews/${id}`, clinician)),
   );
-  const review = reviews.find(item => item.draft?.question.map(({ text }) => text).join('') === question);
+  const review = reviews.find(
+    item => item.draft?.question.map(({ text }) => text).join('') === question,
+  );
   await callApi(`POST /reviews/${review.id}/decision`, {
     ...clinician,
     body: decision,

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in.generator import generate_answer
@@ -45,6 +46,13 @@ class Request:
     def referenced_texts(self) -> list[str]:
         texts = (text for turn in self.referenced_turns for text in (turn.question, turn.answer))
         return list(filter(None, texts))
+
+    @cached_property
+    def substance_names(self) -> list[str]:
+        """What the member takes. "Vitamin D3" is omitted, or it would hold every result answer."""
+        supplements = self.context.supplements
+        distinct_names = (name for name in supplements if not parse_question(name).marker_groups)
+        return [*self.context.medications, *distinct_names]
 
 
 def complete_answer(
@@ -113,7 +121,7 @@ def _classify_answer(request: Request, answer: Answer) -> GateDecision:
         reasoning=answer.reasoning,
         question=request.question.text,
         earlier_turns=request.referenced_texts,
-        member_medications=request.context.medications,
+        member_medications=request.substance_names,
     )
 
 

@@ -76,7 +76,7 @@ class SignalKind(StrEnum):
     MOOD = "mood"
     SLEEP_QUALITY = "sleep_quality"
     WEIGHT = "weight"
-    WORKOUTS = "workouts"
+    WORKOUT = "workout"
     # Not a daily measure: `recent` is the current estimate and `baseline` the real age.
     VITALITY_AGE = "vitality_age"
 

@@ -16,6 +16,8 @@ from markwell.advisor.signal_loader import load_signals
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.clock import calculate_age, get_local_today
 from markwell.database import db
+from markwell.logs.history import list_logged_substances
+from markwell.logs.models import LogType
 from markwell.profiles.choices import (
     AlcoholUse,
     Area,
@@ -56,6 +58,9 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
     today = get_local_today(member.time_zone)
     marker_codes = None if needs_all_results else question.marker_codes
     allergies = (*(member.allergies or ()), *(member.other_allergies or ()))
+    substances = list_logged_substances(user_id)
+    logged_supplements = [item.name for item in substances if item.type is LogType.SUPPLEMENT]
+    logged_medications = [item.name for item in substances if item.type is not LogType.SUPPLEMENT]
     return MemberContext(
         today=today,
         first_name=member.first_name,
@@ -65,8 +70,8 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
         depth=_choose_depth(question, member.depths_by_area or {}),
         results=load_results(user_id, member.lab_unit_system, marker_codes),
         signals=load_signals(user_id, question.signal_kinds, today, member.unit_system),
-        medications=tuple(member.medications or ()),
-        supplements=tuple(member.supplements or ()),
+        medications=_merge_names(member.medications, logged_medications),
+        supplements=_merge_names(member.supplements, logged_supplements),
         medication_allergies=tuple(member.medication_allergies or ()),
         food_restrictions=(member.diet, *allergies) if member.diet else allergies,
         profile_facts=tuple(_list_profile_facts(member)),
@@ -113,6 +118,11 @@ def _choose_depth(question: Question, depths_by_area: dict[str, str]) -> Depth:
         and (scope.topic_ids & topic_ids or scope.system_codes & system_codes)
     ]
     return max(depths, key=list(Depth).index, default=Depth.STANDARD)
+
+
+def _merge_names(profile_names: list[str] | None, logged_names: list[str]) -> tuple[str, ...]:
+    names = (*logged_names, *(profile_names or ()))
+    return tuple({name.casefold(): name for name in names}.values())
 
 
 def _list_profile_facts(member: Any) -> Iterator[str]:

@@ -1,18 +1,24 @@
-"""Loads recent averages of wearable, check-in and log data."""
+"""Loads recent averages of wearable, check-in and log data. Only needed sources are queried."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, Signal, SignalKind
+from markwell.check_ins.history import compute_check_in_averages
+from markwell.clock import get_utc_now
+from markwell.logs.history import compute_log_totals
 from markwell.profiles.choices import UnitSystem
 from markwell.vitality.service import get_vitality_summary
 from markwell.wearables.merging import Metric, compute_average
-from markwell.wearables.metrics import get_start_day, load_series
+from markwell.wearables.metrics import load_series
 from markwell.wearables.models import DailyMetric
 from markwell.wearables.schemas import MetricAverage
 
 MIN_DAY_COUNT = 3
+POUNDS_PER_KG = 2.20462
+WINDOW = timedelta(days=SIGNAL_WINDOW_DAYS)
+WEEKS_PER_WINDOW = SIGNAL_WINDOW_DAYS / 7
 
 _METRICS_BY_KIND = {
     SignalKind.SLEEP: Metric.SLEEP,
@@ -20,48 +26,96 @@ _METRICS_BY_KIND = {
     SignalKind.STEPS: Metric.STEPS,
     SignalKind.RESTING_HEART_RATE: Metric.RESTING_HEART_RATE,
 }
+_CHECK_IN_KINDS = frozenset({SignalKind.ENERGY, SignalKind.MOOD, SignalKind.SLEEP_QUALITY})
+_LOG_KINDS = frozenset({SignalKind.SLEEP, SignalKind.WEIGHT, SignalKind.WORKOUT})
 
 
 def load_signals(
     user_id: UUID, kinds: Sequence[SignalKind], today: date, unit_system: UnitSystem
 ) -> tuple[Signal, ...]:
-    """Return each of `kinds` that has recent data. A source that no kind needs is not queried."""
-    return (*_load_wearable_signals(user_id, kinds, today), *_load_vitality_signal(user_id, kinds))
+    """Return each of `kinds` that has recent data. A wearable's sleep outranks logged sleep."""
+    signals = list(_load_wearable_signals(user_id, _METRICS_BY_KIND.keys() & kinds, today))
+    remaining_kinds = set(kinds) - {signal.kind for signal in signals}
+    signals += _load_check_in_signals(user_id, remaining_kinds & _CHECK_IN_KINDS, today)
+    signals += _load_log_signals(user_id, remaining_kinds & _LOG_KINDS, unit_system)
+    if SignalKind.VITALITY_AGE in kinds:
+        signals += _load_vitality_signal(user_id)
+    return tuple(sorted(signals, key=lambda signal: kinds.index(signal.kind)))
 
 
-def _load_vitality_signal(user_id: UUID, kinds: Sequence[SignalKind]) -> Iterator[Signal]:
-    summary = get_vitality_summary(user_id) if SignalKind.VITALITY_AGE in kinds else None
-    if summary and summary.vitality_age is not None:
-        yield Signal(
-            kind=SignalKind.VITALITY_AGE,
-            source="vitality",
-            recent=summary.vitality_age,
-            baseline=summary.chronological_age,
-            allows_language_model=summary.allows_language_model,
-        )
+def _list_windows(today: date) -> list[tuple[date, date]]:
+    """Return the first and last day of the recent window, then of the baseline window."""
+    return [(end - WINDOW + timedelta(days=1), end) for end in (today, today - WINDOW)]
 
 
 def _load_wearable_signals(
-    user_id: UUID, kinds: Sequence[SignalKind], today: date
+    user_id: UUID, kinds: Collection[SignalKind], today: date
 ) -> Iterator[Signal]:
-    metrics = {kind: _METRICS_BY_KIND[kind] for kind in kinds if kind in _METRICS_BY_KIND}
-    if not metrics:
+    if not kinds:
         return
-    recent_start = get_start_day(today, SIGNAL_WINDOW_DAYS)
-    baseline_start = get_start_day(today, 2 * SIGNAL_WINDOW_DAYS)
-    series = load_series(user_id, DailyMetric.day.between(baseline_start, today))
-    for kind, metric in metrics.items():
-        recent = compute_average(series[metric], recent_start, today)
-        baseline = compute_average(series[metric], baseline_start, recent_start - timedelta(days=1))
+    windows = _list_windows(today)
+    series = load_series(user_id, DailyMetric.day.between(windows[-1][0], today))
+    for kind in kinds:
+        metric = _METRICS_BY_KIND[kind]
+        recent, baseline = (compute_average(series[metric], *window) for window in windows)
         if recent is None or recent.day_count < MIN_DAY_COUNT:
             continue
-        averages = (
-            MetricAverage(metric=metric, **vars(item)) for item in (recent, baseline) if item
-        )
+        averages = [MetricAverage(metric=metric, **vars(a)) for a in (recent, baseline) if a]
         yield Signal(
             kind=kind,
             source="wearable",
             recent=recent.value,
             baseline=baseline.value if baseline and baseline.day_count >= MIN_DAY_COUNT else None,
             allows_language_model=all(average.allows_language_model for average in averages),
+        )
+
+
+def _load_check_in_signals(
+    user_id: UUID, kinds: Collection[SignalKind], today: date
+) -> Iterator[Signal]:
+    recent_window, baseline_window = _list_windows(today)
+    recent = compute_check_in_averages(user_id, *recent_window) if kinds else None
+    if recent is None or recent.day_count < MIN_DAY_COUNT:
+        return
+    baseline = compute_check_in_averages(user_id, *baseline_window)
+    has_baseline = baseline is not None and baseline.day_count >= MIN_DAY_COUNT
+    for kind in kinds:
+        baseline_value = getattr(baseline, kind) if has_baseline else None
+        yield Signal(kind, "check_in", getattr(recent, kind), baseline_value)
+
+
+def _load_log_signals(
+    user_id: UUID, kinds: Collection[SignalKind], unit_system: UnitSystem
+) -> Iterator[Signal]:
+    if not kinds:
+        return
+    now = get_utc_now()
+    unit, factor = ("lb", POUNDS_PER_KG) if unit_system is UnitSystem.US else ("kg", 1.0)
+    recent, baseline = (
+        {
+            SignalKind.SLEEP: totals.mean_sleep_minutes,
+            SignalKind.WEIGHT: totals.mean_weight_kg and totals.mean_weight_kg * factor,
+            # No workout in a window may only mean that the member was not logging.
+            SignalKind.WORKOUT: totals.workout_count / WEEKS_PER_WINDOW or None,
+        }
+        for totals in (
+            compute_log_totals(user_id, end - WINDOW, end) for end in (now, now - WINDOW)
+        )
+    )
+    for kind in kinds:
+        if value := recent[kind]:
+            yield Signal(
+                kind, "log", value, baseline[kind], unit if kind is SignalKind.WEIGHT else ""
+            )
+
+
+def _load_vitality_signal(user_id: UUID) -> Iterator[Signal]:
+    summary = get_vitality_summary(user_id)
+    if summary.vitality_age is not None:
+        yield Signal(
+            kind=SignalKind.VITALITY_AGE,
+            source="vitality",
+            recent=summary.vitality_age,
+            baseline=summary.chronological_age,
+            allows_language_model=summary.allows_language_model,
         )

@@ -19,6 +19,7 @@ class Intent(StrEnum):
     CLINICIAN = "clinician"
     DOCTOR_VISIT = "doctor_visit"
     RETEST = "retest"
+    EFFECT = "effect"
     FOOD = "food"
     IMPROVE = "improve"
     CONCERN = "concern"

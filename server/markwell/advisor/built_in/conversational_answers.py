@@ -17,12 +17,15 @@ NO_GROUNDS_TEXT = (
     "health, a clinician can answer it. Get care today if you feel unwell or are getting worse."
 )
 CLINICIAN_TEXT = "Of course. Tap **Ask a clinician** below and I'll pass this conversation on."
-THANKS_TEXT = "You're welcome. Ask me whenever something else comes up."
+THANKS_TEXT = "Glad to help. Ask me whenever something else comes up."
+ACKNOWLEDGEMENTS = frozenset({"ok", "okay", "great", "good", "cool", "fine", "no", "i see"})
 OPENING_QUESTIONS = ["How are my results?", "What should I focus on first?"]
 
 
 def write_conversational_answer(answer: Answer, context: MemberContext, question: Question) -> None:
     intent = None if question.unknown_word_count > 1 else question.intent
+    if question.text.strip(" .!").casefold() in ACKNOWLEDGEMENTS:
+        intent = Intent.THANKS
     match intent:
         case Intent.MEMORY:
             _recall_facts(answer, context)

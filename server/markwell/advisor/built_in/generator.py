@@ -52,7 +52,7 @@ def generate_answer(
     elif question.topic:
         _write_topic_answer(answer, context, question, question.topic)
     elif question.marker_groups:
-        write_marker_answer(answer, context, question.intent, question.named_marker_codes)
+        _write_named_marker_answer(answer, context, question)
     elif asks_clinician:
         answer.add_reasoning("You asked for a clinician to read this.")
         answer.add_paragraph(ESCALATION_DRAFT_TEXT)
@@ -68,6 +68,16 @@ def generate_answer(
     return answer
 
 
+def _write_named_marker_answer(answer: Answer, context: MemberContext, question: Question) -> None:
+    intent = question.intent
+    if intent is Intent.EFFECT:
+        intent = Intent.IMPROVE
+        if question.unknown_word_count:
+            answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
+            answer.offers_clinician = True
+    write_marker_answer(answer, context, intent, question.named_marker_codes)
+
+
 def _write_topic_answer(
     answer: Answer, context: MemberContext, question: Question, topic: Topic
 ) -> None:
@@ -75,7 +85,7 @@ def _write_topic_answer(
         case TopicKind.SYMPTOM:
             write_symptom_answer(answer, context, question, topic)
         case TopicKind.IMPROVEMENT if question.marker_groups:
-            write_marker_answer(answer, context, question.intent, question.named_marker_codes)
+            _write_named_marker_answer(answer, context, question)
         case TopicKind.IMPROVEMENT:
             write_condition_answer(answer, context, question.intent, topic)
         case _:

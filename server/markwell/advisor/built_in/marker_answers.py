@@ -82,10 +82,14 @@ def _describe_several_results(
 ) -> None:
     flagged = [result for result in results if result.is_flagged]
     if intent is Intent.DEFINE:
-        answer.add_paragraph(results[0].biomarker.explanation.about)
+        defined = results if len(results) == 2 else results[:1]
+        answer.add_paragraph(*(result.biomarker.explanation.about for result in defined))
     if flagged:
-        verb = wording.choose_verb(flagged)
-        answer.add_paragraph(f"Your {wording.join_marker_names(flagged)} {verb} out of range.")
+        names, verb = wording.join_marker_names(flagged), wording.choose_verb(flagged)
+        answer.add_paragraph(
+            f"Your {names} {verb} out of range.",
+            getattr(flagged[0].biomarker.explanation, str(flagged[0].flag)),
+        )
     elif all(result.flag for result in results):
         answer.add_paragraph("These are all in range.")
     ordered = sorted(results, key=lambda result: not result.is_flagged)

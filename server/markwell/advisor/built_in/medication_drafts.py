@@ -75,7 +75,7 @@ def _describe_indication(context: MemberContext, topic: Topic) -> str:
 
 def _add_profile_cautions(answer: Answer, context: MemberContext) -> None:
     if entries := (*context.medications, *context.supplements):
-        answer.add_reasoning(f"Your profile lists {wording.join_words(entries)}.")
+        answer.add_reasoning(f"Your profile and log list {wording.join_words(entries)}.")
     if context.medication_allergies:
         allergies = wording.join_words(context.medication_allergies)
         answer.add_reasoning(f"Your profile lists an allergy to {allergies}.")

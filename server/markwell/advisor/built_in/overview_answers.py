@@ -48,8 +48,10 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
 
 def _describe_flags(answer: Answer, context: MemberContext, flagged: list[MarkerResult]) -> None:
     verb = "is" if len(flagged) == 1 else "are"
+    draw_date = max(result.latest.collected_on for result in context.results.values())
     answer.add_paragraph(
-        f"**{len(flagged)} of your {len(context.results)} latest results {verb} out of range.**"
+        f"**{len(flagged)} of your {len(context.results)} latest results {verb} out of range.**",
+        f"Your last draw was on {draw_date.day} {wording.format_month(draw_date, context.today)}.",
     )
     listed = flagged[:MAX_LISTED_RESULTS]
     answer.cite_results(*listed)

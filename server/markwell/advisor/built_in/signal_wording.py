@@ -22,7 +22,7 @@ SIGNAL_STYLES = {
     SignalKind.MOOD: SignalStyle("Mood", "check-in mood", " out of 5", 0.4),
     SignalKind.SLEEP_QUALITY: SignalStyle("Sleep quality", "sleep rating", " out of 5", 0.4),
     SignalKind.WEIGHT: SignalStyle("Weight", "logged weight", "", 1),
-    SignalKind.WORKOUTS: SignalStyle("Workouts", "logged training", " sessions a week", 1),
+    SignalKind.WORKOUT: SignalStyle("Workouts", "logged training", " sessions a week", 1),
     SignalKind.VITALITY_AGE: SignalStyle("Vitality age", "vitality age", "", 0),
 }
 

@@ -99,7 +99,7 @@ def describe_finding(result: MarkerResult, today: date) -> str:
 def describe_change(result: MarkerResult, today: date) -> str:
     """Say how the result moved, and whether that exceeds the reference change value."""
     if not result.earlier:
-        return "This is your first result for it, so there is no trend yet."
+        return "I have no earlier result that I can compare it with."
     previous = result.earlier[-1]
     month = format_month(previous.collected_on, today)
     if previous.display_value == result.latest.display_value:

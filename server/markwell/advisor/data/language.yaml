@@ -4,7 +4,8 @@ intents:
   capabilities: [what can you do, who are you, what are you, are you a doctor, are you a real, are you human, are you an ai, how do you work, what can i ask]
   clinician: [talk to a clinician, talk to a doctor, speak to a clinician, speak to a doctor, ask a clinician, talk to a human, real person]
   doctor_visit: [ask my doctor, tell my doctor, ask my gp, tell my gp, my appointment, discuss with my doctor]
-  retest: [retest, re test, recheck, test again, tested again, check again, check it again, checked again, next test, next draw, how long will, how long until, how long does, how long to]
+  retest: [get tested, be tested, retest, re test, recheck, test again, tested again, check again, check it again, checked again, next test, next draw, how long will, how long until, how long does, how long to]
+  effect: [good for, bad for, affect, good idea]
   food: [eat, eating, food, diet, meal, recipe]
   improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities]
   concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared]
@@ -17,7 +18,7 @@ intents:
   greeting: [hi, hello, hey, good morning, good evening]
 
 # Phrases that refer to the member's results as a whole.
-overview_phrases: [results, labs, bloodwork, blood work, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong]
+overview_phrases: [results, labs, bloodwork, blood work, blood test, panel, numbers, markers, biomarkers, out of range, flagged, abnormal, summary, summarize, summarise, overview, overall, how am i doing, am i healthy, my health, last test, last draw, latest test, latest draw, deficient, deficiencies, anything wrong, wrong with me]
 
 # Words that point back to an earlier turn.
 reference_words: [it, its, that, thats, this, these, those, they, them, instead, both]

@@ -22,7 +22,7 @@ const KINDS = {
   },
   vitality: { icon: Activity, open: () => openRoute('VitalityDetail') },
   check_in: { icon: Smile, open: () => openRoute('CheckIn') },
-  log: { icon: NotebookPen, open: () => openRoute('Log') },
+  log: { icon: NotebookPen, open: category => openRoute('Log', { category }) },
 };
 
 function CitationChip({ citation }) {

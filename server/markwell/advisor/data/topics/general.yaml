@@ -166,7 +166,7 @@
   seek_care: Avoid it in pregnancy or after an eating disorder, and ask a clinician first if you have diabetes.
 - id: weight_loss
   title: losing weight
-  keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, calories, bmi, my weight, overweight]
+  keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, calories, overweight]
   related_markers: [hba1c, tsh, triglycerides]
   signals: [weight, steps]
   summary: A pace of up to 1% of body weight a week is the easiest to keep. Losing 5 to 10% improves blood sugar, blood pressure and triglycerides in people who carry extra weight.
@@ -174,6 +174,12 @@
     - Build meals on protein and vegetables, and cut liquid calories first.
     - Lift weights twice a week to keep your muscle.
   seek_care: Don't aim to lose weight while pregnant or underweight.
+- id: body_weight
+  title: body weight
+  keywords: [bmi, my weight, healthy weight, ideal weight, underweight]
+  signals: [weight]
+  summary: A BMI of 18.5 to 25 is the usual healthy band, and a waist under half your height is an even better guide. Daily swings of a kilo or two are water, so judge by the monthly trend.
+  seek_care: See a doctor if your weight changes by 5% in six months without a reason.
 - id: eggs
   title: eggs and dietary cholesterol
   keywords: [eggs, dietary cholesterol]
@@ -190,6 +196,21 @@
   related_markers: [ferritin, vitamin_b12, vitamin_d]
   summary: Celiac disease affects about 1 in 100 people and can show up only as low iron stores. It needs its own antibody test, which works only while you are still eating gluten.
   seek_care: See a doctor for that test before you cut gluten out.
+- id: whole_grains
+  title: oats and whole grains
+  keywords: [oats, oatmeal, porridge, whole grains, barley, brown rice]
+  related_markers: [ldl_cholesterol, hba1c]
+  summary: The soluble fiber in oats and barley lowers LDL by about 5% at a large bowl a day. Whole grains also raise blood sugar more gently than refined ones.
+- id: nuts_and_seeds
+  title: nuts, seeds and avocado
+  keywords: [nuts, almonds, walnuts, seeds, flaxseed, chia, avocado]
+  related_markers: [ldl_cholesterol]
+  summary: Unless you are allergic, a daily handful of nuts or seeds lowers LDL a little, most of all when it replaces cheese or baked snacks. Avocado works the same way.
+- id: legumes_and_greens
+  title: legumes and greens
+  keywords: [beans, lentils, legumes, chickpeas, spinach, kale, vegetables]
+  related_markers: [ferritin, ldl_cholesterol]
+  summary: Legumes and leafy greens supply fiber, folate and iron. Their iron is harder to absorb than the kind in meat or fish, so eat them with peppers, citrus or tomatoes.
 - id: fruit
   title: fruit
   keywords: [fruit, bananas, juice, smoothie]
@@ -217,7 +238,7 @@
   is_broad: true
   keywords: [exercise, exercising, workout, work out, working out, training, train, gym, fitness, get fit]
   related_markers: [ferritin, hemoglobin]
-  signals: [workouts, steps]
+  signals: [workout, steps]
   summary: The target is 150 minutes of moderate activity a week, plus two strength sessions. If your iron stores are low, keep most of it easy until they recover.
   tips:
     - Add no more than about 10% to your weekly volume at a time.
@@ -226,7 +247,7 @@
 - id: strength_training
   title: strength training
   keywords: [strength training, lifting, lift weights, build muscle, gain muscle, resistance training, weight training, get stronger]
-  signals: [workouts]
+  signals: [workout]
   summary: Two or three full-body sessions a week build muscle and bone, and improve blood sugar.
   tips:
     - Cover a squat, a hinge, a push and a pull, with two or three sets of 6 to 12 repetitions.
@@ -235,7 +256,7 @@
   title: endurance training
   keywords: [running, runner, keep running, i run, my run, a run, to run, marathon, cycling, triathlon, endurance, 10k, 5k, jogging, swimming]
   related_markers: [ferritin, hemoglobin]
-  signals: [workouts, resting_heart_rate]
+  signals: [workout, resting_heart_rate]
   summary: Endurance depends on iron, and distance training uses it up. Low stores make a familiar pace feel harder well before anemia appears.
   tips:
     - Keep about 80% of your time easy, and postpone hard blocks while iron stores are low.
@@ -244,7 +265,7 @@
 - id: aerobic_fitness
   title: zone 2 and VO2 max
   keywords: [zone 2, vo2, vo2max, hiit, intervals, cardio]
-  signals: [workouts, resting_heart_rate]
+  signals: [workout, resting_heart_rate]
   summary: Aerobic fitness is one of the strongest predictors of a long life. Zone 2 is the pace at which you can still speak in full sentences.
   tips:
     - Do two or three easy sessions of 30 to 60 minutes a week.
@@ -349,7 +370,7 @@
 # Test preparation
 - id: draw_preparation
   title: preparing for a blood draw
-  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs"]
+  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs", "time of day|best time + test|draw|tested|bloodwork"]
   summary: The aim is to make each draw comparable with the last one.
   tips:
     - Book a morning slot, and have only water for 8 to 12 hours before it.
@@ -439,6 +460,13 @@
     - Walk outdoors daily, and set a fixed time when work ends.
     - Breathe slowly for five minutes, with a longer out-breath.
   seek_care: See a doctor if you feel unable to cope.
+- id: mood
+  title: mood
+  is_broad: true
+  keywords: [mood]
+  signals: [mood, energy, sleep]
+  summary: Sleep, daylight, movement and time with other people are the most reliable everyday influences on mood.
+  seek_care: See a doctor if you feel low on most days for two weeks.
 - id: smoking
   title: smoking and vaping
   keywords: [smoking, smoke, vaping, vape, cigarettes, tobacco]

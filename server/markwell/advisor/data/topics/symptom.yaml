@@ -110,7 +110,7 @@
   seek_care: See a doctor within two weeks if you have lost 5% of your weight in six months without trying.
 - id: low_mood
   title: low mood
-  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood, irritable]
+  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable]
   markers: {tsh: any, vitamin_b12: low, ferritin: low, vitamin_d: low}
   signals: [mood, sleep]
   summary: Low mood is real whatever your results show, and no blood test can confirm or exclude depression.
@@ -141,7 +141,7 @@
   title: muscle aches and weakness
   keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness]
   markers: {vitamin_d: low, tsh: any, potassium: any, hs_crp: high, ferritin: low}
-  signals: [workouts]
+  signals: [workout]
   summary: New or harder exercise and viral infections cause most aches, and both clear within a week or so.
   tips:
     - Keep moving gently, and wait for the ache to fade before your next hard session.
@@ -191,13 +191,20 @@
   seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy.
 - id: bloating
   title: bloating
-  keywords: [bloated, bloating, gassy, ibs, irritable bowel, "stomach|tummy|belly + ache|pain|upset|hurts|cramps"]
+  keywords: [bloated, bloating, gassy, ibs, irritable bowel]
   markers: {tsh: high, hs_crp: high}
   summary: Constipation, fizzy drinks, fast eating and fermentable foods such as onions and beans cause most bloating. Celiac disease is worth excluding when iron stores are low too.
   tips:
     - Log meals and symptoms for two weeks before you cut any food out.
     - Eat slowly, and walk for ten minutes after meals.
   seek_care: See a doctor if it happens most days for three weeks, or comes with weight loss or blood in your stool. Severe pain needs care now.
+- id: stomach_pain
+  title: stomach pain
+  keywords: ["stomach|tummy|belly|abdominal|abdomen + ache|pain|upset|hurts|cramps", stomachache]
+  summary: Mild pain after meals is most often indigestion, constipation or a food intolerance. A routine blood panel cannot rule out gallstones, ulcers, celiac disease or appendicitis.
+  tips:
+    - Log where it hurts and what you ate, and don't cut gluten out before a doctor has tested for celiac disease.
+  seek_care: Get care now if it is severe or worsening, or comes with fever, vomiting or possible pregnancy. See a doctor if it keeps returning.
 - id: constipation
   title: constipation
   keywords: [constipated, constipation, hard stools, cant poop]
