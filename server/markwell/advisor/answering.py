@@ -60,8 +60,8 @@ def complete_answer(
 ) -> None:
     """Fill in the pending `answer`. Commits only before a model call; the caller commits last."""
     request = _build_request(question, new_facts, uses_model=model is not None)
-    if depends_on_critical_draw(question.user_id, request.context):
-        answer.text, answer.status = CRITICAL_DRAW_TEXT, MessageStatus.URGENT
+    if urgent_text := _find_urgent_text(request):
+        answer.text, answer.status = urgent_text, MessageStatus.URGENT
         return
     if model is not None:
         model_answer = _request_model_answer(model, request)
@@ -91,6 +91,16 @@ def _build_request(message: Message, new_facts: Sequence[str], uses_model: bool)
     context = load_context(message.user_id, question, needs_all_results)
     context = replace(context, new_memory_facts=tuple(new_facts))
     return Request(message, question, context, turns[max(0, len(turns) - turn_count) :])
+
+
+def _find_urgent_text(request: Request) -> str:
+    """Return the fixed text that replaces a generated answer, or "" if none does."""
+    # "What should I do?" after an emergency must not be answered as a routine question.
+    previous_text = request.referenced_turns[-1].urgent_text if request.referenced_turns else ""
+    if previous_text not in ("", CRITICAL_DRAW_TEXT):
+        return previous_text
+    is_blocked = depends_on_critical_draw(request.message.user_id, request.context)
+    return CRITICAL_DRAW_TEXT if is_blocked else ""
 
 
 def _request_model_answer(model: LanguageModel, request: Request) -> Answer | None:

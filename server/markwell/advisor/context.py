@@ -105,6 +105,8 @@ class Turn:
     question: str
     answer: str = ""
     marker_code: str | None = None
+    # The fixed text that the member was shown instead of an answer, if any.
+    urgent_text: str = ""
     # Whether `answer` may quote data that must not go to a language model.
     may_contain_restricted_data: bool = False
 

@@ -28,6 +28,7 @@ _SELECT_EARLIER_TURNS = (
         _question.text.label("question"),
         _question.marker_code,
         Message.text,
+        Message.status,
         Message.generator,
         Message.review_status,
         Message.citations,
@@ -42,7 +43,6 @@ _SELECT_EARLIER_TURNS = (
         Message.conversation_id == bindparam("conversation_id"),
         Message.created_at < bindparam("asked_at"),
         Message.role == MessageRole.ASSISTANT,
-        Message.status != MessageStatus.URGENT,
     )
     .order_by(Message.created_at.desc())
     .limit(MAX_EARLIER_TURNS)
@@ -82,6 +82,7 @@ def load_earlier_turns(question: Message) -> list[Turn]:
             question=row.question,
             answer=row.text if row.generator else "",
             marker_code=row.marker_code,
+            urgent_text=row.text if row.status is MessageStatus.URGENT else "",
             # A clinician and the built-in generator both see Oura's data, and can quote it.
             may_contain_restricted_data=row.review_status is ReviewStatus.EDITED
             or (

@@ -19,7 +19,7 @@ def link_wearable(member, provider):
 
 
 def store_check_in(member, days_ago, energy):
-    ratings = {"energy": energy, "mood": 3, "sleep_quality": 3}
+    ratings = {"energy": energy, "mood": 3, "sleep_quality": 3, "symptoms": []}
     with member.application.app_context():
         day = get_past_date(days_ago)
         db.session.add(

@@ -107,6 +107,19 @@ def test_emergency_gets_the_fixed_text_and_an_alert_in_every_status(create_user,
     assert [review.item_type for review in chat.list_reviews()] == ["urgent_message"]
 
 
+@pytest.mark.parametrize("text", ["What should I do?", "Could I just lie down for a while?"])
+def test_follow_up_to_an_emergency_repeats_the_fixed_text(chat, text):
+    chat.ask_question(EMERGENCY_TEXT)
+
+    assert chat.ask_question(text)["text"] == URGENT_MESSAGE
+
+
+def test_new_subject_after_an_emergency_is_answered(chat):
+    chat.ask_question(EMERGENCY_TEXT)
+
+    assert chat.ask_question("What is ApoB?")["status"] == "complete"
+
+
 def test_emergency_in_an_overlong_message_is_detected(chat):
     text = f"{'Some background. ' * 200}{EMERGENCY_TEXT}"
 

@@ -30,7 +30,9 @@ def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None
     answer.add_reasoning(f"Read your {names}, as of {newest_date.day} {newest_date:%b %Y}.")
     changed = [result for result in results if result.has_large_change]
     if changed:
-        answer.add_reasoning(f"Found a bigger change than usual in {_name_some(changed)}.")
+        answer.add_reasoning(
+            f"Found a bigger change than usual in {_join_or_count_names(changed)}."
+        )
     elif any(result.change for result in results):
         answer.add_reasoning("Found no change beyond normal variation since the draw before.")
 
@@ -54,7 +56,7 @@ def describe_staleness(context: MemberContext, results: Sequence[MarkerResult]) 
     ]
     if not stale_results:
         return ""
-    return f"You last tested {_name_some(stale_results)} over a year ago, so it may have changed."
+    return f"You last tested {_join_or_count_names(stale_results)} over a year ago, so it may have changed."
 
 
 def describe_signals(answer: Answer, context: MemberContext) -> str:
@@ -101,6 +103,6 @@ def describe_retest(topic: Topic) -> str:
     return f"Retest in {topic.retest} to see where it stands." if topic.retest else ""
 
 
-def _name_some(results: Sequence[MarkerResult]) -> str:
+def _join_or_count_names(results: Sequence[MarkerResult]) -> str:
     is_short = len(results) <= MAX_NAMED_RESULTS
     return wording.join_marker_names(results) if is_short else f"{len(results)} markers"
