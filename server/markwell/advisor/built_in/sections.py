@@ -56,7 +56,8 @@ def describe_staleness(context: MemberContext, results: Sequence[MarkerResult]) 
     ]
     if not stale_results:
         return ""
-    return f"You last tested {_join_or_count_names(stale_results)} over a year ago, so it may have changed."
+    names = _join_or_count_names(stale_results)
+    return f"You last tested {names} over a year ago, so it may have changed."
 
 
 def describe_signals(answer: Answer, context: MemberContext) -> str:
