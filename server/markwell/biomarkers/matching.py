@@ -106,7 +106,8 @@ def _match_name(name: str, dimension: Dimension | None) -> Biomarker | None:
 
 def _match_whole_name(name: str, dimension: Dimension | None) -> Biomarker | None:
     key = build_name_key(name)
-    required_key = tuple(token for token in key if token not in _OPTIONAL_TOKENS)
+    # A repeated word adds nothing: "CRP (hs-CRP)" is hs-CRP.
+    required_key = tuple(token for token in dict.fromkeys(key) if token not in _OPTIONAL_TOKENS)
     biomarker = _look_up_key(key, dimension) or _look_up_key(required_key, dimension)
     if biomarker or PERCENT_TOKEN not in key:
         return biomarker
@@ -129,6 +130,8 @@ def _match_without_parentheses(name: str, dimension: Dimension | None) -> Biomar
 
 def _is_consistent_remark(biomarker: Biomarker, remark: str) -> bool:
     if _LOCAL_CODE.fullmatch(remark) or (remark.strip() and can_convert(biomarker, remark)):
+        return True
+    if _match_synonym_list(remark, None) is biomarker:
         return True
     return (_collect_vocabulary(biomarker) | _METHOD_TOKENS).issuperset(build_name_key(remark))
 

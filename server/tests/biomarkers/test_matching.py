@@ -74,6 +74,8 @@ def test_urine_potassium_loinc_code_does_not_match():
         ("Glucose (Hexokinase)", "glucose"),
         ("Serum potassium level (XE2pz)", "potassium"),
         ("ALT (with PLP)", "alt"),
+        ("CRP (hs-CRP)", "hs_crp"),
+        ("Hematocrit (HCT / PCV)", "hematocrit"),
         ("Neutrophils (%)", "neutrophil_percent"),
     ],
 )

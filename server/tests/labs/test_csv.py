@@ -15,6 +15,7 @@ LAYOUTS = {
     "unit in the value": "Date,Test,Result\n2025-04-23,Glucose,4.9 mmol/L",
     "unit in the range": "Date,Test,Result,Range\n2025-04-23,Glucose,4.9,3.9-6.1 mmol/L",
     "previous result": "Test,Previous result,Result,Unit,Date\nGlucose,7.7,4.9,mmol/L,2025-04-23",
+    "converted copy": "Date,Test,Converted value,Raw value,Unit\n2025-04-23,Glucose,88,4.9,mmol/L",
     "column per date": "Marker,Unit,2024-01-05,2025-04-23\nGlucose,mmol/L,,4.9",
     "column per marker": "Date,Glucose (mmol/L),Notes\n2025-04-23,4.9,fasted",
     "snake case markers": "date,glucose_mmol_l\n2025-04-23,4.9",

@@ -36,6 +36,7 @@ LAYOUTS = {
     "previous result without columns": ["Potassium 01 5.4 High 4.0 01/02/2024 mmol/L 3.5-5.1"],
     "labelled range": ["POTASSIUM 5.4 Reference Range: 3.5-5.1 mmol/L"],
     "code before the name": [("KSER", "Potassium", "5.4", "mmol/L", "3.5-5.1")],
+    "vertical bars": ["Potassium | 5.4 | mmol/L | 3.5 - 5.1"],
     "bound columns": [
         ("Test", "Result", "Units", "Low", "High"),
         ("Potassium", "5.4", "mmol/L", "3.5", "5.1"),
@@ -176,11 +177,20 @@ def test_a_footnote_mark_is_not_a_digit_of_the_value():
     [
         ("Vitamin B 12 412 pg/mL 211-911", ("vitamin_b12", 412)),
         ("Platelets 250 000 /uL", ("platelets", 250000)),
+        ("- Ferritin: 48 (Normal)", ("ferritin", 48)),
         ("Eosinophils 05 % 01 - 06", ("eosinophil_percent", 5)),
     ],
 )
 def test_a_number_in_the_name_is_told_apart_from_the_value(line, expected):
     assert parse_values(build_pdf([line])) == [expected]
+
+
+def test_a_name_that_overlaps_the_value_leaves_it_whole():
+    content = draw_pdf(
+        (40, 700, 10, "Alanine aminotransferase"), (138, 700, 10, "52.5"), (300, 700, 10, "U/L")
+    )
+
+    assert parse_values(content) == [("alt", 52.5)]
 
 
 def test_spaced_digits_form_one_value():

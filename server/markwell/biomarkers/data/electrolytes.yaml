@@ -148,7 +148,10 @@ biomarkers:
     name: Calcium
     short_name: Calcium
     loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8, 42857-3]
-    aliases: [Kalzium, Calcio]
+    aliases:
+      - Kalzium
+      - Calcio
+      - Calcium (Ca)
     aliases_by_unit:
       mg/dL: [Ca]
       mmol/L: [Ca]
@@ -236,7 +239,9 @@ biomarkers:
     name: Magnesium
     short_name: Magnesium
     loinc_codes: [19123-9, 2601-3, 21377-7]
-    aliases: [Magnesio]
+    aliases:
+      - Magnesio
+      - Magnesium (Mg++)
     aliases_by_unit:
       mg/dL: [Mg]
       mmol/L: [Mg]

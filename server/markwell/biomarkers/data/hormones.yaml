@@ -9,6 +9,7 @@ biomarkers:
       - Testosteron
       - Testosterona
       - Testosterone, total, males (adult)
+      - Testosterone (T)
     us: { unit: ng/dL, precision: 0 }
     si: { unit: nmol/L, precision: 1 }
     conversions:

@@ -18,6 +18,7 @@ biomarkers:
       - Globules blancs
       - White blood count
       - Witte bloedcellen
+      - Total white blood count
     search_terms: [white blood cells, white count]
     us: { unit: 10*3/uL, precision: 1 }
     si: { unit: 10*9/L, precision: 1 }
@@ -254,7 +255,10 @@ biomarkers:
     name: Immature granulocyte count, absolute
     short_name: Immature grans (abs)
     loinc_codes: [53115-2, 51584-1]
-    aliases: ['IG #', Imm gran absolute]
+    aliases:
+      - IG #
+      - Imm gran absolute
+      - Absolute immature granulocytes
     aliases_by_unit:
       10*3/uL: [Immature granulocytes, Immature grans]
     us: { unit: 10*3/uL, precision: 2 }

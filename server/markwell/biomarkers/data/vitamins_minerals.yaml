@@ -20,6 +20,7 @@ biomarkers:
       - 25-OH vitamine D
       - Vitamina D
       - 25-OH vitamina D
+      - Vitamin D (25-OH cholecalciferol)
     search_terms: [sunshine vitamin]
     us: { unit: ng/mL, precision: 0 }
     si: { unit: nmol/L, precision: 0 }

@@ -43,7 +43,7 @@ _DATE = r"date\w*|datum|fecha|data|time\w*|dt|dtc|day"
 _ROLE_PATTERNS = [
     (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt|naissance).*"),
     (ColumnRole.IGNORED, r".*\b(?:prev\w*|prior|past|last|optimal|target|change|delta|method\w*|"
-                         r"technology|vorwert|anterior\w*)\b.*|lab|site|comments?|notes?"),
+                         r"technology|converted|canonical|vorwert|anterior\w*)\b.*|lab|site|comments?|notes?"),
     (ColumnRole.PATIENT, r"(?:patient|subject|person|member|pt)(?: ?(?:id|name|no|number))?|"
                          r"mrn|usubjid|nhs number"),
     (ColumnRole.CODE, r".*loinc(?: code| num\w*| id)?|(?:(?:test|lab|observation) )?code"),
@@ -65,7 +65,8 @@ _ROLE_PATTERNS = [
                        r"expected)\b.*"),
     (ColumnRole.COMPARATOR, r"(?:\w+ )?(?:comparator|operator|qualifier)"),
     (ColumnRole.VALUE, r"(?:(?:test|lab|your|current|observed|observation|measured|numeric|result|"
-                       rf"patient|latest|obs|actual|reported) )*(?:{_VALUE})"
+                       r"patient|latest|obs|actual|reported|raw|original|final|quantitative|"
+                       rf"measurement|{_TEST}) )*(?:{_VALUE})"
                        r"(?: (?:s|num\w*|text|quantity|observed|as number))?|"
                        r"reading|level|measurement|current|observed|findings?|valuenum|lborres"),
     (ColumnRole.NAME, rf"(?:(?:lab|laboratory|blood|test|name of|name of the) )*(?:{_TEST})"

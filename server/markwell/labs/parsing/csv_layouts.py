@@ -12,6 +12,8 @@ from markwell.labs.parsing.specimens import classify_specimen
 from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
 from markwell.labs.parsing.unit_text import split_trailing_unit
 
+_KEY_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE, ColumnRole.PATIENT}
+_KEY_HEADING = re.compile(r"(?:^|[ _])id$", re.IGNORECASE)
 _NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
 
 
@@ -27,6 +29,13 @@ class Header:
                 if cell_role is role and cell:
                     return cell
         return ""
+
+    def get_unit(self, row: list[str]) -> str:
+        """Return the cell of the first unit column. A later one belongs to another value."""
+        cells = (
+            cell for role, cell in zip(self.roles, row, strict=False) if role is ColumnRole.UNIT
+        )
+        return next(cells, "")
 
     def get_date(self, row: list[str]) -> str:
         """Return the collection date, skipping a column that holds only the time of day."""
@@ -62,8 +71,8 @@ def select_row_reader(header: Header) -> RowReader | None:
 
     headings = [split_trailing_unit(cell) for cell in header.cells]
     marker_count = sum(match_by_name(name, unit) is not None for name, unit in headings)
-    has_date_column = roles & {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE}
-    if marker_count >= (1 if has_date_column else 3):
+    has_key_column = any(map(_KEY_HEADING.search, header.cells)) or roles & _KEY_ROLES
+    if marker_count >= (1 if has_key_column else 3):
         return lambda row: _read_marker_columns(header, headings, row)
     return None
 
@@ -115,7 +124,7 @@ def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow
     code = header.get_cell(row, ColumnRole.CODE)
     name = header.get_cell(row, ColumnRole.NAME, ColumnRole.FALLBACK_NAME) or default_name or code
     reference_range = _read_range(header, row)
-    unit = header.get_cell(row, ColumnRole.UNIT)
+    unit = header.get_unit(row)
     if not unit:
         name, unit = split_trailing_unit(name)
     return TextRow(

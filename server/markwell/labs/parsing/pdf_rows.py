@@ -43,6 +43,7 @@ _TEXT_VALUE = re.compile(
 _NOT_A_TEST = re.compile(
     r"(?:very |near |above |borderline )?(?:normal|optimal|desirable|borderline|high|low|"
     r"(?:in)?sufficien\w+|deficien\w+|toxic\w*|(?:non|pre)?[- ]?diabet\w+|(?:fe)?males?|adults?|"
+    r"accession|barcode|patient|"
     r"age|page|phone|tel|fax|ref\w*|range|stage|goal|target|note|comments?)\b"
     r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|between|may|years)\b",
     re.IGNORECASE,
@@ -138,7 +139,9 @@ def _read_by_order(line: Line) -> list[TextRow]:
         if " " in result.value and not is_separated and not match_by_name(result.name):
             continue
         is_tabular = (is_separated and len(line) > 2) or _has_only_result_parts(result, remainder)
-        if is_tabular and _has_evidence(result, is_in_value_column=False):
+        # A colon after the name marks the value as surely as a column does.
+        is_labelled = boundary[0].startswith(":") and not result.unit and result.value[0].isdigit()
+        if is_tabular and _has_evidence(result, is_in_value_column=is_labelled):
             return [result]
     return []
 

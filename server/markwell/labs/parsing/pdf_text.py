@@ -19,6 +19,7 @@ MAX_WORD_COUNT = 100_000
 # Distances are multiples of the text height.
 _LINE_TOLERANCE = 0.45
 _CELL_GAP = 0.75
+_MAX_OVERLAP = 0.3
 _WORD_GAP = 0.12
 _DIGIT_GAP = 0.4
 _SUPERSCRIPT_HEIGHT = 0.85
@@ -65,7 +66,7 @@ def extract_pages(content: bytes) -> list[list[Line]]:
         raise _build_error(FailureCause.SCANNED_PDF)
     if word_count > MAX_WORD_COUNT:
         raise _build_error(FailureCause.TOO_COMPLEX)
-    return [[_merge_cells(line) for line in _group_lines(words)] for words in pages]
+    return [list(filter(None, map(_merge_cells, _group_lines(words)))) for words in pages]
 
 
 def join_text(boxes: list[Box]) -> str:
@@ -117,7 +118,7 @@ def _merge_cells(words: Line) -> Line:
     for word in words[1:]:
         cell = cells[-1]
         gap = word.left - cell.right
-        if gap > _CELL_GAP * height:
+        if not -_MAX_OVERLAP * height < gap <= _CELL_GAP * height or "|" in (cell.text, word.text):
             cells.append(word)
         else:
             is_spaced_digit = gap < _DIGIT_GAP * height and _SPACED_DIGIT.fullmatch(
@@ -125,7 +126,7 @@ def _merge_cells(words: Line) -> Line:
             )
             text = _append_word(cell, word, gap > _WORD_GAP * height and not is_spaced_digit)
             cells[-1] = Box(text, cell.left, max(cell.right, word.right), cell.top, cell.bottom)
-    return cells
+    return [cell for cell in cells if cell.text != "|"]
 
 
 def _append_word(cell: Box, word: Box, has_space: bool) -> str:

@@ -42,7 +42,8 @@ def list_words(page: Page) -> list[list[str | float]]:
         return []
     max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
     chars = remove_overprints([char for char in page.chars if is_body_text(char, max_size)])
-    words = extract_words(chars, x_tolerance_ratio=0.17, extra_attrs=["size"])
+    # Following the text flow keeps a long name apart from the value that it overlaps.
+    words = extract_words(chars, use_text_flow=True, x_tolerance_ratio=0.17, extra_attrs=["size"])
     page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
 
