@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from markwell.labs.parsing.csv_files import MAX_CELL_COUNT
 from markwell.labs.parsing.errors import UnreadableFileError
 from markwell.labs.parsing.files import parse_file
 from markwell.results.observations import LabRange
@@ -73,3 +74,12 @@ def test_a_date_of_birth_is_not_the_collection_date():
 def test_an_unquoted_decimal_comma_is_refused():
     with pytest.raises(UnreadableFileError, match="more cells than the header"):
         parse_file(b"Test,Result,Unit\nGlucose,4,9,mmol/L")
+
+
+def test_a_marker_column_that_needs_a_unit_is_kept():
+    assert parse_values("Date,Neutrophils,Age\n2025-04-23,56,41") == [(None, 56)]
+
+
+def test_a_file_over_the_cell_limit_is_refused():
+    with pytest.raises(UnreadableFileError, match="cells"):
+        parse_file(b"Test,Result\n" + b",\n" * MAX_CELL_COUNT)

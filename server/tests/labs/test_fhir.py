@@ -5,6 +5,7 @@ import pytest
 
 from markwell.labs.parsing.errors import UnreadableFileError
 from markwell.labs.parsing.files import parse_file
+from markwell.labs.parsing.limits import MAX_RESULT_COUNT
 from markwell.results.observations import Comparator, LabRange, ResultStatus, Specimen
 from tests.support.lab_files import (
     build_bundle,
@@ -144,3 +145,8 @@ def test_the_labs_critical_mark_is_kept():
 def test_an_invalid_element_is_named():
     with pytest.raises(UnreadableFileError, match=r"Observation\.valueQuantity\.value"):
         parse_file(build_bundle(build_observation(value="many")))
+
+
+def test_components_count_towards_the_result_limit():
+    with pytest.raises(UnreadableFileError, match="more than"):
+        parse_file(build_bundle(build_observation(component=[{}] * MAX_RESULT_COUNT)))

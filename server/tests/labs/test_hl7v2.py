@@ -81,3 +81,9 @@ def test_an_embedded_pdf_is_an_attachment_and_not_a_result():
     report = parse_file(build_hl7_message(POTASSIUM, f"OBX|2|ED|^Report||^AP^PDF^Base64^{data}"))
 
     assert (len(report.rows), report.pdf) == (1, b"%PDF-1.4")
+
+
+def test_a_comma_before_three_digits_is_ambiguous():
+    (row,) = parse_file(build_hl7_message("OBX|1|ST|^Ferritin||1,250|ng/mL")).rows
+
+    assert row.value_options == (1.25, 1250)

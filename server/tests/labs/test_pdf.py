@@ -37,6 +37,7 @@ LAYOUTS = {
     "labelled range": ["POTASSIUM 5.4 Reference Range: 3.5-5.1 mmol/L"],
     "code before the name": [("KSER", "Potassium", "5.4", "mmol/L", "3.5-5.1")],
     "vertical bars": ["Potassium | 5.4 | mmol/L | 3.5 - 5.1"],
+    "LOINC label": ["Potassium (LOINC: 2823-3): 5.4 mmol/L [Ref: 3.5-5.1] + HIGH"],
     "bound columns": [
         ("Test", "Result", "Units", "Low", "High"),
         ("Potassium", "5.4", "mmol/L", "3.5", "5.1"),

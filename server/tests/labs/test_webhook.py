@@ -85,7 +85,7 @@ def test_an_order_reference_identifies_the_member(app, patient, order_reference,
     deliver_report(build_bundle({**patient, "identifier": []}, observation))
 
     with app.app_context():
-        order = db.session.scalars(select(LabOrder)).one()
+        order = db.session.scalars(select(LabOrder).filter_by(reference=order_reference)).one()
         assert order.status is OrderStatus.RESULTED
         assert db.session.scalar(select(LabReport.order_id)) == order.id
 
@@ -98,6 +98,14 @@ def test_an_order_and_an_identifier_of_different_members_are_refused(
     response = deliver_report(build_bundle(build_patient(app, create_user()), observation))
 
     assert (response.status_code, response.json["code"]) == (422, "conflicting_patient")
+
+
+def test_the_labs_own_order_numbers_are_ignored(patient, deliver_report):
+    references = [{"reference": f"ServiceRequest/{number}"} for number in range(600)]
+
+    response = deliver_report(build_bundle(patient, build_observation(basedOn=references)))
+
+    assert response.json["resultCount"] == 1
 
 
 def test_a_redelivery_adds_nothing(app, patient, deliver_report):

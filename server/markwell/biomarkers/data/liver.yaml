@@ -70,6 +70,7 @@ biomarkers:
       - Gamma-glutamyltransferase
       - Gamma-glutamyl transpeptidase
       - Gamma-glutamyltranspeptidase
+      - Y-Glutamyl transferase
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

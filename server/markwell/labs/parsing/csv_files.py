@@ -17,7 +17,7 @@ from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
 
 DELIMITERS = ",;\t|"
 MAX_TITLE_ROW_COUNT = 40
-MAX_ROW_COUNT = 5 * MAX_RESULT_COUNT
+MAX_CELL_COUNT = 25 * MAX_RESULT_COUNT
 MAX_COLUMN_COUNT = 500
 
 _MISSING_VALUE = re.compile(r"[-–—.?]*|#?n/?a|null|none|nan|pending|not done", re.IGNORECASE)
@@ -41,12 +41,14 @@ def parse_csv(text: str) -> ParsedReport:
 
 def _iterate_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    cell_count = 0
     try:
         for row in reader:
-            if reader.line_num > MAX_ROW_COUNT or len(row) > MAX_COLUMN_COUNT:
+            cell_count += max(len(row), 1)
+            if cell_count > MAX_CELL_COUNT or len(row) > MAX_COLUMN_COUNT:
                 raise UnreadableFileError(
                     FailureCause.TOO_MANY_RESULTS,
-                    f"The file has more than {MAX_ROW_COUNT} lines or {MAX_COLUMN_COUNT} columns.",
+                    f"The file has more than {MAX_CELL_COUNT} cells or {MAX_COLUMN_COUNT} columns.",
                 )
             # A leading apostrophe is how a spreadsheet marks a cell as text.
             cells = [clean_text(cell).removeprefix("'") for cell in row]

@@ -70,10 +70,20 @@ def select_row_reader(header: Header) -> RowReader | None:
         return lambda row: _read_date_columns(header, date_indexes, row)
 
     headings = [split_trailing_unit(cell) for cell in header.cells]
-    marker_count = sum(match_by_name(name, unit) is not None for name, unit in headings)
+    # "Neutrophils" is a marker only with a unit, which the member is then asked for.
+    marker_indexes = [
+        index
+        for index, (name, unit) in enumerate(headings)
+        if match_by_name(name, unit) or match_by_name(name, "%")
+    ]
     has_key_column = any(map(_KEY_HEADING.search, header.cells)) or roles & _KEY_ROLES
-    if marker_count >= (1 if has_key_column else 3):
-        return lambda row: _read_marker_columns(header, headings, row)
+    if len(marker_indexes) >= (1 if has_key_column else 3):
+        tests = {
+            index: TextRow(name=name, value="", unit=unit)
+            for index, (name, unit) in enumerate(headings)
+            if index in marker_indexes or (unit and header.roles[index] is None)
+        }
+        return lambda row: _read_marker_columns(header, tests, row)
     return None
 
 
@@ -109,13 +119,13 @@ def _read_date_columns(header: Header, date_indexes: list[int], row: list[str]) 
 
 
 def _read_marker_columns(
-    header: Header, headings: list[tuple[str, str]], row: list[str]
+    header: Header, tests: dict[int, TextRow], row: list[str]
 ) -> list[TextRow]:
     collection_date = header.get_date(row)
     return [
-        TextRow(name=name, value=cell, unit=unit, collection_date=collection_date)
-        for (name, unit), role, cell in zip(headings, header.roles, row, strict=False)
-        if match_by_name(name, unit) or (unit and role is None)
+        replace(tests[index], value=cell, collection_date=collection_date)
+        for index, cell in enumerate(row)
+        if index in tests
     ]
 
 

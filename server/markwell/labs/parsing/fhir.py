@@ -24,6 +24,7 @@ from markwell.labs.parsing.specimens import classify_specimen
 from markwell.results.observations import Observation, ResultStatus, Specimen
 
 MAX_PANEL_DEPTH = 8
+MAX_SPECIMEN_COUNT = 20
 
 _T = TypeVar("_T")
 _STATUSES = {
@@ -54,11 +55,13 @@ def parse_fhir(text: str) -> ParsedReport:
     observations = [
         entry for entry in index.list_entries(FhirObservation) if _is_laboratory(entry.resource)
     ]
+    check_result_count(sum(1 + len(entry.resource.component) for entry in observations))
     parents = _map_parents(index)
-    rows: list[ParsedRow] = []
-    for entry in observations:
-        rows.extend(_read_rows(index, entry.resource, _list_lineage(entry, parents)))
-        check_result_count(len(rows))
+    rows = [
+        row
+        for entry in observations
+        for row in _read_rows(index, entry.resource, _list_lineage(entry, parents))
+    ]
 
     events: list[Entry[Event]] = [*reports, *observations]
     attachments = [form.data for entry in reports for form in entry.resource.presented_form]
@@ -133,7 +136,7 @@ def _read_rows(
 def _list_specimens(index: ResourceIndex, entry: Entry[Event]) -> list[FhirSpecimen]:
     targets = (
         index.resolve_reference(entry, reference, FhirSpecimen)
-        for reference in entry.resource.specimen
+        for reference in entry.resource.specimen[:MAX_SPECIMEN_COUNT]
     )
     return [target.resource for target in targets if target]
 
@@ -149,7 +152,7 @@ def _get_specimen(index: ResourceIndex, entry: Entry[Event]) -> Specimen | None:
     """Return the specimen of `entry`. A report with blood and urine specimens settles nothing."""
     descriptions = [
         " ".join(specimen.type.get_labels()) for specimen in _list_specimens(index, entry)
-    ] or [reference.display or "" for reference in entry.resource.specimen]
+    ] or [reference.display or "" for reference in entry.resource.specimen[:MAX_SPECIMEN_COUNT]]
     specimens = {classify_specimen(description) for description in descriptions}
     return specimens.pop() if len(specimens) == 1 else None
 

@@ -13,7 +13,7 @@ from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.fhir_resources import RESOURCE_MODELS, Element, Reference
 from markwell.labs.parsing.limits import MAX_RESULT_COUNT
 
-MAX_RESOURCE_COUNT = 2 * MAX_RESULT_COUNT
+MAX_OBJECT_COUNT = 20 * MAX_RESULT_COUNT
 
 ResourceT = TypeVar("ResourceT", bound=Element, covariant=True)
 _TargetT = TypeVar("_TargetT", bound=Element)
@@ -31,6 +31,10 @@ class Entry(Generic[ResourceT]):
 
 class ResourceIndex:
     def __init__(self, text: str) -> None:
+        if text.count("{") > MAX_OBJECT_COUNT:
+            raise UnreadableFileError(
+                FailureCause.TOO_MANY_RESULTS, f"The file has more than {MAX_OBJECT_COUNT} objects."
+            )
         self._entries: list[Entry[Element]] = []
         self._entries_by_url: dict[str, Entry[Element]] = {}
         try:
@@ -86,11 +90,6 @@ class ResourceIndex:
         model = RESOURCE_MODELS.get(str(node.get("resourceType")))
         if model is None:
             return None
-        if len(self._entries) >= MAX_RESOURCE_COUNT:
-            raise UnreadableFileError(
-                FailureCause.TOO_MANY_RESULTS,
-                f"The file has more than {MAX_RESOURCE_COUNT} resources.",
-            )
         entry = Entry(_validate_resource(model, node), contained)
         self._entries.append(entry)
         return entry

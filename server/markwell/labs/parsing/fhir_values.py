@@ -11,7 +11,7 @@ from markwell.labs.parsing.limits import (
     MAX_UNIT_LENGTH,
     clean_text,
 )
-from markwell.labs.parsing.numbers import parse_comparator
+from markwell.labs.parsing.numbers import get_message_separator, parse_comparator
 from markwell.labs.parsing.ranges import parse_range
 from markwell.labs.parsing.specimens import resolve_specimen
 from markwell.labs.parsing.text_rows import LOINC_CODE, read_value
@@ -49,7 +49,8 @@ def read_component(
             replace(observation, value=float(number), comparator=comparator, raw_value=raw_value),
             (),
         )
-    return read_value(replace(observation, raw_value=clean_text(_get_text(component))), None)
+    text = clean_text(_get_text(component))
+    return read_value(replace(observation, raw_value=text), get_message_separator(text))
 
 
 def _get_loinc_codes(component: Component) -> tuple[str, ...]:

@@ -10,6 +10,7 @@ from markwell.labs.parsing.attachments import decode_pdf
 from markwell.labs.parsing.dates import parse_date
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.limits import MAX_NAME_LENGTH, MAX_RESULT_COUNT, clean_text
+from markwell.labs.parsing.numbers import get_message_separator
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
 from markwell.labs.parsing.specimens import classify_specimen
 from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow, convert_text_row
@@ -62,7 +63,7 @@ def parse_hl7(text: str) -> ParsedReport:
     lab_names = (_get_field(header, 4) for header in _filter(segments, "MSH"))
     return ParsedReport(
         rows=[
-            convert_text_row(row, ".")
+            convert_text_row(row, get_message_separator(row.value))
             for row in text_rows
             if row.name and (row.value or (row.status is ResultStatus.CANCELLED and row.identifier))
         ],
@@ -74,7 +75,7 @@ def parse_hl7(text: str) -> ParsedReport:
 
 
 def _iterate_segments(text: str) -> Iterator[hl7.Segment]:
-    if sum(text.count(delimiter) for delimiter in "|^~\r\n") > MAX_FIELD_COUNT:
+    if sum(text.count(delimiter) for delimiter in "|^~&\r\n") > MAX_FIELD_COUNT:
         raise UnreadableFileError(
             FailureCause.TOO_MANY_RESULTS, f"The file has more than {MAX_FIELD_COUNT} fields."
         )

@@ -79,6 +79,11 @@ def detect_decimal_separator(texts: Iterable[str]) -> DecimalSeparator | None:
     return separators.pop() if len(separators) == 1 else None
 
 
+def get_message_separator(text: str) -> DecimalSeparator | None:
+    """FHIR and HL7 v2 prescribe a decimal point, so only a comma in their text is in doubt."""
+    return None if "," in text else "."
+
+
 def _read_with_each_separator(text: str) -> dict[DecimalSeparator, float]:
     sign = "-" if text.startswith(("-", "−")) else ""
     mantissa, _, exponent = text.lstrip("-−+").lower().partition("e")

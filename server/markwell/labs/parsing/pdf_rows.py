@@ -12,7 +12,7 @@ from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
 from markwell.labs.parsing.pdf_headers import Column, find_column
 from markwell.labs.parsing.pdf_text import Line
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
-from markwell.labs.parsing.text_rows import TextRow
+from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
 from markwell.labs.parsing.unit_text import find_unit, is_unit, split_trailing_unit
 
 MAX_NAME_WORD_COUNT = 10
@@ -26,6 +26,7 @@ _VALUE = re.compile(
     # Digits after a space may be the rest of the number, so such a value is not read at all.
     r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
 )
+_LOINC_LABEL = re.compile(rf" ?[(\[]?LOINC:? ?({LOINC_CODE.pattern})[)\]]?")
 _CELL_BREAK = " \t"
 _VALUE_START = re.compile(r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])")
 # Labcorp prints the performing lab's number, such as "01", after the name.
@@ -57,13 +58,25 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
 
     A result has an empty name when its name is wrapped onto the adjacent lines.
     """
+    line, loinc_codes = _remove_loinc_labels(line)
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     is_cumulative = sum(bool(column.date) for column in columns) > 1
     if not results and not is_cumulative and not _starts_outside_value_column(line, columns):
         results = _read_by_order(line)
     if _is_guideline(line):
         return []
-    return [result for result in results if _is_plausible_name(result.name)]
+    return [
+        replace(result, loinc_codes=loinc_codes)
+        for result in results
+        if _is_plausible_name(result.name)
+    ]
+
+
+def _remove_loinc_labels(line: Line) -> tuple[Line, tuple[str, ...]]:
+    """Take "(LOINC: 718-7)" out of `line`, where it would be read as a range."""
+    codes = tuple(code for cell in line for code in _LOINC_LABEL.findall(cell.text))
+    cells = [replace(cell, text=_LOINC_LABEL.sub("", cell.text)) for cell in line]
+    return [cell for cell in cells if cell.text], codes[:1]
 
 
 def _is_guideline(line: Line) -> bool:

@@ -14,6 +14,8 @@ from markwell.labs.parsing.limits import clean_text
 MAX_PAGE_COUNT = 50
 MAX_MEMORY_BYTES = 1024 * 1024 * 1024
 TIMEOUT_SECONDS = 40
+# A longer line is not a row of a table, and is skipped.
+MAX_LINE_LENGTH = 400
 MAX_WORD_COUNT = 100_000
 
 # Distances are multiples of the text height.
@@ -109,7 +111,10 @@ def _group_lines(words: list[Box]) -> list[Line]:
             lines[-1].append(word)
         else:
             lines.append([word])
-    return [sorted(line, key=lambda word: word.left) for line in lines]
+    short_lines = (
+        line for line in lines if sum(len(word.text) for word in line) <= MAX_LINE_LENGTH
+    )
+    return [sorted(line, key=lambda word: word.left) for line in short_lines]
 
 
 def _merge_cells(words: Line) -> Line:
