@@ -1,3 +1,13 @@
+/** Assign `cameraStatus` to simulate the member's answer. */
 export function createPermissionsStandIn() {
-  return {};
+  const standIn = {
+    cameraStatus: 'granted',
+    settingsOpenCount: 0,
+    checkCamera: async () => standIn.cameraStatus,
+    requestCamera: async () => standIn.cameraStatus,
+    async openSettings() {
+      standIn.settingsOpenCount += 1;
+    },
+  };
+  return standIn;
 }

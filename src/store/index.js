@@ -3,7 +3,8 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import { cachePersistConfig } from './cachePersistence';
 import { connectionReducer } from './connection';
-import { outboxReducer } from './outbox';
+import { outboxPersistConfig, outboxReducer } from './outbox';
+import { createOutboxPhotoMiddleware } from './outboxPhotos';
 import { pendingRouteReducer } from './pendingRoute';
 import { preferencesReducer } from './preferences';
 import { sessionReducer } from './session';
@@ -19,7 +20,7 @@ function createRootReducer(storage) {
     combineReducers({
       api: baseApi.reducer,
       connection: connectionReducer,
-      outbox: persist({ key: 'outbox' }, outboxReducer),
+      outbox: persist(outboxPersistConfig, outboxReducer),
       pendingRoute: pendingRouteReducer,
       preferences: persist({ key: 'preferences' }, preferencesReducer),
       session: sessionReducer,
@@ -37,7 +38,11 @@ export function createStore(services) {
         // Both checks traverse the whole response cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, createSessionMiddleware(services)),
+      }).concat(
+        baseApi.middleware,
+        createSessionMiddleware(services),
+        createOutboxPhotoMiddleware(services),
+      ),
   });
   const persistor = persistStore(store, null, () =>
     store.dispatch(restoreSession()),

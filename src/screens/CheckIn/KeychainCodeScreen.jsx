@@ -1,0 +1,132 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Share from 'lucide-react-native/icons/share';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QrCodeSvg from 'react-native-qrcode-svg';
+import {
+  useGetKeychainCodeQuery,
+  useIssueKeychainCodeMutation,
+  useRevokeKeychainCodeMutation,
+} from '../../api/checkIns';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  Notice,
+  QueryState,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useToast } from '../../context/ToastContext';
+import { formatDate } from '../../utils/dates';
+
+const CODE_SIZE = 232;
+const QUIET_ZONE = 24;
+
+function CodeDetails({ code }) {
+  const { t } = useTranslation('checkIn');
+  const { tw } = useTheme();
+  const { files } = useServices();
+  const { showError, showToast } = useToast();
+  const [revokeCode, { isLoading }] = useRevokeKeychainCodeMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const svgRef = useRef(null);
+
+  function shareCode() {
+    svgRef.current.toDataURL(base64 =>
+      files
+        .shareFile({
+          uri: `data:image/png;base64,${base64}`,
+          fileName: t('code.fileName'),
+        })
+        .catch(() => showToast(t('code.shareFailed'), 'danger')),
+    );
+  }
+
+  async function handleRevoke() {
+    const { error } = await revokeCode();
+    setIsConfirming(false);
+    return error ? showError(error) : showToast(t('code.revoked'));
+  }
+
+  return (
+    <>
+      <Card style={tw`items-center gap-2 py-6`}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('code.imageLabel')}
+          style={tw`mb-2 overflow-hidden rounded-2xl border border-border`}
+        >
+          <QrCodeSvg
+            value={code.url}
+            size={CODE_SIZE}
+            quietZone={QUIET_ZONE}
+            getRef={svg => (svgRef.current = svg)}
+          />
+        </View>
+        <Text variant="heading">{t('code.heading')}</Text>
+        <Text color="muted" style={tw`text-center`}>
+          {t('code.instructions')}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('code.createdOn', { date: formatDate(code.createdAt) })}
+        </Text>
+      </Card>
+      <Notice message={t('code.privacy')} />
+      <Button icon={Share} label={t('code.share')} onPress={shareCode} />
+      <Button
+        variant="dangerOutline"
+        label={t('code.revoke')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('code.revokeTitle')}
+        message={t('code.revokeMessage')}
+        confirmLabel={t('code.revokeConfirm')}
+        isDestructive
+        isLoading={isLoading}
+        onConfirm={handleRevoke}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function KeychainCodeScreen() {
+  const { t } = useTranslation('checkIn');
+  const { showError } = useToast();
+  const codeQuery = useGetKeychainCodeQuery();
+  const [issueCode, { isLoading }] = useIssueKeychainCodeMutation();
+
+  return (
+    <Screen title={t('code.title')} onRefresh={codeQuery.refetch}>
+      <QueryState
+        query={codeQuery}
+        skeleton={<Skeleton height={380} radius={16} />}
+        isEmpty={({ code }) => !code}
+        empty={
+          <EmptyState
+            icon={QrCode}
+            tone="success"
+            title={t('code.emptyTitle')}
+            message={t('code.emptyMessage')}
+            action={{
+              label: t('code.create'),
+              isLoading,
+              onPress: () => issueCode().unwrap().catch(showError),
+            }}
+          />
+        }
+      >
+        {({ code }) => <CodeDetails code={code} />}
+      </QueryState>
+    </Screen>
+  );
+}
