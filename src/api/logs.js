@@ -4,6 +4,11 @@ import { paginateByCursor } from './pagination';
 const PAGE_SIZE = 50;
 const PHOTO_UPLOAD_TIMEOUT_MS = 60000;
 
+const pagination = paginateByCursor(category => ({
+  url: '/logs',
+  params: { category, limit: PAGE_SIZE },
+}));
+
 function provideCategoryTag(_result, _error, category) {
   return [{ type: 'Logs', id: category }];
 }
@@ -12,10 +17,12 @@ export const logsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** @see {import('./schema').components['schemas']['LogPage']} */
     listLogEntries: build.infiniteQuery({
-      ...paginateByCursor(category => ({
-        url: '/logs',
-        params: { category, limit: PAGE_SIZE },
-      })),
+      ...pagination,
+      infiniteQueryOptions: {
+        ...pagination.infiniteQueryOptions,
+        // A refetch loads the first page only, however far the member has scrolled before.
+        refetchCachedPages: false,
+      },
       providesTags: provideCategoryTag,
     }),
     /** @see {import('./schema').components['schemas']['LogSummary']} */

@@ -1,3 +1,4 @@
+import { baseApi } from '../api/baseApi';
 import { sendRequest } from '../api/baseQuery';
 import { cacheCheckInChange, sendCheckInChange } from '../api/checkIns';
 import { cacheLogChange, sendLogChange } from '../api/logs';
@@ -43,5 +44,13 @@ export function deliverItem(item, { attemptCount, signal }) {
     }
     dispatch(itemRejected({ itemId: item.id, error }));
     return { outcome: 'rejected', error };
+  };
+}
+
+/** Thunk that drops a rejected item. The server may hold part of it, such as a meal without its photo. */
+export function discardItem(itemId) {
+  return dispatch => {
+    dispatch(itemRemoved(itemId));
+    dispatch(baseApi.util.invalidateTags(['CheckIns', 'Logs']));
   };
 }

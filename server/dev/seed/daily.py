@@ -64,7 +64,7 @@ def _generate_entries(
         noise = random.uniform(-0.2, 0.2) if days_ago > 1 else 0
         weight_kg = FINAL_WEIGHT_KG + 0.16 * (days_ago - 1) ** 0.5 + noise
         yield 7, "weight", {"weightKg": round(weight_kg, 1)}
-    if day.weekday() in WORKOUTS and random.random() < 0.85:
+    if day.weekday() in WORKOUTS and (days_ago < 14 or random.random() < 0.85):
         yield 17, "workout", WORKOUTS[day.weekday()]
     for (meal_type, hour), descriptions in MEALS.items():
         if random.random() < 0.6:

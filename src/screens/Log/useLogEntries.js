@@ -18,10 +18,7 @@ function mergeNewestFirst(records, items) {
 
 /** Returns a category's entries and chart points, newest first, with the unsent changes applied. */
 export function useLogEntries(category) {
-  // A refetch loads the first page only, however far the member has scrolled before.
-  const listQuery = useListLogEntriesInfiniteQuery(category, {
-    refetchCachedPages: false,
-  });
+  const listQuery = useListLogEntriesInfiniteQuery(category);
   const summaryQuery = useGetLogSummaryQuery(category);
   const outboxItems = useSelector(selectOutboxItems);
   const list = listQuery.currentData;

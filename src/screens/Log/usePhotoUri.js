@@ -1,25 +1,29 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useDownloadFileMutation } from '../../api/files';
 import { getPhotoPath } from '../../api/logs';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../store/connection';
+import { selectOutboxItems } from '../../store/outbox';
 
 /** Returns the URI of an entry's photo, from device storage or else the server. Null until it loads. */
 export function usePhotoUri(entryId, photoId) {
   const { photos } = useServices();
   const isOnline = useIsOnline();
+  const isLocal = useSelector(state =>
+    selectOutboxItems(state).some(item => item.localPhotoId === photoId),
+  );
   const [downloadFile] = useDownloadFileMutation();
   const [photo, setPhoto] = useState(null);
   const uri = photo && photo.id === photoId ? photo.uri : null;
 
   useEffect(() => {
-    if (!photoId || uri) {
+    if (!photoId || uri || !(isLocal || isOnline)) {
       return;
     }
     async function loadUri() {
-      const localUri = await photos.getPhotoUri(photoId);
-      if (localUri || !isOnline) {
-        return localUri;
+      if (isLocal) {
+        return photos.getPhotoUri(photoId);
       }
       const path = getPhotoPath({ id: entryId, photoId });
       const { data } = await downloadFile({ path, fileName: `${photoId}.jpg` });
@@ -28,7 +32,7 @@ export function usePhotoUri(entryId, photoId) {
     loadUri().then(
       loadedUri => loadedUri && setPhoto({ id: photoId, uri: loadedUri }),
     );
-  }, [downloadFile, entryId, isOnline, photoId, photos, uri]);
+  }, [downloadFile, entryId, isLocal, isOnline, photoId, photos, uri]);
 
   return uri;
 }

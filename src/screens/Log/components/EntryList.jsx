@@ -53,18 +53,21 @@ export function EntryList({
   }
 
   return (
-    <FlatList
-      data={rows}
-      keyExtractor={row => row.entry.id}
-      renderItem={renderRow}
-      ListHeaderComponent={<View style={tw`gap-3`}>{header}</View>}
-      ListFooterComponent={isLoadingMore ? <SkeletonList rowCount={2} /> : null}
-      ListFooterComponentStyle={tw`mt-3`}
-      onEndReached={onEndReached}
-      windowSize={7}
-      refreshControl={refreshControl}
-      style={tw`-mx-4`}
-      contentContainerStyle={tw`px-4 pb-10`}
-    />
+    <View style={tw`-mx-4 flex-1`}>
+      <FlatList
+        data={rows}
+        keyExtractor={row => row.entry.id}
+        renderItem={renderRow}
+        ListHeaderComponent={<View style={tw`gap-3`}>{header}</View>}
+        ListFooterComponent={
+          isLoadingMore ? <SkeletonList rowCount={2} /> : null
+        }
+        ListFooterComponentStyle={tw`mt-3`}
+        onEndReached={onEndReached}
+        windowSize={7}
+        refreshControl={refreshControl}
+        contentContainerStyle={tw`px-4 pb-10`}
+      />
+    </View>
   );
 }

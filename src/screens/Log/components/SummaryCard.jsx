@@ -23,7 +23,7 @@ function SummaryLayout({ value, unit, badge, children }) {
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
         <Text variant="display">
           {value}
-          <Text color="muted" style={tw`tracking-normal`}>{` ${unit}`}</Text>
+          <Text color="muted" style={{ letterSpacing: 0 }}>{` ${unit}`}</Text>
         </Text>
         {badge ? <Badge label={badge} /> : null}
       </View>

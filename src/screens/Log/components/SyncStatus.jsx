@@ -6,7 +6,8 @@ import { useDispatch } from 'react-redux';
 import { getErrorMessage } from '../../../api/errors';
 import { Badge, Button, Notice } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { itemRemoved, itemRetried } from '../../../store/outbox';
+import { itemRetried } from '../../../store/outbox';
+import { discardItem } from '../../../store/outboxDelivery';
 
 export function SyncBadge({ item }) {
   const { t } = useTranslation('log');
@@ -43,7 +44,7 @@ export function RejectionNotice({ item, style }) {
           size="small"
           variant="dangerOutline"
           label={t('outbox.discard')}
-          onPress={() => dispatch(itemRemoved(item.id))}
+          onPress={() => dispatch(discardItem(item.id))}
         />
       </View>
     </Notice>
