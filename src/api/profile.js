@@ -1,7 +1,7 @@
 import { baseApi } from './baseApi';
 
 /** Returns an `onQueryStarted` handler that stores the response as the data of `endpointName`. */
-function storeResponseAs(endpointName) {
+export function storeResponseAs(endpointName) {
   return async (_body, { dispatch, queryFulfilled }) => {
     // The caller of the mutation handles its error.
     const result = await queryFulfilled.catch(() => null);
