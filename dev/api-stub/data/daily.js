@@ -36,8 +36,12 @@ export const keychainCode = {
 export const responses = {
   'GET /logs': { items: [], nextCursor: null },
   'GET /logs/summary': { points: [] },
+  'PUT /logs/{entry_id}': buildLogEntry(0, 'weight', { weightKg: 64.2 }),
+  'DELETE /logs/{entry_id}': null,
+  'PUT /logs/{entry_id}/photos/{photo_id}': null,
   'GET /checkins': { items: [checkIn], nextCursor: null },
   'POST /checkins': checkIn,
   'GET /checkins/code': { code: keychainCode },
   'POST /checkins/code': { code: keychainCode },
+  'DELETE /checkins/code': null,
 };

@@ -1,9 +1,10 @@
 """Reads of a member's log. Each function is one query."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import ColumnElement, Executable, bindparam, case, func, select
 
 from markwell.clock import get_utc_now
 from markwell.database import db
@@ -72,6 +73,20 @@ def get_summary(user_id: UUID, category: LogCategory | None) -> LogSummary:
 
 def list_logged_substances(user_id: UUID) -> list[LoggedSubstance]:
     """Return each name logged within `SUBSTANCE_PERIOD` once, the most recently taken first."""
+    parameters = {"user_id": user_id, "start": get_utc_now() - SUBSTANCE_PERIOD}
+    rows = db.session.execute(_build_substances_statement(), parameters)
+    return list(map(LoggedSubstance.model_validate, rows))
+
+
+def compute_log_totals(user_id: UUID, start: datetime, end: datetime) -> LogTotals:
+    """Return the totals of the entries with `start <= at < end`."""
+    parameters = {"user_id": user_id, "start": start, "end": end}
+    return LogTotals.model_validate(db.session.execute(_build_totals_statement(), parameters).one())
+
+
+# The advisor runs these two statements before its first delta, so each is built once.
+@cache
+def _build_substances_statement() -> Executable:
     name = LogEntry.payload["name"].as_string()
     name_key = func.lower(name)
     recency = func.row_number().over(partition_by=name_key, order_by=LogEntry.at.desc())
@@ -85,33 +100,35 @@ def list_logged_substances(user_id: UUID) -> list[LoggedSubstance]:
             func.count().over(partition_by=name_key).label("entry_count"),
             recency.label("recency"),
         )
-        .filter_by(user_id=user_id)
-        .where(LogEntry.type.in_(SUBSTANCE_TYPES), LogEntry.at >= get_utc_now() - SUBSTANCE_PERIOD)
+        .filter_by(user_id=bindparam("user_id"))
+        .where(LogEntry.type.in_(SUBSTANCE_TYPES), LogEntry.at >= bindparam("start"))
         .subquery()
     )
-    rows = db.session.execute(
+    return (
         select(doses)
         .where(doses.c.recency == 1)
         .order_by(doses.c.last_taken_at.desc())
         .limit(MAX_SUBSTANCE_COUNT)
     )
-    return list(map(LoggedSubstance.model_validate, rows))
 
 
-def compute_log_totals(user_id: UUID, start: datetime, end: datetime) -> LogTotals:
-    """Return the totals of the entries with `start <= at < end`."""
+@cache
+def _build_totals_statement() -> Executable:
     is_workout = LogEntry.type == LogType.WORKOUT
     is_weight = LogEntry.type == LogType.WEIGHT
     mean_quantity = func.avg(LogEntry.quantity)
-    statement = select(
+    return select(
         func.count().filter(is_workout).label("workout_count"),
         func.coalesce(func.sum(LogEntry.quantity).filter(is_workout), 0).label("workout_minutes"),
         func.count().filter(LogEntry.type == LogType.MEAL).label("meal_count"),
         func.count().filter(is_weight).label("weight_count"),
         mean_quantity.filter(is_weight).label("mean_weight_kg"),
         mean_quantity.filter(LogEntry.type == LogType.SLEEP).label("mean_sleep_minutes"),
-    ).where(LogEntry.user_id == user_id, LogEntry.at >= start, LogEntry.at < end)
-    return LogTotals.model_validate(db.session.execute(statement).one())
+    ).where(
+        LogEntry.user_id == bindparam("user_id"),
+        LogEntry.at >= bindparam("start"),
+        LogEntry.at < bindparam("end"),
+    )
 
 
 def _match_category(user_id: UUID, category: LogCategory | None) -> ColumnElement[bool]:

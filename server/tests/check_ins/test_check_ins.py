@@ -79,6 +79,15 @@ def test_list_takes_one_query_after_authentication(app, member):
     assert len(statements) == 2
 
 
+def test_home_has_only_todays_check_in(member):
+    save_check_in(member, days_ago=1)
+    assert member.get("/home").json["checkIn"] is None
+
+    check_in = save_check_in(member).json
+
+    assert member.get("/home").json["checkIn"] == check_in
+
+
 def test_averages_cover_only_the_period(app, member):
     for days_ago, energy in [(0, 2), (1, 3), (9, 5)]:
         save_check_in(member, days_ago=days_ago, energy=energy)
