@@ -27,7 +27,7 @@ class MealPlan(Model):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserId]
     state: Mapped[PlanState]
-    # The member's local date at generation, which the daily limit counts by.
+    # The member's local date at generation.
     week_start: Mapped[date]
     summary: Mapped[str | None]
     # A serialized `content.PlanContent`: the calorie target and 7 days of 3 meals.
