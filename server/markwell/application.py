@@ -35,8 +35,9 @@ def create_app(settings: Settings | None = None, services: Services | None = Non
         version="1.0.0",
         docs_path=None,
         spec_path="",
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
+    app.spec_processor(_sort_components)
     app.json = PydanticJsonProvider(app)
     app.config.update(OPENAPI_VERSION="3.1.0", MAX_CONTENT_LENGTH=MAX_REQUEST_BYTES)
     app.extensions["settings"] = settings
@@ -56,6 +57,13 @@ def create_app(settings: Settings | None = None, services: Services | None = Non
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
     return app
+
+
+def _sort_components(spec: dict[str, Any]) -> dict[str, Any]:
+    """APIFlask lists security schemes in an order that differs between runs."""
+    for kind, components in spec["components"].items():
+        spec["components"][kind] = dict(sorted(components.items()))
+    return spec
 
 
 def _add_privacy_headers(response: Response) -> Response:
