@@ -59,7 +59,7 @@ def create_app(settings: Settings | None = None, services: Services | None = Non
     return app
 
 
-def _sort_components(spec: dict[str, Any]) -> dict[str, Any]:
+def _sort_components(spec: Any) -> Any:
     """APIFlask lists security schemes in an order that differs between runs."""
     for kind, components in spec["components"].items():
         spec["components"][kind] = dict(sorted(components.items()))

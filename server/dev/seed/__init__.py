@@ -18,6 +18,7 @@ from dev.seed.reviews import seed_review_queue
 from dev.seed.wearables import seed_wearables
 from markwell.auth.models import User
 from markwell.database import db
+from markwell.meal_plans.generation import generate_plan
 from markwell.next_steps.generation import generate_steps
 
 
@@ -34,6 +35,7 @@ def create_member_with_history(email: str) -> User:
     seed_daily_use(user.id)
     seed_wearables(user.id)
     generate_steps(user.id)
+    generate_plan(user.id)
     backdate_result_notifications(user.id)
     return user
 
@@ -56,6 +58,7 @@ def create_lapsed_member_with_history(email: str) -> User:
     user = create_lapsed_member(email)
     seed_past_results(user.id)
     generate_steps(user.id)
+    generate_plan(user.id)
     backdate_result_notifications(user.id)
     return user
 
