@@ -1,14 +1,12 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { SETTING_NAMES } = require('./scripts/bundleSettings');
 
-const { MARKWELL_API_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } =
-  process.env;
+const rootPattern = __dirname.replace(/\W/g, '\\$&');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines these variables, so a changed value must invalidate Metro's cache.
-  cacheVersion: [
-    MARKWELL_API_URL,
-    GOOGLE_WEB_CLIENT_ID,
-    GOOGLE_IOS_CLIENT_ID,
-  ].join(),
-  resolver: { blockList: [new RegExp(`^${__dirname}/(build|server)/`)] },
+  cacheVersion: SETTING_NAMES.map(name => process.env[name]).join(),
+  resolver: {
+    blockList: [new RegExp(`^${rootPattern}[\\\\/](build|server)[\\\\/]`)],
+  },
 });

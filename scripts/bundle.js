@@ -1,7 +1,12 @@
-/** Builds both release bundles and compiles them to Hermes bytecode in build/. */
+/** Builds and checks both release bundles, as Hermes bytecode in build/. Store builds make their own. */
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const {
+  assertBytecodeSize,
+  assertNoDevelopmentSources,
+} = require('./bundleChecks');
+const { REQUIRED_URL_NAMES } = require('./bundleSettings');
 
 const HERMESC_DIRECTORIES = {
   darwin: 'osx-bin',
@@ -15,41 +20,47 @@ const hermescPath = path.join(
   'hermesc',
 );
 
+// These bundles never ship, so an unset address becomes one that cannot resolve.
+const defaultSettings = Object.fromEntries(
+  REQUIRED_URL_NAMES.map(name => [name, 'https://markwell.invalid']),
+);
+
 function runCommand(command, args) {
-  execFileSync(command, args, { stdio: 'inherit' });
+  execFileSync(command, args, {
+    stdio: 'inherit',
+    env: { ...defaultSettings, ...process.env },
+  });
 }
 
-function assertNoDevelopmentSources(sourceMapPath) {
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  const developmentSources = sources.filter(source =>
-    source.startsWith(path.resolve('dev') + path.sep),
-  );
-  if (developmentSources.length > 0) {
-    throw new Error(
-      `${sourceMapPath} lists files from dev/: ${developmentSources.join(', ')}`,
-    );
-  }
-}
-
+// The flags of both commands are those that Gradle passes for a release.
 function buildBundle(platform) {
   const bundlePath = `build/${platform}.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `build/${platform}.hbc`;
+
   runCommand('react-native', [
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  assertNoDevelopmentSources(sourceMapPath);
+  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  assertNoDevelopmentSources(sources);
+
   runCommand(hermescPath, [
     '-O',
     '-w',
     '-emit-binary',
-    `-out=build/${platform}.hbc`,
+    '-output-source-map',
+    `-out=${bytecodePath}`,
     bundlePath,
   ]);
+  const { size } = fs.statSync(bytecodePath);
+  console.log(`${bytecodePath}: ${(size / 1e6).toFixed(2)} MB`);
+  assertBytecodeSize(size);
 }
 
 fs.mkdirSync('build', { recursive: true });
