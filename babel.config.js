@@ -8,10 +8,12 @@ module.exports = api => {
   if (api.env('production')) {
     assertReleaseSettings(process.env);
   }
+  // Tests set the variables at run time.
+  const include = api.env('test') ? [] : SETTING_NAMES;
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-      ['transform-inline-environment-variables', { include: SETTING_NAMES }],
+      ['transform-inline-environment-variables', { include }],
       'react-native-worklets/plugin',
     ],
   };

@@ -4,6 +4,13 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/services';
 
-const services = createNativeServices({ apiUrl: process.env.MARKWELL_API_URL });
+// Babel inlines these values, and refuses a release bundle without them.
+const services = createNativeServices({
+  apiUrl: process.env.MARKWELL_API_URL,
+  legalUrls: {
+    privacyPolicy: process.env.MARKWELL_PRIVACY_POLICY_URL,
+    terms: process.env.MARKWELL_TERMS_URL,
+  },
+});
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

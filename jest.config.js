@@ -1,6 +1,8 @@
 const preset = require('@react-native/jest-preset');
 
 const UNTRANSPILED_PACKAGES = [
+  '@invertase',
+  '@notifee',
   'react-native.*',
   '@react-native.*',
   '@react-navigation',
@@ -12,15 +14,26 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['src', 'dev', 'test'],
-  testMatch: ['**/*.test.{js,jsx}'],
-  testTimeout: 30000,
+  roots: ['src', 'dev', 'scripts', 'test'],
   setupFilesAfterEnv: ['./test/setup.js'],
   transform: { ...preset.transform, '^.+\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.{js,jsx}'] },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { ...preset.haste, defaultPlatform: 'android' },
+      testMatch: ['**/test/releaseEntry.test.jsx', '**/src/services/*.test.{js,jsx}'],
+    },
   ],
 };

@@ -2,7 +2,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
 import { sendRequest } from './baseQuery';
 
-const CACHE_LIFETIME_SECONDS = 14 * 24 * 60 * 60;
+export const CACHE_LIFETIME_SECONDS = 14 * 24 * 60 * 60;
 
 export const CACHE_PERSIST_KEY = 'cache';
 

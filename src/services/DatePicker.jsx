@@ -1,25 +1,53 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 
-/** An inline spinner on iOS, and a dialog that closes on selection on Android. */
-export function DatePicker({ onChange, onClose, ...pickerProps }) {
+function InlineSpinner({ onChange, onClose, ...pickerProps }) {
   const { scheme } = useTheme();
-
-  function handleValueChange(_event, date) {
-    if (Platform.OS === 'android') {
-      onClose();
-    }
-    onChange(date);
-  }
+  // The spinner reports only movement, so the date that it opens on could not be chosen otherwise.
+  const reportInitialValue = useEffectEvent(() => onChange(pickerProps.value));
+  useEffect(() => {
+    reportInitialValue();
+  }, []);
 
   return (
     <DateTimePicker
       {...pickerProps}
-      display={Platform.select({ ios: 'spinner', android: 'default' })}
+      display="spinner"
       themeVariant={scheme}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
+
+// Opens once. The library's component reopens the dialog on each render, which resets the selection.
+function Dialog({ mode, onChange, onClose, ...pickerProps }) {
+  const handleValueChange = useEffectEvent((_event, date) => {
+    onClose();
+    onChange(date);
+  });
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      mode,
+      onValueChange: handleValueChange,
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
+export const DatePicker = Platform.select({
+  ios: InlineSpinner,
+  android: Dialog,
+});

@@ -4,6 +4,22 @@ import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 
 const DOWNLOAD_DIRECTORY = `${RNFS.CachesDirectoryPath}/downloads`;
 
+function transferFile(options) {
+  return new Promise((resolve, reject) => {
+    RNFS.downloadFile({
+      ...options,
+      cacheable: false,
+      connectionTimeout: REQUEST_TIMEOUT_MS,
+      readTimeout: REQUEST_TIMEOUT_MS,
+      // On iOS, an interrupted download that could resume calls this and never settles `promise`.
+      resumable: () =>
+        reject(
+          new Error(`The download of ${options.fromUrl} was interrupted.`),
+        ),
+    }).promise.then(resolve, reject);
+  });
+}
+
 /** Downloads stream to the cache directory, so a large export never passes through JavaScript. */
 export function createFiles({ apiUrl }) {
   return {
@@ -11,14 +27,11 @@ export function createFiles({ apiUrl }) {
     async downloadFile({ path, fileName, headers }) {
       await RNFS.mkdir(DOWNLOAD_DIRECTORY);
       const toFile = `${DOWNLOAD_DIRECTORY}/${fileName}`;
-      const { statusCode } = await RNFS.downloadFile({
+      const { statusCode } = await transferFile({
         fromUrl: `${apiUrl}${path}`,
         toFile,
         headers,
-        cacheable: false,
-        connectionTimeout: REQUEST_TIMEOUT_MS,
-        readTimeout: REQUEST_TIMEOUT_MS,
-      }).promise;
+      });
       return { status: statusCode, uri: encodeURI(`file://${toFile}`) };
     },
 

@@ -3,6 +3,7 @@ import {
   GoogleSignin,
   isSuccessResponse,
 } from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
 
 const webClientId = process.env.GOOGLE_WEB_CLIENT_ID;
 const iosClientId = process.env.GOOGLE_IOS_CLIENT_ID;
@@ -36,10 +37,12 @@ async function requestGoogleCredentials() {
 }
 
 export function createIdentity() {
+  const isGoogleConfigured =
+    webClientId && (Platform.OS === 'android' || iosClientId);
   return {
     providers: [
       appleAuth.isSupported && 'apple',
-      webClientId && 'google',
+      isGoogleConfigured && 'google',
     ].filter(Boolean),
     /** Resolves to the credentials for `POST /auth/oauth`, or null if the user cancels. */
     requestCredentials: provider =>

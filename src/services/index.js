@@ -18,17 +18,14 @@ import { createReminders } from './reminders';
 import { createSecureStorage } from './secureStorage';
 
 /** Builds the device capabilities that screens get from `useServices()`. */
-export function createNativeServices({ apiUrl }) {
-  if (!apiUrl) {
-    throw new Error('apiUrl is empty: set MARKWELL_API_URL when bundling.');
-  }
+export function createNativeServices({ apiUrl, legalUrls }) {
   return {
     apiUrl,
     httpClient: createHttpClient(apiUrl),
     openSocket: options => io(apiUrl, options),
     storage: AsyncStorage,
     billing: createBilling(),
-    browser: createBrowser(),
+    browser: createBrowser({ legalUrls }),
     documentPicker: createDocumentPicker(),
     files: createFiles({ apiUrl }),
     identity: createIdentity(),

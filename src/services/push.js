@@ -16,6 +16,7 @@ function subscribeToDevice(listener) {
     id: CHANNEL_ID,
     name: i18n.t('notifications:channel'),
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
   NativePushToken.requestToken();
   return () => subscription.remove();

@@ -1,17 +1,10 @@
-import notifee, {
-  AndroidImportance,
-  AuthorizationStatus,
-  TriggerType,
-} from '@notifee/react-native';
-import { Linking } from 'react-native';
+import notifee, { AndroidImportance, TriggerType } from '@notifee/react-native';
 import i18n from '../i18n';
+import { palettes } from '../theme/tokens';
+import { notificationPermission } from './notificationPermission';
 
 const CHANNEL_ID = 'draw-reminders';
 const NOTIFICATION_ID_PREFIX = 'draw-reminder-';
-
-function isAuthorized({ authorizationStatus }) {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-}
 
 async function cancelDrawReminders() {
   const ids = await notifee.getTriggerNotificationIds();
@@ -27,7 +20,13 @@ function scheduleReminder({ orderId, title, body, timestamp }) {
       id: `${NOTIFICATION_ID_PREFIX}${orderId}`,
       title,
       body,
-      android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        color: palettes.light.brand,
+        pressAction: { id: 'default' },
+      },
+      ios: { sound: 'default' },
     },
     { type: TriggerType.TIMESTAMP, timestamp },
   );
@@ -39,11 +38,15 @@ async function replaceReminders(reminders) {
     id: CHANNEL_ID,
     name: i18n.t('orders:reminder.channel'),
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
   await Promise.all(reminders.map(scheduleReminder));
 }
 
 export function createReminders() {
+  // Notifee requires a handler. A tap opens the app without any code of ours.
+  notifee.onBackgroundEvent(async () => {});
+
   // Updates run one at a time, so that an earlier one cannot finish after a later one.
   let lastUpdate = Promise.resolve();
 
@@ -53,11 +56,7 @@ export function createReminders() {
   }
 
   return {
-    hasPermission: async () =>
-      isAuthorized(await notifee.getNotificationSettings()),
-    requestPermission: async () =>
-      isAuthorized(await notifee.requestPermission()),
-    openSettings: () => Linking.openSettings(),
+    ...notificationPermission,
     /** Each reminder is `{ orderId, title, body, timestamp }`, with a future `timestamp`. */
     replaceDrawReminders: reminders =>
       enqueueUpdate(() => replaceReminders(reminders)),

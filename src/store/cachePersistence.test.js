@@ -1,9 +1,14 @@
 import { replyWithNetworkError } from '../../test/cannedApi';
 import { createEnvironment } from '../../test/environment';
 import { accountApi } from '../api/account';
+import { resultsApi } from '../api/results';
 import { signedOut } from './session';
 
 const { getAccount } = accountApi.endpoints;
+const { getDraw, listDraws } = resultsApi.endpoints;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+afterEach(() => jest.restoreAllMocks());
 
 async function loadAccount(options) {
   const environment = await createEnvironment(options);
@@ -11,10 +16,26 @@ async function loadAccount(options) {
   return environment;
 }
 
-async function readAccountAfterRestart({ persistor }, options) {
+async function readAfterRestart({ persistor }, selectQuery) {
   await persistor.flush();
-  const { store } = await createEnvironment(options);
-  return getAccount.select()(store.getState()).data;
+  const { store } = await createEnvironment();
+  return selectQuery(store.getState()).data;
+}
+
+function readAccountAfterRestart(environment) {
+  return readAfterRestart(environment, getAccount.select());
+}
+
+function advanceClock(dayCount) {
+  const timestamp = Date.now() + dayCount * DAY_MS;
+  jest.spyOn(Date, 'now').mockReturnValue(timestamp);
+}
+
+function loadDraw({ api, store }, collectedOn, characterCount = 1) {
+  api.responses[`GET /results/draws/${collectedOn}`] = {
+    title: 'x'.repeat(characterCount),
+  };
+  return store.dispatch(getDraw.initiate(collectedOn));
 }
 
 test("a member's cache survives a restart", async () => {
@@ -61,4 +82,68 @@ test('a cache of another version is discarded', async () => {
   );
 
   expect(await readAccountAfterRestart(environment)).toBeUndefined();
+});
+
+test('signing out erases the stored cache without waiting for the write interval', async () => {
+  const { persistor, services, store } = await loadAccount();
+  await persistor.flush();
+
+  store.dispatch(signedOut());
+
+  expect(await services.storage.getItem('persist:cache')).not.toContain('Maya');
+});
+
+test('only the first page of a list is stored', async () => {
+  const environment = await createEnvironment({
+    responses: {
+      'GET /results': ({ params }) => ({
+        items: [params.cursor ? 'older' : 'newest'],
+        nextCursor: 'next',
+      }),
+    },
+  });
+  const { dispatch } = environment.store;
+  await dispatch(listDraws.initiate());
+  await dispatch(listDraws.initiate(undefined, { direction: 'forward' }));
+
+  const { pages } = await readAfterRestart(environment, listDraws.select());
+
+  expect(pages).toEqual([{ items: ['newest'], nextCursor: 'next' }]);
+});
+
+test("a response beyond Android's row limit does not evict the others", async () => {
+  const environment = await loadAccount();
+  await loadDraw(environment, '2026-01-01', 3_000_000);
+  await environment.persistor.flush();
+
+  const row = await environment.services.storage.getItem('persist:cache');
+
+  expect(row.length).toBeLessThan(2_000_000);
+  expect(row).toContain('Maya');
+});
+
+test('a full cache keeps the newer response', async () => {
+  const environment = await createEnvironment();
+  await loadDraw(environment, '2026-01-01', 1_000_000);
+  advanceClock(1);
+  await loadDraw(environment, '2026-06-01', 1_000_000);
+
+  expect(
+    await readAfterRestart(environment, getDraw.select('2026-06-01')),
+  ).toBeDefined();
+});
+
+test('a response over 14 days older than the newest one is not stored', async () => {
+  const environment = await loadAccount();
+  advanceClock(15);
+  await loadDraw(environment, '2026-01-01');
+
+  expect(await readAccountAfterRestart(environment)).toBeUndefined();
+});
+
+test('the cache does not expire while no response arrives', async () => {
+  const environment = await loadAccount();
+  advanceClock(15);
+
+  expect(await readAccountAfterRestart(environment)).toBeDefined();
 });

@@ -40,7 +40,7 @@ export function createStore(services) {
         serializableCheck: false,
       }).concat(
         baseApi.middleware,
-        createSessionMiddleware(services),
+        createSessionMiddleware(services, () => persistor.flush()),
         createOutboxPhotoMiddleware(services),
       ),
   });

@@ -14,7 +14,10 @@ export function restoreSession() {
 }
 
 /** Mirrors the session to secure storage, and erases the account's local data when the session ends. */
-export function createSessionMiddleware({ files, reminders, secureStorage }) {
+export function createSessionMiddleware(
+  { files, reminders, secureStorage },
+  flushState,
+) {
   const listener = createListenerMiddleware();
   listener.startListening({
     actionCreator: signedIn,
@@ -26,6 +29,7 @@ export function createSessionMiddleware({ files, reminders, secureStorage }) {
     effect: (_action, { dispatch }) => {
       dispatch(baseApi.util.resetApiState());
       return Promise.all([
+        flushState(),
         secureStorage.deleteSession(),
         reminders.cancelDrawReminders(),
         files.deleteDownloads(),

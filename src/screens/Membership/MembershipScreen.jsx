@@ -13,6 +13,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { AddOnCatalogue } from './components/AddOnCatalogue';
 import { BillingRows } from './components/BillingRows';
+import { LegalRows } from './components/LegalRows';
 import { PlanBenefits } from './components/PlanBenefits';
 import { PlanHero } from './components/PlanHero';
 import { PurchaseButton } from './components/PurchaseButton';
@@ -93,6 +94,7 @@ function LoadedMembership({ query, screenProps, onBook }) {
             <PlanBenefits membership={membership} />
             <AddOnCatalogue membership={membership} prices={prices} />
             <BillingRows store={membership.store} checkout={checkout} />
+            <LegalRows />
           </>
         )}
       </QueryState>

@@ -229,3 +229,17 @@ test('a skeleton shows while the membership loads', async () => {
 
   expect(screen.getByLabelText('Loading')).toBeVisible();
 });
+
+test.each([
+  ['Terms of use', 'terms'],
+  ['Privacy policy', 'privacyPolicy'],
+])('the offer links to the %s', async (name, pageName) => {
+  const { services } = await renderMembership();
+  const openLegalPage = jest
+    .spyOn(services.browser, 'openLegalPage')
+    .mockResolvedValue();
+
+  await userEvent.press(await screen.findByRole('link', { name }));
+
+  expect(openLegalPage).toHaveBeenCalledWith(pageName);
+});

@@ -1,0 +1,33 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+
+const PAGE_ICONS = { terms: FileText, privacyPolicy: ShieldCheck };
+
+/** Both stores require these links on a subscription offer. */
+export function LegalRows() {
+  const { t } = useTranslation('membership');
+  const { browser } = useServices();
+  const { showError } = useToast();
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={t('legal.title')} />
+      <ListCard>
+        {Object.entries(PAGE_ICONS).map(([name, icon]) => (
+          <ListRow
+            key={name}
+            role="link"
+            icon={icon}
+            tone="neutral"
+            title={t(`legal.${name}`)}
+            onPress={() => browser.openLegalPage(name).catch(showError)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
