@@ -28,12 +28,16 @@ const sharedConfig = {
 module.exports = {
   testTimeout: 30000,
   projects: [
-    { ...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.{js,jsx}'] },
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      testMatch: ['**/*.test.{js,jsx}', '!**/*.android.test.jsx'],
+    },
     {
       ...sharedConfig,
       displayName: 'android',
       haste: { ...preset.haste, defaultPlatform: 'android' },
-      testMatch: ['**/test/releaseEntry.test.jsx', '**/src/services/*.test.{js,jsx}'],
+      testMatch: ['**/releaseEntry.test.jsx', '**/*.android.test.jsx'],
     },
   ],
 };
