@@ -10,6 +10,32 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "erasures",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rows_erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_erasures")),
+    )
+    op.create_table(
+        "pending_cancellations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "apple_token",
+                "play_renewal",
+                "lab_draw",
+                name="cancellationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_reference", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_cancellations")),
+    )
+    op.create_table(
         "review_audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("clinician_id", sa.Uuid(), nullable=False),
@@ -159,6 +185,37 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_draws_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "collected_on", name=op.f("pk_draws")),
+    )
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "ready",
+                "failed",
+                "expired",
+                name="exportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_status"), "exports", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_exports_user_id_created_at"), "exports", ["user_id", "created_at"], unique=False
     )
     op.create_table(
         "fact_fingerprints",
@@ -1254,6 +1311,9 @@ def downgrade() -> None:
     op.drop_table("identities")
     op.drop_table("focus_areas")
     op.drop_table("fact_fingerprints")
+    op.drop_index(op.f("ix_exports_user_id_created_at"), table_name="exports")
+    op.drop_index(op.f("ix_exports_status"), table_name="exports")
+    op.drop_table("exports")
     op.drop_table("draws")
     op.drop_table("daily_metrics")
     op.drop_index(op.f("ix_conversations_user_id_updated_at"), table_name="conversations")
@@ -1265,3 +1325,5 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_review_audit_events_member_id"), table_name="review_audit_events")
     op.drop_table("review_audit_events")
+    op.drop_table("pending_cancellations")
+    op.drop_table("erasures")

@@ -1,0 +1,1 @@
+"""Account deletion and erasure."""

@@ -1,0 +1,1 @@
+"""The export archive and the summary for the member's doctor."""
