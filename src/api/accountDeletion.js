@@ -1,0 +1,11 @@
+import { baseApi } from './baseApi';
+
+const accountDeletionApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    deleteAccount: build.mutation({
+      query: body => ({ url: '/account/deletion', method: 'POST', body }),
+    }),
+  }),
+});
+
+export const { useDeleteAccountMutation } = accountDeletionApi;

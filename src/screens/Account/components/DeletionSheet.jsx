@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useAccount } from '../../../api/account';
+import { useDeleteAccountMutation } from '../../../api/accountDeletion';
+import { getErrorMessage } from '../../../api/errors';
+import {
+  BottomSheet,
+  Button,
+  Notice,
+  Text,
+  TextField,
+} from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+import { signedOut } from '../../../store/session';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export function DeletionSheet({ isOpen, onClose }) {
+  const { t } = useTranslation('account');
+  const dispatch = useDispatch();
+  const { showToast } = useToast();
+  const { email } = useAccount();
+  const [deleteAccount, deletion] = useDeleteAccountMutation();
+  const [typedText, setTypedText] = useState('');
+  const confirmation = typedText.trim();
+  const isConfirmed = confirmation === CONFIRMATION_WORD;
+  const hasWrongCase =
+    !isConfirmed && confirmation.toUpperCase() === CONFIRMATION_WORD;
+  const wordOptions = { word: CONFIRMATION_WORD };
+
+  async function handleDelete() {
+    const { error } = await deleteAccount({ confirmation });
+    if (!error) {
+      showToast(t('deletion.done'));
+      dispatch(signedOut());
+    }
+  }
+
+  function handleClose() {
+    if (!deletion.isLoading) {
+      setTypedText('');
+      deletion.reset();
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={handleClose}
+      title={t('deletion.confirmTitle')}
+      footer={
+        <Button
+          variant="danger"
+          label={t('deletion.confirm')}
+          disabled={!isConfirmed}
+          isLoading={deletion.isLoading}
+          onPress={handleDelete}
+        />
+      }
+    >
+      <Text color="muted">{t('deletion.confirmMessage', { email })}</Text>
+      <TextField
+        label={t('deletion.typeWord', wordOptions)}
+        error={hasWrongCase ? t('deletion.useCapitals', wordOptions) : null}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {deletion.isError && (
+        <Notice tone="danger" message={getErrorMessage(deletion.error)} />
+      )}
+    </BottomSheet>
+  );
+}

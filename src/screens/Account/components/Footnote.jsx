@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { Text } from '../../../components';
+import { useTheme } from '../../../context/ThemeContext';
+
+export function Footnote({ icon: Icon, children }) {
+  const { tw, colors } = useTheme();
+  return (
+    <View style={tw`flex-row gap-2 px-1`}>
+      <Icon size={16} color={colors.muted} />
+      <Text variant="caption" color="muted" style={tw`flex-1`}>
+        {children}
+      </Text>
+    </View>
+  );
+}
