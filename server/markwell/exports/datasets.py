@@ -50,12 +50,15 @@ def _define_dataset(
     model: type[Model],
     sort_column: str | None = None,
     *,
+    first: tuple[str, ...] = (),
     omit: tuple[str, ...] = (),
     add: tuple[ColumnElement[Any], ...] = (),
     condition: ColumnElement[bool] | None = None,
 ) -> Dataset:
-    """Select the columns of `model` other than `user_id` and `omit`, followed by `add`."""
-    columns = [column for column in model.__table__.columns if column.key not in (*omit, "user_id")]
+    """Select the columns `first`, the other columns except `user_id` and `omit`, and `add`."""
+    table_columns = model.__table__.columns
+    keys = dict.fromkeys([*first, *table_columns.keys()])
+    columns = [table_columns[key] for key in keys if key not in (*omit, "user_id")]
     return Dataset(name, model, [*columns, *add], sort_column, condition)
 
 
@@ -112,7 +115,12 @@ DATASETS = (
         omit=("content_hash", "pdf_path"),
         add=(REPORT_FILE,),
     ),
-    _define_dataset("results", Result, "collected_on"),
+    _define_dataset(
+        "results",
+        Result,
+        "collected_on",
+        first=("collected_on", "name", "raw_value", "raw_unit", "flag"),
+    ),
     _define_dataset("vitality_scores", VitalityScore),
     _define_dataset("conversations", Conversation, "started_at"),
     _define_dataset("messages", Message, "created_at"),

@@ -18,7 +18,7 @@ from markwell.results.presentation import get_catalogue_index, is_out_of_range, 
 from markwell.results.records import ResultRecord, find_previous_record, list_current_records
 from markwell.results.schemas import ResultItem
 
-MAX_TREND_LENGTH = 5
+MAX_TREND_LENGTH = 6
 DOSE_UNIT_LABELS = {"iu": "IU", "ml": "mL", "billion_cfu": "billion CFU", "count": "per dose"}
 PREGNANCY_LABELS = {
     PregnancyStatus.PREGNANT: "pregnant",

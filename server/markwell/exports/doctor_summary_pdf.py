@@ -21,11 +21,13 @@ from markwell.results.draw_pdf import (
     get_flag_style,
 )
 from markwell.results.pdf_layout import build_table, build_text, render_document
+from markwell.results.schemas import ResultItem
 from markwell.results.trends import ChangeSignificance
 
 MAX_PAGE_COUNT = 2
 # Limits on (result rows, characters per list), tried in order. The last fits any content.
 LIMIT_STEPS = (
+    (30, 2400),
     (26, 2400),
     (23, 2400),
     (20, 2400),
@@ -34,7 +36,7 @@ LIMIT_STEPS = (
     (10, 1200),
     (10, 600),
     (8, 300),
-    (4, 150),
+    (4, 200),
 )
 MAX_CELL_LENGTH = 60
 MAX_OMISSION_NOTE_LENGTH = 500
@@ -42,19 +44,20 @@ MAX_OMISSION_NOTE_LENGTH = 500
 # With `keepWithNext`, a table longer than the rest of the first page would leave that page empty.
 FIRST_HEADING = ParagraphStyle("first_heading", layout.HEADING, keepWithNext=False)
 
+EARLIER_HEADINGS = ("Previous", "2 before", "3 before")
 RESULT_COLUMN_SHARES = {
-    "Test": 0.25,
-    "Latest": 0.18,
-    "Range": 0.13,
-    "Trend": 0.16,
-    "Earlier, newest first": 0.28,
+    "Test": 0.24,
+    "Latest": 0.17,
+    "Range": 0.12,
+    "Trend": 0.14,
+    **dict.fromkeys(EARLIER_HEADINGS, 0.11),
 }
 ANSWER_COLUMN_SHARES = {"Topic": 0.3, "As reported by the patient": 0.7}
 UNIT_SYSTEM_LABELS = {LabUnitSystem.US: "US units", LabUnitSystem.SI: "SI units"}
 LARGE_CHANGES = (ChangeSignificance.LARGE_RISE, ChangeSignificance.LARGE_DROP)
 TREND_NOTE = (
-    "The shaded band is the latest reference range. "
-    "† The change from the previous result exceeds the reference change value."
+    "Shaded band: the latest range. † The change from the previous result exceeds the "
+    "reference change value."
 )
 
 
@@ -121,8 +124,10 @@ def _build_results(results: list[FlaggedResult], limit: int) -> list[Flowable]:
     if not results:
         return []
     shown_results = results[:limit]
-    rows = [_build_result_row(result) for result in shown_results]
-    content = [Spacer(0, 4), build_table(RESULT_COLUMN_SHARES, rows), Spacer(0, 8)]
+    table = build_table(RESULT_COLUMN_SHARES, list(map(_build_result_row, shown_results)))
+    # A page break inside a row would separate a value from its flag.
+    table.splitInRow = 0
+    content = [Spacer(0, 4), table, Spacer(0, 8)]
     if omitted_results := results[limit:]:
         content += [_build_omission_note(omitted_results), Spacer(0, 8)]
     if any(result.earlier for result in shown_results):
@@ -147,10 +152,6 @@ def _build_result_row(result: FlaggedResult) -> list[Flowable | list[Flowable]]:
     details = ", ".join(filter(None, [_format_short_date(item.collected_on), *origins]))
     change_mark = " †" if item.change and item.change.significance in LARGE_CHANGES else ""
     range_mark = " *" if item.is_catalogue_range else ""
-    earlier_text = ", ".join(
-        f"{earlier.value_text} ({earlier.collected_on:%b %Y})".replace(" ", "\N{NO-BREAK SPACE}")
-        for earlier in reversed(result.earlier)
-    )
     return [
         [build_text(_truncate_text(name), layout.STRONG), build_text(details, layout.MUTED)],
         [
@@ -159,8 +160,16 @@ def _build_result_row(result: FlaggedResult) -> list[Flowable | list[Flowable]]:
         ],
         build_text(item.range_text + range_mark if item.range_text else "", layout.MUTED),
         build_sparkline([*result.earlier, item]) if result.earlier else build_text(""),
-        build_text(earlier_text or "None", layout.MUTED),
+        *_build_earlier_cells(result.earlier),
     ]
+
+
+def _build_earlier_cells(items: list[ResultItem]) -> list[list[Flowable]]:
+    cells: list[list[Flowable]] = [
+        [build_text(item.value_text), build_text(f"{item.collected_on:%b %Y}", layout.MUTED)]
+        for item in reversed(items[-len(EARLIER_HEADINGS) :])
+    ]
+    return cells + [[build_text("")] for _ in EARLIER_HEADINGS[len(cells) :]]
 
 
 def _truncate_text(text: str) -> str:

@@ -7,7 +7,7 @@ from markwell.results import pdf_layout as layout
 from markwell.results.draw_pdf import get_flag_style
 from markwell.results.schemas import ResultItem
 
-WIDTH = 68
+WIDTH = 58
 HEIGHT = 24
 PADDING = 3
 RANGE_COLOR = HexColor("#D1FAE5")
