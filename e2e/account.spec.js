@@ -17,7 +17,7 @@ test('acceptance 11: an export notifies the member and contains the profile, res
   openAs,
 }) => {
   await openAs('history');
-  await page.getByLabel('Advisor', { exact: true }).click();
+  await page.getByRole('button', { name: 'Advisor', exact: true }).click();
   await askAdvisor(page, 'Why is my ferritin low?');
   await page.getByRole('button', { name: /^Reasoning/ }).waitFor();
   await goBack(page);
@@ -35,7 +35,7 @@ test('acceptance 11: an export notifies the member and contains the profile, res
   const expectedRows = {
     profile: { firstName: 'Maya' },
     results: { markerCode: 'ferritin', value: 12, flag: 'low' },
-    logs: { type: 'weight', payload: { weightKg: 64.2 } },
+    logs: { type: 'weight', quantity: 64.2 },
     messages: { role: 'user', text: 'Why is my ferritin low?' },
   };
   for (const [name, row] of Object.entries(expectedRows)) {

@@ -12,7 +12,7 @@ from markwell.database import db
 from markwell.exports.archive import write_archive
 from markwell.exports.table_files import format_cell
 from markwell.logs.models import LogEntry
-from markwell.meal_plans.models import PlanState
+from markwell.meal_plans.models import MealPlan, PlanState
 from tests.advisor.chat import Chat
 from tests.next_steps.steps import get_steps, store_draw
 from tests.results.reports import MARCH, build_observation, store_observations
@@ -21,7 +21,6 @@ from tests.support.logs import create_entry
 from tests.support.member_data import (
     LAB_PDF,
     add_meal_photo,
-    add_meal_plan,
     export_archive,
     list_stored_files,
     read_dataset,
@@ -98,8 +97,10 @@ def test_held_next_step_is_not_exported(member, run_jobs):
 
 
 @pytest.mark.parametrize("state", [PlanState.HELD, PlanState.REJECTED, PlanState.WITHDRAWN])
-def test_unreleased_meal_plan_is_not_exported(member, state):
-    add_meal_plan(member, state)
+def test_unreleased_meal_plan_is_not_exported(app, member, state):
+    with app.app_context():
+        db.session.add(MealPlan(user_id=member.user_id, state=state, week_start=MARCH))
+        db.session.commit()
 
     assert read_dataset(export_archive(member), "meal_plans") == []
 

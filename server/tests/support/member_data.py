@@ -13,7 +13,6 @@ from sqlalchemy import func, select
 from dev.stand_ins.identity import APPLE_AUTHORIZATION_CODE, sign_identity_token
 from markwell.clock import get_local_today, get_utc_now
 from markwell.database import Model, db
-from markwell.meal_plans.models import MealPlan, PlanState
 from tests.next_steps.steps import store_draw
 from tests.results.reports import build_observation, get_past_date, store_observations
 from tests.reviews.queue import ask_advisor, decide, get_first_review
@@ -85,12 +84,6 @@ def add_meal_photo(member):
     return url
 
 
-def add_meal_plan(member, state=PlanState.RELEASED):
-    with member.application.app_context():
-        db.session.add(MealPlan(user_id=member.user_id, state=state, week_start=get_past_date(0)))
-        db.session.commit()
-
-
 def fill_every_table(member, clinician, run_jobs):
     sign_in_with_apple(member)
     book_draw(member)
@@ -98,7 +91,7 @@ def fill_every_table(member, clinician, run_jobs):
     link_wearable(member)
     start_authorization(member, "whoop")
     _add_daily_use(member)
-    add_meal_plan(member)
+    member.post("/mealplans")
     ask_advisor(member, "I work night shifts. How can I sleep better?")
     ask_advisor(member, "should I stop my metformin?")
     decide(clinician, get_first_review(clinician), "rejected", note="Call me", isNoteForMember=True)

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { account } from '../../../dev/api-stub/data/account';
 import { membership } from '../../../dev/api-stub/data/membership';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
+import { changeQueued } from '../../store/outbox';
 import { selectSessionStatus } from '../../store/session';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
@@ -111,6 +112,18 @@ test('deletion signs out and erases the cache', async () => {
 
   expect(selectSessionStatus(store.getState())).toBe('signedOut');
   expect(JSON.stringify(store.getState())).not.toContain(account.email);
+});
+
+test('deletion erases unsent entries', async () => {
+  const { store } = await renderDeletion();
+  const change = { kind: 'checkIn', recordId: '2027-01-10', record: {} };
+  act(() => {
+    store.dispatch(changeQueued(change));
+  });
+
+  await confirmDeletion();
+
+  expect(store.getState().outbox.items).toEqual([]);
 });
 
 test('a failed deletion shows the error and keeps the session', async () => {
