@@ -36,7 +36,13 @@ export function createFiles({ apiUrl }) {
     },
 
     async shareFile({ uri, fileName }) {
-      await Share.open({ url: uri, title: fileName, failOnCancel: false });
+      await Share.open({
+        url: uri,
+        title: fileName,
+        failOnCancel: false,
+        // Android writes a data: URI to a file, and the library can share only from the internal cache.
+        useInternalStorage: true,
+      });
     },
 
     async shareText({ title, message }) {

@@ -31,14 +31,17 @@ export function createPhotos() {
     },
 
     /** Resolves to the URI of a temporary JPEG. */
-    compressPhoto: uri =>
-      Image.compress(uri, {
+    async compressPhoto(uri) {
+      const compressedUri = await Image.compress(uri, {
         compressionMethod: 'manual',
         maxWidth: MAX_EDGE_PIXELS,
         maxHeight: MAX_EDGE_PIXELS,
         quality: JPEG_QUALITY,
         output: 'jpg',
-      }),
+      });
+      // Android returns `file:/path`, which react-native-fs does not read as a path.
+      return compressedUri.replace(/^file:\/+/, 'file:///');
+    },
 
     async storePhoto(photoId, temporaryUri) {
       await RNFS.mkdir(PHOTO_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
