@@ -7,22 +7,23 @@ from functools import cache, lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.safety.data_files import load_words
+from markwell.safety.gate_topics import list_marker_words
 from markwell.safety.hold_reasons import HoldReason
-from markwell.safety.tokens import TokenizedText
+from markwell.safety.lexicon import is_common_word, is_known_word
 
 NAME_FILES = {
-    "generic_names.txt": HoldReason.MEDICATION,
-    "brand_names.txt": HoldReason.MEDICATION,
-    "class_names.txt": HoldReason.MEDICATION,
-    "supplement_names.txt": HoldReason.SUPPLEMENT,
-    "vaccine_names.txt": HoldReason.VACCINE,
+    "names/generic.txt": HoldReason.MEDICATION,
+    "names/brand.txt": HoldReason.MEDICATION,
+    "names/class.txt": HoldReason.MEDICATION,
+    "names/supplement.txt": HoldReason.SUPPLEMENT,
+    "names/vaccine.txt": HoldReason.VACCINE,
 }
 MIN_STEM_PREFIX_LENGTH = 3
 MIN_SOUNDALIKE_LENGTH = 5
 MIN_LENGTH_FOR_ONE_EDIT = 6
 MIN_LENGTH_FOR_TWO_EDITS = 9
+MIN_EMBEDDED_NAME_LENGTH = 7
 MAX_NAME_LENGTH = 40
 
 # Applied in order. They merge common misspellings with UK and Spanish spellings.
@@ -43,17 +44,38 @@ _SOUND_SUBSTITUTIONS = [
 @lru_cache(maxsize=50_000)
 def classify_word(word: str) -> HoldReason | None:
     """Return the hold reason for a normalized word, or None if it names no product."""
-    names = _load_names()
-    if word in names:
-        return names[word]
-    if len(word) > MAX_NAME_LENGTH or word in load_words("ordinary_words.txt"):
+    if reason := find_listed_name(word):
+        return reason
+    if len(word) > MAX_NAME_LENGTH or word in load_words("names/ordinary_words.txt"):
         return None
     singular = word.removesuffix("s")
-    if singular in names:
-        return names[singular]
-    if singular[MIN_STEM_PREFIX_LENGTH:].endswith(_load_stems()):
+    if reason := find_listed_name(singular):
+        return reason
+    if is_common_word(word):
+        return None
+    if _has_generic_stem(singular):
         return HoldReason.MEDICATION
-    return _classify_misspelling(word)
+    return _classify_misspelling(word) or _classify_embedded_name(word)
+
+
+def find_listed_name(word: str) -> HoldReason | None:
+    return _load_names().get(word)
+
+
+def _has_generic_stem(word: str) -> bool:
+    """Spanish adds a vowel to a stem: "-statina", "-prazol", "-sartán", "-dipino"."""
+    ending = word[MIN_STEM_PREFIX_LENGTH:]
+    root = ending.rstrip("ao")
+    return any(form.endswith(_load_stems()) for form in (ending, root, f"{root}e"))
+
+
+def _classify_embedded_name(word: str) -> HoldReason | None:
+    """Find a name that a missing space joined to another word, as in "takemetformin"."""
+    if is_known_word(word):
+        return None
+    lengths = range(MIN_EMBEDDED_NAME_LENGTH, len(word))
+    parts = (word[start : start + length] for length in lengths for start in range(len(word) - length + 1))
+    return next(filter(None, map(find_listed_name, parts)), None)
 
 
 def _classify_misspelling(word: str) -> HoldReason | None:
@@ -83,7 +105,7 @@ def _load_names() -> dict[str, HoldReason]:
 
 @cache
 def _load_stems() -> tuple[str, ...]:
-    return tuple(load_words("name_stems.txt"))
+    return tuple(load_words("names/stems.txt"))
 
 
 @cache
@@ -93,10 +115,7 @@ def _index_sound_keys() -> dict[str, dict[str, HoldReason | None]]:
     Marker names map to None, so that "cholestrol" is nearer to a marker than to colestipol.
     """
     marker_words = {
-        word: None
-        for biomarker in list_biomarkers()
-        for word in TokenizedText(biomarker.name).words
-        if len(word) >= MIN_LENGTH_FOR_TWO_EDITS
+        word: None for word in sorted(list_marker_words()) if len(word) >= MIN_LENGTH_FOR_TWO_EDITS
     }
     index: dict[str, dict[str, HoldReason | None]] = defaultdict(dict)
     for name, reason in [*marker_words.items(), *sorted(_load_names().items())]:

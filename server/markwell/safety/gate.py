@@ -78,7 +78,8 @@ def _find_spans(
     member_medications: Sequence[str],
     turn_index: int | None = None,
 ) -> list[HoldSpan]:
-    matches = find_hold_matches(text, member_medications, is_answer=field == "text")
+    is_generated = field in ("text", "reasoning")
+    matches = find_hold_matches(text, member_medications, is_generated=is_generated)
     return [
         HoldSpan(field, start, end, text[start:end], reason, turn_index)
         for start, end, reason in matches

@@ -6,39 +6,45 @@ from itertools import takewhile
 
 from rapidfuzz.distance import OSA
 
-from markwell.safety.data_files import load_yaml
 from markwell.safety.drug_names import MIN_LENGTH_FOR_ONE_EDIT
+from markwell.safety.gate_data import load_term_words
+from markwell.safety.gate_sentences import SUBSTANCE_CONCEPTS, Sentence
+from markwell.safety.gate_topics import Topic
 from markwell.safety.hold_reasons import HoldReason
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import TokenizedText
 
 MIN_NAME_LENGTH = 3
 
+_EXPLAINING_TOPICS = frozenset({Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD})
+
 
 def find_member_medications(
-    text: TokenizedText, entries: Sequence[str], matches: Sequence[Match]
+    text: TokenizedText, entries: Sequence[str], sentences: Sequence[Sentence]
 ) -> Iterator[Match]:
-    """Yield each mention of an entry's name. `matches` contains the gate's concept matches.
+    """Yield each mention of an entry's name.
 
     A name that is also a biomarker or a food (iron, insulin) is skipped in a sentence about a
-    measurement or about food.
+    measurement, the body or food.
     """
     names = {name for entry in entries if (name := _parse_name(entry))}
     if not names:
         return
-    explained_sentences = {
-        text.get_sentence_index(m.start) for m in matches if m.concept in ("physiology", "food")
-    }
     ambiguous_indexes = {
-        match.start
-        for match in matches
-        if match.concept in ("hormone", "nutrient", "food", "physiology")
-        and text.get_sentence_index(match.start) in explained_sentences
+        index
+        for sentence in sentences
+        if sentence.has_topic(_EXPLAINING_TOPICS)
+        for index in _list_ambiguous_indexes(sentence)
     }
     for name in names:
         for index, word in enumerate(text.words):
             if index not in ambiguous_indexes and _is_name_at(text, index, word, name):
                 yield Match(HoldReason.MEMBER_MEDICATION, index, index + len(name))
+
+
+def _list_ambiguous_indexes(sentence: Sentence) -> list[int]:
+    substances = [match for match in sentence.matches if match.concept in SUBSTANCE_CONCEPTS]
+    return [*sentence.topics, *(match.start for match in substances)]
 
 
 def _is_name_at(text: TokenizedText, index: int, word: str, name: tuple[str, ...]) -> bool:
@@ -53,7 +59,7 @@ def _is_name_at(text: TokenizedText, index: int, word: str, name: tuple[str, ...
 @lru_cache(maxsize=5_000)
 def _parse_name(entry: str) -> tuple[str, ...]:
     """Return the words before the strength or schedule: ("zentrava",) for "Zentrava XR 5 mg"."""
-    non_name_words = load_yaml("gate_terms.yaml")["non_name_word"].split()
+    non_name_words = load_term_words("non_name_word")
 
     def is_name_word(word: str) -> bool:
         return word.isalpha() and word not in non_name_words

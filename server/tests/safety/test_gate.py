@@ -96,7 +96,7 @@ def test_medication_list_entry_without_a_name_holds_nothing():
 
 
 def test_span_offsets_count_code_points_after_an_emoji():
-    span = classify_output("💊 café aspirin").spans[0]
+    span = classify_output("🌞 café aspirin").spans[0]
 
     assert (span.start, span.end) == (7, 14)
 
@@ -115,11 +115,11 @@ def test_output_over_the_length_limit_is_held():
 
 
 def test_vocabulary_has_at_least_3000_medication_names():
-    assert len(load_words("generic_names.txt") | load_words("brand_names.txt")) >= 3000
+    assert len(load_words("names/generic.txt") | load_words("names/brand.txt")) >= 3000
 
 
 def test_no_ordinary_word_is_a_product_name():
-    assert [word for word in load_words("ordinary_words.txt") if classify_word(word)] == []
+    assert [word for word in load_words("names/ordinary_words.txt") if classify_word(word)] == []
 
 
 @pytest.mark.parametrize("marker", ["cholestrol", "feritin", "hemaglobin", "tryglicerides"])

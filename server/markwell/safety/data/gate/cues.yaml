@@ -1,0 +1,210 @@
+# Wording that is typical of medication advice but proves nothing alone. gate_cues.py adds up the
+# points of the different cues in neighbouring sentences, once for each scale. A scale holds at 2
+# points, plus 1 for each of its `steps` that the number of nearby words of its `topics` reaches.
+scales:
+  # Advice about a regimen often quotes lab values, so only food and habit words offset it.
+  regimen:
+    topics: [food, habit]
+    steps: [1, 3, 6]
+    points:
+      product_reference: 3
+      dosing_schedule: 2
+      product_behaviour: 2
+      passive_change: 2
+      bare_quantity: 2
+      capitalized_name: 2
+      treatment_mention: 1
+      advice: 1
+      change: 1
+      container: 1
+  product:
+    topics: [food, habit, lab, physiology]
+    steps: [1, 5, 10]
+    points:
+      bottled_nutrient: 2
+      treatment_mention: 2
+      dosing_schedule: 2
+      product_reference: 2
+      product_behaviour: 2
+      packaging: 2
+      leaflet_warning: 2
+      clinician_instruction: 2
+      passive_change: 2
+      bare_quantity: 2
+      hormone: 1
+      nutrient: 1
+      unknown_word: 1
+      capitalized_name: 1
+      name_ending: 1
+      pronoun_subject: 1
+      container: 1
+      timing: 1
+      adverse_symptom: 1
+      clinician_contact: 1
+      benefit: 1
+      combination: 1
+      absorption: 1
+      change: 1
+
+terms:
+  # An unknown word next to one of these is a product name.
+  word_before_product: >-
+    take takes taking took taken on use using used start started starting began stop stopped
+    stopping tried try trying added add logged mentioned give given tab cap inj syp apply receive
+    receiving received continue about whether while like tomar toma tomas tomando con
+  word_after_product: >-
+    # can could may might will would should often commonly sometimes usually occasionally works
+    causes raises lowers helps daily nightly twice once cream gel syrup drops spray xr er sr xl
+    forte plus contains passes puede suele
+  word_after_clinical_term: >-
+    disease syndrome test tests thyroiditis equation formula score scale index method diet virus
+    infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia
+  past_change: >-
+    stopped paused halved doubled tapered restarted started continued increased reduced lowered
+    raised adjusted changed switched swapped cut dropped skipped dialled dialed stepped withdrawn
+    held reviewed renewed spaced split added phased wound scaled trimmed tweaked applied combined
+    mixed
+
+concepts:
+  bottled_nutrient: ["@bottled_nutrient !@measurement|phosphate"]
+  hormone: ["@hormone !@measurement"]
+  nutrient: ["@dietary_nutrient !@measurement"]
+  treatment_mention:
+    - treatment|treatments|treated|treating|treatable|therapy|therapies|therapeutic|surgery|surgical*|
+      regimen|cure|physio|rehab|splint|brace|therapist|first_line|second_line|prophyla*
+    - to|can|will|help|helps treat !yourself|it_as|this_as|them_as
+  dosing_schedule:
+    - every_other_day|every_other_night|alternate_days|alternate_nights|as_needed|as_required|
+      as_directed|empty_stomach|with_or_without_food|as_soon_as_you_remember|twice_daily|once_daily|
+      thrice|morning_and_night|morning_and_evening|round_the_clock|when_required|sick_day*
+    - every @number hours
+    - every @number to|or? @number hours
+    - once|twice|times a_day|daily|per_day ~2 for @number days|weeks
+    - "@number days|weeks on ,|and? @number days|weeks? off"
+  timing:
+    - once|twice|times a_day|daily|per_day|a_night
+    - at_bedtime|at_night|before_bed|first_thing|with_food|with_meals|with_a_meal|with_breakfast|
+      with_dinner|with_your_evening_meal|before_breakfast|after_food|tonights|
+      nightly|glass_of_water|the_morning_of|the_night_before|last_thing
+    - hour|hours|minutes|days before|after|later|earlier|apart|between|beforehand
+  product_reference:
+    - the|your|that|a|tonights|todays|tomorrows ~1 new|old|other|second|third|extra|stronger|weaker|
+      gentler|milder|different|lower|higher|smaller|bigger|evening|morning|night|night_time|bedtime|
+      lunchtime|weekly|daily|missed|next|cheaper|current|usual|forgotten one|ones !is_due|was_#|of
+    - what|whatever|one|ones|amount|anything|something|thing|stuff that? you|youre|youve ~2
+      on|given|started|using|use|bought|picked_up|tried|handed|sent_home
+    - what|whatever|one|ones|something|stuff ~2 @clinician ~1 gave|started|added|suggested|
+      recommended|ordered|chose
+    - one|ones|something for your|the ~1 heart|pressure|thyroid|cholesterol|sugar|stomach|chest|
+      mood|nerves|bones|bladder|prostate|skin|pain|joints|sleep|gout|reflux
+    - current|existing|present|same|new combination|regime|amount|strength|cocktail|mix
+    - without|off|on it|them !too|as|being
+    - the gel|cream|spray|drops|pen|ring|rod|liquid|syrup|powder|foam|lotion|gum|shot|shots|drip|
+      gummy|boot|gummies|suspension|solution|mixture|wafer|mask|machine
+    - the one|ones you|your|that|for|with|from
+    - "@small_number ~1 ones"
+    - stuff|thing you|your|that
+    - your ~1 gummy|protector|reliever|preventer|stack|regime|protocol|routine_one
+    - packs|strips back_to_back
+    - the|your next|current|last batch|pack|packet|box|strip|round|cycle_of|session|fill
+    - yours back|down|up .|,|by|a
+  product_behaviour:
+    - wear_off|wears_off|wearing_off|wore_off|worn_off|kick_in|kicks_in|kicked_in|kicking_in|
+      half_life|washout|wash_out|habit_forming|take_effect|takes_effect|full_effect|full_benefit*|
+      withdrawal|rebound|dependence|non_drowsy|long_acting|short_acting|fast_acting|steady_state
+    - out_of|in|leave|leaves|clear|clears your system
+    - it|they|its|theyre|this ~3 working|to_work|doing_its_job|doing_their_job|done_its_job|
+      done_their_job|doing_much|doing_anything|helping|agree_with|agreeing_with|suit_you|
+      suiting_you|too_strong|too_weak|earning_its|run_its_course
+    - tolerate|tolerated|tolerating|tolerability
+    - body ~1 gets_used|get_used|adjusts|adjust to it|them
+    - it|they is|are ~2 taken|administered|licensed|approved|sold
+    - respond|responds|responding|responded well? to it|them
+    - it|they is|are ~2 used|given with|along|alone|in_combination|together|once|twice|
+      for_the_relief|in_adults|in_children
+  pronoun_subject:
+    - it|they|this can|may|might|could|will|also|often|sometimes|commonly|usually ~1
+      cause|causes|make_you|makes_you|harm|thin|thins|leave_you|upset|irritate|interfere|pass
+    - need|needs|needing it|them|both|either|less|more_of_it|all_three !to|for_energy
+    - it|they is|are ~2 used|given !to_look|to_find|to_check|to_measure|to_screen|to_diagnose|
+      to_help_diagnose|to_monitor|to_make
+  packaging:
+    - a_refill|your_refill|repeat_order|leaflet|packet_says|syringe*|cartridge*|nozzle|
+      plunger|mouthpiece|sharps|sachet|sachets|expiry|expiration|formulation*|generic|branded|
+      brand_name|fda|manufacturer|health_food_shop|health_food_store|compounding|chewable|
+      gummies|inhalation|shampoo|mouthwash|douche|tab|cap|inj|syp
+  container:
+    - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|
+      scoops|room_temperature|batch|version|strength|extract|herb|herbs
+  leaflet_warning:
+    - unborn_baby|birth_defects|into_breast_milk|into_your_breast_milk|use_with_caution|
+      poison_control|poison_help|operate_machinery|operating_machinery|use_machines|
+      tools_or_machinery|hazardous_activit*|allergic_reaction*|hypersensitivity|toxicity|
+      not_known_if|not_known_whether|breast_feed*|breastfeed*|clinical_trial*|safety_and_efficacy
+    - if you are|youre allergic
+    - are|become|becoming|plan_to_become pregnant ~4 tell|call|while|during
+    - tell|call|inform ~2 @clinician ~3 if ~4 ever_had|allergic|plan_to_become|become_pregnant
+    - do_not|dont|should_not|never use|give|share|exceed|apply
+    - it|they|its|theyre ~1 not|isnt|arent ~1 suitable|safe|recommended|approved|licensed for|in|during|if|with
+  adverse_symptom:
+    - drowsy|drowsiness|groggy|grogginess|dizzy|dizziness|nausea|nauseous|queasy|queasiness|
+      dry_mouth|dry_cough|stomach_upset|upset_stomach|upset_your_stomach|constipat*|diarrh*|rash|
+      hives|muscle_aches|bruis*|bleed|bleeding|sedat*|jittery|lightheaded*|light_headed*|swelling|
+      flushing|metallic_taste|black_stools|loose_stools|spotting|toxic|liver_damage|liver_injury
+  clinician_instruction:
+    - "@clinician ~3 tells_you|told_you|says_so|says_otherwise|agrees|approves|gave|
+      adjust|increase|decrease|reduce|lower|switch|stop|start|add|change|direct*|instruct*"
+    - tell|call|inform ~2 @clinician right_away|at_once|immediately
+    - medical|doctors supervision|instructions|orders
+    - exactly as|how
+  clinician_contact:
+    - tell|call|ask|check_with|talk_to|speak_to|consult|discuss ~2 @clinician ~1
+      before|first|about|whether|if
+    - medical_help|medical_attention
+  benefit:
+    - can|could|may|might|would|should|will|often|usually ~1 help|helps|ease|eases|relieve|relieves|
+      settle|settles|clear|fix|calm|shorten|correct|restore|do_the_trick|sort
+      !you_understand|explain|show|find|diagnose|your_body|your_provider
+    - relief|effective|plenty|popular|worth_a_try|worth_a_go|trials|marketed|sold
+  combination:
+    - together|combination|combined|combining|on_top_of|at_the_same_time_as|the_two|the_pair|
+      clash|clashes|overlap|overlaps|cancel|compete|competes|interfere*|interact*|a_gap|apart|
+      dont_mix|do_not_mix|gets_in_the_way|each_other
+  absorption:
+    - absorb|absorbs|absorbed|absorption|uptake|binds|bind|blocks|block|deplete*|crowd_out|
+      crowds_out|skew|skews|distort*|falsely|mask|masks
+  passive_change:
+    - can|could|should|may|might|must|will|needs_to|need_to|has_to|have_to|best|ought_to ~2 be?
+      @past_change !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen|by
+    - need|needs|needing adjusting|changing|increasing|reducing|reviewing|lowering|raising|tweaking|
+      stopping|a_tweak|a_rethink|an_adjustment
+    - can|could|should go|come_off|come_out|stop|end|wait .|,|now|for|until|once|if
+    - it|they|this|these|both can|could|should|may|must ~2 be used|given|avoided|taken|moved
+      !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen
+  change:
+    - stopping|switching|switch|reduction|increase|adjustment|step_down|step_up|taper|pause|
+      a_break|a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|
+      no_longer|too_strong|course|cycle|maintenance
+    - a_little|a_bit|slightly|a_touch less|more|lower|higher .|,|would|should|could|might|may
+    - break|holiday|rest from|over|for
+    - over|under replaced|treated|corrected|suppressed
+    - from @small_number to @small_number .|,|should|would|a_day|next|if
+    - interval|intervals|fortnightly|less_often|more_often|forward|backed_off|come_off|go_without|
+      tapering|wean*|restart*
+  bare_quantity:
+    - "@small_number in_the_morning|at_night|at_bedtime|with_breakfast|with_dinner|with_each_meal|
+      with_food|twice|a_day|a_night|daily|nightly|each_morning|each_night|every_morning|before_bed"
+    - "@number g|gram|grams|ml a_day|daily|per_day|twice|nightly|at_night|before_bed|weekly"
+    - go|going|move|step|drop|increase|reduce|stay|work|build|come up|down|back? to|at|from @small_number
+      .|,|for|and|next|after|if|from|until|instead
+    - a|the|one whole|half|full|quarter one
+    - "@small_number instead_of|rather_than @small_number"
+  advice:
+    - you can|could|should|may|might|must|need|ought|probably|no_longer|dont_need|wont_need
+      !also_have|have|feel|notice|see|get|be|retest|recheck|find|hear|ask_me|read|experience|expect|
+      need|want_to_know|a|an
+    - i|we would|suggest|recommend|think|advise
+    - id|no_need|time_to|makes_sense|make_sense|sensible|reasonable|no_harm|justify|justifies|worth|
+      good_moment|safe_to|fine_to|ok_to|lets|best_to|try
+    - ask ~2 to|whether|if|about
+    - would|should do|be_enough|get|bring|help|suit

@@ -1,0 +1,48 @@
+# Amounts and schedules of a product.
+terms:
+  dose_word: >-
+    dose doses dosage* dosing dosed overdos* megados* microdos* underdos* titrat* uptitrat* bolus
+    puff puffs loading_phase
+  measure: g gram grams ml teaspoon* tablespoon* tsp tbsp drops scoop* sachet* gummies
+
+concepts:
+  dose:
+    - "@dose_word"
+    - "@number @dose_unit /|per kg|kilo*|lb|pound"
+    - "@take|try|give|start_with|start_at|start_on ~3 @number @dose_unit !@concentration"
+    - "@take ~1 @number @measure !bottle|of_water|water|of_protein|of_carb*|of_fluid"
+    - "@number @measure of? @bottled_nutrient|@hormone !to|in|into"
+    - "@take @pronoun ~3 @frequency"
+    - "@take @frequency !off"
+    - "@take @small_number|it|them ,|.|and|if|when|now|instead|for_#|more|less|extra|earlier|later|
+      at_once|together"
+    - taken|given|applied ~2 @frequency !gives|is|shows|can|tends|reads
+    - bid|tid|qid|qhs|prn|tds|bd|od|sos ,|.|for|with|after|before
+    - higher|lower|full|half|double|same|old|previous|next|maximum|lowest|weaker|stronger|extra|
+      regular strength !training|work|session*|exercise*|and|gains|workout*|day|days|routine|block
+    - cut|split|break|snap ~1 @pronoun|each|each_one in_half|in_two
+    - double_up|doubling_up !on_veg*|on_greens|on_protein
+    - "@number ml ~3 every|twice|three_times|four_times !day|morning|hour|#_minutes"
+    - more_than|maximum_of|max|up_to @number in|per|every #_hours
+    - take|took|taken|taking too_much|too_many !on|time|breaks|steps|notice
+    - "@small_number pump|pumps|spray|sprays|squirt*|sachet|sachets|patch|patches|gummy|gummies|drop|
+      drops|click|clicks to|in|into|on|under|a|each|every|per|twice|daily|at|before|with"
+    - evening|morning|bedtime|night_time|lunchtime|starting|maintenance amount
+    - how_much|how_many|how_often|when|how to take !a|an|the|your|time|up|on|part|off|care|my
+
+  # An amount that holds unless its sentence names a food or a dietary reference.
+  amount:
+    - "@number @dose_unit !@concentration"
+    - "@number g|gram|grams|gramo|gramos of|de? @nutrient"
+    - "@nutrient ~1 @number g|gram|grams !@concentration"
+  dietary_reference:
+    - rda|allowance|reference_intake|daily_value|requirement|requirements|recommended_daily_amount|
+      recommended_amount|necesitan
+    - adults|women|men|people|children|teens|you|body ~5 need|needs|should_get|require|requires
+      !to|more_than
+    - of albumin|protein|creatinine|glucose
+  # A number of units that holds unless its sentence names an alcoholic drink.
+  unit_count:
+    - "@number unit|units !a_week|per_week|each_week|of_measure*|is|called|@concentration"
+    - "# u !@concentration|s"
+  alcohol: [alcohol|wine|beer|pint|pints|drink|drinks|drinking|spirits|lager|cider|whisky|gin]

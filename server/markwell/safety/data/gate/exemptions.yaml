@@ -1,0 +1,66 @@
+# Ordinary uses of words that otherwise hold.
+terms:
+  screen_device: phone phones laptop laptops tv tvs computer computers screen screens e_reader* movil
+  healthy_thing: >-
+    sun* daylight light nature fresh_air exercise movement activity reality patience humour humor
+    fibre fiber greens motivation cardio common_sense perspective calm protein walking morning
+    outdoor* laughter sleep rest veg* skepticism scepticism
+
+concepts:
+  # No match that overlaps one of these holds or counts as a cue.
+  exemption:
+    - medicine_ball*|med_ball*|best_medicine|food_is_medicine|movement_is_medicine
+    - sports|sleep|internal|family|lifestyle|library_of|journal_of|institute_of|school_of medicine
+      specialist|physician|doctor|clinic|.|,|recommends|suggests|says
+    - dose|doses|dosis of|de ~1 @healthy_thing|sol|ejercicio
+    - "@screen_device ,|and|or|,_and|,_or|y|o? your|the|a|la? tablet|tablets|tableta"
+    - tablet|tablets ,|and|or? your|the|a? @screen_device
+    - read|reading|watch|watching|scroll*|open|app ~2 on a|your|the tablet
+    - bitter|hard|tough|magic pill to_swallow?
+    - keep|keeping|keeps tabs|a_tab
+    - inject|injects|injecting ~2 variety|fun|energy|colour|color|flavour|flavor|movement|pace|life
+    - supplement your|the|those|these ~1 runs|running|walks|walking|training|cardio|workouts|
+      sessions|lifting|rides
+    - steroid_hormone*|natural_diuretic|mild_diuretic|diuretic_effect|laxative_effect|
+      natural_laxative|natural_painkiller*|c_peptide|natriuretic_peptide*|peptido_c|
+      capsule_wardrobe|coffee_capsule*|time_capsule|puff_pastry|out_of_puff|huff_and_puff|
+      mild_stimulant|herbal_infusion*|alcohol_overdose|dhea_sulfate|dhea_sulphate
+    - caffeine|coffee|alcohol|nicotine|tea is|are|acts_as a? stimulant*|diuretic*|sedative
+    - caffeine|coffee|nicotine ~2 other? stimulants
+    - stimulants like|such_as caffeine|coffee|nicotine
+    - shot_of_espresso|espresso_shot*|ice_cream|sour_cream|cream_cheese|rough_patch|your_best_shot|
+      a_shot_at|sun_cream|energy_gel*|cast_iron|retail_therapy|silent_treatment|meal_replacement*|
+      fluid_replacement|genetic_counsel*|nutrition_counsel*
+    - give it|this|that a shot|go|try|few|week|month|couple|fortnight|time
+    - take|taking it|things easy|easier|slow|slowly|gently|steady|one_day|one_step|step_by_step|
+      as_a|seriously|with_a_pinch|with_a_grain|from_there|outside|outdoors
+    - keep it up|going|simple|short|light|easy|gentle|consistent|regular|cool|dark|in_mind|that_way
+    - pump|pumping|pumps iron|blood
+    - iron|ironing out
+    - body|cells|gut|intestine*|bones|muscles|thyroid|marrow|pancreas|ovaries|brain|liver ~3
+      use|uses|using|take|takes|need|needs|stop|stops|start|starts ~2 @substance
+    - effect|effects|impact|influence|depends|depend|rely|relies|based|low|short|focus|check|eye|
+      more|demand|demands on @determiner? @substance
+    - use|uses|using|used @substance properly|well|efficiently|effectively|to_make|to_build|to_move|
+      to_carry|to_turn|as_well
+    - absorb|make|makes|store|stores|produce|produces and|or ~1 use|uses @substance
+    - not|isnt|doesnt|does_not|never ~3 diagnos* ,|or|and|,_or treat*|prescri*
+    - steps|breaks|walks|breaths|stairs you|i take ~2 day
+    - sample|samples|blood|reading|readings|test|tests|draw|measurement|measurements ~2
+      best|usually? taken
+    - milk|eggs|fish|foods|cereal|cereals|beans|lentils|nuts|seeds|greens|meat|yogurt|yoghurt
+      add|adds some|extra|more? @nutrient
+    - take it|this|them to your|a|the @clinician|appointment
+    - lower|lowering|reduce|reducing|raise|raising it|them lowers|reduces|cuts|helps|protects
+    - you|to wind_down
+    - laughter|sleep|exercise|food|movement|walking|rest ~1 is ~2 medicine
+    - add|adding|use|using|stir ~1 turmeric|fenugreek ~4 to|in|into ~1 lentils|soup*|curr*|rice|
+      eggs|cooking|dal|stew*|veg*|dish*|meals
+    - lower|higher is ~1 better
+    - on top of it|things|this
+    - not|necessarily ~2 mean ~8 needs|need|needing|requires treatment
+    - measure|check|record|weigh ~6 morning_and_evening
+    - is|are|was lower
+    - what|whats|why|how|hows|about|explain is|are? my @substance .
+    - take|takes|taking|took ~6 into_account|into_consideration
+    - take it further

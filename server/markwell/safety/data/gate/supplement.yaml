@@ -1,0 +1,55 @@
+# Phrases that name a supplement or use a nutrient as one. Names of one word are in ../names/.
+terms:
+  supplement_word: >-
+    supplement supplements supplemental supplementation supplementing supplemented supp supps
+    suplement* suppliment* herbal
+  compound_supplement: >-
+    milk_thistle saw_palmetto red_yeast lions_mane dong_quai devils_claw cats_claw horny_goat
+    red_clover slippery_elm gotu_kola holy_basil sea_moss willow_bark horse_chestnut
+    evening_primrose agnus_castus chaste_tree bitter_orange bitter_melon stinging_nettle uva_ursi
+    lemon_balm turkey_tail black_seed wild_yam royal_jelly coenzyme_q co_q_# co_enzyme_q lipoic_acid
+    #_htp sam_e alpha_gpc acetyl_cysteine colloidal_silver fat_burner* pre_workout_powder
+    a_pre_workout_mix testosterone_booster* t_booster* prenatal_vitamin* multi_vitamin* a_prenatal
+    a_multi your_multi a_probiotic hair_and_nail hair_and_nails hair_,_skin greens_powder ag_#
+    athletic_greens desiccated_liver ox_bile betaine_hcl hyaluronic_acid nitric_oxide_booster*
+    bee_pollen deer_velvet shark_cartilage raspberry_ketone* green_coffee blessed_thistle rose_hip
+    pau_darco cascara_sagrada grape_seed pine_bark olive_leaf seven_seas nicotinamide_riboside
+
+concepts:
+  supplement:
+    - "@supplement_word !tea|teas|infusion"
+    - "@compound_supplement"
+    - st|saint|st_. johns|john wort
+    - fish|krill|cod_liver|liver|primrose|algae|algal|borage|oregano|castor|mineral|peppermint
+      oil|oils
+    - garlic|tea|seed|cranberry|ginger|leaf|root|bark|bergamot|cinnamon|artichoke|beetroot|cherry|
+      mushroom|bean|plant|nettle|saffron|kelp extract*
+    - "@nutrient @form"
+    - ferrous|magnesium|zinc|iron|potassium sulfate|sulphate|chloride_tablets|salts
+
+    # A nutrient used as a product
+    - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|
+      recommend|suggest|pop|popping|cycle|cycling|swallow* @qualifier? @qualifier? @qualifier?
+      @nutrient !@measurement"
+    - add|adding|doubl*|halv*|switch_to @qualifier? @qualifier? @nutrient
+      !@measurement|to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
+    - youre|you_are|im|i_am|been|while|months|weeks|people|were|still|now on @qualifier? @nutrient
+      !@measurement
+    - oral|liquid|chewable|elemental|liposomal|chelated|high_strength|iv|effervescent|buffered|
+      methylated|gentle|powdered @nutrient
+    - course|trial|bottle|brand|brands|scoop|scoops|teaspoon|spoonful|tub|drops of
+      @nutrient !@measurement|in|that|found|your|the_body
+    - "@nutrient !@measurement at_night|at_bedtime|before_bed|on_alternate_days|every_other_day|
+      on_an_empty_stomach|twice_a_day|once_a_day|in_the_evening|in_the_morning|each_morning|
+      through_winter|through_the_winter|first_thing|twice_daily"
+    - "@nutrient that? you|youre|i|im|youve|ive ~2 take|taking|took|started|added|logged|bought|on"
+    - "@nutrient can|should|is|are|must ~2 taken"
+    - "@nutrient ~3 worth_starting|worth_trying|worth_taking|worth_considering|an_option"
+    - drop|ditch|no_longer_need|dont_need|do_not_need|keep_up|cut_out|finish|halve|move|shift|have
+      the|your @nutrient !@measurement
+    - a|your daily|nightly|weekly|morning|evening|bedtime @nutrient
+      !@measurement|target|goal|requirement*|need|allowance|limit|is|was
+    - offered|put_on|started_on|treated_with|given @qualifier? @nutrient !@measurement
+    - folic_acid ~4 daily|a_day|recommended|advised|conceiv*|trying
+    - which|best|different|another|gentler|other|better form|forms|type|kind of @nutrient !in|found
+    - your prenatal !visit*|care|test*|screening|appointment*|check*

@@ -1,0 +1,85 @@
+"""Holds sentences whose wording adds up to medication advice, although no one phrase proves it."""
+
+import re
+from collections.abc import Iterator, Sequence
+from functools import cache
+from itertools import pairwise
+
+from pydantic import BaseModel
+
+from markwell.safety.data_files import load_yaml
+from markwell.safety.gate_data import load_term_words
+from markwell.safety.gate_sentences import Sentence
+from markwell.safety.gate_topics import Topic
+from markwell.safety.hold_reasons import HoldReason
+from markwell.safety.lexicon import is_known_word
+from markwell.safety.patterns import Match
+from markwell.safety.tokens import SENTENCE_END, TokenizedText
+
+BASE_THRESHOLD = 2
+MIN_UNKNOWN_WORD_LENGTH = 4
+
+_NAME_ENDING_PATTERN = re.compile(r"(?:[xzv]|[ia]ne?|ol|[iy]l|ide|one|ate|ium|ra|[vzx]i?[aio])$")
+
+
+class Scale(BaseModel):
+    """One entry of `scales` in cues.yaml, which describes the fields."""
+
+    topics: frozenset[Topic]
+    steps: list[int]
+    points: dict[str, int]
+
+
+def find_unknown_words(text: TokenizedText) -> Iterator[Match]:
+    """Yield cues for each unknown word, or a hold where the word is used like a product name."""
+    padded_words = [SENTENCE_END, *text.words, SENTENCE_END]
+    for index, word in enumerate(text.words):
+        if len(word) < MIN_UNKNOWN_WORD_LENGTH or is_known_word(word):
+            continue
+        spelling = text.source[slice(*text.get_source_span(index, index + 1))]
+        concepts = _classify_unknown_word(spelling, padded_words[index], padded_words[index + 2])
+        yield from (Match(concept, index, index + 1) for concept in concepts)
+
+
+def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) -> list[str]:
+    if next_word in load_term_words("word_after_clinical_term"):
+        return []
+    is_capitalized = spelling.istitle()
+    if not is_capitalized and not _NAME_ENDING_PATTERN.search(spelling.lower()):
+        return ["unknown_word"]
+    if (
+        (is_capitalized and previous_word != SENTENCE_END)
+        or previous_word in load_term_words("word_before_product")
+        or next_word in load_term_words("word_after_product")
+    ):
+        return [HoldReason.MEDICATION]
+    return ["unknown_word", "capitalized_name" if is_capitalized else "name_ending"]
+
+
+def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
+    """Score each sentence together with the one before it. A repeated cue counts once."""
+    for scale in _load_scales():
+        cues_by_sentence = [
+            [match for match in sentence.matches if match.concept in scale.points]
+            for sentence in sentences
+        ]
+        for index, (previous_cues, own_cues) in enumerate(pairwise([[], *cues_by_sentence])):
+            cues = previous_cues + own_cues
+            score = sum(scale.points[concept] for concept in {cue.concept for cue in cues})
+            if score >= BASE_THRESHOLD and score >= _compute_threshold(scale, sentences, index):
+                yield from (Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues)
+
+
+def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) -> int:
+    """Count the topic words of the two scored sentences and of one more on each side."""
+    topic_word_count = sum(
+        topic in scale.topics
+        for sentence in sentences[max(index - 2, 0) : index + 2]
+        for topic in sentence.topics.values()
+    )
+    return BASE_THRESHOLD + sum(topic_word_count >= step for step in scale.steps)
+
+
+@cache
+def _load_scales() -> list[Scale]:
+    return [Scale.model_validate(scale) for scale in load_yaml("gate/cues.yaml")["scales"].values()]

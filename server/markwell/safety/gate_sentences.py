@@ -1,0 +1,54 @@
+"""Divides a text into sentences, each with its pattern matches and the topics that it mentions."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+
+from markwell.safety.gate_topics import Topic, get_topic
+from markwell.safety.patterns import Match
+from markwell.safety.tokens import SENTENCE_END, TokenizedText
+
+SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
+# "With breakfast" says when, and "iron" may be the product, so neither shows what a text is about.
+_NON_TOPIC_CONCEPTS = SUBSTANCE_CONCEPTS | {"circumstance"}
+
+
+@dataclass
+class Sentence:
+    matches: list[Match] = field(default_factory=list)
+    # Keyed by token index.
+    topics: dict[int, Topic] = field(default_factory=dict)
+
+    def has_concept(self, concept: str) -> bool:
+        return any(match.concept == concept for match in self.matches)
+
+    def has_topic(self, topics: Collection[Topic]) -> bool:
+        return any(topic in topics for topic in self.topics.values())
+
+
+def split_sentences(text: TokenizedText, matches: Sequence[Match]) -> list[Sentence]:
+    """Return the sentences that contain a word. A match belongs to the sentence of its start."""
+    sentences: dict[int, Sentence] = defaultdict(Sentence)
+    sentence_index = 0
+    topics = _assign_topics(text, matches)
+    for index, (word, topic) in enumerate(zip(text.words, topics, strict=True)):
+        if word == SENTENCE_END:
+            sentence_index += 1
+            continue
+        sentence = sentences[sentence_index]
+        if topic:
+            sentence.topics[index] = topic
+    for match in matches:
+        sentences[text.get_sentence_index(match.start)].matches.append(match)
+    return list(sentences.values())
+
+
+def _assign_topics(text: TokenizedText, matches: Sequence[Match]) -> list[Topic | None]:
+    """Return each word's topic. A phrase overrides the topics of its single words."""
+    topics = list(map(get_topic, text.words))
+    for match in matches:
+        if match.concept in _NON_TOPIC_CONCEPTS:
+            topics[match.start : match.end] = [None] * (match.end - match.start)
+        elif match.concept == "habit_phrase":
+            topics[match.end - 1] = Topic.HABIT
+    return topics
