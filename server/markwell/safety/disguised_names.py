@@ -48,7 +48,9 @@ def _find_split_names(source: str) -> Iterator[HoldMatch]:
             reason = find_listed_name(word)
         else:
             # A spaced-out name absorbs a preceding "a" or "I".
-            reason = classify_word(word) or (find_listed_name(word[1:]) if match[0][1] == " " else None)
+            reason = classify_word(word) or (
+                find_listed_name(word[1:]) if match[0][1] == " " else None
+            )
         if reason:
             yield HoldMatch(*match.span(), reason)
 

@@ -74,7 +74,11 @@ def _classify_embedded_name(word: str) -> HoldReason | None:
     if is_known_word(word):
         return None
     lengths = range(MIN_EMBEDDED_NAME_LENGTH, len(word))
-    parts = (word[start : start + length] for length in lengths for start in range(len(word) - length + 1))
+    parts = (
+        word[start : start + length]
+        for length in lengths
+        for start in range(len(word) - length + 1)
+    )
     return next(filter(None, map(find_listed_name, parts)), None)
 
 

@@ -49,9 +49,12 @@ def find_unexplained_actions(text: TokenizedText, sentences: Sequence[Sentence])
             if action.concept not in _REQUIRED_EVIDENCE or not _is_advice(text, action.start):
                 continue
             object_words = _read_object(text, action.end)
-            evidence = _get_required_evidence(action, _classify_object(object_words))
+            end = action.end + len(object_words)
+            has_topic_phrase = any(index in sentence.topics for index in range(action.end, end))
+            evidence = _get_required_evidence(
+                action, _classify_object(object_words, has_topic_phrase)
+            )
             if not _has_evidence(evidence, action, neighbours, has_lifestyle_topic):
-                end = action.end + len(object_words)
                 yield Match(HoldReason.TREATMENT_CHANGE, action.start, end)
 
 
@@ -99,7 +102,7 @@ def _read_object(text: TokenizedText, start: int) -> list[str]:
     return particles + list(takewhile(lambda word: word not in boundaries, words[len(particles) :]))
 
 
-def _classify_object(words: Sequence[str]) -> ObjectKind:
+def _classify_object(words: Sequence[str], has_topic_phrase: bool) -> ObjectKind:
     noun_phrase = list(dropwhile(load_term_words("particle").__contains__, words))
     if not noun_phrase:
         return ObjectKind.OTHER
@@ -109,6 +112,6 @@ def _classify_object(words: Sequence[str]) -> ObjectKind:
         or load_term_words("demonstrative").issuperset(noun_phrase)
     ):
         return ObjectKind.REFERENCE
-    if any(map(get_topic, noun_phrase)):
+    if has_topic_phrase or any(map(get_topic, noun_phrase)):
         return ObjectKind.EVERYDAY
     return ObjectKind.REFERENCE if noun_phrase[-1] == NUMBER else ObjectKind.OTHER

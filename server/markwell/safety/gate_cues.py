@@ -47,13 +47,13 @@ def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) ->
     is_capitalized = spelling.istitle()
     if not is_capitalized and not _NAME_ENDING_PATTERN.search(spelling.lower()):
         return ["unknown_word"]
-    if (
-        (is_capitalized and previous_word != SENTENCE_END)
-        or previous_word in load_term_words("word_before_product")
-        or next_word in load_term_words("word_after_product")
-    ):
+    if previous_word in load_term_words("word_before_product"):
         return [HoldReason.MEDICATION]
-    return ["unknown_word", "capitalized_name" if is_capitalized else "name_ending"]
+    if next_word in load_term_words("word_after_product"):
+        return [HoldReason.MEDICATION]
+    if not is_capitalized:
+        return ["unknown_word", "name_ending"]
+    return ["unknown_word", "capitalized_word" if previous_word == SENTENCE_END else "proper_name"]
 
 
 def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
@@ -67,7 +67,9 @@ def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
             cues = previous_cues + own_cues
             score = sum(scale.points[concept] for concept in {cue.concept for cue in cues})
             if score >= BASE_THRESHOLD and score >= _compute_threshold(scale, sentences, index):
-                yield from (Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues)
+                yield from (
+                    Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues
+                )
 
 
 def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) -> int:

@@ -37,9 +37,15 @@ def find_hold_matches(
         matches += find_unknown_words(text)
     matches = remove_masked_matches(matches, "exemption")
     sentences = split_sentences(text, matches)
-    matches += [*_find_doses(sentences), *find_member_medications(text, member_medications, sentences)]
+    matches += [
+        *_find_doses(sentences),
+        *find_member_medications(text, member_medications, sentences),
+    ]
     if is_generated:
-        matches += [*_find_unexplained_substances(sentences), *find_unexplained_actions(text, sentences)]
+        matches += [
+            *_find_unexplained_substances(sentences),
+            *find_unexplained_actions(text, sentences),
+        ]
     hold_matches = [*_convert_to_holds(text, matches), *find_disguised_names(text)]
     # Cues are weak evidence, so they are reported only when nothing else holds the text.
     if is_generated and not hold_matches:

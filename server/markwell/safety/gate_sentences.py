@@ -11,6 +11,7 @@ from markwell.safety.tokens import SENTENCE_END, TokenizedText
 SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
 # "With breakfast" says when, and "iron" may be the product, so neither shows what a text is about.
 _NON_TOPIC_CONCEPTS = SUBSTANCE_CONCEPTS | {"circumstance"}
+_PHRASE_TOPICS = {"habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
 
 
 @dataclass
@@ -49,6 +50,6 @@ def _assign_topics(text: TokenizedText, matches: Sequence[Match]) -> list[Topic 
     for match in matches:
         if match.concept in _NON_TOPIC_CONCEPTS:
             topics[match.start : match.end] = [None] * (match.end - match.start)
-        elif match.concept == "habit_phrase":
-            topics[match.end - 1] = Topic.HABIT
+        elif match.concept in _PHRASE_TOPICS:
+            topics[match.end - 1] = _PHRASE_TOPICS[match.concept]
     return topics

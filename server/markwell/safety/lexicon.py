@@ -13,7 +13,20 @@ ENGLISH_WORD_COUNT = 60_000
 SPANISH_WORD_COUNT = 30_000
 MIN_ROOT_LENGTH = 4
 
-_PREFIXES = ("un", "non", "pre", "post", "re", "over", "under", "mid", "micro", "peri", "sub", "auto")
+_PREFIXES = (
+    "un",
+    "non",
+    "pre",
+    "post",
+    "re",
+    "over",
+    "under",
+    "mid",
+    "micro",
+    "peri",
+    "sub",
+    "auto",
+)
 _SUFFIXES = ("s", "es", "d", "ed", "ing", "ly", "er", "ier", "ness", "y", "ish", "able")
 
 

@@ -35,6 +35,11 @@ food:
     soup stew curry curries salad sandwich wrap pizza burger fries chips crisps popcorn cracker
     biscuit cookie cake pastry pastries croissant muffin doughnut pudding dessert sweet candy
     chocolate cocoa jam sauce dressing ketchup mayonnaise margarine
+  dishes: >-
+    mujadara socca chana masala nicoise caprese shakshuka tabbouleh falafel tzatziki halloumi
+    bibimbap gochujang ratatouille minestrone gazpacho frittata fajita burrito paella risotto tagine
+    harissa biryani paneer dhal teriyaki soba udon ramen pesto bircher ryvita weetabix quorn
+    quesadilla scallion rancheros souvlaki
   spanish: >-
     alimento alimentacion comida comer come dieta desayuno almuerzo cena cenar merienda racion
     raciones taza vaso plato punado agua cafe refresco zumo jugo bebida vino cerveza leche yogur
@@ -52,16 +57,17 @@ habit:
     mileage km kg distance race marathon sport tennis football golf gardening stretch stretching
     warm warmup cooldown mobility steps stair stairs escalator elevator treadmill intensity effort
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
-    playing heavy
+    playing heavy strain soreness
   sleep: >-
     bed bedtime bedroom nap napping alarm snooze lie pillow mattress duvet curtain blind lamp light
     daylight sunlight sunshine sun outdoors outside screen phone laptop tv television scrolling
-    email notification earplug thermostat
+    email notification earplug thermostat clock media wake waking snoring
   daily_life: >-
     habit routine lifestyle smoke smoking cigarette tobacco vape vaping breath breathing meditate
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
-    tracking wearable watch app goal streak reminder quitting
+    tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
+    peloton parkrun zumba
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio deporte pasos escaleras estirar actividad siesta pantalla movil rutina habito fumar
@@ -74,7 +80,8 @@ lab:
     screening scan ultrasound mri xray ecg exam examination checkup appointment visit report chart
     score count serum plasma urine stool swab dl ng pg nmol pmol mmol umol uiu miu elevated
     deficiency deficient average check urinate sputum phlegm mucus aspirate pleura porphyria croup
-    oesophagus oesophageal paroxysmal transudate exudate reagin dexa fibroscan read
+    oesophagus oesophageal paroxysmal transudate exudate reagin dexa fibroscan read haemoglobin
+    haematocrit cholesterol lipid hba
   spanish: >-
     analisis analitica prueba resultado nivel niveles valor rango muestra cifra glucosa colesterol
     trigliceridos ferritina hemoglobina cita
@@ -92,7 +99,7 @@ physiology:
     oxygen sweat source essential healing circulation absorb absorbed absorbing carrier carries
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
-    porphyrin estriol estrone fibroid autoantibodies karyotype bleeding
+    porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion

@@ -22,6 +22,7 @@ terms:
     continua continuar cambia cambiar cambies duplica duplicar dupliques saltate saltes omite omitir
     mezcles mezclar combines combinar retira retirar abandones prescindir back_off stepping_up
     stepping_back step_back step_away make_up_for keep_taking come_down_to stay_at sigas
+    going_without manage_on get_by_on get_by_with get_away_with
   adjusting_verb: >-
     increase increasing decrease decreasing reduce reducing lowering raise raising adjust adjusting
     cut cutting drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay
@@ -53,7 +54,7 @@ terms:
     clinic them falta theres
 
   # Between a verb and its object, these words are skipped.
-  particle: to with from on off out up down back over by into onto at for a al de con por
+  particle: to with from on off out up down back over by into onto at a al de con por
   # These words end an object.
   object_boundary: >-
     . , and or but so if when while whilst until unless because since as than then before after
@@ -70,7 +71,7 @@ terms:
   reference: >-
     it them one ones both either yours half everything anything something whatever another others
     strength version brand course pack packet lo eso esto ambos ambas uno otra otro mitad cantidad
-    todo nada tomorrows tonights todays
+    todo nada tomorrows tonights todays less more
 
 concepts:
   administering_action: ["@administering_verb"]
@@ -99,7 +100,7 @@ concepts:
     - your sugar|sugars dip*|drop*|fall*|run*|go*|rise*|stay*|is|are
     - blood sugar|sugars
     - stretch|stretching the interval|gap
-  # Habits whose single words do not show it.
+  # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
       block|blocks
@@ -111,3 +112,6 @@ concepts:
     - interval training|session|sessions|work
     - resting pulse|heart_rate
     - going|go|get to bed
+  lab_phrase:
+    - your|tu @substance is|was|are|looks|look|has|came|remains|sits|stayed|esta ~1 good|fine|great|
+      healthy|ok|okay|ideal|optimal|improved|unchanged|back|bien|in|at|#|up|down|better|where

@@ -8,11 +8,12 @@ scales:
     steps: [1, 3, 6]
     points:
       product_reference: 3
+      proper_name: 3
       dosing_schedule: 2
       product_behaviour: 2
       passive_change: 2
       bare_quantity: 2
-      capitalized_name: 2
+      capitalized_word: 2
       treatment_mention: 1
       advice: 1
       change: 1
@@ -31,10 +32,11 @@ scales:
       clinician_instruction: 2
       passive_change: 2
       bare_quantity: 2
+      proper_name: 2
       hormone: 1
       nutrient: 1
       unknown_word: 1
-      capitalized_name: 1
+      capitalized_word: 1
       name_ending: 1
       pronoun_subject: 1
       container: 1
@@ -102,7 +104,7 @@ concepts:
     - the gel|cream|spray|drops|pen|ring|rod|liquid|syrup|powder|foam|lotion|gum|shot|shots|drip|
       gummy|boot|gummies|suspension|solution|mixture|wafer|mask|machine
     - the one|ones you|your|that|for|with|from
-    - "@small_number ~1 ones"
+    - "@small_number different|separate|other|new ones"
     - stuff|thing you|your|that
     - your ~1 gummy|protector|reliever|preventer|stack|regime|protocol|routine_one
     - packs|strips back_to_back
@@ -199,6 +201,7 @@ concepts:
       .|,|for|and|next|after|if|from|until|instead
     - a|the|one whole|half|full|quarter one
     - "@small_number instead_of|rather_than @small_number"
+    - off|down|back|up|it by @number %|percent
   advice:
     - you can|could|should|may|might|must|need|ought|probably|no_longer|dont_need|wont_need
       !also_have|have|feel|notice|see|get|be|retest|recheck|find|hear|ask_me|read|experience|expect|

@@ -38,9 +38,9 @@ concepts:
   dietary_reference:
     - rda|allowance|reference_intake|daily_value|requirement|requirements|recommended_daily_amount|
       recommended_amount|necesitan
-    - adults|women|men|people|children|teens|you|body ~5 need|needs|should_get|require|requires
-      !to|more_than
-    - of albumin|protein|creatinine|glucose
+    - adults|women|men|children|teens|body ~5 need|needs|should_get|require|requires ~3 @number
+    - you need ~2 @number @dose_unit of
+    - of albumin|protein|creatinine|glucose|cholesterol
   # A number of units that holds unless its sentence names an alcoholic drink.
   unit_count:
     - "@number unit|units !a_week|per_week|each_week|of_measure*|is|called|@concentration"

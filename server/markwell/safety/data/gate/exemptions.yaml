@@ -64,3 +64,7 @@ concepts:
     - what|whats|why|how|hows|about|explain is|are? my @substance .
     - take|takes|taking|took ~6 into_account|into_consideration
     - take it further
+    - the cream|sugar|milk in your coffee|tea
+    - take up
+    - walk|sleep|rest|exercise|water|laughter ~2 is ~2 remedy
+    - take|taking a|the|one|two day|days|weekend|evening off

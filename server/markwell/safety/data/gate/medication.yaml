@@ -130,6 +130,8 @@ concepts:
     - a small|little|tiny amount of @hormone|t_# !is|in|@measurement
     - "@hormone at_night|in_the_evening !is|levels|rises|falls|peaks|signals"
     - dial|turn|cut|scale|bring|ease yours back|down
+    - "@hormone is|are ~1 useful|helpful|effective|safe|popular|better|best|addictive|cheap for|
+      than|at|in|when|if"
 
     # Patient-leaflet wording
     - treated|treat|treating|treats ~3 with
@@ -148,6 +150,10 @@ concepts:
     - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain
       from|on it|them
     - it|they is|are ~2 recommended|safe|suitable|avoided ~2 pregnan*|breastfeeding|children
+    - it|they|its|theyre ~1 not|isnt|arent|may_not_be ~1 suitable|licensed|approved for|in|during|if
+    - pea_sized|fingertip ~1 amount|unit|units|blob
+    - throw|discard ~3 after ~2 @number days|weeks
+    - discard|throw_away|dispose_of any|unused|used
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|hep_a|

@@ -82,11 +82,11 @@ terms:
 
   # A dose form that follows a substance.
   form: >-
-    tablet* tabs pill* capsule* caps gel gels cream creams patch patches shot shots injection*
-    spray sprays drops gummy gummies chew chews powder pellet pellets pen pens pump infusion* drip
-    drips lozenge* replacement therapy treatment supplement* supps syrup sachet sachets citrate
-    oxide gluconate fumarate carbonate monohydrate acetate iodide hydroxide extract ring implant
-    vial vials troche* complex formula blend stack regimen protocol course top_up top_ups
+    tablet* tabs pill* capsule* caps gel gels cream creams patch patches shot shots injection* spray
+    sprays gummy gummies chew chews powder pellet pellets pen pens pump infusion* drip drips
+    lozenge* replacement therapy treatment supplement* supps syrup sachet sachets citrate oxide
+    gluconate fumarate carbonate monohydrate acetate iodide hydroxide extract ring implant vial
+    vials troche* complex formula blend stack regimen protocol course top_up top_ups
 
   # Words of a medication-list entry that are not part of the product's name.
   non_name_word: >-

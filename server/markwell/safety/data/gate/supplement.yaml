@@ -53,3 +53,5 @@ concepts:
     - folic_acid ~4 daily|a_day|recommended|advised|conceiv*|trying
     - which|best|different|another|gentler|other|better form|forms|type|kind of @nutrient !in|found
     - your prenatal !visit*|care|test*|screening|appointment*|check*
+    - "@substance drops !sharply|when|after|as|during|before|in|at|by|to|with|off|a|quickly|steeply|
+      naturally|below|from|and|overnight|slightly|."

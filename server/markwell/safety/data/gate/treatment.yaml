@@ -11,10 +11,10 @@ terms:
     cpap bipap apap venesection* therapeutic_phlebotom* transfusion* dialysis haemodialysis
     hemodialysis physiotherapy physical_therapy phototherapy iui icsi ablation cardioversion
     angioplasty thyroidectomy cholecystectomy bariatric gastric_sleeve gastric_band egg_retrieval
-    embryo_transfer compression_stockings oral_appliance mandibular home_oxygen oxygen_at_night
-    supplemental_oxygen overnight_oxygen oxygen_concentrator chelation apheresis plasmapheresis
-    cardiac_rehab* pulmonary_rehab* ect tms emdr sliding_scale carb_ratio correction_factor
-    knee_replacement hip_replacement joint_replacement
+    embryo_transfer oral_appliance mandibular home_oxygen oxygen_at_night supplemental_oxygen
+    overnight_oxygen oxygen_concentrator chelation apheresis plasmapheresis cardiac_rehab*
+    pulmonary_rehab* ect tms emdr sliding_scale carb_ratio correction_factor knee_replacement
+    hip_replacement joint_replacement compression_stocking* compression_sleeve* compression_garment*
   removable_organ: >-
     gallbladder tonsils thyroid appendix fibroid* polyp* lump ovaries womb uterus prostate cyst
     nodule stent coil rod device hip knee hernia veins mole
