@@ -68,6 +68,7 @@ def test_sentinel_is_in_no_member_route(chat, run_jobs):
     bodies = read_member_routes(chat.member, known_values)
 
     assert b"metformin" in bodies["/advisor/conversations/{conversation_id}/messages"]
+    assert b"Should I change the dose?" in bodies["/export/{export_id}/file"]
     assert {"/notifications", "/advisor/memory", "/home"} <= bodies.keys()
     assert [path for path, body in bodies.items() if SENTINEL.encode() in body] == []
 

@@ -47,7 +47,6 @@ export function Composer({ isEnabled, markerCode, onDetachMarker, onSend }) {
       <View style={tw`flex-row items-end gap-2`}>
         <TextInput
           multiline
-          rows={1}
           value={text}
           editable={isEnabled}
           aria-label={t('composer.label')}
