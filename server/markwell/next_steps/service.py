@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 
 from markwell.clock import get_utc_now
 from markwell.database import db
@@ -28,7 +28,7 @@ from markwell.reviews.member_notes import list_rejection_notes
 from markwell.reviews.models import ReviewItemType
 
 _SELECT_ITEMS = select(*(getattr(NextStep, field) for field in NextStepItem.model_fields))
-_SELECT_OPEN_ITEMS = _SELECT_ITEMS.where(IS_OPEN_STEP).order_by(
+_SELECT_OPEN_ITEMS = _SELECT_ITEMS.where(NextStep.user_id == bindparam("user_id"), IS_OPEN_STEP).order_by(
     NextStep.priority.desc(), NextStep.template_key
 )
 
@@ -91,5 +91,5 @@ def mark_steps_read(user_id: UUID, step_ids: list[UUID]) -> None:
 
 
 def _list_open_steps(user_id: UUID) -> list[NextStepItem]:
-    rows = db.session.execute(_SELECT_OPEN_ITEMS.where(NextStep.user_id == user_id))
+    rows = db.session.execute(_SELECT_OPEN_ITEMS, {"user_id": user_id})
     return [NextStepItem.model_validate(row) for row in rows]

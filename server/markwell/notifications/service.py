@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from markwell.clock import get_utc_now
 from markwell.database import db
@@ -12,6 +12,10 @@ from markwell.notifications.schemas import NotificationItem, NotificationPage
 from markwell.notifications.tasks import schedule_deliveries
 from markwell.pagination import PageQuery, fetch_page
 from markwell.realtime import emit_to_user
+
+_COUNT_UNREAD = select(func.count()).where(
+    Notification.user_id == bindparam("user_id"), Notification.read_at.is_(None)
+)
 
 
 def create_notification(
@@ -26,8 +30,7 @@ def create_notification(
 
 
 def count_unread_notifications(user_id: UUID) -> int:
-    is_unread = (Notification.user_id == user_id) & Notification.read_at.is_(None)
-    return db.session.execute(select(func.count()).where(is_unread)).scalar_one()
+    return db.session.execute(_COUNT_UNREAD, {"user_id": user_id}).scalar_one()
 
 
 def list_notifications(user_id: UUID, page: PageQuery) -> NotificationPage:

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from markwell.auth.principal import Principal
 from markwell.database import db
@@ -17,6 +17,12 @@ from markwell.pagination import PageQuery, fetch_page
 REMINDER_TIME = time(19, 0)
 
 _STORED_FIELDS = Order.model_fields.keys() & LabOrder.__table__.columns.keys()
+_OPEN_ORDERS = (
+    select(LabOrder.__table__)
+    .where(LabOrder.user_id == bindparam("user_id"))
+    .where(LabOrder.status != OrderStatus.RESULTED, LabOrder.status != OrderStatus.CANCELLED)
+    .order_by(LabOrder.status != OrderStatus.SCHEDULED, LabOrder.slot.asc().nulls_last())
+)
 
 
 def list_orders(user_id: UUID, page: PageQuery) -> OrderPage:
@@ -27,16 +33,10 @@ def list_orders(user_id: UUID, page: PageQuery) -> OrderPage:
 
 def get_upcoming_order(principal: Principal) -> Order | None:
     """Return the next scheduled order, else one that awaits results, else the pending one."""
-    statuses = [OrderStatus.SCHEDULED, OrderStatus.DRAWN]
-    if principal.has_access:
-        statuses.append(OrderStatus.PENDING)
-    row = db.session.execute(
-        select(*LabOrder.__table__.columns)
-        .where(LabOrder.user_id == principal.user_id, LabOrder.status.in_(statuses))
-        .order_by(LabOrder.status != OrderStatus.SCHEDULED, LabOrder.slot.asc().nulls_last())
-        .limit(1)
-    ).first()
-    return describe_order(row) if row else None
+    for order in db.session.execute(_OPEN_ORDERS, {"user_id": principal.user_id}).all():
+        if order.status is not OrderStatus.PENDING or principal.has_access:
+            return describe_order(order)
+    return None
 
 
 def describe_order(order: Any) -> Order:
