@@ -1,6 +1,6 @@
 """The development app: the product, its stand-ins and the routes that browser tests use."""
 
-from flask import Flask, Response
+from flask import Flask
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 import markwell
@@ -24,16 +24,5 @@ def create_app() -> Flask:
         for name, stand_in in vars(stand_ins).items()
         if isinstance(stand_in, Flask)
     }
-    for served_app in (app, *mounts.values()):
-        served_app.after_request(_allow_preview_origin)
     app.wsgi_app = DispatcherMiddleware(app.wsgi_app, dict(mounts))  # type: ignore[method-assign]
     return app
-
-
-def _allow_preview_origin(response: Response) -> Response:
-    """The browser preview runs on another port. A phone needs no CORS, so production has none."""
-    response.headers["Access-Control-Allow-Origin"] = "*"
-    response.headers["Access-Control-Allow-Headers"] = "Authorization, *"
-    response.headers["Access-Control-Allow-Methods"] = "*"
-    response.headers["Access-Control-Expose-Headers"] = "*"
-    return response
