@@ -3,16 +3,18 @@
 import enum
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from flask import Flask
+from flask import Flask, Response, request
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, event, func, select
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, bindparam, event, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
 from markwell.clock import get_utc_now
@@ -25,6 +27,8 @@ logger = logging.getLogger(__name__)
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
 CreatedAt = Annotated[datetime, mapped_column(default=get_utc_now)]
+
+_ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name"), 0)))
 
 
 class Model(DeclarativeBase):
@@ -65,12 +69,22 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
     }
     db.init_app(app)
+    app.after_request(_commit_successful_read)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def _commit_successful_read(response: Response) -> Response:
+    """psycopg discards its prepared statements on a rollback, so reads would be planned anew."""
+    if request.method == "GET" and response.status_code == 200:
+        # The data is already read, so a lost connection must not fail the request.
+        with suppress(OperationalError):
+            db.session.commit()
+    return response
 
 
 def acquire_lock(name: str) -> None:
     """Block until no other transaction holds `name`. The lock ends with this transaction."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    db.session.execute(_ACQUIRE_LOCK, {"name": name})
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import SocketIO
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from markwell.auth.models import UserSession
 from markwell.clock import get_utc_now
@@ -15,6 +15,10 @@ from markwell.settings import Settings
 MAX_EVENT_BYTES = 64 * 1024
 
 socketio = SocketIO()
+
+_OPEN_SESSION_IDS = select(UserSession.id).where(
+    UserSession.user_id == bindparam("user_id"), UserSession.expires_at > bindparam("now")
+)
 
 
 def init_realtime(app: Flask, settings: Settings) -> None:
@@ -34,11 +38,7 @@ def emit_to_user(user_id: UUID, event: str, payload: ApiModel) -> None:
 
     Rooms are named after sessions, so a socket whose session has ended receives nothing.
     """
-    session_ids = db.session.scalars(
-        select(UserSession.id).where(
-            UserSession.user_id == user_id, UserSession.expires_at > get_utc_now()
-        )
-    )
+    session_ids = db.session.scalars(_OPEN_SESSION_IDS, {"user_id": user_id, "now": get_utc_now()})
     rooms = [str(session_id) for session_id in session_ids]
     if rooms:
         run_after_commit(lambda: socketio.emit(event, payload.model_dump(mode="json"), to=rooms))

@@ -29,9 +29,7 @@ from markwell.profiles.choices import (
 from markwell.profiles.models import FocusArea, Profile
 from markwell.results.critical_values import list_blocked_draw_dates
 from markwell.results.display import get_marker_scale
-from markwell.results.history import LatestResult, get_latest_results
-
-MAX_EARLIER_RESULTS = 4
+from markwell.results.history import RECENT_DRAW_COUNT, LatestResult, get_latest_results
 
 _user_id = bindparam("user_id", type_=Profile.user_id.type)
 _SELECT_MEMBER = select(
@@ -143,7 +141,7 @@ def _build_marker_result(
 ) -> MarkerResult:
     item, scale = latest.item, get_marker_scale(code, unit_system)
     # Without a change, the latest result is text, a detection limit or in an unknown unit.
-    earlier_records = latest.history[-MAX_EARLIER_RESULTS - 1 : -1] if item.change else []
+    earlier_records = latest.history[-RECENT_DRAW_COUNT:-1] if item.change else []
     earlier = (
         (scale.convert(record.exact_value), record.collected_on)
         for record in earlier_records

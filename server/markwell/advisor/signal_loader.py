@@ -12,7 +12,6 @@ from markwell.profiles.choices import UnitSystem
 from markwell.vitality.service import get_vitality_summary
 from markwell.wearables.merging import Metric, compute_average
 from markwell.wearables.metrics import load_series
-from markwell.wearables.models import DailyMetric
 from markwell.wearables.schemas import MetricAverage
 
 MIN_DAY_COUNT = 3
@@ -54,7 +53,7 @@ def _load_wearable_signals(
     if not kinds:
         return
     windows = _list_windows(today)
-    series = load_series(user_id, DailyMetric.day.between(windows[-1][0], today))
+    series = load_series(user_id, windows[-1][0], today)
     for kind in kinds:
         metric = _METRICS_BY_KIND[kind]
         recent, baseline = (compute_average(series[metric], *window) for window in windows)

@@ -6,6 +6,7 @@ from flask_socketio import join_room
 
 from markwell.auth.principal import Principal
 from markwell.auth.sessions import InvalidSessionError, authenticate_token
+from markwell.database import db
 from markwell.realtime import socketio
 
 
@@ -22,6 +23,8 @@ def accept_connection(auth: object = None) -> None:
     except InvalidSessionError as error:
         raise SocketRefusedError(error.body.code) from error
     join_room(str(principal.session_id))
+    # A rollback would discard the database connection's prepared statements.
+    db.session.commit()
 
 
 socketio.on_event("connect", accept_connection)

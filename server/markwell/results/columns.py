@@ -1,6 +1,5 @@
 """Converts between observations and rows of `Result`, and inserts those rows."""
 
-from dataclasses import asdict
 from typing import Any
 
 from pydantic_core import to_json
@@ -35,7 +34,7 @@ def build_observation_columns(observation: Observation) -> dict[str, Any]:
         "raw_value": observation.raw_value,
         "raw_unit": observation.raw_unit,
         "ucum_unit": observation.ucum_unit,
-        "lab_range": asdict(observation.lab_range) if observation.lab_range else None,
+        "lab_range": observation.lab_range,
         "is_lab_critical": observation.is_lab_critical,
         "status": observation.status,
         "identifier": observation.identifier,

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from markwell.clock import get_utc_now
 from markwell.database import db
@@ -29,6 +29,15 @@ URGENT_RESULT_MESSAGE = (
 )
 
 IS_UNACKNOWLEDGED = Result.is_urgent & Result.acknowledged_at.is_(None)
+_BLOCKED_DRAW_DATES = (
+    select(Result.collected_on)
+    .join(Review, Review.item_id == Result.id)
+    .where(
+        Review.user_id == bindparam("user_id"),
+        Review.item_type == ReviewItemType.CRITICAL_RESULT,
+        Review.decision == ReviewDecision.PENDING,
+    )
+)
 
 
 def requires_urgent_message(source: ReportSource, collected_on: date, today: date) -> bool:
@@ -76,14 +85,4 @@ def acknowledge_result(user_id: UUID, result_id: UUID) -> None:
 
 def list_blocked_draw_dates(user_id: UUID) -> set[date]:
     """Return the draws that may have no generated text, until a clinician decides their alert."""
-    return set(
-        db.session.scalars(
-            select(Result.collected_on)
-            .join(Review, Review.item_id == Result.id)
-            .where(
-                Review.user_id == user_id,
-                Review.item_type == ReviewItemType.CRITICAL_RESULT,
-                Review.decision == ReviewDecision.PENDING,
-            )
-        )
-    )
+    return set(db.session.scalars(_BLOCKED_DRAW_DATES, {"user_id": user_id}))

@@ -61,7 +61,8 @@ def get_draw(user_id: UUID, collected_on: date) -> DrawDetail:
 def rebuild_draws(member: Member, since: date) -> None:
     """Rebuild every draw from `since` on, because a change also affects the later comparisons."""
     records = list_current_records(member.user_id, Result.collected_on >= since)
-    histories = group_by_marker([*list_last_records_before(member.user_id, since), *records])
+    earlier_records = list_last_records_before(member.user_id, group_by_marker(records), since)
+    histories = group_by_marker([*earlier_records, *records])
     reports = db.session.scalars(
         select(LabReport).where(LabReport.user_id == member.user_id).order_by(LabReport.created_at)
     ).all()

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from markwell.biomarkers.catalogue import find_biomarker, get_biomarker
+from markwell.biomarkers.catalogue import find_biomarker, get_biomarker, list_biomarkers
 from markwell.errors import NotFoundError
 from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import get_marker_scale
@@ -21,9 +21,12 @@ from markwell.results.records import (
     group_by_marker,
     list_current_records,
     list_marker_records,
+    list_recent_records,
     list_records_by_id,
 )
-from markwell.results.schemas import MarkerHistory, PersonalRangeItem, ResultItem
+from markwell.results.schemas import MarkerHistory, ResultItem
+
+RECENT_DRAW_COUNT = 5
 
 
 class LatestResult(NamedTuple):
@@ -31,8 +34,7 @@ class LatestResult(NamedTuple):
     record: ResultRecord
     # In the member's unit system, for text.
     item: ResultItem
-    personal_range: PersonalRangeItem | None
-    # Oldest first, ending with `record`.
+    # At least the last `RECENT_DRAW_COUNT` draws, oldest first, ending with `record`.
     history: list[ResultRecord]
 
 
@@ -49,24 +51,25 @@ def list_marker_histories(
     user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
 ) -> list[MarkerHistory]:
     """Return the history of each of `marker_codes` (default: all) that has a result."""
-    return [
-        _present_history(code, records, unit_system)
-        for code, records in _fetch_histories(user_id, marker_codes).items()
-    ]
+    conditions = [] if marker_codes is None else [Result.marker_code.in_(marker_codes)]
+    histories = _group_in_catalogue_order(list_current_records(user_id, *conditions))
+    return [_present_history(code, records, unit_system) for code, records in histories.items()]
 
 
 def get_latest_results(
     user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
 ) -> dict[str, LatestResult]:
     """Return the newest result of each of `marker_codes` (default: all), in catalogue order."""
+    if marker_codes is None:
+        marker_codes = [biomarker.code for biomarker in list_biomarkers()]
+    recent_records = list_recent_records(user_id, set(marker_codes), RECENT_DRAW_COUNT)
     return {
         code: LatestResult(
             records[-1],
             present_result(records[-1], unit_system, find_previous_record(records[-1], records)),
-            present_personal_range(records, get_marker_scale(code, unit_system)),
             records,
         )
-        for code, records in _fetch_histories(user_id, marker_codes).items()
+        for code, records in _group_in_catalogue_order(recent_records).items()
     }
 
 
@@ -78,11 +81,8 @@ def get_results_by_id(
     return {record.id: present_result(record, unit_system) for record in records}
 
 
-def _fetch_histories(
-    user_id: UUID, marker_codes: Collection[str] | None
-) -> dict[str, list[ResultRecord]]:
-    conditions = [] if marker_codes is None else [Result.marker_code.in_(marker_codes)]
-    histories = group_by_marker(list_current_records(user_id, *conditions))
+def _group_in_catalogue_order(records: list[ResultRecord]) -> dict[str, list[ResultRecord]]:
+    histories = group_by_marker(records)
     return dict(sorted(histories.items(), key=lambda entry: get_catalogue_index(entry[1][0])))
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from markwell.clock import get_local_today
 from markwell.database import acquire_lock, db
@@ -13,6 +13,14 @@ from markwell.profiles.models import Profile
 from markwell.results.interpretation import MemberTraits
 
 PREGNANCY_DURATION = timedelta(weeks=40)
+
+_MEMBER_FIELDS = select(
+    Profile.sex_at_birth,
+    Profile.dob,
+    Profile.pregnancy_status,
+    Profile.lab_unit_system,
+    Profile.time_zone,
+).where(Profile.user_id == bindparam("user_id"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,13 +48,7 @@ def lock_member(user_id: UUID) -> Member:
     """Serialize writes to the member's results until the transaction ends."""
     acquire_lock(f"results:{user_id}")
     sex_at_birth, dob, pregnancy_status, lab_unit_system, time_zone = db.session.execute(
-        select(
-            Profile.sex_at_birth,
-            Profile.dob,
-            Profile.pregnancy_status,
-            Profile.lab_unit_system,
-            Profile.time_zone,
-        ).where(Profile.user_id == user_id)
+        _MEMBER_FIELDS, {"user_id": user_id}
     ).one()
     return Member(
         user_id, sex_at_birth, dob, pregnancy_status, lab_unit_system, get_local_today(time_zone)

@@ -21,6 +21,8 @@ REGULAR_FONT = "Inter-Regular"
 BOLD_FONT = "Inter-SemiBold"
 
 MARGIN = 44
+# A longer text can make a row taller than a page. Only then may a row be split across pages.
+MAX_UNSPLIT_TEXT_LENGTH = 150
 FRAME_PADDING = 6
 CONTENT_WIDTH = LETTER[0] - 2 * (MARGIN + FRAME_PADDING)
 FOOTER_TEXT = (
@@ -59,11 +61,16 @@ def build_table(
     column_shares: dict[str, float], rows: Sequence[Sequence[Flowable | list[Flowable]]]
 ) -> Table:
     """Return a full-width table. `column_shares` maps each heading to its share of the width."""
+    has_long_text = any(
+        isinstance(cell, Paragraph) and len(cell.text) > MAX_UNSPLIT_TEXT_LENGTH
+        for row in rows
+        for cell in row
+    )
     return Table(
         [[build_text(heading, COLUMN_HEADING) for heading in column_shares], *map(list, rows)],
         colWidths=[share * CONTENT_WIDTH for share in column_shares.values()],
         repeatRows=1,
-        splitInRow=1,
+        splitInRow=has_long_text,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("LEFTPADDING", (0, 0), (0, -1), 0),

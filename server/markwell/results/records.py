@@ -5,8 +5,7 @@ from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ARRAY, ColumnElement, Select, Text, bindparam, func, select, true
 
 from markwell.database import db
 from markwell.results.flags import Flag
@@ -59,6 +58,37 @@ _CURRENT_RECORDS = _MEMBER_RECORDS.where(IS_CURRENT_RESULT)
 # Built once, because constructing a statement costs about as much as running this one.
 _MARKER_RECORDS = _CURRENT_RECORDS.where(Result.marker_code == bindparam("marker_code"))
 
+# These two statements seek in the index once per marker, so older draws add no cost.
+_markers = (
+    func.unnest(bindparam("marker_codes", type_=ARRAY(Text))).table_valued("code").render_derived()
+)
+_CONVERTED_RECORDS = (
+    select(*RECORD_COLUMNS)
+    .where(Result.user_id == bindparam("user_id"), Result.marker_code == _markers.c.code)
+    .where(IS_CURRENT_RESULT, Result.value.is_not(None))
+    .correlate(_markers)
+)
+_last_record = (
+    _CONVERTED_RECORDS.where(Result.collected_on < bindparam("before"))
+    .order_by(
+        Result.collected_on.desc(), *(column.desc().nulls_last() for column in _ORDER_COLUMNS[1:])
+    )
+    .limit(1)
+    .lateral()
+)
+_LAST_RECORDS_BEFORE = select(_last_record).select_from(_markers.join(_last_record, true()))
+_first_recent_date = (
+    _CONVERTED_RECORDS.with_only_columns(Result.collected_on)
+    .distinct()
+    .order_by(Result.collected_on.desc())
+    .offset(bindparam("draw_count") - 1)
+    .limit(1)
+    .scalar_subquery()
+)
+_RECENT_RECORDS = _CURRENT_RECORDS.join(_markers, Result.marker_code == _markers.c.code).where(
+    Result.collected_on >= func.coalesce(_first_recent_date, date.min)
+)
+
 
 def list_current_records(user_id: UUID, *conditions: ColumnElement[bool]) -> list[ResultRecord]:
     """Return the member's current results that meet `conditions`, oldest first."""
@@ -70,16 +100,25 @@ def list_marker_records(user_id: UUID, marker_code: str) -> list[ResultRecord]:
     return _fetch_records(_MARKER_RECORDS, user_id=user_id, marker_code=marker_code)
 
 
-def list_last_records_before(user_id: UUID, before: date) -> list[ResultRecord]:
-    """Return each marker's newest converted result from a draw earlier than `before`."""
-    last_ids = (
-        select(Result.id)
-        .where(Result.user_id == user_id, IS_CURRENT_RESULT)
-        .where(Result.collected_on < before, Result.value.is_not(None))
-        .ext(distinct_on(Result.marker_code))
-        .order_by(Result.marker_code, *(column.desc().nulls_last() for column in _ORDER_COLUMNS))
+def list_recent_records(
+    user_id: UUID, marker_codes: Collection[str], draw_count: int
+) -> list[ResultRecord]:
+    """Return the results of each marker, oldest first, without reading its whole history.
+
+    They reach back to the marker's `draw_count`-th newest draw with a converted result.
+    """
+    return _fetch_records(
+        _RECENT_RECORDS, user_id=user_id, marker_codes=list(marker_codes), draw_count=draw_count
     )
-    return _fetch_records(select(*RECORD_COLUMNS).where(Result.id.in_(last_ids)))
+
+
+def list_last_records_before(
+    user_id: UUID, marker_codes: Collection[str], before: date
+) -> list[ResultRecord]:
+    """Return each marker's newest converted result from a draw earlier than `before`."""
+    return _fetch_records(
+        _LAST_RECORDS_BEFORE, user_id=user_id, marker_codes=list(marker_codes), before=before
+    )
 
 
 def list_records_by_id(user_id: UUID, result_ids: Collection[UUID]) -> list[ResultRecord]:

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from markwell.database import db
 from markwell.results.models import Draw
@@ -34,7 +34,12 @@ _ROW_COLUMNS = (
 _BELONGS_TO_LINK = and_(
     DailyMetric.user_id == WearableLink.user_id, DailyMetric.source == WearableLink.provider
 )
-# Built once, because constructing this statement costs more than running it.
+_IS_IN_PERIOD = DailyMetric.day.between(bindparam("start_day"), bindparam("end_day"))
+# Built once, because constructing these statements costs more than running them.
+_MEMBER_ROWS = select(*_ROW_COLUMNS).where(
+    _BELONGS_TO_LINK, DailyMetric.user_id == bindparam("user_id")
+)
+_ROWS_IN_PERIOD = _MEMBER_ROWS.where(_IS_IN_PERIOD)
 _LINKS_WITH_DAYS = (
     select(
         WearableLink.provider,
@@ -45,10 +50,7 @@ _LINKS_WITH_DAYS = (
         *_ROW_COLUMNS,
     )
     .select_from(WearableLink)
-    .outerjoin(
-        DailyMetric,
-        _BELONGS_TO_LINK & DailyMetric.day.between(bindparam("start_day"), bindparam("end_day")),
-    )
+    .outerjoin(DailyMetric, _BELONGS_TO_LINK & _IS_IN_PERIOD)
     .where(WearableLink.user_id == bindparam("user_id"), WearableLink.status != LinkStatus.UNLINKED)
     .order_by(WearableLink.linked_at)
 )
@@ -58,11 +60,9 @@ def get_start_day(end_day: date, day_count: int) -> date:
     return end_day - timedelta(days=day_count - 1)
 
 
-def load_series(user_id: UUID, day_filter: ColumnElement[bool]) -> Series:
-    query = select(*_ROW_COLUMNS).where(
-        _BELONGS_TO_LINK, DailyMetric.user_id == user_id, day_filter
-    )
-    return merge_rows(db.session.execute(query))
+def load_series(user_id: UUID, start_day: date, end_day: date) -> Series:
+    parameters = {"user_id": user_id, "start_day": start_day, "end_day": end_day}
+    return merge_rows(db.session.execute(_ROWS_IN_PERIOD, parameters))
 
 
 def list_averages(
@@ -70,7 +70,7 @@ def list_averages(
 ) -> list[MetricAverage]:
     """Average each metric that has data in the `day_count` days up to and including `end_day`."""
     start_day = get_start_day(end_day, day_count)
-    series = load_series(user_id, DailyMetric.day.between(start_day, end_day))
+    series = load_series(user_id, start_day, end_day)
     return _average_series(series, start_day, end_day)
 
 
@@ -81,7 +81,7 @@ def list_draw_averages(user_id: UUID, draw_dates: Collection[date]) -> DrawAvera
         for draw_date in sorted(draw_dates, reverse=True)
     }
     day_filter = or_(*(DailyMetric.day.between(*day_range) for day_range in ranges.values()))
-    series = load_series(user_id, day_filter)
+    series = merge_rows(db.session.execute(_MEMBER_ROWS.where(day_filter), {"user_id": user_id}))
     return DrawAveragesList(
         items=[
             DrawAverages(draw_date=draw_date, averages=averages)
@@ -95,7 +95,7 @@ def get_trends(user_id: UUID, today: date, day_count: int) -> Trends:
     """Return each metric's last `day_count` days, and its average in the period before them."""
     start_day = get_start_day(today, day_count)
     previous_start_day = get_start_day(today, 2 * day_count)
-    series = load_series(user_id, DailyMetric.day.between(previous_start_day, today))
+    series = load_series(user_id, previous_start_day, today)
     trends = []
     for metric, values in series.items():
         average = compute_average(values, start_day, today)
