@@ -11,7 +11,15 @@ from markwell.memberships.models import MembershipStatus
 from markwell.profiles.choices import LabUnitSystem, UnitSystem
 from markwell.schemas import ApiModel, RequestModel
 
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+
+def _normalize_email(email: str) -> str:
+    # The mailer encodes an international domain, but does not use the SMTPUTF8 extension.
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("Must have only ASCII characters before the @-sign")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(_normalize_email)]
 
 
 class CodeRequest(RequestModel):

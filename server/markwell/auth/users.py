@@ -39,6 +39,8 @@ def sign_in_user(user: User) -> SessionGrant:
 def set_user_role(email: str, role: Role) -> None:
     """Change the role and end the user's sessions, whose lifetime depends on it."""
     user = get_or_create_user(email)
+    if role is Role.MEMBER and user.role is not Role.CLINICIAN:
+        raise ApiError(409, "not_clinician", f"No clinician has the address {email}.")
     if role is Role.CLINICIAN and db.session.get_one(Profile, user.id).onboarding_complete:
         message = f"{email} is a member's address. A clinician needs a separate account."
         raise ApiError(409, "member_account", message)

@@ -21,3 +21,9 @@ def test_revoke_ends_the_clinicians_sessions(app, clinician):
     run_command(app, "revoke-clinician", clinician.email)
 
     assert clinician.get("/account").status_code == 401
+
+
+def test_revoke_refuses_an_address_that_no_clinician_has(app):
+    result = run_command(app, "revoke-clinician", "docter@example.com")
+
+    assert (result.exit_code, "No clinician" in result.output) == (1, True)

@@ -123,3 +123,9 @@ def test_malformed_email_names_the_field(client):
     error = client.post("/auth/code/request", json={"email": "ada@"}).json
 
     assert list(error["details"]["fields"]) == ["email"]
+
+
+def test_address_that_needs_smtputf8_is_refused(client):
+    response = client.post("/auth/code/request", json={"email": "zoë@example.com"})
+
+    assert list(response.json["details"]["fields"]) == ["email"]
