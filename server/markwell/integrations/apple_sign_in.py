@@ -5,7 +5,9 @@ from typing import Protocol
 
 import httpx
 import jwt
+from pydantic import BaseModel, ValidationError
 
+from markwell.integrations.apple_keys import load_apple_key
 from markwell.integrations.errors import ServiceUnavailableError
 from markwell.integrations.identity_tokens import (
     APPLE_ISSUER,
@@ -23,6 +25,10 @@ class AppleTokenClient(Protocol):
     def revoke_token(self, refresh_token: str) -> None: ...
 
 
+class _TokenResponse(BaseModel):
+    refresh_token: str
+
+
 class HttpAppleTokenClient:
     def __init__(self, settings: IdentitySettings, http: httpx.Client) -> None:
         self._settings = settings
@@ -30,7 +36,11 @@ class HttpAppleTokenClient:
 
     def exchange_code(self, authorization_code: str) -> str:
         reply = self._post_form("token", grant_type="authorization_code", code=authorization_code)
-        return str(reply.json()["refresh_token"])
+        try:
+            return _TokenResponse.model_validate_json(reply.content).refresh_token
+        except ValidationError:
+            # The cause is dropped because it quotes the response, which can contain tokens.
+            raise ServiceUnavailableError("Apple's response has no refresh_token.") from None
 
     def revoke_token(self, refresh_token: str) -> None:
         self._post_form("revoke", token=refresh_token, token_type_hint="refresh_token")
@@ -58,5 +68,5 @@ class HttpAppleTokenClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        private_key = jwt.Key.load(self._settings.apple_private_key.get_secret_value(), "ES256")
+        private_key = load_apple_key(self._settings.apple_private_key)
         return jwt.encode(claims, private_key, "ES256", {"kid": self._settings.apple_key_id})

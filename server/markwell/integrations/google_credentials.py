@@ -6,7 +6,7 @@ from pathlib import Path
 
 import httpx
 import jwt
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
 
 from markwell.integrations.errors import ServiceUnavailableError
 
@@ -16,6 +16,8 @@ EXPIRY_MARGIN_SECONDS = 60
 
 class ServiceAccountKey(BaseModel):
     """The fields that are used from a service account's JSON key file."""
+
+    model_config = ConfigDict(hide_input_in_errors=True)
 
     client_email: str
     private_key: SecretStr

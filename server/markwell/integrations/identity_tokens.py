@@ -8,9 +8,10 @@ import httpx
 from joserfc import jwt
 from joserfc.errors import InvalidKeyIdError, JoseError
 from joserfc.jwk import KeySet
-from pydantic import SecretStr
+from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from markwell.integrations.apple_keys import ApplePrivateKey
 from markwell.integrations.errors import ServiceUnavailableError
 
 APPLE_ISSUER = "https://appleid.apple.com"
@@ -28,8 +29,9 @@ class IdentitySettings(BaseSettings):
     apple_client_id: str = "com.labresultshealth.markwell"
     apple_team_id: str
     apple_key_id: str
-    apple_private_key: SecretStr
-    google_client_ids: list[str]
+    apple_private_key: ApplePrivateKey
+    # joserfc accepts every audience when the list of allowed values is empty.
+    google_client_ids: list[str] = Field(min_length=1)
 
 
 class InvalidIdentityTokenError(Exception):

@@ -79,6 +79,10 @@ class FhirLabClient:
         self._headers = {
             "Accept": FHIR_MEDIA_TYPE,
             "Authorization": f"Bearer {settings.access_token.get_secret_value()}",
+            # By default a FHIR server ignores a search parameter that it does not support, and
+            # may answer from a cache. Either can return a slot that is taken or at another site.
+            "Prefer": "handling=strict",
+            "Cache-Control": "no-cache",
         }
 
     @_translate_errors()
@@ -136,9 +140,11 @@ class FhirLabClient:
         return [slot | {"status": "free"} for slot in slots if slot and slot["status"] == "busy"]
 
     def _search_free_slots(self, location_id: str, query: Resource) -> list[Resource]:
-        return self._search(
+        slots = self._search(
             "Slot", {"status": "free", "schedule.actor": f"Location/{location_id}", **query}
         )
+        # A search index can lag behind a booking, while the resources that it returns are current.
+        return [slot for slot in slots if slot["status"] == "free"]
 
     def _search(self, resource_type: str, query: Resource) -> list[Resource]:
         url = httpx.URL(f"{self._base_url}/{resource_type}", params={**query, "_count": PAGE_SIZE})
@@ -149,10 +155,11 @@ class FhirLabClient:
             links = {link["relation"]: link["url"] for link in bundle.get("link", [])}
             if "next" not in links:
                 break
-            # The access token must not follow a link to another host.
-            if httpx.URL(links["next"]).netloc != url.netloc:
+            # The access token must not follow a link to another host, or from HTTPS to HTTP.
+            next_url = httpx.URL(links["next"])
+            if (next_url.scheme, next_url.netloc) != (url.scheme, url.netloc):
                 raise LabUnavailableError("The Bundle's next link is outside LAB_FHIR_URL")
-            url = httpx.URL(links["next"])
+            url = next_url
         return [resource for resource in resources if resource["resourceType"] == resource_type]
 
     def _read(self, reference: str) -> Resource | None:
@@ -167,7 +174,7 @@ class FhirLabClient:
         bundle = {
             "resourceType": "Bundle",
             "type": "transaction",
-            "entry": [_build_update_entry(resource) for resource in resources],
+            "entry": [_build_update_entry(self._base_url, resource) for resource in resources],
         }
         headers = {**self._headers, "Content-Type": FHIR_MEDIA_TYPE}
         response = self._http_client.post(self._base_url, json=bundle, headers=headers)
@@ -177,11 +184,11 @@ class FhirLabClient:
         return True
 
 
-def _build_update_entry(resource: Resource) -> Resource:
+def _build_update_entry(base_url: str, resource: Resource) -> Resource:
     request = {"method": "PUT", "url": f"{resource['resourceType']}/{resource['id']}"}
     if version := resource.get("meta", {}).get("versionId"):
         request["ifMatch"] = f'W/"{version}"'
-    return {"resource": resource, "request": request}
+    return {"fullUrl": f"{base_url}/{request['url']}", "resource": resource, "request": request}
 
 
 def build_lab(settings: LabSettings) -> Lab:

@@ -88,3 +88,9 @@ def test_apple_refresh_token_is_stored_encrypted(app, client):
     with app.app_context():
         ciphertext = db.session.scalar(select(Identity.encrypted_refresh_token))
         assert decrypt_text(ciphertext) == "dev-refresh-token" != ciphertext
+
+
+def test_apple_response_without_a_refresh_token_is_an_outage(client, stand_ins):
+    stand_ins.identity.view_functions["exchange_code"] = lambda: "<html>"
+
+    assert sign_in(client, "apple", sign_identity_token("apple", EMAIL, NONCE)).status_code == 503

@@ -2,6 +2,7 @@ import httpx
 import pytest
 
 from dev.stand_ins.lab import build_dev_lab
+from markwell.clock import get_utc_now
 from markwell.integrations.lab import LabUnavailableError
 
 
@@ -27,9 +28,31 @@ def test_timeout_is_an_outage():
         create_lab(raise_timeout).list_sites()
 
 
-def test_next_link_to_another_host_is_not_followed():
-    bundle = {"link": [{"relation": "next", "url": "http://other.test/Location"}]}
+@pytest.mark.parametrize("origin", ["http://other.test", "https://lab.test"])
+def test_next_link_to_another_origin_is_not_followed(origin):
+    bundle = {"link": [{"relation": "next", "url": f"{origin}/fhir/Location"}]}
     lab = create_lab(lambda _request: httpx.Response(200, json=bundle))
 
     with pytest.raises(LabUnavailableError, match="outside LAB_FHIR_URL"):
         lab.list_sites()
+
+
+def test_search_forbids_ignored_parameters_and_cached_results():
+    requests = []
+
+    def record_request(request):
+        requests.append(request)
+        return httpx.Response(200, json={})
+
+    create_lab(record_request).list_sites()
+
+    headers = requests[0].headers
+    assert (headers["Prefer"], headers["Cache-Control"]) == ("handling=strict", "no-cache")
+
+
+def test_busy_slot_in_an_outdated_search_result_is_not_free():
+    now = get_utc_now()
+    slot = {"resourceType": "Slot", "id": "1", "status": "busy", "start": now.isoformat()}
+    lab = create_lab(lambda _request: httpx.Response(200, json={"entry": [{"resource": slot}]}))
+
+    assert lab.list_free_slots("pearl", now, now) == []

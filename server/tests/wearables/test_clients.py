@@ -121,6 +121,11 @@ def test_polar_cannot_refresh(wearable, tokens):
         wearable.refresh_tokens(tokens)
 
 
+@pytest.mark.parametrize("provider", [Provider.POLAR])
+def test_polar_token_outlasts_its_nominal_expiry(tokens):
+    assert tokens.expires_at.date() > get_today() + timedelta(days=50 * 365)
+
+
 def test_revoked_tokens_give_no_access(wearable, tokens):
     wearable.revoke_access(tokens)
 

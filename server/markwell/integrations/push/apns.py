@@ -8,9 +8,9 @@ from urllib.parse import quote
 
 import httpx
 import jwt
-from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from markwell.integrations.apple_keys import ApplePrivateKey, load_apple_key
 from markwell.integrations.push.protocol import PushMessage, PushOutcome, classify_error_status
 
 logger = logging.getLogger(__name__)
@@ -26,7 +26,7 @@ class ApnsSettings(BaseSettings):
     topic: str = "com.labresultshealth.markwell"
     team_id: str
     key_id: str
-    private_key: SecretStr
+    private_key: ApplePrivateKey
 
 
 class ApnsSender:
@@ -65,7 +65,7 @@ class ApnsSender:
         with self._lock:
             now = int(time.time())
             if now - self._issued_at >= PROVIDER_TOKEN_LIFETIME_SECONDS:
-                key = jwt.Key.load(self._settings.private_key.get_secret_value(), "ES256")
+                key = load_apple_key(self._settings.private_key)
                 claims = {"iss": self._settings.team_id, "iat": now}
                 headers = {"kid": self._settings.key_id}
                 self._provider_token = jwt.encode(claims, key, "ES256", headers)

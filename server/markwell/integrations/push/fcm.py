@@ -1,10 +1,9 @@
 """Firebase Cloud Messaging's HTTP v1 API."""
 
 import logging
-from typing import Any
 
 import httpx
-from pydantic import BaseModel, FilePath, ValidationError
+from pydantic import BaseModel, Field, FilePath, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from markwell.integrations.errors import ServiceUnavailableError
@@ -28,8 +27,17 @@ class FcmSettings(BaseSettings):
     service_account_file: FilePath
 
 
+class _FieldViolation(BaseModel):
+    field: str = ""
+
+
+class _ErrorDetail(BaseModel):
+    error_code: str = Field(default="", alias="errorCode")
+    field_violations: list[_FieldViolation] = Field(default=[], alias="fieldViolations")
+
+
 class _Error(BaseModel):
-    details: list[dict[str, Any]] = []
+    details: list[_ErrorDetail] = []
 
 
 class _ErrorResponse(BaseModel):
@@ -67,10 +75,11 @@ class FcmSender:
 
 
 def _reports_invalid_token(response: httpx.Response) -> bool:
-    """A `BadRequest` detail means that the payload is at fault, and not the token."""
+    """INVALID_ARGUMENT also reports a fault in the payload, and then names that field."""
     try:
         details = _ErrorResponse.model_validate_json(response.content).error.details
     except ValidationError:
         return False
-    has_token_code = any(detail.get("errorCode") in _INVALID_TOKEN_CODES for detail in details)
-    return has_token_code and not any("fieldViolations" in detail for detail in details)
+    has_token_code = any(detail.error_code in _INVALID_TOKEN_CODES for detail in details)
+    fields = {violation.field for detail in details for violation in detail.field_violations}
+    return has_token_code and fields <= {"message.token"}

@@ -1,7 +1,8 @@
 """Client for Polar AccessLink v3."""
 
 from collections.abc import Iterator
-from datetime import date, datetime, timedelta
+from dataclasses import replace
+from datetime import UTC, date, datetime, timedelta
 from http import HTTPStatus
 from uuid import uuid4
 
@@ -75,7 +76,8 @@ class PolarClient:
             auth=(self._settings.client_id, self._settings.client_secret.get_secret_value()),
         )
         self._register_user(tokens)
-        return tokens
+        # Polar documents that a token works until it is revoked, whatever `expires_in` says.
+        return replace(tokens, expires_at=datetime.max.replace(tzinfo=UTC))
 
     def refresh_tokens(self, tokens: Tokens) -> Tokens:
         raise AuthorizationError("Polar issues no refresh token")

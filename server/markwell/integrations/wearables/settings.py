@@ -6,6 +6,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class ProviderSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
     client_id: str
     client_secret: SecretStr
     authorize_url: str
