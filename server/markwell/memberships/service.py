@@ -1,9 +1,8 @@
 """Purchases that the app submits, and the store side of account deletion."""
 
-import logging
 from uuid import UUID
 
-from markwell.database import db
+from markwell.database import db, release_connection
 from markwell.errors import ApiError
 from markwell.integrations.store_purchases import (
     InvalidPurchaseError,
@@ -13,14 +12,12 @@ from markwell.integrations.store_purchases import (
 )
 from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID, find_panel_by_product_id
 from markwell.memberships.ledger import find_owner_id, record_purchase
-from markwell.memberships.periods import find_latest_period, list_purchases
 from markwell.memberships.schemas import PurchaseRequest
 from markwell.services import get_services
 
-logger = logging.getLogger(__name__)
-
 
 def submit_purchase(user_id: UUID, request: PurchaseRequest) -> None:
+    release_connection()
     try:
         verified = _verify_request(request)
         if find_owner_id(verified) != user_id:
@@ -46,22 +43,6 @@ def verify_play_purchase(product_id: str, token: str) -> VerifiedPurchase:
     if find_panel_by_product_id(product_id) is None:
         raise InvalidPurchaseError("productId is not in the catalogue")
     return get_services().play_store.verify_product(product_id, token)
-
-
-def cancel_store_renewal(user_id: UUID) -> None:
-    """Stop a Google Play renewal. Apple lets only the subscriber cancel.
-
-    Raises `ServiceUnavailableError` when the call should be retried. Does not commit.
-    """
-    purchases = [purchase for purchase in list_purchases(user_id) if purchase.store is Store.GOOGLE]
-    period = find_latest_period(purchases)
-    if period is None or not period.will_renew:
-        return
-    try:
-        get_services().play_store.cancel_renewal(period.store_reference)
-    except InvalidPurchaseError:
-        logger.info("Google Play has no cancellable subscription for purchase %s.", period.id)
-    period.will_renew = False
 
 
 def _verify_request(request: PurchaseRequest) -> VerifiedPurchase:

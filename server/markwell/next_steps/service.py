@@ -28,9 +28,9 @@ from markwell.reviews.member_notes import list_rejection_notes
 from markwell.reviews.models import ReviewItemType
 
 _SELECT_ITEMS = select(*(getattr(NextStep, field) for field in NextStepItem.model_fields))
-_SELECT_OPEN_ITEMS = _SELECT_ITEMS.where(NextStep.user_id == bindparam("user_id"), IS_OPEN_STEP).order_by(
-    NextStep.priority.desc(), NextStep.template_key
-)
+_SELECT_OPEN_ITEMS = _SELECT_ITEMS.where(
+    NextStep.user_id == bindparam("user_id"), IS_OPEN_STEP
+).order_by(NextStep.priority.desc(), NextStep.template_key)
 
 
 def list_next_steps(user_id: UUID) -> NextStepList:

@@ -1,19 +1,15 @@
 """Hands a decision to the feature that owns the item, and notifies the member."""
 
-from importlib import import_module
-from typing import Protocol, cast
+from typing import Protocol
 
-from markwell.advisor.review_outcomes import deliver_follow_up, get_conversation_id
+from markwell.advisor import review_outcomes as advisor_outcomes
+from markwell.meal_plans import review_outcomes as meal_plan_outcomes
+from markwell.next_steps import review_outcomes as next_step_outcomes
 from markwell.notifications.models import NotificationKind
 from markwell.notifications.service import create_notification
 from markwell.reviews.drafts import Draft
 from markwell.reviews.models import Review, ReviewItemType
 
-_PACKAGES_BY_ITEM_TYPE = {
-    ReviewItemType.MESSAGE: "advisor",
-    ReviewItemType.NEXT_STEP: "next_steps",
-    ReviewItemType.MEAL_PLAN: "meal_plans",
-}
 _RELEASE_KINDS = {
     ReviewItemType.NEXT_STEP: NotificationKind.NEXT_STEPS_READY,
     ReviewItemType.MEAL_PLAN: NotificationKind.MEAL_PLAN_READY,
@@ -29,8 +25,15 @@ class ReviewOutcomes(Protocol):
     def reject_draft(self, review: Review) -> None: ...
 
 
+_OUTCOMES_BY_ITEM_TYPE: dict[ReviewItemType, ReviewOutcomes] = {
+    ReviewItemType.MESSAGE: advisor_outcomes,
+    ReviewItemType.NEXT_STEP: next_step_outcomes,
+    ReviewItemType.MEAL_PLAN: meal_plan_outcomes,
+}
+
+
 def release_item(review: Review, draft: Draft) -> None:
-    _load_outcomes(review).release_draft(review, draft)
+    _OUTCOMES_BY_ITEM_TYPE[review.item_type].release_draft(review, draft)
     if review.item_type in _RELEASE_KINDS:
         create_notification(review.user_id, _RELEASE_KINDS[review.item_type], review.item_id)
     else:
@@ -38,25 +41,20 @@ def release_item(review: Review, draft: Draft) -> None:
 
 
 def reject_item(review: Review) -> None:
-    _load_outcomes(review).reject_draft(review)
+    _OUTCOMES_BY_ITEM_TYPE[review.item_type].reject_draft(review)
     _notify_of_response(review)
 
 
 def send_clinician_message(review: Review, text: str) -> None:
     """Append `text` to the item's conversation. Without one, the member reads it on the review."""
     if review.item_type in _CONVERSATION_ITEM_TYPES:
-        deliver_follow_up(review, text)
+        advisor_outcomes.deliver_follow_up(review, text)
     _notify_of_response(review)
 
 
 def _notify_of_response(review: Review) -> None:
     if review.item_type in _CONVERSATION_ITEM_TYPES:
-        conversation_id = get_conversation_id(review)
+        conversation_id = advisor_outcomes.get_conversation_id(review)
         create_notification(review.user_id, NotificationKind.ANSWER_READY, conversation_id)
     else:
         create_notification(review.user_id, NotificationKind.CLINICIAN_FOLLOW_UP, review.id)
-
-
-def _load_outcomes(review: Review) -> ReviewOutcomes:
-    package = _PACKAGES_BY_ITEM_TYPE[review.item_type]
-    return cast(ReviewOutcomes, import_module(f"markwell.{package}.review_outcomes"))
