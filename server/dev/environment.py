@@ -32,6 +32,8 @@ def build_dev_settings(database_url: str, api_port: int) -> Settings:
         secret_key=SecretStr("development-only-secret-key-0000"),
         encryption_key=SecretStr("ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="),
         lab_webhook_secret=SecretStr("development-only-webhook-secret0"),
+        write_rate_limit="10000/minute",
+        expensive_rate_limit="10000/minute",
         hourly_codes_per_email=100,
         hourly_codes_per_address=10_000,
     )

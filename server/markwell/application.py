@@ -13,6 +13,7 @@ from markwell.features import load_feature_blueprints
 from markwell.jobs import init_jobs
 from markwell.json_provider import PydanticJsonProvider
 from markwell.operations.request_logging import init_request_logging
+from markwell.operations.settings_check import check_settings
 from markwell.realtime import init_realtime
 from markwell.services import Services, build_services
 from markwell.settings import Settings
@@ -28,7 +29,9 @@ class _Application(APIFlask):
 
 def create_app(settings: Settings | None = None, services: Services | None = None) -> APIFlask:
     """Build the app. Omitted arguments are read from the environment."""
-    settings = settings or Settings()
+    if settings is None:
+        check_settings()
+        settings = Settings()
     app = _Application(
         "markwell",
         title="Markwell API",

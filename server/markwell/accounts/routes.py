@@ -3,10 +3,12 @@
 from apiflask import APIBlueprint
 
 from markwell.accounts import service
+from markwell.accounts.commands import delete_accounts
 from markwell.accounts.schemas import DeletionRequest
 from markwell.auth.access import account_auth, get_principal
 
-blueprint = APIBlueprint("accounts", __name__, url_prefix="/account")
+blueprint = APIBlueprint("accounts", __name__, url_prefix="/account", cli_group="accounts")
+blueprint.cli.add_command(delete_accounts)
 
 
 @blueprint.post("/deletion")

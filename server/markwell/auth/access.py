@@ -9,6 +9,7 @@ from markwell.auth.models import Role
 from markwell.auth.principal import Principal
 from markwell.auth.sessions import authenticate_token
 from markwell.errors import ApiError
+from markwell.rate_limits import enforce_rate_limit
 
 
 def get_principal() -> Principal:
@@ -47,6 +48,7 @@ def _create_rule(
         g.principal = principal = authenticate_token(token)
         for check in checks:
             check(principal)
+        enforce_rate_limit(principal.user_id)
         return principal
 
     rule = HTTPTokenAuth(security_scheme_name=name, description=description)

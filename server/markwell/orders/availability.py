@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from itertools import groupby
 
 from markwell.clock import get_utc_now
+from markwell.database import release_connection
 from markwell.errors import ApiError, NotFoundError
 from markwell.integrations.lab_resources import LabLocation
 from markwell.orders.errors import translate_lab_errors
@@ -21,12 +22,14 @@ def get_earliest_start() -> datetime:
 
 @translate_lab_errors()
 def list_sites() -> SiteList:
+    release_connection()
     sites = sorted(get_services().lab.list_sites(), key=lambda site: (site.city, site.name))
     return SiteList(items=[Site.model_validate(site) for site in sites])
 
 
 @translate_lab_errors()
 def get_availability(query: AvailabilityQuery) -> Availability:
+    release_connection()
     location = get_location(query.site_id, query.state)
     start = get_earliest_start()
     lab_slots = get_services().lab.list_free_slots(location.id, start, start + BOOKING_WINDOW)

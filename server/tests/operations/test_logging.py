@@ -5,6 +5,7 @@ import logging
 import pytest
 
 from markwell.operations.json_logging import JsonFormatter
+from tests.advisor.chat import Chat
 
 
 @pytest.fixture
@@ -51,3 +52,38 @@ def test_failure_is_logged_without_the_path_or_the_exception_message(
     assert response.json["code"] == "internal_server_error"
     assert read_entries(log_stream)[0]["exception"] == "ValueError"
     assert "ferritin" not in log_stream.getvalue()
+
+
+def test_socket_event_is_logged_with_an_id_and_without_its_text(member, log_stream):
+    Chat(member).ask_question("What is ferritin?")
+
+    entries = read_entries(log_stream)
+    assert [entry["event"] for entry in entries] == ["connect", "message:send"]
+    assert entries[0]["requestId"] != entries[1]["requestId"]
+    assert "ferritin" not in log_stream.getvalue()
+
+
+def test_failed_socket_handler_answers_and_logs_no_message(member, log_stream, monkeypatch):
+    def raise_error(_principal, body, _send_delta):
+        raise ValueError(body.text)
+
+    monkeypatch.setattr("markwell.advisor.service.send_message", raise_error)
+
+    acknowledgement = Chat(member).send_message("What is ferritin?")
+
+    assert acknowledgement["error"]["code"] == "internal_server_error"
+    assert "ValueError" in log_stream.getvalue()
+    assert "ferritin" not in log_stream.getvalue()
+
+
+@pytest.mark.parametrize(
+    ("arguments", "expected_message"),
+    [
+        (("Error handling request %s", "/results/markers/ferritin"), "Error handling request %s"),
+        (("Invalid request: 'GET /results/markers/ferritin'",), "Invalid request"),
+    ],
+)
+def test_library_error_is_logged_without_its_values(log_stream, arguments, expected_message):
+    logging.getLogger("some_library").error(*arguments)
+
+    assert read_entries(log_stream)[0]["message"] == expected_message
