@@ -19,6 +19,7 @@ from markwell.auth.users import sign_in_user
 from markwell.database import Model, db
 from markwell.storage import Storage
 from tests.support.clients import RecordingJobQueue, UserClient
+from tests.support.records import MemberRecords
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -114,3 +115,9 @@ def clinician(create_user):
 def run_jobs(app, services):
     """Return a function that runs enqueued jobs, and the jobs that those enqueue."""
     return lambda: services.job_queue.run_jobs(app)
+
+
+@pytest.fixture
+def records(member, clinician, run_jobs):
+    """The member's records of every kind, each created when a test first reads it."""
+    return MemberRecords(member, clinician, run_jobs)
