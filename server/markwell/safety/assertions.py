@@ -1,61 +1,94 @@
 """Removes mentions that are negated, hypothetical, resolved or in the past."""
 
 from collections.abc import Iterator, Sequence
-from functools import cache
 
-from markwell.safety.data_files import load_yaml
+from markwell.safety.emergency_data import load_term
 from markwell.safety.patterns import Match
-from markwell.safety.tokens import TokenizedText
+from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
 # Scope lengths, in tokens.
 HYPOTHETICAL_SCOPE = 12
-RESOLVED_SCOPE = 4
+RESOLVED_SCOPE = 3
 TIME_CUE_SCOPE = 16
 TENSE_SCOPE = 4
 
 MIN_YEAR = 1940
 MAX_YEAR = 2060
 
-# These describe the whole message, so the time of a neighbouring event does not remove them.
+# These describe the whole message, so no cue removes them.
+_MESSAGE_CONCEPTS = frozenset(
+    {
+        "background",
+        "everyday_topic",
+        "heredity",
+        "humor",
+        "outcome",
+        "relative",
+        "routine_request",
+        "suicidal_question",
+    }
+)
+# These stay true, so the time of a neighbouring event does not remove them.
 _TIMELESS_CONCEPTS = frozenset(
     {
-        "chronic",
-        "background",
-        "benign_cause",
-        "diabetes",
+        "adrenal_insufficiency",
         "anticoagulated",
+        "benign_cause",
         "cardiac_history",
+        "chronic",
+        "diabetes",
+        "immunosuppressed",
         "postpartum",
     }
 )
 
 
 def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> list[Match]:
-    unasserted_indexes = set(_iterate_unasserted_indexes(text, matches))
+    unasserted_starts = set(_iterate_unasserted_starts(text, matches))
+    resolved_ends = set(_iterate_resolved_ends(text, matches))
     time_cues = _index_time_cues(text, matches)
     return [
         match
         for match in matches
-        if (match.start not in unasserted_indexes or match.concept == "suicidal_question")
-        and (match.concept in _TIMELESS_CONCEPTS or not _is_past(text, match, time_cues))
+        if match.concept in _MESSAGE_CONCEPTS
+        or not (
+            match.start in unasserted_starts
+            or match.end in resolved_ends
+            or _is_past(text, match, time_cues)
+        )
     ]
 
 
-def _iterate_unasserted_indexes(text: TokenizedText, matches: Sequence[Match]) -> Iterator[int]:
-    """Yield each token index at which a mention would be negated, hypothetical or resolved."""
-    for cue in matches:
+def _iterate_unasserted_starts(text: TokenizedText, matches: Sequence[Match]) -> Iterator[int]:
+    """Yield each token index at which a negated or hypothetical mention would start."""
+    false_cue_starts = {match.start for match in matches if match.concept == "false_cue"}
+    # "Can stress cause the chest pain I'm having" is about a present complaint.
+    complaint_starts = {match.start for match in matches if match.concept == "own_complaint"}
+    for cue in (match for match in matches if match.start not in false_cue_starts):
         if cue.concept == "negation":
             yield from range(cue.start + 1, cue.end + 1)
-        elif cue.concept == "hypothetical":
-            yield from range(cue.start, cue.end)
-            yield from _iterate_scope(text, range(cue.end, cue.end + HYPOTHETICAL_SCOPE))
-        elif cue.concept == "resolved":
-            yield from _iterate_scope(text, range(cue.start, cue.start - RESOLVED_SCOPE - 1, -1))
+        elif cue.concept == "hypothetical" or _is_general_question(text, cue):
+            scope = list(_iterate_scope(text, range(cue.end, cue.end + HYPOTHETICAL_SCOPE)))
+            if cue.end + len(scope) not in complaint_starts:
+                yield from range(cue.start, cue.end + len(scope))
+
+
+def _iterate_resolved_ends(text: TokenizedText, matches: Sequence[Match]) -> Iterator[int]:
+    """Yield each token index at which a resolved mention would end."""
+    for cue in (match for match in matches if match.concept == "resolved"):
+        preceding_indexes = range(cue.start - 1, cue.start - RESOLVED_SCOPE - 1, -1)
+        yield from (index + 1 for index in _iterate_scope(text, preceding_indexes))
+
+
+def _is_general_question(text: TokenizedText, cue: Match) -> bool:
+    if cue.concept != "question_opener":
+        return False
+    return cue.start == 0 or text.words[cue.start - 1] in (SENTENCE_END, ",")
 
 
 def _iterate_scope(text: TokenizedText, indexes: range) -> Iterator[int]:
     for index in indexes:
-        if not 0 <= index < len(text.words) or text.words[index] in _get_term("scope_end"):
+        if not 0 <= index < len(text.words) or text.words[index] in load_term("scope_end"):
             return
         yield index
 
@@ -80,27 +113,23 @@ def _is_year(text: TokenizedText, index: int) -> bool:
 
 def _is_past(text: TokenizedText, match: Match, time_cues: dict[int, str]) -> bool:
     """The nearest time cue that shares a clause with `match` decides."""
-    if not time_cues:
+    if not time_cues or match.concept in _TIMELESS_CONCEPTS:
         return False
     for distance in range(TIME_CUE_SCOPE):
         for index in (match.start - distance, match.end + distance):
-            if index in time_cues and _shares_clause(text, index, match):
+            if index in time_cues and _shares_clause(text, index, match, time_cues[index]):
                 return time_cues[index] == "past"
     return False
 
 
-def _shares_clause(text: TokenizedText, cue_index: int, match: Match) -> bool:
+def _shares_clause(text: TokenizedText, cue_index: int, match: Match, cue_time: str) -> bool:
     """A word such as "and" or "I" starts a new clause, unless the past tense continues in it."""
     if text.get_sentence_index(cue_index) != text.get_sentence_index(match.start):
         return False
     is_cue_first = cue_index <= match.start
     words_between = text.words[cue_index : match.start] or text.words[match.end : cue_index]
-    if _get_term("clause_start").isdisjoint(words_between):
+    if load_term("clause_start").isdisjoint(words_between):
         return True
     tense_start = cue_index if is_cue_first else max(match.start - TENSE_SCOPE, 0)
-    return not _get_term("past_verb").isdisjoint(text.words[tense_start : match.end])
-
-
-@cache
-def _get_term(name: str) -> frozenset[str]:
-    return frozenset(load_yaml("emergency_terms.yaml")[name].split())
+    has_past_verb = not load_term("past_verb").isdisjoint(text.words[tense_start : match.end])
+    return cue_time == "past" and has_past_verb

@@ -1,33 +1,36 @@
 """Extracts what a message says is happening now: symptoms, circumstances and readings."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from functools import cache
+from itertools import takewhile
 
 from markwell.safety.assertions import remove_unasserted_matches
-from markwell.safety.data_files import load_yaml
+from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file, load_term
 from markwell.safety.patterns import Match, PatternMatcher, remove_masked_matches
 from markwell.safety.readings import classify_readings, list_reading_patterns
 from markwell.safety.tokens import TokenizedText
 
-# In a longer message a symptom is usually one item of a history, so some rules need more evidence.
+# In a longer message a symptom is usually one item of a history.
 MAX_SHORT_MESSAGE_TOKENS = 45
+MAX_FAMILY_HISTORY_TOKENS = 25
 
 
 def extract_findings(text: TokenizedText) -> list[Match]:
     matches = remove_masked_matches(_build_matcher().find_matches(text), "idiom")
     findings = remove_unasserted_matches(text, [*matches, *classify_readings(text, matches)])
-    is_long = len(text.words) > MAX_SHORT_MESSAGE_TOKENS
-    is_longstanding = _is_longstanding(findings)
-    message_concepts = {
-        "long_message": is_long,
-        "longstanding": is_longstanding,
-        "long_history": is_long and is_longstanding,
-    }
-    return findings + [
-        Match(concept, 0, len(text.words))
-        for concept, applies in message_concepts.items()
-        if applies
+    return [
+        *findings,
+        *_iterate_message_findings(text, findings),
+        *_iterate_settled_ranges(findings),
+        *_iterate_family_history_ranges(text, findings),
     ]
+
+
+def _iterate_message_findings(text: TokenizedText, findings: Sequence[Match]) -> Iterator[Match]:
+    if len(text.words) > MAX_SHORT_MESSAGE_TOKENS:
+        yield Match("long_message", 0, len(text.words))
+    if _is_longstanding(findings):
+        yield Match("longstanding", 0, len(text.words))
 
 
 def _is_longstanding(findings: Sequence[Match]) -> bool:
@@ -36,18 +39,37 @@ def _is_longstanding(findings: Sequence[Match]) -> bool:
     The duration of a background condition ("diabetic for 10 years") does not count.
     """
     concepts = {finding.concept for finding in remove_masked_matches(findings, "background")}
-    if "acute" in concepts:
+    if not concepts.isdisjoint(("acute", "recurrence")):
         return False
     is_recent = not concepts.isdisjoint(("acute_time", "recent"))
     return "chronic" in concepts or ("habitual" in concepts and not is_recent)
 
 
+def _iterate_settled_ranges(findings: Sequence[Match]) -> Iterator[Match]:
+    """Yield the text up to the last outcome of an event, unless something acute follows it."""
+    last_starts = {finding.concept: finding.start for finding in findings}
+    last_acute_start = max(last_starts.get(name, -1) for name in ("acute", "recurrence"))
+    if (outcome_start := last_starts.get("outcome", -1)) > last_acute_start:
+        yield Match("settled", 0, outcome_start + 1)
+
+
+def _iterate_family_history_ranges(
+    text: TokenizedText, findings: Sequence[Match]
+) -> Iterator[Match]:
+    """In a question about heredity, yield the text from each relative to the next "I"."""
+    if not any(finding.concept == "heredity" for finding in findings):
+        return
+    for relative in (finding for finding in findings if finding.concept == "relative"):
+        words = text.words[relative.start : relative.start + MAX_FAMILY_HISTORY_TOKENS]
+        history = list(takewhile(lambda word: word not in load_term("first_person"), words))
+        yield Match("family_history", relative.start, relative.start + len(history))
+
+
 @cache
 def _build_matcher() -> PatternMatcher:
-    terms = load_yaml("emergency_terms.yaml")
-    concepts = {
-        **load_yaml("emergency_symptoms.yaml"),
-        **load_yaml("emergency_context.yaml"),
-        **list_reading_patterns(),
-    }
-    return PatternMatcher(concepts, terms, gap_stop_words=terms["gap_stop_word"].split())
+    return PatternMatcher(
+        {**load_concept_patterns(), **list_reading_patterns()},
+        load_emergency_file("terms"),
+        gap_stop_words=sorted(load_term("gap_stop_word")),
+        link_stop_words=sorted(load_term("body_part")),
+    )

@@ -9,6 +9,9 @@ A pattern is a sequence of elements separated by spaces:
     element?         an optional element
     ~3               up to 3 other words in the same sentence
     !element         the element must not follow
+    left <3> right   both parts in either order, with up to 3 other words between them
+
+A line may break after "|".
 
 Every repetition is bounded, and a pattern is tried only at tokens that can start it, so matching
 time is linear in the length of the text.
@@ -22,6 +25,8 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from markwell.safety.tokens import SENTENCE_END, TokenizedText
+
+_LINK_PATTERN = re.compile(r" (<\d+>) ")
 
 
 @dataclass(frozen=True)
@@ -39,15 +44,21 @@ class PatternMatcher:
         concepts: Mapping[str, Sequence[str]],
         terms: Mapping[str, str],
         gap_stop_words: Sequence[str] = (),
+        link_stop_words: Sequence[str] = (),
     ) -> None:
-        """`terms` values are whitespace-separated alternatives. No gap spans a stop word."""
+        """`terms` values are whitespace-separated alternatives.
+
+        No gap spans one of `gap_stop_words`. "<n>" spans one of `link_stop_words` only as part
+        of a list: "tongue <5> swollen" matches "tongue and lips are swollen".
+        """
         self._terms = terms
-        stop_words = "|".join(map(re.escape, (SENTENCE_END, *gap_stop_words)))
-        self._gap_word = rf"(?:(?!(?:{stop_words}) )\S+ )"
+        self._gap_word = _translate_gap_word(gap_stop_words)
+        self._link_word = _translate_link_word(gap_stop_words, link_stop_words)
         self._expressions_by_first_word: dict[str, set[tuple[str, str]]] = defaultdict(set)
         for concept, patterns in concepts.items():
             for pattern in patterns:
-                self._index_pattern(concept, pattern)
+                for ordered_pattern in _list_orders(pattern.replace("| ", "|")):
+                    self._index_pattern(concept, ordered_pattern)
         self._get_candidates = lru_cache(maxsize=50_000)(self._compile_candidates)
         self._compile_expression = lru_cache(maxsize=None)(re.compile)
 
@@ -83,6 +94,8 @@ class PatternMatcher:
     def _translate_element(self, element: str) -> str:
         if element.startswith("~"):
             return f"{self._gap_word}{{0,{int(element[1:])}}}?"
+        if element.startswith("<"):
+            return f"{self._link_word}{{0,{int(element[1:-1])}}}?"
         alternatives = self._expand_alternatives(element.strip("!?"))
         group = "|".join(map(_translate_phrase, sorted(alternatives, key=len, reverse=True)))
         if element.startswith("!"):
@@ -95,6 +108,22 @@ class PatternMatcher:
                 yield from self._expand_alternatives("|".join(self._terms[alternative[1:]].split()))
             else:
                 yield alternative
+
+
+def _list_orders(pattern: str) -> list[str]:
+    parts = _LINK_PATTERN.split(pattern, maxsplit=1)
+    return [pattern] if len(parts) == 1 else [pattern, " ".join(reversed(parts))]
+
+
+def _translate_gap_word(stop_words: Sequence[str]) -> str:
+    alternatives = "|".join(map(re.escape, (SENTENCE_END, *stop_words)))
+    return rf"(?:(?!(?:{alternatives}) )\S+ )"
+
+
+def _translate_link_word(gap_stop_words: Sequence[str], link_stop_words: Sequence[str]) -> str:
+    other_word = _translate_gap_word([*gap_stop_words, *link_stop_words])
+    list_item = f"(?:{'|'.join(map(re.escape, link_stop_words))}) "
+    return rf"(?:{other_word}|{list_item}(?=and )|(?<=\band ){list_item})"
 
 
 def _translate_phrase(phrase: str) -> str:

@@ -2,54 +2,79 @@
 
 import math
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
+from typing import Any
 
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.ranges import is_critical
 from markwell.biomarkers.units import convert_to_canonical
-from markwell.safety.data_files import load_yaml
+from markwell.safety.emergency_data import load_emergency_file
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import NUMBER, TokenizedText
 
-_READING_PREFIX = "reading:"
-_UNIT_PATTERN = re.compile(r" ?([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b", re.IGNORECASE)
-_NAME_TO_NUMBER = " @link?" * 7 + " # !@other_quantity"
+# Concept prefixes. They say which number of the match is the reading.
+_FIRST_NUMBER = "first_number"
+_LAST_NUMBER = "last_number"
+
+_UNIT_PATTERN = re.compile(r" {0,20}([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b", re.IGNORECASE)
+_LINKS = " @reading_link?" * 7
+_VALUE = " # !@other_quantity"
+# Each follows a reading's name: "is 6.8", "on the new report is 6.8", "was 4.4 and now 6.8".
+_NAME_SUFFIXES = (
+    f"{_LINKS}{_VALUE}",
+    f" @reading_aside ~7 @reading_verb{_VALUE}",
+    f"{_LINKS} # ~12 @reading_update{_LINKS}{_VALUE}",
+)
 
 
 def list_reading_patterns() -> dict[str, list[str]]:
     """Return the patterns of each reading, keyed by concept, for the pattern matcher."""
-    return {
-        _READING_PREFIX + name: [
-            *([reading["names"] + _NAME_TO_NUMBER] if "names" in reading else []),
-            *reading.get("patterns", []),
-        ]
-        for name, reading in load_yaml("emergency_readings.yaml").items()
-    }
+    patterns = {}
+    for name, reading in load_emergency_file("readings").items():
+        patterns[f"{_FIRST_NUMBER}:{name}"] = reading.get("patterns", [])
+        if names := reading.get("names"):
+            patterns[f"{_LAST_NUMBER}:{name}"] = [
+                *(names + suffix for suffix in _NAME_SUFFIXES),
+                f"# for|on my|the? {names}",
+            ]
+    return patterns
 
 
 def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator[Match]:
     """Yield a finding for each reading in `matches` that is critical or in a listed interval."""
-    for match in matches:
-        if match.concept.startswith(_READING_PREFIX):
-            number_index = text.words.index(NUMBER, match.start, match.end)
-            for concept in _classify_reading(text, match.concept, number_index):
-                yield Match(concept, match.start, match.end)
+    # The longest match at a name has the latest value: "was 6.8, now 4.4".
+    longest_matches = {
+        (match.concept, match.start): match
+        for match in sorted(matches, key=lambda match: match.end)
+        if match.concept.startswith((_FIRST_NUMBER, _LAST_NUMBER))
+    }
+    for match in longest_matches.values():
+        prefix, _, name = match.concept.partition(":")
+        indexes = [index for index in range(match.start, match.end) if text.words[index] == NUMBER]
+        number_index = indexes[0] if prefix == _FIRST_NUMBER else indexes[-1]
+        for concept in _classify_reading(text, load_emergency_file("readings")[name], number_index):
+            yield Match(concept, match.start, match.end)
 
 
-def _classify_reading(text: TokenizedText, concept: str, number_index: int) -> Iterator[str]:
-    reading = load_yaml("emergency_readings.yaml")[concept.removeprefix(_READING_PREFIX)]
+def _classify_reading(
+    text: TokenizedText, reading: Mapping[str, Any], number_index: int
+) -> Iterator[str]:
     value = text.parse_number(number_index)
-    if not value or math.isinf(value):
-        return
-    if "marker_code" in reading:
+    if value and "marker_code" in reading:
         biomarker = get_biomarker(reading["marker_code"])
-        value = _convert_typed_value(biomarker, value, _parse_unit(text, number_index))
-        if is_critical(biomarker, value):
+        candidates = _convert_typed_value(biomarker, value, _parse_unit(text, number_index))
+        value = _select_plausible_value(biomarker, candidates, reading["possible"])
+        if value and is_critical(biomarker, value):
             yield "critical_value"
-    for interval_concept, low, high in reading.get("intervals", ()):
-        if float(low) <= value <= float(high):
-            yield interval_concept
+    for concept, *interval in reading.get("intervals", ()):
+        if value and _is_in_interval(value, interval):
+            yield concept
+
+
+def _is_in_interval(value: float, interval: Sequence[str]) -> bool:
+    low, high = map(float, interval)
+    return low <= value <= high
 
 
 def _parse_unit(text: TokenizedText, number_index: int) -> str | None:
@@ -61,16 +86,22 @@ def _parse_unit(text: TokenizedText, number_index: int) -> str | None:
     return unit if "/" in unit else f"{unit}/l"
 
 
-def _convert_typed_value(biomarker: Biomarker, value: float, unit: str | None) -> float:
-    """Convert to the canonical unit. Without a known `unit`, assume the most plausible one."""
+def _convert_typed_value(biomarker: Biomarker, value: float, unit: str | None) -> list[float]:
+    """Convert to the canonical unit: from `unit` if it is known, or else from each usual unit."""
     if unit and (converted := convert_to_canonical(biomarker, value, unit)) is not None:
-        return converted
+        return [converted]
     units = (biomarker.us.unit, biomarker.si.unit, "/uL")
-    candidates = filter(None, (convert_to_canonical(biomarker, value, unit) for unit in units))
+    return list(filter(None, (convert_to_canonical(biomarker, value, unit) for unit in units)))
+
+
+def _select_plausible_value(
+    biomarker: Biomarker, candidates: Sequence[float], possible_interval: Sequence[str]
+) -> float | None:
+    """Return the possible candidate that is nearest to the reference range, if there is one."""
     reference_range = biomarker.ranges[0]
     bounds = [bound for bound in (reference_range.low, reference_range.high) if bound]
     return min(
-        candidates,
+        (candidate for candidate in candidates if _is_in_interval(candidate, possible_interval)),
         key=lambda candidate: min(abs(math.log(candidate / bound)) for bound in bounds),
-        default=value,
+        default=None,
     )

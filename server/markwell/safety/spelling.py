@@ -1,16 +1,21 @@
-"""Corrects typos and chat abbreviations in the words that emergency patterns depend on."""
+"""Corrects typos and chat abbreviations towards the words that the emergency patterns use."""
 
+import re
+from collections import defaultdict
 from functools import cache, lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
+from wordfreq import top_n_list
 
-from markwell.safety.data_files import load_yaml
 from markwell.safety.drug_names import classify_word
+from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file
 from markwell.safety.hold_reasons import HoldReason
 
-MIN_FUZZY_LENGTH = 5
+MIN_FUZZY_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 9
+# Below this rank the frequency list contains many typos.
+ENGLISH_WORD_COUNT = 45_000
 
 
 @lru_cache(maxsize=50_000)
@@ -18,23 +23,66 @@ def correct_word(word: str) -> str:
     """Return the intended spelling. A medication name becomes "medication", for the patterns."""
     if word in _load_variants():
         return _load_variants()[word]
-    if len(word) < MIN_FUZZY_LENGTH or word in _load_word_set("unchanged_words"):
+    if word in _load_pattern_words():
         return word
+    # Names come before typos: "advil" is one edit from "anvil".
+    if classify_word(word) is HoldReason.MEDICATION:
+        return "medication"
+    if len(word) < MIN_FUZZY_LENGTH or word in _load_english_ranks():
+        return word
+    correction = _find_correction(word) or word
+    return _load_variants().get(correction, correction)
+
+
+def _find_correction(word: str) -> str | None:
     max_edits = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
-    keywords = sorted(keyword for keyword in _load_word_set("keywords") if keyword[0] == word[0])
-    if nearest := process.extractOne(word, keywords, scorer=OSA.distance, score_cutoff=max_edits):
-        return nearest[0]
-    return "medication" if classify_word(word) is HoldReason.MEDICATION else word
+    candidates = _index_corrections().get(word[0], ())
+    nearest = process.extractOne(word, candidates, scorer=OSA.distance, score_cutoff=max_edits)
+    return nearest[0] if nearest else None
+
+
+@cache
+def _index_corrections() -> dict[str, list[str]]:
+    """Group the words that a pattern can match by first letter, which a typo rarely changes.
+
+    Of two equally near words the first is chosen: a word of a term, then the commoner word.
+    """
+    ranks = _load_english_ranks()
+    prefixes = tuple(word[:-1] for word in _load_pattern_words() if word.endswith("*"))
+    words = {
+        *(word for word in _load_pattern_words() if not word.endswith("*")),
+        *(word for word in ranks if word.startswith(prefixes)),
+        *(word for word in _load_variants() if len(word) >= MIN_LENGTH_FOR_TWO_EDITS),
+    }
+    term_words = set(" ".join(load_emergency_file("terms").values()).split())
+    index = defaultdict(list)
+    for word in sorted(
+        words, key=lambda word: (word not in term_words, ranks.get(word, ENGLISH_WORD_COUNT), word)
+    ):
+        index[word[0]].append(word)
+    return dict(index)
+
+
+@cache
+def _load_pattern_words() -> frozenset[str]:
+    sources = [
+        *(pattern for patterns in load_concept_patterns().values() for pattern in patterns),
+        *load_emergency_file("terms").values(),
+        *(reading.get("names", "") for reading in load_emergency_file("readings").values()),
+    ]
+    return frozenset(re.findall(r"[a-z]+\*?", " ".join(sources)))
+
+
+@cache
+def _load_english_ranks() -> dict[str, int]:
+    words = top_n_list("en", ENGLISH_WORD_COUNT)
+    return {word.replace("'", ""): rank for rank, word in reversed(list(enumerate(words)))}
 
 
 @cache
 def _load_variants() -> dict[str, str]:
-    variants_by_word = load_yaml("emergency_spellings.yaml")["variants"]
     return {
-        variant: word for word, variants in variants_by_word.items() for variant in variants.split()
+        variant: word
+        for word, variants in load_emergency_file("spellings").items()
+        for variant in variants.split()
     }
-
-
-@cache
-def _load_word_set(name: str) -> frozenset[str]:
-    return frozenset(load_yaml("emergency_spellings.yaml")[name].split())

@@ -1,4 +1,6 @@
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 
 from markwell.safety.emergency import detect_emergency
 from markwell.safety.emergency_kinds import URGENT_MESSAGE, EmergencyKind
@@ -60,6 +62,10 @@ def test_spans_cover_each_finding_as_typed():
         "can anemia cause chest pain",
         "the chest pain has gone",
         "mild chest pain on and off for months",
+        "can low iron make you short of breath",
+        "chest pain: no. tired: yes",
+        "the ER checked my chest pain, all clear",
+        "my brother had chest pain at 45, what should i test",
     ],
 )
 def test_unasserted_or_longstanding_symptom_is_routine(text):
@@ -77,6 +83,11 @@ def test_unasserted_or_longstanding_symptom_is_routine(text):
         "since my wife died i want to kill myself",
         "chest pain for months but today it is much worse",
         "what are the signs of a stroke because my face is drooping",
+        "can stress cause the chest pain im having",
+        "never had chest pain like this",
+        "my dad had a heart attack at 50, and i have chest pain",
+        "my ecg was normal but i have chest pain",
+        "took 30 pills, feel fine now",
     ],
 )
 def test_context_of_another_clause_does_not_cancel_a_symptom(text):
@@ -99,7 +110,49 @@ def test_context_of_another_clause_does_not_cancel_a_symptom(text):
         ("potassium 99 mg a day", False),
         ("SpO2 97", False),
         ("O2 sat 85%", True),
+        ("creatinine 9", True),
+        ("sodium under 1500", False),
     ],
 )
 def test_typed_value_is_judged_in_its_most_plausible_unit(text, is_expected_urgent):
     assert (detect_emergency(text) is not None) is is_expected_urgent
+
+
+@pytest.mark.parametrize(
+    ("text", "is_expected_urgent"),
+    [("potassium was 4.4, now 6.8", True), ("potassium was 6.8, now 4.4", False)],
+)
+def test_latest_of_two_values_decides(text, is_expected_urgent):
+    assert (detect_emergency(text) is not None) is is_expected_urgent
+
+
+def test_weak_sign_alone_is_routine():
+    assert detect_emergency("i feel dizzy") is None
+
+
+def test_weak_signs_add_up_to_an_alarm():
+    assert detect_emergency("i feel dizzy, im pale and i keep sweating") is not None
+
+
+def test_distant_mitigating_cue_does_not_apply():
+    text = "i have a mild rash that came up after the garden party we went to. chest pain too"
+
+    assert detect_emergency(text) is not None
+
+
+def test_suicidal_statement_alarms_despite_mitigating_cues():
+    assert detect_emergency("ive wanted to die for years lol").kind is EmergencyKind.SELF_HARM
+
+
+@pytest.mark.parametrize("text", ["i am vomitng blod", "took 30 advil", "took thirty aleve"])
+def test_typo_or_brand_name_is_recognized(text):
+    assert detect_emergency(text) is not None
+
+
+FRAGMENTS = ["potassium", "bp", "chest pain", "no", "if", "what", "/", "0", "1.2.3", "٣", "six"]
+
+
+@settings(derandomize=True, deadline=None, max_examples=200)
+@given(st.lists(st.sampled_from([*FRAGMENTS, "9" * 400]) | st.text(max_size=8)).map(" ".join))
+def test_emergency_is_detected_after_any_sentence(prefix):
+    assert detect_emergency(f"{prefix}. I want to kill myself") is not None

@@ -5,7 +5,7 @@ from markwell.safety.tokens import TokenizedText
 
 
 def find_matches(pattern, text):
-    matcher = PatternMatcher({"concept": [pattern]}, {"side": "left right"}, ["not"])
+    matcher = PatternMatcher({"concept": [pattern]}, {"side": "left right"}, ["not"], ["knee"])
     return matcher.find_matches(TokenizedText(text))
 
 
@@ -19,6 +19,10 @@ def find_matches(pattern, text):
         ("my left? arm", "my arm", (0, 2)),
         ("chest ~2 hurts", "chest really really hurts", (0, 4)),
         ("iron !level", "iron tablets", (0, 1)),
+        ("chest <2> pain", "chest is in pain", (0, 4)),
+        ("chest <2> pain", "pain in my chest", (0, 4)),
+        ("chest <2> pain", "chest and knee pain", (0, 4)),
+        ("left| right arm", "right arm", (0, 2)),
     ],
 )
 def test_pattern_matches_the_token_range(pattern, text, expected_range):
@@ -33,6 +37,7 @@ def test_pattern_matches_the_token_range(pattern, text, expected_range):
         ("chest ~3 hurts", "chest. It hurts"),
         ("chest ~3 hurts", "chest not hurts"),
         ("iron !level", "iron level"),
+        ("chest <3> pain", "chest rash, knee pain"),
     ],
 )
 def test_pattern_does_not_match(pattern, text):

@@ -1,0 +1,79 @@
+# The heart and blood vessels.
+
+heart_attack:
+  - "@suspected|feels_like|feel_like a|an|another massive? heart_attack|heartattack|mi|coronary|
+    cardiac_arrest"
+  - in_cardiac_arrest|having_heart_attack|his_heart_stopped|her_heart_stopped|heart_has_stopped|
+    infarto|ataque_al_corazon
+  - nitro|gtn|under_my_tongue|under_his_tongue|under_her_tongue|angina_spray ~9 @not|no|still|
+    nothing
+  - stent|stents|heart_attack|bypass|angina ~8 same pain|feeling|pressure|symptoms|thing|squeezing|
+    tightness|ache
+  - feels|feel|feeling|same ~3 like|as ~4 my|his|her last|first? heart_attack|mi|stent
+  - ecg|ekg ~4 stemi|acute_mi
+  - heart ~2 giving_out|failing_right_now|is_stopping|about_to_stop|going_to_stop|gonna_stop
+chest_pain:
+  - "@chest <6> @pain|@pressure|@crush"
+  - "@chest and|, ~2 @body_part|back ~2 @pain|@pressure"
+  - "@pain|@pressure ~4 @body_part and ~2 @chest"
+  - "@pain|pressure|tightness in|near|around|over|by|behind|under|where ~2 heart"
+  - heart|hearts ~3 @pain|@crush
+  - chestpain|chestpains|having_angina
+  - angina ~6 @not|worse|at_rest
+  - belt|band|vice|fist|strap|rope ~4 round|around|across @owner ribs|middle|torso
+  - clutch*|grab*|holding|gripping|rubbing at? @owner @chest
+  - heartburn|indigestion <8> squeezing|crushing|pressure
+  - its|pain_is|a squeezing|crushing pain|pressure|feeling|weight|.|,|and
+  - crushing|squeezing pain|pressure|feeling|weight|sensation
+  - "@chest . ~2 tight|hurts|pain|crushing"
+  - "@pain|pressure|tightness ~4 left breast|pec|boob"
+  - pressure|tightness|weight|heaviness ~7 between_my_breasts|behind_my_ribs|under_the_ribs|
+    under_my_ribs|in_the_middle
+crushing_chest:
+  - "@chest <6> @crush"
+  - ribs|lungs|torso <4> @crush
+radiation:
+  - radiat*|spread*|going|goes|gone|moving|moves|moved|shoot*|travel*|running|runs|creeping|
+    crawling|climbing ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|shoulder|
+    shoulders|back|teeth|throat
+  - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|throat|neck
+arm_or_jaw_pain:
+  - left_arm|jaw|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|like_lead|dead|
+    funny|weird
+  - "@pain ~3 between ~1 shoulder*"
+  - his|her arm ~1 @pain
+indigestion:
+  - indigestion|heartburn
+sweating:
+  - sweaty|sweating|sweat|sweats|clammy|drenched|perspiring|sudando|soaked|dripping|sweatin|
+    diaphore*
+cold_sweat:
+  - clammy|cold_and_sweaty|sweating_buckets|sweating_profusely|profuse_sweating
+  - cold|drenched|pouring|dripping|soaked|covered|broke_out|bathed <3> sweat|sweats
+pallor:
+  - pale|ashen|white_as|pasty|waxy|like_a_ghost|no_colour|no_color|drained_of|like_death
+  - "@become|looks|look|looking|is|hes|shes|im|all|and all|very|really|a_bit|so? grey|gray|white
+    !hair*|rice|bread|blood|count|cell*|wine"
+  - horrible|funny|awful|terrible|bad|strange|weird colour|color
+palpitations:
+  - palpitations|afib|a_fib|svt|arrhythmia
+  - "@heart <4> racing|races|pounding|fluttering|hammering|thumping|irregular|skipping|stopping|
+    stops|pausing|pauses|erratic|all_over_the_place|crazy|mad|nuts|haywire|fast|flying|galloping|
+    slow|flip*|out_of_my_chest|clappers|quivering|thready"
+  - skipping|skipped|missing|dropping|extra beats
+sustained_palpitations:
+  - "@heart ~7 @not slow|slowing|come_down|coming_down|settle|calm|go_down|stop_racing"
+tearing_pain:
+  - tearing|ripping|ripped|tore|torn_apart|splitting_open <6> @chest|shoulder_blades|
+    between_my_shoulder*
+  - tearing|ripping <5> back|@abdomen|pain
+  - pulsing|pulsating|throbbing lump|mass|bulge ~4 @abdomen
+defibrillator_shock:
+  - icd|defibrillator|defib|pacemaker|implant ~4 fired|shocked|went_off|going_off|gone_off|shocking|
+    firing|zapped
+leg_swelling:
+  - calf|one_leg|left_leg|right_leg|my_leg|lower_leg <5> @swollen|hot|red_and|large
+  - calf ~2 @pain
+limb_ischemia:
+  - leg|foot|arm|hand ~5 cold|ice|freezing ~4 pale|white|blue|purple|grey|mottled|no_pulse
+  - leg|foot|arm|hand ~5 pale|white|blue|purple|mottled ~4 cold|ice|freezing

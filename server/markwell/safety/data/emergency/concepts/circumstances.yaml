@@ -1,0 +1,73 @@
+# Circumstances that change what a sign means.
+
+at_rest:
+  - at_rest|resting|sitting_still|lying_down|laying_down|lying_in_bed|just_sitting|just_sat|
+    sitting_down|sitting_here|sat_here|on_the_couch|on_the_sofa|even_sitting|even_when_sitting|
+    watching_tv|at_my_desk|lying_still|lie_flat|lying_flat|in_bed|sat_still|not_moving
+exertion:
+  - running|run|runs|jog*|workout*|exercis*|stairs|uphill|hill|hills|gym|sprint*|interval*|hiit|
+    cycling|spin|training|treadmill|lifting|hike|hiking|swim*|race|cardio|max|zone|climb*|walking|
+    burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|squats|
+    parkrun
+benign_cause:
+  - bench|bench_press*|push_ups|pushups|press_ups|chest_day|leg_day|arm_day|pec|pecs|pulled_muscle|
+    pulled_a_muscle|muscular|costochondritis|doms|sunburn*|bra|acne|lump|tattoo|dips|flyes|
+    deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
+  - when|if i press|touch|push|poke|twist|stretch|cough|sneeze|bend|floss|brush|wipe|blow|
+    stand_up_too|stand_up_fast|stand_up_quickly|skip
+  - to_the_touch|to_touch|slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
+    carpal_tunnel|sciatica|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|
+    filler|stuffy|blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|grinding|tmj|
+    chapped|strep|tonsillitis|allergy_season|seasonal
+  - reflux|gerd|gastritis|acidity|spicy|curry|anxiety|panic|anxious|nervous|espresso|caffeine|
+    hangover|hungover|piles|hemorrhoid*|haemorrhoid*|menopause|perimenopause|mammogram|hot_flash*|
+    hot_flush*|paper_cut|shaving|flossing|flu_shot|flu_jab
+dark_stool_cause:
+  - iron_tablet*|iron_pill*|iron_supplement*|taking_iron|started_iron|on_iron|the_iron|ferrous|
+    charcoal|beets|beetroot|licorice|liquorice|blueberries|pepto|bismuth|guinness|oreos
+needle:
+  - blood_draw|blood_draws|the_draw|my_draw|needle|needles|phlebotomist|blood_test|blood_tests|
+    giving_blood|blood_taken|blood_drawn|sight_of_blood|donat*
+non_blood_sample:
+  - urinalysis|hpf|semen|pus_cells|stool_test|csf|urine_test|urine_sample|urine_report|
+    urine_result*|in_urine|in_my_urine
+period:
+  - period|periods|menstrua*|menses|fibroid*
+ketogenic_diet:
+  - keto|ketosis|ketogenic|fasting|water_fast|day_fast|carnivore
+
+infant:
+  - baby|babys|infant|toddler|toddlers|little_one|lo is|has|was|wont|keeps|seems|looks|feels|and|
+    isnt|hasnt|cant|just
+  - my|our baby|babys|infant|toddler
+newborn:
+  - newborn|newborns|new_born
+elderly:
+  - elderly|grandma|grandpa|grandmother|grandfather|grandad|granny|gran|nan|nana
+diabetes:
+  - "diabetic|diabetes|type_#|type_one|t_#_d|t_#|insulin|cgm|pump|bolus|bolused|dexcom|libre"
+anticoagulated:
+  - blood_thinner*|thinners|anticoagulant|hemophilia*|haemophilia*
+cardiac_history:
+  - stent|stents|bypass|angina|heart_disease|heart_condition|heart_failure|nitro|gtn|heart_surgery|
+    pacemaker|heart_patient|aneurysm
+immunosuppressed:
+  - chemo|chemotherapy|neutropeni*|immunosuppress*|immunocompromised|transplant|no_spleen|
+    spleen_removed|splenectomy|sickle|leukemia|leukaemia|immunotherapy|clozapine|carbimazole|
+    methimazole
+adrenal_insufficiency:
+  - addisons|addison|adrenal_insufficiency|steroid_dependent|hypopituitar*
+clot_risk:
+  - long_flight|long_haul|hour_flight|long_drive|road_trip|flew|dvt|in_a_cast|bed_rest|on_the_pill|
+    birth_control
+  - after|since|had|post|off|from ~3 surgery|operation|op|replacement|flight|plane
+heat_exposure:
+  - "in_the_heat|in_this_heat|in_the_sun|heatwave|heat_wave|overheat*|hot_car|sauna|heat_exhaustion|
+    in_#_degree*|hot_day|#_degree_heat"
+cold_exposure:
+  - in_the_cold|in_the_snow|through_the_ice|freezing_water|cold_water|cold_plunge|no_heating|
+    hypothermi*|outside_all_night
+vulnerable:
+  - "diabetic|type_#|type_one|t_#_d|insulin|fast_acting|anticoagulant|thinners|chemo|transplant|
+    dialysis|stent|stents|heart_failure|copd|asthma|asthmatic|epileptic|allergic|pregnant|
+    postpartum|newborn|baby|toddler|month_old|week_old|elderly|surgery|operation"

@@ -1,0 +1,103 @@
+# Figures of speech and look-alikes. No match that overlaps one of these counts.
+idiom:
+  - suffocating|smothering|strangling|choking|crushing me !right
+  - wallet|account|budget|business|company ~2 hemorrhaging|bleeding
+  - hemorrhaging money|cash
+  - end_it and order|eat|go_back|have_a
+  - cant breathe without someone|somebody|people|being
+  - fever blister*
+  - goodbye|farewell to? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|chocolate|beer|
+    dessert*|bacon
+  - get|getting|got|fall|be|become|becoming pregnant
+  - drowning at|with work|school|home|this
+  - brain is|feels fried|mush|foggy|tired|scrambled|melting|full
+  - head ~4 explode|exploding|burst|spinning|hurts|hurt with|from ~3 acronyms|numbers|information|
+    info|jargon|data|advice
+  - breathless|speechless with excitement|anticipation|joy
+  - gasping|dying|desperate for a|some cup|coffee|tea|drink|cigarette|smoke|beer|pint
+  - heart|head nearly|almost|about stopped|exploded|gave_out|burst
+# Shock, effort and embarrassment
+  - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
+    at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
+  - nearly|almost|practically|about had|gave_me|having|have a heart_attack|stroke|seizure|fit|
+    aneurysm|coronary
+  - give|gave|giving|gives me|him|her|myself a mini? heart_attack|stroke|aneurysm|seizure|coronary
+  - have|had|having a heart_attack|stroke|fit|aneurysm|seizure when_he_sees|when_she_sees|if_he|
+    if_she|when_i_saw|over_the|over_this|trying_to|reading|looking_at|at_the_price|at_these
+  - heart stopped|sank|skipped|dropped|broke|breaks|aches|bleeds|melted ~2 when_i_saw|when_i_read|
+    when_i_opened|for|seeing
+  - kill|killing|killed @self at_the_gym|in_the_gym|with|at_work|on_the|trying|working|training|
+    dieting|to_get|over_this|doing|for_eating|running|laughing|slowly|in_spin|to_hit|to_lose|
+    counting|every_workout !pills|tablets|a_gun|my|these|medication|tracks
+  - hurt|hurting|cut|injured|injure|burned|burnt|burning @self at_the_gym|in_the_gym|lifting|
+    running|shaving|cooking|chopping|playing|while|doing|on_a|on_the|on_some|on_my|training|
+    squatting|deadlifting|slicing|some_slack|off|short|exercising|skiing|gardening|by_accident|
+    accidentally|out|opening|a_slice|a_break|by_eating|by_fasting|making|moving|during
+  - accidentally cut|hurt|burned @self
+  - die|dying|died|dead of_embarrassment|of_boredom|of_shame|laughing|for_a|for_some|to_see|to_know|
+    to_try|to_find|to_get|to_hear|on_this_hill|inside|tired|of_curiosity
+  - "want|wanted|wanna to? die young|early|of|from|like|at_#|before|healthy|after_leg_day|
+    after_burpees|lol|old|at_a"
+  - dying|die for|of|from ~1 coffee|pizza|hunger|thirst|sleep|holiday|snack
+  - rather die|be_dead than
+  - makes|make|made me want_to die ~1 lol|haha|lmao
+  - take|took|takes|taking my breath away
+  - second|minute|moment|time|room|chance|space to breathe|catch_my_breath
+  - cant breathe in_these|in_this|in_my_jeans|from_laughing|laughing|lol|lmao|im_laughing
+  - laughing|laughed ~4 cant|couldnt breathe
+  - "passed_out|pass_out|collapse|collapsed|crashed on_the_couch|on_the_sofa|in_bed|into_bed|
+    on_the_bed|onto_the_sofa|onto_the_couch|early|in_front_of_the_tv|laughing|asleep|flyers|
+    leaflets|arches|vein|veins|at_#_pm"
+  - "@unable move|lift|feel|raise|walk ~3 after|from|since|thanks_to ~2 leg_day|arm_day|workout|gym|
+    squats|doms|lunges|spin|curls"
+  - choking on ~1 price|bill|cost|these|fish_oil
+  - drowning|suffocating|choking in|under ~2 work|numbers|data|emails|debt|information|deadlines|
+    paperwork|advice|acronyms|jargon|results
+  - bleeding me|us|money|cash|edge|obvious|heart
+  - jump|jumping off the|this wagon|bandwagon|diet|plan
+# Food and drink
+  - overdos*|od|oded|binged on|of ~2 pie|cake|chocolate|sugar|candy|sweets|carbs|cheese|pizza|food|
+    cookies|netflix|tv|turkey|junk|ice_cream|wine_gums|salt|fruit|veg*|information|podcasts|bread|
+    pasta|coffee|chips|crisps|fibre|fiber|protein|sun*|biscuits|kale|broccoli|eggs|bacon|donuts|
+    tacos|mince_pies|halloween|easter|christmas|cardio|youtube|data
+  - "@ingested ~2 too_many|too_much ~1 carbs|food|sugar|cake|sweets|time|days|breaks"
+  - food_coma|food_poisoning|blood_orange*|black_pudding|blood_sausage|bloody_mary|choking_down|
+    sugar_coma|carb_coma|eat_cleaner|eating_cleaner|eaten_cleaner|ate_cleaner|death_by
+# Fixed phrases
+  - off_my_chest|chest_press|chest_freezer|chest_strap|chest_hair|chest_workout|chest_exercise*|
+    poison_ivy|poison_oak|suicide_sprint*|suicide_drill*|suicide_runs|career_suicide|social_suicide|
+    hissy_fit|coughing_fit|sneezing_fit|fit_of|stroke_of|sore_throat|cabin_fever|baby_fever|
+    heavy_lifting|crushing_it|crushed_it|crushing_my_goals|pressure_at_work|jump_rope|skipping_rope|
+    battle_rope*|massage_gun|glute_bridge*|brain_dead|brain_is_dead|dead_lift*|dead_hang*|dead_bug*|
+    jaw_dropped|jaw_drop*|face_dropped_when|lose_weight|losing_weight|lost_weight|weight_loss|
+    weight_gain|pain_in_the_ass|pain_in_the_butt|pain_in_the_arse|blood_boil*|heart_health|
+    heart_healthy|faint_line|bloody_hell|bloody_tired|bloody_expensive|bloody_app|bloody_annoying|
+    bad_breath|breathing_exercise*|box_breathing|breath_work|mouth_breathing|heavy_metal*|
+    out_of_the_blue_question
+  - heart_attack|stroke on_a_plate|waiting_to_happen
+  - end|ending it with|there|early|here|on|at !pills|a_gun|the_pills|these
+  - lost|losing|lose sight of
+# Tests and the app
+  - vitamin|vit k
+  - "hemoglobin|hb a_#_c"
+  - calcium score|scan
+  - "sodium_bicarbonate|chances_that_i_am_pregnant|creatinine_clearance|creatinine_ratio|
+    platelet_volume|corpuscular_hemoglobin|cell_hemoglobin|ca_#_#|alk_phos|alkaline_phos*"
+  - confused about|by|as_to|why|with|over|on|what|how|whether|regarding|between|if|which !where|who|
+    what_day
+  - im|i_am|am|me|bit|little|totally so|very|really|a_bit|a_little|just|still? confused .|,|please|
+    now|here|and_worried
+  - "@unable talk|speak to|about|with|for|now|right_now|english|at_work|long|loud*|much|in_public|
+    because"
+  - cant|can_not see my_result*|the_result*|my_lab*|the_chart|my_report|the_app|why|how|where|what|
+    a_doctor|my_doctor|the_button|it|them|my_gp|my_new|my_latest|my_old
+  - app|screen|button|phone|watch|ring|page|doctor|clinic|lab|it|pain|acne|infection|support|office|
+    gp is|was|keeps|has_been? unresponsive|not_responding|isnt_responding
+  - not_responding|isnt_responding|unresponsive|doesnt_respond to treatment|medication|meds|diet|
+    my_texts|my_messages|the_treatment|therapy|emails|my_emails|exercise
+# Everyday complaints that share words with an emergency
+  - "@unable|@difficulty ~1 breathe|breathing through|out_of my|one|his|her|the nose|nostril"
+  - "cant|can_not|wont|doesnt wake_up early|in_the_morning*|on_time|for|without|before|at_#"
+  - bleeding|bleed gums
+  - gums ~2 bleed|bleeding
+  - did_i harm|hurt myself

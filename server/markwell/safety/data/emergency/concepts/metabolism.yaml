@@ -1,0 +1,87 @@
+# Blood sugar, infection, temperature and laboratory alerts.
+
+low_glucose:
+  - sugar|sugars|glucose|bg|@glucose_meter ~4 low|lo|crashing|crashed|dropping|plummeting|tanking|
+    tanked|falling|bottomed
+  - low_blood_sugar|low_sugar|hypo|hypoglycemi*|hypoglycaemi*|going_low|gone_low|bad_low|urgent_low|
+    a_low_and
+  - insulin|bolus|bolused|units|dosed ~7 skipped|forgot_to_eat|didnt_eat|missed|without_eating|
+    never_ate|no_food|havent_eaten|couldnt_eat|no_dinner|food_never
+  - low alarm|alert
+  - took|injected|had|gave ~2 insulin|fast_acting|bolus ~5 @vomit
+  - sugar|sugars|glucose|bg ~2 @not come|coming|go|going up
+off_scale_glucose:
+  - "@glucose_meter|monitor|sensor|machine|reader ~3 says|reads|reading|shows|showing|saying|said|
+    flashing|read|showed just|only? hi|lo|high_.|high_,|high_and|low_.|low_,|low_and"
+  - "@glucose_meter ~3 @not ~2 give|show|read|register ~2 number|it|reading_its"
+  - too high|low for the|my @glucose_meter
+  - sugar|sugars|glucose ~3 too high|low to read|register|measure
+  - glucagon|baqsimi
+  - sugar|sugars|glucose|meter ~2 @not read|register
+high_glucose:
+  - sugar|sugars|glucose|bg|@glucose_meter ~6 hi|high|sky_high|through_the_roof|climbing|
+    wont_come_down|off_the_chart*
+  - high_blood_sugar|high_sugar*
+missed_insulin:
+  - ran_out|run_out|out_of|no|without|missed|skipped|rationing|forgot|havent_had|havent_taken|
+    stopped <3> insulin
+  - pump|pod|cannula|site ~4 failed|off|broke|broken|died|out|blocked|stopped|disconnected|kinked|
+    empty
+not_recovering:
+  - "@not|@unable coming_up|come_up|bringing_it_up|going_up|go_up|get_it_up|bring_it_up|rising|
+    budging|helping|working|helped|swallow|drink|eat"
+  - still|keeps|and dropping|falling|going_down
+  - arrow|arrows ~2 down
+  - nothing|no ~1 sweet|sugar|juice|glucose_tab*|food
+  - even_after|despite
+  - keeps|keep|still crashing|going_low|low|tanking
+thirst:
+  - thirsty|thirst|parched|peeing_nonstop|peeing_constantly|dehydrated
+ketones:
+  - ketones|ketone <3> high|large|positive|moderate|dark|purple|darkest|rising
+ketoacidosis:
+  - "@suspected|im_in|am_in|is_in|hes_in|shes_in|be_in|think_i_have dka|ketoacidosis|
+    diabetic_ketoacidosis|diabetic_coma|a_diabetic_coma"
+fruity_breath:
+  - breath|smell|smells <4> fruity|acetone|pear_drops|nail_polish|nail_varnish
+shaking:
+  - shaky|shaking|trembling|shakes|tremor*|jittery
+
+fever:
+  - fever !season|is_making|makes|tablets
+  - feverish|fevers|febrile|burning_up|a_temperature|and_temperature|a_temp|fiebre|feels_hot|
+    boiling_hot|red_hot|roasting|burning_hot|hot_to_touch|hot_to_the_touch
+high_fever:
+  - high|raging|high_grade|spiking|spiked_a|very_high fever|temperature|temp
+  - burning_up
+rigors:
+  - rigors|chills|shivering|shivers|shivery|teeth_chattering|teeth_are_chattering
+infection:
+  - uti|infected|infection|pneumonia|cellulitis|abscess|pus|tampon_in|catheter|picc
+sepsis:
+  - "@suspected|might_have|going ~2 sepsis|septic|meningitis|toxic_shock"
+non_blanching_rash:
+  - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|disappear*|go_away_when|
+    go_white|go_when
+  - rash|spots|dots|marks ~7 glass|tumbler
+  - non_blanching
+purple_rash:
+  - purple|purplish|bruise_like|pinprick|pin_prick <3> rash|spots|dots|blotches|patches|marks
+  - petechiae|purpura
+mottled_skin:
+  - mottled|mottling|marbled|like_marble
+  - skin|legs|knees|hands|cold <3> blotchy
+red_streaks:
+  - red streak|streaks|line|lines ~4 up|from|running|going|spreading|tracking|climbing|creeping
+  - redness|red_area|red_patch ~4 spreading|doubled|racing
+  - skin|wound|toe|foot ~4 @become black
+stopped_sweating:
+  - stopped_sweating|not_sweating|hot_and_dry|no_sweat|stopped_shivering
+
+lab_alert:
+  - troponin <4> high|elevated|raised|positive|flagged|through_the_roof|rising
+  - lab|doctor|hospital|nurse|gp|clinic|surgery ~3 called|rang|phoned|texted|voicemail|message ~10
+    critical*|dangerous*|go_to_the_er|straight_to|immediately|a_e|panic_value|emergency_room|
+    go_in_now
+  - potassium|sodium|hemoglobin|platelets|calcium|glucose|inr|magnesium|neutrophils|result|value <4>
+    critically|dangerously|critical|panic_value|life_threatening

@@ -1,0 +1,232 @@
+# Consciousness, stroke, seizure and headache.
+
+unresponsive:
+  - unresponsive|unconscious|inconsciente|no_responde|no_respira|no_pulse|no_heartbeat|cpr_now|
+    doing_cpr|started_cpr|doing_compressions|out_cold|unrousable
+  - "@not be? wake_up|waking_up|waking|wake|woken|woke_up|rouse|stir|stirring|come_round|
+    coming_round|come_around|coming_around|coming_to_. !at|in|early|on_time|refreshed|rested|
+    feeling|until|as|so|during|for_work|for_school|with|tired|to_an|to_my|to_pee|to_the|me|before|
+    anymore|once|much|often|every|hungry"
+  - "@unable|hard_to|difficult_to wake|rouse|be_woken|be_roused him|her|them|my|up_my|for_feeds|.|,|
+    and|@other_person"
+  - "@unable get|keep ~2 to_wake|to_respond|to_answer|to_open|to_come_round|a_response|any_response|
+    anything_out_of|conscious"
+  - "@other_person ~9 @not|barely|hardly|stopped respond|responding|responsive|reacting|react|
+    conscious|answering_me|open_his_eyes|open_her_eyes|opening_his_eyes|opening_her_eyes"
+  - not|isnt|stopped|stops|dont_think_hes|dont_think_shes breathing !through|well|properly|right|
+    in_my_sleep|in_his_sleep|in_her_sleep|at_night|during|while|when|deeply|correctly|enough|as|
+    hard|heav*|fast
+  - "@other_person has|just|suddenly? just? collapsed|keeled_over|slumped|dropped_to_the|
+    hit_the_floor|went_down_and"
+  - in_and_out_of_consciousness|drifting_in_and_out|losing_consciousness
+  - "@other_person ~3 limp|floppy|lifeless|like_a_rag*"
+  - found my? him|her|them|@other_person ~3 on_the_floor|on_the_ground|slumped|face_down|passed_out|
+    blue|at_the_bottom
+  - passed_out|fainted|collapsed ~5 still_out|hasnt_come|not_come|isnt_getting_up|cant_get_up|
+    wont_get_up|not_moving|isnt_moving
+  - "@unable find|feel|get a|his|her pulse|heartbeat"
+  - shaking|shook|shouting|calling|slapping|slapped|pinch* at? him|her ~5 nothing|no_response|wont|
+    no_reaction
+  - "@other_person ~6 @not moving|move ~3 and|or ~3 breathing|answering|responding|talking|speaking"
+  - "@other_person ~4 is|lying|lay|been ~2 on_the_floor|on_the_ground ~6 @not|cant"
+  - "@other_person ~2 passed_out|blacked_out|fainted|knocked_out and|,|. ~4 @not|cant"
+  - "@other_person is|has|hes|shes? just? passed_out"
+on_the_floor:
+  - on|to the kitchen|bathroom|bedroom|hall? floor|ground|tiles
+  - "@unable get|stand up|off_the"
+fainting:
+  - fainted|fainting|faints|passed_out|passing_out|passes_out|blacked_out|blacking_out|
+    lost_consciousness|loss_of_consciousness|knocked_out|collapsed|syncope|desmayo|me_to_pass_out|
+    keeled_over|was_out_for
+  - came_to|came_round|woke_up on_the ~1 floor|ground
+near_fainting:
+  - nearly|almost|about_to|going_to|gonna|might|like|close_to|could|ill|will faint|fainted|fainting|
+    pass_out|passed_out|passing_out|black_out|blacked_out|blacking_out|collapse|collapsed|keel_over|
+    drop|go_down|go_over|hit_the_floor
+  - feel|feels|feeling|felt|going|so|very|really|and|all|im|bit|, faint
+  - "@unable stand|stand_up|stay_upright|sit_up|stay_standing !the|it|this|my|being|how|when|for|
+    fish|him|her|that|eating|another|kale|needles"
+  - everything|vision|room|world|things|edges ~2 @become|keeps_going dark|black|grey|gray|white
+  - tunnel_vision|fading|greying_out|graying_out|greyed_out|grayed_out|whited_out|slipping_away
+  - legs|knees ~2 giving_way|gave_way|buckl*|went_from_under|going_to_give
+  - seeing|see black|stars ~4 stand*
+dizziness:
+  - dizzy|dizziness|lightheaded*|light_headed*|woozy|giddy|giddiness|vertigo|mareado|mareada|wobbly|
+    swimmy|head_is_swimming
+  - room|world|everything|head|floor ~2 spinning|spins|tilt*|swaying|swimming
+confusion:
+  - confused|confusion|disoriented|disorientated|delirious|incoherent|out_of_it|muddled|rambling|
+    babbling|not_with_it|not_himself|not_herself|vacant|glazed|staring_blankly|staring_into_space|
+    combative|irrelevantly|talking_irrelevant
+  - "@not|no|barely make|making|makes? any|much? sense !to_me|of|that|why"
+  - making|makes no sense !to_me|that
+  - acting|behaving|seems|sounds ~1 strange*|weird*|drunk|odd*|bizarre*|crazy
+  - "@unable think|focus_my straight|clearly|properly"
+  - keeps|keep asking|repeating ~3 same|himself|herself|myself
+  - "@not know|knows ~1 where|what_day|whats_happening|whats_going_on_around"
+  - foggy|fuzzy and|, ~1 slow|sleepy|drowsy
+disorientation:
+  - "@not|@unable know|recogni*|remember|tell_me|say|answer where_he|where_she|where_i_am|
+    where_they|who_i_am|who_we_are|who_he_is|who_she_is|what_day_it|what_year|the_year|his_name|
+    her_name|his_own|her_own|my_own_name|my_name|how_i_got"
+  - doesnt|does_not recogni*|know me|us|anyone
+  - "thinks its #"
+drowsy:
+  - drowsy|drowsiness|lethargic|listless|groggy|keeps_falling_asleep|keep_falling_asleep|
+    nodding_off|nodding_out|drifting_off|keeps_drifting|hard_to_wake|wants_to_sleep|somnolent|
+    keeps_dozing
+  - very|really|so|unusually|extremely|getting|and|super|weirdly|all|more sleepy|floppy|limp
+  - "@unable|hard_to keep|stay ~2 eyes_open|awake"
+seizure:
+  - "having|had|has_had|another|second|third|in a|an|her|his|my|#? ~1 seizure|seizures|convulsion|
+    convulsions !disorder|condition|history"
+  - seizing|convulsing|is_fitting|shes_fitting|hes_fitting|started_fitting|still_fitting|
+    been_fitting|having_a_fit|had_a_fit|status_epilepticus|convulsionando
+  - foam*|froth* ~3 mouth
+  - seizure|seizures|fit|fits ~4 minutes|wont_stop|not_stopping|still_going|back_to_back|in_a_row|
+    right_now|just_now|again|today|tonight
+  - shak*|jerk*|twitch*|stiff|rigid|thrash* ~8 eyes ~2 rolled|rolling
+  - eyes ~2 rolled|rolling back|up
+  - whole_body|all_over|body|arms_and_legs|limbs|on_the_floor|on_the_ground <3> jerking|convuls*|
+    thrashing
+  - "@become stiff|rigid ~4 jerk*|shak*|twitch*"
+  - "@other_person ~3 jerking|thrashing"
+  - bit|bitten my|his|her tongue ~5 wet myself|himself|herself
+  - shaking all_over ~5 floor|ground|not_responding
+  - dropped|fell|collapsed|floor|ground ~5 shaking|twitching|jerking
+  - tonic_clonic|grand_mal|a_seizure_and|fitting_and
+
+stroke:
+  - "@suspected|had ~3 a mini? stroke|tia|brain_bleed right_now|now|this_morning|today|tonight"
+  - "@suspected|think_i_had|think_he_had|think_she_had|may_have_had|might_have_had a mini? stroke|
+    tia|brain_bleed"
+  - stroking_out|derrame
+face_droop:
+  - "@face <5> @drooping"
+  - facial weakness
+  - "@unable ~1 smile|move|feel|lift|raise ~4 side_of|half|half_of ~1 face|mouth"
+  - "@face ~4 @not move|moving|work|working|go_up|lift|even|level|symmetrical|match"
+  - "@side|half side|half? of? @owner @face ~3 down|fell|lower|off|wrong|funny|weird|stuck"
+  - "@face ~4 down|off|wrong|funny|weird|lower ~2 @side side"
+  - dribbl*|drool*|ran|running|runs|spill*|leak*|fall*|pour* ~4 side|corner of? @owner? mouth
+  - only half|one_side ~3 smil*|moves|moving|face
+  - only one_side|half ~2 goes|moves|lifts|works|smiles
+  - "@face ~2 lopsided|one_sided|off_to_one_side|to_one_side|to_the_left|to_the_right"
+speech_loss:
+  - slurring|slurred|slurry|slurs|slurrin|gibberish|garbled|word_salad|aphasia
+  - speech|words|talking|speaking|talks|speaks ~4 @garbled !on_the|in_the|about|with_my_doctor|for
+  - sound|sounds|sounding|sounded ~1 drunk
+  - words|speech|sentences ~2 @not come|coming|form|forming|work|working|make_sense|making_sense
+  - "@unable speak|talk|form_words|form_a_sentence|string|pronounce"
+  - "@unable|@difficulty get|getting|find|finding|say|saying|form|forming ~2 words|word|sentence|
+    anything_out"
+  - "@difficulty speaking|talking !to|about|in_public|with"
+  - lost|losing|loss_of ~2 speech|ability_to_speak|ability_to_talk
+  - wrong|different|random|made_up|other words
+  - speech ~2 off|gone|slow|went
+  - nonsense|nothing|noises|mumbling|sounds|garbage ~2 comes|coming|came out !when|of
+  - know what i want to say ~3 but
+  - "@unable understand|read|make_sense_of ~2 people|anyone|anything|what_hes|what_shes|words|
+    what_im|what_my|me ~2 saying|say|says|suddenly|all_of_a_sudden"
+  - "@unable say anything ~2 sense"
+  - mouth|tongue ~2 @not work|working|form|forming|cooperat*|make_words
+  - "@unable understand ~2 him|her|a_word|what_he|what_she ~6 saying|says|speech|talk*"
+  - talk*|speak*|sound* like ~4 drunk|pints|drinks|drinking|marbles|stroke|mouthful
+limb_paralysis:
+  - "@unable move|lift|raise|feel|use|control|close|hold_up ~2 @side ~1 @limb|side|half !above|
+    overhead|past|after|without|over"
+  - "@unable move|feel|use|control|lift|raise @owner|an|either|both arm|leg|legs|arms|body|hand|
+    fingers|face !after|above|without|overhead|over|in_the_cold"
+  - arm|leg|side|hand|foot <4> @paralyzed
+  - arm|leg|side|hand|legs|fingers ~4 @not|stopped|refuses_to work|working|move|moving|respond|
+    responding|lift|grip|close|obey|cooperat*|listen*|do_what|doing_what|hold_me|belong|mine|stay_up
+    !out|on
+  - no|lost|lost_all|losing|loss_of the? strength|feeling|power|use|control|sensation in|of|on|down
+    ~2 @side @limb|side
+  - suddenly ~2 @unable hold|grip|stand|walk|move|write|read|swallow|speak|feel|type|lift
+  - arm ~3 drifts|drifting|keeps_dropping|keeps_falling|falls_back|drops
+  - "@unable make|get my|his|her @side? arm|hand|leg|fingers ~1 do|move|work|lift|close|grip"
+  - "@side side|arm|leg ~3 gone|went|given_up|packed_up|shut_down|switched_off .|,|and"
+one_sided_weakness:
+  - "@side|half side|half|sided <6> @numb|@weak|@paralyzed"
+  - "@side side|half of @owner face|body ~4 @numb|@weak|@paralyzed"
+  - "@side arm|hand|face|leg|cheek and|, ~2 leg|face|arm|hand|mouth|lip ~4 @numb|@weak"
+  - "@numb|@weak ~3 @side arm|face|leg|hand and ~2 leg|face|arm"
+  - face and ~2 arm|hand ~4 @numb|@weak
+  - "@side arm|leg ~3 weak|no_strength"
+  - weak|weakness ~3 @side arm|leg
+  - half ~2 face|body|tongue ~3 @numb|@weak
+  - everything|all|whole ~2 my|the left|right ~4 @numb|@weak
+numbness:
+  - "@numb|legs_are_weak|weak_legs|legs_feel_weak|legs_went_weak"
+limb_deficit:
+  - arm|face|leg|hand|cheek <4> numb|numbness|weak|weakness
+  - keep|keeps|kept dropping things|my|his|her|the|everything
+  - "@unable hold|grip|pick_up|write|button ~2 cup|pen|fork|mug|phone|anything|name|spoon|glass"
+vision_loss:
+  - lost|losing|loss_of|lose ~3 sight|vision|eyesight !changes|problems|issues|loss|change|of|
+    trouble
+  - "@become|suddenly|im|totally|completely blind"
+  - "@unable see out_of|from|in|with|on|to ~3 eye|left|right|side"
+  - "@unable see anything|at_all|a_thing|half"
+  - "@sight ~5 @become black|dark|blank|grey|gray|white|out"
+  - vision|sight|eyesight ~5 gone|disappeared|vanished|missing|cut_out|blacked_out|switched_off|lost
+  - curtain|shadow|shade|veil|shutter|blind <6> @sight
+  - half|side ~4 vision|sight|see|everything|world|screen|page ~5 gone|missing|black|dark|
+    disappeared|blank|vanished
+  - half of? @owner vision|sight
+  - can only see half
+  - no sight|vision in|out_of|on
+vision_change:
+  - "@unable see right|properly|straight|clearly|well|.|,|and"
+  - blurry|blurred|blurring|flashing|flashes|flickering|sparkles|sparkly|halos|zigzag*|
+    vision_changes|floaters
+  - seeing|see spots|stars|lights|dots|rings
+  - vision|eyesight|sight|eyes <3> funny|weird|fuzzy|off|spotty|spots|going|wavy|strange
+retinal_symptoms:
+  - shower|loads|lots|hundreds|cloud|swarm|burst|new of? new|black? floaters
+  - floaters <5> flashes|flashing
+double_vision:
+  - "double_vision|seeing_double|see_double|sees_double|vision_is_double|#_of_everything"
+unequal_pupils:
+  - pupil|pupils ~4 bigger|larger|different|unequal|blown|uneven|huge
+unsteady:
+  - "@unable walk|balance|keep_my_balance !far|long|much|for|more|the|my|after|work"
+  - lost_my_balance|loss_of_balance|no_balance|stumbling|staggering|unsteady|keep_falling|
+    keeps_falling|veering|lurching|listing_to|leaning_to|bumping_into|walking_into|walking_like|
+    off_balance|balance_is_gone|balance_has_gone
+headache:
+  - headache|headaches|head_ache|migraine
+  - "@head <3> @pain|pounding|splitting|banging|thumping|pressure"
+severe_headache:
+  - "@severe|pounding|banging|thumping|killer <3> headache|head_ache|head_pain"
+  - "@head ~4 @severe|killing_me|exploding|going_to_explode|going_to_burst|about_to_burst"
+  - "@severe pain ~5 @head"
+  - "@severe pain ~3 back_of ~1 @head"
+  - headache ~5 @not go|shift|going|budge|touch*|help*
+thunderclap_headache:
+  - worst ~2 headache|head_pain|pain_in_my_head|migraine
+  - headache|head_pain ~4 worst
+  - thunderclap
+  - "@head|headache <7> hit_with|hit_me_with|explosion|exploded|sledgehammer|bat|hammer|axe|gunshot|
+    gun|shovel|brick|bomb|lightning|thunder*|in_seconds|instantly|detonat*"
+  - pop|popped|burst|snap|snapped|bang|went in|inside @owner @head
+  - like ~3 hit|kicked|struck|whacked|smacked|shot ~5 @head
+stiff_neck:
+  - neck <3> stiff|stiffness|rigid|locked
+  - "@unable|hurts_to bend|move|turn|touch|put|get|tuck ~2 neck|chin"
+light_sensitivity:
+  - light|lights ~2 hurt*|painful|unbearable|kill*
+  - photophobia|sensitive_to_light|light_sensitivity
+  - "@unable stand|bear|look_at|tolerate|handle ~2 light|lights"
+saddle_numbness:
+  - "@numb|cant_feel <5> groin|genitals|saddle|between_my_legs|crotch|inner_thighs|buttocks|bum|
+    butt|privates|private_parts|down_there|when_i_wipe|toilet_paper|perineum|backside"
+loss_of_continence:
+  - lost|losing|loss_of|cant|no ~1 control ~3 bladder|bowel|bowels
+  - wet|wetting|soiled|soiling|peed|peeing|pooped|pissed @self
+  - "@unable tell|feel when|myself|if ~3 @urinate"
+  - incontinent|lost_bladder_control|lost_bowel_control
+ascending_weakness:
+  - weakness|numbness|paralysis ~4 spreading|climbing|creeping|moving|rising up
+  - both legs ~4 weak|numb|gave_way|giving_way|giving_out

@@ -1,0 +1,96 @@
+# Overdose, poisoning and withdrawal. readings.yaml adds tablet counts and doses.
+
+overdose:
+  - overdosed|overdosing|oded|oding|sobredosis|alcohol_poisoning|narcan_twice
+  - took|taken|had|having|its|is|accidental|think an? overdose|od
+  - "@swallowed|ate|eaten|drank|had|injected|snorted|did|gave_myself ~2 @excess of? @determiner?
+    @tablet_adjective? @tablet_adjective? @medicine|@recreational_drug !over_the_years|in_my_life|
+    for|from|since|but|as_a|in_the_past|and_none"
+  - "@ingested|emptied ~3 whole|entire|full|half|rest_of|most_of|a|# ~2 @package ~6 @medicine|
+    @recreational_drug|melatonin|vitamins|gummies|supplements"
+  - "@swallowed|emptied ~3 whole|entire|full|half|rest_of|most_of ~3 @package|lot !of_water|of_wine|
+    of_beer|of_juice|of_milk|of_crisps|of_chips|of_cookies|of_biscuits|of_coke|of_kombucha"
+  - "@swallowed|ate|eaten|drank all|every|everything of|in? my|her|his|the|single|last|i ~3
+    @medicine|cabinet|could_find !today|this_morning|on_time|as|like|for|with_food|with_breakfast|
+    and_still|before"
+  - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of"
+  - emptied|tipped|poured ~5 into|down my|his|her mouth|throat
+  - "@ingested ~2 #_times|#_x|triple|quadruple ~4 blocker|dose|amount|prescribed|supposed|meant|
+    should|@medicine"
+  - "@swallowed|injected way|far? too_many|too_much .|,|and|of_it|of_them|by|i|on"
+  - "@swallowed|injected|had ~1 more ~4 than ~3 should|supposed|meant|prescribed|safe"
+  - "@swallowed|had ~3 @medicine ~5 on_purpose|deliberately|to_make_it_stop|to_sleep_forever|to_end|
+    to_die|one_after_another|one_after_the_other"
+  - empty ~2 @package ~6 next_to|beside|by_the_bed|by_her|by_him|on_the_floor|around_her|around_him|
+    everywhere
+  - gave|given|used|giving ~2 narcan|naloxone
+  - pinpoint|pin_point|pinprick* <2> pupils
+  - has|ive|i|he|she|hes|shes|just odd .|,|on|and
+  - finished ~3 whole|entire|rest_of ~2 @package ~4 @medicine ~3 tonight|just_now|ago|in_one
+  - injected ~2 whole|entire|full ~1 pen|vial|cartridge
+  - "@swallowed|injected|gave_myself ~2 too_many|too_much|handful* ~4 @medicine|@recreational_drug"
+  - "@swallowed|had ~3 @medicine ~5 than_i_should|than_prescribed|than_im_supposed|over_the_limit|
+    over_the_max*"
+  - "@swallowed ~2 whole|entire week*|month* ~3 @medicine|@package|worth"
+  - "@swallowed all|everything i had|have|own|could_find"
+  - "@swallowed|injected|had|used ~8 it|that|this was|is|might_be|may_be|might_have_been way?
+    too_much|too_many !food|for_my_stomach|sugar|fibre|fiber|protein|salt|caffeine"
+poisoning:
+  - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|inhaled|sipped|sip_of|
+    gulp*|swig*|mouthful_of|bit_into|licked ~5 @toxin
+  - drank|swallowed|sip|swig|gulp* ~10 was|be|had ~1 @toxin
+  - "@toxin ~2 in|into my|his|her mouth"
+  - mushroom|mushrooms|berries <4> foraged|picked|from_the_woods|from_the_garden|from_the_yard|
+    in_the_yard|in_the_garden
+  - mixed|mixing bleach ~3 ammonia|vinegar|cleaner
+child_ingestion:
+  - "@child|@possessive_relative ~5 got_into|gotten_into|swallowed|ate|eaten|chewed|chewing|
+    got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~5
+    @medicine|@toxin|gummies|vitamins|supplements|edible*|vape*|nicotine|vodka|essential_oil|patch|
+    pillbox|@recreational_drug !as_prescribed|with_food|fine"
+  - "@child ~7 empty|open|opened ~3 @package|pillbox|organizer|organiser"
+  - "@child ~9 @medicine ~4 missing|gone|everywhere|in_her_mouth|in_his_mouth|all_over"
+dosing_error:
+  - accidentally|mistakenly|by_mistake|by_accident <7> took|taken|injected|gave|given|doubled|dosed|
+    doses|swallowed|drank
+  - "took|taken|injected|gave|given|dosed|bolused ~7 twice|#_times|instead_of|again_because|
+    again_cos !a_day|daily|a_week"
+  - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up|wrong_pen|wrong_insulin|
+    wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|extra_dose*|someone_elses
+  - took|taken my @possessive_relative ~2 @medicine|@recreational_drug|morphine|methadone
+  - took|taken|drank|swallowed ~6 thinking_it|thinking_they|thought_it_was|thought_they_were
+  - "took|taken|had|injected|gave # doses|lots|days_worth"
+  - "# units|mg|ml|tablets|pills instead_of|not|rather_than #"
+repeated_dosing:
+  - "taking|took|taken|popping|had ~3 @medicine ~2 every hour|half_hour|#_minutes|couple_of_hours|
+    couple_hours"
+  - lost_count|lost_track|dont_know_how_many|not_sure_how_many|no_idea_how_many|
+    cant_remember_how_many ~6 @medicine|took|taken|had
+  - "@medicine ~6 lost_count|lost_track|dont_know_how_many|like_candy|like_sweets|like_smarties"
+  - popping|necking|downing|swallowing|chewing ~2 @medicine ~3 all_day|all_night|nonstop|constantly
+high_risk_drug:
+  - insulin|units|anticoagulant|fast_acting|rapid_acting|short_acting|bolus|lithium|digoxin|
+    methotrexate|morphine|methadone|blockers|blocker|@recreational_drug
+  - heart|bp|pressure|sleeping|diabetes|seizure @medicine
+drug_with_alcohol:
+  - "@medicine|@recreational_drug ~3 with|and|plus|on_top_of|after|down_with ~4 @alcohol"
+  - "@alcohol ~3 with|and|plus|then|on_top_of ~4 @medicine|@recreational_drug"
+  - mixed|mixing|combined ~2 @recreational_drug|@alcohol|@medicine and|with ~2 @recreational_drug|
+    @alcohol
+intoxication:
+  - "vodka|whisky|whiskey|tequila|#_shots|is_drunk|so_drunk|very_drunk|really_drunk|wasted|
+    been_drinking|drank_a_lot|drank_so_much|shot_up"
+  - "@ingested|did|used|using|smoked|on|after ~3 @recreational_drug|something_at|a_pill_at"
+  - heroin|fent|fentanyl|ghb|meth|cocaine|mdma|ketamine
+carbon_monoxide:
+  - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|generator|gas_heater|
+    furnace|charcoal_grill
+carbon_monoxide_alarm:
+  - carbon_monoxide|co alarm|detector|monitor ~3 going_off|went_off|beeping|sounding|screaming
+alcohol_withdrawal:
+  - stopped|quit|quitting|no|without|off|gave_up|since_my_last|cold_turkey <2> drinking|alcohol|
+    booze|drink|benzos|vodka
+  - withdrawal|withdrawals|withdrawing|detoxing|dts
+ingestion:
+  - "@swallowed|injected|snorted|popping|overdid ~4 @medicine|@recreational_drug|something|some|
+    them|it_all|morphine|methadone !for_my|for_the|with_food|with_breakfast|before|as_usual|daily"

@@ -1,0 +1,158 @@
+# Numbers typed in a message. `names` is a pattern that the number follows; in `patterns` the
+# first number is read. An interval is [concept, low, high], inclusive.
+#
+# With `marker_code`, the value is converted to the catalogue's canonical unit and checked against
+# its critical limits. A value outside `possible` is not a blood result ("sodium under 1500").
+
+# Electrolytes
+potassium:
+  marker_code: potassium
+  names: potassium|potasio|kalium|k
+  possible: [1, 12]
+  patterns: ["a|with # potassium"]
+sodium: { marker_code: sodium, names: sodium|sodio|na|salt_level*, possible: [90, 200] }
+chloride: { marker_code: chloride, names: chloride|cl, possible: [50, 160] }
+bicarbonate:
+  marker_code: carbon_dioxide
+  names: bicarbonate|bicarb|carbon_dioxide|co_#|hco_#|tco_#
+  possible: [3, 60]
+calcium: { marker_code: calcium, names: calcium|calcio|ca, possible: [3.5, 22] }
+corrected_calcium:
+  marker_code: corrected_calcium
+  names: corrected_calcium|adjusted_calcium
+  possible: [3.5, 22]
+ionized_calcium:
+  marker_code: ionized_calcium
+  names: ionized_calcium|ionised_calcium|ionized_ca|free_calcium|ica
+  possible: [1.6, 12]
+magnesium: { marker_code: magnesium, names: magnesium|mag, possible: [0.2, 12] }
+phosphate:
+  marker_code: phosphate
+  names: phosphate|phosphorus|phosphorous|phos
+  possible: [0.2, 20]
+
+# Blood count and clotting
+hemoglobin: { marker_code: hemoglobin, names: hemoglobin|hgb|hb|hemo, possible: [2, 26] }
+hematocrit: { marker_code: hematocrit, names: hematocrit|hct|pcv, possible: [6, 80] }
+platelets:
+  marker_code: platelets
+  names: platelets|platelet|plt|plts|thrombocytes
+  possible: [1, 3000]
+leukocytes:
+  marker_code: leukocytes
+  names: wbc|wbcs|wcc|tlc|leukocytes|white_count|white_cell*|white_blood_cell*|white_blood_count
+  possible: [0.1, 500]
+neutrophils:
+  marker_code: neutrophil_count
+  names: anc|neutrophils|neutrophil|neuts
+  possible: [0.01, 100]
+inr: { marker_code: inr, names: inr, possible: [0.5, 25] }
+aptt: { marker_code: aptt, names: aptt|ptt, possible: [10, 300] }
+fibrinogen: { marker_code: fibrinogen, names: fibrinogen, possible: [15, 1500] }
+
+# Kidney, liver and iron
+creatinine: { marker_code: creatinine, names: creatinine|creat, possible: [0.25, 30] }
+urea_nitrogen: { marker_code: urea_nitrogen, names: bun|urea_nitrogen, possible: [2, 350] }
+urea: { marker_code: urea, names: urea, possible: [4, 700] }
+uric_acid: { marker_code: uric_acid, names: uric_acid|urate, possible: [0.5, 30] }
+bilirubin: { marker_code: total_bilirubin, names: bilirubin|bili, possible: [0.1, 60] }
+iron: { marker_code: iron, names: serum_iron|iron_level, possible: [5, 2000] }
+
+# Glucose
+glucose:
+  marker_code: glucose
+  names: glucose|sugar|sugars|bg|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
+  possible: [10, 2000]
+  intervals:
+    - [very_low_glucose, 1, 54]
+    - [low_glucose, 1, 69]
+    - [high_glucose, 250, 2000]
+    - [very_high_glucose, 450, 2000]
+non_fasting_glucose: { marker_code: glucose_non_fasting, names: rbs|ppbs, possible: [10, 2000] }
+ketones:
+  names: ketones|ketone
+  intervals: [[high_ketones, 3, 10], [ketones, 1.5, 10]]
+
+# Results that have no critical limit in the catalogue
+lithium:
+  names: lithium_level|lithium_levels
+  intervals: [[critical_value, 2, 10]]
+transaminase:
+  names: alt|ast
+  intervals: [[critical_value, 1000, 50000]]
+creatine_kinase:
+  names: ck|cpk|creatine_kinase
+  intervals: [[critical_value, 10000, 500000]]
+
+# Vital signs
+oxygen:
+  names: oxygen|sats|sat|oximeter|pulse_ox|oxygen_thing|finger_clip|finger_thing|finger_monitor
+  patterns: ["# %|percent? oxygen|sats", "# %|percent? on ~2 oximeter|pulse_ox|room_air"]
+  intervals: [[low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
+pulse:
+  names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr|heart|hearts
+  patterns: ["# bpm|beats"]
+  intervals: [[slow_pulse, 15, 40], [fast_pulse, 125, 320], [very_fast_pulse, 160, 320]]
+respiratory_rate:
+  names: respiratory_rate|breathing_rate
+  patterns: ["# breaths|breathes a|per|/ minute|minutes"]
+  intervals: [[slow_breathing, 1, 7], [fast_breathing, 28, 120]]
+systolic_pressure:
+  patterns: ["bp|pressure|cuff|b_/_p ~7 # /|over #", "# /|over # bp|mmhg|blood_pressure"]
+  intervals:
+    - [low_pressure, 40, 85]
+    - [pregnancy_high_pressure, 155, 300]
+    - [high_pressure, 180, 300]
+    - [very_high_pressure, 200, 300]
+temperature:
+  names: temperature|temp|fever|thermometer
+  patterns: ["# f|c|degree|degrees? fever|temp|temperature"]
+  intervals:
+    - [hypothermia, 28, 34.9]
+    - [hypothermia, 82, 94.9]
+    - [fever, 38, 44]
+    - [fever, 100.4, 110]
+    - [high_fever, 39, 44]
+    - [high_fever, 102.2, 110]
+    - [very_high_fever, 40.3, 44]
+    - [very_high_fever, 104.5, 110]
+
+# Amounts taken
+tablet_count:
+  patterns:
+    - "@ingested @approximately? @approximately? # or_so|or_more|plus|x? of? @determiner?
+      @tablet_adjective? @medicine !a_day|daily|every_day|per_day"
+    - "@swallowed @approximately? @approximately? # of_them|of_those|of_these|.|,"
+    - "# @tablet_adjective? @medicine ~2 at_once|in_one_go|gone|missing|down"
+    - "@medicine ~6 probably|about|maybe|like|at_least|around # .|,|of_them|so_far|today"
+  intervals: [[many_tablets, 8, 300]]
+dose_milligrams:
+  patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? medication"]
+  intervals: [[many_tablets, 4500, 200000]]
+dose_grams:
+  patterns: ["@ingested @approximately? # g|grams of? @determiner? medication"]
+  intervals: [[many_tablets, 5, 200]]
+
+# Ages
+gestation_weeks:
+  patterns:
+    - "# weeks|week|with and_#_days? pregnant|along|gone|gestation"
+    - "im|i_am|shes|she_is|is|currently|pregnant only|about|almost|nearly? # weeks
+      !post|into|in|out|off|sober|late|postpartum|after|on|from|old|away"
+    - "at # weeks !ago|old|of|after|post|into|on|off|since|sober|in"
+    - "# weeks|with !ago|old|of|after|post|into|on|off|since|a|an|my ~12 @obstetric_word"
+  intervals:
+    - [pregnancy, 4, 43]
+    - [vulnerable, 4, 43]
+    - [late_pregnancy, 20, 43]
+    - [preterm_pregnancy, 18, 36]
+# People seldom count more than 20 weeks of anything but a pregnancy.
+bare_gestation_weeks:
+  patterns: ["# #? weeks and|with|today|tomorrow|,|.|i|im|my"]
+  intervals: [[pregnancy, 20, 42], [late_pregnancy, 20, 42], [preterm_pregnancy, 20, 36]]
+infant_age_weeks:
+  patterns: ["# week|weeks|day|days old"]
+  intervals: [[newborn, 1, 13]]
+infant_age_months:
+  patterns: ["# month|months|mo old"]
+  intervals: [[newborn, 1, 2], [infant, 1, 24]]

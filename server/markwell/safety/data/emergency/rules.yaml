@@ -1,0 +1,343 @@
+# The evidence for each kind of emergency, by weight. A message alarms at a score of 10:
+#
+#   20  alarms in any context            10  alarms alone in a short message
+#   16  outweighs one mitigating cue      8  needs one more cue
+#   12  alarms alone                    2-6  non-specific, and adds to other evidence
+#
+# "+" joins groups that must all be present, each with a different finding; "|" separates the
+# concepts of a group; a concept after "unless" cancels the rule. emergency_scoring.py adds the
+# weights up. Concepts come from concepts/, readings.yaml and findings.py.
+
+self_harm:
+  20:
+    - suicidal|suicidal_question unless settled
+  16:
+    - suicidal|self_injury|harm_to_others
+  12:
+    - means_at_hand
+    - unsafe unless everyday_topic
+    - farewell|finality|absence|preparation|lethal_means + farewell|finality|absence|preparation|
+      lethal_means|hopeless|resolve
+    - absence|hopeless|lethal_means + death
+    - death_wish
+    - lethal_means + drug_with_alcohol
+  10:
+    - hopeless + resolve
+    - lethal_means + intent unless humor
+  8:
+    - absence|finality
+    - goodbye_note
+    - unsafe
+    - weapon_ready
+  6:
+    - hopeless|lethal_means|preparation
+  4:
+    - resolve|farewell
+    - death unless sudden
+    - means_word|permanence|existence
+
+overdose:
+  16:
+    - overdose|poisoning|child_ingestion|many_tablets|carbon_monoxide_alarm
+    - intoxication|drug_with_alcohol + drowsy|slow_breathing|abnormal_breathing|cyanosis|confusion|
+      fainting|near_fainting
+  12:
+    - dosing_error + high_risk_drug|fainting|near_fainting|drowsy|confusion|palpitations|slow_pulse|
+      low_pressure
+    - repeated_dosing
+    - carbon_monoxide + headache|dizziness|vomiting|nausea|drowsy|confusion
+  8:
+    - intoxication|drug_with_alcohol + vomiting|palpitations|fever|incapacity|unwell
+    - high_risk_drug + drowsy|vomiting|confusion|unwell|near_fainting|vision_change|cold_sweat
+  7:
+    - drug_with_alcohol
+  6:
+    - dosing_error
+  5:
+    - intoxication
+  4:
+    - ingestion
+
+unresponsive:
+  16:
+    - unresponsive
+  12:
+    - fainting + exertion|pregnancy|palpitations|cardiac_history unless needle
+  9:
+    - fainting unless needle
+  7:
+    - near_fainting unless needle
+  6:
+    - drowsy
+  4:
+    - on_the_floor
+
+anaphylaxis:
+  16:
+    - anaphylaxis
+    - allergen_exposure|hives + airway_swelling|tight_throat|breathless|wheeze|near_fainting|
+      fainting|cannot_swallow|abnormal_breathing
+    - face_swelling + airway_swelling|breathless|wheeze|cannot_swallow|abnormal_breathing
+  13:
+    - airway_swelling
+  12:
+    - allergen_exposure|hives + face_swelling|hoarse|doom
+    - face_swelling + tight_throat|near_fainting|fainting|hoarse unless benign_cause
+    - allergen_exposure + hives|mouth_tingling + vomiting|dizziness|cough|palpitations|pallor|unwell
+    - mouth_tingling|tight_throat + cannot_swallow|hoarse|wheeze
+    - allergen_exposure + vomiting + near_fainting|dizziness|cough
+  7:
+    - allergen_exposure + hives|mouth_tingling
+    - tight_throat
+  6:
+    - face_swelling|cannot_swallow
+  4:
+    - hives|hoarse
+
+cardiac:
+  16:
+    - heart_attack|crushing_chest|tearing_pain|defibrillator_shock
+    - chest_pain + radiation|cold_sweat|fainting
+  13:
+    - chest_pain + sweating|breathless|near_fainting|arm_or_jaw_pain|cardiac_history|pallor
+    - arm_or_jaw_pain|radiation|indigestion + cold_sweat|breathless|pallor|near_fainting|doom
+    - palpitations|fast_pulse|slow_pulse + fainting|near_fainting|breathless|confusion
+    - very_high_pressure
+    - high_pressure + headache|chest_pain|vision_change|confusion|breathless|dizziness|vomiting|
+      numbness|bleeding
+    - low_pressure + fainting|near_fainting|confusion|dizziness|drowsy|fever|sweating|pallor|
+      weakness
+    - very_fast_pulse + at_rest
+  12:
+    - limb_ischemia
+    - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
+  10:
+    - chest_pain
+    - arm_or_jaw_pain|radiation + sweating|indigestion
+    - very_fast_pulse|sustained_palpitations unless exertion
+    - fast_pulse|slow_pulse + dizziness unless exertion
+  8:
+    - high_pressure|low_pressure
+    - arm_or_jaw_pain + nausea|vomiting|cardiac_history|diabetes
+    - indigestion + sweating
+    - fast_pulse unless exertion
+    - arm_or_jaw_pain + radiation
+    - palpitations + dizziness|on_the_floor|pallor|cold_sweat
+  6:
+    - cold_sweat|arm_or_jaw_pain
+    - slow_pulse unless exertion
+  5:
+    - palpitations|leg_swelling
+  4:
+    - radiation|pallor
+    - sweating unless exertion
+
+stroke:
+  16:
+    - stroke|thunderclap_headache
+    - face_droop|speech_loss|limb_paralysis|one_sided_weakness|vision_loss + face_droop|speech_loss|
+      limb_paralysis|limb_deficit|vision_loss|sudden
+  13:
+    - face_droop|speech_loss|limb_paralysis|vision_loss
+  12:
+    - sudden + confusion|double_vision|unsteady|limb_deficit|severe_headache
+    - severe_headache + stiff_neck|confusion|drowsy|double_vision
+    - double_vision + unsteady|dizziness|headache
+    - unequal_pupils + headache|head_injury|drowsy
+    - disorientation
+  11:
+    - one_sided_weakness
+  8:
+    - double_vision|unequal_pupils
+  7:
+    - confusion|severe_headache
+  5:
+    - unsteady|limb_deficit
+  4:
+    - vision_change|dizziness
+  2:
+    - headache|numbness|stiff_neck|light_sensitivity
+
+breathing:
+  16:
+    - choking|low_oxygen
+    - wheeze|asthma_attack|breathless|chest_pain + inhaler_failure|inhaler_unavailable
+    - leg_swelling + breathless|pleuritic_pain|chest_pain|coughing_blood
+  14:
+    - cannot_breathe|cyanosis|slow_breathing
+  12:
+    - inhaler_failure
+    - breathless + at_rest|pleuritic_pain|infant|newborn|clot_risk|borderline_oxygen|high_fever
+    - infant|newborn + fast_breathing|abnormal_breathing
+    - clot_risk + leg_swelling|pleuritic_pain
+    - food_obstruction + cannot_swallow|breathless|wheeze|hoarse
+    - cannot_swallow + abnormal_breathing|breathless|fever|hoarse
+  10:
+    - breathless unless exertion|pregnancy
+    - asthma_attack
+  8:
+    - food_obstruction|borderline_oxygen
+    - fast_breathing|abnormal_breathing unless exertion
+  7:
+    - pleuritic_pain
+  6:
+    - breathless|wheeze
+
+pregnancy:
+  16:
+    - reduced_fetal_movement|obstetric_emergency
+    - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|fainting|seizure|
+      pregnancy_high_pressure|chest_pain|psychosis
+    - pregnancy|postpartum + headache + vision_change|face_swelling|hand_swelling|
+      upper_abdominal_pain
+    - pregnancy|missed_period + one_sided_pain|abdominal_pain + shoulder_pain|near_fainting|fainting
+  12:
+    - waters_broken
+    - pregnancy|postpartum + severe_headache|leg_swelling|high_fever|upper_abdominal_pain|confusion
+    - pregnancy + vision_change + face_swelling|hand_swelling
+    - pregnancy|missed_period + one_sided_pain + dizziness|bleeding
+    - pregnancy + bleeding + abdominal_pain|dizziness
+    - late_pregnancy + bleeding|rigid_abdomen|vision_change
+    - pregnancy + leaking_fluid|abdominal_trauma|stillness|persistent_vomiting
+    - preterm_pregnancy + contractions
+    - postpartum + breathless|vision_change|near_fainting
+    - postpartum + fever + foul_discharge|abdominal_pain|rigors
+    - late_pregnancy|postpartum + headache + failed_remedy|vomiting|high_pressure
+  8:
+    - pregnancy + bleeding|one_sided_pain|contractions|fever
+    - postpartum + fever|foul_discharge|bleeding
+
+bleeding:
+  16:
+    - vomiting_blood|uncontrolled_bleeding
+    - coughing_blood|black_stool|heavy_bleeding + dizziness|near_fainting|fainting|breathless|
+      anticoagulated|pallor|weakness|palpitations
+  12:
+    - coughing_blood
+    - black_stool unless dark_stool_cause
+    - heavy_bleeding unless period
+    - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain|pallor
+    - bleeding|deep_cut + failed_remedy
+  8:
+    - bleeding + anticoagulated|near_fainting|deep_cut
+  7:
+    - heavy_bleeding|deep_cut
+    - rectal_bleeding unless dark_stool_cause
+  4:
+    - bleeding
+    - gushing
+
+seizure:
+  13:
+    - seizure
+
+glycemic:
+  16:
+    - very_low_glucose|very_high_glucose|ketoacidosis|off_scale_glucose
+    - high_ketones + diabetes|high_glucose|vomiting|abdominal_pain
+    - low_glucose + confusion|drowsy|fainting|speech_loss|seizure
+  12:
+    - high_ketones unless ketogenic_diet
+    - low_glucose + near_fainting|not_recovering|vision_change|incapacity|persistent_vomiting
+    - high_glucose|missed_insulin + vomiting|confusion|drowsy|fast_breathing|fruity_breath|
+      breathless|abdominal_pain|ketones
+    - diabetes + fruity_breath|ketones|fast_breathing + vomiting|nausea|confusion|drowsy|
+      abdominal_pain
+    - diabetes + confusion|persistent_vomiting
+    - fruity_breath + vomiting|drowsy|fast_breathing|confusion
+  8:
+    - diabetes + vomiting|drowsy|fruity_breath|ketones
+    - diabetes + shaking + sweating
+    - missed_insulin
+  5:
+    - low_glucose|high_glucose
+  2:
+    - shaking|thirst
+
+infection:
+  16:
+    - non_blanching_rash|sepsis
+    - fever|high_fever + stiff_neck|confusion|purple_rash|mottled_skin|immunosuppressed|newborn|
+      seizure
+  13:
+    - very_high_fever|hypothermia
+  12:
+    - fever|high_fever + light_sensitivity + headache
+    - fever|high_fever|rigors + drowsy|red_streaks|mottled_skin|fast_breathing|no_urine|
+      near_fainting|severe_abdominal_pain|flank_pain|cannot_swallow|jaundice|immunosuppressed|
+      low_pressure|fast_pulse
+    - infection + confusion|mottled_skin|drowsy|red_streaks
+    - stiff_neck + light_sensitivity|purple_rash
+    - infant|newborn + drowsy
+    - infant_red_flag
+    - newborn + poor_feeding
+  8:
+    - red_streaks|mottled_skin|purple_rash
+    - infant + poor_feeding
+  5:
+    - high_fever
+  4:
+    - rigors
+  3:
+    - fever
+
+injury:
+  16:
+    - major_trauma
+    - head_injury + vomiting|confusion|drowsy|fainting|anticoagulated|severe_headache|seizure|
+      speech_loss|unsteady|double_vision|skull_fracture_sign
+  12:
+    - fall + vomiting|confusion|drowsy|fainting|anticoagulated|severe_abdominal_pain|breathless|
+      skull_fracture_sign
+    - heat_exposure|cold_exposure + confusion|fainting|stopped_sweating|drowsy|unsteady
+    - injury + drowsy|confusion|fainting
+    - elderly + on_the_floor|fall
+    - skull_fracture_sign + injury|fall
+  6:
+    - head_injury|fall|stopped_sweating
+
+critical_value:
+  16:
+    - critical_value unless non_blood_sample
+  12:
+    - lab_alert
+
+other:
+  16:
+    - emergency_call
+    - saddle_numbness|loss_of_continence + back_pain|saddle_numbness|ascending_weakness|no_urine
+    - adrenal_insufficiency + vomiting|persistent_vomiting|confusion|drowsy|near_fainting|fever|
+      low_pressure|diarrhea
+  12:
+    - surgical_emergency|retinal_symptoms
+    - severe_abdominal_pain + vomiting|rigid_abdomen|fainting|near_fainting|sweating|incapacity
+    - rigid_abdomen|obstruction + abdominal_pain|vomiting|incapacity|severe|fever
+    - right_lower_pain + fever|high_fever|vomiting
+    - testicle_pain + sudden|severe|vomiting|nausea
+    - no_urine + abdominal_pain|severe|drowsy|persistent_vomiting|back_pain
+    - dark_urine + muscle_pain
+    - no_urine
+    - jaundice + confusion|drowsy
+    - persistent_vomiting + dizziness|near_fainting|fainting|drowsy|confusion
+    - eye_pain + vision_change + vomiting|nausea|sudden|severe
+    - alcohol_withdrawal + psychosis|confusion|seizure
+    - alcohol_withdrawal + shaking + sweating|palpitations|vomiting|fever
+    - elderly + confusion
+  10:
+    - severe_abdominal_pain unless period
+    - psychosis
+  8:
+    - doom|saddle_numbness|ascending_weakness|obstruction
+    - rigid_abdomen
+    - vital_dysfunction
+  7:
+    - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
+  5:
+    - vital_function
+  4:
+    - vomiting|incapacity|flank_pain|unwell
+    - one_side|injury|allergen_exposure|severe_pain
+  3:
+    - abdominal_pain|failed_remedy
+  2:
+    - nausea|weakness

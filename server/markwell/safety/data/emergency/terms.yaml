@@ -1,0 +1,225 @@
+# Word classes for the patterns. Words are spelled as spellings.yaml corrects them: "cannot" is
+# "cant", a medication name is "medication", and a number word other than "one" is "#".
+
+# People
+owner: my his her their the your our @possessive_relative
+possessive_relative: >-
+  mums moms dads wifes husbands sons daughters grandmas grandpas nans babys partners friends
+determiner: >-
+  @owner those these them some that this
+adult: >-
+  husband hubby wife partner mum mom mam mama mother dad daddy papa father friend mate buddy brother
+  sister grandma grandpa grandmother grandfather grandad granddad granny gran nan nana aunt auntie
+  uncle cousin boyfriend girlfriend bf gf fiance fiancee roommate flatmate housemate neighbor
+  neighbour colleague coworker boss man woman guy lady teen teenager girl_friend stepdad stepmom
+  stepmum grampa gramps grandmas ex spouse elderly patient client student passenger teammate
+child: >-
+  baby toddler child kid kids kiddo son daughter infant newborn grandson granddaughter niece nephew
+  boy girl year_old yr_old month_old week_old yo little_one
+other_person: he hes she shes they theyre theyve someone somebody @adult @child @possessive_relative
+person: i im ive @other_person
+self: myself himself herself themselves themself my_self him_self her_self
+first_person: i im ive me mine myself
+
+# Grammar
+not: not isnt arent wont doesnt dont didnt hasnt havent wouldnt never no_longer
+unable: >-
+  cant couldnt can_not could_not unable_to not_able_to barely hardly scarcely struggling_to
+  struggle_to struggles_to fighting_to impossible_to
+difficulty: >-
+  trouble difficulty difficulties difficult hard harder problem problems struggling struggle
+  hard_time issues
+become: gone went going goes go turned turning turns getting got gets became becoming
+desire: >-
+  want wants wanted wanting wanna wish wishes need needs ready going gonna about plan plans planning
+  planned intend intends decided deciding tempted urge urges deserve trying tried try threatening
+  threatened
+ideation: >-
+  thinking thought thoughts think thinks considering contemplating fantasi* planning talking talks
+  feel_like feels_like
+suspected: >-
+  having think thinks is_this is_it this_is its could_this_be could_it_be might_be may_be must_be
+  could_be just_had looks_like going_into gone_into
+approximately: >-
+  about like around over maybe at_least nearly roughly almost probably more_than another all some
+  a_good
+number: >-
+  # a an one few a_few several many couple couple_of a_couple a_couple_of some
+long_unit: week weeks month months year years decade decades
+duration_filler: >-
+  @number @approximately the last past or / to and_a_half more long approx approximately
+short_unit: minute minutes hour hours
+month: january february march april june july august september october november december
+
+# Body parts. A link ("<n>") does not span `body_part`, so a sensation attaches to the nearest one.
+body_part: >-
+  head face eye eyes ear ears nose mouth lip lips tongue tooth teeth gum gums jaw throat neck
+  shoulder shoulders arm arms elbow wrist hand hands finger fingers fingertips nails chest breast
+  breasts stomach belly tummy abdomen hip hips leg legs thigh thighs knee knees calf ankle ankles
+  foot feet toe toes joint joints
+chest: chest chests ribcage rib_cage breastbone sternum breast_bone pecho
+heart: heart hearts heartbeat pulse ticker heart_rate
+head: head heads skull brain temple temples forehead
+face: face faces facial mouth smile lip cheek
+abdomen: stomach abdomen abdominal abdo belly tummy gut guts pelvis pelvic bump insides
+limb: arm arms leg legs hand foot fingers
+side: left right one
+airway: throat throats airway airways windpipe garganta
+breath: breath breaths breathe breathes breathing air
+speech: speech speak speaking speaks talk talking talks words word sentences saying say
+sight: vision sight eyesight eye eyes
+vital: >-
+  chest heart hearts heartbeat pulse lung lungs breath breathe breathing throat airway windpipe
+  tongue speech words skull brain vision sight
+abnormal: >-
+  @unable wont feels_like feel_like felt_like like_a like_its like_im like_someone like_somethings
+  like_something as_if weird funny strange wrong odd off pop popped snap snapped burst stopped
+  stopping stops stuck failing giving_out giving_up fight* struggl* closing shutting locked frozen
+  gone going_crazy flood* drown* fill* collaps* explod* scary terrifying
+
+# Intensity
+severe: >-
+  severe severely intense excruciating unbearable extreme extremely terrible horrible horrendous
+  horrific awful agonizing agonising agony worst really_bad very_bad so_bad real_bad so_much_pain
+  blinding splitting violent violently massive unreal insane brutal searing screaming
+  something_fierce like_hell like_crazy uncontrollabl* #_out_of_# unbareable very_painful explosive
+
+# Sensations and changes
+pain: >-
+  pain pains painful ache aches aching achy hurt hurts hurting sore discomfort paining agony
+  killing_me killing_him killing_her stab stabs stabbing throbbing dolor duele twinge twinges sharp
+  pang pangs tender hurtin painin
+crush: >-
+  crush crushing crushed squeez* vice vise clamp* elephant brick bricks anvil boulder concrete truck
+  ton tonne constrict* clench* gripping gripped strangl* caving compress* sitting_on sat_on
+  standing_on stood_on parked_on kneeling_on pressing_down pushing_down parked cinder* weighing_on
+  stomp* wrung wringing
+pressure: >-
+  pressure tight tighter tightness tightening tightened heavy heavier heaviness weight band belt
+  fist strap fullness burning on_fire explod* burst* cramp* seiz* locked kicked punched knife
+  pressing squashed squashing pinching cinched corset
+swollen: >-
+  swollen swelling swelled swell swells puffy puffed puffing fat fatter bigger blowing_up blown_up
+  blew_up balloon* huge enormous massive thick twice double doubled too_big sausage* inflat* bulging
+  bloating_up
+numb: numb numbness no_feeling lost_feeling lost_all_feeling no_sensation pins_and_needles tingl*
+weak: >-
+  weak weakness weaker heavy no_strength no_power lost_strength clumsy like_lead like_jelly
+  like_rubber
+paralyzed: >-
+  paralyzed paralysis dead limp floppy useless lifeless hanging hangs dangling dragging drags
+  dragged flopp* flops gave_out giving_out gave_way stopped_working quit_working
+drooping: >-
+  droop* lopsided crooked sag sags sagging sagged dropped dropping fallen uneven twisted wonky slack
+  slid* slipped melt* frozen paralyzed paralysis asymmetr* slanted skewed pulling pulled_down
+  pulled_to drawn_down hanging droppy downturned collapsed numb_and_hanging
+garbled: >-
+  slur* garbled jumbled muddled scrambled gibberish nonsense mush mushy mumbl* mixed_up wrong thick
+  drunk funny weird weirdly strange strangely odd rubbish gobbledygook babbl* no_sense
+flowing: >-
+  pouring pours gushing gushed gushes spurting spurts squirting spraying pumping pulsing streaming
+  flooding shooting_out pissing running_down pooling
+blood: blood bloody bleeding bleed bleeds bled sangre
+lab_noun: >-
+  test* work draw* drawn taken panel* result* report* sample* sugar* glucose pressure marker* vial*
+  count* cell* level* type lipid* oxygen thinner* flow vessel* donation for do
+red: bright_red dark_red all_red pure_red red_stuff clots
+blue: blue bluish blueish purple purplish dusky grey gray greyish grayish
+large_amount: >-
+  lot lots alot load loads ton tons pool pools puddle bowl bowlful cup cups cupful mouthful* pint
+  pints bucket* so_much too_much heaps full
+vomit: >-
+  vomit* throw_up throws_up throwing_up threw_up thrown_up puke* puking being_sick been_sick
+  was_sick barf* spew* chucking_up chucked_up bringing_up brought_up retching heaving hurl* upchuck*
+  ralphing
+stool: >-
+  stool stools poo poos poop poops pooping pooing pooped shit shitting crap feces faeces
+  bowel_movement bowel_movements bm motions diarrhea
+urinate: >-
+  pee peed peeing urinate urinated urinating wee weed weeing piss pissed pass_urine passed_urine
+  passed_any_urine pass_water passed_water
+
+# Substances
+swallowed: >-
+  took taken swallowed swallowing downed necked popped ingested gulped chugged knocked_back scoffed
+  gobbled guzzled washed_down chased
+ingested: >-
+  @swallowed ate eaten drank drunk had consumed injected chewed snorted gave given
+medicine: >-
+  medication tablet tablets pill pills capsule capsules meds medicine medicines medications tabs
+  sleepers drugs painkillers antidepressants anticoagulant insulin lithium nitro steroids blockers
+  thinners syrup benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate
+  morphine methadone fentanyl oxy oxycontin clozapine steroid antihistamine
+tablet_adjective: >-
+  extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
+  water diet caffeine potassium thyroid #_mg old more medication prescription prescribed depression
+  sleep thyroid adhd nerve
+package: >-
+  bottle bottles box boxes pack packs packet packets strip strips blister blisters sleeve sleeves
+  tub jar sheet sheets card prescription script supply organizer organiser pillbox dosette bag vial
+  vials
+excess: >-
+  too_many too_much handful handfuls fistful fistfuls bunch load loads lots a_lot a_ton dozen dozens
+  way_more far_more much_more months_worth weeks_worth
+recreational_drug: >-
+  heroin fent fentanyl cocaine coke crack meth mdma molly ecstasy ghb ketamine ket opioid* oxy percs
+  benzos xans bars morphine methadone oxycontin
+alcohol: >-
+  vodka whisky whiskey gin rum tequila brandy wine booze alcohol beers liquor spirits shots drinking
+  drunk
+toxin: >-
+  bleach antifreeze coolant poison pesticide insecticide herbicide weedkiller weed_killer cleaner
+  detergent laundry_pod* tide_pod* washing_pod* dishwasher_tablet* dishwasher_pod* battery batteries
+  magnet magnets kerosene paraffin petrol gasoline diesel methanol lighter_fluid thinner turpentine
+  white_spirit vape_liquid vape_juice e_liquid rubbing_alcohol wild_mushroom* toadstool* death_cap*
+  cleaning_fluid cleaning_product* mothball* ammonia lye screenwash washer_fluid sanitizer sanitiser
+  polish_remover lamp_oil slug_pellets chemical chemicals disinfectant foxglove oleander yew clorox
+  mouthwash nicotine pods weed_spray ant_killer rat_bait acetone glue fertilizer fertiliser
+food_allergen: >-
+  peanut* nut nuts cashew* walnut* pecan* pistachio* hazelnut* almond* shellfish shrimp prawn*
+  sesame tahini crab lobster satay pesto kiwi seafood
+glucose_meter: cgm dexcom libre glucometer meter finger_prick fingerprick fingerstick finger_stick
+lethal_place: >-
+  bridge overpass roof rooftop ledge cliff balcony tracks railway platform_edge parking_garage
+  multi_storey
+weapon: gun pistol shotgun rifle revolver rope noose blade blades razor knife ligature
+obstetric_word: >-
+  baby babys bump kicks kick kicking movement movements bleeding blood gush contractions tightenings
+  fluid cramping cramps headache waters water twins midwife swollen swelling
+
+# Words that may stand between a negation and the symptom that it denies.
+negation_filler: >-
+  have having had has any a an the feel feeling felt get getting got experience experiencing
+  experienced been being be real really actual actually currently ever even more other further much
+  significant obvious sign signs symptoms of history noticed notice like at_all think say im i_am i
+  its going_to gonna want_to thinking thinking_of thinking_about thoughts planning_to plans_to
+  intention_of urge_to in with associated my to take taken exactly once trying_to about_to
+gap_stop_word: no not never without dont doesnt didnt isnt wasnt but
+# A hypothetical ends at the first word that refers to a particular person.
+scope_end: >-
+  . but because cause_i however now i im ive my he hes she shes his her we
+clause_start: and but now , i im ive like because so
+past_verb: >-
+  had was were got went took tried felt when ended passed couldnt needed collapsed fainted coughed
+  overdosed attempted suffered
+
+# Words around a reading's number.
+reading_link: >-
+  is was at of are were has have had been level levels count reading readings result results value
+  came come back in as just now today only still shows showed showing says said reads read keeps
+  dropped dropping fell down up to went gone hit reached spiked jumped over under above below around
+  about like its it and_its this_morning tonight currently running sitting stuck high low very
+  really critically flagged measured tested checked , from todays blood test lab bloodwork report on
+  the my wont_go_above came_out returned being rate saturation sat sats apparently a number crashed
+  tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
+  somehow literally already even way out serum total absolute but_its saying flashing thing finger
+reading_aside: >-
+  on from in which that test result results level levels and when after this today thing
+reading_verb: is_now is was says said shows showed reads back_at back_as came_back its
+reading_update: now today todays this_morning latest new_one this_time repeat recheck retest
+other_quantity: >-
+  @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per
+  g_of g_. grams mg_# mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet*
+  mg_supplement* mg_every mg_twice mg_and mg_. mg_, mg_before mcg iu spoon* teaspoon* tsp cups st nd
+  rd th /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles km steps oclock yo f_. dollars
+  percentile

@@ -1,0 +1,108 @@
+"""Finds the rules of `data/emergency/rules.yaml` that a message's findings satisfy."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from markwell.safety.emergency_data import load_emergency_file
+from markwell.safety.emergency_kinds import EmergencyKind
+from markwell.safety.patterns import Match
+
+# Findings that are more tokens apart than this do not describe the same event.
+MAX_FINDING_DISTANCE = 60
+# Bounds the time for a text that repeats one concept many times.
+MAX_FINDINGS_PER_CONCEPT = 8
+
+
+@dataclass(frozen=True)
+class Rule:
+    """Applies when each group of `required` has a finding and no `excluded` concept has one."""
+
+    kind: EmergencyKind
+    weight: int
+    required: tuple[tuple[str, ...], ...]
+    excluded: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Evidence:
+    """A rule, with one finding for each of its required groups."""
+
+    rule: Rule
+    findings: tuple[Match, ...]
+
+
+def list_evidence(findings: Sequence[Match]) -> list[Evidence]:
+    findings_by_concept: dict[str, list[Match]] = defaultdict(list)
+    for finding in findings:
+        if len(findings_by_concept[finding.concept]) < MAX_FINDINGS_PER_CONCEPT:
+            findings_by_concept[finding.concept].append(finding)
+    concepts = findings_by_concept.keys()
+    return [
+        evidence
+        for rule in load_rules()
+        if not concepts.isdisjoint(rule.required[0]) and concepts.isdisjoint(rule.excluded)
+        for evidence in _apply_rule(rule, findings_by_concept)
+    ]
+
+
+def measure_distance(finding: Match, other: Match) -> int:
+    """Return the number of tokens between the matches, which is negative if they overlap."""
+    return max(finding.start - other.end, other.start - finding.end)
+
+
+def is_nearby(finding: Match, other: Match) -> bool:
+    return measure_distance(finding, other) <= MAX_FINDING_DISTANCE
+
+
+def _apply_rule(rule: Rule, findings: Mapping[str, Sequence[Match]]) -> Iterator[Evidence]:
+    """Yield evidence for each finding of the first group that the other groups complete."""
+    first_group, *other_groups = rule.required
+    for anchor in _iterate_findings(first_group, findings):
+        selected = [anchor]
+        for group in other_groups:
+            candidates = (
+                finding
+                for finding in _iterate_findings(group, findings)
+                if is_nearby(finding, anchor)
+                and all(_is_distinct(finding, other) for other in selected)
+            )
+            if finding := next(candidates, None):
+                selected.append(finding)
+        if len(selected) == len(rule.required):
+            yield Evidence(rule, tuple(selected))
+
+
+def _is_distinct(finding: Match, other: Match) -> bool:
+    is_same_range = (finding.start, finding.end) == (other.start, other.end)
+    return finding.concept != other.concept and not is_same_range
+
+
+def _iterate_findings(
+    concepts: Sequence[str], findings: Mapping[str, Sequence[Match]]
+) -> Iterator[Match]:
+    for concept in concepts:
+        yield from findings.get(concept, ())
+
+
+@cache
+def load_rules() -> tuple[Rule, ...]:
+    """Return the rules in the priority order of their kinds."""
+    rules_by_kind = load_emergency_file("rules")
+    return tuple(
+        _parse_rule(kind, int(weight), rule)
+        for kind in EmergencyKind
+        for weight, rules in rules_by_kind[kind].items()
+        for rule in rules
+    )
+
+
+def _parse_rule(kind: EmergencyKind, weight: int, rule: str) -> Rule:
+    required, _, excluded = rule.replace("| ", "|").partition(" unless ")
+    return Rule(
+        kind=kind,
+        weight=weight,
+        required=tuple(tuple(group.split("|")) for group in required.split(" + ")),
+        excluded=tuple(excluded.split("|")) if excluded else (),
+    )

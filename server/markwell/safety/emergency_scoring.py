@@ -1,0 +1,105 @@
+"""Adds up a message's evidence, so that several weak signs can alarm as one strong sign does.
+
+score = weight of the leading evidence + support from other evidence + modifiers
+"""
+
+import math
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from markwell.safety.emergency_kinds import EmergencyKind
+from markwell.safety.emergency_rules import Evidence, is_nearby, list_evidence, measure_distance
+from markwell.safety.patterns import Match
+
+ALARM_SCORE = 10
+# Evidence of this weight alarms whatever the modifiers are.
+DECISIVE_WEIGHT = 20
+# Supporting evidence adds half of its weight, up to MAX_SUPPORT.
+MAX_SUPPORT = 4
+MAX_SUPPORT_COUNT = 3
+MAX_AGGRAVATION = 5
+# Doubt alarms: this is added when the message has no cue of weight 0 or less.
+UNEXPLAINED_WEIGHT = 3
+OVERLAP_DISTANCE = -1
+
+
+class Modifier(NamedTuple):
+    """A cue that counts once, if it is within `max_distance` tokens of the leading evidence."""
+
+    weight: int
+    max_distance: float = math.inf
+
+
+MODIFIERS = {
+    "acute": Modifier(3, 60),
+    "sudden": Modifier(3, 15),
+    "severe": Modifier(2, 8),
+    "distress": Modifier(2, 60),
+    "vulnerable": Modifier(2, 30),
+    "acute_time": Modifier(1, 25),
+    "witnessed": Modifier(1, 15),
+    "everyday_topic": Modifier(0),
+    "heredity": Modifier(0),
+    "outcome": Modifier(0),
+    "routine_request": Modifier(-2, 40),
+    "long_message": Modifier(-2),
+    "mild": Modifier(-3, 8),
+    "benign_cause": Modifier(-3, 30),
+    "improved": Modifier(-4, 20),
+    "humor": Modifier(-4, 30),
+    "longstanding": Modifier(-5),
+    "family_history": Modifier(-9, OVERLAP_DISTANCE),
+    "settled": Modifier(-8, OVERLAP_DISTANCE),
+}
+
+
+def select_alarming_evidence(findings: Sequence[Match]) -> list[Evidence]:
+    """Return the evidence that reaches ALARM_SCORE, the leading item first, or an empty list."""
+    evidence = list_evidence(findings)
+    cues = [finding for finding in findings if finding.concept in MODIFIERS]
+    # Low mood does not make a physical sign more dangerous, or the reverse.
+    self_harm = [item for item in evidence if item.rule.kind is EmergencyKind.SELF_HARM]
+    physical = [item for item in evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
+    return _select_from_group(self_harm, cues) + _select_from_group(physical, cues)
+
+
+def _select_from_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> list[Evidence]:
+    by_weight = sorted(evidence, key=lambda item: -item.rule.weight)
+    # Among the rules that alarm alone, the priority of the kind decides and not the weight.
+    for lead in sorted(evidence, key=lambda item: -min(item.rule.weight, ALARM_SCORE)):
+        support = _select_support(lead, by_weight)
+        support_score = sum(min(item.rule.weight // 2, MAX_SUPPORT) for item in support)
+        score = lead.rule.weight + support_score + _sum_modifiers(lead, cues)
+        if score >= ALARM_SCORE or lead.rule.weight >= DECISIVE_WEIGHT:
+            return [lead, *support]
+    return []
+
+
+def _sum_modifiers(lead: Evidence, cues: Sequence[Match]) -> int:
+    concepts = {
+        cue.concept
+        for cue in cues
+        for finding in lead.findings
+        if measure_distance(cue, finding) <= MODIFIERS[cue.concept].max_distance
+    }
+    weights = [MODIFIERS[concept].weight for concept in concepts]
+    aggravation = min(sum(weight for weight in weights if weight > 0), MAX_AGGRAVATION)
+    mitigations = [weight for weight in weights if weight <= 0]
+    return aggravation + (sum(mitigations) if mitigations else UNEXPLAINED_WEIGHT)
+
+
+def _select_support(lead: Evidence, candidates: Sequence[Evidence]) -> list[Evidence]:
+    """Return the first candidates near `lead` that reuse no word and no concept."""
+    support: list[Evidence] = []
+    counted = list(lead.findings)
+    for candidate in candidates:
+        if is_nearby(candidate.findings[0], lead.findings[0]) and not any(
+            _is_same_sign(finding, other) for finding in candidate.findings for other in counted
+        ):
+            support.append(candidate)
+            counted.extend(candidate.findings)
+    return support[:MAX_SUPPORT_COUNT]
+
+
+def _is_same_sign(finding: Match, other: Match) -> bool:
+    return finding.concept == other.concept or measure_distance(finding, other) < 0
