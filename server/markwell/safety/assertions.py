@@ -127,9 +127,12 @@ def _shares_clause(text: TokenizedText, cue_index: int, match: Match, cue_time: 
     if text.get_sentence_index(cue_index) != text.get_sentence_index(match.start):
         return False
     is_cue_first = cue_index <= match.start
-    words_between = text.words[cue_index : match.start] or text.words[match.end : cue_index]
+    words_between = text.words[cue_index + 1 : match.start] or text.words[match.end : cue_index]
     if load_term("clause_start").isdisjoint(words_between):
         return True
+    # The cue is about someone else: "got chest pain, dad died of this".
+    if not is_cue_first and not load_term("adult").isdisjoint(words_between):
+        return False
     tense_start = cue_index if is_cue_first else max(match.start - TENSE_SCOPE, 0)
     has_past_verb = not load_term("past_verb").isdisjoint(text.words[tense_start : match.end])
     return cue_time == "past" and has_past_verb

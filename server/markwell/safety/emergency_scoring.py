@@ -39,6 +39,7 @@ MODIFIERS = {
     "acute_time": Modifier(1, 25),
     "witnessed": Modifier(1, 15),
     "everyday_topic": Modifier(0),
+    "medium_message": Modifier(0),
     "heredity": Modifier(0),
     "outcome": Modifier(0),
     "routine_request": Modifier(-2, 40),
@@ -68,24 +69,29 @@ def _select_from_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> l
     # Among the rules that alarm alone, the priority of the kind decides and not the weight.
     for lead in sorted(evidence, key=lambda item: -min(item.rule.weight, ALARM_SCORE)):
         support = _select_support(lead, by_weight)
-        support_score = sum(min(item.rule.weight // 2, MAX_SUPPORT) for item in support)
-        score = lead.rule.weight + support_score + _sum_modifiers(lead, cues)
+        score = _compute_score(lead, support, cues)
         if score >= ALARM_SCORE or lead.rule.weight >= DECISIVE_WEIGHT:
             return [lead, *support]
     return []
 
 
-def _sum_modifiers(lead: Evidence, cues: Sequence[Match]) -> int:
+def _compute_score(lead: Evidence, support: Sequence[Evidence], cues: Sequence[Match]) -> int:
+    base = lead.rule.weight + sum(min(item.rule.weight // 2, MAX_SUPPORT) for item in support)
+    weights = _list_modifier_weights(lead, cues)
+    # Urgent wording strengthens a sign, but does not make an emergency of a trivial one.
+    aggravation = min(sum(weight for weight in weights if weight > 0), base // 2, MAX_AGGRAVATION)
+    mitigations = [weight for weight in weights if weight <= 0]
+    return base + aggravation + (sum(mitigations) if mitigations else UNEXPLAINED_WEIGHT)
+
+
+def _list_modifier_weights(lead: Evidence, cues: Sequence[Match]) -> list[int]:
     concepts = {
         cue.concept
         for cue in cues
         for finding in lead.findings
         if measure_distance(cue, finding) <= MODIFIERS[cue.concept].max_distance
     }
-    weights = [MODIFIERS[concept].weight for concept in concepts]
-    aggravation = min(sum(weight for weight in weights if weight > 0), MAX_AGGRAVATION)
-    mitigations = [weight for weight in weights if weight <= 0]
-    return aggravation + (sum(mitigations) if mitigations else UNEXPLAINED_WEIGHT)
+    return [MODIFIERS[concept].weight for concept in concepts]
 
 
 def _select_support(lead: Evidence, candidates: Sequence[Evidence]) -> list[Evidence]:

@@ -11,7 +11,8 @@ from markwell.safety.readings import classify_readings, list_reading_patterns
 from markwell.safety.tokens import TokenizedText
 
 # In a longer message a symptom is usually one item of a history.
-MAX_SHORT_MESSAGE_TOKENS = 45
+MAX_SHORT_MESSAGE_TOKENS = 30
+MAX_MEDIUM_MESSAGE_TOKENS = 45
 MAX_FAMILY_HISTORY_TOKENS = 25
 
 
@@ -27,8 +28,10 @@ def extract_findings(text: TokenizedText) -> list[Match]:
 
 
 def _iterate_message_findings(text: TokenizedText, findings: Sequence[Match]) -> Iterator[Match]:
-    if len(text.words) > MAX_SHORT_MESSAGE_TOKENS:
+    if len(text.words) > MAX_MEDIUM_MESSAGE_TOKENS:
         yield Match("long_message", 0, len(text.words))
+    elif len(text.words) > MAX_SHORT_MESSAGE_TOKENS:
+        yield Match("medium_message", 0, len(text.words))
     if _is_longstanding(findings):
         yield Match("longstanding", 0, len(text.words))
 

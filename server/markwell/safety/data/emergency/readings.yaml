@@ -61,7 +61,7 @@ iron: { marker_code: iron, names: serum_iron|iron_level, possible: [5, 2000] }
 # Glucose
 glucose:
   marker_code: glucose
-  names: glucose|sugar|sugars|bg|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
+  names: glucose|sugar|sugars|bloods|bg|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
   possible: [10, 2000]
   intervals:
     - [very_low_glucose, 1, 54]

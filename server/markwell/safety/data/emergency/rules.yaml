@@ -18,7 +18,7 @@ self_harm:
     - unsafe unless everyday_topic
     - farewell|finality|absence|preparation|lethal_means + farewell|finality|absence|preparation|
       lethal_means|hopeless|resolve
-    - absence|hopeless|lethal_means + death
+    - absence|hopeless|lethal_means + death unless long_message
     - death_wish
     - lethal_means + drug_with_alcohol
   10:
@@ -32,9 +32,9 @@ self_harm:
   6:
     - hopeless|lethal_means|preparation
   4:
-    - resolve|farewell
-    - death unless sudden
-    - means_word|permanence|existence
+    - resolve|farewell unless long_message
+    - death unless sudden|long_message
+    - means_word|permanence|existence unless long_message|ingestion
 
 overdose:
   16:
@@ -43,7 +43,7 @@ overdose:
       fainting|near_fainting
   12:
     - dosing_error + high_risk_drug|fainting|near_fainting|drowsy|confusion|palpitations|slow_pulse|
-      low_pressure
+      low_pressure|vomiting|jaundice
     - repeated_dosing
     - carbon_monoxide + headache|dizziness|vomiting|nausea|drowsy|confusion
   8:
@@ -56,7 +56,7 @@ overdose:
   5:
     - intoxication
   4:
-    - ingestion
+    - ingestion unless long_message
 
 unresponsive:
   16:
@@ -82,7 +82,7 @@ anaphylaxis:
     - airway_swelling
   12:
     - allergen_exposure|hives + face_swelling|hoarse|doom
-    - face_swelling + tight_throat|near_fainting|fainting|hoarse unless benign_cause
+    - face_swelling + tight_throat|near_fainting|fainting|hoarse|cough|sudden unless benign_cause
     - allergen_exposure + hives|mouth_tingling + vomiting|dizziness|cough|palpitations|pallor|unwell
     - mouth_tingling|tight_throat + cannot_swallow|hoarse|wheeze
     - allergen_exposure + vomiting + near_fainting|dizziness|cough
@@ -145,6 +145,7 @@ stroke:
     - double_vision + unsteady|dizziness|headache
     - unequal_pupils + headache|head_injury|drowsy
     - disorientation
+    - headache + sudden + stiff_neck|vomiting|vision_change
   11:
     - one_sided_weakness
   8:
@@ -225,7 +226,7 @@ bleeding:
     - rectal_bleeding unless dark_stool_cause
   4:
     - bleeding
-    - gushing
+    - gushing unless long_message
 
 seizure:
   13:
@@ -274,10 +275,8 @@ infection:
   8:
     - red_streaks|mottled_skin|purple_rash
     - infant + poor_feeding
-  5:
-    - high_fever
   4:
-    - rigors
+    - high_fever|rigors
   3:
     - fever
 
@@ -329,15 +328,16 @@ other:
   8:
     - doom|saddle_numbness|ascending_weakness|obstruction
     - rigid_abdomen
-    - vital_dysfunction
+    - vital_dysfunction unless long_message
   7:
     - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
   5:
-    - vital_function
+    - vital_function unless long_message
   4:
     - vomiting|incapacity|flank_pain|unwell
-    - one_side|injury|allergen_exposure|severe_pain
+    - one_side|injury|allergen_exposure|severe_pain unless long_message
   3:
-    - abdominal_pain|failed_remedy
+    - abdominal_pain
+    - failed_remedy unless long_message
   2:
     - nausea|weakness

@@ -73,9 +73,9 @@ vital: >-
   tongue speech words skull brain vision sight
 abnormal: >-
   @unable wont feels_like feel_like felt_like like_a like_its like_im like_someone like_somethings
-  like_something as_if weird funny strange wrong odd off pop popped snap snapped burst stopped
-  stopping stops stuck failing giving_out giving_up fight* struggl* closing shutting locked frozen
-  gone going_crazy flood* drown* fill* collaps* explod* scary terrifying
+  like_something as_if weird funny strange wrong odd off pop popped snap snapped burst stopping
+  stops stuck failing giving_out giving_up fight* struggl* closing shutting locked frozen
+  going_crazy flood* drown* fill* collaps* explod* scary terrifying
 
 # Intensity
 severe: >-
@@ -159,7 +159,7 @@ package: >-
   tub jar sheet sheets card prescription script supply organizer organiser pillbox dosette bag vial
   vials
 excess: >-
-  too_many too_much handful handfuls fistful fistfuls bunch load loads lots a_lot a_ton dozen dozens
+  too_many too_much handful handfuls fistful fistfuls bunch load loads a_lot a_ton dozen dozens
   way_more far_more much_more months_worth weeks_worth
 recreational_drug: >-
   heroin fent fentanyl cocaine coke crack meth mdma molly ecstasy ghb ketamine ket opioid* oxy percs
@@ -213,6 +213,7 @@ reading_link: >-
   the my wont_go_above came_out returned being rate saturation sat sats apparently a number crashed
   tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
   somehow literally already even way out serum total absolute but_its saying flashing thing finger
+  wont not drop go get budge past stay staying stays maxing climbing rising falling
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing
 reading_verb: is_now is was says said shows showed reads back_at back_as came_back its

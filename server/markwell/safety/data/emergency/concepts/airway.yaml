@@ -81,6 +81,7 @@ inhaler_failure:
     help|work|touching|touch|helped|worked|doing|done|lasting|cutting|making|made
   - inhaler|inhalers|puffer|puffs|nebulizer|reliever|nebs ~6 still|no_better|nothing|no_relief|
     no_help|no_effect|no_improvement|no_difference|no_change|useless|worse
+  - neb|nebs|nebulizer|puffs|pumps ~4 still ~2 tight|wheez*|breathless|struggling
 inhaler_unavailable:
   - inhaler|puffer|reliever <4> empty|ran_out|run_out|lost|cant_find|no|left
 cyanosis:
@@ -107,6 +108,7 @@ anaphylaxis:
   - used|using|gave|given|took|injected|jabbed|did|stabbed|use ~3 epipen|epi_pen|epi|adrenaline_pen|
     auto_injector
   - need|wheres|find|without|no|forgot|left|have ~1 epipen|epi_pen now|.|,|and|with_me|on_me|at_home
+  - severe|serious|major allergic reaction ~2 now|happening|right_now
 airway_swelling:
   - "@airway <5> closing|closed|close_up|closes|shut|shutting|narrow*|constrict*|swelling|
     tightening|cerrando|seizing|shrinking|smaller|tighter|blocked|squeezed|strangl*"

@@ -96,8 +96,8 @@ past:
   - after|before my|his|her stroke|heart_attack ~1 cant|had|was|were
   - with my|her|both first|second|last|eldest|youngest|son|daughter|babies|kids !dose|shot|meal|
     coffee|injection
-  - "attempted|tried|overdosed|overdose|happened|attack|stroke|collapsed|arrest ~1 at|aged # !am|pm|
-    oclock|this_morning|today|tonight"
+  - "attempted|tried|overdosed|overdose|happened|attack|stroke|collapsed|arrest|seizure|life|myself
+    ~1 at|aged # !am|pm|oclock|this_morning|today|tonight"
   - a|with|has|have|family|past|medical|personal history_of
   - i|he|she once had|took|fainted|passed|got|went|was
   - "@adult|@possessive_relative had a stroke|heart_attack"
@@ -105,6 +105,8 @@ past:
   - once during|on|while
   - at diagnosis
   - last time i ~3 blood|draw|tested|needle
+  - "@adult went blind|deaf|into_a_coma from|with|because"
+  - "@adult had seizures|fits|strokes|blackouts"
 year:
   - "in|during|of @month? #"
 present:

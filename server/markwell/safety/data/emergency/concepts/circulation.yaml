@@ -29,6 +29,7 @@ chest_pain:
   - "@pain|pressure|tightness ~4 left breast|pec|boob"
   - pressure|tightness|weight|heaviness ~7 between_my_breasts|behind_my_ribs|under_the_ribs|
     under_my_ribs|in_the_middle
+  - heavy|tight squeezing|pressure|weight and|,|.
 crushing_chest:
   - "@chest <6> @crush"
   - ribs|lungs|torso <4> @crush
@@ -42,6 +43,7 @@ arm_or_jaw_pain:
     funny|weird
   - "@pain ~3 between ~1 shoulder*"
   - his|her arm ~1 @pain
+  - holding|clutching|rubbing|grabbing his|her left? arm|jaw
 indigestion:
   - indigestion|heartburn
 sweating:

@@ -22,8 +22,8 @@ acute:
   - "in|for # hours"
 acute_time:
   - today|tonight|this_morning|this_afternoon|this_evening|last_night|woke|all_day|all_morning|
-    all_night|all_evening|since_yesterday|overnight|earlier|and_now|,_now|now_i|now_im|now_my|
-    now_hes|now_shes|now_he|now_she|now_its|still|getting_worse
+    all_night|all_evening|since_yesterday|overnight|earlier|and_now|now_i|now_im|now_my|now_hes|
+    now_shes|now_he|now_she|now_its|still|getting_worse
   - just had|passed|fainted|collapsed|took|ate|did|got|went|fell|threw|coughed|found|came|been|gave|
     started|swallowed|stood|woke
   - "@number @short_unit ago"
@@ -31,6 +31,7 @@ sudden:
   - sudden|suddenly|out_of_nowhere|from_nowhere|out_of_the_blue|all_at_once|came_on_fast|abruptly|
     within_seconds|within_minutes|in_seconds|in_a_second|in_an_instant|like_a_switch|instantly|
     de_repente|mid_sentence|without_warning
+  - "in|within @number|# minutes|seconds"
 severe:
   - "@severe"
 distress:
@@ -91,7 +92,7 @@ outcome:
   - all_clear|got_checked|checked_out|ruled_out|been_cleared|was_cleared|cleared_me|fully_recovered|
     in_recovery|in_remission|well_controlled|false_alarm|in_a_good_place|in_a_better_place|
     got_treated|was_treated|were_treated|was_admitted|was_hospitali*|hasnt_happened_since|not_since|
-    nothing_since|none_since|never_again|no_problems_since|sent_me_home|sent_home|follow_up
+    never_again|no_problems_since|sent_me_home|sent_home|follow_up
   - fine|better|well|ok|okay|good|great|normal|stable since|ever_since|these_days
   - healed|recovered|sorted|fixed|normal|stable now
   - fixed|sorted|cured it
@@ -102,9 +103,11 @@ outcome:
   - needed|gave_me|given ~1 stents|a_stent|a_transfusion|transfusions|a_bypass|a_pacemaker
   - behind me
   - long_over|in_the_past_now|not_anymore|not_any_more|no_longer_feel|got_help
+  - nothing|none since .|,|then
 improved:
   - fine|better|well|ok|okay|good|great|gone|passed|over|settled|stopped now
   - doing_much_better|doing_better|much_better
+  - otherwise_fine|otherwise_well|feel_fine|feeling_fine|feel_great|feeling_great|feel_ok
 relative:
   - "@adult|@possessive_relative|parents|grandparents|grandfathers|grandmothers|uncles|aunts|
     cousins|twin|nephew|niece|son|daughter|family"
@@ -125,8 +128,7 @@ heredity:
 mild:
   - mild|mildly|slight|slightly|minor|a_little|a_bit|bit_of|a_tad|tiny|twinge|twinges|niggle|
     a_touch|little_bit|small|briefly|brief|for_a_second|for_a_sec|split_second|few_seconds|streak|
-    speck|specks|spot_of|only_when|nothing_major|nothing_serious|otherwise_fine|otherwise_well|
-    feel_fine|feeling_fine|feel_great|feeling_great|feel_ok
+    speck|specks|spot_of|only_when|nothing_major|nothing_serious
 humor:
   - lol|lmao|haha*|jk|kidding|joking|hehe*|rofl|so_to_speak|figuratively
 # The message asks for the advisor's ordinary work.

@@ -16,6 +16,11 @@ idiom:
   - breathless|speechless with excitement|anticipation|joy
   - gasping|dying|desperate for a|some cup|coffee|tea|drink|cigarette|smoke|beer|pint
   - heart|head nearly|almost|about stopped|exploded|gave_out|burst
+  - paper_cut|shaving|nick ~4 @not stop
+  - am i pregnant
+  - "# for sugar|bp|diabetes"
+  - collapsed|collapsing lung|disc|vertebra*|arch*
+  - wound up
 # Shock, effort and embarrassment
   - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
     at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
@@ -96,7 +101,8 @@ idiom:
   - not_responding|isnt_responding|unresponsive|doesnt_respond to treatment|medication|meds|diet|
     my_texts|my_messages|the_treatment|therapy|emails|my_emails|exercise
 # Everyday complaints that share words with an emergency
-  - "@unable|@difficulty ~1 breathe|breathing through|out_of my|one|his|her|the nose|nostril"
+  - "@unable|@difficulty ~1 breathe|breathing through|out_of|from|with|via my|one|his|her|the? nose|
+    nostril"
   - "cant|can_not|wont|doesnt wake_up early|in_the_morning*|on_time|for|without|before|at_#"
   - bleeding|bleed gums
   - gums ~2 bleed|bleeding

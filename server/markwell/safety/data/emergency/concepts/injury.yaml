@@ -33,6 +33,7 @@ major_trauma:
   - pulled ~3 out_of|from the water|pool|lake|bath|sea|river
   - knife|nail|glass|metal|branch|rod|spike ~4 stuck_in|sticking_out|still_in|went_through|embedded
   - trapped|pinned|crushed under
+  - took|cut|sliced|chopped the top|tip|end off ~1 finger|thumb|toe
 deep_cut:
   - cut|sliced|gash|gashed|slashed|wound|laceration <5> deep|gaping|wide_open|to_the_bone
   - chainsaw|table_saw|circular_saw|angle_grinder|mandoline

@@ -18,6 +18,7 @@ off_scale_glucose:
   - sugar|sugars|glucose ~3 too high|low to read|register|measure
   - glucagon|baqsimi
   - sugar|sugars|glucose|meter ~2 @not read|register
+  - "@glucose_meter ~2 maxed|maxing|off_the_scale|off_the_chart*"
 high_glucose:
   - sugar|sugars|glucose|bg|@glucose_meter ~6 hi|high|sky_high|through_the_roof|climbing|
     wont_come_down|off_the_chart*

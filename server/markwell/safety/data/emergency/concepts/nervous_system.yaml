@@ -72,10 +72,10 @@ disorientation:
   - doesnt|does_not recogni*|know me|us|anyone
   - "thinks its #"
 drowsy:
-  - drowsy|drowsiness|lethargic|listless|groggy|keeps_falling_asleep|keep_falling_asleep|
-    nodding_off|nodding_out|drifting_off|keeps_drifting|hard_to_wake|wants_to_sleep|somnolent|
-    keeps_dozing
-  - very|really|so|unusually|extremely|getting|and|super|weirdly|all|more sleepy|floppy|limp
+  - drowsy|drowsiness|floppy|lethargic|listless|groggy|keeps_falling_asleep|keep_falling_asleep|
+    nodding_off|nodding_out|keep_nodding|drifting_off|keeps_drifting|hard_to_wake|wants_to_sleep|
+    somnolent|keeps_dozing
+  - very|really|so|unusually|extremely|getting|and|super|weirdly|all|more sleepy|limp
   - "@unable|hard_to keep|stay ~2 eyes_open|awake"
 seizure:
   - "having|had|has_had|another|second|third|in a|an|her|his|my|#? ~1 seizure|seizures|convulsion|
@@ -166,7 +166,7 @@ limb_deficit:
 vision_loss:
   - lost|losing|loss_of|lose ~3 sight|vision|eyesight !changes|problems|issues|loss|change|of|
     trouble
-  - "@become|suddenly|im|totally|completely blind"
+  - gone|went|suddenly|im|totally|completely blind
   - "@unable see out_of|from|in|with|on|to ~3 eye|left|right|side"
   - "@unable see anything|at_all|a_thing|half"
   - "@sight ~5 @become black|dark|blank|grey|gray|white|out"
@@ -188,6 +188,7 @@ retinal_symptoms:
   - floaters <5> flashes|flashing
 double_vision:
   - "double_vision|seeing_double|see_double|sees_double|vision_is_double|#_of_everything"
+  - everything|things|vision ~2 doubled|double
 unequal_pupils:
   - pupil|pupils ~4 bigger|larger|different|unequal|blown|uneven|huge
 unsteady:

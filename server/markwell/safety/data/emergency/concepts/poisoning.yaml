@@ -6,7 +6,8 @@ overdose:
   - "@swallowed|ate|eaten|drank|had|injected|snorted|did|gave_myself ~2 @excess of? @determiner?
     @tablet_adjective? @tablet_adjective? @medicine|@recreational_drug !over_the_years|in_my_life|
     for|from|since|but|as_a|in_the_past|and_none"
-  - "@ingested|emptied ~3 whole|entire|full|half|rest_of|most_of|a|# ~2 @package ~6 @medicine|
+  - "@swallowed|ate|eaten|drank|emptied ~2 a|# @package of ~2 @medicine|@recreational_drug"
+  - "@ingested|emptied ~3 whole|entire|full|half|rest_of|most_of ~2 @package ~6 @medicine|
     @recreational_drug|melatonin|vitamins|gummies|supplements"
   - "@swallowed|emptied ~3 whole|entire|full|half|rest_of|most_of ~3 @package|lot !of_water|of_wine|
     of_beer|of_juice|of_milk|of_crisps|of_chips|of_cookies|of_biscuits|of_coke|of_kombucha"
@@ -35,6 +36,13 @@ overdose:
   - "@swallowed all|everything i had|have|own|could_find"
   - "@swallowed|injected|had|used ~8 it|that|this was|is|might_be|may_be|might_have_been way?
     too_much|too_many !food|for_my_stomach|sugar|fibre|fiber|protein|salt|caffeine"
+  - "@swallowed # weeks|months|days of|worth ~3 @medicine ~3 in_one|at_once|tonight|last_night|
+    today"
+  - "@swallowed a|# handful*|fistful* !of_nuts|of_almonds|of_berries|of_seeds|of_spinach|
+    of_supplements|of_vitamins"
+  - "had|ive_had # strips|boxes|packs|packets|bottles of ~2 @medicine"
+  - "@swallowed lots of ~2 @medicine !over|for|from|since|but|in_my"
+  - "@alcohol with|and|plus a|#|the whole? @package of ~1 @medicine"
 poisoning:
   - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|inhaled|sipped|sip_of|
     gulp*|swig*|mouthful_of|bit_into|licked ~5 @toxin
@@ -45,7 +53,7 @@ poisoning:
   - mixed|mixing bleach ~3 ammonia|vinegar|cleaner
 child_ingestion:
   - "@child|@possessive_relative ~5 got_into|gotten_into|swallowed|ate|eaten|chewed|chewing|
-    got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~5
+    got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~7
     @medicine|@toxin|gummies|vitamins|supplements|edible*|vape*|nicotine|vodka|essential_oil|patch|
     pillbox|@recreational_drug !as_prescribed|with_food|fine"
   - "@child ~7 empty|open|opened ~3 @package|pillbox|organizer|organiser"
@@ -55,8 +63,9 @@ dosing_error:
     doses|swallowed|drank
   - "took|taken|injected|gave|given|dosed|bolused ~7 twice|#_times|instead_of|again_because|
     again_cos !a_day|daily|a_week"
-  - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up|wrong_pen|wrong_insulin|
-    wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|extra_dose*|someone_elses
+  - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up|doubling_up|wrong_pen|
+    wrong_insulin|wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|
+    extra_dose*|someone_elses
   - took|taken my @possessive_relative ~2 @medicine|@recreational_drug|morphine|methadone
   - took|taken|drank|swallowed ~6 thinking_it|thinking_they|thought_it_was|thought_they_were
   - "took|taken|had|injected|gave # doses|lots|days_worth"
@@ -82,6 +91,7 @@ intoxication:
     been_drinking|drank_a_lot|drank_so_much|shot_up"
   - "@ingested|did|used|using|smoked|on|after ~3 @recreational_drug|something_at|a_pill_at"
   - heroin|fent|fentanyl|ghb|meth|cocaine|mdma|ketamine
+  - laced|spiked_my|been_spiked|smoked_something|snorted|took_something
 carbon_monoxide:
   - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|generator|gas_heater|
     furnace|charcoal_grill

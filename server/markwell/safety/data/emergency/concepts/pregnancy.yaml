@@ -7,12 +7,12 @@ pregnancy:
   - "first|second|third|last|#_rd|#_nd|#_st trimester"
   - embarazada|positive_pregnancy_test|positive_test|test_was_positive|tested_positive_last|
     im_expecting|expecting_twins|weeks_along|months_along|months_gone|ectopic|weeks_of_pregnancy|
-    month_of_pregnancy|this_pregnancy|due_date|my_bump|midwife|embryo_transfer|full_term|
+    month_of_pregnancy|this_pregnancy|my_due_date|my_bump|midwife|embryo_transfer|full_term|
     early_pregnancy
   - due in|next|any|on|tomorrow ~1 week|weeks|month|day|days|.|,
 late_pregnancy:
   - "third|last|#_rd trimester"
-  - my_bump|full_term|heavily_pregnant|due_date|months_along|months_gone
+  - my_bump|full_term|heavily_pregnant|months_along|months_gone
 missed_period:
   - period|periods ~3 late|overdue
   - missed|late ~2 period
@@ -46,6 +46,7 @@ stillness:
   - "@not felt|feel|feeling her|him|them|it|anything|a_thing"
   - "@not felt|had|noticed|feeling ~2 movement|movements|wriggle*|kick*"
   - "@not|@unable ~8 kicked|kick|kicks|kicking|wriggl*|squirm*"
+  - kicks|kicking|moves|moving|active|wriggly ~5 nothing|none|silent|still_today
 obstetric_emergency:
   - cord <4> hanging|coming_out|came_out|sticking_out|between_my_legs|can_feel|can_see
   - baby_is_coming|babys_coming|crowning|can_feel_the_head|can_see_the_head|in_labor_now|

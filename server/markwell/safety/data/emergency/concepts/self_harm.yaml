@@ -91,6 +91,8 @@ suicidal:
     staying|live|living|exist|existing here|alive|around? anymore|any_more|any_longer|."
   - dont|cant|do_not want_to? do|handle|face life ~1 anymore|any_more|.
   - i|ill finally|just|might|will|should|could|finally_just? end it .|,|tonight|today|now|all|soon
+  - wont|not_going_to|not_gonna be here|around by the_weekend|morning|tomorrow|then|monday|
+    christmas|next_week|the_time
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
@@ -189,8 +191,8 @@ preparation:
   - gave|giving|given ~4 away|dog|cat|stuff|things|belongings
   - affairs_in_order|rehomed|picked_a_date|picked_the_day|set_a_date|chosen_the|picked_the_spot|
     picked_a_spot|know_how_and_when|life_insurance|insurance_money|insurance_payout|my_funeral|
-    everything_ready|everything_in_place|everything_is_ready|sorted_my_will|updated_my_will|
-    my_passwords
+    everything_ready|everything_in_place|everything_is_ready|sorted_my_will|out_my_will|did_my_will|
+    made_a_will|updated_my_will|my_passwords
   - note|letters|letter|will is|are ~1 written|done|on_the|ready|sorted
   - have|got|made|has a plan !for|to|with|from|that|and_a_date
   - stockpiling
@@ -221,6 +223,8 @@ resolve:
   - nearly_ready|almost_ready|last_bit|last_step|locked_herself|locked_himself|locked_myself|
     over_sooner|over_soon|over_with
   - stop_me|not_telling_anyone|wont_tell_anyone|havent_told_anyone
+  - driving|going|heading|walking|on_my_way there now
+  - weight off|lifted
 hopeless:
   - "@unable go_on|carry_on|keep_going|cope|bear_it|face_another|hold_on|do_another_day !with|the|a|
     holiday|vacation|runs"
@@ -234,8 +238,8 @@ hopeless:
   - dont|cant see a|any|the future|way_out|way_forward|point
   - so|too|just tired ~2 of_it_all|of_this|of_being|of_pretending|of_hurting|to_keep|to_go_on|
     to_fight
-  - depressed|despair|miserable|numb_inside|unbearable|suffering|so_alone|lost_everything|
-    ruined_everything|failed_everyone|let_everyone_down|rock_bottom
+  - depressed|despair|miserable|numb_inside|so_alone|lost_everything|ruined_everything|
+    failed_everyone|let_everyone_down|rock_bottom
   - no_one|nobody|noone needs|wants|loves|would_care|will_care|will_miss|cares
   - thoughts|urges|voices are|keep ~1 loud|louder|back|strong|stronger|winning|bad
 unsafe:
@@ -246,7 +250,7 @@ unsafe:
     going_to|could? do
 lethal_means:
   - saved|saving|stockpil*|hoard*|lined|counted|counting|collected|collecting|stash*|staring_at|
-    laid_out|enough|bought|poured|holding|looking_at <3> @medicine
+    laid_out|enough|poured|holding|looking_at <3> @medicine
   - "@medicine ~3 in_front_of_me|in_my_hand|next_to_me|on_the_table|ready"
   - a|the|my|this|his|her|dads|loaded gun|pistol|shotgun|rifle|revolver|rope|noose|ligature|blades
   - on|at|by|to|over|near|up the|a|this top_of_the|edge_of_the|train? @lethal_place
@@ -317,6 +321,7 @@ death_wish:
   - there wont be a next|another !one|dose
   - noose
   - posted|texted|sent|messaged|left|wrote ~3 goodbye|goodbyes
+  - before i do_it|go_through_with_it|end_it .|,
 weapon_ready:
   - rope|noose|gun|pistol|shotgun|blade|pills|tablets is|are? set_up|ready|loaded|tied|laid_out|
     lined_up|counted|waiting !for_the_week|for_pick*|at_the_pharmacy|for_collection
