@@ -71,6 +71,8 @@ class Biomarker(Definition):
     aliases_by_unit: dict[str, tuple[str, ...]] = {}
     # Specimen words that make the name another test, such as folate in whole blood.
     excluded_specimens: tuple[str, ...] = ()
+    # Units that make the name another test, such as "T4" in pmol/L, which is free T4.
+    excluded_units: tuple[str, ...] = ()
     # Members' informal terms, for search and the advisor. They never match a lab result.
     search_terms: tuple[str, ...] = ()
     us: DisplayUnit

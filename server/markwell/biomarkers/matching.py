@@ -1,5 +1,6 @@
 """Identifies the marker that a lab result names. Matches are exact; doubt gives None."""
 
+import math
 import re
 from collections.abc import Iterator
 from functools import cache, lru_cache
@@ -7,15 +8,17 @@ from functools import cache, lru_cache
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.name_keys import PERCENT_TOKEN, NameKey, build_name_key, normalize_text
-from markwell.biomarkers.unit_parsing import Dimension, parse_unit
+from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
 from markwell.biomarkers.units import GIGA_PER_LITER_SPELLINGS, can_convert
 
 MAX_NAME_LENGTH = 200
 
 _NON_BLOOD_SPECIMEN = re.compile(
-    r"\b(urin(e|es|a|ary|aire|alysis)?|ur|ua|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal|fa?eces|saliva\w*|semen"
-    r"|seminal|sweat|sputum|fluid|pleural|peritoneal|synovial|ascit\w+|dialysate|swab|hair)\b"
-    r"|^\s*d?u\s*-"
+    r"\b(urin(e|es|a|ary|aire|alysis)?|ur|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal"
+    r"|fa?eces|saliva\w*|semen|seminal|sweat|sputum|fluid|pleural|peritoneal|synovial|ascit\w+"
+    r"|dialysate|swab|hair)\b|^\s*d?u\s*[-_]"
+    # "UA" abbreviates both urinalysis and uric acid.
+    r"|^(?!.*\buric\b).*\bua\b"
 )
 # Per microscope field, per day or per creatinine: units used only for urine and other fluids.
 _NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", re.IGNORECASE)
@@ -83,6 +86,8 @@ def _implies_another_test(biomarker: Biomarker, unit: str | None) -> bool:
     reported_unit = parse_unit(unit or "")
     if reported_unit is None:
         return False
+    if any(_is_same_unit(reported_unit, excluded) for excluded in biomarker.excluded_units):
+        return True
     # A percentage under the name of a concentration is a fraction of it, such as free PSA.
     if reported_unit.dimension is Dimension.FRACTION:
         return not can_convert(biomarker, unit)
@@ -92,6 +97,13 @@ def _implies_another_test(biomarker: Biomarker, unit: str | None) -> bool:
         return False
     is_mass = reported_unit.dimension is Dimension.MASS_CONCENTRATION
     return (is_mass or is_molar) and usual_unit.scale / reported_unit.scale > _MAX_SCALE_RATIO
+
+
+def _is_same_unit(unit: Unit, other_spelling: str) -> bool:
+    other_unit = parse_unit(other_spelling)
+    if other_unit is None or other_unit.dimension is not unit.dimension:
+        return False
+    return math.isclose(unit.scale, other_unit.scale)
 
 
 @lru_cache(maxsize=4096)

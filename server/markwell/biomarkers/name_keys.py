@@ -16,12 +16,20 @@ _TEXT_REPLACEMENTS = [
         (r"\[[^\[\]]*/\s*vol(ume)?\]", " "),
         (r"\b(serum|ser|s)\s*/\s*(plasma|plas|p)\b", " "),
         (r"\b(lc\s*[-/]?\s*)?ms\s*/\s*ms\b|\blc\s*/\s*ms\b", " "),
+        # German for "in serum" and "in plasma": Kreatinin i.S.
+        (r"\bi\. ?[sp]\b", " "),
         # Dotted abbreviations: S.G.P.T.
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
-        # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine.
-        (r"^\s*(f?[spb]|sr)\s*[-.]\s*(?=[a-z]{2})", ""),
+        # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine, S_25-OH vitamin D.
+        (r"^\s*(f?[spb]|sr)\s*[-._]\s*(?=[a-z]{2}|25\b|t[34])", ""),
+        (r"^s (?=[a-z]{3})", ""),
         # Blood specimen suffixes: "Ferritin, S". Hemoglobin S is a variant, not a specimen.
         (r"(?<!globin)(?<!hb),\s*[spb]\s*$", ""),
+        # Without this, the final letter would be removed as a plural, and DHEA is another test.
+        (r"\bdheas\b", "dhea s"),
+        (r"\bd2\s*(\+|and|&)\s*d3\b", "d"),
+        # A key has no slash, so "Cholesterol in HDL/Cholesterol" would equal its inverse.
+        (r"\bchol\w*\W+(?:in )?([hl]dl)(?=\s*/)", r"\1 cholesterol"),
         (r"\+\+", " 2 "),
         (r"%", f" {PERCENT_TOKEN} "),
         (r"#", " absolute "),
@@ -50,6 +58,8 @@ _TOKEN_SYNONYMS = {
     "cnt": "count",
     "conc": "concentration",
     "corp": "corpuscular",
+    "corpuscle": "corpuscular",
+    "corpuscles": "corpuscular",
     "corr": "corrected",
     "ct": "count",
     "dist": "distribution",

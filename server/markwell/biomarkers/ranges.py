@@ -5,6 +5,8 @@ import operator
 from markwell.biomarkers.definitions import Biomarker, CriticalLimit, ReferenceRange
 
 ADULT_AGE = 18
+# A value further than this factor from the lab's range may be in the stated unit after all.
+_MAX_RANGE_DISTANCE_RATIO = 2
 
 _OPERATORS = {"<": operator.lt, "<=": operator.le, ">": operator.gt, ">=": operator.ge}
 
@@ -32,6 +34,21 @@ def is_critical(biomarker: Biomarker, value: float, comparator: str | None = Non
     With a `comparator` (<, <=, >, >=), every value that the result allows must be past it.
     """
     return any(_is_past_limit(limit, value, comparator) for limit in biomarker.critical_limits)
+
+
+def is_range_mismatch(
+    biomarker: Biomarker, value: float, low: float | None, high: float | None
+) -> bool:
+    """Return whether the lab's whole range is past a critical limit, with `value` near that range.
+
+    The report then has the wrong unit or test code: a hematocrit of 0.42 "%" (0.37 to 0.47) is a
+    fraction. All three numbers are in the canonical unit.
+    """
+    if high is not None and is_critical(biomarker, high, "<="):
+        return value <= high * _MAX_RANGE_DISTANCE_RATIO
+    if low is not None and is_critical(biomarker, low, ">="):
+        return value >= low / _MAX_RANGE_DISTANCE_RATIO
+    return False
 
 
 def _covers_age(reference_range: ReferenceRange, age: int | None) -> bool:

@@ -89,7 +89,7 @@ _FIXED_UNITS = [
         (r"mmol/mol(hb|ifcc)?", Unit("mmol/mol", "mmol/mol", Dimension.MOLAR_FRACTION)),
         (r"1|ratio|index|inr|calc|fraction|mg/mg", Unit("{ratio}", "", Dimension.RATIO)),
         (r"fl|um[*^]?3|cumicrons?|femtolit(er|re)s?", Unit("fL", "fL", Dimension.CELL_VOLUME)),
-        (r"pg(/|/cell?)?|picograms?", Unit("pg", "pg", Dimension.CELL_MASS)),
+        (r"p[gq](/|/cell?)?|picograms?", Unit("pg", "pg", Dimension.CELL_MASS)),
         (r"fmol", Unit("fmol", "fmol", Dimension.CELL_AMOUNT)),
         (r"s|secs?|seconds?|sek", Unit("s", "s", Dimension.DURATION)),
         (r"mm/?(in|at)?(1|1st)?(h|hr|hour)", Unit("mm/h", "mm/h", Dimension.SEDIMENTATION_RATE)),
@@ -113,8 +113,8 @@ _CELL_COUNT_EXPONENTS = [
         (r"10[*^e]?3|1000|k|th|thou|thous|thousands?|tsd", 3),
         (r"10[*^e]5|lakhs?|lacs?", 5),
         (r"10[*^e]?6|m|mill?|millions?|mio", 6),
-        (r"10[*^e]?9|giga|gpt", 9),
-        (r"10[*^e]?12|t|tera|tpt", 12),
+        (r"10[*^e]?9|e9|giga|gpt", 9),
+        (r"10[*^e]?12|e12|t|tera|tpt", 12),
     ]
 ]
 

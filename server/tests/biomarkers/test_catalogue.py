@@ -103,6 +103,11 @@ def test_entry_units_are_convertible_ucum_codes(biomarker):
 
 
 @for_each_biomarker
+def test_excluded_units_are_recognised(biomarker):
+    assert [unit for unit in biomarker.excluded_units if normalize_unit(unit) is None] == []
+
+
+@for_each_biomarker
 def test_si_conversion_round_trips(biomarker):
     si_value = convert_to_display(biomarker, 7.5, "si")
     assert convert_to_canonical(biomarker, si_value, biomarker.si.unit) == pytest.approx(7.5)

@@ -21,6 +21,7 @@ def match_code(name, unit=None):
         ("30522-7", "hs_crp"),
         ("3091-6", "urea"),
         ("22664-7", "urea_nitrogen"),
+        ("48643-1", "egfr"),
         ("43583-4", "lipoprotein_a_molar"),
     ],
 )
@@ -77,6 +78,13 @@ def test_urine_potassium_loinc_code_does_not_match():
         ("CRP (hs-CRP)", "hs_crp"),
         ("Hematocrit (HCT / PCV)", "hematocrit"),
         ("Neutrophils (%)", "neutrophil_percent"),
+        ("DHEAS", "dhea_sulfate"),
+        ("S_Kreatinin", "creatinine"),
+        ("S Ferritin", "ferritin"),
+        ("S-25-OH vitamin D", "vitamin_d"),
+        ("Kreatinin i.S.", "creatinine"),
+        ("UA (Uric acid)", "uric_acid"),
+        ("Cholesterol in LDL/Cholesterol in HDL", "ldl_hdl_ratio"),
     ],
 )
 def test_printed_name_matches_its_marker(name, expected_code):
@@ -99,6 +107,8 @@ def test_printed_name_matches_its_marker(name, expected_code):
         ("Lipoprotein (a)", "nmol/L", "lipoprotein_a_molar"),
         ("K", "mmol/L", "potassium"),
         ("K", None, None),
+        ("TC", "mg/dL", "total_cholesterol"),
+        ("TC", "cells/cumm", "leukocytes"),
     ],
 )
 def test_unit_selects_between_markers_with_one_name(name, unit, expected_code):
@@ -132,6 +142,7 @@ def test_unknown_unit_does_not_prevent_a_match():
         ("WBC", "/hpf"),
         ("Calcium", "mg/24 h"),
         ("Albumin", "mg/L"),
+        ("UA Glucose", "mg/dL"),
     ],
 )
 def test_non_blood_result_does_not_match(name, unit):
@@ -173,10 +184,32 @@ def test_non_blood_result_does_not_match(name, unit):
         ("Urea (BUN)", "mg/dL"),
         ("Reticulocyte Hemoglobin (MCH)", "pg"),
         ("LDL", "nmol/L"),
+        ("DHEA", "ng/dL"),
+        ("25-OH Vitamin D (D2)", "ng/mL"),
+        ("Cholesterol in HDL/Cholesterol.total", None),
+        ("Ca++", "mg/dL"),
         ("Ferittin", "ng/mL"),
     ],
 )
 def test_similar_analyte_does_not_match(name, unit):
+    assert match_code(name, unit) is None
+
+
+@pytest.mark.parametrize(
+    ("name", "unit"),
+    [
+        ("T4", "pmol/L"),
+        ("T4", "ng/dL"),
+        ("T3", "ng/L"),
+        ("Testosterone", "pg/mL"),
+        ("Vitamin D", "pg/mL"),
+        ("Hemoglobin", "mg/dL"),
+        ("Albumin", "mg/dL"),
+        ("Creatinine", "mL/min"),
+        ("HbA1c", "mmol/L"),
+    ],
+)
+def test_unit_of_a_related_test_prevents_a_match(name, unit):
     assert match_code(name, unit) is None
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from markwell.biomarkers.catalogue import get_biomarker
-from markwell.biomarkers.ranges import find_reference_range, is_critical
+from markwell.biomarkers.ranges import find_reference_range, is_critical, is_range_mismatch
 
 
 def find_bounds(code, sex="female", age=40, is_pregnant=False):
@@ -78,3 +78,37 @@ def test_comparator_is_critical_only_when_every_possible_value_is(comparator, va
 
 def test_marker_without_limits_is_never_critical():
     assert not is_critical(get_biomarker("ferritin"), 100_000)
+
+
+@pytest.mark.parametrize(
+    ("code", "value"), [("phosphate", 9.1), ("lead", 46), ("troponin_i", 300), ("troponin_t", 101)]
+)
+def test_value_past_a_published_high_limit_is_critical(code, value):
+    assert is_critical(get_biomarker(code), value)
+
+
+@pytest.mark.parametrize(
+    ("code", "value", "low", "high"),
+    [
+        ("hematocrit", 0.315, 0.37, 0.47),
+        ("ionized_calcium", 9.6, 9.0, 10.6),
+        ("leukocytes", 0.01, None, 0.025),
+    ],
+)
+def test_range_past_a_critical_limit_is_a_mismatch(code, value, low, high):
+    assert is_range_mismatch(get_biomarker(code), value, low, high)
+
+
+@pytest.mark.parametrize(
+    ("code", "value", "low", "high"),
+    [
+        ("potassium", 7.0, 3.5, 5.1),
+        ("potassium", 2.0, 3.5, 5.1),
+        ("potassium", 7.0, None, None),
+        ("glucose", 30, 0, 99),
+        # The value is right, and only the range is in another unit.
+        ("hemoglobin", 6.0, 1.2, 1.6),
+    ],
+)
+def test_critical_value_with_a_plausible_or_distant_range_is_no_mismatch(code, value, low, high):
+    assert not is_range_mismatch(get_biomarker(code), value, low, high)

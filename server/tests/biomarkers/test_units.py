@@ -77,6 +77,8 @@ def test_unknown_spelling_normalizes_to_none(spelling):
         ("testosterone", 5, "ng/mL", 500),
         ("free_t3", 4.6, "pmol/L", 2.995),
         ("lipoprotein_a", 300, "mg/L", 30),
+        ("leukocytes", 6.1, "x E9/L", 6.1),
+        ("mch", 28.2, "pq", 28.2),
         ("egfr", 1.5, "mL/s/1.73m2", 90),
         ("inr", 1.1, None, 1.1),
     ],

@@ -7,6 +7,7 @@ biomarkers:
     loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1, 105274-5, 93846-4]
     aliases: [Hb, Hgb, Hemoglobin estimation, Hamoglobin, Hemoglobine, Hemoglobina, Emoglobina]
     excluded_specimens: [serum, plasma]
+    excluded_units: [mg/dL, pg]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:
@@ -46,6 +47,7 @@ biomarkers:
       - Hematocriet
       - Ematocrito
       - EVF
+      - Hematokrit
     us: { unit: '%', precision: 1 }
     si: { unit: L/L, precision: 2 }
     conversions:
@@ -84,6 +86,7 @@ biomarkers:
       - Eritrociti
       - Globules rouges
       - Rode bloedcellen
+    excluded_units: [/mL]
     search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
     si: { unit: 10*12/L, precision: 2 }

@@ -193,6 +193,7 @@ biomarkers:
       - Calcium corr
       - Calcium corrige
       - Ca corrected
+      - Cor. calcium
     us: { unit: mg/dL, precision: 1 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -216,7 +217,7 @@ biomarkers:
     name: Ionized calcium
     short_name: Ionized calcium
     loinc_codes: [17864-0, 1995-0, 1994-3, 12180-6, 13959-2, 17863-2, 38230-9, 41645-3, 59471-3]
-    aliases: [Free calcium, iCa, Ca++, Calcium ionise]
+    aliases: [Free calcium, iCa, Calcium ionise, Ca ionized, Calcium ion]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -296,6 +297,7 @@ biomarkers:
       - { low: 2.5, high: 4.5 }
     critical_limits:
       - { operator: <=, limit: 1 }
+      - { operator: '>', limit: 9 }
     explanation:
       about: Phosphate works with calcium to build bone, and your cells use it to store energy.
       low: >-

@@ -45,6 +45,7 @@ biomarkers:
       - Colesterol LDL
       - LDL-kolesterol
       - LDL (bad) cholesterol
+    excluded_units: [nm]
     search_terms: [bad cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -84,6 +85,7 @@ biomarkers:
       - Colesterol HDL
       - HDL-kolesterol
       - HDL (good) cholesterol
+    excluded_units: [umol/L]
     search_terms: [good cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -151,6 +153,7 @@ biomarkers:
       - Kolesterol
       - Cholesterol totaal
       - T. Cholesterol
+    excluded_units: [/uL]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -189,6 +192,8 @@ biomarkers:
       - Trigliceridi
       - Triglyceriden
       - Triglycerider
+      - Triglyceridy
+      - Triglicerideos
     aliases_by_unit:
       mg/dL: [TG]
       mmol/L: [TG]
@@ -303,6 +308,7 @@ biomarkers:
       - TC/HDL cholesterol
       - T. Chol/HDL ratio
       - Cholesterol.total/Cholesterol in HDL
+      - Cholesterol/HDL risk ratio
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
     ranges:
@@ -328,6 +334,7 @@ biomarkers:
       - LDL/HDL cholesterol
       - LDL-C/HDL-C
       - Cholesterol in LDL/Cholesterol in HDL
+      - LDL cholesterol/HDL
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
     ranges:
@@ -514,6 +521,8 @@ biomarkers:
     us: { unit: ng/L, precision: 0 }
     si: { unit: ng/L, precision: 0 }
     other_entry_units: [ng/mL]
+    critical_limits:
+      - { operator: '>=', limit: 300 }
     better_direction: lower
     explanation:
       about: >-
@@ -541,6 +550,8 @@ biomarkers:
     us: { unit: ng/L, precision: 0 }
     si: { unit: ng/L, precision: 0 }
     other_entry_units: [ng/mL]
+    critical_limits:
+      - { operator: '>', limit: 100 }
     better_direction: lower
     explanation:
       about: >-

@@ -14,6 +14,8 @@ biomarkers:
     other_entry_units: [ug/L]
     ranges:
       - { high: 3.5, is_high_inclusive: false }
+    critical_limits:
+      - { operator: '>', limit: 45 }
     better_direction: lower
     explanation:
       about: Lead is a toxic metal found in old paint, old pipes and some jobs and hobbies.

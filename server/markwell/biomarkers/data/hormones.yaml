@@ -10,6 +10,7 @@ biomarkers:
       - Testosterona
       - Testosterone, total, males (adult)
       - Testosterone (T)
+    excluded_units: [pmol/L, pg/mL]
     us: { unit: ng/dL, precision: 0 }
     si: { unit: nmol/L, precision: 1 }
     conversions:

@@ -19,6 +19,9 @@ biomarkers:
       - White blood count
       - Witte bloedcellen
       - Total white blood count
+    aliases_by_unit:
+      10*3/uL: [TC]
+    excluded_units: [/mL]
     search_terms: [white blood cells, white count]
     us: { unit: 10*3/uL, precision: 1 }
     si: { unit: 10*9/L, precision: 1 }
@@ -46,7 +49,7 @@ biomarkers:
     loinc_codes: [751-8, 26499-4, 753-4, 30451-9, 768-2]
     aliases: [ANC, 'Neut #', 'NEU #', 'NE #', Segmented neutrophils absolute]
     aliases_by_unit:
-      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Neutrophile, Neutrofilos]
+      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Neutrophile, Neutrofilos, Polynucleaires neutrophiles]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -80,6 +83,7 @@ biomarkers:
         - Polys
         - Neutrophile
         - Neutrofilos
+        - Polynucleaires neutrophiles
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -99,6 +103,7 @@ biomarkers:
     aliases: [ALC, 'Lymph #', 'LYM #', 'LY #']
     aliases_by_unit:
       10*3/uL: [Lymphocytes, Lymphs, LYM, Lymphozyten, Linfocitos]
+    excluded_units: [mg/dL]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -182,7 +187,7 @@ biomarkers:
     loinc_codes: [711-2, 26449-9, 712-0]
     aliases: [AEC, 'Eos #', 'EO #']
     aliases_by_unit:
-      10*3/uL: [Eosinophils, Eos, EO, Eosinophile, Eosinofilos]
+      10*3/uL: [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -202,7 +207,7 @@ biomarkers:
     loinc_codes: [713-8, 26450-7, 714-6]
     aliases: [Eos %, EO %, Eosinophils/100 leukocytes, Eosinophils/Leukocytes]
     aliases_by_unit:
-      '%': [Eosinophils, Eos, EO, Eosinophile, Eosinofilos]
+      '%': [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -220,7 +225,7 @@ biomarkers:
     loinc_codes: [704-7, 26444-0, 705-4]
     aliases: ['Baso #', 'BAS #', 'BA #']
     aliases_by_unit:
-      10*3/uL: [Basophils, Baso, BAS, Basophile, Basofilos]
+      10*3/uL: [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -240,7 +245,7 @@ biomarkers:
     loinc_codes: [706-2, 30180-4, 707-0]
     aliases: [Baso %, BAS %, BA %, Basophils/100 leukocytes, Basophils/Leukocytes]
     aliases_by_unit:
-      '%': [Basophils, Baso, BAS, Basophile, Basofilos]
+      '%': [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:

@@ -68,6 +68,9 @@ biomarkers:
       - Fe saturation
       - Transferrinsattigung
       - Saturation de la transferrine
+      - Iron % saturation
+      - Trans sat
+      - TRF sat
     aliases_by_unit:
       '%': [Saturation, TIBC saturation]
     us: { unit: '%', precision: 0 }
@@ -131,7 +134,7 @@ biomarkers:
     name: Transferrin
     short_name: Transferrin
     loinc_codes: [3034-6, 22674-6]
-    aliases: [Transferrine, Transferrina]
+    aliases: [Transferrine, Transferrina, TRF, Transferin]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 2 }
     conversions:

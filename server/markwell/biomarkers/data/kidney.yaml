@@ -13,6 +13,7 @@ biomarkers:
       - SCr
     aliases_by_unit:
       mg/dL: [Cr]
+    excluded_units: [mL/min]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -40,7 +41,7 @@ biomarkers:
   - code: egfr
     name: Estimated glomerular filtration rate
     short_name: eGFR
-    loinc_codes: [98979-8, 62238-1, 33914-3, 48642-3, 88294-4, 69405-9, 77147-7]
+    loinc_codes: [98979-8, 62238-1, 33914-3, 48642-3, 48643-1, 88294-4, 69405-9, 77147-7]
     aliases:
       - Estimated GFR
       - GFR
@@ -58,6 +59,7 @@ biomarkers:
       - DFG estime
       - GFR calculated abbreviated MDRD
       - eGFR using creatinine (CKD-EPI) per 1.73 square metres
+      - Creatinine-based estimated glomerular filtration rate
     search_terms: [kidney function]
     us: { unit: 'mL/min/{1.73_m2}', precision: 0 }
     si: { unit: 'mL/min/{1.73_m2}', precision: 0 }
@@ -157,6 +159,7 @@ biomarkers:
     short_name: Cystatin C
     loinc_codes: [33863-2]
     aliases: [Cystatine C, Cistatina C]
+    excluded_units: [mL/min]
     us: { unit: mg/L, precision: 2 }
     si: { unit: mg/L, precision: 2 }
     ranges:

@@ -98,6 +98,7 @@ biomarkers:
       - Phosphatases alcalines
       - Fosfatasa alcalina
       - Fosfatasi alcalina
+      - Alkaline phosphate
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -180,6 +181,7 @@ biomarkers:
       - Indirect bili
       - Bilirubin indirekt
       - Bilirrubina indirecta
+      - I. Bilirubin
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -199,6 +201,7 @@ biomarkers:
     short_name: Albumin
     loinc_codes: [1751-7, 61151-7, 54347-0, 61152-5, 2862-1, 101198-0, 103577-3]
     aliases: [ALB, Albumine, Albumina]
+    excluded_units: [mg/dL]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:
@@ -229,6 +232,7 @@ biomarkers:
       - T. Protein
     aliases_by_unit:
       g/dL: [TP]
+    excluded_units: [mg/dL]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     ranges:
@@ -250,6 +254,7 @@ biomarkers:
     short_name: Globulin
     loinc_codes: [10834-0, 2336-6]
     aliases: [GLOB, Globuline, Globulina]
+    excluded_units: [nmol/L]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     ranges:

@@ -39,6 +39,9 @@ biomarkers:
       - Nuchternglukose
       - Blutzucker
       - Glucose nuchter
+      - Glukoza
+      - Glukosa
+      - Glicose
     search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
@@ -79,6 +82,7 @@ biomarkers:
       - Glucose (PP)
       - Nonfasting glucose
       - Blood sugar (PP)
+      - Glucose (R)
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -118,6 +122,9 @@ biomarkers:
       - Hemoglobina glicosilada
       - Emoglobina glicata
       - Hemoglobine A1c
+      - Hb A1c
+      - Hemoglobin A1c/Total hemoglobin
+    excluded_units: [mg/dL, mmol/L, g/dL]
     search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }
     si: { unit: mmol/mol, precision: 0 }
@@ -247,7 +254,7 @@ biomarkers:
     name: Uric acid
     short_name: Uric acid
     loinc_codes: [3084-1, 14933-6, 98981-4]
-    aliases: [Urate, Harnsaure, Acide urique, Acido urico, Urinezuur, Urat]
+    aliases: [Urate, Harnsaure, Acide urique, Acido urico, Urinezuur, Urat, UA (Uric acid)]
     search_terms: [gout marker]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }

@@ -23,7 +23,7 @@ biomarkers:
     name: Amylase
     short_name: Amylase
     loinc_codes: [1798-8, 69357-2, 77146-9]
-    aliases: [Alpha-amylase, Amilasa, Amilasi]
+    aliases: [Alpha-amylase, Amilasa, Amilasi, AMY, AMS (Amylase)]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

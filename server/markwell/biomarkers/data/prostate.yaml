@@ -27,7 +27,7 @@ biomarkers:
     name: Free prostate-specific antigen
     short_name: Free PSA
     loinc_codes: [10886-0, 83113-1]
-    aliases: [fPSA, Prostate specific Ag free]
+    aliases: [fPSA, Prostate specific Ag free, Prostate specific antigen PSA free]
     us: { unit: ng/mL, precision: 2 }
     si: { unit: ug/L, precision: 2 }
     explanation:

@@ -114,6 +114,7 @@ biomarkers:
     short_name: Total T4
     loinc_codes: [3026-2, 14921-1, 83119-8, 83120-6]
     aliases: [T4, TT4, Thyroxine, Thyroxine T4]
+    excluded_units: [pmol/L, ng/dL]
     us: { unit: ug/dL, precision: 1 }
     si: { unit: nmol/L, precision: 0 }
     conversions:
@@ -134,6 +135,7 @@ biomarkers:
     short_name: Total T3
     loinc_codes: [3053-6, 14930-2, 83124-8, 83125-5]
     aliases: [T3, TT3, Triiodothyronine T3, Triiodothyronine, Tri-iodothyronine]
+    excluded_units: [pmol/L, pg/mL]
     us: { unit: ng/dL, precision: 0 }
     si: { unit: nmol/L, precision: 1 }
     conversions:
@@ -182,6 +184,7 @@ biomarkers:
       - Anti-thyroid peroxidase
       - Anti-thyroid peroxidase antibodies
       - Thyroperoxidase antibodies
+      - Thyroid peroxidase antibodies TPO
     us: { unit: '[IU]/mL', precision: 0 }
     si: { unit: 'k[IU]/L', precision: 0 }
     better_direction: lower

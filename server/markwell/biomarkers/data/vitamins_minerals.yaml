@@ -21,6 +21,7 @@ biomarkers:
       - Vitamina D
       - 25-OH vitamina D
       - Vitamin D (25-OH cholecalciferol)
+    excluded_units: [pmol/L, pg/mL]
     search_terms: [sunshine vitamin]
     us: { unit: ng/mL, precision: 0 }
     si: { unit: nmol/L, precision: 0 }
@@ -115,6 +116,8 @@ biomarkers:
     aliases: [Methylmalonate, Methylmalonsaure]
     us: { unit: nmol/L, precision: 0 }
     si: { unit: nmol/L, precision: 0 }
+    conversions:
+      - { unit: ug/L, factor: 0.1181 }
     other_entry_units: [umol/L]
     ranges:
       - { high: 400 }
