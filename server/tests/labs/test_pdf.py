@@ -1,14 +1,12 @@
-import io
 from datetime import date
 
 import pytest
-from reportlab.pdfgen.canvas import Canvas
 
 from markwell.labs.parsing import pdf_text
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.files import parse_file
 from markwell.results.observations import LabRange
-from tests.support.lab_files import build_pdf, parse_observations, parse_values
+from tests.support.lab_files import build_pdf, draw_pdf, parse_observations, parse_values
 
 HEADER = ("Test", "Result", "Units", "Reference range")
 POTASSIUM = ("Potassium", "5.4", "mmol/L", "3.5-5.1")
@@ -47,17 +45,6 @@ LAYOUTS = {
     "block": ["Test: Potassium", "Result: 5.4 mmol/L", "Reference range: 3.5 - 5.1"],
     "portal card": ["Potassium", "Normal range: 3.5 - 5.1 mmol/L", ("3.5", "5.1"), "5.4 High"],
 }
-
-
-def draw_pdf(*texts):
-    """Return a page of (left, baseline, font size, text) items."""
-    output = io.BytesIO()
-    canvas = Canvas(output)
-    for left, baseline, size, text in texts:
-        canvas.setFont("Helvetica", size)
-        canvas.drawString(left, baseline, text)
-    canvas.save()
-    return output.getvalue()
 
 
 def get_failure_cause(content):

@@ -51,6 +51,17 @@ def build_pdf(*pages, positions=COLUMN_POSITIONS, password=None):
     return output.getvalue()
 
 
+def draw_pdf(*texts):
+    """Return a page of (left, baseline, font size, text) items."""
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    for left, baseline, size, text in texts:
+        canvas.setFont("Helvetica", size)
+        canvas.drawString(left, baseline, text)
+    canvas.save()
+    return output.getvalue()
+
+
 def parse_observations(content):
     content = content.encode() if isinstance(content, str) else content
     return [row.observation for row in parse_file(content).rows]

@@ -5,11 +5,15 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 from itertools import product
 
+from markwell.biomarkers.matching import match_by_name
+from markwell.biomarkers.units import normalize_unit
 from markwell.labs.parsing.dates import DATE_PATTERN, detect_date_order, parse_date
+from markwell.labs.parsing.flags import is_critical_flag
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
 from markwell.labs.parsing.pdf_cards import read_cards
 from markwell.labs.parsing.pdf_headers import Column, merge_headers, read_header, split_side_by_side
 from markwell.labs.parsing.pdf_rows import read_results
+from markwell.labs.parsing.pdf_splitting import split_differential_row, split_labelled_cells
 from markwell.labs.parsing.pdf_text import Line, extract_pages, join_text
 from markwell.labs.parsing.pdf_wrapping import complete_result, join_wrapped_units
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
@@ -91,10 +95,13 @@ def _read_results_at(lines: list[Line], index: int, columns: list[Column]) -> li
 
 
 def _read_line(line: Line, columns: list[Column]) -> list[TextRow]:
+    if parts := split_differential_row(line):
+        return [result for part in parts for result in read_results(part, [])]
     return [
         result
         for table_columns, cells in split_side_by_side(columns, line)
-        for result in read_results(cells, table_columns)
+        for part in split_labelled_cells(cells)
+        for result in read_results(part, table_columns)
     ]
 
 
@@ -148,15 +155,20 @@ def _find_own_specimen(line: Line, below: Line | None) -> Specimen | None:
 
 
 def _remove_repeats(results: list[TextRow]) -> list[TextRow]:
-    """Keep one of the rows that a summary page repeats."""
+    """Merge the rows that a summary page repeats, often under another name or without a range."""
     unique_results: dict[tuple[object, ...], TextRow] = {}
     for result in results:
         key = (
-            result.name.lower(),
+            match_by_name(result.name, result.unit) or result.name.lower(),
             result.value,
-            result.unit,
-            result.collection_date,
-            result.specimen,
+            normalize_unit(result.unit) or result.unit,
+            parse_date(result.collection_date),
+            result.specimen or Specimen.BLOOD,
         )
-        unique_results.setdefault(key, result)
+        earlier = unique_results.get(key, result)
+        unique_results[key] = replace(
+            earlier,
+            reference_range=earlier.reference_range or result.reference_range,
+            flag=earlier.flag if is_critical_flag(earlier.flag) else result.flag,
+        )
     return list(unique_results.values())

@@ -17,12 +17,17 @@ from markwell.labs.parsing.unit_text import find_unit, is_unit, split_trailing_u
 
 MAX_NAME_WORD_COUNT = 10
 
-VALUE_LABEL = re.compile(r"(?:your |test |observed )?(?:result|value)", re.IGNORECASE)
+# Text that stands before a value in place of the name, which is then on the line above.
+VALUE_LABEL = re.compile(
+    r"(?:your |test |observed )?(?:result|value)|(?P<status>(?:in|above|below|out of) range)",
+    re.IGNORECASE,
+)
 
 _VALUE = re.compile(
     rf"(?P<flag>[HL] |[*↑↓▲▼] ?)?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
     rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
-    r"(?![0-9]|[.,:/][0-9]|\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])"
+    # A plus sign after one digit is a grade ("2+"), and after a longer number a flag.
+    r"(?![0-9]|[.,:/][0-9]|(?<![0-9.,][0-9])\+| ?(?:[-–—]|to) ?[0-9]|-[A-Za-z])"
     # Digits after a space may be the rest of the number, so such a value is not read at all.
     r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
 )
@@ -44,9 +49,10 @@ _TEXT_VALUE = re.compile(
 _NOT_A_TEST = re.compile(
     r"(?:very |near |above |borderline )?(?:normal|optimal|desirable|borderline|high|low|"
     r"(?:in)?sufficien\w+|deficien\w+|toxic\w*|(?:non|pre)?[- ]?diabet\w+|(?:fe)?males?|adults?|"
-    r"accession|barcode|patient|"
+    r"accession|barcode|patient|below|above|less|more|"
     r"age|page|phone|tel|fax|ref\w*|range|stage|goal|target|note|comments?)\b"
-    r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|between|may|years)\b",
+    r"(?![- ](?:density|sensitiv))|.*\b(?:is|are|was|were|should|if|than|between|may|years)\b"
+    r"|[<>=0-9.]+ ?%",
     re.IGNORECASE,
 )
 _SKIPPED_ROLES = {ColumnRole.IGNORED, ColumnRole.CODE, ColumnRole.SPECIMEN, ColumnRole.CATEGORY}
@@ -81,7 +87,7 @@ def _remove_loinc_labels(line: Line) -> tuple[Line, tuple[str, ...]]:
 
 def _is_guideline(line: Line) -> bool:
     """Tell whether `line` lists risk bands, such as "LDL  <100  100-129  130-159"."""
-    numeric_cells = [cell.text for cell in line[1:] if re.match(r"[<>≤≥0-9]", cell.text)]
+    numeric_cells = [cell.text for cell in line if re.match(r"[<>≤≥0-9]", cell.text)]
     return len(numeric_cells) >= 3 and all(map(RANGE_PATTERN.match, numeric_cells[:3]))
 
 
@@ -156,7 +162,18 @@ def _read_by_order(line: Line) -> list[TextRow]:
         is_labelled = boundary[0].startswith(":") and not result.unit and result.value[0].isdigit()
         if is_tabular and _has_evidence(result, is_in_value_column=is_labelled):
             return [result]
+        if _is_capped_egfr(result, remainder):
+            return [result]
     return []
+
+
+def _is_capped_egfr(result: TextRow, remainder: str) -> bool:
+    """Tell whether the line is only "Estimated GFR >90", which UK labs print without a range."""
+    marker = match_by_name(result.name, result.unit)
+    ends_after_unit = remainder.split() == f"{result.value} {result.unit}".split()
+    # Interpretation notes use the bare abbreviation.
+    is_full_name = " " in result.name
+    return bool(marker and marker.code == "egfr") and ends_after_unit and is_full_name
 
 
 def _has_only_result_parts(result: TextRow, remainder: str) -> bool:
@@ -164,11 +181,12 @@ def _has_only_result_parts(result: TextRow, remainder: str) -> bool:
     match = _VALUE.match(" ".join(remainder.split()))
     suffix = RANGE_LABEL.sub(" ", RANGE_PATTERN.sub(" ", match["suffix"])) if match else ""
     rest = split_flags(suffix)[1].lstrip("([ )]")
-    return rest.startswith(result.unit) if result.unit else not rest
+    return rest.startswith(result.unit.split()[0]) if result.unit else not rest
 
 
 def _build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
-    name_parts = [part for part in name_parts if re.search("[A-Za-z]", part)]
+    # Medichecks prints "X" as a flag before the value.
+    name_parts = [part for part in name_parts if re.search("[A-Za-z]", part) and part != "X"]
     name, name_unit = split_trailing_unit(_clean_name(name_parts))
     match = _VALUE.match(value_text)
     if match is None:
@@ -202,7 +220,7 @@ def _clean_name(parts: list[str]) -> str:
         elif not any(character.isascii() for character in parts[1][:2]):
             name = parts[0]
     name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·| ]+)", "", name)
-    return name.rstrip(" :*†‡=.")
+    return name.rstrip(" :*†‡=.¹²³")
 
 
 def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
@@ -212,6 +230,8 @@ def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
     has_unit, has_range = bool(result.unit), bool(result.reference_range)
     if _TEXT_VALUE.match(result.value):
         return bool(result.name)
+    if label := VALUE_LABEL.fullmatch(result.name):
+        return has_unit or has_range or bool(label["status"])
     if result.value[0] in "<>≤≥":
         # With less, "LDL <100 mg/dL" is more likely a target than a result.
         return has_unit + has_range + (is_in_value_column and is_known) >= 2
@@ -219,13 +239,11 @@ def _has_evidence(result: TextRow, is_in_value_column: bool) -> bool:
         return has_unit or has_range or is_known
     if has_range:
         return has_unit or is_known
-    if VALUE_LABEL.fullmatch(result.name):
-        return has_unit
     # The unit of a dose, as in "Vitamin D3 1000 IU", does not convert.
-    return marker is not None and has_unit and can_convert(marker, result.unit)
+    return marker is not None and can_convert(marker, result.unit)
 
 
 def _is_plausible_name(name: str) -> bool:
-    if match_by_name(name):
+    if match_by_name(name) or VALUE_LABEL.fullmatch(name):
         return True
     return len(name.split()) <= MAX_NAME_WORD_COUNT and not _NOT_A_TEST.match(name)

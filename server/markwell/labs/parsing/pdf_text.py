@@ -135,9 +135,9 @@ def _merge_cells(words: Line) -> Line:
 
 
 def _append_word(cell: Box, word: Box, has_space: bool) -> str:
-    """Append `word`. A superscript number is an exponent in a unit, and otherwise a footnote."""
+    """Append `word`. A superscript is an exponent in a unit, and otherwise a footnote mark."""
     is_superscript = word.height < _SUPERSCRIPT_HEIGHT * cell.height and word.middle < cell.middle
-    if is_superscript and re.fullmatch(r"[0-9, ]+", word.text):
+    if is_superscript and re.fullmatch(r"[0-9, ]+|[A-Z],?", word.text):
         if re.search(r"(?:[x×*] ?|^)10$", cell.text):
             return f"{cell.text}^{word.text}"
         return cell.text + word.text if re.search(r"[/0-9 ]mm?$", cell.text) else cell.text

@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import normalize_unit
+from markwell.labs.parsing.numbers import parse_number
 from markwell.labs.parsing.pdf_rows import VALUE_LABEL
 from markwell.labs.parsing.pdf_text import Box, Line, join_text
 from markwell.labs.parsing.ranges import RANGE_LABEL
@@ -13,6 +14,8 @@ from markwell.labs.parsing.text_rows import TextRow
 
 # The distance between the middles of two lines of one cell, as a multiple of the text height.
 _MAX_LINE_PITCH = 1.6
+# In mg/dL. No lab reports a higher serum level as normal.
+_MAX_NORMAL_SERUM_MAGNESIUM = 3
 # A second line that changes what was measured, whether or not the whole name is known.
 _QUALIFIER = re.compile(r"\(?(?:ratio|index|urine|free|direct|indirect|ioni[sz]ed)\)?", re.I)
 _OPEN_ENDING = re.compile(r"(?:[,/&-]|\([^)]*)$")
@@ -36,11 +39,20 @@ def complete_result(result: TextRow, line: Line, above: Line | None, below: Line
     """Extend `result`. `above` and `below` are the adjacent lines, if they hold no result."""
     if VALUE_LABEL.fullmatch(result.name):
         name = _TEST_LABEL.sub("", join_text(above or []))
+        name = "Magnesium, RBC" if _is_red_cell_magnesium(name, result) else name
     else:
         name = _complete_name(result, _get_fragment(line, above), _get_fragment(line, below))
     text_below = join_text(below or [])
     range_below = RANGE_LABEL.sub("", text_below) if RANGE_LABEL.match(text_below) else ""
     return replace(result, name=name, reference_range=result.reference_range or range_below)
+
+
+def _is_red_cell_magnesium(name: str, result: TextRow) -> bool:
+    """Function Health's dashboard calls the red cell test "Magnesium", and prints no range."""
+    is_not_high = result.name.lower() in ("in range", "below range")
+    if name != "Magnesium" or result.unit != "mg/dL" or not is_not_high:
+        return False
+    return any(value > _MAX_NORMAL_SERUM_MAGNESIUM for value in parse_number(result.value, "."))
 
 
 def _continues_unit(cell: Box, fragment: Box) -> bool:

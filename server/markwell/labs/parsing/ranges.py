@@ -12,10 +12,10 @@ from markwell.labs.parsing.numbers import (
 )
 from markwell.results.observations import Comparator, LabRange
 
-_UPPER_BOUND_WORDS = r"up\s?to|below|under|max\.?"
-_LOWER_BOUND_WORDS = r"above|over|min\.?"
+_UPPER_BOUND_WORDS = r"up\s?to|below|under|max\.?|bis|inf\.? à"
+_LOWER_BOUND_WORDS = r"above|over|min\.?|ab|sup\.? à"
 RANGE_PATTERN = re.compile(
-    rf"(?<![\w.,^*/])(?P<low>-?{NUMBER_PATTERN})\s?%?\s?(?:[-‐‑–—−~_]{{1,2}}|to|\.\.+)\s?"
+    rf"(?<![\w.,^*/])(?P<low>-?{NUMBER_PATTERN})\s?%?\s?(?:[-‐‑–—−~_]{{1,2}}|to|à|bis|\.\.+)\s?"
     rf"(?P<high_comparator><=?)?\s?(?P<high>[-+]?{NUMBER_PATTERN})"
     rf"|(?:(?P<comparator>{COMPARATOR_PATTERN}|less than|(?:greater|more) than)"
     rf"|(?<![\w/])(?:(?P<upper_word>{_UPPER_BOUND_WORDS})|{_LOWER_BOUND_WORDS}))"
@@ -23,6 +23,8 @@ RANGE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 RANGE_LABEL = re.compile(r"(?:normal|standard|ref\w*\.?)(?: (?:range|value|interval))? ?: ?", re.I)
+# The ":1" of a ratio's bounds, as in "9:1-23:1".
+_RATIO_DENOMINATOR = re.compile(r"(?<=[0-9]) ?: ?1(?![0-9.,])")
 _HEALTHY_LABEL = re.compile(
     r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)\W*$",
     re.IGNORECASE,
@@ -42,7 +44,7 @@ def parse_range(text: str, separator: DecimalSeparator | None) -> LabRange | Non
     Text that lists several intervals gives the first one labelled as healthy. A range for one
     sex, age or risk category is not returned, because it may not apply to the member.
     """
-    text = remove_grouping_spaces(text)
+    text = _RATIO_DENOMINATOR.sub("", remove_grouping_spaces(text))
     matches = list(RANGE_PATTERN.finditer(text))
     for match in matches:
         if _HEALTHY_LABEL.search(text[: match.start()]):

@@ -32,7 +32,7 @@ def find_unit(text: str) -> str:
         for end in range(min(len(words), start + MAX_UNIT_WORD_COUNT), start, -1):
             candidate = " ".join(words[start:end]).strip("(,;")
             flags, _ = split_flags(f"{words[start]} {words[end - 1]}")
-            if not flags and not candidate.isdigit() and normalize_unit(candidate):
+            if not flags and candidate.strip("0123456789. ") and normalize_unit(candidate):
                 return candidate
         if is_unit(words[start]):
             return words[start]
