@@ -8,12 +8,13 @@ from markwell.errors import ApiError, NotFoundError
 from markwell.meal_plans.content import PlanContent
 from markwell.meal_plans.emphases import choose_emphases
 from markwell.meal_plans.exclusions import collect_exclusions
-from markwell.meal_plans.generation import load_usable_results, lock_plans
+from markwell.meal_plans.generation import load_results, lock_plans
 from markwell.meal_plans.library import MealType, get_ingredients_by_id
 from markwell.meal_plans.models import IS_RELEASED_PLAN, MealPlan
 from markwell.meal_plans.overview import find_latest_plan, find_outdated_reason
 from markwell.meal_plans.planner import Planner
 from markwell.profiles.models import Profile
+from markwell.results.critical_values import list_blocked_draw_dates
 
 
 def swap_meal(user_id: UUID, plan_id: UUID, day_index: int, meal_type: MealType) -> None:
@@ -55,7 +56,8 @@ def _build_planner(profile: Profile, content: PlanContent) -> Planner:
     exclusions = collect_exclusions(profile)
     if reason := find_outdated_reason(content, profile, exclusions):
         raise ApiError(409, "meal_plan_outdated", f"The plan is outdated, with reason={reason}.")
-    current_emphases = choose_emphases(profile, load_usable_results(profile))
+    blocked_dates = list_blocked_draw_dates(profile.user_id)
+    current_emphases = choose_emphases(profile, load_results(profile), blocked_dates)
     return Planner(
         recipes=exclusions.list_allowed_recipes(),
         # Only the plan's own emphases have passed the review gate.

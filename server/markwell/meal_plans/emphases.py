@@ -1,7 +1,8 @@
 """Chooses the nutrients that a plan favors, and rates and explains a recipe against them."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
+from datetime import date
 from functools import cache
 
 from pydantic import BaseModel, ConfigDict
@@ -60,14 +61,24 @@ def get_rules_by_nutrient() -> dict[Nutrient, EmphasisRule]:
     return {rule.nutrient: rule for rule in rules}
 
 
-def choose_emphases(profile: Profile, results: Mapping[str, ResultItem]) -> list[Emphasis]:
-    """Return at most one emphasis per nutrient, those caused by a marker first."""
+def choose_emphases(
+    profile: Profile, results: Mapping[str, ResultItem], blocked_dates: Collection[date] = ()
+) -> list[Emphasis]:
+    """Return at most one emphasis per nutrient, those caused by a marker first.
+
+    A critical value, or a result from `blocked_dates`, can remove an emphasis but not cause one.
+    """
     unsafe_nutrients = _list_unsafe_nutrients(profile, results)
+    usable_results = {
+        code: result
+        for code, result in results.items()
+        if result.collected_on not in blocked_dates and not result.is_critical
+    }
     emphases = [
         emphasis
         for rule in get_rules_by_nutrient().values()
         if rule.nutrient not in unsafe_nutrients
-        and (emphasis := _match_rule(rule, profile, results))
+        and (emphasis := _match_rule(rule, profile, usable_results))
     ]
     return sorted(emphases, key=lambda emphasis: emphasis.marker_code is None)
 

@@ -54,14 +54,9 @@ def lock_plans(user_id: UUID) -> None:
     acquire_lock(f"meal-plans:{user_id}")
 
 
-def load_usable_results(profile: Profile) -> dict[str, ResultItem]:
-    """Return the latest results, without critical values and draws with an undecided alert."""
-    blocked_dates = list_blocked_draw_dates(profile.user_id)
-    return {
-        code: latest.item
-        for code, latest in get_latest_results(profile.user_id, profile.lab_unit_system).items()
-        if latest.item.collected_on not in blocked_dates and not latest.item.is_critical
-    }
+def load_results(profile: Profile) -> dict[str, ResultItem]:
+    latest_results = get_latest_results(profile.user_id, profile.lab_unit_system)
+    return {code: latest.item for code, latest in latest_results.items()}
 
 
 def withdraw_held_plans(user_id: UUID) -> None:
@@ -82,12 +77,12 @@ def _validate_request(profile: Profile) -> None:
 
 def _compose_plan(profile: Profile, previous: PlanContent | None) -> tuple[str, PlanContent]:
     """Return the summary and the content."""
-    results = load_usable_results(profile)
+    results = load_results(profile)
     target = calculate_calorie_target(profile, get_local_today(profile.time_zone))
     previous_meals = previous.list_meals() if previous else []
     planner = Planner(
         recipes=collect_exclusions(profile).list_allowed_recipes(),
-        emphases=choose_emphases(profile, results),
+        emphases=choose_emphases(profile, results, list_blocked_draw_dates(profile.user_id)),
         calorie_target=target.calories,
         recent_recipe_names={meal.recipe_name for meal in previous_meals},
         random=Random(),

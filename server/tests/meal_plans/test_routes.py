@@ -16,6 +16,7 @@ from tests.meal_plans.plans import (
     list_meals,
     swap_first_lunch,
 )
+from tests.next_steps.steps import store_draw
 from tests.results.reports import build_observation, get_past_date, store_observations
 from tests.support.clients import record_queries
 
@@ -198,3 +199,16 @@ def test_current_plan_takes_five_queries(app, member):
         get_overview(member)
 
     assert len(statements) == 5
+
+
+def test_draw_with_an_undecided_critical_alert_still_rules_out_unsafe_nutrients(create_user):
+    member = create_user(goals=["build_muscle", "more_energy", "better_sleep"])
+    store_draw(member, creatinine=3.5, ferritin=900, potassium=6.8)
+
+    assert create_plan(member)["emphases"] == []
+
+
+def test_draw_with_an_undecided_critical_alert_still_gives_the_kidney_warning(member):
+    store_draw(member, creatinine=3.5, potassium=6.8)
+
+    assert "not a kidney diet" in create_plan(member)["summary"]
