@@ -34,12 +34,15 @@ def generate_steps(user_id: UUID) -> None:
         return
     profile = get_profile(user_id)
     inputs = _load_inputs(profile)
-    planned_steps = plan_steps(inputs)
+    blocked_dates = list_blocked_draw_dates(user_id)
+    planned_steps = [
+        step for step in plan_steps(inputs) if step.result.collected_on not in blocked_dates
+    ]
     stored_steps = db.session.scalars(select(NextStep).filter_by(user_id=user_id)).all()
     _supersede_outdated_steps(stored_steps, planned_steps)
 
     draw_dates = {result.collected_on for result in inputs.results.values()}
-    if draw_dates.isdisjoint(list_blocked_draw_dates(user_id)):
+    if draw_dates.isdisjoint(blocked_dates):
         _add_missing_steps(profile, stored_steps, planned_steps)
         db.session.delete(request)
     else:

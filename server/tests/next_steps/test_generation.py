@@ -186,3 +186,23 @@ def test_a_flag_during_pregnancy_gives_only_a_held_step(create_user, run_jobs):
 
     steps = get_steps(member)
     assert (steps["items"], steps["heldCount"]) == ([], 1)
+
+
+def test_a_later_critical_value_withdraws_the_steps_of_its_draw(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    store_draw(member, potassium=6.4)
+    run_jobs()
+
+    assert get_titles(member) == []
+
+
+def test_a_critical_value_keeps_the_steps_of_other_draws(member, run_jobs):
+    store_draw(member, days_ago=60, ferritin=12)
+    run_jobs()
+
+    store_draw(member, potassium=6.4)
+    run_jobs()
+
+    assert IRON_FOOD_TITLE in get_titles(member)
