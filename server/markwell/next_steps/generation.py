@@ -11,7 +11,7 @@ from markwell.logs.history import list_logged_substances
 from markwell.next_steps.foods import collect_excluded_terms
 from markwell.next_steps.models import NextStep, StepGenerationRequest, StepState
 from markwell.next_steps.planning import PlannedStep, PlanningInputs, plan_steps
-from markwell.next_steps.publishing import build_draft, publish_step
+from markwell.next_steps.publishing import build_draft, convert_citations, publish_step
 from markwell.next_steps.traits import collect_traits
 from markwell.notifications.models import NotificationKind
 from markwell.notifications.service import create_notification
@@ -40,6 +40,7 @@ def generate_steps(user_id: UUID) -> None:
     ]
     stored_steps = db.session.scalars(select(NextStep).filter_by(user_id=user_id)).all()
     _supersede_outdated_steps(stored_steps, planned_steps)
+    convert_citations(profile, stored_steps)
 
     draw_dates = {result.collected_on for result in inputs.results.values()}
     if draw_dates.isdisjoint(blocked_dates):
@@ -55,6 +56,7 @@ def _load_inputs(profile: Profile) -> PlanningInputs:
     results = {code: latest.item for code, latest in latest_results.items()}
     return PlanningInputs(
         results=results,
+        catalogue_values={code: latest.record.value for code, latest in latest_results.items()},
         traits=collect_traits(profile, results),
         excluded_food_terms=collect_excluded_terms(profile),
         focus_depths=get_enabled_depths(profile.user_id),

@@ -29,6 +29,8 @@ _LARGE_CHANGES = (ChangeSignificance.LARGE_RISE, ChangeSignificance.LARGE_DROP)
 class PlanningInputs:
     # The latest result of each marker, by marker code.
     results: Mapping[str, ResultItem]
+    # Their values in the catalogue's units, which a change of display units does not affect.
+    catalogue_values: Mapping[str | None, float | None]
     traits: frozenset[Trait]
     excluded_food_terms: frozenset[str]
     focus_depths: Mapping[Area, Depth]
@@ -42,12 +44,13 @@ class PlannedStep:
     title: str
     text: str
     result: ResultItem
+    catalogue_value: float | None
     priority: int
 
     @property
     def content_hash(self) -> str:
-        result = self.result
-        content = (self.template_key, self.title, self.text, result.collected_on, result.value_text)
+        measurement = (self.result.collected_on, self.result.comparator, self.catalogue_value)
+        content = (self.template_key, self.title, self.text, measurement)
         return hashlib.sha256(repr(content).encode()).hexdigest()
 
 
@@ -103,6 +106,7 @@ def _build_topic_steps(
             title=template.title.format(**values),
             text=template.text.format(**values, **food_lists),
             result=result,
+            catalogue_value=inputs.catalogue_values[result.marker_code],
             priority=priority,
         )
         priority -= STEP_INDEX_PENALTY

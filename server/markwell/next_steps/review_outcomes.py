@@ -2,7 +2,8 @@
 
 from markwell.database import db
 from markwell.next_steps.models import NextStep, StepState
-from markwell.next_steps.publishing import publish_step
+from markwell.next_steps.publishing import convert_citations, publish_step
+from markwell.profiles.service import get_profile
 from markwell.reviews.drafts import Draft
 from markwell.reviews.models import Review
 
@@ -10,6 +11,7 @@ from markwell.reviews.models import Review
 def release_draft(review: Review, draft: Draft) -> None:
     step = db.session.get_one(NextStep, review.item_id)
     publish_step(step, draft)
+    convert_citations(get_profile(review.user_id), [step])
     step.is_reviewed = True
     step.clinician_note = review.member_note
 

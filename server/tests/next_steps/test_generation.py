@@ -206,3 +206,37 @@ def test_a_critical_value_keeps_the_steps_of_other_draws(member, run_jobs):
     run_jobs()
 
     assert IRON_FOOD_TITLE in get_titles(member)
+
+
+def test_changing_units_keeps_a_step_that_a_clinician_edited(member, clinician, run_jobs):
+    store_draw(member, vitamin_b12=120)
+    run_jobs()
+    decide(clinician, get_first_review(clinician), "edited", text="Book a visit\nThis week.")
+
+    member.patch("/profile", json={"labUnitSystem": "si"})
+    run_jobs()
+
+    assert "Book a visit" in get_titles(member)
+
+
+def test_changing_units_converts_the_citation_of_a_done_step(member, run_jobs):
+    store_draw(member, ldl_cholesterol=170)
+    run_jobs()
+    set_state(member, get_steps(member)["items"][0], "done")
+
+    member.patch("/profile", json={"labUnitSystem": "si"})
+    run_jobs()
+
+    citation = member.get("/nextsteps/history?state=done").json["items"][0]["citation"]
+    assert (citation["value"], citation["unit"]) == ("4.40", "mmol/L")
+
+
+def test_a_step_approved_after_a_change_of_units_cites_the_new_unit(member, clinician, run_jobs):
+    store_draw(member, vitamin_b12=120)
+    run_jobs()
+    member.patch("/profile", json={"labUnitSystem": "si"})
+    run_jobs()
+
+    decide(clinician, get_first_review(clinician), "approved")
+
+    assert {step["citation"]["unit"] for step in get_steps(member)["items"]} == {"pmol/L"}
