@@ -8,6 +8,7 @@ from markwell.database import db
 from markwell.next_steps.tasks import request_step_generation
 from markwell.profiles.models import Profile
 from markwell.profiles.signals import focus_areas_changed, profile_changed
+from markwell.results.members import lock_member
 from markwell.results.models import Result
 from markwell.results.signals import results_changed
 from markwell.reviews.models import Review, ReviewItemType
@@ -38,6 +39,8 @@ def update_steps_for_results(user_id: UUID, **_details: object) -> None:
 @profile_changed.connect
 def update_steps_for_profile(profile: Profile, changed_fields: set[str]) -> None:
     if changed_fields & PLANNING_FIELDS:
+        # Other receivers take this lock, and a delivery holds it before it writes the request row.
+        lock_member(profile.user_id)
         update_steps_if_member_has_results(profile.user_id)
 
 

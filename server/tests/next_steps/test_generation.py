@@ -1,11 +1,18 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import time_machine
+from sqlalchemy import text
 
 from markwell.clock import get_utc_now
+from markwell.database import db
 from markwell.next_steps.planning import MAX_STEP_COUNT
+from markwell.next_steps.subscribers import update_steps_for_profile, update_steps_for_results
 from markwell.next_steps.tasks import enqueue_unfinished_generations
+from markwell.profiles.service import get_profile
+from markwell.results.members import lock_member
 from markwell.results.observations import LabRange
+from markwell.results.subscribers import update_results_for_profile
 from markwell.safety import gate
 from tests.next_steps.steps import get_steps, get_titles, set_state, store_draw
 from tests.results.reports import build_observation, get_past_date, store_observations
@@ -240,3 +247,27 @@ def test_a_step_approved_after_a_change_of_units_cites_the_new_unit(member, clin
     decide(clinician, get_first_review(clinician), "approved")
 
     assert {step["citation"]["unit"] for step in get_steps(member)["items"]} == {"pmol/L"}
+
+
+def test_a_profile_change_during_a_delivery_does_not_deadlock(app, member):
+    store_draw(member, ferritin=12)
+    is_blocking = text(
+        "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+    )
+
+    def run_profile_receivers():
+        with app.app_context():
+            # A signal calls its receivers in an arbitrary order, of which this is one.
+            for receiver in (update_steps_for_profile, update_results_for_profile):
+                receiver(get_profile(member.user_id), changed_fields={"dob"})
+            db.session.commit()
+
+    with ThreadPoolExecutor() as executor, app.app_context():
+        lock_member(member.user_id)
+        profile_change = executor.submit(run_profile_receivers)
+        while not (profile_change.done() or db.session.scalar(is_blocking)):
+            pass
+        update_steps_for_results(member.user_id)
+        db.session.commit()
+
+    assert profile_change.exception() is None
