@@ -5,9 +5,17 @@ from uuid import UUID
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.errors import ApiError, InvalidFieldsError
+from markwell.results.models import Result
+from markwell.results.records import list_current_records
 from markwell.reviews.audit import record_audit_event
-from markwell.reviews.drafts import Draft
-from markwell.reviews.models import AuditAction, Review, ReviewDecision, ReviewSection
+from markwell.reviews.drafts import Citation, Draft
+from markwell.reviews.models import (
+    AuditAction,
+    Review,
+    ReviewDecision,
+    ReviewItemType,
+    ReviewSection,
+)
 from markwell.reviews.outcomes import reject_item, release_item, send_clinician_message
 from markwell.reviews.queue import AlreadyDecidedError, find_next_review_id, lock_open_review
 from markwell.reviews.schemas import DecisionReceipt, DecisionRequest
@@ -66,9 +74,13 @@ def _apply_decision(review: Review, edited_text: str | None) -> None:
     draft = Draft.model_validate(review.draft)
     match review.decision:
         case ReviewDecision.APPROVED:
+            if _list_current_citations(review, draft) != draft.citations:
+                message = "The draft cites a result that has since been corrected or deleted."
+                raise ApiError(409, "draft_outdated", message)
             release_item(review, draft)
         case ReviewDecision.EDITED:
-            changes = {"text": edited_text, "reasoning": EDITED_REASONING}
+            citations = _list_current_citations(review, draft)
+            changes = {"text": edited_text, "reasoning": EDITED_REASONING, "citations": citations}
             release_item(review, draft.model_copy(update=changes))
         case ReviewDecision.REJECTED:
             reject_item(review)
@@ -76,3 +88,16 @@ def _apply_decision(review: Review, edited_text: str | None) -> None:
             if review.member_note:
                 send_clinician_message(review, review.member_note)
             alert_closed.send(review)
+
+
+def _list_current_citations(review: Review, draft: Draft) -> list[Citation]:
+    """Only a message needs the check: a change of results withdraws an outdated step."""
+    if review.item_type is not ReviewItemType.MESSAGE:
+        return draft.citations
+    is_cited = Result.id.in_([citation.record_id for citation in draft.citations])
+    current_ids = {record.id for record in list_current_records(review.user_id, is_cited)}
+    return [
+        citation
+        for citation in draft.citations
+        if citation.kind != "result" or citation.record_id in current_ids
+    ]

@@ -3,7 +3,10 @@ from threading import Barrier
 
 import pytest
 
+from markwell.results.observations import ResultStatus
+from tests.advisor.chat import Chat
 from tests.next_steps.steps import get_steps, store_draw
+from tests.results.reports import build_observation, store_observations
 from tests.reviews.queue import (
     ask_advisor,
     decide,
@@ -190,3 +193,27 @@ def test_the_next_item_is_an_urgent_alert_before_an_older_draft(member, clinicia
     receipt = decide(clinician, answer_review, "approved").json
 
     assert receipt["nextReviewId"] == list_section(clinician, "urgent")[0]["id"]
+
+
+@pytest.fixture
+def chat_before_correction(member):
+    """A chat whose held answer cites a TSH of 9.4, which the lab has since corrected to 0.94."""
+    store_observations(member, build_observation("tsh", 9.4))
+    chat = Chat(member)
+    chat.ask_question("Should I increase my levothyroxine given my TSH?")
+    store_observations(member, build_observation("tsh", 0.94, status=ResultStatus.CORRECTED))
+    return chat
+
+
+@pytest.mark.usefixtures("chat_before_correction")
+def test_answer_that_cites_a_corrected_result_cannot_be_approved(clinician):
+    response = decide(clinician, get_first_review(clinician), "approved")
+
+    assert (response.status_code, response.json.get("code")) == (409, "draft_outdated")
+
+
+def test_edited_answer_omits_the_citation_of_a_corrected_result(clinician, chat_before_correction):
+    decide(clinician, get_first_review(clinician), "edited", text="Keep your current dose.")
+
+    answer = chat_before_correction.list_messages()[-1]
+    assert (answer["text"], answer["citations"]) == ("Keep your current dose.", [])
