@@ -83,18 +83,18 @@ def _transfer_continued_period(user_id: UUID, verified: VerifiedPurchase) -> Pur
     """Move a paid period to the token that continues it, and return the period.
 
     Resubscribing on Google Play before the expiry gives the same period a new token and order id.
-    A second row would grant a second baseline.
+    A second row would grant a second baseline, so another account's period is returned unchanged.
     """
     if verified.expires_at is None or verified.previous_store_reference is None:
         return None
     references = [verified.store_reference, verified.previous_store_reference]
     purchase = db.session.scalar(
         select(Purchase)
-        .filter_by(user_id=user_id, store=verified.store, refunded_at=None)
+        .filter_by(store=verified.store, refunded_at=None)
         .where(Purchase.store_reference.in_(references))
         .where(Purchase.expires_at >= verified.expires_at - SAME_PERIOD_TOLERANCE)
     )
-    if purchase:
+    if purchase and purchase.user_id == user_id:
         purchase.store_reference = verified.store_reference
     return purchase
 

@@ -165,6 +165,18 @@ def test_resubscribing_within_the_period_grants_no_second_baseline(play, buyer, 
     assert response.json["baselineUsedForPeriod"] is True
 
 
+def test_resubscribing_within_the_period_grants_another_account_nothing(
+    create_user, play, recorded_token
+):
+    other_member = create_user("onboarded")
+    new_token = play.create_subscription(other_member.user_id)
+    play.subscriptions[new_token]["linkedPurchaseToken"] = recorded_token
+
+    submit_proof(other_member, new_token, "google")
+
+    assert get_membership(other_member)["status"] == "none"
+
+
 def test_expiry_of_a_replaced_token_keeps_the_membership(client, play, buyer, recorded_token):
     new_token = play.create_subscription(buyer.user_id)
     play.subscriptions[new_token]["linkedPurchaseToken"] = recorded_token
