@@ -51,13 +51,15 @@ def find_recipient(report: ParsedReport) -> Recipient:
             422, "conflicting_patient", "The report's identifiers belong to different members."
         )
     user_id, date_of_birth = members[0]
-    if patient.date_of_birth is None or patient.date_of_birth != date_of_birth:
+    order = next((order for order in orders if order.user_id == user_id), None)
+    expected_dates = (date_of_birth, order.patient_dob if order else None)
+    if patient.date_of_birth is None or patient.date_of_birth not in expected_dates:
         raise ApiError(
             422,
             "date_of_birth_mismatch",
             "The patient's date of birth is missing or differs from the member's.",
         )
-    return Recipient(user_id, next((order for order in orders if order.user_id == user_id), None))
+    return Recipient(user_id, order)
 
 
 def _find_orders(report: ParsedReport) -> list[LabOrder]:

@@ -79,6 +79,8 @@ def _reserve_appointment(order: LabOrder, request: AppointmentRequest) -> None:
     order.site = None if address else Site.model_validate(location).model_dump()
     order.address = address.model_dump() if address else None
     order.phone = request.phone
+    patient = _build_patient(order.user_id, request)
+    order.patient_dob = patient.date_of_birth
     order.time_zone = location.time_zone.key
     order.scheduled_at = get_utc_now()
     # A value that the database refuses must fail before the lab reserves the slot.
@@ -86,7 +88,7 @@ def _reserve_appointment(order: LabOrder, request: AppointmentRequest) -> None:
     requisition = Requisition(
         order_id=order.id,
         reference=order.reference,
-        patient=_build_patient(order.user_id, request),
+        patient=patient,
         panel_ids=order.panel_ids,
         location_id=location.id,
         slot_id=request.slot_id,

@@ -1,7 +1,7 @@
 """Lab orders, and the purchases that pay for them."""
 
 import secrets
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -56,6 +56,8 @@ class LabOrder(Model):
     site: Mapped[dict[str, Any] | None]
     address: Mapped[dict[str, Any] | None]
     phone: Mapped[str | None]
+    # What the lab was given, and will report. The profile's date can change after the booking.
+    patient_dob: Mapped[date | None]
     slot: Mapped[datetime | None]
     time_zone: Mapped[str | None]
 

@@ -186,3 +186,11 @@ def test_lab_cancellation_is_retried_after_an_outage(app, member, order, lab, ru
     run_jobs()
 
     assert get_service_request(lab, order)["status"] == "revoked"
+
+
+def test_results_arrive_after_the_member_corrects_their_date_of_birth(member, lab, order):
+    member.patch("/profile", json={"dob": "1985-02-03"})
+
+    lab.advance_order(order["id"], "result")
+
+    assert member.get(f"/orders/{order['id']}").json["status"] == "resulted"
