@@ -320,6 +320,7 @@ def upgrade() -> None:
             "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("patient_dob", sa.Date(), nullable=True),
         sa.Column("slot", sa.DateTime(timezone=True), nullable=True),
         sa.Column("time_zone", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

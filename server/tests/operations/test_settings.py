@@ -55,6 +55,7 @@ def test_empty_value_counts_as_missing(production_environment, monkeypatch):
 @pytest.mark.parametrize(
     ("name", "value"),
     [
+        ("APNS_PRIVATE_KEY", "not-a-pem-hunter2"),
         ("APP_RETURN_URL_PATTERN", "(hunter2"),
         ("APP_STORE_APP_APPLE_ID", "hunter2"),
         ("BROKER_URL", "amqp://user:hunter2@127.0.0.1"),
