@@ -20,16 +20,23 @@ GENERAL_QUESTIONS = (
 
 
 def list_starters(principal: Principal, marker_code: str | None) -> StarterList:
-    unit_system = principal.lab_unit_system
     if marker_code is None:
-        results = list(load_results(principal.user_id, unit_system, None).values())
+        results = list(_load_usable_results(principal, None).values())
         return StarterList(marker_name=None, questions=_suggest_for_results(results))
     biomarker = find_biomarker(marker_code)
     if biomarker is None:
         raise NotFoundError("biomarker")
-    result = load_results(principal.user_id, unit_system, [marker_code]).get(marker_code)
+    result = _load_usable_results(principal, [marker_code]).get(marker_code)
     questions = _suggest_for_marker(marker_code, result)
     return StarterList(marker_name=biomarker.short_name, questions=questions)
+
+
+def _load_usable_results(
+    principal: Principal, marker_codes: list[str] | None
+) -> dict[str, MarkerResult]:
+    """Omit critical values, for which a question such as "How can I lower it?" is unsafe."""
+    results = load_results(principal.user_id, principal.lab_unit_system, marker_codes)
+    return {code: result for code, result in results.items() if not result.is_critical}
 
 
 def _suggest_for_results(results: list[MarkerResult]) -> list[str]:

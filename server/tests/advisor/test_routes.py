@@ -1,5 +1,6 @@
 from markwell.advisor import memory
 from tests.advisor.chat import Chat, store_falling_ferritin
+from tests.next_steps.steps import store_draw
 from tests.support.clients import record_queries
 
 
@@ -109,3 +110,18 @@ def test_oldest_fact_is_dropped_at_the_limit(chat, monkeypatch):
     chat.ask_question("I work nights")
 
     assert [item["fact"] for item in list_facts(chat.member)] == ["I work nights"]
+
+
+def test_starters_ignore_a_critical_value(member):
+    path = "/advisor/starters?markerCode=potassium"
+    starters_without_results = member.get(path).json
+
+    store_draw(member, potassium=6.8)
+
+    assert member.get(path).json == starters_without_results
+
+
+def test_fruit_is_not_recommended_during_a_critical_potassium_alert(chat):
+    store_draw(chat.member, potassium=6.8)
+
+    assert chat.ask_question("Should I eat more bananas?")["status"] == "urgent"

@@ -214,7 +214,7 @@
 - id: fruit
   title: fruit
   keywords: [fruit, bananas, juice, smoothie]
-  related_markers: [hba1c]
+  related_markers: [hba1c, potassium]
   summary: Two or three servings of whole fruit a day are linked with less diabetes and heart disease. Juice has the sugar without the fiber, so keep it to a small glass.
 - id: dairy
   title: dairy and soy
