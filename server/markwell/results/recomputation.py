@@ -129,10 +129,12 @@ def _build_calculated_rows(
 
 def _build_calculated_observation(code: str, value: float, collected_on: date) -> Observation:
     biomarker = get_biomarker(code)
+    # A value rounded in US units would be inexact after its conversion to SI units.
+    extra_decimals = 0 if biomarker.si.unit == biomarker.us.unit else 2
     return Observation(
         name=biomarker.name,
         marker_code=code,
-        value=round(value, biomarker.us.precision),
+        value=round(value, biomarker.us.precision + extra_decimals),
         ucum_unit=biomarker.unit,
         collected_on=collected_on,
     )

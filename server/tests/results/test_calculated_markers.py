@@ -1,6 +1,7 @@
 import pytest
 
 from markwell.results.calculated_markers import calculate_markers, compute_egfr
+from tests.results.reports import build_observation, get_draw_results, store_observations
 
 ADULT = {"age_years": 40, "sex_at_birth": "female", "is_pregnant": False}
 
@@ -40,3 +41,14 @@ def test_zero_denominator_gives_no_marker():
 
 def test_hdl_above_total_cholesterol_gives_no_non_hdl():
     assert calculate_markers({"total_cholesterol": 50, "hdl_cholesterol": 60}, **ADULT) == {}
+
+
+def test_non_hdl_in_si_units_is_the_difference_of_the_reported_values(create_user):
+    member = create_user(lab_unit_system="si")
+    store_observations(
+        member,
+        build_observation("total_cholesterol", 5.0, raw_unit="mmol/L"),
+        build_observation("hdl_cholesterol", 1.0, raw_unit="mmol/L"),
+    )
+
+    assert get_draw_results(member)["non_hdl_cholesterol"]["valueText"] == "4.00"
