@@ -1,7 +1,8 @@
 """Critical values: the alerts that they raise, and the member's acknowledgement."""
 
 from collections.abc import Iterable
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
@@ -40,6 +41,13 @@ _BLOCKED_DRAW_DATES = (
 )
 
 
+class UrgentMeasurement(NamedTuple):
+    result_id: UUID
+    acknowledged_at: datetime | None
+    # The marker, date, comparator and value, which an edit of other rows leaves unchanged.
+    key: tuple[object, ...]
+
+
 def requires_urgent_message(source: ReportSource, collected_on: date, today: date) -> bool:
     """Return whether a critical value is urgent. An old import gets a dated notice instead."""
     return source is ReportSource.LAB or today - collected_on <= MAX_URGENT_IMPORT_AGE
@@ -56,6 +64,38 @@ def raise_critical_alerts(member: Member, report: LabReport, result_ids: list[UU
         )
         summary = f"{measurement}, collected {format_date(item.collected_on)}, {origin}."
         open_urgent_alert(member.user_id, ReviewItemType.CRITICAL_RESULT, record.id, summary)
+
+
+def list_urgent_measurements(report: LabReport) -> list[UrgentMeasurement]:
+    statement = select(Result).filter_by(report_id=report.id, is_urgent=True)
+    return [
+        UrgentMeasurement(
+            result.id,
+            result.acknowledged_at,
+            (result.marker_code, result.collected_on, result.comparator, result.value),
+        )
+        for result in db.session.scalars(statement)
+    ]
+
+
+def transfer_alerts(
+    replaced: list[UrgentMeasurement], current: list[UrgentMeasurement]
+) -> list[UUID]:
+    """Move the alert and acknowledgement of each unchanged measurement. Return the other ids."""
+    replaced_by_key = {measurement.key: measurement for measurement in replaced}
+    new_ids = []
+    for measurement in current:
+        new_id = measurement.result_id
+        if original := replaced_by_key.pop(measurement.key, None):
+            alert = update(Review).filter_by(
+                item_type=ReviewItemType.CRITICAL_RESULT, item_id=original.result_id
+            )
+            db.session.execute(alert.values(item_id=new_id))
+            result = update(Result).filter_by(id=new_id)
+            db.session.execute(result.values(acknowledged_at=original.acknowledged_at))
+        else:
+            new_ids.append(new_id)
+    return new_ids
 
 
 def list_urgent_results(user_id: UUID, unit_system: LabUnitSystem) -> UrgentResults:

@@ -11,7 +11,11 @@ from sqlalchemy.orm import aliased
 from markwell.database import db, run_after_commit
 from markwell.errors import NotFoundError
 from markwell.results.columns import restore_observation
-from markwell.results.critical_values import raise_critical_alerts
+from markwell.results.critical_values import (
+    list_urgent_measurements,
+    raise_critical_alerts,
+    transfer_alerts,
+)
 from markwell.results.members import lock_member
 from markwell.results.models import LabReport, ReportSource, Result
 from markwell.results.observations import Observation, ResultStatus
@@ -76,13 +80,15 @@ def replace_imported_report(
     """Replace the report's results with `observations`."""
     member = lock_member(user_id)
     report = get_imported_report(user_id, report_id)
+    earlier_urgent_results = list_urgent_measurements(report)
     removed_dates, removed_codes = _delete_results(report)
     report.lab_name = lab_name
     batch = prepare_batch(member, report, observations)
     write_batch(batch)
+    new_urgent_ids = transfer_alerts(earlier_urgent_results, list_urgent_measurements(report))
     propagate_changes(member, removed_dates | batch.draw_dates, removed_codes | batch.marker_codes)
-    if batch.urgent_ids:
-        raise_critical_alerts(member, report, batch.urgent_ids)
+    if new_urgent_ids:
+        raise_critical_alerts(member, report, new_urgent_ids)
     return StoredReport(report.id, is_duplicate=False, result_count=len(batch.rows))
 
 

@@ -17,6 +17,7 @@ from tests.results.reports import (
     store_observations,
     store_values,
 )
+from tests.reviews.queue import list_section
 
 FERRITIN = build_observation("ferritin", 40, JANUARY, identifier="f1", lab_range=LabRange(16, 154))
 
@@ -120,3 +121,19 @@ def test_another_member_cannot_delete_the_report(member, create_user):
 
     with pytest.raises(NotFoundError):
         delete_report(create_user(), report_id)
+
+
+@pytest.mark.parametrize(("edited_value", "alert_count"), [(7.1, 1), (7.4, 2)])
+def test_editing_a_report_alerts_only_for_a_changed_critical_value(
+    app, member, clinician, edited_value, alert_count
+):
+    collected_on = get_past_date(2)
+    original = build_observation("potassium", 7.1, collected_on)
+    report_id = store_observations(member, original, source=ReportSource.MANUAL).report_id
+
+    with app.app_context():
+        edited = build_observation("potassium", edited_value, collected_on)
+        imported_reports.replace_imported_report(member.user_id, report_id, [edited], "Birch Lab")
+        db.session.commit()
+
+    assert len(list_section(clinician, "urgent")) == alert_count
