@@ -2,7 +2,7 @@
 
 import enum
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
@@ -12,7 +12,19 @@ from uuid import UUID, uuid4
 from flask import Flask, Response, current_app, request
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, bindparam, event, func, select
+from sqlalchemy import (
+    DateTime,
+    Enum,
+    Executable,
+    ForeignKey,
+    MetaData,
+    Row,
+    Text,
+    bindparam,
+    event,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -91,6 +103,20 @@ def _commit_successful_read(response: Response) -> Response:
         with suppress(OperationalError):
             db.session.commit()
     return response
+
+
+def read_without_transaction() -> None:
+    """A `before_request` hook that saves BEGIN and COMMIT, two round trips, on a GET request.
+
+    Only for a blueprint whose GET routes take no lock. Under READ COMMITTED they read the same.
+    """
+    if request.method == "GET":
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+def read_rows(statement: Executable, **parameters: object) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Run a select of columns past the ORM, and so without flushing pending entities."""
+    return db.session.connection().execute(statement, parameters).all()
 
 
 def acquire_lock(name: str) -> None:

@@ -3,10 +3,12 @@
 from apiflask import APIBlueprint
 
 from markwell.auth.access import get_principal, member_auth
+from markwell.database import read_without_transaction
 from markwell.home.schemas import HomeSummary
 from markwell.home.service import build_home_summary
 
 blueprint = APIBlueprint("home", __name__)
+blueprint.before_request(read_without_transaction)
 
 
 @blueprint.get("/home")

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, func, select, update
 
 from markwell.clock import get_utc_now
-from markwell.database import db
+from markwell.database import db, read_rows
 from markwell.errors import ApiError, NotFoundError
 from markwell.next_steps.models import (
     IS_CURRENT_STEP,
@@ -91,5 +91,5 @@ def mark_steps_read(user_id: UUID, step_ids: list[UUID]) -> None:
 
 
 def _list_open_steps(user_id: UUID) -> list[NextStepItem]:
-    rows = db.session.execute(_SELECT_OPEN_ITEMS, {"user_id": user_id})
+    rows = read_rows(_SELECT_OPEN_ITEMS, user_id=user_id)
     return [NextStepItem.model_validate(row) for row in rows]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, update
 
 from markwell.clock import get_utc_now
-from markwell.database import db
+from markwell.database import db, read_rows
 from markwell.errors import NotFoundError
 from markwell.notifications.models import Notification, NotificationKind
 from markwell.notifications.schemas import NotificationItem, NotificationPage
@@ -13,7 +13,7 @@ from markwell.notifications.tasks import schedule_deliveries
 from markwell.pagination import PageQuery, fetch_page
 from markwell.realtime import emit_to_user
 
-_COUNT_UNREAD = select(func.count()).where(
+_COUNT_UNREAD = select(func.count().label("unread_count")).where(
     Notification.user_id == bindparam("user_id"), Notification.read_at.is_(None)
 )
 
@@ -30,7 +30,8 @@ def create_notification(
 
 
 def count_unread_notifications(user_id: UUID) -> int:
-    return db.session.execute(_COUNT_UNREAD, {"user_id": user_id}).scalar_one()
+    (row,) = read_rows(_COUNT_UNREAD, user_id=user_id)
+    return int(row.unread_count)
 
 
 def list_notifications(user_id: UUID, page: PageQuery) -> NotificationPage:

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import bindparam, select
 
 from markwell.auth.principal import Principal
-from markwell.database import db
+from markwell.database import read_rows
 from markwell.memberships.catalogue import get_panels_by_id
 from markwell.orders.models import LabOrder, OrderStatus
 from markwell.orders.schemas import Order, OrderPage, OrderPanel, Schedule
@@ -33,7 +33,7 @@ def list_orders(user_id: UUID, page: PageQuery) -> OrderPage:
 
 def get_upcoming_order(principal: Principal) -> Order | None:
     """Return the next scheduled order, else one that awaits results, else the pending one."""
-    for order in db.session.execute(_OPEN_ORDERS, {"user_id": principal.user_id}).all():
+    for order in read_rows(_OPEN_ORDERS, user_id=principal.user_id):
         if order.status is not OrderStatus.PENDING or principal.has_access:
             return describe_order(order)
     return None

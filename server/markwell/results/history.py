@@ -1,6 +1,6 @@
 """A marker's results over time. Each function runs one query."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
@@ -8,7 +8,6 @@ from markwell.biomarkers.catalogue import find_biomarker, get_biomarker, list_bi
 from markwell.errors import NotFoundError
 from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import get_marker_scale
-from markwell.results.models import Result
 from markwell.results.presentation import (
     format_reported_value,
     get_catalogue_index,
@@ -25,6 +24,7 @@ from markwell.results.records import (
     list_records_by_id,
 )
 from markwell.results.schemas import MarkerHistory, ResultItem
+from markwell.results.trends import PERSONAL_RANGE_MAX_RESULTS
 
 RECENT_DRAW_COUNT = 5
 
@@ -47,12 +47,15 @@ def get_marker_history(
     return _present_history(marker_code, records, unit_system)
 
 
-def list_marker_histories(
-    user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
-) -> list[MarkerHistory]:
-    """Return the history of each of `marker_codes` (default: all) that has a result."""
-    conditions = [] if marker_codes is None else [Result.marker_code.in_(marker_codes)]
-    histories = _group_in_catalogue_order(list_current_records(user_id, *conditions))
+def iterate_marker_histories(user_id: UUID, unit_system: LabUnitSystem) -> Iterator[MarkerHistory]:
+    """Yield the whole history of each marker that has a result, in catalogue order."""
+    for code, records in _group_in_catalogue_order(list_current_records(user_id)).items():
+        yield _present_history(code, records, unit_system)
+
+
+def list_recent_histories(user_id: UUID, unit_system: LabUnitSystem) -> list[MarkerHistory]:
+    """Return each marker's history over as many draws as its personal range can use."""
+    histories = _fetch_recent_histories(user_id, None, PERSONAL_RANGE_MAX_RESULTS)
     return [_present_history(code, records, unit_system) for code, records in histories.items()]
 
 
@@ -60,16 +63,14 @@ def get_latest_results(
     user_id: UUID, unit_system: LabUnitSystem, marker_codes: Collection[str] | None = None
 ) -> dict[str, LatestResult]:
     """Return the newest result of each of `marker_codes` (default: all), in catalogue order."""
-    if marker_codes is None:
-        marker_codes = [biomarker.code for biomarker in list_biomarkers()]
-    recent_records = list_recent_records(user_id, set(marker_codes), RECENT_DRAW_COUNT)
+    histories = _fetch_recent_histories(user_id, marker_codes, RECENT_DRAW_COUNT)
     return {
         code: LatestResult(
             records[-1],
             present_result(records[-1], unit_system, find_previous_record(records[-1], records)),
             records,
         )
-        for code, records in _group_in_catalogue_order(recent_records).items()
+        for code, records in histories.items()
     }
 
 
@@ -79,6 +80,14 @@ def get_results_by_id(
     """Return the member's own results among `result_ids`, superseded ones included."""
     records = list_records_by_id(user_id, result_ids)
     return {record.id: present_result(record, unit_system) for record in records}
+
+
+def _fetch_recent_histories(
+    user_id: UUID, marker_codes: Collection[str] | None, draw_count: int
+) -> dict[str, list[ResultRecord]]:
+    if marker_codes is None:
+        marker_codes = [biomarker.code for biomarker in list_biomarkers()]
+    return _group_in_catalogue_order(list_recent_records(user_id, set(marker_codes), draw_count))
 
 
 def _group_in_catalogue_order(records: list[ResultRecord]) -> dict[str, list[ResultRecord]]:

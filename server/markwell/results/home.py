@@ -4,7 +4,7 @@ from sqlalchemy import and_, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from markwell.auth.principal import Principal
-from markwell.database import db
+from markwell.database import read_rows
 from markwell.results.critical_values import IS_UNACKNOWLEDGED, present_urgent_results
 from markwell.results.models import IS_CURRENT_RESULT, IS_FLAGGED_RESULT, Draw, Result, ResultSource
 from markwell.results.observations import ResultStatus
@@ -18,8 +18,8 @@ _later = aliased(Result)
 _IS_LATEST_OF_MARKER = Result.marker_code.is_not(None) & ~exists().where(
     _later.user_id == Result.user_id,
     _later.marker_code == Result.marker_code,
-    (_later.collected_on > Result.collected_on)
-    | ((_later.collected_on == Result.collected_on) & (_later.collected_at > Result.collected_at)),
+    _later.collected_on >= Result.collected_on,
+    (_later.collected_on > Result.collected_on) | (_later.collected_at > Result.collected_at),
     _later.superseded_by_id.is_(None),
     _later.status != ResultStatus.CANCELLED,
 )
@@ -46,7 +46,7 @@ _FLAGGED_RESULTS = select(
 def get_home_results(member: Principal) -> HomeResults:
     """Return the markers whose latest result is flagged, and the unacknowledged critical values."""
     unit_system = member.lab_unit_system
-    rows = db.session.execute(_FLAGGED_RESULTS, {"user_id": member.user_id}).all()
+    rows = read_rows(_FLAGGED_RESULTS, user_id=member.user_id)
     flagged, urgent = [], []
     for _, is_latest, is_unacknowledged, *columns in rows:
         if is_latest:

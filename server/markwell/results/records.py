@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Select, Text, bindparam, func, select, true
 
-from markwell.database import db
+from markwell.database import db, read_rows
 from markwell.results.flags import Flag
 from markwell.results.models import IS_CURRENT_RESULT, Result, ResultSource
 from markwell.results.observations import Comparator, ResultStatus, Specimen
@@ -97,7 +97,8 @@ def list_current_records(user_id: UUID, *conditions: ColumnElement[bool]) -> lis
 
 def list_marker_records(user_id: UUID, marker_code: str) -> list[ResultRecord]:
     """Return the member's current results for one marker, oldest first."""
-    return _fetch_records(_MARKER_RECORDS, user_id=user_id, marker_code=marker_code)
+    rows = read_rows(_MARKER_RECORDS, user_id=user_id, marker_code=marker_code)
+    return list(map(ResultRecord._make, rows))
 
 
 def list_recent_records(

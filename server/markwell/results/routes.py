@@ -5,8 +5,10 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
 from flask import Response
+from pydantic_core import to_json
 
 from markwell.auth.access import get_principal, member_auth
+from markwell.database import read_without_transaction
 from markwell.errors import NotFoundError
 from markwell.profiles.choices import LabUnitSystem
 from markwell.results import comparison, critical_values, draws, history, reports
@@ -27,6 +29,7 @@ from markwell.results.schemas import (
 
 blueprint = APIBlueprint("results", __name__, url_prefix="/results", cli_group="results")
 blueprint.cli.add_command(rebuild_results)
+blueprint.before_request(read_without_transaction)
 
 PDF_TYPE = "application/pdf"
 
@@ -81,10 +84,12 @@ def compare_draws(dates: ComparisonQuery) -> DrawComparison:
 @blueprint.get("/markers")
 @blueprint.auth_required(member_auth)
 @blueprint.output(MarkerHistoryList)
-def list_marker_histories() -> MarkerHistoryList:
+def list_marker_histories() -> Response:
     """List the history of every marker with a result, for reading offline."""
-    user_id = get_principal().user_id
-    return MarkerHistoryList(items=history.list_marker_histories(user_id, _get_unit_system()))
+    histories = history.iterate_marker_histories(get_principal().user_id, _get_unit_system())
+    # One marker at a time, because the models take several times the memory of their JSON.
+    items = b",".join(map(to_json, histories))
+    return Response(b'{"items":[%s]}' % items, mimetype="application/json")
 
 
 @blueprint.get("/markers/<marker_code>")

@@ -11,7 +11,7 @@ from markwell.logs.history import compute_log_totals, list_logged_substances
 from markwell.profiles.models import Profile
 from markwell.profiles.schemas import ProfileAnswers
 from markwell.profiles.service import get_profile
-from markwell.results.history import list_marker_histories
+from markwell.results.history import list_recent_histories
 from markwell.results.presentation import is_out_of_range
 from markwell.results.schemas import MarkerHistory
 from markwell.reviews.audit import record_audit_event
@@ -75,7 +75,7 @@ def _load_member_record(profile: Profile, draft: Draft) -> MemberRecord:
         latest = history.results[-1]
         return latest.is_critical, history.marker_code in cited_codes, is_out_of_range(latest)
 
-    histories = list_marker_histories(user_id, profile.lab_unit_system)
+    histories = list_recent_histories(user_id, profile.lab_unit_system)
     now = get_utc_now()
     return MemberRecord(
         email=db.session.get_one(User, user_id).email,

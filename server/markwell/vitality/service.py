@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Row, bindparam, select
 
 from markwell.auth.principal import Principal
-from markwell.database import db
+from markwell.database import db, read_rows
 from markwell.profiles.choices import LabUnitSystem
 from markwell.results.display import get_marker_scale
 from markwell.vitality.formula import MIN_INPUT_COUNT, InputName
@@ -33,7 +33,8 @@ _NEWEST_SCORE_WITH_INPUTS = _NEWEST_SCORE.add_columns(VitalityScore.inputs)
 
 def get_vitality_summary(user_id: UUID) -> VitalitySummary:
     """Return the newest score, in one query."""
-    return _build_summary(db.session.execute(_NEWEST_SCORE, {"user_id": user_id}).first())
+    scores = read_rows(_NEWEST_SCORE, user_id=user_id)
+    return _build_summary(scores[0] if scores else None)
 
 
 def get_vitality_detail(member: Principal) -> VitalityDetail:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, or_, select
 
-from markwell.database import db
+from markwell.database import db, read_rows
 from markwell.results.models import Draw
 from markwell.wearables.merging import FIELD_BY_METRIC, Metric, Series, compute_average, merge_rows
 from markwell.wearables.models import DailyMetric, LinkStatus, WearableLink
@@ -119,8 +119,7 @@ def get_trends(user_id: UUID, today: date, day_count: int) -> Trends:
 def get_wearables_summary(user_id: UUID, today: date) -> WearablesSummary:
     """Return the links, and each metric's newest value of the last week, in one query."""
     start_day = get_start_day(today, LATEST_VALUE_DAY_COUNT)
-    parameters = {"user_id": user_id, "start_day": start_day, "end_day": today}
-    rows = db.session.execute(_LINKS_WITH_DAYS, parameters).all()
+    rows = read_rows(_LINKS_WITH_DAYS, user_id=user_id, start_day=start_day, end_day=today)
     rows_by_provider = {row.provider: row for row in rows}
     series = merge_rows(row for row in rows if row.day)
     return WearablesSummary(

@@ -2,6 +2,8 @@
 
 from collections.abc import Iterable, Iterator
 from dataclasses import replace
+from datetime import date, datetime
+from functools import lru_cache
 from typing import TypeVar
 
 from markwell.labs.parsing.attachments import decode_pdf
@@ -113,14 +115,14 @@ def _read_rows(
     collection_time = _get_first(_get_collection_time(index, entry) for entry in lineage) or ""
     issue_time = _get_first(entry.resource.issued for entry in lineage) or ""
     identifier = _get_first(item.value for item in resource.identifier) or resource.id
-    dates = parse_date(collection_time)
+    dates, collected_at = _parse_collection_time(collection_time)
     template = Observation(
         name="",
         specimen=_get_first(_get_specimen(index, entry) for entry in lineage),
         status=_STATUSES.get((resource.status or "").lower(), ResultStatus.FINAL),
         identifier=clean_text(identifier, MAX_NAME_LENGTH) or None,
         collected_on=dates[0] if len(dates) == 1 else None,
-        collected_at=parse_timestamp(collection_time),
+        collected_at=collected_at,
     )
     date_options = () if template.collected_on else dates or parse_date(issue_time)
 
@@ -131,6 +133,12 @@ def _read_rows(
         is_retraction = observation.status is ResultStatus.CANCELLED and observation.identifier
         if observation.name and (observation.raw_value or is_retraction):
             yield ParsedRow(observation, value_options, date_options)
+
+
+# Consecutive observations usually have the same collection time.
+@lru_cache(maxsize=1)
+def _parse_collection_time(text: str) -> tuple[tuple[date, ...], datetime | None]:
+    return parse_date(text), parse_timestamp(text)
 
 
 def _list_specimens(index: ResourceIndex, entry: Entry[Event]) -> list[FhirSpecimen]:
@@ -150,6 +158,8 @@ def _get_collection_time(index: ResourceIndex, entry: Entry[Event]) -> str | Non
 
 def _get_specimen(index: ResourceIndex, entry: Entry[Event]) -> Specimen | None:
     """Return the specimen of `entry`. A report with blood and urine specimens settles nothing."""
+    if not entry.resource.specimen:
+        return None
     descriptions = [
         " ".join(specimen.type.get_labels()) for specimen in _list_specimens(index, entry)
     ] or [reference.display or "" for reference in entry.resource.specimen[:MAX_SPECIMEN_COUNT]]

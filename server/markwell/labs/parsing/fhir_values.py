@@ -18,6 +18,7 @@ from markwell.labs.parsing.text_rows import LOINC_CODE, read_value
 from markwell.results.observations import LabRange, Observation
 
 _NORMAL_RANGE_TYPES = {"normal", "recommended"}
+_EMPTY_QUANTITY = Quantity()
 
 
 def read_component(
@@ -26,7 +27,7 @@ def read_component(
     """Add the content of `component` to `template`, which holds the dates, specimen and status."""
     labels = component.code.get_labels()
     loinc_codes = _get_loinc_codes(component)[:MAX_LOINC_CODE_COUNT]
-    quantity = component.value_quantity or Quantity()
+    quantity = component.value_quantity or _EMPTY_QUANTITY
     observation = replace(
         template,
         name=clean_text(labels[0], MAX_NAME_LENGTH) if labels else "",
@@ -95,8 +96,9 @@ def _read_range(component: Component) -> LabRange | None:
     if len(normal_ranges) != 1:
         return None
     reference_range = normal_ranges[0]
-    low, high = reference_range.low or Quantity(), reference_range.high or Quantity()
-    text_range = parse_range(clean_text(reference_range.text), ".")
+    low, high = reference_range.low or _EMPTY_QUANTITY, reference_range.high or _EMPTY_QUANTITY
+    text = clean_text(reference_range.text)
+    text_range = parse_range(text, ".") if text else None
     if low.value is None and high.value is None:
         return text_range
     if any(_has_other_unit(bound, component.value_quantity) for bound in (low, high)):
