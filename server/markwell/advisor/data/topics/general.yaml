@@ -215,7 +215,7 @@
   title: fruit
   keywords: [fruit, bananas, juice, smoothie]
   related_markers: [hba1c, potassium]
-  summary: Two or three servings of whole fruit a day are linked with less diabetes and heart disease. Juice has the sugar without the fiber, so keep it to a small glass.
+  summary: Two or three servings of whole fruit a day are linked with less diabetes and heart disease. Juice has the sugar without the fiber, so keep it to a small glass. With high potassium or kidney disease, ask a clinician how much is safe.
 - id: dairy
   title: dairy and soy
   keywords: [dairy, milk, yogurt, soy, tofu]
