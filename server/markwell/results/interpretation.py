@@ -6,7 +6,7 @@ from datetime import date
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.matching import match_by_loinc, match_by_name
-from markwell.biomarkers.ranges import find_reference_range, is_critical
+from markwell.biomarkers.ranges import find_reference_range, is_critical, is_range_mismatch
 from markwell.biomarkers.units import can_convert, convert_to_canonical
 from markwell.clock import calculate_age
 from markwell.results.flags import Flag, compute_flag
@@ -75,6 +75,8 @@ def interpret_observation(
             low=_convert_value(biomarker, lab_range.low, unit),
             high=_convert_value(biomarker, lab_range.high, unit),
         )
+        if is_range_mismatch(biomarker, value, bounds.low, bounds.high):
+            return _interpret_as_reported(observation, biomarker)
     else:
         bounds = _find_catalogue_range(biomarker, member or MemberTraits(), observation)
     return Interpretation(

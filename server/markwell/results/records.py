@@ -48,7 +48,9 @@ class ResultRecord(NamedTuple):
 
 RECORD_COLUMNS = [Result.__table__.c[field] for field in ResultRecord._fields]
 
-_ORDER_COLUMNS = (Result.collected_on, Result.collected_at, Result.name, Result.id)
+# Of two values at one time the lower counts as the latest: old reports list a race-adjusted eGFR
+# beside the plain one.
+_ORDER_COLUMNS = (Result.collected_on, Result.collected_at, Result.name, -Result.value, Result.id)
 _MEMBER_RECORDS = (
     select(*RECORD_COLUMNS)
     .where(Result.user_id == bindparam("user_id"))

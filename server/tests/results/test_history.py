@@ -121,6 +121,33 @@ def test_result_id_of_another_member_does_not_resolve(app, member, create_user):
         assert get_results_by_id(other_user_id, [result_id], "us") == {}
 
 
+def test_lower_of_two_simultaneous_values_is_the_latest(member):
+    store_observations(member, build_observation("egfr", 58), build_observation("egfr", 67))
+
+    assert get_history(member, "egfr")["results"][-1]["value"] == 58
+
+
+def test_latest_results_read_only_the_recent_draws(app, member):
+    store_values(member, "ferritin", {date(2026, month, 1): month for month in range(1, 9)})
+
+    with app.app_context():
+        latest = get_latest_results(member.user_id, "us")["ferritin"]
+
+    assert [record.value for record in latest.history] == [4, 5, 6, 7, 8]
+
+
+def test_latest_result_is_compared_across_any_number_of_unconverted_draws(app, member):
+    store_values(member, "ferritin", {date(2025, 1, 1): 40, date(2026, 9, 1): 50})
+    for month in range(1, 9):
+        unconverted = build_observation("ferritin", month, date(2026, month, 1), raw_unit="drops")
+        store_observations(member, unconverted)
+
+    with app.app_context():
+        latest = get_latest_results(member.user_id, "us")["ferritin"]
+
+    assert latest.item.change.previous_collected_on == date(2025, 1, 1)
+
+
 @pytest.mark.parametrize(
     "path",
     [

@@ -76,6 +76,12 @@ def test_unknown_unit_keeps_the_raw_value_without_a_flag():
     assert (result.value, result.flag, result.has_unknown_unit) == (12.5, None, True)
 
 
+def test_value_whose_range_contradicts_its_unit_raises_no_critical_alert():
+    result = interpret("Hematocrit", 0.315, "%", lab_range=LabRange(0.37, 0.47))
+
+    assert (result.has_unknown_unit, result.is_critical) == (True, False)
+
+
 def test_lab_critical_mark_applies_with_an_unknown_unit():
     assert interpret("Hemoglobin", 12.5, "g/mL", is_lab_critical=True).is_critical
 
