@@ -83,3 +83,21 @@ def test_a_marker_column_that_needs_a_unit_is_kept():
 def test_a_file_over_the_cell_limit_is_refused():
     with pytest.raises(UnreadableFileError, match="cells"):
         parse_file(b"Test,Result\n" + b",\n" * MAX_CELL_COUNT)
+
+
+def test_a_column_under_an_impossible_date_is_read_without_a_date():
+    observations = parse_observations("Test,Unit,2024-01-05,36/5/2024\nSodium,mmol/L,141,138\n")
+
+    assert [(item.value, item.collected_on) for item in observations] == [
+        (141, date(2024, 1, 5)),
+        (138, None),
+    ]
+
+
+@pytest.mark.parametrize("collection_date", ["", "2025-13-45"])
+def test_the_report_date_does_not_replace_an_unreadable_collection_date(collection_date):
+    header = "test,value,unit,collected_date,reported_date"
+
+    (observation,) = parse_observations(f"{header}\nSodium,141,mmol/L,{collection_date},2025-04-24")
+
+    assert observation.collected_on is None

@@ -87,3 +87,9 @@ def test_a_comma_before_three_digits_is_ambiguous():
     (row,) = parse_file(build_hl7_message("OBX|1|ST|^Ferritin||1,250|ng/mL")).rows
 
     assert row.value_options == (1.25, 1250)
+
+
+def test_text_in_the_observation_time_leaves_the_order_date():
+    observation = parse_one("OBX|1|NM|2823-3^Potassium^LN||4.2|mmol/L|||||F|||LAB^Main")
+
+    assert observation.collected_on.isoformat() == "2025-04-23"

@@ -125,3 +125,49 @@ def test_ratio_and_non_english_ranges_keep_their_bounds(text, expected):
 )
 def test_interpretation_band_is_not_a_result(line):
     assert parse_values(build_pdf([HEADER, ("HbA1c", "5.2", "%"), line])) == [("hba1c", 5.2)]
+
+
+def test_blood_only_test_ends_a_urine_section():
+    lines = [
+        HEADER,
+        "Urinalysis",
+        ("Glucose", "50", "mg/dL"),
+        ("TSH", "1.4", "mIU/L"),
+        ("Uric Acid", "5.2", "mg/dL"),
+    ]
+
+    assert parse_values(build_pdf(lines)) == [(None, 50), ("tsh", 1.4), ("uric_acid", 5.2)]
+
+
+def test_tissue_transglutaminase_does_not_start_a_tissue_section():
+    lines = [HEADER, "Tissue Transglutaminase", ("Calcium", "9.2", "mg/dL")]
+
+    assert parse_values(build_pdf(lines)) == [("calcium", 9.2)]
+
+
+def test_risk_bands_beside_a_value_are_neither_value_nor_range():
+    row = ("LDL-C", "112", "<100", "100-129", "130-159 mg/dL")
+
+    (observation,) = parse_observations(build_pdf([row]))
+
+    assert (observation.value, observation.raw_unit, observation.lab_range) == (112, "mg/dL", None)
+
+
+def test_cumulative_row_of_capped_results_is_not_risk_bands():
+    header = ("Test", "23/04/23", "23/04/24", "23/04/25", "Range")
+
+    content = build_pdf([header, ("eGFR", ">90", ">90", ">90", ">59")])
+
+    assert parse_values(content) == [("egfr", 90)] * 3
+
+
+def test_badge_is_not_the_name_of_a_status_card():
+    content = build_pdf(["Cortisol", ("", "", "", "", "NEW"), ("In Range", "12.4 mcg/dL")])
+
+    assert parse_values(content) == [("cortisol", 12.4)]
+
+
+def test_unit_wrapped_after_a_decimal_point_is_joined():
+    content = build_pdf([HEADER, ("EGFR", "88", "mL/min/1.", ">59"), ("", "", "73m2")])
+
+    assert parse_observations(content)[0].raw_unit == "mL/min/1.73m2"

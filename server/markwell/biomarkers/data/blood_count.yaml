@@ -86,6 +86,7 @@ biomarkers:
       - Eritrociti
       - Globules rouges
       - Rode bloedcellen
+      - Eritrosit
     excluded_units: [/mL]
     search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
@@ -223,6 +224,7 @@ biomarkers:
       - Plaquettes
       - Plaquetas
       - Piastrine
+      - Trombosit
     excluded_specimens: [serum, plasma]
     us: { unit: 10*3/uL, precision: 0 }
     si: { unit: 10*9/L, precision: 0 }

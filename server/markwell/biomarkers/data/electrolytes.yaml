@@ -5,7 +5,7 @@ biomarkers:
     name: Sodium
     short_name: Sodium
     loinc_codes: [2951-2, 2947-0, 77139-4, 39791-9]
-    aliases: [Natrium, Sodio]
+    aliases: [Natrium, Sodio, Sodyum]
     aliases_by_unit:
       mmol/L: [Na]
       meq/L: [Na]
@@ -34,7 +34,7 @@ biomarkers:
     name: Potassium
     short_name: Potassium
     loinc_codes: [2823-3, 6298-4, 77142-8, 39789-3]
-    aliases: [Kalium, Potasio, Potassio]
+    aliases: [Kalium, Potasio, Potassio, Potasyum]
     aliases_by_unit:
       mmol/L: [K]
       meq/L: [K]

@@ -19,6 +19,7 @@ biomarkers:
       - White blood count
       - Witte bloedcellen
       - Total white blood count
+      - Lokosit
     aliases_by_unit:
       10*3/uL: [TC]
     excluded_units: [/mL]
@@ -49,7 +50,7 @@ biomarkers:
     loinc_codes: [751-8, 26499-4, 753-4, 30451-9, 768-2]
     aliases: [ANC, 'Neut #', 'NEU #', 'NE #', Segmented neutrophils absolute]
     aliases_by_unit:
-      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Neutrophile, Neutrofilos, Polynucleaires neutrophiles]
+      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Neutrophile, Neutrofilos, Polynucleaires neutrophiles, Notrofil]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -84,6 +85,7 @@ biomarkers:
         - Neutrophile
         - Neutrofilos
         - Polynucleaires neutrophiles
+        - Notrofil
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -102,7 +104,7 @@ biomarkers:
     loinc_codes: [731-0, 26474-7, 732-8]
     aliases: [ALC, 'Lymph #', 'LYM #', 'LY #']
     aliases_by_unit:
-      10*3/uL: [Lymphocytes, Lymphs, LYM, Lymphozyten, Linfocitos]
+      10*3/uL: [Lymphocytes, Lymphs, LYM, Lymphozyten, Linfocitos, Lenfosit]
     excluded_units: [mg/dL]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
@@ -125,7 +127,7 @@ biomarkers:
     loinc_codes: [736-9, 26478-8, 737-7]
     aliases: [Lymph %, LYM %, Lymphocytes/100 leukocytes, Lymphocytes/Leukocytes]
     aliases_by_unit:
-      '%': [Lymphocytes, Lymphs, LYM, LY, Lymphozyten, Linfocitos]
+      '%': [Lymphocytes, Lymphs, LYM, LY, Lymphozyten, Linfocitos, Lenfosit]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -149,7 +151,7 @@ biomarkers:
     loinc_codes: [742-7, 26484-6, 743-5]
     aliases: ['Mono #', 'Monos #', 'MON #', 'MO #']
     aliases_by_unit:
-      10*3/uL: [Monocytes, Mono, MON, Monozyten, Monocitos]
+      10*3/uL: [Monocytes, Mono, MON, Monozyten, Monocitos, Monosit]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -169,7 +171,7 @@ biomarkers:
     loinc_codes: [5905-5, 26485-3, 744-3]
     aliases: [Mono %, MON %, MO %, Monocytes/100 leukocytes, Monocytes/Leukocytes]
     aliases_by_unit:
-      '%': [Monocytes, Mono, MON, Monozyten, Monocitos]
+      '%': [Monocytes, Mono, MON, Monozyten, Monocitos, Monosit]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -187,7 +189,7 @@ biomarkers:
     loinc_codes: [711-2, 26449-9, 712-0]
     aliases: [AEC, 'Eos #', 'EO #']
     aliases_by_unit:
-      10*3/uL: [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles]
+      10*3/uL: [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles, Eozinofil]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -207,7 +209,7 @@ biomarkers:
     loinc_codes: [713-8, 26450-7, 714-6]
     aliases: [Eos %, EO %, Eosinophils/100 leukocytes, Eosinophils/Leukocytes]
     aliases_by_unit:
-      '%': [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles]
+      '%': [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles, Eozinofil]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -225,7 +227,7 @@ biomarkers:
     loinc_codes: [704-7, 26444-0, 705-4]
     aliases: ['Baso #', 'BAS #', 'BA #']
     aliases_by_unit:
-      10*3/uL: [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles]
+      10*3/uL: [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles, Bazofil]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -245,7 +247,7 @@ biomarkers:
     loinc_codes: [706-2, 30180-4, 707-0]
     aliases: [Baso %, BAS %, BA %, Basophils/100 leukocytes, Basophils/Leukocytes]
     aliases_by_unit:
-      '%': [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles]
+      '%': [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles, Bazofil]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:

@@ -42,6 +42,7 @@ biomarkers:
       - Glukoza
       - Glukosa
       - Glicose
+      - Glukoz
     search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
@@ -124,6 +125,7 @@ biomarkers:
       - Hemoglobine A1c
       - Hb A1c
       - Hemoglobin A1c/Total hemoglobin
+      - Glikozile hemoglobin
     excluded_units: [mg/dL, mmol/L, g/dL]
     search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }

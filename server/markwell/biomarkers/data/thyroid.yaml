@@ -56,6 +56,7 @@ biomarkers:
       - T4L
       - Vrij T4
       - Fritt T4
+      - Serbest T4
     us: { unit: ng/dL, precision: 2 }
     si: { unit: pmol/L, precision: 1 }
     conversions:
@@ -90,6 +91,7 @@ biomarkers:
       - T3L
       - Vrij T3
       - Fritt T3
+      - Serbest T3
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 1 }
     conversions:

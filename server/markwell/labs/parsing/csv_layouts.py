@@ -3,10 +3,11 @@
 import re
 from collections.abc import Callable
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
-from markwell.labs.parsing.dates import parse_date
+from markwell.labs.parsing.dates import DATE_PATTERN, parse_date
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 from markwell.labs.parsing.specimens import classify_specimen
 from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
@@ -14,6 +15,7 @@ from markwell.labs.parsing.unit_text import split_trailing_unit
 
 _KEY_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE, ColumnRole.PATIENT}
 _KEY_HEADING = re.compile(r"(?:^|[ _])id$", re.IGNORECASE)
+_LATER_DATE_HEADING = re.compile(r"report|result|rec[ei]+v|issue|print", re.IGNORECASE)
 _NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
 
 
@@ -39,13 +41,21 @@ class Header:
 
     def get_date(self, row: list[str]) -> str:
         """Return the collection date, skipping a column that holds only the time of day."""
-        cells = (
-            cell
+        cells = (row[index] for index in self.date_indexes if index < len(row))
+        return next(filter(parse_date, cells), "")
+
+    @cached_property
+    def date_indexes(self) -> list[int]:
+        """The date columns, best first. A report date never replaces a missing collection date."""
+        collection_indexes, fallback_indexes = (
+            [index for index, cell_role in enumerate(self.roles) if cell_role is role]
             for role in (ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE)
-            for cell_role, cell in zip(self.roles, row, strict=False)
-            if cell_role is role and parse_date(cell)
         )
-        return next(cells, "")
+        return collection_indexes + [
+            index
+            for index in fallback_indexes
+            if not collection_indexes or not _LATER_DATE_HEADING.search(self.cells[index])
+        ]
 
 
 RowReader = Callable[[list[str]], list[TextRow]]
@@ -62,7 +72,12 @@ def select_row_reader(header: Header) -> RowReader | None:
     if ColumnRole.VALUE in roles and roles & name_roles:
         return lambda row: _read_result_row(header, row)
 
-    date_indexes = [index for index, cell in enumerate(header.cells) if parse_date(cell)]
+    # A column under an impossible date is read too, and the member is asked for its date.
+    date_indexes = [
+        index
+        for index, cell in enumerate(header.cells)
+        if parse_date(cell) or DATE_PATTERN.fullmatch(cell)
+    ]
     # A number such as 45770 is a spreadsheet's date, but only beside a known heading.
     written_date_count = sum(not header.cells[index].isdigit() for index in date_indexes)
     has_name_column = roles & name_roles or written_date_count > (1 if header.cells[0] else 0)

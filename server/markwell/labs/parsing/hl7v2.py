@@ -137,9 +137,9 @@ def _read_result(order: _Order, result: hl7.Segment) -> TextRow:
     code = _get_field(result, 3) or _get_field(result, 3, 4)
     order_number = _get_field(order.request, 3) or _get_field(order.request, 2)
     identifier = f"{order_number}/{code}/{_get_field(result, 4)}"
-    collection_time = (
-        _get_field(result, 14) or _get_field(order.request, 7) or _get_field(order.specimen, 17)
-    )
+    times = (_get_field(result, 14), _get_field(order.request, 7), _get_field(order.specimen, 17))
+    # A sender that omits an empty field shifts other text into OBX-14.
+    collection_time = next((time for time in times if time[:1].isdigit()), "")
     return TextRow(
         name=_get_field(result, 3, 2) or _get_field(result, 3, 5) or code,
         value=_read_value(result),

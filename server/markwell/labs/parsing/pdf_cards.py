@@ -5,12 +5,17 @@ from collections.abc import Iterator
 
 from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import NUMBER_PATTERN
-from markwell.labs.parsing.pdf_text import Box, Line
+from markwell.labs.parsing.pdf_text import Box, Line, join_text
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow, split_numeric_value
 from markwell.labs.parsing.unit_text import find_unit
 
 MAX_GAUGE_LINE_COUNT = 4
+
+
+def remove_badges(lines: list[Line]) -> list[Line]:
+    """Drop the "NEW" badge that dashboards print between a name and its value."""
+    return [line for line in lines if join_text(line) != "NEW"]
 
 
 def read_cards(lines: list[Line], index: int) -> Iterator[TextRow]:

@@ -10,14 +10,14 @@ from markwell.biomarkers.units import normalize_unit
 from markwell.labs.parsing.dates import DATE_PATTERN, detect_date_order, parse_date
 from markwell.labs.parsing.flags import is_critical_flag
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
-from markwell.labs.parsing.pdf_cards import read_cards
+from markwell.labs.parsing.pdf_cards import read_cards, remove_badges
 from markwell.labs.parsing.pdf_headers import Column, merge_headers, read_header, split_side_by_side
 from markwell.labs.parsing.pdf_rows import read_results
 from markwell.labs.parsing.pdf_splitting import split_differential_row, split_labelled_cells
 from markwell.labs.parsing.pdf_text import Line, extract_pages, join_text
 from markwell.labs.parsing.pdf_wrapping import complete_result, join_wrapped_units
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
-from markwell.labs.parsing.specimens import classify_specimen
+from markwell.labs.parsing.specimens import classify_specimen, is_blood_only_test
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
 from markwell.results.observations import Specimen
 
@@ -45,7 +45,7 @@ def parse_pdf(content: bytes) -> ParsedReport:
 
 
 def read_report(extracted_pages: list[list[Line]]) -> ParsedReport:
-    pages = [join_wrapped_units(lines) for lines in extracted_pages]
+    pages = [join_wrapped_units(remove_badges(lines)) for lines in extracted_pages]
     first_dates: dict[DateKind, str] = {}
     for lines in pages:
         for index in range(len(lines)):
@@ -73,6 +73,8 @@ def _read_page(lines: list[Line], context: _Context) -> Iterator[TextRow]:
 
         collection_date, issue_date = select_dates(context.dates)
         for result in results:
+            if is_blood_only_test(result.name, result.unit):
+                context.specimen = Specimen.BLOOD
             yield replace(
                 result,
                 collection_date=result.collection_date or collection_date,
@@ -140,9 +142,9 @@ def _update_specimen(specimen: Specimen | None, line: Line) -> Specimen | None:
 
 def _classify_single_specimen(text: str, default: Specimen | None) -> Specimen | None:
     """Classify `text`. One that names two specimens, such as "Serum, urine", settles nothing."""
-    specimens = {classify_specimen(word) for word in text.split()} - {None}
-    if not specimens:
+    if classify_specimen(text) is None:
         return default
+    specimens = {classify_specimen(word) for word in text.split()} - {None}
     return specimens.pop() if len(specimens) == 1 else None
 
 
@@ -159,16 +161,19 @@ def _remove_repeats(results: list[TextRow]) -> list[TextRow]:
     unique_results: dict[tuple[object, ...], TextRow] = {}
     for result in results:
         key = (
-            match_by_name(result.name, result.unit) or result.name.lower(),
+            match_by_name(result.name, result.unit) or (result.name.lower(), result.unit),
             result.value,
-            normalize_unit(result.unit) or result.unit,
             parse_date(result.collection_date),
             result.specimen or Specimen.BLOOD,
         )
-        earlier = unique_results.get(key, result)
-        unique_results[key] = replace(
-            earlier,
-            reference_range=earlier.reference_range or result.reference_range,
-            flag=earlier.flag if is_critical_flag(earlier.flag) else result.flag,
-        )
+        unique_results[key] = _merge_repeat(unique_results.get(key, result), result)
     return list(unique_results.values())
+
+
+def _merge_repeat(earlier: TextRow, later: TextRow) -> TextRow:
+    return replace(
+        earlier,
+        unit=earlier.unit if normalize_unit(earlier.unit) else later.unit or earlier.unit,
+        reference_range=earlier.reference_range or later.reference_range,
+        flag=earlier.flag if is_critical_flag(earlier.flag) else later.flag,
+    )

@@ -9,6 +9,7 @@ from markwell.labs.parsing.columns import ColumnRole
 from markwell.labs.parsing.dates import DATE_PATTERN
 from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
+from markwell.labs.parsing.pdf_bands import remove_risk_bands
 from markwell.labs.parsing.pdf_headers import Column, find_column
 from markwell.labs.parsing.pdf_text import Line
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
@@ -65,12 +66,11 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     A result has an empty name when its name is wrapped onto the adjacent lines.
     """
     line, loinc_codes = _remove_loinc_labels(line)
-    results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     is_cumulative = sum(bool(column.date) for column in columns) > 1
+    line = remove_risk_bands(line, is_cumulative)
+    results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     if not results and not is_cumulative and not _starts_outside_value_column(line, columns):
         results = _read_by_order(line)
-    if _is_guideline(line):
-        return []
     return [
         replace(result, loinc_codes=loinc_codes)
         for result in results
@@ -83,12 +83,6 @@ def _remove_loinc_labels(line: Line) -> tuple[Line, tuple[str, ...]]:
     codes = tuple(code for cell in line for code in _LOINC_LABEL.findall(cell.text))
     cells = [replace(cell, text=_LOINC_LABEL.sub("", cell.text)) for cell in line]
     return [cell for cell in cells if cell.text], codes[:1]
-
-
-def _is_guideline(line: Line) -> bool:
-    """Tell whether `line` lists risk bands, such as "LDL  <100  100-129  130-159"."""
-    numeric_cells = [cell.text for cell in line if re.match(r"[<>≤≥0-9]", cell.text)]
-    return len(numeric_cells) >= 3 and all(map(RANGE_PATTERN.match, numeric_cells[:3]))
 
 
 def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:

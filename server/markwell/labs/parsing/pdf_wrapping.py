@@ -63,7 +63,7 @@ def _continues_unit(cell: Box, fragment: Box) -> bool:
     last_word = cell.text.split()[-1]
     return (
         normalize_unit(last_word) is None
-        and "/" in (last_word[-1], fragment.text[0])
+        and (last_word.endswith(("/", ".")) or fragment.text.startswith("/"))
         and normalize_unit(last_word + fragment.text) is not None
     )
 

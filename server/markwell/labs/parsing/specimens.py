@@ -2,6 +2,7 @@
 
 import re
 
+from markwell.biomarkers.matching import match_by_name
 from markwell.results.observations import Specimen
 
 # Words, HL7 table 0487 codes and SNOMED CT codes.
@@ -16,6 +17,13 @@ _OTHER = re.compile(
 _BLOOD = re.compile(
     r"\b(?:blood|serum|plasma|bld[acv]?|ser|plas|wb|119297000|119364003|119361006|122555007)\b",
     re.IGNORECASE,
+)
+_SERUM = re.compile(r"\b(?:serum|plasma)\b", re.IGNORECASE)
+_BLOOD_ONLY_MARKER_CODES = frozenset(
+    """
+    alt apolipoprotein_b ast crp esr ferritin free_t3 free_t4 hba1c hdl_cholesterol hs_crp insulin
+    ldl_cholesterol mcv platelets psa shbg tsh vitamin_b12 vitamin_d
+    """.split()  # noqa: SIM905
 )
 # Urine tests that labs often name only by the analyte, such as "Glucose" or "Creatinine".
 _URINE_LOINC_CODES = frozenset(
@@ -34,6 +42,14 @@ def resolve_specimen(
         return Specimen.URINE
     named_specimen = classify_specimen(name)
     return stated_specimen if named_specimen in (Specimen.BLOOD, None) else named_specimen
+
+
+def is_blood_only_test(name: str, unit: str) -> bool:
+    """Tell whether a result must be of blood, so that it ends a section of another specimen."""
+    marker = match_by_name(name, unit)
+    if marker is None:
+        return False
+    return marker.code in _BLOOD_ONLY_MARKER_CODES or _SERUM.search(name) is not None
 
 
 def classify_specimen(text: str) -> Specimen | None:
