@@ -80,7 +80,7 @@
   title: lowering blood sugar
   keywords: [prediabetes, prediabetic, pre diabetes, diabetes, diabetic, insulin resistance, insulin resistant, glucose spikes]
   markers: {hba1c: high, glucose: high, insulin: high}
-  indication: {marker_code: hba1c, flag: high, text: "One raised HbA1c is not a diagnosis. The prediabetes band is 5.7 to 6.4%, and diabetes needs 6.5% or more on two tests.", otherwise: "Your HbA1c is not in the prediabetes or diabetes range."}
+  indication: {marker_code: hba1c, flag: high, text: "One raised HbA1c is not a diagnosis. The prediabetes band is 5.7 to 6.4% (39 to 47 mmol/mol), and diabetes needs 6.5% (48 mmol/mol) or more on two tests.", otherwise: "Your HbA1c is not in the prediabetes or diabetes range."}
   summary: Blood sugar rises when the body responds less to its own insulin, which genes, belly fat, inactivity and short sleep all encourage. In prediabetes, activity and modest weight loss cut the risk of progressing by more than half.
   foods: [lentils, beans, barley, berries, leafy greens, plain yogurt, almonds]
   tips:
