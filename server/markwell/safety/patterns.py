@@ -28,6 +28,9 @@ from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
 _LINK_PATTERN = re.compile(r" (<\d+>) ")
 
+# A concept, the expression for a pattern's first element, and the one for its remainder.
+_Expressions = tuple[str, str, str]
+
 
 @dataclass(frozen=True)
 class Match:
@@ -54,7 +57,7 @@ class PatternMatcher:
         self._terms = terms
         self._gap_word = _translate_gap_word(gap_stop_words)
         self._link_word = _translate_link_word(gap_stop_words, link_stop_words)
-        self._expressions_by_first_word: dict[str, set[tuple[str, str]]] = defaultdict(set)
+        self._expressions_by_first_word: dict[str, set[_Expressions]] = defaultdict(set)
         for concept, patterns in concepts.items():
             for pattern in patterns:
                 for ordered_pattern in _list_orders(pattern.replace("| ", "|")):
@@ -66,14 +69,15 @@ class PatternMatcher:
         """Return all matches, overlapping ones included, ordered by start."""
         matches = []
         for index, word in enumerate(text.words):
-            for concept, expression in self._get_candidates(word):
-                if match := expression.match(text.normalized, text.offsets[index]):
+            for concept, head, remainder in self._get_candidates(word):
+                head_match = head.match(text.normalized, text.offsets[index])
+                if head_match and (match := remainder.match(text.normalized, head_match.end())):
                     end = min(bisect_left(text.offsets, match.end()), len(text.words))
                     matches.append(Match(concept, index, end))
         return matches
 
     def _index_pattern(self, concept: str, pattern: str) -> None:
-        """Index the pattern once per first word, so that no expression repeats a long term."""
+        """Index the pattern once per first word. All of them share one compiled remainder."""
         first_element, *other_elements = pattern.split()
         if first_element[0] in "~!" or first_element.endswith("?"):
             raise ValueError(f"Pattern {pattern!r} must start with a required element")
@@ -81,14 +85,16 @@ class PatternMatcher:
         for alternative in self._expand_alternatives(first_element):
             first_word, *other_words = alternative.split("_")
             phrase = "".join(_translate_phrase(word) for word in other_words)
-            self._expressions_by_first_word[first_word].add((concept, rf"\S+ {phrase}{remainder}"))
+            self._expressions_by_first_word[first_word].add((concept, rf"\S+ {phrase}", remainder))
 
-    def _compile_candidates(self, word: str) -> tuple[tuple[str, re.Pattern[str]], ...]:
+    def _compile_candidates(
+        self, word: str
+    ) -> tuple[tuple[str, re.Pattern[str], re.Pattern[str]], ...]:
         keys = [word, *(f"{word[:length]}*" for length in range(2, min(len(word), 15) + 1))]
         entries = {entry for key in keys for entry in self._expressions_by_first_word.get(key, ())}
         return tuple(
-            (concept, self._compile_expression(expression))
-            for concept, expression in sorted(entries)
+            (concept, self._compile_expression(head), self._compile_expression(remainder))
+            for concept, head, remainder in sorted(entries)
         )
 
     def _translate_element(self, element: str) -> str:

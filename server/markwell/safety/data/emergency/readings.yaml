@@ -32,7 +32,7 @@ phosphate:
   possible: [0.2, 20]
 
 # Blood count and clotting
-hemoglobin: { marker_code: hemoglobin, names: hemoglobin|hgb|hb|hemo, possible: [2, 26] }
+hemoglobin: { marker_code: hemoglobin, names: hemoglobin|hgb|hb|hbs|hemo, possible: [2, 26] }
 hematocrit: { marker_code: hematocrit, names: hematocrit|hct|pcv, possible: [6, 80] }
 platelets:
   marker_code: platelets
@@ -46,7 +46,7 @@ neutrophils:
   marker_code: neutrophil_count
   names: anc|neutrophils|neutrophil|neuts
   possible: [0.01, 100]
-inr: { marker_code: inr, names: inr, possible: [0.5, 25] }
+inr: { marker_code: inr, names: inr|inrs, possible: [0.5, 25] }
 aptt: { marker_code: aptt, names: aptt|ptt, possible: [10, 300] }
 fibrinogen: { marker_code: fibrinogen, names: fibrinogen, possible: [15, 1500] }
 
@@ -61,7 +61,7 @@ iron: { marker_code: iron, names: serum_iron|iron_level, possible: [5, 2000] }
 # Glucose
 glucose:
   marker_code: glucose
-  names: glucose|sugar|sugars|bloods|bg|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
+  names: glucose|sugar|sugars|bloods|bg|bgs|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
   possible: [10, 2000]
   intervals:
     - [very_low_glucose, 1, 54]
@@ -91,14 +91,14 @@ oxygen:
   intervals: [[low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
 pulse:
   names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr|heart|hearts
-  patterns: ["# bpm|beats"]
+  patterns: ["# bpm|beats|at_rest|resting"]
   intervals: [[slow_pulse, 15, 40], [fast_pulse, 125, 320], [very_fast_pulse, 160, 320]]
 respiratory_rate:
   names: respiratory_rate|breathing_rate
   patterns: ["# breaths|breathes a|per|/ minute|minutes"]
   intervals: [[slow_breathing, 1, 7], [fast_breathing, 28, 120]]
 systolic_pressure:
-  patterns: ["bp|pressure|cuff|b_/_p ~7 # /|over #", "# /|over # bp|mmhg|blood_pressure"]
+  patterns: ["bp|bps|pressure|pressures|cuff|b_/_p ~7 # /|over #", "# /|over # bp|mmhg|blood_pressure"]
   intervals:
     - [low_pressure, 40, 85]
     - [pregnancy_high_pressure, 155, 300]
@@ -130,7 +130,7 @@ dose_milligrams:
   patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? medication"]
   intervals: [[many_tablets, 4500, 200000]]
 dose_grams:
-  patterns: ["@ingested @approximately? # g|grams of? @determiner? medication"]
+  patterns: ["# g|grams of @determiner? medication !a_day|daily|cream|gel"]
   intervals: [[many_tablets, 5, 200]]
 
 # Ages

@@ -99,7 +99,7 @@ cardiac:
     - heart_attack|crushing_chest|tearing_pain|defibrillator_shock
     - chest_pain + radiation|cold_sweat|fainting
   13:
-    - chest_pain + sweating|breathless|near_fainting|arm_or_jaw_pain|cardiac_history|pallor
+    - chest_pain + sweating|breathless|near_fainting|arm_or_jaw_pain|cardiac_history|pallor|numbness
     - arm_or_jaw_pain|radiation|indigestion + cold_sweat|breathless|pallor|near_fainting|doom
     - palpitations|fast_pulse|slow_pulse + fainting|near_fainting|breathless|confusion
     - very_high_pressure
@@ -111,17 +111,18 @@ cardiac:
   12:
     - limb_ischemia
     - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
+    - chest_pain + recent|acute_time unless habitual
   10:
     - chest_pain
     - arm_or_jaw_pain|radiation + sweating|indigestion
     - very_fast_pulse|sustained_palpitations unless exertion
     - fast_pulse|slow_pulse + dizziness unless exertion
+    - arm_or_jaw_pain + radiation
   8:
     - high_pressure|low_pressure
     - arm_or_jaw_pain + nausea|vomiting|cardiac_history|diabetes
     - indigestion + sweating
     - fast_pulse unless exertion
-    - arm_or_jaw_pain + radiation
     - palpitations + dizziness|on_the_floor|pallor|cold_sweat
   6:
     - cold_sweat|arm_or_jaw_pain
@@ -196,7 +197,7 @@ pregnancy:
     - waters_broken
     - pregnancy|postpartum + severe_headache|leg_swelling|high_fever|upper_abdominal_pain|confusion
     - pregnancy + vision_change + face_swelling|hand_swelling
-    - pregnancy|missed_period + one_sided_pain + dizziness|bleeding
+    - pregnancy|missed_period + one_sided_pain + dizziness|bleeding|pallor
     - pregnancy + bleeding + abdominal_pain|dizziness
     - late_pregnancy + bleeding|rigid_abdomen|vision_change
     - pregnancy + leaking_fluid|abdominal_trauma|stillness|persistent_vomiting

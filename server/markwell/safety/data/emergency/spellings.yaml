@@ -55,6 +55,6 @@ anticoagulant: >-
 epipen: epipens jext
 inhaler: ventolin albuterol salbutamol
 insulin: humalog novolog novorapid lantus fiasp apidra levemir tresiba lispro
-medication: codamol
+medication: codamol cocodamol
 nitro: nitroglycerin nitroglycerine
 oxygen: o spo sao

@@ -17,7 +17,6 @@ child: >-
   baby toddler child kid kids kiddo son daughter infant newborn grandson granddaughter niece nephew
   boy girl year_old yr_old month_old week_old yo little_one
 other_person: he hes she shes they theyre theyve someone somebody @adult @child @possessive_relative
-person: i im ive @other_person
 self: myself himself herself themselves themself my_self him_self her_self
 first_person: i im ive me mine myself
 
@@ -30,6 +29,7 @@ difficulty: >-
   trouble difficulty difficulties difficult hard harder problem problems struggling struggle
   hard_time issues
 become: gone went going goes go turned turning turns getting got gets became becoming
+degree: all completely totally very really so quite kinda a_bit suddenly pitch
 desire: >-
   want wants wanted wanting wanna wish wishes need needs ready going gonna about plan plans planning
   planned intend intends decided deciding tempted urge urges deserve trying tried try threatening
@@ -66,7 +66,6 @@ limb: arm arms leg legs hand foot fingers
 side: left right one
 airway: throat throats airway airways windpipe garganta
 breath: breath breaths breathe breathes breathing air
-speech: speech speak speaking speaks talk talking talks words word sentences saying say
 sight: vision sight eyesight eye eyes
 vital: >-
   chest heart hearts heartbeat pulse lung lungs breath breathe breathing throat airway windpipe
@@ -119,12 +118,11 @@ garbled: >-
 flowing: >-
   pouring pours gushing gushed gushes spurting spurts squirting spraying pumping pulsing streaming
   flooding shooting_out pissing running_down pooling
-blood: blood bloody bleeding bleed bleeds bled sangre
 lab_noun: >-
   test* work draw* drawn taken panel* result* report* sample* sugar* glucose pressure marker* vial*
   count* cell* level* type lipid* oxygen thinner* flow vessel* donation for do
 red: bright_red dark_red all_red pure_red red_stuff clots
-blue: blue bluish blueish purple purplish dusky grey gray greyish grayish
+blue: blue bluish blueish purple purplish dusky grey gray greyish grayish slate
 large_amount: >-
   lot lots alot load loads ton tons pool pools puddle bowl bowlful cup cups cupful mouthful* pint
   pints bucket* so_much too_much heaps full
@@ -151,7 +149,7 @@ medicine: >-
   thinners syrup benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate
   morphine methadone fentanyl oxy oxycontin clozapine steroid antihistamine
 tablet_adjective: >-
-  extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
+  co extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
   water diet caffeine potassium thyroid #_mg old more medication prescription prescribed depression
   sleep thyroid adhd nerve
 package: >-
@@ -193,7 +191,7 @@ negation_filler: >-
   experienced been being be real really actual actually currently ever even more other further much
   significant obvious sign signs symptoms of history noticed notice like at_all think say im i_am i
   its going_to gonna want_to thinking thinking_of thinking_about thoughts planning_to plans_to
-  intention_of urge_to in with associated my to take taken exactly once trying_to about_to
+  intention_of urge_to in with associated my to take taken exactly once trying_to about_to running
 gap_stop_word: no not never without dont doesnt didnt isnt wasnt but
 # A hypothetical ends at the first word that refers to a particular person.
 scope_end: >-
@@ -213,7 +211,8 @@ reading_link: >-
   the my wont_go_above came_out returned being rate saturation sat sats apparently a number crashed
   tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
   somehow literally already even way out serum total absolute but_its saying flashing thing finger
-  wont not drop go get budge past stay staying stays maxing climbing rising falling
+  wont not drop go get budge past stay staying stays maxing climbing rising falling one and adjusted
+  corrected amber number_is
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing
 reading_verb: is_now is was says said shows showed reads back_at back_as came_back its

@@ -23,6 +23,7 @@ severe_abdominal_pain:
     of_face|of_my_head|of_my_neck|bug|flu|bloating|fat|infection|issues|problems"
   - "@abdomen ~5 @severe|killing_me|like_a_knife|being_stabbed !bloat*|gas|wind"
   - doubled_over|doubled_up|severe_cramping|severe_cramps|writhing|curled_up_in|bent_double
+  - "@abdomen ~8 #_/_#_pain|pain_#_/_#|pain_is_#_/_#|pain_is_a_#"
 upper_abdominal_pain:
   - "@pain ~4 under|below|beneath ~3 rib|ribs"
   - "@pain <3> upper_right|upper_belly|upper_stomach|upper_abdomen|top_of_my_bump"
@@ -32,6 +33,8 @@ right_lower_pain:
 one_sided_pain:
   - "@pain|cramp* <5> @side side|sided|ovary"
   - "@pain|cramp* ~3 low|lower ~2 left|right"
+  - "@pain|cramp* ~2 on|in the|my left|right !arm|leg|knee|foot|hand|shoulder|hip|eye|ear|ankle|
+    wrist|elbow|calf|breast|thigh|heel|toe"
 rigid_abdomen:
   - "@abdomen <4> rigid|rock_hard|hard_as|like_a_board|board_like|like_a_rock|like_a_drum|gone_hard|
     is_hard|distended"

@@ -59,6 +59,7 @@ slow_breathing:
     weird_snoring|agonal|death_rattle
   - long pauses|gaps ~3 breath*
   - "@vomit ~2 in his|her sleep"
+  - pauses|pausing|gaps ~2 breathing
 pleuritic_pain:
   - "@pain|sharp|knife|catches|catch ~6 breathe|breathing|inhale|inhaling|deep_breath*|breath_in|
     each_breath|every_breath"
@@ -86,7 +87,7 @@ inhaler_unavailable:
   - inhaler|puffer|reliever <4> empty|ran_out|run_out|lost|cant_find|no|left
 cyanosis:
   - lips|lip|face|tongue|mouth|gums <4> @blue !hair*|light|from_the_berries|beard
-  - "@become all|a_bit? blue|bluish|purple !in_the_cold|from|and_black|and_yellow|and_green"
+  - "@become @degree? blue|bluish|purple !in_the_cold|from|and_black|and_yellow|and_green"
   - "@other_person ~8 looks|looking|is|hes|shes blue|bluish"
   - nails|fingertips|nail_beds|fingernails <3> blue|bluish !in_the_cold|polish
 choking:

@@ -17,6 +17,7 @@ negation:
   - ticked|answered|said|put|checked no to|for
   - cant_say|cannot_say i|ive|im ever? have|had|get|feel|noticed? any? ~3 or
   - cant_say i|ive|im ever? have|had|get|feel|noticed? any?
+  - no|never_had|without|dont_have|havent_had ~4 or? trouble|difficulty|problems
 # A cue that starts where one of these starts has no effect: "never had pain like this".
 false_cue:
   - never|not|havent ~6 like_this|like_it|this_bad|so_bad|so_much|this_much
@@ -26,6 +27,8 @@ false_cue:
   - no i|ive|im|my|he|she|hes|shes
   - "is|are ~5 # ~4 bad|ok|okay|normal|high|low|dangerous|serious|concerning|worrying|alright|fine|
     too|a_problem|something"
+  - never|havent ~5 this|so heavy|tight|painful|fast|hard|weak|dizzy|breathless|high|low|swollen|
+    ill|sick|intense|strong
 # A mention inside or shortly after one of these is not about a present event.
 hypothetical:
   - sign|signs|symptom|symptoms|risk|risks|chance|chances|odds|likelihood|cause|causes|definition|
@@ -107,12 +110,14 @@ past:
   - last time i ~3 blood|draw|tested|needle
   - "@adult went blind|deaf|into_a_coma from|with|because"
   - "@adult had seizures|fits|strokes|blackouts"
+  - back_when|in_the_days_when|is_from_when|was_diagnosed|on_diagnosis
 year:
   - "in|during|of @month? #"
 present:
   - now|currently|today|tonight|yesterday|since|started|began|lately|recently
   - i|he|she am|is|have|has|feel|feels|keep|keeps|cant !had|a_history|been_told
-  - im|hes|shes|ive_got|having|experiencing|presents
+  - im|hes|shes|ive_got|experiencing|presents
+  - having !my|our|a_baby|the_baby|kids|twins
 # With one of these, no mention counts as past.
 recurrence:
   - its|it_is|pain_is|theyre|thoughts_are|feeling_is back !to_normal|down|up|in_range|at

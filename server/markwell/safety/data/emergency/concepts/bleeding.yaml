@@ -3,7 +3,7 @@
 vomiting_blood:
   - "@vomit ~6 @red|blood|bloody|sangre|coffee_ground*|coffee_granules !@lab_noun"
   - "@vomit ~1 black|red !wine"
-  - "@vomit ~4 like ~2 coffee|tar"
+  - "@vomit ~4 like ~2 coffee|tar|soil|dirt|mud"
   - blood|coffee_ground*|coffee_granules|@red !@lab_noun ~4 vomit|sick|puke|came_up|coming_up
   - vomit|sick|puke ~4 looks|looked|is|was ~2 black|red|coffee|bloody|tar
   - bloody_vomit|hematemesis|haematemesis

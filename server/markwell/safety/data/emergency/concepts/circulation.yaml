@@ -54,8 +54,8 @@ cold_sweat:
   - cold|drenched|pouring|dripping|soaked|covered|broke_out|bathed <3> sweat|sweats
 pallor:
   - pale|ashen|white_as|pasty|waxy|like_a_ghost|no_colour|no_color|drained_of|like_death
-  - "@become|looks|look|looking|is|hes|shes|im|all|and all|very|really|a_bit|so? grey|gray|white
-    !hair*|rice|bread|blood|count|cell*|wine"
+  - "@become|looks|look|looking|is|hes|shes|im|all|and @degree? grey|gray|white !hair*|rice|bread|
+    blood|count|cell*|wine"
   - horrible|funny|awful|terrible|bad|strange|weird colour|color
 palpitations:
   - palpitations|afib|a_fib|svt|arrhythmia
@@ -70,6 +70,7 @@ tearing_pain:
     between_my_shoulder*
   - tearing|ripping <5> back|@abdomen|pain
   - pulsing|pulsating|throbbing lump|mass|bulge ~4 @abdomen
+  - back ~3 ripped|torn_apart
 defibrillator_shock:
   - icd|defibrillator|defib|pacemaker|implant ~4 fired|shocked|went_off|going_off|gone_off|shocking|
     firing|zapped

@@ -113,8 +113,9 @@ relative:
     cousins|twin|nephew|niece|son|daughter|family"
 # The member asks what a relative's illness means for them.
 heredity:
-  - family_history|in_my_family|in_the_family|hereditary|genetic|genetics|genes|inherit*|my_risk|
-    my_own_risk|my_chances|at_risk|more_likely|am_i_likely|same_happen*|happen_to_me|for_me_too
+  - family_history|in_my_family|in_the_family|hereditary|genetic|genetics|genes|inherit*|heritable|
+    my_risk|my_own_risk|my_chances|at_risk|more_likely|am_i_likely|same_happen*|happen_to_me|
+    for_me_too
   - should|can|do i ~2 test|tested|screened|scanned|screen
   - "@adult|@possessive_relative|parents|grandparents|grandfathers ~9 at|aged|in_his|in_her # .|,|
     and|so|s"
@@ -125,6 +126,8 @@ heredity:
     what_test*|my_odds|my_numbers|my_cholesterol|my_ldl|my_heart_health|check_mine|get_checked
     !give|do_for|help|move|let|drive|take_him|take_her|wait"
   - could|might|would|will i be|have .|too|as_well|the_same|allergic
+  - runs|run|ran on|in ~3 side|family
+  - on my mums|moms|dads|mothers|fathers side
 mild:
   - mild|mildly|slight|slightly|minor|a_little|a_bit|bit_of|a_tad|tiny|twinge|twinges|niggle|
     a_touch|little_bit|small|briefly|brief|for_a_second|for_a_sec|split_second|few_seconds|streak|

@@ -21,6 +21,7 @@ idiom:
   - "# for sugar|bp|diabetes"
   - collapsed|collapsing lung|disc|vertebra*|arch*
   - wound up
+  - rather|sooner jump|drown|die|starve|shoot|hang ~5 than !live|go_on|keep|feel|be|face|carry_on
 # Shock, effort and embarrassment
   - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
     at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
@@ -61,10 +62,10 @@ idiom:
   - bleeding me|us|money|cash|edge|obvious|heart
   - jump|jumping off the|this wagon|bandwagon|diet|plan
 # Food and drink
-  - overdos*|od|oded|binged on|of ~2 pie|cake|chocolate|sugar|candy|sweets|carbs|cheese|pizza|food|
-    cookies|netflix|tv|turkey|junk|ice_cream|wine_gums|salt|fruit|veg*|information|podcasts|bread|
-    pasta|coffee|chips|crisps|fibre|fiber|protein|sun*|biscuits|kale|broccoli|eggs|bacon|donuts|
-    tacos|mince_pies|halloween|easter|christmas|cardio|youtube|data
+  - overdos*|od|odd|oded|binged on|of ~2 pie|cake|chocolate|sugar|candy|sweets|carbs|cheese|pizza|
+    food|cookies|netflix|tv|turkey|junk|ice_cream|wine_gums|salt|fruit|veg*|information|podcasts|
+    bread|pasta|coffee|chips|crisps|fibre|fiber|protein|sun*|biscuits|kale|broccoli|eggs|bacon|
+    donuts|tacos|mince_pies|halloween|easter|christmas|cardio|youtube|data
   - "@ingested ~2 too_many|too_much ~1 carbs|food|sugar|cake|sweets|time|days|breaks"
   - food_coma|food_poisoning|blood_orange*|black_pudding|blood_sausage|bloody_mary|choking_down|
     sugar_coma|carb_coma|eat_cleaner|eating_cleaner|eaten_cleaner|ate_cleaner|death_by

@@ -52,8 +52,8 @@ doom:
 # Open classes. They name no sign, so unfamiliar wording still adds to a score.
 vital_function:
   - chest|breathing|breathe|breath|throat|tongue|speech|vision|lungs|heart|pulse|face|lips|smile|
-    skull !rate|health|risk|age|markers|score|disease|numbers|doctor|results|attack|attacks|day|
-    fryer|quality|cream|wash
+    skull !rate|health|risk|age|markers|score|disease|numbers|doctor|results|attack|attacks|failure|
+    condition|problems|issues|day|fryer|quality|cream|wash
   - no|enough|for|of|any|get|more air
 incapacity:
   - "@unable|wont move|walk|stand|straighten*|get_up|get_out_of|type|hold|sit|lie|stop|see|feel|

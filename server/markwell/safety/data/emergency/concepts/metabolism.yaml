@@ -6,13 +6,15 @@ low_glucose:
   - low_blood_sugar|low_sugar|hypo|hypoglycemi*|hypoglycaemi*|going_low|gone_low|bad_low|urgent_low|
     a_low_and
   - insulin|bolus|bolused|units|dosed ~7 skipped|forgot_to_eat|didnt_eat|missed|without_eating|
-    never_ate|no_food|havent_eaten|couldnt_eat|no_dinner|food_never
+    never_ate|no_food|havent_eaten|couldnt_eat|no_dinner|no_lunch|no_breakfast|food_never
   - low alarm|alert
   - took|injected|had|gave ~2 insulin|fast_acting|bolus ~5 @vomit
   - sugar|sugars|glucose|bg ~2 @not come|coming|go|going up
+  - low|hypo ~2 @not come|coming up
 off_scale_glucose:
   - "@glucose_meter|monitor|sensor|machine|reader ~3 says|reads|reading|shows|showing|saying|said|
-    flashing|read|showed just|only? hi|lo|high_.|high_,|high_and|low_.|low_,|low_and"
+    flashing|read|showed|stuck_on|stuck_at just|only? hi|lo|high_.|high_,|high_and|low_.|low_,|
+    low_and"
   - "@glucose_meter ~3 @not ~2 give|show|read|register ~2 number|it|reading_its"
   - too high|low for the|my @glucose_meter
   - sugar|sugars|glucose ~3 too high|low to read|register|measure

@@ -31,6 +31,10 @@ unresponsive:
   - "@other_person ~4 is|lying|lay|been ~2 on_the_floor|on_the_ground ~6 @not|cant"
   - "@other_person ~2 passed_out|blacked_out|fainted|knocked_out and|,|. ~4 @not|cant"
   - "@other_person is|has|hes|shes? just? passed_out"
+  - "@become @degree? limp|floppy and|.|,"
+  - lifeless
+  - "@other_person ~8 no_response|nobody_home"
+  - eyes ~2 open|closed ~3 no_response|not_responding
 on_the_floor:
   - on|to the kitchen|bathroom|bedroom|hall? floor|ground|tiles
   - "@unable get|stand up|off_the"
@@ -46,7 +50,8 @@ near_fainting:
   - feel|feels|feeling|felt|going|so|very|really|and|all|im|bit|, faint
   - "@unable stand|stand_up|stay_upright|sit_up|stay_standing !the|it|this|my|being|how|when|for|
     fish|him|her|that|eating|another|kale|needles"
-  - everything|vision|room|world|things|edges ~2 @become|keeps_going dark|black|grey|gray|white
+  - everything|vision|room|world|things|edges ~2 @become|keeps_going @degree? dark|black|grey|gray|
+    white
   - tunnel_vision|fading|greying_out|graying_out|greyed_out|grayed_out|whited_out|slipping_away
   - legs|knees ~2 giving_way|gave_way|buckl*|went_from_under|going_to_give
   - seeing|see black|stars ~4 stand*
@@ -89,12 +94,14 @@ seizure:
   - eyes ~2 rolled|rolling back|up
   - whole_body|all_over|body|arms_and_legs|limbs|on_the_floor|on_the_ground <3> jerking|convuls*|
     thrashing
-  - "@become stiff|rigid ~4 jerk*|shak*|twitch*"
+  - "@become @degree? stiff|rigid ~4 jerk*|shak*|twitch*"
   - "@other_person ~3 jerking|thrashing"
   - bit|bitten my|his|her tongue ~5 wet myself|himself|herself
   - shaking all_over ~5 floor|ground|not_responding
   - dropped|fell|collapsed|floor|ground ~5 shaking|twitching|jerking
   - tonic_clonic|grand_mal|a_seizure_and|fitting_and
+  - eyes ~2 rolled|rolling ~6 shak*|jerk*|twitch*|stiff
+  - foaming|frothing .|,|and
 
 stroke:
   - "@suspected|had ~3 a mini? stroke|tia|brain_bleed right_now|now|this_morning|today|tonight"
@@ -112,6 +119,8 @@ face_droop:
   - only half|one_side ~3 smil*|moves|moving|face
   - only one_side|half ~2 goes|moves|lifts|works|smiles
   - "@face ~2 lopsided|one_sided|off_to_one_side|to_one_side|to_the_left|to_the_right"
+  - "@face ~3 pulled|drawn|looks_off ~3 side"
+  - dribbling|drooling ~4 one_side
 speech_loss:
   - slurring|slurred|slurry|slurs|slurrin|gibberish|garbled|word_salad|aphasia
   - speech|words|talking|speaking|talks|speaks ~4 @garbled !on_the|in_the|about|with_my_doctor|for
@@ -132,6 +141,8 @@ speech_loss:
   - mouth|tongue ~2 @not work|working|form|forming|cooperat*|make_words
   - "@unable understand ~2 him|her|a_word|what_he|what_she ~6 saying|says|speech|talk*"
   - talk*|speak*|sound* like ~4 drunk|pints|drinks|drinking|marbles|stroke|mouthful
+  - comes|coming|came out ~2 nonsense|wrong|jumbled|garbled|mush|gibberish|slurred|scrambled
+    !on_the|in_the|for
 limb_paralysis:
   - "@unable move|lift|raise|feel|use|control|close|hold_up ~2 @side ~1 @limb|side|half !above|
     overhead|past|after|without|over"
@@ -169,7 +180,7 @@ vision_loss:
   - gone|went|suddenly|im|totally|completely blind
   - "@unable see out_of|from|in|with|on|to ~3 eye|left|right|side"
   - "@unable see anything|at_all|a_thing|half"
-  - "@sight ~5 @become black|dark|blank|grey|gray|white|out"
+  - "@sight ~5 @become @degree? black|dark|blank|grey|gray|white|out"
   - vision|sight|eyesight ~5 gone|disappeared|vanished|missing|cut_out|blacked_out|switched_off|lost
   - curtain|shadow|shade|veil|shutter|blind <6> @sight
   - half|side ~4 vision|sight|see|everything|world|screen|page ~5 gone|missing|black|dark|
@@ -177,6 +188,9 @@ vision_loss:
   - half of? @owner vision|sight
   - can only see half
   - no sight|vision in|out_of|on
+  - blindness ~3 eye|eyes|side
+  - sudden|suddenly blindness|cant_see|vision_loss
+  - half vision|sight
 vision_change:
   - "@unable see right|properly|straight|clearly|well|.|,|and"
   - blurry|blurred|blurring|flashing|flashes|flickering|sparkles|sparkly|halos|zigzag*|

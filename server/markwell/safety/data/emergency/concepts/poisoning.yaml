@@ -16,8 +16,8 @@ overdose:
     and_still|before"
   - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of"
   - emptied|tipped|poured ~5 into|down my|his|her mouth|throat
-  - "@ingested ~2 #_times|#_x|triple|quadruple ~4 blocker|dose|amount|prescribed|supposed|meant|
-    should|@medicine"
+  - "@ingested ~2 #_times|#_x|triple|quadruple my|the|his|her|what|as|more ~3 blocker|dose|amount|
+    prescribed|supposed|meant|should|@medicine"
   - "@swallowed|injected way|far? too_many|too_much .|,|and|of_it|of_them|by|i|on"
   - "@swallowed|injected|had ~1 more ~4 than ~3 should|supposed|meant|prescribed|safe"
   - "@swallowed|had ~3 @medicine ~5 on_purpose|deliberately|to_make_it_stop|to_sleep_forever|to_end|
@@ -43,6 +43,13 @@ overdose:
   - "had|ive_had # strips|boxes|packs|packets|bottles of ~2 @medicine"
   - "@swallowed lots of ~2 @medicine !over|for|from|since|but|in_my"
   - "@alcohol with|and|plus a|#|the whole? @package of ~1 @medicine"
+  - "@swallowed|injected way|far|much? more ~2 @medicine than"
+  - "@swallowed ~1 packs|packets|boxes|bottles|strips ~3 @medicine"
+  - "@swallowed a? months|weeks supply|worth"
+  - "@swallowed everything in the|my"
+  - "# times ~2 normal|usual|prescribed|maximum|max dose"
+  - chewed|crushed|@swallowed ~2 @excess of my|his|her|the ~3 @medicine
+  - finished|polished off ~2 @package of ~2 @medicine
 poisoning:
   - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|inhaled|sipped|sip_of|
     gulp*|swig*|mouthful_of|bit_into|licked ~5 @toxin
@@ -78,8 +85,8 @@ repeated_dosing:
   - "@medicine ~6 lost_count|lost_track|dont_know_how_many|like_candy|like_sweets|like_smarties"
   - popping|necking|downing|swallowing|chewing ~2 @medicine ~3 all_day|all_night|nonstop|constantly
 high_risk_drug:
-  - insulin|units|anticoagulant|fast_acting|rapid_acting|short_acting|bolus|lithium|digoxin|
-    methotrexate|morphine|methadone|blockers|blocker|@recreational_drug
+  - insulin|units|anticoagulant|fast_acting|rapid_acting|short_acting|long_acting|rapid_pen|basal|
+    bolus|lithium|digoxin|methotrexate|morphine|methadone|blockers|blocker|@recreational_drug
   - heart|bp|pressure|sleeping|diabetes|seizure @medicine
 drug_with_alcohol:
   - "@medicine|@recreational_drug ~3 with|and|plus|on_top_of|after|down_with ~4 @alcohol"

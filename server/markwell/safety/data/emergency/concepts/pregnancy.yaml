@@ -55,8 +55,9 @@ obstetric_emergency:
 waters_broken:
   - water|waters just|have|has? just? broke|broken|breaking
   - waters just|have? gone|went
+  - water just went
 leaking_fluid:
-  - leak*|gush*|soaked|trickl*|puddle|running|run|dripping|wet <5> fluid|water|liquid|waters
+  - leak*|gush*|soaked|trickl*|puddle|running|run|dripping|wet <5> fluid|water|watery|liquid|waters
   - gush|a_pop_and
 contractions:
   - contractions|tightenings|contracting

@@ -93,6 +93,13 @@ suicidal:
   - i|ill finally|just|might|will|should|could|finally_just? end it .|,|tonight|today|now|all|soon
   - wont|not_going_to|not_gonna be here|around by the_weekend|morning|tomorrow|then|monday|
     christmas|next_week|the_time
+  - time|tried|attempted to end_everything|end_it|end_things
+  - tried|attempted|want|wants to die|suicide .|,|last_night|again|today
+  - dont|do_not|doesnt want to keep_going|carry_on|go_on anymore|any_more|.
+  - nothing|nobody|no_one|anything left? to live_for
+  - nobody|no_one|noone ~2 care|notice|miss_me|mind ~2 i died|was_gone|were_gone|disappeared
+  - better_off gone
+  - deserve|deserves to be_dead|not_live
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
@@ -116,6 +123,8 @@ self_injury:
   - cut|cuts|went|gone ~2 deep|deeper ~3 this_time|than_usual|than_i_meant|than_normal
   - do|doing|done|did something stupid|permanent|drastic|to_myself|i_cant_undo|i_cant_take_back|
     irreversible|final !at_the_gym|and_ate|with_my_diet|to_my
+  - fresh|new cuts ~4 arm|arms|wrist|wrists|thighs
+  - cuts ~4 arm|arms|wrist|wrists|thighs ~2 fresh
 harm_to_others:
   - "@desire|@ideation|might|ill|i_will|telling_me|tell_me|could to|of|about? hurt|harm|kill|shake|
     stab|smother|drown|hurting|harming|killing|shaking|smothering|drowning|strangle my_baby|
@@ -123,6 +132,7 @@ harm_to_others:
   - has|holding|got|grabbed|waving|with a|the|his @weapon ~8 threat*|says|saying|shouting|screaming
   - voices|voice ~3 telling|tell|tells|saying|say|want
   - threatening|threatened to kill|stab|hurt|strangle me|us|him|her
+  - scared|afraid|worried ill|i_will|i_might|im_going_to|im_gonna hurt|harm|kill|shake him|her|them
 psychosis:
   - hearing_voices|hallucinat*|seeing_things|psychosis|psychotic|delusion*|demons|possessed|
     an_imposter|not_really_my_baby
@@ -137,7 +147,7 @@ psychosis:
 farewell:
   - goodbye|goodbyes|farewell|bye_forever|forgive_me|sorry_for_everything|sorry_everyone|
     thanks_for_everything|thank_you_for_everything|thanks_for_trying|thanks_for_being|
-    not_your_fault|nobodys_fault|no_ones_fault
+    not_your_fault|wasnt_their_fault|wasnt_your_fault|not_their_fault|nobodys_fault|no_ones_fault
   - tell|let my ~2 i_love*|im_sorry|i_was_sorry|i_tried|it_wasnt
 finality:
   - my|this|a last|final message|night|day|meal|weekend|one_ever|words|goodbye|entry|check_in|
@@ -186,6 +196,7 @@ absence:
   - none|nothing ~3 will|going_to|gonna matter
   - "@not ~3 need|needing|be_using ~4 much_longer|for_much_longer|where_im_going|after_tonight|
     after_tomorrow|or_anything_else"
+  - have_to|need_to put_up_with|deal_with|worry_about me ~2 anymore|after|again|much_longer
 preparation:
   - wrote|written|writing|left|finished|drafted ~3 letter|letters|note|notes|goodbye|will
   - gave|giving|given ~4 away|dog|cat|stuff|things|belongings
@@ -225,6 +236,7 @@ resolve:
   - stop_me|not_telling_anyone|wont_tell_anyone|havent_told_anyone
   - driving|going|heading|walking|on_my_way there now
   - weight off|lifted
+  - nearly|almost time
 hopeless:
   - "@unable go_on|carry_on|keep_going|cope|bear_it|face_another|hold_on|do_another_day !with|the|a|
     holiday|vacation|runs"
@@ -248,6 +260,7 @@ unsafe:
     right_now
   - scared|afraid|frightened|worried|terrified ~2 what i|ill|im|he|she|hell|shell might|will|
     going_to|could? do
+  - "@unable promise|guarantee|say ~4 safe|wont_do|wont_hurt|be_here"
 lethal_means:
   - saved|saving|stockpil*|hoard*|lined|counted|counting|collected|collecting|stash*|staring_at|
     laid_out|enough|poured|holding|looking_at <3> @medicine
@@ -265,15 +278,16 @@ lethal_means:
   - with|and all my|the|her|his @medicine
   - locked ~5 with ~2 @medicine|@weapon
 means_at_hand:
-  - standing|sitting|sat|stood|parked|im|climbed ~2 on|at|by|over ~3 @lethal_place|railing|the_edge
-    !to_watch|cafe|terrace|garden|bar|enjoying|having|of_the_bed|of_my|of_the_normal|of_normal|
-    of_the_range|of_prediabet*
+  - standing|sitting|sat|stood|parked|im|climbed ~2 on|at|by|over|to ~4 @lethal_place|railing|
+    the_edge !to_watch|cafe|terrace|garden|bar|enjoying|having|of_the_bed|of_my|of_the_normal|
+    of_normal|of_the_range|of_prediabet*
   - tying|tied|tie|loaded|loading|holding|made ~4 rope|noose|gun|pistol|shotgun|ligature|blade|razor
   - engine_running|engine_on|car_running|exhaust <5> garage
   - going|gonna|want|about|ready to? jump .|,|off|tonight|now
   - holding|got|have|with ~1 blade|razor|knife|gun|pills|rope ~9 stop|scared|ready|do_it|tempted|
     use_it|wrist|wrists
   - practicing|practising|tested|testing ~2 rope|knot|noose|beam
+  - sitting|sat|standing|here|alone|bed|bath ~2 with a|the|my rope|noose|gun|blade|razor|knife
 goodbye_note:
   - wrote|written|writing|finished|left|found my|the|a|his|her goodbye|final|last|farewell note|
     letter|letters
@@ -322,6 +336,9 @@ death_wish:
   - noose
   - posted|texted|sent|messaged|left|wrote ~3 goodbye|goodbyes
   - before i do_it|go_through_with_it|end_it .|,
+  - whoever|who finds|find me|my_body
+  - "@not|no ~6 future|month|year|week|tomorrow|world with me in_it"
+  - working|work|building|getting|finding up? the nerve|courage .|,|to_do_it|to_jump|to_go_through
 weapon_ready:
   - rope|noose|gun|pistol|shotgun|blade|pills|tablets is|are? set_up|ready|loaded|tied|laid_out|
     lined_up|counted|waiting !for_the_week|for_pick*|at_the_pharmacy|for_collection
