@@ -5,6 +5,7 @@ score = weight of the leading evidence + support from other evidence + modifiers
 
 import math
 from collections.abc import Sequence
+from itertools import chain
 from typing import NamedTuple
 
 from markwell.safety.emergency_kinds import EmergencyKind
@@ -16,7 +17,7 @@ ALARM_SCORE = 10
 DECISIVE_WEIGHT = 20
 # Supporting evidence adds half of its weight, up to MAX_SUPPORT.
 MAX_SUPPORT = 4
-MAX_SUPPORT_COUNT = 3
+MAX_SUPPORT_COUNT = 2
 MAX_AGGRAVATION = 5
 # Doubt alarms: this is added when the message has no cue of weight 0 or less.
 UNEXPLAINED_WEIGHT = 3
@@ -61,13 +62,18 @@ def select_alarming_evidence(findings: Sequence[Match]) -> list[Evidence]:
     # Low mood does not make a physical sign more dangerous, or the reverse.
     self_harm = [item for item in evidence if item.rule.kind is EmergencyKind.SELF_HARM]
     physical = [item for item in evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
-    return _select_from_group(self_harm, cues) + _select_from_group(physical, cues)
+    selections = filter(None, (_select_from_group(group, cues) for group in (self_harm, physical)))
+    return list(chain(*sorted(selections, key=lambda selection: _rank_evidence(selection[0]))))
+
+
+def _rank_evidence(evidence: Evidence) -> int:
+    """Rules that alarm alone tie, so among them a stable sort keeps the priority of the kinds."""
+    return -min(evidence.rule.weight, ALARM_SCORE)
 
 
 def _select_from_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> list[Evidence]:
     by_weight = sorted(evidence, key=lambda item: -item.rule.weight)
-    # Among the rules that alarm alone, the priority of the kind decides and not the weight.
-    for lead in sorted(evidence, key=lambda item: -min(item.rule.weight, ALARM_SCORE)):
+    for lead in sorted(evidence, key=_rank_evidence):
         support = _select_support(lead, by_weight)
         score = _compute_score(lead, support, cues)
         if score >= ALARM_SCORE or lead.rule.weight >= DECISIVE_WEIGHT:

@@ -134,6 +134,16 @@ def test_weak_signs_add_up_to_an_alarm():
     assert detect_emergency("i feel dizzy, im pale and i keep sweating") is not None
 
 
+def test_list_of_everyday_symptoms_is_routine():
+    assert detect_emergency("Headache. Nausea. Dizziness. Aches. Cramps") is None
+
+
+def test_indirect_self_harm_cue_does_not_displace_a_physical_emergency():
+    text = "like a gun went off in my head, and the end of my tongue is numb"
+
+    assert detect_emergency(text).kind is EmergencyKind.STROKE
+
+
 def test_distant_mitigating_cue_does_not_apply():
     text = "i have a mild rash that came up after the garden party we went to. chest pain too"
 

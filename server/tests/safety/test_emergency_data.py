@@ -8,7 +8,14 @@ from markwell.safety.emergency_rules import load_rules
 from markwell.safety.emergency_scoring import MODIFIERS
 
 READINGS = load_emergency_file("readings").values()
-DERIVED_CONCEPTS = {"critical_value", "family_history", "longstanding", "long_message", "medium_message", "settled"}
+DERIVED_CONCEPTS = {
+    "critical_value",
+    "family_history",
+    "longstanding",
+    "long_message",
+    "medium_message",
+    "settled",
+}
 CRITICAL_LIMITS = [
     pytest.param(biomarker, limit, id=f"{biomarker.code}{limit.operator}{limit.limit}")
     for biomarker in list_biomarkers()

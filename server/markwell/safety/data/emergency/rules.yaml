@@ -1,8 +1,10 @@
 # The evidence for each kind of emergency, by weight. A message alarms at a score of 10:
 #
-#   20  alarms in any context            10  alarms alone in a short message
-#   16  outweighs one mitigating cue      8  needs one more cue
-#   12  alarms alone                    2-6  non-specific, and adds to other evidence
+#   20     alarms in any context
+#   14-16  outweighs one mitigating cue
+#   10-13  alarms alone
+#   7-9    alarms with one more cue, or alone in a short message that nothing explains
+#   2-6    is non-specific, and adds to other evidence
 #
 # "+" joins groups that must all be present, each with a different finding; "|" separates the
 # concepts of a group; a concept after "unless" cancels the rule. emergency_scoring.py adds the
@@ -332,11 +334,10 @@ other:
     - vital_dysfunction unless long_message
   7:
     - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
-  5:
-    - vital_function unless long_message
+    - vital_function + acute|sudden|hoarse|allergen_exposure|ingestion unless long_message
   4:
     - vomiting|incapacity|flank_pain|unwell
-    - one_side|injury|allergen_exposure|severe_pain unless long_message
+    - vital_function|one_side|injury|allergen_exposure|severe_pain unless long_message
   3:
     - abdominal_pain
     - failed_remedy unless long_message

@@ -38,7 +38,7 @@ distress:
   - scared|terrified|frightened|panicking|freaking_out|omg|oh_god|hurry|urgent|urgently|sos|ayuda
   - please_help|help_please|pls_help|help_me_please|somebody_help|someone_help|need_help_now|
     what_do_i_do|what_do_we_do|dont_know_what_to_do|home_alone|on_my_own|im_alone
-  - help .|,|my|i|im|he|she|hes|shes
+  - help .|,|i|im|he|she|hes|shes
   - something|somethings ~2 wrong|not_right
   - "should|do|shall i|we|he|she need_to? be? go|going|call|calling|ring|take|head|drive ~4 er|a_e|
     ed|hospital|emergency|ambulance|#|someone"
