@@ -97,11 +97,10 @@ def _convert_typed_value(biomarker: Biomarker, value: float, unit: str | None) -
 def _select_plausible_value(
     biomarker: Biomarker, candidates: Sequence[float], possible_interval: Sequence[str]
 ) -> float | None:
-    """Return the possible candidate that is nearest to the reference range, if there is one."""
-    reference_range = biomarker.ranges[0]
-    bounds = [bound for bound in (reference_range.low, reference_range.high) if bound]
+    """Return the possible candidate nearest to the reference range, or the first without one."""
+    bounds = [bound for item in biomarker.ranges[:1] for bound in (item.low, item.high) if bound]
     return min(
         (candidate for candidate in candidates if _is_in_interval(candidate, possible_interval)),
-        key=lambda candidate: min(abs(math.log(candidate / bound)) for bound in bounds),
+        key=lambda value: min((abs(math.log(value / bound)) for bound in bounds), default=0),
         default=None,
     )

@@ -58,6 +58,11 @@ uric_acid: { marker_code: uric_acid, names: uric_acid|urate, possible: [0.5, 30]
 bilirubin: { marker_code: total_bilirubin, names: bilirubin|bili, possible: [0.1, 60] }
 iron: { marker_code: iron, names: serum_iron|iron_level, possible: [5, 2000] }
 
+# Heart and heavy metals
+troponin_i: { marker_code: troponin_i, names: troponin_i|troponin|trop, possible: [0.1, 500000] }
+troponin_t: { marker_code: troponin_t, names: troponin_t, possible: [0.1, 500000] }
+lead: { marker_code: lead, names: lead_level|blood_lead|my_lead, possible: [0.1, 400] }
+
 # Glucose
 glucose:
   marker_code: glucose

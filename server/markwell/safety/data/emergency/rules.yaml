@@ -222,6 +222,7 @@ bleeding:
     - heavy_bleeding unless period
     - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain|pallor
     - bleeding|deep_cut + failed_remedy
+    - injury|deep_cut + gushing
   8:
     - bleeding + anticoagulated|near_fainting|deep_cut
   7:

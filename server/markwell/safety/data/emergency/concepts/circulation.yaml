@@ -23,7 +23,7 @@ chest_pain:
   - belt|band|vice|fist|strap|rope ~4 round|around|across @owner ribs|middle|torso
   - clutch*|grab*|holding|gripping|rubbing at? @owner @chest
   - heartburn|indigestion <8> squeezing|crushing|pressure
-  - its|pain_is|a squeezing|crushing pain|pressure|feeling|weight|.|,|and
+  - its|pain_is|a squeezing|crushing pain|pressure|feeling|weight|.|,|and|now
   - crushing|squeezing pain|pressure|feeling|weight|sensation
   - "@chest . ~2 tight|hurts|pain|crushing"
   - "@pain|pressure|tightness ~4 left breast|pec|boob"

@@ -10,9 +10,9 @@ exertion:
     burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|squats|
     parkrun
 benign_cause:
-  - bench|bench_press*|push_ups|pushups|press_ups|chest_day|leg_day|arm_day|pec|pecs|pulled_muscle|
-    pulled_a_muscle|muscular|costochondritis|doms|sunburn*|bra|acne|lump|tattoo|dips|flyes|
-    deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
+  - bench|bench_press*|chest_muscle*|push_ups|pushups|press_ups|chest_day|leg_day|arm_day|pec|pecs|
+    pulled_muscle|pulled_a_muscle|muscular|costochondritis|doms|sunburn*|bra|acne|lump|tattoo|dips|
+    flyes|deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
   - when|if i press|touch|push|poke|twist|stretch|cough|sneeze|bend|floss|brush|wipe|blow|
     stand_up_too|stand_up_fast|stand_up_quickly|skip
   - to_the_touch|to_touch|slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|

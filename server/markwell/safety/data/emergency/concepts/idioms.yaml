@@ -22,6 +22,7 @@ idiom:
   - collapsed|collapsing lung|disc|vertebra*|arch*
   - wound up
   - rather|sooner jump|drown|die|starve|shoot|hang ~5 than !live|go_on|keep|feel|be|face|carry_on
+  - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was
 # Shock, effort and embarrassment
   - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
     at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
