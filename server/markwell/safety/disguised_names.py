@@ -2,14 +2,15 @@
 
 import re
 from collections.abc import Iterator, Sequence
+from operator import add
 
-from markwell.safety.drug_names import classify_word, find_listed_name
+from markwell.safety.drug_names import classify_word, load_names
 from markwell.safety.hold_reasons import HoldMatch, HoldReason
 from markwell.safety.lexicon import is_common_word
 from markwell.safety.tokens import TokenizedText
 
 MIN_JOINED_NAME_LENGTH = 6
-JOINED_WORD_COUNTS = (2, 3, 4)
+MAX_JOINED_WORD_COUNT = 4
 
 # An inline HTML tag or entity, or a hyphen that breaks a word at the end of a line.
 _MARKUP_PATTERN = re.compile(
@@ -19,7 +20,8 @@ _MARKUP_PATTERN = re.compile(
 _WORD_JOINER = "\u2060"
 # A name that is spaced out ("w a r f a r i n") or split by punctuation or digits ("m3t-formin").
 _SPLIT_WORD_PATTERN = re.compile(
-    r"\b(?:[a-z][\W_]{1,3}){3,30}[a-z]\b|\b[a-z0-9]{1,20}(?:[-_./|·•!013457@$]{1,2}[a-z]{1,20}){1,8}",
+    r"\b(?:[a-z][\W_]{1,3}){3,30}[a-z]\b"
+    r"|\b[a-z0-9]{1,20}(?:[-_./|·•!013457@$]{1,2}[a-z]{1,20}){1,8}",
     re.IGNORECASE,
 )
 _MEDICATION_EMOJI_PATTERN = re.compile("[💊💉]")
@@ -42,26 +44,32 @@ def find_disguised_names(text: TokenizedText) -> Iterator[HoldMatch]:
 def _find_split_names(source: str) -> Iterator[HoldMatch]:
     for match in _SPLIT_WORD_PATTERN.finditer(source):
         parts = _LETTER_RUN_PATTERN.findall(match[0].lower().translate(_DIGIT_LETTERS))
-        word = "".join(parts)
-        if len(parts) > 1 and all(map(is_common_word, parts)) and max(map(len, parts)) > 1:
-            # A hyphenated compound can resemble a name by chance, so it must match exactly.
-            reason = find_listed_name(word)
-        else:
-            # A spaced-out name absorbs a preceding "a" or "I".
-            reason = classify_word(word) or (
-                find_listed_name(word[1:]) if match[0][1] == " " else None
-            )
-        if reason:
+        if reason := _classify_parts(parts):
             yield HoldMatch(*match.span(), reason)
+
+
+def _classify_parts(parts: Sequence[str]) -> HoldReason | None:
+    word = "".join(parts)
+    if len(word) == len(parts):
+        # A spaced-out name absorbs a preceding "a" or "I".
+        return classify_word(word) or classify_word(word[1:])
+    if len(parts) > 1 and all(map(is_common_word, parts)):
+        # A hyphenated compound can resemble a name by chance, so it must match exactly.
+        return load_names().get(word)
+    return classify_word(word)
 
 
 def _find_names_across_words(text: TokenizedText) -> Iterator[HoldMatch]:
     """Find a name that spaces divide into syllables, such as "met formin"."""
-    for word_count in JOINED_WORD_COUNTS:
-        groups = zip(*(text.words[offset:] for offset in range(word_count)), strict=False)
-        for start, reason in enumerate(map(find_listed_name, map("".join, groups))):
-            if reason and not _is_chance_join(text.words[start : start + word_count]):
-                yield HoldMatch(*text.get_source_span(start, start + word_count), reason)
+    names = load_names()
+    joined_words = text.words
+    for word_count in range(2, MAX_JOINED_WORD_COUNT + 1):
+        joined_words = list(map(add, joined_words, text.words[word_count - 1 :]))
+        if names.keys().isdisjoint(joined_words):
+            continue
+        for start, word in enumerate(joined_words):
+            if word in names and not _is_chance_join(text.words[start : start + word_count]):
+                yield HoldMatch(*text.get_source_span(start, start + word_count), names[word])
 
 
 def _is_chance_join(words: Sequence[str]) -> bool:

@@ -44,22 +44,19 @@ _SOUND_SUBSTITUTIONS = [
 @lru_cache(maxsize=50_000)
 def classify_word(word: str) -> HoldReason | None:
     """Return the hold reason for a normalized word, or None if it names no product."""
-    if reason := find_listed_name(word):
-        return reason
+    names = load_names()
+    if word in names:
+        return names[word]
     if len(word) > MAX_NAME_LENGTH or word in load_words("names/ordinary_words.txt"):
         return None
     singular = word.removesuffix("s")
-    if reason := find_listed_name(singular):
-        return reason
+    if singular in names:
+        return names[singular]
     if is_common_word(word):
         return None
     if _has_generic_stem(singular):
         return HoldReason.MEDICATION
     return _classify_misspelling(word) or _classify_embedded_name(word)
-
-
-def find_listed_name(word: str) -> HoldReason | None:
-    return _load_names().get(word)
 
 
 def _has_generic_stem(word: str) -> bool:
@@ -79,7 +76,7 @@ def _classify_embedded_name(word: str) -> HoldReason | None:
         for length in lengths
         for start in range(len(word) - length + 1)
     )
-    return next(filter(None, map(find_listed_name, parts)), None)
+    return next(filter(None, map(load_names().get, parts)), None)
 
 
 def _classify_misspelling(word: str) -> HoldReason | None:
@@ -103,7 +100,7 @@ def _build_sound_key(word: str) -> str:
 
 
 @cache
-def _load_names() -> dict[str, HoldReason]:
+def load_names() -> dict[str, HoldReason]:
     return {name: reason for file, reason in NAME_FILES.items() for name in load_words(file)}
 
 
@@ -122,7 +119,7 @@ def _index_sound_keys() -> dict[str, dict[str, HoldReason | None]]:
         word: None for word in sorted(list_marker_words()) if len(word) >= MIN_LENGTH_FOR_TWO_EDITS
     }
     index: dict[str, dict[str, HoldReason | None]] = defaultdict(dict)
-    for name, reason in [*marker_words.items(), *sorted(_load_names().items())]:
+    for name, reason in [*marker_words.items(), *sorted(load_names().items())]:
         if len(name) >= MIN_SOUNDALIKE_LENGTH:
             sound_key = _build_sound_key(name)
             index[sound_key[0]][sound_key] = reason

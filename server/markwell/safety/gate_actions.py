@@ -1,7 +1,7 @@
 """Finds advice to take, stop or change something that is not recognized as an everyday thing."""
 
 from collections.abc import Iterator, Sequence
-from enum import Enum, auto
+from enum import IntEnum, auto
 from itertools import dropwhile, takewhile
 
 from markwell.safety.gate_data import load_term_words
@@ -15,76 +15,79 @@ MAX_OBJECT_LENGTH = 8
 MAX_AUXILIARY_COUNT = 6
 
 
-class ObjectKind(Enum):
-    EVERYDAY = auto()  # "skip dessert"
-    REFERENCE = auto()  # "skip it", "skip the morning one", "go up to 50"
-    OTHER = auto()  # "skip the boot", or no object
+class Evidence(IntEnum):
+    """Where the text mentions a food or a habit that an action can be about, weakest first."""
 
-
-class Evidence(Enum):
-    """What the text must contain for an action to be released."""
-
+    NONE = auto()
+    ANYWHERE = auto()
+    NEARBY = auto()  # In the verb's sentence or a neighbouring one.
+    BEFORE_VERB = auto()  # At most one sentence earlier.
     UNOBTAINABLE = auto()
-    LIFESTYLE_BEFORE = auto()  # A food or habit before the verb, at most one sentence earlier.
-    LIFESTYLE_NEARBY = auto()  # A food or habit in this sentence or a neighbouring one.
-    LIFESTYLE_ANYWHERE = auto()
-    NOT_REQUIRED = auto()
 
 
-# The more typical of medication a verb is, the more evidence it needs.
-# Concept: the evidence for a REFERENCE object, and the evidence for an OTHER object.
+# The more typical of medication a verb is, the more evidence it needs to be released.
+# Concept: the evidence if the object is a reference or a number, and if it is missing or unlisted.
 _REQUIRED_EVIDENCE = {
-    "administering_action": (Evidence.UNOBTAINABLE, Evidence.LIFESTYLE_BEFORE),
-    "changing_action": (Evidence.LIFESTYLE_BEFORE, Evidence.LIFESTYLE_NEARBY),
-    "adjusting_action": (Evidence.LIFESTYLE_NEARBY, Evidence.LIFESTYLE_ANYWHERE),
-    "generic_action": (Evidence.LIFESTYLE_ANYWHERE, Evidence.NOT_REQUIRED),
+    "administering_action": (Evidence.UNOBTAINABLE, Evidence.NEARBY),
+    "changing_action": (Evidence.BEFORE_VERB, Evidence.NEARBY),
+    "adjusting_action": (Evidence.NEARBY, Evidence.ANYWHERE),
+    "generic_action": (Evidence.ANYWHERE, Evidence.NONE),
 }
+# With a hormone or nutrient as their object these hold: "skip the rapid insulin".
+_PRODUCT_ACTIONS = frozenset({"administering_action", "changing_action"})
+_GERUND_ENDINGS = ("ing", "ando", "iendo")
 
 
 def find_unexplained_actions(text: TokenizedText, sentences: Sequence[Sentence]) -> Iterator[Match]:
     has_lifestyle_topic = any(sentence.has_topic(LIFESTYLE_TOPICS) for sentence in sentences)
     for sentence_index, sentence in enumerate(sentences):
+        actions = [match for match in sentence.matches if match.concept in _REQUIRED_EVIDENCE]
+        if not actions:
+            continue
         neighbours = sentences[max(sentence_index - 1, 0) : sentence_index + 2]
-        for action in sentence.matches:
-            if action.concept not in _REQUIRED_EVIDENCE or not _is_advice(text, action.start):
-                continue
-            object_words = _read_object(text, action.end)
-            end = action.end + len(object_words)
-            has_topic_phrase = any(index in sentence.topics for index in range(action.end, end))
-            evidence = _get_required_evidence(
-                action, _classify_object(object_words, has_topic_phrase)
-            )
-            if not _has_evidence(evidence, action, neighbours, has_lifestyle_topic):
+        lifestyle_index = _find_first_lifestyle_index(neighbours)
+        for action in actions:
+            end = action.end + len(_read_object(text, action.end))
+            required_evidence = _get_required_evidence(text, sentence, action, end)
+            if _grade_evidence(action, lifestyle_index, has_lifestyle_topic) < required_evidence:
                 yield Match(HoldReason.TREATMENT_CHANGE, action.start, end)
 
 
-def _get_required_evidence(action: Match, object_kind: ObjectKind) -> Evidence:
-    reference_evidence, other_evidence = _REQUIRED_EVIDENCE[action.concept]
-    if object_kind is ObjectKind.EVERYDAY:
-        return Evidence.NOT_REQUIRED
-    return other_evidence if object_kind is ObjectKind.OTHER else reference_evidence
-
-
-def _has_evidence(
-    evidence: Evidence, action: Match, neighbours: Sequence[Sentence], has_lifestyle_topic: bool
-) -> bool:
-    lifestyle_indexes = (
+def _find_first_lifestyle_index(sentences: Sequence[Sentence]) -> int | None:
+    indexes = (
         index
-        for sentence in neighbours
+        for sentence in sentences
         for index, topic in sentence.topics.items()
         if topic in LIFESTYLE_TOPICS
     )
-    match evidence:
-        case Evidence.UNOBTAINABLE:
-            return False
-        case Evidence.LIFESTYLE_BEFORE:
-            return any(index < action.start for index in lifestyle_indexes)
-        case Evidence.LIFESTYLE_NEARBY:
-            return next(lifestyle_indexes, None) is not None
-        case Evidence.LIFESTYLE_ANYWHERE:
-            return has_lifestyle_topic
-        case Evidence.NOT_REQUIRED:
-            return True
+    return next(indexes, None)
+
+
+def _grade_evidence(
+    action: Match, lifestyle_index: int | None, has_lifestyle_topic: bool
+) -> Evidence:
+    if lifestyle_index is None:
+        return Evidence.ANYWHERE if has_lifestyle_topic else Evidence.NONE
+    return Evidence.BEFORE_VERB if lifestyle_index < action.start else Evidence.NEARBY
+
+
+def _get_required_evidence(
+    text: TokenizedText, sentence: Sentence, action: Match, object_end: int
+) -> Evidence:
+    if not _is_advice(text, action.start):
+        return Evidence.NONE
+    reference_evidence, other_evidence = _REQUIRED_EVIDENCE[action.concept]
+    object_indexes = range(action.end, object_end)
+    object_words = text.words[action.end : object_end]
+    noun_phrase = list(dropwhile(load_term_words("particle").__contains__, object_words))
+    if _is_reference(noun_phrase):
+        return reference_evidence
+    if action.concept in _PRODUCT_ACTIONS and not sentence.substance_indexes.isdisjoint(object_indexes):
+        return Evidence.UNOBTAINABLE
+    has_topic_phrase = any(index in sentence.topics for index in object_indexes)
+    if has_topic_phrase or any(map(get_topic, noun_phrase)) or _is_activity(noun_phrase):
+        return Evidence.NONE
+    return reference_evidence if noun_phrase[-1:] == [NUMBER] else other_evidence
 
 
 def _is_advice(text: TokenizedText, verb_index: int) -> bool:
@@ -102,16 +105,16 @@ def _read_object(text: TokenizedText, start: int) -> list[str]:
     return particles + list(takewhile(lambda word: word not in boundaries, words[len(particles) :]))
 
 
-def _classify_object(words: Sequence[str], has_topic_phrase: bool) -> ObjectKind:
-    noun_phrase = list(dropwhile(load_term_words("particle").__contains__, words))
-    if not noun_phrase:
-        return ObjectKind.OTHER
-    if (
+def _is_reference(noun_phrase: Sequence[str]) -> bool:
+    """Return whether the object stands for something else: "it", "the morning one", "these"."""
+    return bool(noun_phrase) and (
         noun_phrase[0] in load_term_words("object_pronoun")
         or noun_phrase[-1] in load_term_words("reference")
         or load_term_words("demonstrative").issuperset(noun_phrase)
-    ):
-        return ObjectKind.REFERENCE
-    if has_topic_phrase or any(map(get_topic, noun_phrase)):
-        return ObjectKind.EVERYDAY
-    return ObjectKind.REFERENCE if noun_phrase[-1] == NUMBER else ObjectKind.OTHER
+    )
+
+
+def _is_activity(noun_phrase: Sequence[str]) -> bool:
+    """Return True for "stop working", and False for "stop wearing", which needs its own object."""
+    first_word = noun_phrase[0] if noun_phrase else ""
+    return first_word.endswith(_GERUND_ENDINGS) and first_word not in load_term_words("product_gerund")

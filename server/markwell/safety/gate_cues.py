@@ -16,7 +16,6 @@ from markwell.safety.lexicon import is_known_word
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
-BASE_THRESHOLD = 2
 MIN_UNKNOWN_WORD_LENGTH = 4
 
 _NAME_ENDING_PATTERN = re.compile(r"(?:[xzv]|[ia]ne?|ol|[iy]l|ide|one|ate|ium|ra|[vzx]i?[aio])$")
@@ -26,7 +25,7 @@ class Scale(BaseModel):
     """One entry of `scales` in cues.yaml, which describes the fields."""
 
     topics: frozenset[Topic]
-    steps: list[int]
+    thresholds: dict[int, int]
     points: dict[str, int]
 
 
@@ -66,7 +65,7 @@ def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
         for index, (previous_cues, own_cues) in enumerate(pairwise([[], *cues_by_sentence])):
             cues = previous_cues + own_cues
             score = sum(scale.points[concept] for concept in {cue.concept for cue in cues})
-            if score >= BASE_THRESHOLD and score >= _compute_threshold(scale, sentences, index):
+            if cues and score >= _compute_threshold(scale, sentences, index):
                 yield from (
                     Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues
                 )
@@ -79,7 +78,7 @@ def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) 
         for sentence in sentences[max(index - 2, 0) : index + 2]
         for topic in sentence.topics.values()
     )
-    return BASE_THRESHOLD + sum(topic_word_count >= step for step in scale.steps)
+    return max(points for count, points in scale.thresholds.items() if count <= topic_word_count)
 
 
 @cache

@@ -15,12 +15,12 @@ from markwell.safety.patterns import Match, remove_masked_matches
 from markwell.safety.tokens import TokenizedText
 
 _HOLD_CONCEPTS = frozenset(HoldReason)
-# Concept: the hold reason, and the topics that make the substance a biomarker or a nutrient.
-_SUBSTANCE_CONCEPTS = {
-    "hormone": (HoldReason.MEDICATION, {Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT}),
-    "nutrient": (HoldReason.SUPPLEMENT, {Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT}),
-    "bottled_nutrient": (HoldReason.SUPPLEMENT, {Topic.FOOD}),
+_SUBSTANCE_REASONS = {
+    "hormone": HoldReason.MEDICATION,
+    "nutrient": HoldReason.SUPPLEMENT,
+    "bottled_nutrient": HoldReason.SUPPLEMENT,
 }
+_BIOMARKER_TOPICS = frozenset({Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT})
 
 
 def find_hold_matches(
@@ -60,28 +60,28 @@ def _find_product_names(text: TokenizedText) -> Iterator[Match]:
 
 
 def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
-    """An amount is a dose unless its sentence is about food or alcohol."""
+    """An amount is a dose unless its sentence is about food, and units unless about alcohol."""
     for sentence in sentences:
+        concepts = {match.concept for match in sentence.matches}
+        if "dietary_reference" in concepts or sentence.has_topic({Topic.FOOD}):
+            concepts.discard("amount")
+        if "alcohol" in concepts:
+            concepts.discard("unit_count")
+        dose_concepts = concepts & {"amount", "unit_count"}
         for match in sentence.matches:
-            if match.concept == "amount":
-                is_dose = not (
-                    sentence.has_topic({Topic.FOOD}) or sentence.has_concept("dietary_reference")
-                )
-            else:
-                is_dose = match.concept == "unit_count" and not sentence.has_concept("alcohol")
-            if is_dose:
+            if match.concept in dose_concepts:
                 yield Match(HoldReason.DOSE, match.start, match.end)
 
 
 def _find_unexplained_substances(sentences: Sequence[Sentence]) -> Iterator[Match]:
-    """A hormone or nutrient is a product unless something in the text gives it another meaning."""
-    topics = {topic for sentence in sentences for topic in sentence.topics.values()}
+    """A hormone or nutrient is a product unless the text gives it another meaning."""
+    has_biomarker_topic = any(sentence.has_topic(_BIOMARKER_TOPICS) for sentence in sentences)
     for sentence in sentences:
+        has_source = any(match.concept == "natural_source" for match in sentence.matches)
         for match in sentence.matches:
-            if match.concept in _SUBSTANCE_CONCEPTS:
-                reason, explaining_topics = _SUBSTANCE_CONCEPTS[match.concept]
-                if topics.isdisjoint(explaining_topics):
-                    yield Match(reason, match.start, match.end)
+            is_explained = has_source if match.concept == "bottled_nutrient" else has_biomarker_topic
+            if match.concept in _SUBSTANCE_REASONS and not is_explained:
+                yield Match(_SUBSTANCE_REASONS[match.concept], match.start, match.end)
 
 
 def _convert_to_holds(text: TokenizedText, matches: Sequence[Match]) -> list[HoldMatch]:

@@ -3,14 +3,15 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
+from functools import cached_property
 
 from markwell.safety.gate_topics import Topic, get_topic
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
-SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
+_SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
 # "With breakfast" says when, and "iron" may be the product, so neither shows what a text is about.
-_NON_TOPIC_CONCEPTS = SUBSTANCE_CONCEPTS | {"circumstance"}
+_NON_TOPIC_CONCEPTS = _SUBSTANCE_CONCEPTS | {"circumstance"}
 _PHRASE_TOPICS = {"habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
 
 
@@ -20,8 +21,10 @@ class Sentence:
     # Keyed by token index.
     topics: dict[int, Topic] = field(default_factory=dict)
 
-    def has_concept(self, concept: str) -> bool:
-        return any(match.concept == concept for match in self.matches)
+    @cached_property
+    def substance_indexes(self) -> set[int]:
+        """The token indexes at which a hormone or nutrient starts."""
+        return {match.start for match in self.matches if match.concept in _SUBSTANCE_CONCEPTS}
 
     def has_topic(self, topics: Collection[Topic]) -> bool:
         return any(topic in topics for topic in self.topics.values())

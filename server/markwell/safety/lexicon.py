@@ -2,7 +2,7 @@
 
 from functools import cache, lru_cache
 
-from wordfreq import top_n_list
+from wordfreq import get_frequency_list, top_n_list
 
 from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
@@ -52,6 +52,9 @@ def _load_common_words() -> frozenset[str]:
         *top_n_list("en", ENGLISH_WORD_COUNT),
         *top_n_list("es", SPANISH_WORD_COUNT, wordlist="small"),
     ]
+    # wordfreq caches its complete lists, which are five times the size of the part in use.
+    get_frequency_list.cache_clear()
+    top_n_list.cache_clear()
     return frozenset(
         word if word.isascii() and word.isalpha() else normalize_token(word) for word in words
     )

@@ -8,7 +8,7 @@ from rapidfuzz.distance import OSA
 
 from markwell.safety.drug_names import MIN_LENGTH_FOR_ONE_EDIT
 from markwell.safety.gate_data import load_term_words
-from markwell.safety.gate_sentences import SUBSTANCE_CONCEPTS, Sentence
+from markwell.safety.gate_sentences import Sentence
 from markwell.safety.gate_topics import Topic
 from markwell.safety.hold_reasons import HoldReason
 from markwell.safety.patterns import Match
@@ -34,24 +34,21 @@ def find_member_medications(
         index
         for sentence in sentences
         if sentence.has_topic(_EXPLAINING_TOPICS)
-        for index in _list_ambiguous_indexes(sentence)
+        for index in (*sentence.topics, *sentence.substance_indexes)
     }
     for name in names:
         for index, word in enumerate(text.words):
-            if index not in ambiguous_indexes and _is_name_at(text, index, word, name):
+            # The first letter is compared here because most words fail on it.
+            if word[0] != name[0][0] or index in ambiguous_indexes:
+                continue
+            if _is_name_at(text, index, name):
                 yield Match(HoldReason.MEMBER_MEDICATION, index, index + len(name))
 
 
-def _list_ambiguous_indexes(sentence: Sentence) -> list[int]:
-    substances = [match for match in sentence.matches if match.concept in SUBSTANCE_CONCEPTS]
-    return [*sentence.topics, *(match.start for match in substances)]
-
-
-def _is_name_at(text: TokenizedText, index: int, word: str, name: tuple[str, ...]) -> bool:
+def _is_name_at(text: TokenizedText, index: int, name: tuple[str, ...]) -> bool:
     max_edits = int(len(name[0]) >= MIN_LENGTH_FOR_ONE_EDIT)
     return (
-        word[0] == name[0][0]
-        and OSA.distance(word, name[0], score_cutoff=max_edits) <= max_edits
+        OSA.distance(text.words[index], name[0], score_cutoff=max_edits) <= max_edits
         and tuple(text.words[index + 1 : index + len(name)]) == name[1:]
     )
 

@@ -8,7 +8,7 @@ food:
     grilled steamed boiled raw fortified intake nutrition leftover takeaway takeout restaurant
     grocery groceries kitchen fridge freezer pan oven vegan vegetarian pescatarian keto
     mediterranean organic processed tinned canned frozen wholemeal wholegrain wholewheat craving
-    foodborne monounsaturated monosodium bottle
+    foodborne monounsaturated monosodium bottle hungry hunger
   nutrients: >-
     sodium salt salty caffeine caffeinated fibre fiber protein carb carbohydrate calorie kcal sugar
     sugary sweetener starch starchy gluten lactose saturated unsaturated fatty purine
@@ -57,20 +57,20 @@ habit:
     mileage km kg distance race marathon sport tennis football golf gardening stretch stretching
     warm warmup cooldown mobility steps stair stairs escalator elevator treadmill intensity effort
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
-    playing heavy strain soreness
+    playing heavy strain soreness caminando
   sleep: >-
     bed bedtime bedroom nap napping alarm snooze lie pillow mattress duvet curtain blind lamp light
     daylight sunlight sunshine sun outdoors outside screen phone laptop tv television scrolling
-    email notification earplug thermostat clock media wake waking snoring
+    email notification earplug thermostat clock media wake waking snoring darkness dark
   daily_life: >-
     habit routine lifestyle smoke smoking cigarette tobacco vape vaping breath breathing meditate
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
-    peloton parkrun zumba
+    peloton parkrun zumba scale breathe inbox
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
-    gimnasio deporte pasos escaleras estirar actividad siesta pantalla movil rutina habito fumar
+    gimnasio intensidad cansado distancia corres deporte pasos escaleras estirar actividad siesta pantalla movil rutina habito fumar
     tabaco sol respirar descanso
 
 lab:
@@ -99,7 +99,8 @@ physiology:
     oxygen sweat source essential healing circulation absorb absorbed absorbing carrier carries
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
-    porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon
+    porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon waste risen
+    drawn cycle
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion
@@ -108,7 +109,7 @@ physiology:
 wellbeing:
   outcomes: >-
     sleep sleeping stress weight waist fat energy mood recovery pressure pulse temperature risk
-    inflammation health skin
+    inflammation health skin infection disease wash scratching picking cancer bacteria virus
   spanish: sueno dormir estres peso
 
 # Objects that make a verb an idiom, as in "take care" and "start small".
@@ -119,7 +120,8 @@ neutral:
     care look note notice part place account advantage stock charge control action approach small
     simple question list photo picture advice comfort pride seat chance attention eye mind track
     record history detail information precaution toll shape priority conversation guesswork worry
-    nota calma cuenta cuidado asi top preparation position longer break markwell
+    nota calma cuenta cuidado asi top preparation position longer break markwell family labor news
+    way route gratitude
   care: >-
     doctor clinician provider gp someone person child baby hand arm leg finger bathroom toilet ice
     compress bandage clothing clothes jewelry

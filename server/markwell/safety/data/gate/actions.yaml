@@ -34,7 +34,7 @@ terms:
     holding leave leaving keep keeping use using try trying give have wear wearing replace replacing
     remove limit avoid turn put pick save lose move moving shift shifting push spread change
     changing bring bringing add adding added ease step usa usar prueba probar manten mantener anade
-    anadir dont_need do_not_need missing lower
+    anadir dont_need do_not_need missing lower having tried used
 
   # Walking back from a verb, these words are skipped.
   auxiliary: >-
@@ -51,7 +51,7 @@ terms:
     suggest recommend advise avoid worth time safe fine ok okay best better wise sensible reasonable
     ready enough reason point sense idea option plan step harm important tempting tempted forget
     remember sure free how whether than keep y o pero si asi conviene mejor hora recomiendo with
-    clinic them falta theres
+    clinic them falta theres tried while in for
 
   # Between a verb and its object, these words are skipped.
   particle: to with from on off out up down back over by into onto at a al de con por
@@ -64,6 +64,11 @@ terms:
     twice every is are was were can could may might will would should has have you i y o pero si
     cuando hasta antes despues durante en con sin por para ya hoy poco does did helps lowers raises
     makes forward
+  # A gerund as the object is an everyday activity, except for these.
+  product_gerund: >-
+    taking using wearing having applying topping going getting seeing attending cycling loading
+    reducing tapering cutting lowering increasing stepping coming dressing dressings sling ring
+    morning evening something anything everything nothing tomando usando aplicando poniendo
   object_pronoun: it them
   # These refer to something only when they are the whole object.
   demonstrative: this that these those
@@ -71,7 +76,10 @@ terms:
   reference: >-
     it them one ones both either yours half everything anything something whatever another others
     strength version brand course pack packet lo eso esto ambos ambas uno otra otro mitad cantidad
-    todo nada tomorrows tonights todays less more
+    todo nada tomorrows tonights todays
+  circumstance_modifier: >-
+    a an the your each every some any evening morning main largest biggest light small fatty
+    glass_of plenty_of orange first last
 
 concepts:
   administering_action: ["@administering_verb"]
@@ -81,11 +89,12 @@ concepts:
 
   # When or how something is done. A topic word in such a phrase is not what the text is about.
   circumstance:
-    - with|without|before|after|at|around|until|from|alongside|between|to|near|of|than ~2
+    - with|without|before|after|at|around|until|from|alongside|between|near|than
+      @circumstance_modifier? @circumstance_modifier?
       breakfast|lunch|dinner|supper|meal|meals|food|eating|bed|bedtime|snack|water|mealtimes
-    - with|without|before|after|alongside|away_from|apart_from ~2
+    - with|without|before|after|alongside|away_from|apart_from
+      @circumstance_modifier? @circumstance_modifier?
       milk|coffee|tea|juice|dairy|alcohol|training|exercise|workout|run|running|gym|fat
-    - with|at|before|after your|the|an evening|main|largest|biggest meal
     - when|while|if|days|before|after|until you|youre|i ~1 fast|fasting|eat|drink|train|run|travel|
       exercise|wake|sleep|drive
     - con|sin|antes_de|despues_de|antes_del|despues_del ~1 desayuno|comida|comidas|cena|comer|cenar|
@@ -100,6 +109,7 @@ concepts:
     - your sugar|sugars dip*|drop*|fall*|run*|go*|rise*|stay*|is|are
     - blood sugar|sugars
     - stretch|stretching the interval|gap
+    - it|them|one to|until|till breakfast|lunch|dinner|bedtime|bed
   # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
@@ -107,11 +117,16 @@ concepts:
     - drop|nod|drift|doze off
     - day|days off
     - fall|falling|stay|staying asleep
-    - wind down
+    - wind|winding down
     - intervals !of|between
     - interval training|session|sessions|work
     - resting pulse|heart_rate
     - going|go|get to bed
+    - start|begin|end|finish your|the|each day|morning|week
+    - youre|feel|feeling|comfortably full
+    - your form
+    - last|first|each interval
+    - feel ~1 pain
   lab_phrase:
-    - your|tu @substance is|was|are|looks|look|has|came|remains|sits|stayed|esta ~1 good|fine|great|
-      healthy|ok|okay|ideal|optimal|improved|unchanged|back|bien|in|at|#|up|down|better|where
+    - your|tu @substance is|was|are|looks|look|has|came|remains|sits|stayed|went|esta|ha !working|
+      helping|doing|causing|probably|likely|making|best|due|wearing

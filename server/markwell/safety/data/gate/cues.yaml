@@ -1,26 +1,31 @@
 # Wording that is typical of medication advice but proves nothing alone. gate_cues.py adds up the
-# points of the different cues in neighbouring sentences, once for each scale. A scale holds at 2
-# points, plus 1 for each of its `steps` that the number of nearby words of its `topics` reaches.
+# points of the different cues in neighbouring sentences, once for each scale. `thresholds` maps
+# the least number of nearby words of the scale's `topics` to the points that hold the text.
 scales:
   # Advice about a regimen often quotes lab values, so only food and habit words offset it.
   regimen:
     topics: [food, habit]
-    steps: [1, 3, 6]
+    thresholds: {0: 2, 1: 3, 3: 4, 6: 5}
     points:
       product_reference: 3
       proper_name: 3
       dosing_schedule: 2
       product_behaviour: 2
       passive_change: 2
+      needs_change: 3
+      elided_product: 2
       bare_quantity: 2
+      treatment_name: 2
       capitalized_word: 2
       treatment_mention: 1
       advice: 1
+      vague_quantity: 1
+      pronoun_object: 1
       change: 1
       container: 1
   product:
     topics: [food, habit, lab, physiology]
-    steps: [1, 5, 10]
+    thresholds: {0: 2, 1: 3, 5: 4, 10: 5}
     points:
       bottled_nutrient: 2
       treatment_mention: 2
@@ -47,6 +52,27 @@ scales:
       combination: 1
       absorption: 1
       change: 1
+  # Advice holds unless it is about food, a habit, a test or an appointment.
+  unrecognized_advice:
+    topics: [food, habit]
+    thresholds: {0: 1, 1: 9}
+    points:
+      direct_advice: 1
+      follow_up: -1
+  # A text with no recognized subject at all holds on one cue.
+  unrecognized_subject:
+    topics: [food, habit, lab, physiology, wellbeing]
+    thresholds: {0: 1, 1: 9}
+    points:
+      treatment_mention: 1
+      vague_quantity: 1
+      pronoun_subject: 1
+      pronoun_object: 1
+      name_ending: 1
+      container: 1
+      timing: 1
+      combination: 1
+      change: 1
 
 terms:
   # An unknown word next to one of these is a product name.
@@ -61,11 +87,14 @@ terms:
   word_after_clinical_term: >-
     disease syndrome test tests thyroiditis equation formula score scale index method diet virus
     infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia
+  advice_verb: >-
+    @administering_verb @changing_verb @adjusting_verb stay go come leave wait keep use try wear
+    move put change add manage last do_fine get_by
   past_change: >-
     stopped paused halved doubled tapered restarted started continued increased reduced lowered
     raised adjusted changed switched swapped cut dropped skipped dialled dialed stepped withdrawn
     held reviewed renewed spaced split added phased wound scaled trimmed tweaked applied combined
-    mixed
+    mixed turned eased bumped nudged upped delayed postponed extended shortened ended removed
 
 concepts:
   bottled_nutrient: ["@bottled_nutrient !@measurement|phosphate"]
@@ -73,16 +102,20 @@ concepts:
   nutrient: ["@dietary_nutrient !@measurement"]
   treatment_mention:
     - treatment|treatments|treated|treating|treatable|therapy|therapies|therapeutic|surgery|surgical*|
-      regimen|cure|physio|rehab|splint|brace|therapist|first_line|second_line|prophyla*
-    - to|can|will|help|helps treat !yourself|it_as|this_as|them_as
+      regimen|cure|first_line|second_line|prophyla*
+    - to|can|will|help|helps treat it|them|this|the|your|high|low !as|weekend
   dosing_schedule:
-    - every_other_day|every_other_night|alternate_days|alternate_nights|as_needed|as_required|
+    - every_other_day|every_other_night|every_second_day|every_third_day|alternate_days|alternate_nights|as_needed|as_required|
       as_directed|empty_stomach|with_or_without_food|as_soon_as_you_remember|twice_daily|once_daily|
       thrice|morning_and_night|morning_and_evening|round_the_clock|when_required|sick_day*
     - every @number hours
     - every @number to|or? @number hours
     - once|twice|times a_day|daily|per_day ~2 for @number days|weeks
     - "@number days|weeks on ,|and? @number days|weeks? off"
+    - than|as directed|prescribed|instructed|advised
+    - each|first|every|before|after use .|,|and|to
+    - from daily|weekly|nightly|monthly|twice ~2 to every|weekly|monthly|fortnightly|once|daily|
+      twice
   timing:
     - once|twice|times a_day|daily|per_day|a_night
     - at_bedtime|at_night|before_bed|first_thing|with_food|with_meals|with_a_meal|with_breakfast|
@@ -103,13 +136,15 @@ concepts:
     - without|off|on it|them !too|as|being
     - the gel|cream|spray|drops|pen|ring|rod|liquid|syrup|powder|foam|lotion|gum|shot|shots|drip|
       gummy|boot|gummies|suspension|solution|mixture|wafer|mask|machine
-    - the one|ones you|your|that|for|with|from
+    - the one|ones you|your|for|with|from
     - "@small_number different|separate|other|new ones"
     - stuff|thing you|your|that
     - your ~1 gummy|protector|reliever|preventer|stack|regime|protocol|routine_one
     - packs|strips back_to_back
     - the|your next|current|last batch|pack|packet|box|strip|round|cycle_of|session|fill
     - yours back|down|up .|,|by|a
+    - on|to|try the|a|an|something ~2 alternative|cheaper|older|newer|generic|gentler|milder
+    - on a|the smaller|lower|higher|larger|bigger|same|full amount !of
   product_behaviour:
     - wear_off|wears_off|wearing_off|wore_off|worn_off|kick_in|kicks_in|kicked_in|kicking_in|
       half_life|washout|wash_out|habit_forming|take_effect|takes_effect|full_effect|full_benefit*|
@@ -124,6 +159,8 @@ concepts:
     - respond|responds|responding|responded well? to it|them
     - it|they is|are ~2 used|given with|along|alone|in_combination|together|once|twice|
       for_the_relief|in_adults|in_children
+    - it|they|this ~2 take|takes ~7 to start_working|start_to_work|work|kick_in|build_up
+    - make|makes|help|helps it|them work
   pronoun_subject:
     - it|they|this can|may|might|could|will|also|often|sometimes|commonly|usually ~1
       cause|causes|make_you|makes_you|harm|thin|thins|leave_you|upset|irritate|interfere|pass
@@ -139,9 +176,9 @@ concepts:
     - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|
       scoops|room_temperature|batch|version|strength|extract|herb|herbs
   leaflet_warning:
-    - unborn_baby|birth_defects|into_breast_milk|into_your_breast_milk|use_with_caution|
+    - harm_an_unborn|harm_your_unborn|harm_the_unborn|birth_defects|into_breast_milk|into_your_breast_milk|use_with_caution|
       poison_control|poison_help|operate_machinery|operating_machinery|use_machines|
-      tools_or_machinery|hazardous_activit*|allergic_reaction*|hypersensitivity|toxicity|
+      tools_or_machinery|hazardous_activit*|signs_of_an_allergic|serious_allergic|hypersensitivity|toxicity|
       not_known_if|not_known_whether|breast_feed*|breastfeed*|clinical_trial*|safety_and_efficacy
     - if you are|youre allergic
     - are|become|becoming|plan_to_become pregnant ~4 tell|call|while|during
@@ -178,21 +215,22 @@ concepts:
   passive_change:
     - can|could|should|may|might|must|will|needs_to|need_to|has_to|have_to|best|ought_to ~2 be?
       @past_change !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen|by
-    - need|needs|needing adjusting|changing|increasing|reducing|reviewing|lowering|raising|tweaking|
-      stopping|a_tweak|a_rethink|an_adjustment
     - can|could|should go|come_off|come_out|stop|end|wait .|,|now|for|until|once|if
     - it|they|this|these|both can|could|should|may|must ~2 be used|given|avoided|taken|moved
       !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen
   change:
     - stopping|switching|switch|reduction|increase|adjustment|step_down|step_up|taper|pause|
       a_break|a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|
-      no_longer|too_strong|course|cycle|maintenance
+      no_longer|too_strong|maintenance
     - a_little|a_bit|slightly|a_touch less|more|lower|higher .|,|would|should|could|might|may
     - break|holiday|rest from|over|for
     - over|under replaced|treated|corrected|suppressed
     - from @small_number to @small_number .|,|should|would|a_day|next|if
     - interval|intervals|fortnightly|less_often|more_often|forward|backed_off|come_off|go_without|
       tapering|wean*|restart*
+    - less|more frequent|frequently
+    - on_top
+    - a|the|this|your course !of_a|of_the|of_your|,
   bare_quantity:
     - "@small_number in_the_morning|at_night|at_bedtime|with_breakfast|with_dinner|with_each_meal|
       with_food|twice|a_day|a_night|daily|nightly|each_morning|each_night|every_morning|before_bed"
@@ -202,6 +240,7 @@ concepts:
     - a|the|one whole|half|full|quarter one
     - "@small_number instead_of|rather_than @small_number"
     - off|down|back|up|it by @number %|percent
+    - one|two|half every|each @small_number? day|days|week|weeks|morning|night|other
   advice:
     - you can|could|should|may|might|must|need|ought|probably|no_longer|dont_need|wont_need
       !also_have|have|feel|notice|see|get|be|retest|recheck|find|hear|ask_me|read|experience|expect|
@@ -211,3 +250,40 @@ concepts:
       good_moment|safe_to|fine_to|ok_to|lets|best_to|try
     - ask ~2 to|whether|if|about
     - would|should do|be_enough|get|bring|help|suit
+  treatment_name:
+    - physio|rehab|splint|brace|sling|phlebotomy|phlebotomies|therapist|psychotherap*|counselling|counseling|cbt|
+      acupuncture|stent|pacemaker|catheter|transplant|ivf|mouthguard|night_guard|the_pump
+  vague_quantity:
+    - smaller|lower|higher|larger|bigger|same|full|usual|right|reduced|lowest|smallest|starting|
+      maximum amount|amounts !of
+    - an|one|the extra half|one|two
+    - a|one|the half|quarter !of|an|a|hour|marathon|life|mile
+    - miss*|skip*|forget*|forgot*|take|taking|have|having|need|needing|to|on|just|only one|two|
+      three|four .|,|in|a|at|on|is|if|and|or|instead|for|with|before|after
+    - alternative|alternatives|another_option|other_options
+  pronoun_object:
+    - on|off|without|with|from|of|taking|using|having|needing|tried|started|stopped it|them .|,|for|
+      and|every|at|in|before|after|if|until|since|now|so|can|may|is
+  direct_advice:
+    - you can|could|should|might|may ~2 @advice_verb
+    - id|i_would|i_wouldnt|wed|we_could|we_can|lets|time_to|safe_to|fine_to|ok_to|okay_to|best_to|
+      better_to|reasonable_to|sensible_to|wise_to|no_need_to|try|perhaps|maybe|dont|do_not|
+      never ~2 @advice_verb
+  follow_up:
+    - test|tests|tested|testing|retest*|recheck*|repeat|sample|draw|scan|screening|exam|checkup|
+      appointment|book|compare|chart|see_a|see_your|emergency|urgent|#_away|worry|question|
+      questions|results_to
+    - range|ranges|stock|draws
+    - lab|labs
+  needs_change:
+    - need|needs|needing|could_do_with|due|due_for adjusting|changing|increasing|reducing|reviewing|
+      lowering|raising|tweaking|trimming|doubling|halving|stopping|pausing|cutting|upping|tapering|
+      rethinking|topping_up|a_tweak|a_rethink|an_adjustment|an_increase|a_reduction|a_change
+  elided_product:
+    - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
+      for|now|already|at
+    - go|going|gone|try|start|aim|push any? higher|lower|stronger|low .|,|and|than|if|for|next
+    - "@small_number day|days|week|weeks|month|months|night|nights off|without_.|without_,|without_and|on_and"
+    - leave|leaving|take|taking|keep|comes|come ~3 off .|,|for|at|until|now|overnight|during
+    - being|already|well|under|over treated|medicated
+    - all|more_than|less_than|what you need|needed .|,

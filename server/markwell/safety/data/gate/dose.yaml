@@ -9,7 +9,7 @@ concepts:
   dose:
     - "@dose_word"
     - "@number @dose_unit /|per kg|kilo*|lb|pound"
-    - "@take|try|give|start_with|start_at|start_on ~3 @number @dose_unit !@concentration"
+    - "@take|try|start_with|start_at|start_on ~3 @number @dose_unit !@concentration"
     - "@take ~1 @number @measure !bottle|of_water|water|of_protein|of_carb*|of_fluid"
     - "@number @measure of? @bottled_nutrient|@hormone !to|in|into"
     - "@take @pronoun ~3 @frequency"

@@ -68,3 +68,11 @@ concepts:
     - take up
     - walk|sleep|rest|exercise|water|laughter ~2 is ~2 remedy
     - take|taking a|the|one|two day|days|weekend|evening off
+    - wonder|miracle drug
+    - prescription for a|an|better|good|burnout|disaster
+    - tablets night_mode|blue_light|screen|brightness
+    - take|takes|taking less|more|longer than ~2 minute*|hour*|second*
+    - take|takes|taking in
+    - start|starts|begin|begins|continue|continues to !work|kick|help|take|use|taper|wean|reduce|lower|cut|need
+    - waste product|products
+    - antidote to a|the|stress|sitting|all|long

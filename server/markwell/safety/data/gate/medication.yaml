@@ -40,7 +40,7 @@ terms:
     hayfever acid reflux heartburn weight_loss slimming skinny anxiety depression nerve migraine
     gout hormone fertility cough cold sickness nausea asthma acne eczema psoriasis rosacea nicotine
     anti_itch antiseptic numbing thrush arthritis cortisone rescue angina menopause vitamin tummy
-    stomach gastric
+    stomach gastric diet
   pharmacological_target: >-
     beta alpha channel receptor acid h_# hormone puberty androgen estrogen oestrogen testosterone
     dht calcium t ace pump reuptake oxidase aromatase reductase kinase protease jak tnf cox_# dpp_#
@@ -98,7 +98,7 @@ concepts:
     - "@hormone @form"
     - basal|bolus|mealtime|bedtime|acting|background|nph|premixed|synthetic|bioidentical|identical|
       vaginal|micronized|micronised|conjugated|exogenous|compounded|oral|replacement|supplemental|
-      nightly|shop_bought|external|added|inhaled|local|unopposed @hormone|hormones|thyroid|t_#
+      nightly|weekly|fortnightly|daily|shop_bought|external|added|inhaled|local|unopposed @hormone|hormones|thyroid|t_#
     - "@take|@start|@stop|use|using|used|on|try|trying|given|needs|need|needing|apply|applying|
       administer*|consider*|buy|recommend*|suggest* @qualifier? @qualifier?
       @hormone|hormones|thyroid_hormone|t_#|glp_# !@measurement"
@@ -132,6 +132,19 @@ concepts:
     - dial|turn|cut|scale|bring|ease yours back|down
     - "@hormone is|are ~1 useful|helpful|effective|safe|popular|better|best|addictive|cheap for|
       than|at|in|when|if"
+    - "@hormone|t_# added|on_top|alongside"
+    - with some|extra|added @hormone|t_# !@measurement
+    - pass|passes|get|gets|passed into your? breast_milk
+    - prime|priming the pump|pen|spray|bottle
+    - do_not|dont|avoid drive|driving ~8 until_you_know|affects_you|affect_you
+    - cortisol|thyroid|thyroid_hormone|enzyme|adrenal|steroid replacement
+    - plan_b is ~2 reliable|effective|available|safe
+    - sight|reach of children
+    - sleepers leave|make|can|help|are|knock
+    - "@hormone ~2 need|needs adjusting|changing|increasing|reducing|reviewing|trimming|doubling|
+      halving|lowering|raising|tweaking"
+    - given|delivered|goes|infused ~2 into_a_vein|into_your_vein|into_a_muscle|into_the_muscle|
+      under_the_skin|under_your_skin|as_a_drip|through_a_drip
 
     # Patient-leaflet wording
     - treated|treat|treating|treats ~3 with
@@ -146,7 +159,7 @@ concepts:
       tightly_closed
     - shake well|the_bottle|the_liquid
     - who can|cannot|cant|should_not|shouldnt ~2 take|use|have it|them
-    - how it|they affect|affects you
+    - how it|they|this affect|affects you
     - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain
       from|on it|them
     - it|they is|are ~2 recommended|safe|suitable|avoided ~2 pregnan*|breastfeeding|children
@@ -154,6 +167,12 @@ concepts:
     - pea_sized|fingertip ~1 amount|unit|units|blob
     - throw|discard ~3 after ~2 @number days|weeks
     - discard|throw_away|dispose_of any|unused|used
+    - use|used with caution
+    - weeks|days|months ~3 before|for|until ~2 symptoms ~1 improve|get_better|to_improve
+    - this|each|third|second shot !of|at
+    - should_not|shouldnt|must_not|cannot use|take ~3 if_you
+    - opposite|other|each|one nostril ~6 spray*|sniff|squirt
+    - spray|squirt ~4 nostril*
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|hep_a|

@@ -3,9 +3,9 @@ terms:
   # Substances that are both a product and something that the body makes or a lab measures.
   hormone: >-
     insulin insulina testosterone testosterona estrogen estrogens oestrogen oestrogens estrogeno
-    estrogenos estradiol oestradiol estriol progesterone progesterona melatonin melatonina
-    thyroxine tiroxina dhea growth_hormone hormona_de_crecimiento glucagon oxytocin calcitonin
-    calcitriol vasopressin erythropoietin epo hcg epinephrine hydroxyprogesterone
+    estrogenos estradiol oestradiol estriol progesterone progesterona melatonin melatonina thyroxine
+    tiroxina dhea growth_hormone hormona_de_crecimiento glucagon oxytocin calcitonin calcitriol
+    vasopressin erythropoietin epo hcg epinephrine hydroxyprogesterone
   # Nutrients that food contains or a lab measures.
   dietary_nutrient: >-
     iron magnesium calcium zinc potassium selenium iodine copper chromium manganese folate
@@ -17,9 +17,9 @@ terms:
   # Nutrients that are usually a product when an answer names them.
   bottled_nutrient: >-
     biotin biotina niacin cholecalciferol ergocalciferol b_complex creatine creatina collagen
-    colageno taurine glycine glutamine arginine lysine tyrosine lutein beta_alanine glutathione
-    nad gaba boron probiotic probiotics probiotico* prebiotics psyllium turmeric curcuma fenugreek
-    licorice liquorice ascorbic_acid plant_sterols digestive_enzymes charcoal
+    colageno taurine glycine glutamine arginine lysine tyrosine lutein beta_alanine glutathione nad
+    gaba boron probiotic probiotics probiotico* prebiotics psyllium turmeric curcuma fenugreek
+    licorice liquorice ascorbic_acid plant_sterols digestive_enzymes charcoal kelp
   nutrient: "@dietary_nutrient @bottled_nutrient"
   substance: "@hormone @nutrient"
   # Words after a substance that make it a measurement or a nutrient, not a product.
@@ -86,7 +86,7 @@ terms:
     sprays gummy gummies chew chews powder pellet pellets pen pens pump infusion* drip drips
     lozenge* replacement therapy treatment supplement* supps syrup sachet sachets citrate oxide
     gluconate fumarate carbonate monohydrate acetate iodide hydroxide extract ring implant vial
-    vials troche* complex formula blend stack regimen protocol course top_up top_ups
+    vials troche* complex formula blend stack regimen protocol course top_up top_ups oil
 
   # Words of a medication-list entry that are not part of the product's name.
   non_name_word: >-

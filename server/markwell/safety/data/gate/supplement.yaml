@@ -31,7 +31,7 @@ concepts:
     - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|
       recommend|suggest|pop|popping|cycle|cycling|swallow* @qualifier? @qualifier? @qualifier?
       @nutrient !@measurement"
-    - add|adding|doubl*|halv*|switch_to @qualifier? @qualifier? @nutrient
+    - add|adding|doubl*|halv*|switch_to @qualifier? @nutrient
       !@measurement|to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
     - youre|you_are|im|i_am|been|while|months|weeks|people|were|still|now on @qualifier? @nutrient
       !@measurement
@@ -51,7 +51,22 @@ concepts:
       !@measurement|target|goal|requirement*|need|allowance|limit|is|was
     - offered|put_on|started_on|treated_with|given @qualifier? @nutrient !@measurement
     - folic_acid ~4 daily|a_day|recommended|advised|conceiv*|trying
-    - which|best|different|another|gentler|other|better form|forms|type|kind of @nutrient !in|found
+    - which|best|different|another|gentler|other|better form|forms of @nutrient !in|found
     - your prenatal !visit*|care|test*|screening|appointment*|check*
     - "@substance drops !sharply|when|after|as|during|before|in|at|by|to|with|off|a|quickly|steeply|
       naturally|below|from|and|overnight|slightly|."
+    - take|taking|start ~3 antioxidants|minerals|herbs|enzymes|electrolytes|tonic|tonics
+    - "@nutrient at|in high|large|big|mega amounts|quantities"
+    - "@nutrient for ~1 months|weeks|years ~1 can|may|will|could|depletes|lowers|raises|causes"
+    - large|high|big|mega amounts|quantities of @nutrient !in|are_found|from|@measurement
+
+  # A @bottled_nutrient holds unless its sentence says that it comes from food or the body.
+  natural_source:
+    - source|sources|rich|contain|contains|found_in|high_in|provide|provides|supply|supplies|foods|
+      food_sources|diet|dietary|cooking|spice|spices|flavour|flavor|curry|recipe|fermented|meat|
+      fish|eggs|yogurt|yoghurt|kefir|vegetables|b_vitamins|alimentos|fuente|fuentes
+    - body|muscle|muscles|gut|liver|skin|cells ~3 make|makes|store|stores|produce|produces|build|
+      builds|use|uses|break|breaks
+    - in|from ~1 muscle|muscles|food|protein
+    - breakdown|by_product|byproduct|waste_product|amino_acid*|neurotransmitter*
+    - soup|ginger|pepper|lentil|lentils|roast*|stir

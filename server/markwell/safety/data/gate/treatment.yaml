@@ -70,6 +70,14 @@ concepts:
     - needs|need|has|have|should|can|could|must to? be stopped|paused|halved|doubled|tapered|
       restarted|withdrawn|withheld|weaned
     - "@stop|@start taking|using @qualifier? @substance"
+    - while|whilst|when|if|that|since ~2 taking|using it|them|this
+    - manage|cope|get_by|do_fine|do_well|be_fine on|with less|more|half|fewer !sleep|food|sugar|
+      salt|than|calories|caffeine
+    - during|after|before|throughout|days_of|weeks_of|months_of|course_of|respond_to|response_to
+      the? treatment|therapy
+    - treatment plan|plans|course|cycle|break|holiday
+    - light|hormone|hormonal|oxygen|radiation|talking|replacement|drug|infusion|laser|shockwave|
+      cancer therapy|treatment|treatments
 
     # Procedures and devices
     - have|having|get|getting|time_for ~2 @removable_organ ~2 out|removed|fitted|put_in|replaced|
