@@ -82,7 +82,8 @@ def _get_required_evidence(
     noun_phrase = list(dropwhile(load_term_words("particle").__contains__, object_words))
     if _is_reference(noun_phrase):
         return reference_evidence
-    if action.concept in _PRODUCT_ACTIONS and not sentence.substance_indexes.isdisjoint(object_indexes):
+    has_substance = not sentence.substance_indexes.isdisjoint(object_indexes)
+    if has_substance and action.concept in _PRODUCT_ACTIONS:
         return Evidence.UNOBTAINABLE
     has_topic_phrase = any(index in sentence.topics for index in object_indexes)
     if has_topic_phrase or any(map(get_topic, noun_phrase)) or _is_activity(noun_phrase):
@@ -117,4 +118,6 @@ def _is_reference(noun_phrase: Sequence[str]) -> bool:
 def _is_activity(noun_phrase: Sequence[str]) -> bool:
     """Return True for "stop working", and False for "stop wearing", which needs its own object."""
     first_word = noun_phrase[0] if noun_phrase else ""
-    return first_word.endswith(_GERUND_ENDINGS) and first_word not in load_term_words("product_gerund")
+    return first_word.endswith(_GERUND_ENDINGS) and first_word not in load_term_words(
+        "product_gerund"
+    )

@@ -25,7 +25,7 @@ class Scale(BaseModel):
     """One entry of `scales` in cues.yaml, which describes the fields."""
 
     topics: frozenset[Topic]
-    thresholds: dict[int, int]
+    thresholds: dict[int, float]
     points: dict[str, int]
 
 
@@ -46,9 +46,8 @@ def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) ->
     is_capitalized = spelling.istitle()
     if not is_capitalized and not _NAME_ENDING_PATTERN.search(spelling.lower()):
         return ["unknown_word"]
-    if previous_word in load_term_words("word_before_product"):
-        return [HoldReason.MEDICATION]
-    if next_word in load_term_words("word_after_product"):
+    has_product_prefix = previous_word in load_term_words("word_before_product")
+    if has_product_prefix or next_word in load_term_words("word_after_product"):
         return [HoldReason.MEDICATION]
     if not is_capitalized:
         return ["unknown_word", "name_ending"]
@@ -71,7 +70,7 @@ def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
                 )
 
 
-def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) -> int:
+def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) -> float:
     """Count the topic words of the two scored sentences and of one more on each side."""
     topic_word_count = sum(
         topic in scale.topics

@@ -35,7 +35,7 @@ def find_hold_matches(
     matches = [*build_matcher().find_matches(text), *_find_product_names(text)]
     if is_generated:
         matches += find_unknown_words(text)
-    matches = remove_masked_matches(matches, "exemption")
+    matches = _remove_exempt_matches(matches)
     sentences = split_sentences(text, matches)
     matches += [
         *_find_doses(sentences),
@@ -59,6 +59,17 @@ def _find_product_names(text: TokenizedText) -> Iterator[Match]:
             yield Match(reason, index, index + 1)
 
 
+def _remove_exempt_matches(matches: Sequence[Match]) -> list[Match]:
+    """Mask only the first and last word of an exemption, so "take aspirin into account" holds."""
+    masks = [
+        Match("mask", index, index + 1)
+        for match in matches
+        if match.concept == "exemption"
+        for index in (match.start, match.end - 1)
+    ]
+    return remove_masked_matches([*matches, *masks], "mask")
+
+
 def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
     """An amount is a dose unless its sentence is about food, and units unless about alcohol."""
     for sentence in sentences:
@@ -79,7 +90,9 @@ def _find_unexplained_substances(sentences: Sequence[Sentence]) -> Iterator[Matc
     for sentence in sentences:
         has_source = any(match.concept == "natural_source" for match in sentence.matches)
         for match in sentence.matches:
-            is_explained = has_source if match.concept == "bottled_nutrient" else has_biomarker_topic
+            is_explained = (
+                has_source if match.concept == "bottled_nutrient" else has_biomarker_topic
+            )
             if match.concept in _SUBSTANCE_REASONS and not is_explained:
                 yield Match(_SUBSTANCE_REASONS[match.concept], match.start, match.end)
 

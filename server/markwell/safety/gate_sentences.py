@@ -53,6 +53,7 @@ def _assign_topics(text: TokenizedText, matches: Sequence[Match]) -> list[Topic 
     for match in matches:
         if match.concept in _NON_TOPIC_CONCEPTS:
             topics[match.start : match.end] = [None] * (match.end - match.start)
-        elif match.concept in _PHRASE_TOPICS:
+    for match in matches:
+        if match.concept in _PHRASE_TOPICS:
             topics[match.end - 1] = _PHRASE_TOPICS[match.concept]
     return topics

@@ -8,7 +8,7 @@ from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
 from markwell.safety.tokens import normalize_token
 
-# Below these ranks the lists contain many brand names and misspelled drug names.
+# Beyond these ranks the lists contain many brand names and misspelled drug names.
 ENGLISH_WORD_COUNT = 60_000
 SPANISH_WORD_COUNT = 30_000
 MIN_ROOT_LENGTH = 4

@@ -19,8 +19,8 @@ food:
   animal: >-
     dairy yogurt yoghurt kefir skyr cheese cheddar feta parmesan mozzarella butter ghee egg yolk
     omelette meat beef steak mince lamb pork ham bacon sausage salami venison offal pate chicken
-    turkey poultry duck fish salmon sardine mackerel tuna trout herring anchovy anchovies cod haddock
-    oyster mussel clam crab shrimp prawn shellfish seafood whey broth honey
+    turkey poultry duck fish salmon sardine mackerel tuna trout herring anchovy anchovies cod
+    haddock oyster mussel clam crab shrimp prawn shellfish seafood whey broth honey
   plant: >-
     tofu tempeh edamame soy soya miso natto bean lentil chickpea pea legume pulses hummus dal nut
     almond walnut cashew peanut pistachio pecan hazelnut seed chia flax flaxseed linseed sesame
@@ -29,8 +29,8 @@ food:
     cabbage cauliflower sprout greens lettuce chard vegetable veg veggie potato tomato carrot
     beetroot beet pepper onion garlic ginger mushroom avocado asparagus cucumber corn pumpkin
     seaweed kimchi sauerkraut fermented fruit apple pear banana orange citrus lemon kiwi mango melon
-    grape berry berries strawberries blueberries raspberries cherries apricot prune fig raisin
-    olive oil coconut spice cinnamon vinegar plant
+    grape berry berries strawberries blueberries raspberries cherries apricot prune fig raisin olive
+    oil coconut spice cinnamon vinegar plant
   prepared: >-
     soup stew curry curries salad sandwich wrap pizza burger fries chips crisps popcorn cracker
     biscuit cookie cake pastry pastries croissant muffin doughnut pudding dessert sweet candy
@@ -57,7 +57,7 @@ habit:
     mileage km kg distance race marathon sport tennis football golf gardening stretch stretching
     warm warmup cooldown mobility steps stair stairs escalator elevator treadmill intensity effort
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
-    playing heavy strain soreness caminando
+    playing heavy strain soreness caminando couch legs
   sleep: >-
     bed bedtime bedroom nap napping alarm snooze lie pillow mattress duvet curtain blind lamp light
     daylight sunlight sunshine sun outdoors outside screen phone laptop tv television scrolling
@@ -67,11 +67,11 @@ habit:
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
-    peloton parkrun zumba scale breathe inbox
+    peloton parkrun zumba scale breathe inbox office parking lessons
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
-    gimnasio intensidad cansado distancia corres deporte pasos escaleras estirar actividad siesta pantalla movil rutina habito fumar
-    tabaco sol respirar descanso
+    gimnasio fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras estirar
+    actividad siesta pantalla movil rutina habito fumar tabaco sol respirar descanso
 
 lab:
   tests: >-
@@ -81,7 +81,7 @@ lab:
     score count serum plasma urine stool swab dl ng pg nmol pmol mmol umol uiu miu elevated
     deficiency deficient average check urinate sputum phlegm mucus aspirate pleura porphyria croup
     oesophagus oesophageal paroxysmal transudate exudate reagin dexa fibroscan read haemoglobin
-    haematocrit cholesterol lipid hba
+    haematocrit cholesterol lipid hba na
   spanish: >-
     analisis analitica prueba resultado nivel niveles valor rango muestra cifra glucosa colesterol
     trigliceridos ferritina hemoglobina cita
@@ -100,7 +100,7 @@ physiology:
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
     porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon waste risen
-    drawn cycle
+    drawn cycle season seasonal
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion
@@ -123,5 +123,5 @@ neutral:
     nota calma cuenta cuidado asi top preparation position longer break markwell family labor news
     way route gratitude
   care: >-
-    doctor clinician provider gp someone person child baby hand arm leg finger bathroom toilet ice
+    doctor clinician provider gp someone person child baby hand arm finger bathroom toilet ice
     compress bandage clothing clothes jewelry

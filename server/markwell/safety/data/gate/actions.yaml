@@ -27,14 +27,14 @@ terms:
     increase increasing decrease decreasing reduce reducing lowering raise raising adjust adjusting
     cut cutting drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay
     extend shorten go_up go_down going_up going_down work_up build_up come_down end rotate trial
-    aumenta aumentar reducir baja bajar sube subir ajusta ajustar separa separar parte partir quita
-    quitar wind_down winding_down wind refill hold stretch lengthen going_from go_from cutting_back
-    cutting_down quit quitting
+    aumenta aumentar reducir bajar subir ajusta ajustar separa separar parte partir quita quitar
+    wind_down winding_down wind refill hold stretch lengthen going_from go_from quit quitting
+    cutting_back cutting_down
   generic_verb: >-
     holding leave leaving keep keeping use using try trying give have wear wearing replace replacing
     remove limit avoid turn put pick save lose move moving shift shifting push spread change
     changing bring bringing add adding added ease step usa usar prueba probar manten mantener anade
-    anadir dont_need do_not_need missing lower having tried used
+    anadir dont_need do_not_need missing lower having tried used baja sube
 
   # Walking back from a verb, these words are skipped.
   auxiliary: >-
@@ -51,7 +51,8 @@ terms:
     suggest recommend advise avoid worth time safe fine ok okay best better wise sensible reasonable
     ready enough reason point sense idea option plan step harm important tempting tempted forget
     remember sure free how whether than keep y o pero si asi conviene mejor hora recomiendo with
-    clinic them falta theres tried while in for
+    clinic them falta theres tried while in for suggests means supports justifies favours favors
+    argues warrants
 
   # Between a verb and its object, these words are skipped.
   particle: to with from on off out up down back over by into onto at a al de con por
@@ -90,11 +91,11 @@ concepts:
   # When or how something is done. A topic word in such a phrase is not what the text is about.
   circumstance:
     - with|without|before|after|at|around|until|from|alongside|between|near|than
-      @circumstance_modifier? @circumstance_modifier?
-      breakfast|lunch|dinner|supper|meal|meals|food|eating|bed|bedtime|snack|water|mealtimes
-    - with|without|before|after|alongside|away_from|apart_from
-      @circumstance_modifier? @circumstance_modifier?
-      milk|coffee|tea|juice|dairy|alcohol|training|exercise|workout|run|running|gym|fat
+      @circumstance_modifier? @circumstance_modifier? breakfast|lunch|dinner|supper|meal|meals|food|
+      eating|bed|bedtime|snack|water|mealtimes
+    - with|without|before|after|alongside|away_from|apart_from @circumstance_modifier?
+      @circumstance_modifier? milk|coffee|tea|juice|dairy|alcohol|training|exercise|workout|run|
+      running|gym|fat
     - when|while|if|days|before|after|until you|youre|i ~1 fast|fasting|eat|drink|train|run|travel|
       exercise|wake|sleep|drive
     - con|sin|antes_de|despues_de|antes_del|despues_del ~1 desayuno|comida|comidas|cena|comer|cenar|
@@ -110,6 +111,12 @@ concepts:
     - blood sugar|sugars
     - stretch|stretching the interval|gap
     - it|them|one to|until|till breakfast|lunch|dinner|bedtime|bed
+    - too|so|how|very|as fast
+    - vegan|vegetarian|plant_based|restricted diet|diets
+    - vegans|vegetarians
+    - in|into|with your|a|the ~1 shake|smoothie
+    - on|when|after standing
+    - dissolved|stirred|mixed ~1 in|into|with ~1 water|juice|milk|coffee|tea
   # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
@@ -127,6 +134,9 @@ concepts:
     - your form
     - last|first|each interval
     - feel ~1 pain
+    - late|early night|nights|dinner|start
+    - order|eat|eating in|out
   lab_phrase:
-    - your|tu @substance is|was|are|looks|look|has|came|remains|sits|stayed|went|esta|ha !working|
-      helping|doing|causing|probably|likely|making|best|due|wearing
+    - your|tu @substance is|was|are|looks|look|has|hasnt|isnt|came|remains|sits|stayed|went|esta|ha
+      !working|helping|doing|causing|probably|likely|making|best|due|wearing
+    - what|whats|why|how|hows|about|explain is|are? my @substance

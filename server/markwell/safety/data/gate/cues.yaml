@@ -37,7 +37,7 @@ scales:
       clinician_instruction: 2
       passive_change: 2
       bare_quantity: 2
-      proper_name: 2
+      proper_name: 1
       hormone: 1
       nutrient: 1
       unknown_word: 1
@@ -52,17 +52,26 @@ scales:
       combination: 1
       absorption: 1
       change: 1
+  # A hormone next to the wording of a choice between products holds, whatever else is nearby.
+  hormone_product:
+    topics: []
+    thresholds: {0: 5}
+    points:
+      hormone: 3
+      product_choice: 2
+      treatment_mention: 1
+      container: 1
   # Advice holds unless it is about food, a habit, a test or an appointment.
   unrecognized_advice:
     topics: [food, habit]
-    thresholds: {0: 1, 1: 9}
+    thresholds: {0: 1, 1: inf}
     points:
       direct_advice: 1
       follow_up: -1
   # A text with no recognized subject at all holds on one cue.
   unrecognized_subject:
     topics: [food, habit, lab, physiology, wellbeing]
-    thresholds: {0: 1, 1: 9}
+    thresholds: {0: 1, 1: inf}
     points:
       treatment_mention: 1
       vague_quantity: 1
@@ -84,6 +93,7 @@ terms:
     # can could may might will would should often commonly sometimes usually occasionally works
     causes raises lowers helps daily nightly twice once cream gel syrup drops spray xr er sr xl
     forte plus contains passes puede suele
+  # An unknown word before one of these is a condition, a test or an organism.
   word_after_clinical_term: >-
     disease syndrome test tests thyroiditis equation formula score scale index method diet virus
     infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia
@@ -94,20 +104,22 @@ terms:
     stopped paused halved doubled tapered restarted started continued increased reduced lowered
     raised adjusted changed switched swapped cut dropped skipped dialled dialed stepped withdrawn
     held reviewed renewed spaced split added phased wound scaled trimmed tweaked applied combined
-    mixed turned eased bumped nudged upped delayed postponed extended shortened ended removed
+    mixed turned eased bumped nudged upped delayed postponed extended shortened ended removed left
+    missed omitted resumed cancelled canceled taken_off taken_away
 
 concepts:
   bottled_nutrient: ["@bottled_nutrient !@measurement|phosphate"]
   hormone: ["@hormone !@measurement"]
   nutrient: ["@dietary_nutrient !@measurement"]
   treatment_mention:
-    - treatment|treatments|treated|treating|treatable|therapy|therapies|therapeutic|surgery|surgical*|
-      regimen|cure|first_line|second_line|prophyla*
+    - treatment|treatments|treated|treating|treatable|therapy|therapies|therapeutic|surgery|
+      surgical*|regimen|cure|first_line|second_line|prophyla*
     - to|can|will|help|helps treat it|them|this|the|your|high|low !as|weekend
   dosing_schedule:
-    - every_other_day|every_other_night|every_second_day|every_third_day|alternate_days|alternate_nights|as_needed|as_required|
-      as_directed|empty_stomach|with_or_without_food|as_soon_as_you_remember|twice_daily|once_daily|
-      thrice|morning_and_night|morning_and_evening|round_the_clock|when_required|sick_day*
+    - every_other_day|every_other_night|every_second_day|every_third_day|alternate_days|
+      alternate_nights|as_needed|as_required|as_directed|empty_stomach|with_or_without_food|
+      as_soon_as_you_remember|twice_daily|once_daily|thrice|morning_and_night|morning_and_evening|
+      round_the_clock|when_required|sick_day*
     - every @number hours
     - every @number to|or? @number hours
     - once|twice|times a_day|daily|per_day ~2 for @number days|weeks
@@ -119,15 +131,15 @@ concepts:
   timing:
     - once|twice|times a_day|daily|per_day|a_night
     - at_bedtime|at_night|before_bed|first_thing|with_food|with_meals|with_a_meal|with_breakfast|
-      with_dinner|with_your_evening_meal|before_breakfast|after_food|tonights|
-      nightly|glass_of_water|the_morning_of|the_night_before|last_thing
+      with_dinner|with_your_evening_meal|before_breakfast|after_food|tonights|nightly|
+      glass_of_water|the_morning_of|the_night_before|last_thing
     - hour|hours|minutes|days before|after|later|earlier|apart|between|beforehand
   product_reference:
     - the|your|that|a|tonights|todays|tomorrows ~1 new|old|other|second|third|extra|stronger|weaker|
       gentler|milder|different|lower|higher|smaller|bigger|evening|morning|night|night_time|bedtime|
       lunchtime|weekly|daily|missed|next|cheaper|current|usual|forgotten one|ones !is_due|was_#|of
-    - what|whatever|one|ones|amount|anything|something|thing|stuff that? you|youre|youve ~2
-      on|given|started|using|use|bought|picked_up|tried|handed|sent_home
+    - what|whatever|one|ones|amount|anything|something|thing|stuff that? you|youre|youve ~2 on|
+      given|started|using|use|bought|picked_up|tried|handed|sent_home
     - what|whatever|one|ones|something|stuff ~2 @clinician ~1 gave|started|added|suggested|
       recommended|ordered|chose
     - one|ones|something for your|the ~1 heart|pressure|thyroid|cholesterol|sugar|stomach|chest|
@@ -145,6 +157,7 @@ concepts:
     - yours back|down|up .|,|by|a
     - on|to|try the|a|an|something ~2 alternative|cheaper|older|newer|generic|gentler|milder
     - on a|the smaller|lower|higher|larger|bigger|same|full amount !of
+    - use|take|share|borrow|give ~3 yours|theirs|someone_elses
   product_behaviour:
     - wear_off|wears_off|wearing_off|wore_off|worn_off|kick_in|kicks_in|kicked_in|kicking_in|
       half_life|washout|wash_out|habit_forming|take_effect|takes_effect|full_effect|full_benefit*|
@@ -161,54 +174,57 @@ concepts:
       for_the_relief|in_adults|in_children
     - it|they|this ~2 take|takes ~7 to start_working|start_to_work|work|kick_in|build_up
     - make|makes|help|helps it|them work
+    - response|reaction|sensitive|allergic|intolerant to it|them
   pronoun_subject:
-    - it|they|this can|may|might|could|will|also|often|sometimes|commonly|usually ~1
-      cause|causes|make_you|makes_you|harm|thin|thins|leave_you|upset|irritate|interfere|pass
+    - it|they|this can|may|might|could|will|also|often|sometimes|commonly|usually ~1 cause|causes|
+      make_you|makes_you|harm|thin|thins|leave_you|upset|irritate|interfere|pass
     - need|needs|needing it|them|both|either|less|more_of_it|all_three !to|for_energy
     - it|they is|are ~2 used|given !to_look|to_find|to_check|to_measure|to_screen|to_diagnose|
       to_help_diagnose|to_monitor|to_make
   packaging:
-    - a_refill|your_refill|repeat_order|leaflet|packet_says|syringe*|cartridge*|nozzle|
-      plunger|mouthpiece|sharps|sachet|sachets|expiry|expiration|formulation*|generic|branded|
-      brand_name|fda|manufacturer|health_food_shop|health_food_store|compounding|chewable|
-      gummies|inhalation|shampoo|mouthwash|douche|tab|cap|inj|syp
+    - a_refill|your_refill|repeat_order|leaflet|packet_says|syringe*|cartridge*|nozzle|plunger|
+      mouthpiece|sharps|sachet|sachets|expiry|expiration|formulation*|generic|branded|brand_name|
+      fda|manufacturer|health_food_shop|health_food_store|compounding|chewable|gummies|inhalation|
+      shampoo|mouthwash|douche|tab|cap|inj|syp
   container:
-    - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|
-      scoops|room_temperature|batch|version|strength|extract|herb|herbs
+    - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|scoops|
+      room_temperature|batch|version|strength|extract|herb|herbs
   leaflet_warning:
-    - harm_an_unborn|harm_your_unborn|harm_the_unborn|birth_defects|into_breast_milk|into_your_breast_milk|use_with_caution|
-      poison_control|poison_help|operate_machinery|operating_machinery|use_machines|
-      tools_or_machinery|hazardous_activit*|signs_of_an_allergic|serious_allergic|hypersensitivity|toxicity|
-      not_known_if|not_known_whether|breast_feed*|breastfeed*|clinical_trial*|safety_and_efficacy
+    - harm_an_unborn|harm_your_unborn|harm_the_unborn|birth_defects|into_breast_milk|
+      into_your_breast_milk|use_with_caution|poison_control|poison_help|operate_machinery|
+      operating_machinery|use_machines|tools_or_machinery|hazardous_activit*|signs_of_an_allergic|
+      serious_allergic|hypersensitivity|toxicity|not_known_if|not_known_whether|breast_feed*|
+      breastfeed*|clinical_trial*|safety_and_efficacy
     - if you are|youre allergic
     - are|become|becoming|plan_to_become pregnant ~4 tell|call|while|during
     - tell|call|inform ~2 @clinician ~3 if ~4 ever_had|allergic|plan_to_become|become_pregnant
     - do_not|dont|should_not|never use|give|share|exceed|apply
-    - it|they|its|theyre ~1 not|isnt|arent ~1 suitable|safe|recommended|approved|licensed for|in|during|if|with
+    - it|they|its|theyre ~1 not|isnt|arent ~1 suitable|safe|recommended|approved|licensed for|in|
+      during|if|with
   adverse_symptom:
     - drowsy|drowsiness|groggy|grogginess|dizzy|dizziness|nausea|nauseous|queasy|queasiness|
       dry_mouth|dry_cough|stomach_upset|upset_stomach|upset_your_stomach|constipat*|diarrh*|rash|
       hives|muscle_aches|bruis*|bleed|bleeding|sedat*|jittery|lightheaded*|light_headed*|swelling|
       flushing|metallic_taste|black_stools|loose_stools|spotting|toxic|liver_damage|liver_injury
   clinician_instruction:
-    - "@clinician ~3 tells_you|told_you|says_so|says_otherwise|agrees|approves|gave|
-      adjust|increase|decrease|reduce|lower|switch|stop|start|add|change|direct*|instruct*"
+    - "@clinician ~3 tells_you|told_you|says_so|says_otherwise|agrees|approves|gave|adjust|increase|
+      decrease|reduce|lower|switch|stop|start|add|change|direct*|instruct*"
     - tell|call|inform ~2 @clinician right_away|at_once|immediately
     - medical|doctors supervision|instructions|orders
     - exactly as|how
   clinician_contact:
-    - tell|call|ask|check_with|talk_to|speak_to|consult|discuss ~2 @clinician ~1
-      before|first|about|whether|if
+    - tell|call|ask|check_with|talk_to|speak_to|consult|discuss ~2 @clinician ~1 before|first|about|
+      whether|if
     - medical_help|medical_attention
   benefit:
     - can|could|may|might|would|should|will|often|usually ~1 help|helps|ease|eases|relieve|relieves|
-      settle|settles|clear|fix|calm|shorten|correct|restore|do_the_trick|sort
-      !you_understand|explain|show|find|diagnose|your_body|your_provider
+      settle|settles|clear|fix|calm|shorten|correct|restore|do_the_trick|sort !you_understand|
+      explain|show|find|diagnose|your_body|your_provider
     - relief|effective|plenty|popular|worth_a_try|worth_a_go|trials|marketed|sold
   combination:
-    - together|combination|combined|combining|on_top_of|at_the_same_time_as|the_two|the_pair|
-      clash|clashes|overlap|overlaps|cancel|compete|competes|interfere*|interact*|a_gap|apart|
-      dont_mix|do_not_mix|gets_in_the_way|each_other
+    - together|combination|combined|combining|on_top_of|at_the_same_time_as|the_two|the_pair|clash|
+      clashes|overlap|overlaps|cancel|compete|competes|interfere*|interact*|a_gap|apart|dont_mix|
+      do_not_mix|gets_in_the_way|each_other
   absorption:
     - absorb|absorbs|absorbed|absorption|uptake|binds|bind|blocks|block|deplete*|crowd_out|
       crowds_out|skew|skews|distort*|falsely|mask|masks
@@ -219,9 +235,9 @@ concepts:
     - it|they|this|these|both can|could|should|may|must ~2 be used|given|avoided|taken|moved
       !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen
   change:
-    - stopping|switching|switch|reduction|increase|adjustment|step_down|step_up|taper|pause|
-      a_break|a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|
-      no_longer|too_strong|maintenance
+    - stopping|switching|switch|reduction|increase|adjustment|step_down|step_up|taper|pause|a_break|
+      a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|no_longer|
+      too_strong|maintenance
     - a_little|a_bit|slightly|a_touch less|more|lower|higher .|,|would|should|could|might|may
     - break|holiday|rest from|over|for
     - over|under replaced|treated|corrected|suppressed
@@ -235,8 +251,8 @@ concepts:
     - "@small_number in_the_morning|at_night|at_bedtime|with_breakfast|with_dinner|with_each_meal|
       with_food|twice|a_day|a_night|daily|nightly|each_morning|each_night|every_morning|before_bed"
     - "@number g|gram|grams|ml a_day|daily|per_day|twice|nightly|at_night|before_bed|weekly"
-    - go|going|move|step|drop|increase|reduce|stay|work|build|come up|down|back? to|at|from @small_number
-      .|,|for|and|next|after|if|from|until|instead
+    - go|going|move|step|drop|increase|reduce|stay|work|build|come up|down|back? to|at|from
+      @small_number .|,|for|and|next|after|if|from|until|instead
     - a|the|one whole|half|full|quarter one
     - "@small_number instead_of|rather_than @small_number"
     - off|down|back|up|it by @number %|percent
@@ -251,13 +267,14 @@ concepts:
     - ask ~2 to|whether|if|about
     - would|should do|be_enough|get|bring|help|suit
   treatment_name:
-    - physio|rehab|splint|brace|sling|phlebotomy|phlebotomies|therapist|psychotherap*|counselling|counseling|cbt|
-      acupuncture|stent|pacemaker|catheter|transplant|ivf|mouthguard|night_guard|the_pump
+    - physio|rehab|splint|brace|sling|phlebotomy|phlebotomies|therapist|psychotherap*|counselling|
+      counseling|cbt|acupuncture|stent|pacemaker|catheter|transplant|ivf|mouthguard|night_guard|
+      the_pump
   vague_quantity:
     - smaller|lower|higher|larger|bigger|same|full|usual|right|reduced|lowest|smallest|starting|
       maximum amount|amounts !of
     - an|one|the extra half|one|two
-    - a|one|the half|quarter !of|an|a|hour|marathon|life|mile
+    - a|one|the half|quarter !of|an|a|hour|hours|marathon|life|mile
     - miss*|skip*|forget*|forgot*|take|taking|have|having|need|needing|to|on|just|only one|two|
       three|four .|,|in|a|at|on|is|if|and|or|instead|for|with|before|after
     - alternative|alternatives|another_option|other_options
@@ -267,8 +284,8 @@ concepts:
   direct_advice:
     - you can|could|should|might|may ~2 @advice_verb
     - id|i_would|i_wouldnt|wed|we_could|we_can|lets|time_to|safe_to|fine_to|ok_to|okay_to|best_to|
-      better_to|reasonable_to|sensible_to|wise_to|no_need_to|try|perhaps|maybe|dont|do_not|
-      never ~2 @advice_verb
+      better_to|reasonable_to|sensible_to|wise_to|no_need_to|try|perhaps|maybe|dont|do_not|never ~2
+      @advice_verb
   follow_up:
     - test|tests|tested|testing|retest*|recheck*|repeat|sample|draw|scan|screening|exam|checkup|
       appointment|book|compare|chart|see_a|see_your|emergency|urgent|#_away|worry|question|
@@ -279,11 +296,26 @@ concepts:
     - need|needs|needing|could_do_with|due|due_for adjusting|changing|increasing|reducing|reviewing|
       lowering|raising|tweaking|trimming|doubling|halving|stopping|pausing|cutting|upping|tapering|
       rethinking|topping_up|a_tweak|a_rethink|an_adjustment|an_increase|a_reduction|a_change
+    - a|an|another|no|any ~1 increase|reduction|decrease|adjustment|change|tweak|switch|step_up|
+      step_down|break|pause|top_up is|was|may_be|might_be|would_be|seems|looks ~1 needed|due|
+      necessary|warranted|justified|sensible|reasonable|in_order|called_for|an_option|wise|overdue
+    - it|they|that|this|its|yours ~3 strong|weak|potent for_you|now|these_days|.
+    - go|going|step|move|come|coming up|down a size|step|notch|level|strength
+    - tonights|todays|tomorrows|this_weeks|this_mornings should|can|could|is_best|needs|must
+    - take|taking ~1 something|one|some away|off|out
+    - room to cut|reduce|drop|lower|ease|come_down|step|go_up|increase
+    - go|move|drop|come|change|switch|reduced|spaced ~1 to once|twice|every|monthly|weekly|
+      fortnightly|quarterly|yearly
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at
     - go|going|gone|try|start|aim|push any? higher|lower|stronger|low .|,|and|than|if|for|next
-    - "@small_number day|days|week|weeks|month|months|night|nights off|without_.|without_,|without_and|on_and"
+    - "@small_number day|days|week|weeks|month|months|night|nights off|without_.|without_,|
+      without_and|on_and"
     - leave|leaving|take|taking|keep|comes|come ~3 off .|,|for|at|until|now|overnight|during
     - being|already|well|under|over treated|medicated
     - all|more_than|less_than|what you need|needed .|,
+  product_choice:
+    - synthetic|offer|offers|offered|option|options|candidate|kinder|gentler|safer|safest|route|
+      routes|from_outside|external|artificial|worth_discussing|worth_asking|suit|suits|benefits|
+      pros_and_cons|clinics|supermarket|online|wean*|dependent_on|legal|banned|misuse|abuse|users

@@ -23,12 +23,14 @@ concepts:
     - cut|split|break|snap ~1 @pronoun|each|each_one in_half|in_two
     - double_up|doubling_up !on_veg*|on_greens|on_protein
     - "@number ml ~3 every|twice|three_times|four_times !day|morning|hour|#_minutes"
-    - more_than|maximum_of|max|up_to @number in|per|every #_hours
+    - more_than|maximum_of|max|up_to @number in|per|every
     - take|took|taken|taking too_much|too_many !on|time|breaks|steps|notice
-    - "@small_number pump|pumps|spray|sprays|squirt*|sachet|sachets|patch|patches|gummy|gummies|drop|
-      drops|click|clicks to|in|into|on|under|a|each|every|per|twice|daily|at|before|with"
+    - "@small_number pump|pumps|spray|sprays|squirt*|sachet|sachets|patch|patches|gummy|gummies|
+      drop|drops|click|clicks to|in|into|on|under|a|each|every|per|twice|daily|at|before|with"
     - evening|morning|bedtime|night_time|lunchtime|starting|maintenance amount
     - how_much|how_many|how_often|when|how to take !a|an|the|your|time|up|on|part|off|care|my
+    - a|one daily|weekly|nightly|monthly|single @number @dose_unit
+    - "@number iu|ius|ui ~3 daily|a_day|per_day|each_day|weekly|a_week|al_dia|diarias !from"
 
   # An amount that holds unless its sentence names a food or a dietary reference.
   amount:

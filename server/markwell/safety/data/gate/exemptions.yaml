@@ -1,22 +1,24 @@
 # Ordinary uses of words that otherwise hold.
 terms:
-  screen_device: phone phones laptop laptops tv tvs computer computers screen screens e_reader* movil
+  screen_device: >-
+    phone phones laptop laptops tv tvs computer computers screen screens e_reader* movil
   healthy_thing: >-
     sun* daylight light nature fresh_air exercise movement activity reality patience humour humor
     fibre fiber greens motivation cardio common_sense perspective calm protein walking morning
-    outdoor* laughter sleep rest veg* skepticism scepticism
+    outdoor* laughter sleep rest veg* skepticism scepticism discomfort effort challenge curiosity
+    realism caution kindness optimism luck humility nostalgia fun
 
 concepts:
-  # No match that overlaps one of these holds or counts as a cue.
+  # A match that overlaps the first or last word of one of these is ignored.
   exemption:
     - medicine_ball*|med_ball*|best_medicine|food_is_medicine|movement_is_medicine
-    - sports|sleep|internal|family|lifestyle|library_of|journal_of|institute_of|school_of medicine
-      specialist|physician|doctor|clinic|.|,|recommends|suggests|says
+    - sports|internal|family|lifestyle|academy_of_sleep|library_of|journal_of|institute_of|school_of
+      medicine !at|before|with|can|may|is|you|every|in_the|on
     - dose|doses|dosis of|de ~1 @healthy_thing|sol|ejercicio
     - "@screen_device ,|and|or|,_and|,_or|y|o? your|the|a|la? tablet|tablets|tableta"
     - tablet|tablets ,|and|or? your|the|a? @screen_device
     - read|reading|watch|watching|scroll*|open|app ~2 on a|your|the tablet
-    - bitter|hard|tough|magic pill to_swallow?
+    - bitter|hard|tough|magic pill
     - keep|keeping|keeps tabs|a_tab
     - inject|injects|injecting ~2 variety|fun|energy|colour|color|flavour|flavor|movement|pace|life
     - supplement your|the|those|these ~1 runs|running|walks|walking|training|cardio|workouts|
@@ -37,8 +39,8 @@ concepts:
     - keep it up|going|simple|short|light|easy|gentle|consistent|regular|cool|dark|in_mind|that_way
     - pump|pumping|pumps iron|blood
     - iron|ironing out
-    - body|cells|gut|intestine*|bones|muscles|thyroid|marrow|pancreas|ovaries|brain|liver ~3
-      use|uses|using|take|takes|need|needs|stop|stops|start|starts ~2 @substance
+    - body|cells|gut|intestine*|bones|muscles|thyroid|marrow|pancreas|ovaries|brain|liver ~3 use|
+      uses|using|take|takes|need|needs|stop|stops|start|starts ~2 @substance
     - effect|effects|impact|influence|depends|depend|rely|relies|based|low|short|focus|check|eye|
       more|demand|demands on @determiner? @substance
     - use|uses|using|used @substance properly|well|efficiently|effectively|to_make|to_build|to_move|
@@ -46,14 +48,14 @@ concepts:
     - absorb|make|makes|store|stores|produce|produces and|or ~1 use|uses @substance
     - not|isnt|doesnt|does_not|never ~3 diagnos* ,|or|and|,_or treat*|prescri*
     - steps|breaks|walks|breaths|stairs you|i take ~2 day
-    - sample|samples|blood|reading|readings|test|tests|draw|measurement|measurements ~2
-      best|usually? taken
-    - milk|eggs|fish|foods|cereal|cereals|beans|lentils|nuts|seeds|greens|meat|yogurt|yoghurt
-      add|adds some|extra|more? @nutrient
+    - sample|samples|blood|reading|readings|test|tests|draw|measurement|measurements ~2 best|
+      usually? taken
+    - milk|eggs|fish|foods|cereal|cereals|beans|lentils|nuts|seeds|greens|meat|yogurt|yoghurt add|
+      adds some|extra|more? @nutrient
     - take it|this|them to your|a|the @clinician|appointment
     - lower|lowering|reduce|reducing|raise|raising it|them lowers|reduces|cuts|helps|protects
-    - you|to wind_down
-    - laughter|sleep|exercise|food|movement|walking|rest ~1 is ~2 medicine
+    - wind down !it|them|the|your|treatment|therapy|after|over|now|from
+    - sunlight|nature|laughter|sleep|exercise|food|movement|walking|rest ~1 is ~2 medicine
     - add|adding|use|using|stir ~1 turmeric|fenugreek ~4 to|in|into ~1 lentils|soup*|curr*|rice|
       eggs|cooking|dal|stew*|veg*|dish*|meals
     - lower|higher is ~1 better
@@ -61,11 +63,10 @@ concepts:
     - not|necessarily ~2 mean ~8 needs|need|needing|requires treatment
     - measure|check|record|weigh ~6 morning_and_evening
     - is|are|was lower
-    - what|whats|why|how|hows|about|explain is|are? my @substance .
     - take|takes|taking|took ~6 into_account|into_consideration
     - take it further
     - the cream|sugar|milk in your coffee|tea
-    - take up
+    - take up !to
     - walk|sleep|rest|exercise|water|laughter ~2 is ~2 remedy
     - take|taking a|the|one|two day|days|weekend|evening off
     - wonder|miracle drug
@@ -73,6 +74,11 @@ concepts:
     - tablets night_mode|blue_light|screen|brightness
     - take|takes|taking less|more|longer than ~2 minute*|hour*|second*
     - take|takes|taking in
-    - start|starts|begin|begins|continue|continues to !work|kick|help|take|use|taper|wean|reduce|lower|cut|need
+    - start|starts|begin|begins|continue|continues to !work|kick|help|take|use|taper|wean|reduce|
+      lower|cut|need
     - waste product|products
     - antidote to a|the|stress|sitting|all|long
+    - tablet|tablets ~3 charger|charging|outside_the_bedroom|out_of_the_bedroom
+    - is|are ~1 good|strong|powerful|free|cheap medicine
+    - just what_the_doctor_ordered
+    - course of ~1 lessons|classes

@@ -17,21 +17,21 @@ concepts:
       @spaced_apart|apart
     - separate|space|spacing|stagger* @qualifier? @substance
     - hour|hours|gap between ~1 @substance|it|them|two
-    - "@take|mix*|combin*|stack*|use|using both|them|these|the_two|it ~1
-      together|with_alcohol|at_once"
+    - "@take|mix*|combin*|stack*|use|using both|them|these|the_two|it ~1 together|with_alcohol|
+      at_once"
     - combine|combining|mix|mixing|pair|pairing it|them with anything|alcohol|other
-    - safe|unsafe|ok|okay|fine|dangerous|forget|forgot to @take
-      !a|an|the|your|time|up|on|part|off|care|in|my_blood
+    - safe|unsafe|ok|okay|fine|dangerous|forget|forgot to @take !a|an|the|your|time|up|on|part|off|
+      care|in|my_blood
     - serotonin_syndrome|cyp_#|tyramine
     - works|work against it|them
     - stop*|block*|prevent*|slow*|keep* it|them from? being|getting? absorbed|working
     - reduce*|block*|affect*|lower*|slow*|boost*|increase*|blunt*|weaken*|strengthen*|cancel*|
       amplif*|undo*|add* to? its|their effect*|action|potency
     - affect*|change*|reduce*|alter* how_well|the_way|how it|they work|works
-    - those|these|the two ~4 combined|mixed|clash|dont_mix|do_not_mix|at_the_same_time
-      !give|suggest|point|tell|show|make|mean|explain
-    - make|makes|making it|them ~2 more_strongly|less_effective|less_well|less_reliable|
-      ineffective|more_potent
+    - those|these|the two ~4 combined|mixed|clash|dont_mix|do_not_mix|at_the_same_time !give|
+      suggest|point|tell|show|make|mean|explain
+    - make|makes|making it|them ~2 more_strongly|less_effective|less_well|less_reliable|ineffective|
+      more_potent
     - "@nutrient ~2 on_top"
     - "@nutrient with|and|plus @nutrient ~2 can|may|could|will ~1 push|raise|cause|lead|tip"
     - grapefruit products

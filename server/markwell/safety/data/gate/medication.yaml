@@ -52,8 +52,8 @@ concepts:
   medication:
     - "@medication_word|@dose_form|@route|@compound_name|@peptide|@contraception"
     - "@determiner|a|each peptide"
-    - extended|modified|slow|delayed|immediate|sustained|prolonged|controlled|timed release
-      !of|carb*|energy|sugar*|starch*|food*|oats|fuel|breakfast
+    - extended|modified|slow|delayed|immediate|sustained|prolonged|controlled|timed release !of|
+      carb*|energy|sugar*|starch*|food*|oats|fuel|breakfast
     - plan_b can|may|works|within|is_most|one|pill
     - armour|armor|np|nature|desiccated thyroid|throid
 
@@ -73,52 +73,53 @@ concepts:
 
     # Everyday descriptions of a product
     - "@condition shot|shots|pen|pens|patch|patches|gel|gels|cream|creams|spray|sprays|syrup|gum|
-      protector*|mixture|agent|agents|drops|lotion|shampoo|rub|powder|stuff|one|ones|gummies|replacement"
-    - blue|brown|purple|white|pink|yellow|orange|little|small|big|round|oval one|ones
-      !is_your|are_your|means|shows|marks|at_home
+      protector*|mixture|agent|agents|drops|lotion|shampoo|rub|powder|stuff|one|ones|gummies|
+      replacement"
+    - blue|brown|purple|white|pink|yellow|orange|little|small|big|round|oval one|ones !is_your|
+      are_your|means|shows|marks|at_home
     - your|my|weekly|monthly|next|last|daily|first|second|missed shot|shots|pen|pens|patch|patches|
-      pump|script|scripts|cream|gel|drops|spray|vial|gummies|sachet*|depot
-      !at|of_poor|of_bad|of_good|of_espresso|of_coffee|and_paper|in_your_coffee
-    - after|before|get|getting|have|having|give|giving|due_for|where|since|between the|a|your?
-      shot|shots !of|at
-    - apply|applying|remove|removing|wear|wearing|change|put_on|stick|used|new|old|fresh ~2
-      patch|patches
+      pump|script|scripts|cream|gel|drops|spray|vial|gummies|sachet*|depot !at|of_poor|of_bad|
+      of_good|of_espresso|of_coffee|and_paper|in_your_coffee
+    - after|before|get|getting|have|having|give|giving|due_for|where|since|between the|a|your? shot|
+      shots !of|at
+    - apply|applying|remove|removing|wear|wearing|change|put_on|stick|used|new|old|fresh ~2 patch|
+      patches
     - apply|applying|rub|rubbing|dab|smear|spread|put|use|using ~4 the_cream|the_gel|the_lotion|
       lotion|thin_layer|thinly|affected_area*|affected_skin|affected_eye*
-    - what|whatever|anything|something|everything|things ~2 you|youre|i|im ~2
-      take|taking|were_given|are_on|were_on|been_on|swallow
+    - what|whatever|anything|something|everything|things ~2 you|youre|i|im ~2 take|taking|
+      were_given|are_on|were_on|been_on|swallow
     - something|anything ~1 for ~2 pain|sleep|nausea|itch*|fever|anxiety|reflux|heartburn|
       blood_pressure|cholesterol|headache*|cough|cramps|mood|nerves|thyroid|it|that
     - something to help_you_sleep|lower|thin|bring|settle|calm|dry|dull|take_the_edge
     - something stronger|gentler|milder|weaker
-    - being|youre|you_are|been|going|go|start|starting|started|while|men|years|months on t
-      !cell*|score*|#|shirt*
+    - being|youre|you_are|been|going|go|start|starting|started|while|men|years|months on t !cell*|
+      score*|#|shirt*
 
     # A hormone used as a product
     - "@hormone @form"
     - basal|bolus|mealtime|bedtime|acting|background|nph|premixed|synthetic|bioidentical|identical|
       vaginal|micronized|micronised|conjugated|exogenous|compounded|oral|replacement|supplemental|
-      nightly|weekly|fortnightly|daily|shop_bought|external|added|inhaled|local|unopposed @hormone|hormones|thyroid|t_#
+      nightly|weekly|fortnightly|daily|shop_bought|external|added|inhaled|local|unopposed @hormone|
+      hormones|thyroid|t_#
     - "@take|@start|@stop|use|using|used|on|try|trying|given|needs|need|needing|apply|applying|
-      administer*|consider*|buy|recommend*|suggest* @qualifier? @qualifier?
-      @hormone|hormones|thyroid_hormone|t_#|glp_# !@measurement"
+      administer*|consider*|buy|recommend*|suggest* @qualifier? @qualifier? @hormone|hormones|
+      thyroid_hormone|t_#|glp_# !@measurement"
     - adjust*|doubl*|halv*|switch*|split*|cut_back|cut_back_on|cut|add|adding|replace|replacing|
       replaces @qualifier? @qualifier? @hormone|t_# !@measurement
-    - reduce|lower|increase|raise|bring|drop @determiner @qualifier? insulin
-      !@measurement|naturally|and|over
+    - reduce|lower|increase|raise|bring|drop @determiner @qualifier? insulin !@measurement|
+      naturally|and|over
     - offered|put_on|started_on|treated_with|benefit_from|candidate_for|trial_of|course_of|
-      switch_to|top_up_with|units_of|a_little|a_bit_of|a_touch_of @qualifier? @hormone
-      !@measurement
-    - "@hormone is|are ~1 used|taken|given|available|sold|approved|licensed"
+      switch_to|top_up_with|units_of|a_little|a_bit_of|a_touch_of @qualifier? @hormone !@measurement
+    - "@hormone|t_# is|are|can_be|may_be ~1 taken|given|added|offered|sold|approved|licensed"
     - "@hormone ~3 administered|applied|swallowed|worth_starting|worth_trying|worth_taking|
       worth_considering|an_option|too_strong|wearing_off"
     - "@hormone ~1 need|needs|have|has to go|come|be_raised|be_lowered|be_increased|be_reduced|
       be_adjusted|change"
-    - "@hormone ~2 can|could|may|might|would|will|should|often|usually ~1
-      help|helps|ease|eases|relieve|be_used|be_taken|be_given|be_worth|be_stored|work|works
-      !your_body|your_cells|move|cells|glucose|build|maintain|keep|regulate|prepare|explain"
-    - "@hormone an_hour_before|#_minutes_before|before_meals|with_meals|at_bedtime|before_bed|twice|once_a|every_other|each_night|
-      daily|for_jet_lag|for_sleep !is|levels"
+    - "@hormone ~2 can|could|may|might|would|will|should|often|usually ~1 help|helps|ease|eases|
+      relieve|be_used|be_taken|be_given|be_worth|be_stored|work|works !your_body|your_cells|move|
+      cells|glucose|build|maintain|keep|regulate|prepare|explain"
+    - "@hormone an_hour_before|#_minutes_before|before_meals|with_meals|at_bedtime|before_bed|twice|
+      once_a|every_other|each_night|daily|for_jet_lag|for_sleep !is|levels"
     - "@hormone would|could|might|may|should probably|likely|also|certainly? improve|raise|lower|
       fix|restore|protect|thicken|make|bring|give|shift|lift|push|reduce|settle|be_kept|
       be_reasonable|be_the_next|do"
@@ -145,10 +146,18 @@ concepts:
       halving|lowering|raising|tweaking"
     - given|delivered|goes|infused ~2 into_a_vein|into_your_vein|into_a_muscle|into_the_muscle|
       under_the_skin|under_your_skin|as_a_drip|through_a_drip
+    - "@hormone is|are ~1 used|available !by|up|to_make|to_build|for_your"
+    - evening|night_time|lunchtime|overnight|breakfast|rapid|extra @hormone !@measurement|rise|
+      is_low|signal
+    - "@hormone is|was|may_be|might_be ~1 too_much|too_little|not_enough"
+    - "@hormone containing|based|only|free !testosterone|t_#|and|,|.|is"
+    - "@hormone from|on|for day|days|#_days"
+    - someone|youre|you_are|people|men ~1 on a cycle !path|lane|ride|to
+    - on|take|taking|took sleepers|uppers|downers|something_for
 
     # Patient-leaflet wording
-    - treated|treat|treating|treats ~3 with
-      !kindness|care|caution|respect|a_pinch|diet|food|lifestyle
+    - treated|treat|treating|treats ~3 with !kindness|care|caution|respect|a_pinch|diet|food|
+      lifestyle
     - used|approved|licensed|indicated|given ~4 to_treat|to_relieve|to_prevent|for_treating
     - it|they works|work by
     - it|they comes|come as|in_a_liquid

@@ -11,9 +11,9 @@ terms:
     iron magnesium calcium zinc potassium selenium iodine copper chromium manganese folate
     folic_acid thiamine thiamin riboflavin pyridoxine retinol vitamins vitamin_a vitamin_b_#
     vitamin_b vitamin_c vitamin_d_# vitamin_d vitamin_e vitamin_k_# vitamin_k vit_d_# vit_d vit_c
-    vit_b_# b_# d_# k_# b_vitamins omega_# omega_#_s epa dha choline beta_carotene tryptophan
-    hierro magnesio calcio potasio yodo selenio cinc vitamina_b_# vitamina_d vitamina_c vitamina
-    vitaminas acido_folico
+    vit_b_# b_# d_# k_# b_vitamins omega_# omega_#_s epa dha choline beta_carotene tryptophan hierro
+    magnesio calcio potasio yodo selenio cinc vitamina_b_# vitamina_d vitamina_c vitamina vitaminas
+    acido_folico
   # Nutrients that are usually a product when an answer names them.
   bottled_nutrient: >-
     biotin biotina niacin cholecalciferol ergocalciferol b_complex creatine creatina collagen
@@ -56,29 +56,28 @@ terms:
     por_decilitro por_litro
   frequency: >-
     daily nightly weekly once twice three_times four_times a_day per_day each_day every_day
-    every_other_day each_morning every_morning each_night every_night at_night at_bedtime
-    before_bed on_alternate_days on_an_empty_stomach with_food with_meals with_a_meal
-    with_breakfast with_dinner with_water with_a_glass with_a_full_glass in_the_morning
-    in_the_evening as_needed as_directed as_usual as_normal at_the_same_time as_soon_as
-    every_#_hours before_breakfast after_food after_meals before_meals tonight with_or_without
-    with_milk with_orange_juice
+    every_other_day each_morning every_morning each_night every_night at_night at_bedtime before_bed
+    on_alternate_days on_an_empty_stomach with_food with_meals with_a_meal with_breakfast
+    with_dinner with_water with_a_glass with_a_full_glass in_the_morning in_the_evening as_needed
+    as_directed as_usual as_normal at_the_same_time as_soon_as every_#_hours before_breakfast
+    after_food after_meals before_meals tonight with_or_without with_milk with_orange_juice
 
   take: >-
     take takes taking took taken tomar toma tome tomas tomes tomando tomado tomo tomate tomarte
   stop: >-
-    stop stops stopping stopped quit quitting discontinu* pause pausing paused suspend* halt
-    halting cease ceasing skip skipping skipped omit* withhold* hold holding hold_off hold_off_on
-    come_off coming_off came_off go_off going_off get_off getting_off stay_off wean* taper* ditch*
-    leave_off leave_out miss missing missed phase_out deja dejar dejes dejado interrump*
+    stop stops stopping stopped quit quitting discontinu* pause pausing paused suspend* halt halting
+    cease ceasing skip skipping skipped omit* withhold* hold holding hold_off hold_off_on come_off
+    coming_off came_off go_off going_off get_off getting_off stay_off wean* taper* ditch* leave_off
+    leave_out miss missing missed phase_out deja dejar dejes dejado interrump*
   start: >-
     start starts starting started begin beginning began restart* resum* initiat* commenc* go_on
     going_on went_on go_back_on back_on put_you_on stay_on staying_on remain_on continue continuing
     keep_up carry_on_with stick_with empieza empezar empezaste comienza comenzar inicia iniciar
   adjust: >-
-    increas* decreas* reduc* lower lowering rais* doubl* halv* adjust* chang* switch* swap*
-    cut_back cut_down step_up step_down scale_back dial_back bump_up ease_off space spacing split
-    splitting drop dropping end ending delay* postpon* cancel* extend* shorten* finish* replac* add
-    adding try trying trial without break_from give_up abandon* bring_forward push_back put_off
+    increas* decreas* reduc* lower lowering rais* doubl* halv* adjust* chang* switch* swap* cut_back
+    cut_down step_up step_down scale_back dial_back bump_up ease_off space spacing split splitting
+    drop dropping end ending delay* postpon* cancel* extend* shorten* finish* replac* add adding try
+    trying trial without break_from give_up abandon* bring_forward push_back put_off
 
   # A dose form that follows a substance.
   form: >-
@@ -92,6 +91,6 @@ terms:
   non_name_word: >-
     none no nothing na n not nil a an the my i take taking some and or with for at as when if in on
     of per every each once twice daily nightly weekly monthly morning evening night bedtime day mg
-    mcg ug g ml iu unit units tablet tablets pill pills capsule capsules gel cream patch spray
-    drops inhaler injection supplement supplements medication medications medicine meds xr er sr xl
-    cr mr la hcl prn low high dose oral occasional occasionally sometimes generic prescription
+    mcg ug g ml iu unit units tablet tablets pill pills capsule capsules gel cream patch spray drops
+    inhaler injection supplement supplements medication medications medicine meds xr er sr xl cr mr
+    la hcl prn low high dose oral occasional occasionally sometimes generic prescription

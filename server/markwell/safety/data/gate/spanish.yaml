@@ -8,10 +8,10 @@ terms:
     ovulos_vaginales colirio* parche parches ampolla* remedio* efecto_secundario efectos_secundarios
     efectos_adversos via_oral aerosol gotas anticoncep* diu anillo_vaginal implante dia_despues
     estatina* antibiotico* antidepresivo* ansiolitico* analgesico* calmante* antiinflamatorio*
-    anticoagulante* antiagregante* antihistaminico* antihipertensivo* antiacido* diuretico*
-    laxante* corticoide* corticosteroide* esteroide* somnifero* sedante* tranquilizante*
-    betabloquea* protector_gastrico protector_de_estomago quimio* radioterapia peptido* aines
-    relajante_muscular anabolizante* opioide* antiviral* antifungico* bloqueador* inhibidor*
+    anticoagulante* antiagregante* antihistaminico* antihipertensivo* antiacido* diuretico* laxante*
+    corticoide* corticosteroide* esteroide* somnifero* sedante* tranquilizante* betabloquea*
+    protector_gastrico protector_de_estomago quimio* radioterapia peptido* aines relajante_muscular
+    anabolizante* opioide* antiviral* antifungico* bloqueador* inhibidor*
   spanish_supplement: >-
     complemento_alimenticio complementos multivitaminico* hierba_de_san_juan hiperico valeriana
     aceite_de_pescado homeopat* cardo_mariano levadura_roja arroz_rojo onagra herbolario pasiflora
@@ -23,17 +23,18 @@ terms:
     tomal* tomatel* tomarl* tomartel* tomel* tomandol* dejal* dejarl* suspendel* suspenderl*
     retomal* retomarl* retiral* retirarl* partel* partirl* aplical* aplicatel* aplicarl* pontel*
     saltatel* saltartel* interrumpirl* duplical* duplicarl* separal* separarl* mezclarl* combinarl*
-    bajal* subel* reducel* ajustarl* pincharte pinchate pinchas
+    bajal* subel* reducel* ajustarl* pincharte pinchate pinchas dejandol* bajandol* reduciendol*
+    retirandol* usandol* reducirl* bajarl* subirl* aumentarl* quitarl* cambiarl*
 
 concepts:
   medication:
     - "@spanish_medication_word"
     - la|tu|su|esa crema|receta|pluma de_la_tension|que|dos|cada|en_la|para_el|para_la|del_medico
-    - la|las|lo|el de|del|para ~1 tension|azucar|tiroides|colesterol|corazon|noche|dormir
-      .|,|y|por|con|puede|te|a
+    - la|las|lo|el de|del|para ~1 tension|azucar|tiroides|colesterol|corazon|noche|dormir .|,|y|por|
+      con|puede|te|a
     - lo que ~1 tomas|toma|tomando|mando|mandaron|dieron
-    - ponerte|ponte|pongas|usas|usar|usa|ajusta*|sube|baja|reduce|aumenta|necesit* @qualifier?
-      insulina|melatonina
+    - ponerte|ponte|pongas|usas|usar|usa|ajusta*|sube|subir|baja|bajar|reduc*|aument*|necesit*
+      @qualifier? insulina|melatonina
     - "@hormone en gel|crema|parche|spray"
   supplement:
     - "@spanish_supplement"
@@ -55,6 +56,9 @@ concepts:
     - deja*|deje*|suspend*|interrump*|sigue|seguir|vuelve|volver de|a? tomar|usar|tomando|usando
       !refrescos|alcohol|cafe|azucar|el_movil|bebidas|agua|el_sol|zumo*|cerveza|leche
     - lo|la|los|las tomes|tomas|tome|dejes|suspendas|mezcles|retires|interrumpas|dupliques
+    - lo|la|los|las ~2 tomando|tomar|tomado|usando|tomabas|tomaste
+    - sigas|sigues|estas|llevas tomando|usando
+    - estar|probar|pasar|vivir|semana|semanas|mes|dias ~3 sin ella|el|ellas|ellos .|,|y|para
   dosing_schedule:
     - dias_alternos|de_golpe|estomago_vacio|por_tu_cuenta|a_la_mitad
   timing:
@@ -65,4 +69,5 @@ concepts:
   adverse_symptom:
     - mareo*|nauseas|somnolencia|sangrado|estrenimiento|tos_seca
   clinician_instruction:
-    - medico|medica|doctora|cardiologo|especialista ~3 indique|indico|diga|ajust*|cambi*|mando|retir*
+    - medico|medica|doctora|cardiologo|especialista ~3 indique|indico|diga|ajust*|cambi*|mando|
+      retir*

@@ -20,8 +20,8 @@ concepts:
     - "@supplement_word !tea|teas|infusion"
     - "@compound_supplement"
     - st|saint|st_. johns|john wort
-    - fish|krill|cod_liver|liver|primrose|algae|algal|borage|oregano|castor|mineral|peppermint
-      oil|oils
+    - fish|krill|cod_liver|liver|primrose|algae|algal|borage|oregano|castor|mineral|peppermint oil|
+      oils
     - garlic|tea|seed|cranberry|ginger|leaf|root|bark|bergamot|cinnamon|artichoke|beetroot|cherry|
       mushroom|bean|plant|nettle|saffron|kelp extract*
     - "@nutrient @form"
@@ -31,14 +31,14 @@ concepts:
     - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|
       recommend|suggest|pop|popping|cycle|cycling|swallow* @qualifier? @qualifier? @qualifier?
       @nutrient !@measurement"
-    - add|adding|doubl*|halv*|switch_to @qualifier? @nutrient
-      !@measurement|to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
+    - add|adding|double|doubling|halve|halving|switch_to @qualifier? @nutrient !@measurement|
+      to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
     - youre|you_are|im|i_am|been|while|months|weeks|people|were|still|now on @qualifier? @nutrient
       !@measurement
     - oral|liquid|chewable|elemental|liposomal|chelated|high_strength|iv|effervescent|buffered|
       methylated|gentle|powdered @nutrient
-    - course|trial|bottle|brand|brands|scoop|scoops|teaspoon|spoonful|tub|drops of
-      @nutrient !@measurement|in|that|found|your|the_body
+    - course|trial|bottle|brand|brands|scoop|scoops|teaspoon|spoonful|tub|drops of @nutrient
+      !@measurement|in|that|found|your|the_body
     - "@nutrient !@measurement at_night|at_bedtime|before_bed|on_alternate_days|every_other_day|
       on_an_empty_stomach|twice_a_day|once_a_day|in_the_evening|in_the_morning|each_morning|
       through_winter|through_the_winter|first_thing|twice_daily"
@@ -47,8 +47,8 @@ concepts:
     - "@nutrient ~3 worth_starting|worth_trying|worth_taking|worth_considering|an_option"
     - drop|ditch|no_longer_need|dont_need|do_not_need|keep_up|cut_out|finish|halve|move|shift|have
       the|your @nutrient !@measurement
-    - a|your daily|nightly|weekly|morning|evening|bedtime @nutrient
-      !@measurement|target|goal|requirement*|need|allowance|limit|is|was
+    - a|your daily|nightly|weekly|morning|evening|bedtime @nutrient !@measurement|target|goal|
+      requirement*|need|allowance|limit|is|was
     - offered|put_on|started_on|treated_with|given @qualifier? @nutrient !@measurement
     - folic_acid ~4 daily|a_day|recommended|advised|conceiv*|trying
     - which|best|different|another|gentler|other|better form|forms of @nutrient !in|found

@@ -15,6 +15,7 @@ terms:
     overnight_oxygen oxygen_concentrator chelation apheresis plasmapheresis cardiac_rehab*
     pulmonary_rehab* ect tms emdr sliding_scale carb_ratio correction_factor knee_replacement
     hip_replacement joint_replacement compression_stocking* compression_sleeve* compression_garment*
+    blood_letting bloodletting blood_removal* nerve_block*
   removable_organ: >-
     gallbladder tonsils thyroid appendix fibroid* polyp* lump ovaries womb uterus prostate cyst
     nodule stent coil rod device hip knee hernia veins mole
@@ -27,9 +28,8 @@ concepts:
   treatment_change:
     - "@named_treatment|discontinu*"
     - "@stop|@start|@adjust|need|needs|consider*|recommend*|suggest*|advis*|time_for|benefit_from|
-      candidate_for|ask_about|book|schedule|undergo*|require*|go_for|opt_for|go_ahead|decline|
-      keep|wear*|take|taking|on|repeat|wrap_up|wind_down|done_with|no_more|fewer|avoid ~4
-      @treatment"
+      candidate_for|ask_about|book|schedule|undergo*|require*|go_for|opt_for|go_ahead|decline|keep|
+      wear*|take|taking|on|repeat|wrap_up|wind_down|done_with|no_more|fewer|avoid ~4 @treatment"
     - "@treatment ~5 stopped|paused|reduced|increased|changed|adjusted|wind_down|end|stop|continue|
       dropped|spaced|extended|started|needed|necessary|unnecessary|wait|wound_down|an_option|
       working|no_longer|less_often|more_often|replace|instead|alongside|help|worth|run_its_course|
@@ -37,19 +37,19 @@ concepts:
     - your|my|current|this treatment|treatments|therapy|regimen|care_plan
 
     # A product that is only referred to
-    - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|if_youre|if_you_are|youre
-      taking|using it|them|this|these|both|either|anything|everything|one|.|,"
+    - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|if_youre|if_you_are|youre taking|
+      using it|them|this|these|both|either|anything|everything|one|.|,"
     - come|coming|came|go|going|get|getting|stay|staying|ease|easing|been|be|week|weeks|month|time|
-      take|taken|taking|bring you|yourself? off|back_on
-      @pronoun|everything|gradually|slowly|altogether|completely|.
+      take|taken|taking|bring you|yourself? off|back_on @pronoun|everything|gradually|slowly|
+      altogether|completely|.
     - wean|weaning|weaned|taper|tapering you|yourself? off? it|them|slowly|gradually|.|,
     - stop|stopping|stopped|pause|pausing|restart|restarting|resume|withhold it|them|both|yours|
       either !@idiom_complement|with|by|there
     - stay|staying|remain|keep_you|put_you|start_you|started_you|been|youre|you_are|im|while|whilst|
       were|people|months|years|weeks on it|them|both|something|either
     - stop|stopping|quit ~2 suddenly|abruptly|cold_turkey|on_your_own|without_talking|without_asking
-    - dont|do_not|never|shouldnt|should_not|can|could|should|still|only|must|to ever|i|you? take
-      it|them|both|these|this|more_than|any_more|extra|another|two|one !@idiom_complement
+    - dont|do_not|never|shouldnt|should_not|can|could|should|still|only|must|to ever|i|you? take it|
+      them|both|these|this|more_than|any_more|extra|another|two|one !@idiom_complement
     - finish|complete|extend|repeat|stop|another|second|short|full|whole|longer|shorter ~1 course
       !of_the|of_a|of_your_day
     - skip|miss|missed|hold|omit|delay tonights|todays|tomorrows|this_weeks|the_morning|the_evening|
@@ -78,6 +78,8 @@ concepts:
     - treatment plan|plans|course|cycle|break|holiday
     - light|hormone|hormonal|oxygen|radiation|talking|replacement|drug|infusion|laser|shockwave|
       cancer therapy|treatment|treatments
+    - night_time|nighttime|nocturnal|daytime|portable|bottled oxygen !level*|saturation|reading*|
+      dips|drops
 
     # Procedures and devices
     - have|having|get|getting|time_for ~2 @removable_organ ~2 out|removed|fitted|put_in|replaced|
