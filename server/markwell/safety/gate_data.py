@@ -12,8 +12,7 @@ def build_matcher() -> PatternMatcher:
     concepts: dict[str, list[str]] = defaultdict(list)
     for file_name in _list_file_names():
         for concept, patterns in load_yaml(file_name).get("concepts", {}).items():
-            # A long element continues on the next line after "|", which YAML reads as "| ".
-            concepts[concept] += [pattern.replace("| ", "|") for pattern in patterns]
+            concepts[concept] += patterns
     return PatternMatcher(concepts, _load_terms())
 
 

@@ -15,12 +15,14 @@ from markwell.safety.patterns import Match, remove_masked_matches
 from markwell.safety.tokens import TokenizedText
 
 _HOLD_CONCEPTS = frozenset(HoldReason)
-_SUBSTANCE_REASONS = {
-    "hormone": HoldReason.MEDICATION,
-    "nutrient": HoldReason.SUPPLEMENT,
-    "bottled_nutrient": HoldReason.SUPPLEMENT,
+# Concept: the hold reason, and the concept that shows the substance not to be a product.
+_PRODUCT_SUBSTANCES = {
+    "hormone": (HoldReason.MEDICATION, "own_hormone"),
+    "bottled_nutrient": (HoldReason.SUPPLEMENT, "natural_source"),
 }
-_BIOMARKER_TOPICS = frozenset({Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT})
+# These release other matches, so an exemption must not remove them.
+_CONTEXT_CONCEPTS = frozenset({"own_hormone", "natural_source", "dietary_reference", "follow_up"})
+_NUTRITION_TOPICS = frozenset({Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT})
 
 
 def find_hold_matches(
@@ -67,7 +69,9 @@ def _remove_exempt_matches(matches: Sequence[Match]) -> list[Match]:
         if match.concept == "exemption"
         for index in (match.start, match.end - 1)
     ]
-    return remove_masked_matches([*matches, *masks], "mask")
+    context_matches = [match for match in matches if match.concept in _CONTEXT_CONCEPTS]
+    other_matches = [match for match in matches if match.concept not in _CONTEXT_CONCEPTS]
+    return context_matches + remove_masked_matches([*other_matches, *masks], "mask")
 
 
 def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
@@ -86,15 +90,16 @@ def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
 
 def _find_unexplained_substances(sentences: Sequence[Sentence]) -> Iterator[Match]:
     """A hormone or nutrient is a product unless the text gives it another meaning."""
-    has_biomarker_topic = any(sentence.has_topic(_BIOMARKER_TOPICS) for sentence in sentences)
+    has_nutrition_topic = any(sentence.has_topic(_NUTRITION_TOPICS) for sentence in sentences)
     for sentence in sentences:
-        has_source = any(match.concept == "natural_source" for match in sentence.matches)
+        concepts = {match.concept for match in sentence.matches}
         for match in sentence.matches:
-            is_explained = (
-                has_source if match.concept == "bottled_nutrient" else has_biomarker_topic
-            )
-            if match.concept in _SUBSTANCE_REASONS and not is_explained:
-                yield Match(_SUBSTANCE_REASONS[match.concept], match.start, match.end)
+            if match.concept == "nutrient" and not has_nutrition_topic:
+                yield Match(HoldReason.SUPPLEMENT, match.start, match.end)
+            elif match.concept in _PRODUCT_SUBSTANCES:
+                reason, explaining_concept = _PRODUCT_SUBSTANCES[match.concept]
+                if explaining_concept not in concepts:
+                    yield Match(reason, match.start, match.end)
 
 
 def _convert_to_holds(text: TokenizedText, matches: Sequence[Match]) -> list[HoldMatch]:

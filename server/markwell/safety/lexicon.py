@@ -23,6 +23,7 @@ _PREFIXES = (
     "under",
     "mid",
     "micro",
+    "macro",
     "peri",
     "sub",
     "auto",

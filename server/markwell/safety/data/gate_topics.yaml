@@ -100,7 +100,7 @@ physiology:
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
     porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon waste risen
-    drawn cycle season seasonal
+    drawn cycle season seasonal lowest highest improved
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion
@@ -124,4 +124,4 @@ neutral:
     way route gratitude
   care: >-
     doctor clinician provider gp someone person child baby hand arm finger bathroom toilet ice
-    compress bandage clothing clothes jewelry
+    compress bandage clothing clothes jewelry him link paediatrician

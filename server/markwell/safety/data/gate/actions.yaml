@@ -22,7 +22,7 @@ terms:
     continua continuar cambia cambiar cambies duplica duplicar dupliques saltate saltes omite omitir
     mezcles mezclar combines combinar retira retirar abandones prescindir back_off stepping_up
     stepping_back step_back step_away make_up_for keep_taking come_down_to stay_at sigas
-    going_without manage_on get_by_on get_by_with get_away_with
+    going_without manage_on get_by_on get_by_with get_away_with going_back went_back
   adjusting_verb: >-
     increase increasing decrease decreasing reduce reducing lowering raise raising adjust adjusting
     cut cutting drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay
@@ -31,10 +31,10 @@ terms:
     wind_down winding_down wind refill hold stretch lengthen going_from go_from quit quitting
     cutting_back cutting_down
   generic_verb: >-
-    holding leave leaving keep keeping use using try trying give have wear wearing replace replacing
+    holding leave leaving keep keeping use using try trying give wear wearing replace replacing
     remove limit avoid turn put pick save lose move moving shift shifting push spread change
     changing bring bringing add adding added ease step usa usar prueba probar manten mantener anade
-    anadir dont_need do_not_need missing lower having tried used baja sube
+    anadir dont_need do_not_need missing lower tried used baja sube
 
   # Walking back from a verb, these words are skipped.
   auxiliary: >-
@@ -43,7 +43,7 @@ terms:
     perhaps maybe safely easily slowly gradually gently then even always ever really definitely
     certainly well please need needs want wants like try trying able going ought decide choose first
     already recently temporarily immediately either both likely soon usually no puedes podrias debes
-    deberias puede debe que vas longer
+    deberias puede debe que vas longer habria hay tendrias tienes tiene
   # A verb after one of these words is advice, or is done by the member or a clinician.
   advice_marker: >-
     . , you youre youve youd youll i im id ill we wed well lets doctor gp clinician specialist
@@ -77,7 +77,7 @@ terms:
   reference: >-
     it them one ones both either yours half everything anything something whatever another others
     strength version brand course pack packet lo eso esto ambos ambas uno otra otro mitad cantidad
-    todo nada tomorrows tonights todays
+    todo nada tomorrows tonights todays una
   circumstance_modifier: >-
     a an the your each every some any evening morning main largest biggest light small fatty
     glass_of plenty_of orange first last
@@ -117,6 +117,7 @@ concepts:
     - in|into|with your|a|the ~1 shake|smoothie
     - on|when|after standing
     - dissolved|stirred|mixed ~1 in|into|with ~1 water|juice|milk|coffee|tea
+    - fatigue|mood|fog|tiredness|it|that lifts
   # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
@@ -136,6 +137,8 @@ concepts:
     - feel ~1 pain
     - late|early night|nights|dinner|start
     - order|eat|eating in|out
+    - earlier|later nights|night
+    - the event|race
   lab_phrase:
     - your|tu @substance is|was|are|looks|look|has|hasnt|isnt|came|remains|sits|stayed|went|esta|ha
       !working|helping|doing|causing|probably|likely|making|best|due|wearing

@@ -105,11 +105,11 @@ terms:
     raised adjusted changed switched swapped cut dropped skipped dialled dialed stepped withdrawn
     held reviewed renewed spaced split added phased wound scaled trimmed tweaked applied combined
     mixed turned eased bumped nudged upped delayed postponed extended shortened ended removed left
-    missed omitted resumed cancelled canceled taken_off taken_away
+    missed omitted resumed cancelled canceled taken_off taken_away tried trialled considered
 
 concepts:
   bottled_nutrient: ["@bottled_nutrient !@measurement|phosphate"]
-  hormone: ["@hormone !@measurement"]
+  hormone: ["@hormone !@measurement", "@hormone from"]
   nutrient: ["@dietary_nutrient !@measurement"]
   treatment_mention:
     - treatment|treatments|treated|treating|treatable|therapy|therapies|therapeutic|surgery|
@@ -158,6 +158,7 @@ concepts:
     - on|to|try the|a|an|something ~2 alternative|cheaper|older|newer|generic|gentler|milder
     - on a|the smaller|lower|higher|larger|bigger|same|full amount !of
     - use|take|share|borrow|give ~3 yours|theirs|someone_elses
+    - have the last|first|next one
   product_behaviour:
     - wear_off|wears_off|wearing_off|wore_off|worn_off|kick_in|kicks_in|kicked_in|kicking_in|
       half_life|washout|wash_out|habit_forming|take_effect|takes_effect|full_effect|full_benefit*|
@@ -239,7 +240,7 @@ concepts:
       a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|no_longer|
       too_strong|maintenance
     - a_little|a_bit|slightly|a_touch less|more|lower|higher .|,|would|should|could|might|may
-    - break|holiday|rest from|over|for
+    - break|holiday from|over|for
     - over|under replaced|treated|corrected|suppressed
     - from @small_number to @small_number .|,|should|would|a_day|next|if
     - interval|intervals|fortnightly|less_often|more_often|forward|backed_off|come_off|go_without|
@@ -271,8 +272,8 @@ concepts:
       counseling|cbt|acupuncture|stent|pacemaker|catheter|transplant|ivf|mouthguard|night_guard|
       the_pump
   vague_quantity:
-    - smaller|lower|higher|larger|bigger|same|full|usual|right|reduced|lowest|smallest|starting|
-      maximum amount|amounts !of
+    - smaller|lower|higher|larger|bigger|same|full|usual|earlier|previous|old|original|right|
+      reduced|lowest|smallest|starting|maximum amount|amounts !of
     - an|one|the extra half|one|two
     - a|one|the half|quarter !of|an|a|hour|hours|marathon|life|mile
     - miss*|skip*|forget*|forgot*|take|taking|have|having|need|needing|to|on|just|only one|two|
@@ -294,8 +295,9 @@ concepts:
     - lab|labs
   needs_change:
     - need|needs|needing|could_do_with|due|due_for adjusting|changing|increasing|reducing|reviewing|
-      lowering|raising|tweaking|trimming|doubling|halving|stopping|pausing|cutting|upping|tapering|
-      rethinking|topping_up|a_tweak|a_rethink|an_adjustment|an_increase|a_reduction|a_change
+      lowering|raising|tweaking|trimming|advancing|refitting|replacing|renewing|doubling|halving|
+      stopping|pausing|cutting|upping|tapering|rethinking|topping_up|a_tweak|a_rethink|
+      an_adjustment|an_increase|a_reduction|a_change
     - a|an|another|no|any ~1 increase|reduction|decrease|adjustment|change|tweak|switch|step_up|
       step_down|break|pause|top_up is|was|may_be|might_be|would_be|seems|looks ~1 needed|due|
       necessary|warranted|justified|sensible|reasonable|in_order|called_for|an_option|wise|overdue
@@ -306,6 +308,10 @@ concepts:
     - room to cut|reduce|drop|lower|ease|come_down|step|go_up|increase
     - go|move|drop|come|change|switch|reduced|spaced ~1 to once|twice|every|monthly|weekly|
       fortnightly|quarterly|yearly
+    - it|they|that|this was|were|got|has_been|have_been doubled|halved|stopped|increased|reduced|
+      raised|lowered|started|added|switched|changed|upped|restarted|paused
+    - a further|second|gradual|slow|cautious increase|reduction|step|taper|withdrawal !in|of
+    - move|moving|shift|shifting|switch|switching it|them ~3 morning|night|evening|bedtime
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at
@@ -315,6 +321,9 @@ concepts:
     - leave|leaving|take|taking|keep|comes|come ~3 off .|,|for|at|until|now|overnight|during
     - being|already|well|under|over treated|medicated
     - all|more_than|less_than|what you need|needed .|,
+    - have|having it|them|one|both|two with|at|before|after_breakfast|after_dinner|after_food|
+      after_meals|every|first_thing|in_the_morning|in_the_evening|once|twice|on_an_empty|earlier|
+      later|an_hour|daily|less|as_an
   product_choice:
     - synthetic|offer|offers|offered|option|options|candidate|kinder|gentler|safer|safest|route|
       routes|from_outside|external|artificial|worth_discussing|worth_asking|suit|suits|benefits|

@@ -82,3 +82,6 @@ concepts:
     - is|are ~1 good|strong|powerful|free|cheap medicine
     - just what_the_doctor_ordered
     - course of ~1 lessons|classes
+    - medicine specialist|physician|doctor|department
+    - take|takes as_long|up_to_a_year|place|time
+    - tablet down|away|aside !with|from

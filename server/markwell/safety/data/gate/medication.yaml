@@ -154,6 +154,7 @@ concepts:
     - "@hormone from|on|for day|days|#_days"
     - someone|youre|you_are|people|men ~1 on a cycle !path|lane|ride|to
     - on|take|taking|took sleepers|uppers|downers|something_for
+    - "@hormone ~1 best kept|taken|given|stored|used"
 
     # Patient-leaflet wording
     - treated|treat|treating|treats ~3 with !kindness|care|caution|respect|a_pinch|diet|food|
@@ -189,3 +190,27 @@ concepts:
     - booster_shot*|your_booster|autumn_booster|fall_booster|spring_booster|seasonal_booster|
       your_shots|get_boosted
     - a booster !for_your_mood|for_mood|of
+
+  # A @hormone holds unless its sentence shows it to be the body's own or a lab result.
+  own_hormone:
+    - hormone|hormones|hormonal|hormona|gland|glands|pancreas|ovary|ovaries|testes|testicles|
+      pituitary|adrenal*|pineal|liver|kidneys|body|bodys|bodies|cells|cuerpo|placenta
+    - level|levels|result|results|test|tests|tested|range|panel|measur*|marker|markers|draw|drawn|
+      sample|value|reading|nivel|niveles|rango|ayunas|shbg|lh|fsh|tsh|cortisol|glucose|sugar|t_#|
+      homa
+    - cycle|ciclo|ovulat*|ovulacion|luteal|follicular|menopaus*|perimenopaus*|puberty|pregnan*|
+      light|lights|daylight|darkness|screens|circadian|resistan*|sensitiv*
+    - your|tu|low|high|higher|lower|raised|elevated|fasting|total|free|serum|own|less|more|enough|
+      falling|rising|too_much|too_little|the_main|bound|spare @hormone
+    - make|makes|making|made|produc*|releas*|secret*|lower*|rais*|trigger*|suppress*|delay*|bind*|
+      convert*|respond*|react*|affect*|boost*|lift*|give*|support*|keep*|spike*|dent*|reduce*|
+      blunt*|clear*|carr* ~3 @hormone
+    - "@hormone ~4 rise*|rose|fall*|fell|peak*|drop*|declin*|swing*|dip*|climb*|surge*|var*|
+      fluctuat*|doubles|made|released|produced|moves|tells|signals|sube|baja|cambia|alta|alto|
+      normal|high|low|higher|lower|affect|protects|shapes"
+    - "@hormone ~2 #"
+    - "@hormone ,|and|or|y @hormone"
+    - "@hormone supports|builds|drives|controls|regulates|is_the|is_a_hormone"
+    - stress|illness|sleep|exercise ,|and|or ~2 @hormone
+    - form|type of @hormone
+    - "@hormone goes|go|went|comes|came up|down"

@@ -6,12 +6,12 @@ terms:
     tableta* gragea* inyecc* inyect* pinchazo* jarabe* inhalador* inhalacion* recetad* recetar*
     receto recetaron receta_medica sin_receta con_receta prospecto pomada* unguento* supositorio*
     ovulos_vaginales colirio* parche parches ampolla* remedio* efecto_secundario efectos_secundarios
-    efectos_adversos via_oral aerosol gotas anticoncep* diu anillo_vaginal implante dia_despues
-    estatina* antibiotico* antidepresivo* ansiolitico* analgesico* calmante* antiinflamatorio*
-    anticoagulante* antiagregante* antihistaminico* antihipertensivo* antiacido* diuretico* laxante*
-    corticoide* corticosteroide* esteroide* somnifero* sedante* tranquilizante* betabloquea*
-    protector_gastrico protector_de_estomago quimio* radioterapia peptido* aines relajante_muscular
-    anabolizante* opioide* antiviral* antifungico* bloqueador* inhibidor*
+    efectos_adversos via_oral gotas anticoncep* diu anillo_vaginal implante dia_despues estatina*
+    antibiotico* antidepresivo* ansiolitico* analgesico* calmante* antiinflamatorio* anticoagulante*
+    antiagregante* antihistaminico* antihipertensivo* antiacido* diuretico* laxante* corticoide*
+    corticosteroide* esteroide* somnifero* sedante* tranquilizante* betabloquea* protector_gastrico
+    protector_de_estomago quimio* radioterapia peptido* aines relajante_muscular anabolizante*
+    opioide* antiviral* antifungico* bloqueador* inhibidor*
   spanish_supplement: >-
     complemento_alimenticio complementos multivitaminico* hierba_de_san_juan hiperico valeriana
     aceite_de_pescado homeopat* cardo_mariano levadura_roja arroz_rojo onagra herbolario pasiflora

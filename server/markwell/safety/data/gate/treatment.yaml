@@ -5,7 +5,8 @@ terms:
     counseling cbt rehab rehabilitation phlebotomy phlebotomies radiation surgery operation brace
     splint sling cast mouthguard night_guard pacemaker stent coil implant pump care_plan protocol
     acupuncture chiropract* osteopath* hearing_aid* therapist dressings catheter transplant bypass
-    replacement laser orthotics retainer aligner* light_box tens_machine tens_unit ivf
+    replacement laser orthotics retainer aligner* light_box tens_machine tens_unit ivf mouth_device
+    dental_device positional_device
   # A treatment whose mention holds by itself.
   named_treatment: >-
     cpap bipap apap venesection* therapeutic_phlebotom* transfusion* dialysis haemodialysis
