@@ -70,8 +70,8 @@ habit:
     peloton parkrun zumba scale breathe inbox office parking lessons
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
-    gimnasio fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras estirar
-    actividad siesta pantalla movil rutina habito fumar tabaco sol respirar descanso
+    gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
+    estirar actividad siesta pantalla movil rutina habito fumar tabaco sol respirar descanso
 
 lab:
   tests: >-
@@ -100,7 +100,7 @@ physiology:
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
     porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon waste risen
-    drawn cycle season seasonal lowest highest improved
+    drawn cycle season seasonal lowest highest improved ovulate
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion

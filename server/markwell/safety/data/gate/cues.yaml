@@ -312,6 +312,8 @@ concepts:
       raised|lowered|started|added|switched|changed|upped|restarted|paused
     - a further|second|gradual|slow|cautious increase|reduction|step|taper|withdrawal !in|of
     - move|moving|shift|shifting|switch|switching it|them ~3 morning|night|evening|bedtime
+    - it|they|that ~3 need|needs|have|has to go|come up|down
+    - have|having it|them after|before the ~1 draw|test
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at

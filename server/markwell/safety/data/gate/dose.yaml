@@ -31,6 +31,7 @@ concepts:
     - how_much|how_many|how_often|when|how to take !a|an|the|your|time|up|on|part|off|care|my
     - a|one daily|weekly|nightly|monthly|single @number @dose_unit
     - "@number iu|ius|ui ~3 daily|a_day|per_day|each_day|weekly|a_week|al_dia|diarias !from"
+    - how_much|how_many|how_often ~1 you take|should_take !on|in|the|a|breaks|steps
 
   # An amount that holds unless its sentence names a food or a dietary reference.
   amount:

@@ -85,3 +85,4 @@ concepts:
     - medicine specialist|physician|doctor|department
     - take|takes as_long|up_to_a_year|place|time
     - tablet down|away|aside !with|from
+    - sleep|pressure|cholesterol|hormone drops after|when|as|during|with|by|to|at
