@@ -2,11 +2,10 @@
 
 from functools import cache, lru_cache
 
-from wordfreq import get_frequency_list, top_n_list
-
 from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
 from markwell.safety.tokens import normalize_token
+from markwell.safety.word_frequencies import list_frequent_words
 
 # Beyond these ranks the lists contain many brand names and misspelled drug names.
 ENGLISH_WORD_COUNT = 60_000
@@ -50,12 +49,9 @@ def is_known_word(word: str) -> bool:
 @cache
 def _load_common_words() -> frozenset[str]:
     words = [
-        *top_n_list("en", ENGLISH_WORD_COUNT),
-        *top_n_list("es", SPANISH_WORD_COUNT, wordlist="small"),
+        *list_frequent_words("en", ENGLISH_WORD_COUNT),
+        *list_frequent_words("es", SPANISH_WORD_COUNT, wordlist="small"),
     ]
-    # wordfreq caches its complete lists, which are five times the size of the part in use.
-    get_frequency_list.cache_clear()
-    top_n_list.cache_clear()
     return frozenset(
         word if word.isascii() and word.isalpha() else normalize_token(word) for word in words
     )
