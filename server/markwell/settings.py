@@ -22,7 +22,7 @@ class Settings(BaseSettings):
     encryption_key: SecretStr = Field(min_length=44, max_length=44)
     lab_webhook_secret: SecretStr = Field(min_length=32)
     trusted_proxy_count: int = Field(default=0, ge=0)
-    max_sockets_per_process: int = Field(default=400, ge=1)
+    max_sockets_per_process: int = Field(default=300, ge=1)
     write_rate_limit: str = "300/minute"
     expensive_rate_limit: str = "30/minute;500/day"
     hourly_codes_per_email: int = Field(default=5, ge=1)

@@ -38,6 +38,8 @@ def commit_purchase(user_id: UUID, verified: VerifiedPurchase) -> None:
 
 
 def verify_play_purchase(product_id: str, token: str) -> VerifiedPurchase:
+    if not token.isascii():
+        raise InvalidPurchaseError("The purchase token is not ASCII")
     if product_id == MEMBERSHIP_PRODUCT_ID:
         return get_services().play_store.verify_subscription(token)
     if find_panel_by_product_id(product_id) is None:

@@ -25,7 +25,7 @@ def save_entry(member):
 
 
 @pytest.mark.parametrize("operation", BODY_OPERATIONS)
-def test_oversized_body_is_refused(operation, records, clinician):
+def test_oversized_body_is_refused(operation, records, send_request):
     request = build_valid_request(operation, records)
     oversized_content = b" " * (2 * MAX_FILE_BYTES)
     if request.file is None:
@@ -33,9 +33,7 @@ def test_oversized_body_is_refused(operation, records, clinician):
     else:
         request.file = oversized_content
 
-    response = request.send(clinician if " /reviews" in operation else records.member)
-
-    assert response.status_code == 413
+    assert send_request(request).status_code == 413
 
 
 def test_write_beyond_the_rate_is_refused(member, rate_settings):

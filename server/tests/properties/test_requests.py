@@ -21,7 +21,6 @@ from tests.support.operations import (
     ApiRequest,
     build_play_notification,
     build_valid_request,
-    create_webhook_client,
 )
 
 BODY_EXAMPLE_COUNT = 60
@@ -31,18 +30,6 @@ BODY_OPERATIONS = [
     name for name, item in OPERATIONS.items() if "requestBody" in item or "/webhooks/" in name
 ]
 PARAMETER_OPERATIONS = [name for name, item in OPERATIONS.items() if item.get("parameters")]
-
-
-@pytest.fixture
-def send_request(app, member, clinician):
-    """Return a function that sends a request with the credentials that its route admits."""
-
-    def send_with_credentials(request):
-        if "/webhooks/" in request.operation:
-            return request.send(create_webhook_client(app, request))
-        return request.send(clinician if " /reviews" in request.operation else member)
-
-    return send_with_credentials
 
 
 def assert_no_server_errors(send_request, requests, example_count):

@@ -132,7 +132,8 @@ class Deployment:
     def _build_variables(self):
         variables = {
             "DATABASE_URL": self.postgres.create_database("markwell"),
-            # A slow machine must not turn a queue into a failure.
+            # These two keep a slow machine from causing a failure.
+            "LAB_TIMEOUT_SECONDS": str(TIMEOUT_SECONDS),
             "DATABASE_WAIT_SECONDS": str(TIMEOUT_SECONDS),
             "BROKER_URL": self.redis.url,
             "SOCKET_QUEUE_URL": self.redis.url,

@@ -32,7 +32,9 @@ class RemoteUser:
         self.http = create_http_client(url, token)
         self.events = []
         self._patient = SamplePatient(patient_identifier, DATE_OF_BIRTH, "female")
-        self._socket = socketio.Client(reconnection=False, handle_sigint=False)
+        self._socket = socketio.Client(
+            reconnection=False, handle_sigint=False, request_timeout=TIMEOUT_SECONDS
+        )
         self._socket.on("*", lambda name, payload: self.events.append((name, payload)))
 
     def fetch_json(self, path):
