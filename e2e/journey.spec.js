@@ -1,23 +1,12 @@
 const { advanceOrder, bookHomeDraw } = require('./support/booking');
-const { expect, test } = require('./support/fixtures');
-const { advanceToStep, fillBasics } = require('./support/onboarding');
+const {
+  expect,
+  pressButton,
+  test,
+  waitForSocket,
+} = require('./support/fixtures');
+const { completeOnboarding } = require('./support/onboarding');
 const { signInByEmail } = require('./support/signIn');
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
-async function completeOnboarding(page) {
-  await fillBasics(page);
-  await advanceToStep(page, 2);
-  for (let stepNumber = 3; stepNumber <= 9; stepNumber += 1) {
-    await advanceToStep(page, stepNumber, 'Skip');
-  }
-  await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
-  await pressButton(page, 'Finish');
-  await page.getByRole('switch', { name: 'Heart' }).click();
-  await pressButton(page, 'Continue');
-}
 
 test('a new account joins, books a draw, and gets results and next steps', async ({
   page,
@@ -34,6 +23,7 @@ test('a new account joins, books a draw, and gets results and next steps', async
   await bookHomeDraw(page);
   const order = await (await bookingResponse).json();
 
+  await waitForSocket(page);
   await advanceOrder(order.id, 'draw');
   await expect(
     page.getByRole('heading', { name: 'Your sample is being tested' }),

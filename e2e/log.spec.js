@@ -4,7 +4,12 @@ const {
   openLog,
   saveEntry,
 } = require('./support/daily');
-const { callApi, expect, test } = require('./support/fixtures');
+const {
+  callApi,
+  expect,
+  test,
+  waitForStoredText,
+} = require('./support/fixtures');
 
 async function listEntries(member) {
   return (await callApi('GET /logs', { member })).items;
@@ -79,6 +84,7 @@ test('an unsent meal and its photo survive a restart, and upload at 1600 pixels'
   await addMealWithPhoto(page);
   await saveEntry(page);
   await expect(page.getByText('Pending')).toBeVisible();
+  await waitForStoredText(page, 'outbox', 'Salmon');
 
   await page.reload();
   await page.unrouteAll();

@@ -8,7 +8,7 @@ const {
 } = require('./support/fixtures');
 const { openReviewOf } = require('./support/reviews');
 
-test('a member plans a week, swaps a meal and ticks off the shopping list', async ({
+test('a member plans a week, swaps a meal and checks off the shopping list', async ({
   page,
   openAs,
 }) => {
@@ -28,7 +28,7 @@ test('a member plans a week, swaps a meal and ticks off the shopping list', asyn
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Shopping list' }).click();
   await page.getByRole('checkbox').first().click();
-  await expect(page.getByText(/^1 of \d+ ticked off/)).toBeVisible();
+  await expect(page.getByText(/^1 of \d+ checked off/)).toBeVisible();
 });
 
 test('the fifth plan of a day disables a new one', async ({ page }) => {

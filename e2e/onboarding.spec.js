@@ -1,5 +1,9 @@
 const { callApi, expect, test } = require('./support/fixtures');
-const { advanceToStep, fillBasics } = require('./support/onboarding');
+const {
+  advanceToStep,
+  completeOnboarding,
+  fillBasics,
+} = require('./support/onboarding');
 const { signInByEmail } = require('./support/signIn');
 
 test('acceptance 1: a new account that accepts the disclaimer sees "Book your first draw"', async ({
@@ -7,15 +11,7 @@ test('acceptance 1: a new account that accepts the disclaimer sees "Book your fi
 }) => {
   await page.goto('/');
   await signInByEmail(page, 'ines@example.com');
-  await fillBasics(page);
-  await advanceToStep(page, 2);
-  for (let stepNumber = 3; stepNumber <= 9; stepNumber += 1) {
-    await advanceToStep(page, stepNumber, 'Skip');
-  }
-  await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
-  await page.getByRole('button', { name: 'Finish' }).click();
-  await page.getByRole('switch', { name: 'Energy' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await completeOnboarding(page);
   await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect(
@@ -47,4 +43,18 @@ test.describe('west of UTC', () => {
 
     expect((await callApi('GET /profile', { member })).dob).toBe('1988-01-01');
   });
+});
+
+test('going back from a step with unsaved answers asks first', async ({
+  page,
+  openAs,
+}) => {
+  await openAs('new');
+  await fillBasics(page);
+  await advanceToStep(page, 2);
+  await page.getByRole('textbox', { name: 'Weight' }).fill('70');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
 });

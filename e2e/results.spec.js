@@ -1,4 +1,12 @@
-const { createMember, expect, openApp, test } = require('./support/fixtures');
+const {
+  callApi,
+  createMember,
+  expect,
+  openApp,
+  test,
+  waitForSocket,
+  waitForStoredText,
+} = require('./support/fixtures');
 const { deliverReport } = require('./support/labReports');
 
 const FERRITIN = { name: 'Ferritin', unit: 'ng/mL', low: 16, high: 154 };
@@ -28,6 +36,7 @@ test('acceptance 4: the personal range appears with the third result', async ({
   await expect(page.getByText('personal range after 3 tests')).toBeVisible();
   await expect(page.getByText(/^Your range/)).toHaveCount(0);
 
+  await waitForSocket(page);
   await deliverReport(member, '2026-03-05', [{ ...FERRITIN, value: 60 }]);
 
   await expect(page.getByText('Your range 30–70')).toBeVisible();
@@ -82,10 +91,14 @@ test('a marker that was never opened is readable offline', async ({
   context,
   openAs,
 }) => {
-  const historiesLoaded = page.waitForResponse('**/results/markers');
-  await openAs('history');
-  await (await historiesLoaded).finished();
-  await page.waitForLoadState('networkidle');
+  const member = await openAs('history');
+  const { results } = await callApi('GET /home', { member });
+  await waitForStoredText(page, 'cache', 'listMarkerHistories');
+  await waitForStoredText(
+    page,
+    'cache',
+    `"originalArgs":"${results.latestCollectedOn}"`,
+  );
   await context.setOffline(true);
 
   await openResultsTab(page);

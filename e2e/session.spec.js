@@ -4,6 +4,7 @@ const {
   expect,
   openDrawerItem,
   test,
+  waitForStoredText,
 } = require('./support/fixtures');
 const { signInByEmail } = require('./support/signIn');
 
@@ -36,9 +37,7 @@ test('Home shows after a restart while the server is unreachable', async ({
 }) => {
   await openAs('active');
   await expect(page.getByText('Book your first draw')).toBeVisible();
-  await page.waitForFunction(() =>
-    localStorage.getItem('persist:cache')?.includes('getHome'),
-  );
+  await waitForStoredText(page, 'cache', 'getHome');
   await page.route('**/api/**', route => route.abort());
 
   await page.reload();
@@ -71,9 +70,11 @@ test('signing out leaves none of the account on the device', async ({
 test('a revoked session returns to Welcome', async ({ page, openAs }) => {
   const member = await openAs('active');
   await expect(page.getByText('Book your first draw')).toBeVisible();
+  // A request in flight would get the 401 first, and the next launch would have no session to expire.
+  await page.goto('/robots.txt');
   await callApi('POST /auth/logout', { member });
 
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByText('You were signed out')).toBeVisible();
 });

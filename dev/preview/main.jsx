@@ -3,6 +3,7 @@ import { io } from 'socket.io-client';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
 import { createStandInServices } from '../stand-ins';
+import { simulateFontScale } from './fontScale';
 
 // The page's path is the launch link: /checkin/abc opens markwell://checkin/abc.
 const { pathname, search } = location;
@@ -15,7 +16,10 @@ const services = {
     apiUrl: `${location.origin}/api`,
     initialUrl,
   }),
-  openSocket: options => io(location.origin, options),
+  openSocket(options) {
+    services.socket = io(location.origin, options);
+    return services.socket;
+  },
 };
 
 services.network.setOnline(navigator.onLine);
@@ -24,6 +28,11 @@ window.addEventListener('offline', () => services.network.setOnline(false));
 
 // Playwright and the browser console control the stand-ins through this global.
 window.standIns = services;
+
+const fontScale = localStorage.getItem('stand-in:fontScale');
+if (fontScale) {
+  simulateFontScale(Number(fontScale));
+}
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);
 AppRegistry.runApplication(appName, {

@@ -47,6 +47,26 @@ async function openApp(page, member, path = '') {
   await page.goto(`/${path}`);
 }
 
+/** Waits for the app's socket, because the server sends a live update only to connected clients. */
+function waitForSocket(page) {
+  return page.waitForFunction(() => window.standIns?.socket?.connected);
+}
+
+/** Waits until the data stored under redux-persist's `key` contains `text`. */
+function waitForStoredText(page, key, text) {
+  return page.waitForFunction(
+    stored =>
+      Object.values(
+        JSON.parse(localStorage.getItem(`persist:${stored.key}`)) ?? {},
+      ).some(json => json.includes(stored.text)),
+    { key, text },
+  );
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
 async function openDrawerItem(page, title) {
   await page.getByRole('button', { name: 'Open menu' }).click();
   await page
@@ -94,5 +114,8 @@ module.exports = {
   expect,
   openApp,
   openDrawerItem,
+  pressButton,
   test,
+  waitForSocket,
+  waitForStoredText,
 };

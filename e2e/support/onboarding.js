@@ -1,4 +1,4 @@
-const { expect } = require('./fixtures');
+const { expect, pressButton } = require('./fixtures');
 
 async function fillBasics(page) {
   await page.getByRole('textbox', { name: 'First name' }).fill('Ines');
@@ -13,4 +13,17 @@ async function advanceToStep(page, nextStepNumber, buttonName = 'Continue') {
   await expect(page.getByText(`Step ${nextStepNumber} of`)).toBeVisible();
 }
 
-module.exports = { advanceToStep, fillBasics };
+/** Answers the required step, skips the others, and turns on one focus area. Ends on Membership. */
+async function completeOnboarding(page) {
+  await fillBasics(page);
+  await advanceToStep(page, 2);
+  for (let stepNumber = 3; stepNumber <= 9; stepNumber += 1) {
+    await advanceToStep(page, stepNumber, 'Skip');
+  }
+  await page.getByRole('checkbox', { name: 'I understand and accept' }).click();
+  await pressButton(page, 'Finish');
+  await page.getByRole('switch', { name: 'Heart' }).click();
+  await pressButton(page, 'Continue');
+}
+
+module.exports = { advanceToStep, completeOnboarding, fillBasics };

@@ -20,6 +20,9 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
+// Tall enough to show most of a scrolling screen at 200% text.
+const TALL_VIEWPORT = { width: 360, height: 1500 };
+
 const TRANSITION_MS = 400;
 
 async function expectAccessible(page, name) {
@@ -48,4 +51,12 @@ async function captureScreen(page, name) {
   }
 }
 
-module.exports = { captureScreen };
+/** Writes build/screenshots/<name>-tall.png, and checks labels and contrast. */
+async function captureLongScreen(page, name) {
+  await page.setViewportSize(TALL_VIEWPORT);
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.screenshot({ path: `build/screenshots/${name}-tall.png` });
+  await expectAccessible(page, name);
+}
+
+module.exports = { captureLongScreen, captureScreen };

@@ -6,6 +6,33 @@ export const CACHE_LIFETIME_SECONDS = 14 * 24 * 60 * 60;
 
 export const CACHE_PERSIST_KEY = 'cache';
 
+export const TAG_TYPES = [
+  'Account',
+  'Biomarkers',
+  'CheckIns',
+  'Conversations',
+  'Exports',
+  'FocusAreas',
+  'Home',
+  'Imports',
+  'KeychainCode',
+  'Logs',
+  'MealPlans',
+  'Membership',
+  'Memory',
+  'Messages',
+  'NextSteps',
+  'Notifications',
+  'NotificationSettings',
+  'Orders',
+  'Profile',
+  'Results',
+  'Reviews',
+  'Slots',
+  'Vitality',
+  'Wearables',
+];
+
 /** Each file in this directory injects one resource's endpoints. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
@@ -17,31 +44,6 @@ export const baseApi = createApi({
     action.type === REHYDRATE && action.key === CACHE_PERSIST_KEY
       ? action.payload?.api
       : undefined,
-  tagTypes: [
-    'Account',
-    'Biomarkers',
-    'CheckIns',
-    'Conversations',
-    'Exports',
-    'FocusAreas',
-    'Home',
-    'Imports',
-    'KeychainCode',
-    'Logs',
-    'MealPlans',
-    'Membership',
-    'Memory',
-    'Messages',
-    'NextSteps',
-    'Notifications',
-    'NotificationSettings',
-    'Orders',
-    'Profile',
-    'Results',
-    'Reviews',
-    'Slots',
-    'Vitality',
-    'Wearables',
-  ],
+  tagTypes: TAG_TYPES,
   endpoints: () => ({}),
 });

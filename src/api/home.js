@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi';
 
-const homeApi = baseApi.injectEndpoints({
+export const homeApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getHome: build.query({
       query: () => '/home',

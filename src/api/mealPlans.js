@@ -1,5 +1,5 @@
 import { baseApi } from './baseApi';
-import { storeResponseAs } from './profile';
+import { storeResponseAs } from './mutationHandlers';
 
 /** Shows the tick at once. A failed request removes it, and its caller reports the failure. */
 async function checkCachedItem(change, { dispatch, queryFulfilled }) {

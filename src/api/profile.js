@@ -1,27 +1,7 @@
 import { baseApi } from './baseApi';
+import { invalidateOnSuccess, storeResponseAs } from './mutationHandlers';
 
-/** Returns an `onQueryStarted` handler that stores the response as the data of `endpointName`. */
-export function storeResponseAs(endpointName) {
-  return async (_body, { dispatch, queryFulfilled }) => {
-    // The caller of the mutation handles its error.
-    const result = await queryFulfilled.catch(() => null);
-    if (result) {
-      dispatch(
-        baseApi.util.updateQueryData(
-          endpointName,
-          undefined,
-          () => result.data,
-        ),
-      );
-    }
-  };
-}
-
-function invalidateOnSuccess(tags) {
-  return (_result, error) => (error ? [] : tags);
-}
-
-const profileApi = baseApi.injectEndpoints({
+export const profileApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** @see {import('./schema').components['schemas']['ProfileDetail']} */
     getProfile: build.query({

@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { invalidateOnSuccess } from './mutationHandlers';
 import { paginateByCursor } from './pagination';
 
 const providesTags = ['Results'];
@@ -34,7 +35,7 @@ export const resultsApi = baseApi.injectEndpoints({
         url: `/results/urgent/${resultId}/acknowledge`,
         method: 'POST',
       }),
-      invalidatesTags: (_data, error) => (error ? [] : providesTags),
+      invalidatesTags: invalidateOnSuccess(providesTags),
     }),
     listBiomarkers: build.query({
       query: () => '/results/biomarkers',

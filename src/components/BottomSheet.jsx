@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -12,10 +12,12 @@ import {
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 40;
+const BOTTOM_PADDING = 16;
 
 function useSwipeDownHandlers(onSwipeDown) {
   return useMemo(
@@ -30,15 +32,57 @@ function useSwipeDownHandlers(onSwipeDown) {
   );
 }
 
-/** A modal sheet. The backdrop, the close button, a swipe down and Android's back button call `onClose`. */
-export function BottomSheet({ isOpen, onClose, title, footer, children }) {
+function DiscardPrompt({ onDiscard, onCancel }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="alert" variant="label">
+        {t('discard.title')}
+      </Text>
+      <Button
+        label={t('discard.confirm')}
+        variant="danger"
+        onPress={onDiscard}
+      />
+      <Button
+        label={t('discard.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+      />
+    </>
+  );
+}
+
+/**
+ * A modal sheet. The backdrop, the close button, a swipe down and Android's back button call
+ * `onClose`; with `hasUnsavedInput`, after a confirmation in place of the footer.
+ */
+export function BottomSheet({ isOpen, ...sheetProps }) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  footer,
+  hasUnsavedInput = false,
+  children,
+}) {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const swipeHandlers = useSwipeDownHandlers(onClose);
-  if (!isOpen) {
-    return null;
-  }
+  const bottomInset = Math.max(insets.bottom - BOTTOM_PADDING, 0);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = hasUnsavedInput ? () => setIsConfirming(true) : onClose;
+  const swipeHandlers = useSwipeDownHandlers(requestClose);
+  const actions = isConfirming ? (
+    <DiscardPrompt
+      onDiscard={onClose}
+      onCancel={() => setIsConfirming(false)}
+    />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -46,20 +90,24 @@ export function BottomSheet({ isOpen, onClose, title, footer, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-black/50`}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={tw`flex-1 bg-black/50`}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={requestClose}
           style={[tw`grow`, { minHeight: insets.top + 24 }]}
         />
         <Animated.View
           entering={FadeInDown.duration(200)}
           style={[
             tw`w-full max-w-xl shrink self-center rounded-t-3xl bg-card`,
-            { paddingBottom: Math.max(insets.bottom, 16) },
+            { paddingBottom: BOTTOM_PADDING + bottomInset },
           ]}
         >
           <View {...swipeHandlers}>
@@ -74,17 +122,18 @@ export function BottomSheet({ isOpen, onClose, title, footer, children }) {
                 icon={X}
                 variant="plain"
                 label={t('actions.close')}
-                onPress={onClose}
+                onPress={requestClose}
               />
             </View>
           </View>
           <ScrollView
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw`gap-3 px-4`}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={tw`gap-2 px-4 pt-4`}>{footer}</View> : null}
+          {actions ? <View style={tw`gap-2 px-4 pt-4`}>{actions}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -7,6 +7,7 @@ export function ProgressBar({ progress, label, style }) {
   const percent = Math.round(progress * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

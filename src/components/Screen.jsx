@@ -6,6 +6,8 @@ import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
+const FOOTER_PADDING = 12;
+
 /**
  * A screen's frame: safe areas, header, offline banner, keyboard avoidance and a pinned footer.
  * `header` replaces the default header. Pass `scrolls={false}` when the body is a virtualized list.
@@ -29,9 +31,15 @@ export function Screen({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const bodyInset = footer ? 0 : insets.bottom;
+  // The keyboard covers the home bar, so these insets are subtracted while it is open.
+  const footerInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-(bodyInset + footerInset)}
+      style={tw`flex-1 bg-background`}
+    >
       <View style={{ paddingTop: insets.top }}>
         {header ?? (
           <ScreenHeader
@@ -49,6 +57,7 @@ export function Screen({
       <View style={tw`flex-1`}>
         {scrolls ? (
           <ScrollView
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
@@ -70,7 +79,7 @@ export function Screen({
         <View
           style={[
             tw`gap-2 border-t border-border bg-card px-4 pt-3`,
-            { paddingBottom: Math.max(insets.bottom, 12) },
+            { paddingBottom: FOOTER_PADDING + footerInset },
           ]}
         >
           {footer}

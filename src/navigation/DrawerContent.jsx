@@ -14,6 +14,7 @@ import { ListRow, SignOutButton } from '../components';
 import { useTheme } from '../context/ThemeContext';
 import { MemberSummary } from '../screens/Settings/components/MemberSummary';
 import { openRoute } from './openRoute';
+import { useDrawerSubtitles } from './useDrawerSubtitles';
 
 const ROWS = [
   { name: 'BookDraw', icon: CalendarPlus, tone: 'primary' },
@@ -31,6 +32,7 @@ export function DrawerContent({ navigation }) {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
+  const subtitles = useDrawerSubtitles(isOpen);
 
   function handleRowPress(name) {
     navigation.closeDrawer();
@@ -54,7 +56,7 @@ export function DrawerContent({ navigation }) {
             icon={icon}
             tone={tone}
             title={t(`drawer.${name}.title`)}
-            subtitle={t(`drawer.${name}.subtitle`)}
+            subtitle={subtitles[name] || t(`drawer.${name}.subtitle`)}
             onPress={() => handleRowPress(name)}
             style={tw`py-2.5`}
           />

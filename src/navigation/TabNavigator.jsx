@@ -26,14 +26,12 @@ function TabRootLayout({ children }) {
 const detailRoutes = memberRoutes.filter(route => !route.isTab);
 
 // Every stack holds every detail screen, so that Back returns to the tab that opened it.
-const tabs = TAB_NAMES.flatMap(name =>
-  memberRoutes.filter(route => route.name === name),
-).map(route => ({
-  name: route.name,
+const tabs = TAB_NAMES.map(name => ({
+  name,
   routes: [
     {
-      ...route,
-      name: getTabRootName(route.name),
+      ...memberRoutes.find(route => route.name === name),
+      name: getTabRootName(name),
       layout: ({ children }) => <TabRootLayout>{children}</TabRootLayout>,
     },
     ...detailRoutes,

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays, format, isToday, parseISO } from 'date-fns';
 import i18n from '../i18n';
 
 /**
@@ -42,6 +42,13 @@ export function formatRelativeDay(value, now = new Date()) {
   return dayCount > 1 && dayCount < 7
     ? formatWeekday(value)
     : formatShortDate(value);
+}
+
+/** "at 7:30 am" for today, else "on 12 Dec". */
+export function formatRecentTime(value) {
+  return isToday(parseDate(value))
+    ? i18n.t('dates.atTime', { time: formatTime(value) })
+    : i18n.t('dates.onDate', { date: formatDayMonth(value) });
 }
 
 /** "7h 24m" */

@@ -53,3 +53,12 @@ test('a test outside the catalogue is added, and waits for the date', async () =
   expect(await screen.findByText('Zonulin')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Save 1 result' })).toBeDisabled();
 });
+
+test('closing the editor with a typed value asks first', async () => {
+  await startResult('glu', 'Glucose', '5');
+
+  await userEvent.press(screen.getByLabelText('Close'));
+  await userEvent.press(screen.getByText('Keep editing'));
+
+  expect(screen.getByLabelText('Result')).toHaveDisplayValue('5');
+});

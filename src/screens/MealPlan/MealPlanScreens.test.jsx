@@ -205,7 +205,7 @@ describe('ShoppingListScreen', () => {
   test('a tick shows before the server answers', async () => {
     await checkSpinach(replyNever());
 
-    expect(await screen.findByText('3 of 5 ticked off')).toBeVisible();
+    expect(await screen.findByText('3 of 5 checked off')).toBeVisible();
   });
 
   test('a failed tick is undone', async () => {

@@ -96,7 +96,7 @@ test('an interrupted purchase is recorded at the next start', async () => {
 });
 
 test.each([
-  ['cancelled', /^Purchase cancelled/],
+  ['cancelled', /^Purchase canceled/],
   ['failed', /^The store couldn't complete the purchase/],
   ['pending', /^The store is waiting for your payment/],
 ])('a %s purchase is explained and not submitted', async (outcome, message) => {

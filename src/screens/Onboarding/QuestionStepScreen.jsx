@@ -3,7 +3,7 @@ import {
   useGetProfileQuery,
   useUpdateProfileMutation,
 } from '../../api/profile';
-import { Button } from '../../components';
+import { Button, DiscardGuard } from '../../components';
 import { SectionQuestions } from '../Profile/components/SectionQuestions';
 import { SECTIONS } from '../Profile/sections';
 import { useSectionForm } from '../Profile/useSectionForm';
@@ -55,6 +55,7 @@ export function QuestionStepScreen({ route, navigation }) {
       }
     >
       <SectionQuestions section={section} profile={profile} form={form} />
+      <DiscardGuard isActive={form.formState.isDirty} />
     </StepLayout>
   );
 }

@@ -56,7 +56,7 @@ describe('order details', () => {
 
     await confirmCancellation();
 
-    expect(await screen.findByText('This draw was cancelled')).toBeVisible();
+    expect(await screen.findByText('This draw was canceled')).toBeVisible();
   });
 
   test('a lab outage during cancellation is explained', async () => {

@@ -14,6 +14,7 @@ export function useSectionForm({ section, profile, extraAnswers, onSaved }) {
     const answers = toAnswers(section, values);
     const { error } = await updateProfile({ ...answers, ...extraAnswers });
     if (!error) {
+      form.reset(values);
       onSaved?.();
     } else if (error.code === 'underage') {
       form.setError('dob', { message: getErrorMessage(error) });

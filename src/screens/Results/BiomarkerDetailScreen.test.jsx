@@ -99,13 +99,13 @@ test('sharing sends the results as text, newest first', async () => {
 test('an unknown unit gets a warning', async () => {
   await renderResult({ hasUnknownUnit: true, flag: null });
 
-  expect(await screen.findByText("We don't recognise this unit")).toBeVisible();
+  expect(await screen.findByText("We don't recognize this unit")).toBeVisible();
 });
 
 test.each([
   [{ source: 'calculated' }, 'Calculated'],
   [{ source: 'import' }, 'Imported'],
-  [{ source: 'manual' }, 'Entered by you'],
+  [{ source: 'manual' }, 'Entered by hand'],
   [{ status: 'corrected' }, 'Corrected'],
   [{ status: 'preliminary' }, 'Preliminary'],
 ])('a result with %j is labelled "%s"', async (fields, expectedLabel) => {

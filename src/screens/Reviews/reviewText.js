@@ -37,3 +37,14 @@ export function applyBoldMarkers(segments) {
     }),
   );
 }
+
+/** Replaces Markdown's list markers with bullets. A marker starts a line, not merely a segment. */
+export function applyListMarkers(segments) {
+  return segments.map((segment, index) => {
+    const startsLine = index === 0 || segments[index - 1].text.endsWith('\n');
+    const text = segment.text.replace(/^[-*] /gm, (marker, offset) =>
+      offset > 0 || startsLine ? '•  ' : marker,
+    );
+    return { ...segment, text };
+  });
+}

@@ -22,7 +22,7 @@ export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
   const markersQuery = useListBiomarkersQuery();
   const [chosenTest, setChosenTest] = useState(null);
   const [isSearching, setIsSearching] = useState(!row);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: getFormValues(row),
   });
   const test =
@@ -38,7 +38,12 @@ export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
 
   if (isSearching) {
     return (
-      <BottomSheet isOpen title={t('editor.searchTitle')} onClose={onClose}>
+      <BottomSheet
+        isOpen
+        title={t('editor.searchTitle')}
+        hasUnsavedInput={formState.isDirty}
+        onClose={onClose}
+      >
         <QueryState query={markersQuery}>
           {({ items }) => (
             <MarkerSearch markers={items} onSelect={handleSelect} />
@@ -55,6 +60,7 @@ export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
     <BottomSheet
       isOpen
       title={test.name}
+      hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('actions.done')} onPress={submitForm} />}
     >

@@ -69,7 +69,8 @@ export function AddressSheet({ isOpen, address, onSave, onClose }) {
       <FormTextField
         {...getFieldProps('unit', 'city')}
         rules={{}}
-        autoComplete="address-line2"
+        autoComplete="postal-address-extended"
+        textContentType="streetAddressLine2"
       />
       <FormTextField
         {...getFieldProps('city', 'state')}

@@ -85,6 +85,7 @@ export function ActionSheet({
           control={control}
           name="text"
           label={t('fields.text')}
+          hint={itemType === 'message' ? t('fields.textHint') : undefined}
           maxLength={MAX_DRAFT_LENGTH}
           rows={9}
         />

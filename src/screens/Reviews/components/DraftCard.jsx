@@ -4,7 +4,7 @@ import { Badge, Card, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMeasurement, joinDetails } from '../../Results/resultText';
-import { applyBoldMarkers } from '../reviewText';
+import { applyBoldMarkers, applyListMarkers } from '../reviewText';
 import { HoldReasons } from './HoldReasons';
 
 const TONES_BY_FLAG = { low: 'warning', normal: 'success', high: 'warning' };
@@ -25,7 +25,7 @@ function HighlightedText({ segments, variant = 'body', color = 'text' }) {
   const { tw } = useTheme();
   return (
     <Text selectable variant={variant} color={color}>
-      {applyBoldMarkers(segments).map(
+      {applyBoldMarkers(applyListMarkers(segments)).map(
         ({ text, isHighlighted, isBold }, index) => (
           <Text
             key={index}

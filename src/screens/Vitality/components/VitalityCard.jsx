@@ -79,6 +79,7 @@ function UnscoredCard({ vitality, onPress }) {
           {vitality.presentInputs.map(name => (
             <View
               key={name}
+              accessible
               aria-label={t('inputPresent', { input: t(`inputs.${name}`) })}
             >
               <Badge label={t(`inputs.${name}`)} icon={Check} tone="success" />
@@ -87,6 +88,7 @@ function UnscoredCard({ vitality, onPress }) {
           {vitality.missingInputs.map(name => (
             <View
               key={name}
+              accessible
               aria-label={t('inputMissing', { input: t(`inputs.${name}`) })}
             >
               <Badge label={t(`inputs.${name}`)} />

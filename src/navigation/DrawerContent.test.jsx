@@ -1,0 +1,40 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { home } from '../../dev/api-stub/data/home';
+import { focusAreas } from '../../dev/api-stub/data/profile';
+import { renderApp } from '../../test/renderApp';
+import { getDeviceTimeZone } from '../utils/dates';
+
+async function openDrawer(links = []) {
+  const environment = await renderApp({
+    account: { timeZone: getDeviceTimeZone() },
+    responses: {
+      'GET /home': { ...home, wearables: { links, latestValues: [] } },
+      'GET /profile/focus-areas': focusAreas,
+    },
+  });
+  await screen.findByText('Book your first draw');
+  await userEvent.press(screen.getByLabelText('Open menu'));
+  return environment;
+}
+
+test('the drawer names the enabled focus areas', async () => {
+  await openDrawer();
+
+  expect(await screen.findByText('Longevity')).toBeOnTheScreen();
+});
+
+test('the drawer names the wearable that synced last', async () => {
+  await openDrawer([
+    { provider: 'oura', status: 'linked', lastSyncAt: '2020-03-04T12:00:00' },
+    { provider: 'polar', status: 'linked', lastSyncAt: '2020-03-05T12:00:00' },
+  ]);
+
+  expect(await screen.findByText('Polar synced on 5 Mar')).toBeOnTheScreen();
+});
+
+test('opening the drawer does not request Home again', async () => {
+  const { api } = await openDrawer();
+  await screen.findByText('Longevity');
+
+  expect(api.getRequests('GET /home')).toHaveLength(1);
+});
