@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A pill. `role` is `radio` (one of a set), `checkbox` (shows a tick) or `button`. */
+/** A pill. `role` is `radio` (one of a set), `checkbox` (shows a check mark) or `button`. */
 export function Chip({
   label,
   icon,
@@ -36,11 +37,34 @@ export function Chip({
   );
 }
 
+/** Scrolls the chip of `value` to the middle of the bar, which spans the window. */
+function useCenteredChip(value) {
+  const { width: barWidth } = useWindowDimensions();
+  const scrollViewRef = useRef(null);
+  const layoutsByValue = useRef(new Map());
+
+  useEffect(() => {
+    const layout = layoutsByValue.current.get(value);
+    if (layout) {
+      const x = Math.max(layout.x + (layout.width - barWidth) / 2, 0);
+      scrollViewRef.current.scrollTo({ x });
+    }
+  }, [barWidth, value]);
+
+  function storeLayout(chipValue, event) {
+    layoutsByValue.current.set(chipValue, event.nativeEvent.layout);
+  }
+
+  return { scrollViewRef, storeLayout };
+}
+
 /** A horizontally scrolling single choice that extends over the screen's gutters. */
 export function ChipBar({ options, value, onChange, leading }) {
   const { tw } = useTheme();
+  const { scrollViewRef, storeLayout } = useCenteredChip(value);
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -54,6 +78,7 @@ export function ChipBar({ options, value, onChange, leading }) {
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
+          onLayout={event => storeLayout(option.value, event)}
           onPress={() => onChange(option.value)}
         />
       ))}

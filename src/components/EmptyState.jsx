@@ -12,7 +12,9 @@ export function EmptyState({ icon, tone, title, message, action, children }) {
   const { tw } = useTheme();
   return (
     <View style={tw`grow items-center justify-center gap-2 px-6 py-10`}>
-      <IconTile icon={icon} tone={tone} size={64} />
+      <View style={tw`rounded-[26px] border border-border bg-card p-1.5`}>
+        <IconTile icon={icon} tone={tone} size={64} />
+      </View>
       <Text role="heading" variant="subtitle" style={tw`mt-2 text-center`}>
         {title}
       </Text>

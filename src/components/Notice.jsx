@@ -22,7 +22,10 @@ export function Notice({
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[tw`flex-row gap-3 rounded-2xl px-4 py-3 bg-${tone}Tint`, style]}
+      style={[
+        tw`flex-row gap-3 rounded-2xl border px-4 py-3 bg-${tone}Tint border-${tone}/20`,
+        style,
+      ]}
     >
       <Icon size={20} color={colors[tone]} />
       <View style={tw`flex-1 gap-1`}>

@@ -34,4 +34,5 @@ export { Skeleton, SkeletonList } from './Skeleton';
 export { Text } from './Text';
 export { ChartLegend, DASH_PATTERN, TimeChart } from './TimeChart';
 export { Touchable } from './Touchable';
+export { UrgentCard } from './UrgentCard';
 export { useRefreshControl } from './useRefreshControl';

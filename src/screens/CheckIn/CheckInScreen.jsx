@@ -1,14 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '../../components';
+import { Button, Screen, UrgentCard } from '../../components';
 import { CheckInForm } from './components/CheckInForm';
 import { CheckInHistory } from './components/CheckInHistory';
 import { CheckInSummary } from './components/CheckInSummary';
-import {
-  UrgentCareNotice,
-  UrgentSymptomsNotice,
-} from './components/UrgentNotices';
+import { UrgentCareNotice } from './components/UrgentCareNotice';
 import { useCheckIns } from './useCheckIns';
 
 /** `urgentCheckIn` is a check-in that the server has just flagged; it may be from an earlier day. */
@@ -19,9 +16,7 @@ export function CheckInScreen({ navigation, route }) {
   const [isEditing, setIsEditing] = useState(false);
   const urgentMessage =
     todaysCheckIn?.urgentMessage ?? urgentCheckIn?.urgentMessage;
-  const urgentNotice = urgentMessage && (
-    <UrgentSymptomsNotice message={urgentMessage} />
-  );
+  const urgentNotice = urgentMessage && <UrgentCard message={urgentMessage} />;
   const history = <CheckInHistory query={query} checkIns={earlierCheckIns} />;
 
   function handleSaved() {

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { formatWeekdayDate } from '../../utils/dates';
 import { CheckInHomeSection } from '../CheckIn/components/CheckInHomeSection';
+import { MembershipHomeSection } from '../Membership/components/MembershipHomeSection';
 import { NextStepsHomeSection } from '../NextSteps/components/NextStepsHomeSection';
 import { OrdersHomeSection } from '../Orders/components/OrdersHomeSection';
 import { ResultsHomeSection } from '../Results/components/ResultsHomeSection';
@@ -27,10 +28,12 @@ import { getGreetingKey } from './greeting';
 function HomeSections({ home, navigation }) {
   const { t } = useTranslation('home');
   const hasResults = Boolean(home.results.latestCollectedOn);
+  const isBooked = Boolean(home.upcomingOrder?.schedule);
 
   return (
     <>
       <UrgentHomeSection home={home} />
+      <MembershipHomeSection />
       <ReconnectBanner home={home} />
       {!hasResults && !home.upcomingOrder && <FirstDrawHero />}
       {!hasResults && <OrdersHomeSection home={home} />}
@@ -47,9 +50,10 @@ function HomeSections({ home, navigation }) {
           />
         </ListCard>
       )}
+      {hasResults && isBooked && <OrdersHomeSection home={home} />}
       <ResultsHomeSection home={home} />
-      {hasResults && <OrdersHomeSection home={home} />}
       <WearablesHomeSection home={home} />
+      {hasResults && !isBooked && <OrdersHomeSection home={home} />}
       <NextStepsHomeSection home={home} />
     </>
   );

@@ -62,3 +62,18 @@ test.each([
 ])('the greeting at %s is for the %s', (time, expectedKey) => {
   expect(getGreetingKey(new Date(`2027-01-10T${time}`))).toBe(expectedKey);
 });
+
+test('an ended membership is announced and opens Membership', async () => {
+  const account = {
+    membership: {
+      status: 'expired',
+      periodEnd: '2026-11-30',
+      hasAccess: false,
+    },
+  };
+  const { onNavigate } = await renderScreen(HomeScreen, { account, responses });
+
+  await userEvent.press(await screen.findByText('Your membership ended'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Membership', undefined);
+});

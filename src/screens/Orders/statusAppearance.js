@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 
 export const STATUS_APPEARANCES = {
-  pending: { icon: CalendarPlus, tone: 'warning' },
+  pending: { icon: CalendarPlus, tone: 'primary' },
   scheduled: { icon: CalendarCheck, tone: 'primary' },
   drawn: { icon: TestTubes, tone: 'clinician' },
   resulted: { icon: CircleCheck, tone: 'success' },

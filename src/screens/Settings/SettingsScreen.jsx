@@ -22,6 +22,7 @@ import {
   Text,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
+import { LegalRows } from '../Membership/components/LegalRows';
 import { MemberSummary } from './components/MemberSummary';
 
 const ROWS_BY_GROUP = {
@@ -79,6 +80,7 @@ export function SettingsScreen({ navigation }) {
           <ListCard>{rows.map(renderRow)}</ListCard>
         </Fragment>
       ))}
+      <LegalRows />
       <ListCard>
         <SignOutButton />
       </ListCard>

@@ -14,7 +14,7 @@ import { changeQueued, getNextEditTime } from '../../../store/outbox';
 import { toDateString } from '../../../utils/dates';
 import { RATINGS } from '../ratings';
 import { RatingField } from './RatingField';
-import { UrgentCareNotice } from './UrgentNotices';
+import { UrgentCareNotice } from './UrgentCareNotice';
 
 const MAX_SYMPTOM_LENGTH = 500;
 

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard, ListRow } from '../../../components';
+import { Button, ListCard, ListRow, UrgentCard } from '../../../components';
 import { SyncBadge } from '../../Log/components/SyncStatus';
 import { useCheckIns } from '../useCheckIns';
 import { useOfflineDailyData } from '../useOfflineDailyData';
-import { UrgentSymptomsNotice } from './UrgentNotices';
 
 export function CheckInHomeSection({ home }) {
   const { t } = useTranslation('checkIn');
@@ -17,9 +16,7 @@ export function CheckInHomeSection({ home }) {
 
   return (
     <>
-      {checkIn?.urgentMessage && (
-        <UrgentSymptomsNotice message={checkIn.urgentMessage} />
-      )}
+      {checkIn?.urgentMessage && <UrgentCard message={checkIn.urgentMessage} />}
       <ListCard>
         {checkIn ? (
           <ListRow

@@ -1,7 +1,7 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Salad from 'lucide-react-native/icons/salad';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
@@ -9,9 +9,9 @@ import { hasAccess } from '../membershipStatus';
 import { PanelSheet } from './PanelSheet';
 
 const BENEFITS = [
-  { key: 'advisor', icon: Sparkles, tone: 'clinician' },
-  { key: 'clinician', icon: Stethoscope, tone: 'success' },
-  { key: 'meals', icon: Utensils, tone: 'warning' },
+  { key: 'advisor', icon: Sparkles, tone: 'primary' },
+  { key: 'clinician', icon: Stethoscope, tone: 'clinician' },
+  { key: 'meals', icon: Salad, tone: 'success' },
 ];
 
 function getBaselineState(membership) {

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Divider, ListRow, Text } from '../../../components';
+import {
+  Badge,
+  Card,
+  Divider,
+  ListCard,
+  ListRow,
+  Text,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDate } from '../../../utils/dates';
 import {
@@ -29,16 +36,24 @@ export function OrderCard({ order }) {
   const { title, message } = describeVisit(order);
   const { icon, tone } = STATUS_APPEARANCES[order.status];
 
-  function openOrder() {
-    if (order.status === 'pending') {
-      navigation.navigate('BookDraw');
-    } else {
-      navigation.navigate('OrderDetail', { orderId: order.id });
-    }
+  if (order.status === 'pending') {
+    return (
+      <ListCard>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={title}
+          subtitle={message}
+          onPress={() => navigation.navigate('BookDraw')}
+        />
+      </ListCard>
+    );
   }
-
   return (
-    <Card onPress={openOrder} style={tw`pb-3 pt-0.5`}>
+    <Card
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      style={tw`pb-3 pt-0.5`}
+    >
       <ListRow icon={icon} tone={tone} title={title} subtitle={message} />
       <Divider />
       <View style={tw`flex-row items-center gap-3 pt-3`}>

@@ -1,8 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAcknowledgeResultMutation } from '../../../api/results';
-import { Button, Text } from '../../../components';
+import { Text, UrgentCard } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatDate } from '../../../utils/dates';
@@ -11,7 +10,7 @@ import { formatMeasurement } from '../resultText';
 /** The fixed message for the critical values in `urgent.items`, until the member acknowledges them. */
 export function UrgentMessage({ urgent }) {
   const { t } = useTranslation('results');
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const { showError } = useToast();
   const [acknowledgeResult, { isLoading }] = useAcknowledgeResultMutation();
   if (!urgent?.items.length) {
@@ -25,18 +24,15 @@ export function UrgentMessage({ urgent }) {
   }
 
   return (
-    <View role="alert" style={tw`gap-3 rounded-2xl bg-dangerTint p-4`}>
-      <View style={tw`flex-row items-center gap-2`}>
-        <TriangleAlert size={22} color={colors.danger} />
-        <Text
-          role="heading"
-          variant="subtitle"
-          color="danger"
-          style={tw`flex-1`}
-        >
-          {t('urgent.title')}
-        </Text>
-      </View>
+    <UrgentCard
+      title={t('urgent.title')}
+      message={urgent.message}
+      secondaryAction={{
+        label: t('urgent.acknowledge'),
+        isLoading,
+        onPress: acknowledgeAll,
+      }}
+    >
       {urgent.items.map(result => (
         <View
           key={result.id}
@@ -51,13 +47,6 @@ export function UrgentMessage({ urgent }) {
           </Text>
         </View>
       ))}
-      <Text>{urgent.message}</Text>
-      <Button
-        variant="danger"
-        label={t('urgent.acknowledge')}
-        isLoading={isLoading}
-        onPress={acknowledgeAll}
-      />
-    </View>
+    </UrgentCard>
   );
 }
