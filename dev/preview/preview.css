@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-web ignores thumbColor on a switch that is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;

@@ -31,7 +31,7 @@ test('Advisor conversation', async ({ context, page, openAs }) => {
 
 test('Advisor with a marker, history and memory', async ({ page, openAs }) => {
   const member = await openAs('history', 'advisor?markerCode=ferritin');
-  await expect(page.getByText('About Ferritin')).toBeVisible();
+  await expect(page.getByText('About Ferritin', { exact: true })).toBeVisible();
   await captureScreen(page, 'advisor-marker');
 
   await askAdvisor(

@@ -1,4 +1,11 @@
-const { callApi, createMember, expect, test } = require('../support/fixtures');
+const {
+  callApi,
+  createMember,
+  expect,
+  openApp,
+  test,
+  waitForSocket,
+} = require('../support/fixtures');
 const { findReview } = require('../support/reviews');
 const { captureScreen } = require('../support/screenshots');
 
@@ -9,6 +16,7 @@ test('Next steps', async ({ page, openAs }) => {
   await expect(page.getByText('2 steps are with a clinician')).toBeVisible();
   await captureScreen(page, 'next-steps');
 
+  await waitForSocket(page);
   const clinician = await createMember('clinician');
   const review = await findReview(clinician, member);
   await callApi(`POST /reviews/${review.id}/decision`, {
@@ -22,6 +30,15 @@ test('Next steps', async ({ page, openAs }) => {
   await expect(page.getByText(/^A clinician will follow up/)).toBeVisible();
   await page.getByRole('button', { name: /^Done: Add iron/ }).click();
   await captureScreen(page, 'next-steps-follow-up');
+
+  await openApp(page, member, 'notifications');
+  await page
+    .getByRole('button', { name: /A message from a clinician/ })
+    .click();
+  await expect(
+    page.getByText('From a clinician', { exact: true }),
+  ).toBeVisible();
+  await captureScreen(page, 'clinician-note');
 });
 
 test('Next steps on Home', async ({ page, openAs }) => {

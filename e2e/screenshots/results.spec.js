@@ -1,10 +1,14 @@
-const { createMember, expect, openApp, test } = require('../support/fixtures');
+const {
+  callApi,
+  createMember,
+  expect,
+  openApp,
+  pressButton,
+  test,
+  waitForSocket,
+} = require('../support/fixtures');
 const { deliverReport } = require('../support/labReports');
 const { captureScreen } = require('../support/screenshots');
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function scrollToEnd(page) {
   await page.mouse.move(200, 500);
@@ -71,6 +75,7 @@ test('No results, unusual results and offline', async ({ page, context }) => {
   await expect(page.getByText('No results yet')).toBeVisible();
   await captureScreen(page, 'results-empty');
 
+  await waitForSocket(page);
   await deliverReport(member, '2026-03-05', [
     { name: 'Creatinine', value: 71, unit: 'umol/L', low: 45, high: 90 },
     { name: 'Hemoglobin', value: 12.5, unit: 'g/mL', low: 12, high: 16 },
@@ -87,4 +92,20 @@ test('No results, unusual results and offline', async ({ page, context }) => {
   await context.setOffline(true);
   await pressButton(page, /^eGFR/);
   await captureScreen(page, 'biomarker-single-offline');
+});
+
+test('An earlier draw, in SI units', async ({ page }) => {
+  const member = await createMember('history');
+  await callApi('PATCH /profile', { member, body: { labUnitSystem: 'si' } });
+  await openApp(page, member, 'results');
+  await pressButton(page, 'All draws and tools');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /out of range$/ })
+    .nth(1)
+    .click();
+  await expect(
+    page.getByRole('button', { name: /^LDL, .+ mmol\/L/ }),
+  ).toBeVisible();
+  await captureScreen(page, 'draw-detail-si');
 });

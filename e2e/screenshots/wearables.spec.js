@@ -48,7 +48,7 @@ test('Vitality age', async ({ page, openAs }) => {
   await expect(page.getByText('What shapes it')).toBeVisible();
   await captureScreen(page, 'vitality');
 
-  await page.getByText("How it's worked out").scrollIntoViewIfNeeded();
+  await page.getByText("How it's calculated").scrollIntoViewIfNeeded();
   await captureScreen(page, 'vitality-history');
 });
 

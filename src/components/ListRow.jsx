@@ -1,11 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Switch, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** With `onPress` the row is a button, and `trailing` defaults to a chevron. */
+/**
+ * With `onPress` the row is a button, and `trailing` defaults to a chevron.
+ * With very large text, the icon is dropped and `trailing` moves below the text.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -17,6 +21,7 @@ export function ListRow({
   ...containerProps
 }) {
   const { tw, colors } = useTheme();
+  const { isStacked } = useLayoutSize();
   const Container = containerProps.onPress ? Touchable : View;
   const chevron = containerProps.onPress && (
     <ChevronRight size={18} color={colors.muted} />
@@ -27,7 +32,7 @@ export function ListRow({
       style={[tw`min-h-14 flex-row items-center gap-3 py-3`, style]}
       {...containerProps}
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
       <View style={tw`flex-1`}>
         <Text variant="label" color={titleColor}>
           {title}
@@ -37,8 +42,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailing ? (
+          <View style={tw`mt-2 items-start`}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing === undefined ? chevron : trailing}
+      {trailing === undefined ? chevron : !isStacked && trailing}
     </Container>
   );
 }

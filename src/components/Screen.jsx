@@ -10,7 +10,7 @@ const FOOTER_PADDING = 12;
 
 /**
  * A screen's frame: safe areas, header, offline banner, keyboard avoidance and a pinned footer.
- * `header` replaces the default header. Pass `scrolls={false}` when the body is a virtualized list.
+ * `header` replaces the default header. Pass `scrolls={false}` when the body is a `ScreenList`.
  */
 export function Screen({
   title,
@@ -31,13 +31,13 @@ export function Screen({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const bodyInset = footer ? 0 : insets.bottom;
-  // The keyboard covers the home bar, so these insets are subtracted while it is open.
+  // The keyboard covers the home bar, so this inset is subtracted while it is open.
   const footerInset = footer ? Math.max(insets.bottom - FOOTER_PADDING, 0) : 0;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-(bodyInset + footerInset)}
+      keyboardVerticalOffset={-footerInset}
       style={tw`flex-1 bg-background`}
     >
       <View style={{ paddingTop: insets.top }}>
@@ -68,11 +68,7 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View
-            style={[tw`flex-1 gap-3 px-4 pt-1`, { paddingBottom: bodyInset }]}
-          >
-            {children}
-          </View>
+          <View style={tw`flex-1 gap-3 px-4 pt-1`}>{children}</View>
         )}
       </View>
       {footer ? (

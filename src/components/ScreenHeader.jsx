@@ -4,6 +4,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useLayoutSize } from '../theme/useLayoutSize';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -35,7 +36,9 @@ function MenuButton() {
 export function ScreenHeader({ variant, title, eyebrow, right, onBack }) {
   const { tw } = useTheme();
   const isCentered = variant === 'back';
-  const largeVariant = eyebrow ? 'subtitle' : 'title';
+  const { isNarrow } = useLayoutSize();
+  const eyebrowVariant = isNarrow ? 'heading' : 'subtitle';
+  const largeVariant = eyebrow ? eyebrowVariant : 'title';
 
   return (
     <View style={tw`min-h-15 flex-row items-center gap-3 px-4 py-2`}>

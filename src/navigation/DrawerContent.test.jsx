@@ -4,6 +4,11 @@ import { focusAreas } from '../../dev/api-stub/data/profile';
 import { renderApp } from '../../test/renderApp';
 import { getDeviceTimeZone } from '../utils/dates';
 
+// Reanimated does not run in Jest, so the drawer's content stays hidden.
+function findDrawerText(text) {
+  return screen.findByText(text, { includeHiddenElements: true });
+}
+
 async function openDrawer(links = []) {
   const environment = await renderApp({
     account: { timeZone: getDeviceTimeZone() },
@@ -20,7 +25,7 @@ async function openDrawer(links = []) {
 test('the drawer names the enabled focus areas', async () => {
   await openDrawer();
 
-  expect(await screen.findByText('Longevity')).toBeOnTheScreen();
+  expect(await findDrawerText('Longevity')).toBeOnTheScreen();
 });
 
 test('the drawer names the wearable that synced last', async () => {
@@ -29,12 +34,12 @@ test('the drawer names the wearable that synced last', async () => {
     { provider: 'polar', status: 'linked', lastSyncAt: '2020-03-05T12:00:00' },
   ]);
 
-  expect(await screen.findByText('Polar synced on 5 Mar')).toBeOnTheScreen();
+  expect(await findDrawerText('Polar synced on 5 Mar')).toBeOnTheScreen();
 });
 
 test('opening the drawer does not request Home again', async () => {
   const { api } = await openDrawer();
-  await screen.findByText('Longevity');
+  await findDrawerText('Longevity');
 
   expect(api.getRequests('GET /home')).toHaveLength(1);
 });

@@ -1,7 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { v4 as createId } from 'uuid';
 import { useGetConversationsInfiniteQuery } from '../../api/advisor';
 import { getPageItems, loadNextPage } from '../../api/pagination';
@@ -10,7 +9,7 @@ import {
   IconButton,
   QueryState,
   Screen,
-  useRefreshControl,
+  ScreenList,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { ConversationCard } from './components/ConversationCard';
@@ -19,7 +18,6 @@ export function ConversationsScreen({ navigation }) {
   const { t } = useTranslation('advisor');
   const { tw } = useTheme();
   const conversationsQuery = useGetConversationsInfiniteQuery();
-  const refreshControl = useRefreshControl(conversationsQuery.refetch);
   const startConversation = () =>
     navigation.popTo('Advisor', { resetKey: createId() });
 
@@ -51,10 +49,10 @@ export function ConversationsScreen({ navigation }) {
         }
       >
         {data => (
-          <FlatList
+          <ScreenList
             data={getPageItems(data)}
-            refreshControl={refreshControl}
-            contentContainerStyle={tw`gap-2 pb-8`}
+            onRefresh={conversationsQuery.refetch}
+            contentContainerStyle={tw`gap-2`}
             onEndReached={() => loadNextPage(conversationsQuery)}
             renderItem={({ item }) => (
               <ConversationCard

@@ -2,7 +2,6 @@ import Brain from 'lucide-react-native/icons/brain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import {
   useDeleteMemoryFactMutation,
   useGetMemoryFactsQuery,
@@ -15,8 +14,8 @@ import {
   ListRow,
   QueryState,
   Screen,
+  ScreenList,
   Text,
-  useRefreshControl,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
@@ -50,7 +49,6 @@ export function MemoryScreen({ navigation }) {
   const { tw } = useTheme();
   const { showError, showToast } = useToast();
   const factsQuery = useGetMemoryFactsQuery();
-  const refreshControl = useRefreshControl(factsQuery.refetch);
   const [deleteFact, { isLoading: isDeleting }] = useDeleteMemoryFactMutation();
   const [selectedFact, setSelectedFact] = useState(null);
 
@@ -83,10 +81,10 @@ export function MemoryScreen({ navigation }) {
         }
       >
         {facts => (
-          <FlatList
+          <ScreenList
             data={facts.items}
-            refreshControl={refreshControl}
-            contentContainerStyle={tw`gap-2 pb-8`}
+            onRefresh={factsQuery.refetch}
+            contentContainerStyle={tw`gap-2`}
             ListHeaderComponent={
               <Text color="muted" style={tw`mb-1`}>
                 {t('memory.intro')}

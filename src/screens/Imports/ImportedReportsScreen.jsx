@@ -3,7 +3,6 @@ import Files from 'lucide-react-native/icons/files';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useGetImportsQuery } from '../../api/imports';
 import {
   EmptyState,
@@ -12,7 +11,7 @@ import {
   ListRow,
   QueryState,
   Screen,
-  useRefreshControl,
+  ScreenList,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDate, formatMonthYear } from '../../utils/dates';
@@ -49,7 +48,6 @@ export function ImportedReportsScreen({ navigation }) {
   const { t } = useTranslation('imports');
   const { tw } = useTheme();
   const reportsQuery = useGetImportsQuery();
-  const refreshControl = useRefreshControl(reportsQuery.refetch);
   const addAction = {
     label: t('start.title'),
     onPress: () =>
@@ -76,10 +74,10 @@ export function ImportedReportsScreen({ navigation }) {
         }
       >
         {({ items }) => (
-          <FlatList
+          <ScreenList
             data={items}
-            refreshControl={refreshControl}
-            contentContainerStyle={tw`gap-3 pb-8`}
+            onRefresh={reportsQuery.refetch}
+            contentContainerStyle={tw`gap-3`}
             renderItem={({ item }) => (
               <ReportCard
                 report={item}

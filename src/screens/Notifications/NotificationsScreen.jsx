@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import {
   useGetNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
@@ -12,7 +11,7 @@ import {
   IconButton,
   QueryState,
   Screen,
-  useRefreshControl,
+  ScreenList,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
@@ -25,7 +24,6 @@ export function NotificationsScreen({ navigation }) {
   const { tw } = useTheme();
   const { showError } = useToast();
   const query = useGetNotificationsInfiniteQuery();
-  const refreshControl = useRefreshControl(query.refetch);
   const [markAllRead] = useMarkAllNotificationsReadMutation();
   const notifications = query.data ? getPageItems(query.data) : [];
   const hasUnread = notifications.some(notification => !notification.readAt);
@@ -60,13 +58,13 @@ export function NotificationsScreen({ navigation }) {
         }
       >
         {() => (
-          <FlatList
+          <ScreenList
             data={notifications.filter(isKnownNotification)}
             renderItem={({ item }) => <NotificationCard notification={item} />}
             ListHeaderComponent={<PushPermissionNotice />}
-            refreshControl={refreshControl}
+            onRefresh={query.refetch}
             onEndReached={() => loadNextPage(query)}
-            contentContainerStyle={tw`gap-2 pb-8`}
+            contentContainerStyle={tw`gap-2`}
           />
         )}
       </QueryState>

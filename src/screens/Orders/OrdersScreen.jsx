@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useGetOrdersInfiniteQuery } from '../../api/orders';
 import { getPageItems, loadNextPage } from '../../api/pagination';
 import {
@@ -9,7 +8,7 @@ import {
   IconButton,
   QueryState,
   Screen,
-  useRefreshControl,
+  ScreenList,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { OrderCard } from './components/OrderCard';
@@ -18,7 +17,6 @@ export function OrdersScreen({ navigation }) {
   const { t } = useTranslation('orders');
   const { tw } = useTheme();
   const ordersQuery = useGetOrdersInfiniteQuery();
-  const refreshControl = useRefreshControl(ordersQuery.refetch);
   const bookAction = {
     label: t('book.title'),
     onPress: () => navigation.navigate('BookDraw'),
@@ -43,12 +41,12 @@ export function OrdersScreen({ navigation }) {
         }
       >
         {data => (
-          <FlatList
+          <ScreenList
             data={getPageItems(data)}
             renderItem={({ item }) => <OrderCard order={item} />}
             onEndReached={() => loadNextPage(ordersQuery)}
-            refreshControl={refreshControl}
-            contentContainerStyle={tw`gap-3 pb-8`}
+            onRefresh={ordersQuery.refetch}
+            contentContainerStyle={tw`gap-3`}
           />
         )}
       </QueryState>

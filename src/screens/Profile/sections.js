@@ -1,21 +1,40 @@
 /** The questionnaire, shared by onboarding and profile editing. Its text is in `profile.json`. */
 import Activity from 'lucide-react-native/icons/activity';
+import Baby from 'lucide-react-native/icons/baby';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Egg from 'lucide-react-native/icons/egg';
 import Fish from 'lucide-react-native/icons/fish';
 import Flag from 'lucide-react-native/icons/flag';
+import Flame from 'lucide-react-native/icons/flame';
+import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Moon from 'lucide-react-native/icons/moon';
 import Pill from 'lucide-react-native/icons/pill';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Zap from 'lucide-react-native/icons/zap';
 
 const DIET_ICONS = {
   omnivore: Utensils,
   pescatarian: Fish,
   vegetarian: Egg,
   vegan: Sprout,
+};
+
+const GOAL_ICONS = {
+  more_energy: Zap,
+  better_sleep: Moon,
+  lose_weight: Scale,
+  build_muscle: Dumbbell,
+  heart_health: Heart,
+  blood_sugar: Flame,
+  fertility: Baby,
+  longevity: Hourglass,
 };
 
 export const SECTIONS = [
@@ -109,7 +128,13 @@ export const SECTIONS = [
     icon: Flag,
     tone: 'success',
     questions: [
-      { name: 'goals', type: 'choice', layout: 'row', isMultiple: true },
+      {
+        name: 'goals',
+        type: 'choice',
+        layout: 'row',
+        isMultiple: true,
+        icons: GOAL_ICONS,
+      },
     ],
   },
 ];

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { getPageItems, loadNextPage } from '../../api/pagination';
 import { useGetReviewQueueInfiniteQuery } from '../../api/reviews';
 import {
@@ -11,9 +11,9 @@ import {
   EmptyState,
   QueryState,
   Screen,
+  ScreenList,
   SectionHeader,
   SignOutButton,
-  useRefreshControl,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { PushPermissionNotice } from '../Notifications/components/PushPermissionNotice';
@@ -67,7 +67,6 @@ export function ReviewQueueScreen() {
   function refetchQueue() {
     return Promise.all([urgentQuery.refetch(), sectionQuery.refetch()]);
   }
-  const refreshControl = useRefreshControl(refetchQueue);
 
   const header = (
     <View style={tw`gap-3`}>
@@ -113,7 +112,7 @@ export function ReviewQueueScreen() {
       offlineMessage={t('offline')}
       scrolls={false}
     >
-      <FlatList
+      <ScreenList
         data={
           sectionQuery.currentData ? getPageItems(sectionQuery.currentData) : []
         }
@@ -122,9 +121,9 @@ export function ReviewQueueScreen() {
         ListFooterComponent={
           <PushPermissionNotice message={t('queue.pushMessage')} />
         }
-        refreshControl={refreshControl}
+        onRefresh={refetchQueue}
         onEndReached={() => loadNextPage(sectionQuery)}
-        contentContainerStyle={tw`gap-3 pb-8`}
+        contentContainerStyle={tw`gap-3`}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ test('the average is compared with the preceding period', async () => {
   await renderTrend('sleep');
 
   expect(await screen.findByText('7h 12m')).toBeVisible();
-  expect(screen.getByText('Down 18m on the 30 days before')).toBeVisible();
+  expect(screen.getByText('Down 18m from the previous 30 days')).toBeVisible();
 });
 
 test('the legend names the draw dates', async () => {

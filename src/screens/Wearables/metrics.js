@@ -57,7 +57,7 @@ export function formatAxisValue(metric, axisValue) {
   if (metric === 'sleep') {
     return i18n.t('wearables:trend.hours', { hours: text });
   }
-  return metric === 'steps'
+  return metric === 'steps' && axisValue > 0
     ? i18n.t('wearables:trend.thousands', { thousands: text })
     : text;
 }

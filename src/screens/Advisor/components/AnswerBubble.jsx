@@ -4,14 +4,13 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/errors';
-import { Button } from '../../../components';
+import { Button, UrgentCard } from '../../../components';
 import { useStreamedText } from '../useStreamedText';
 import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble, StatusBubble } from './Bubble';
 import { ClinicianNote } from './ClinicianNote';
 import { CompleteAnswer } from './CompleteAnswer';
 import { Suggestions } from './Suggestions';
-import { UrgentAnswer } from './UrgentAnswer';
 
 function FailedAnswer({ error, onRetry }) {
   const { t } = useTranslation('advisor');
@@ -61,7 +60,7 @@ export const AnswerBubble = memo(function AnswerBubble({
     return <StatusBubble icon={Sparkles} title={t('answer.progress')} />;
   }
   if (status === 'urgent') {
-    return <UrgentAnswer text={message.text} />;
+    return <UrgentCard message={message.text} />;
   }
   if (status === 'failed' || status === 'unsent') {
     return (

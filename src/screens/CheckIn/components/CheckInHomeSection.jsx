@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, UrgentCard } from '../../../components';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { SyncBadge } from '../../Log/components/SyncStatus';
 import { useCheckIns } from '../useCheckIns';
 import { useOfflineDailyData } from '../useOfflineDailyData';
@@ -11,6 +12,7 @@ export function CheckInHomeSection({ home }) {
   const { t } = useTranslation('checkIn');
   const navigation = useNavigation();
   const { todaysCheckIn: checkIn } = useCheckIns(home.checkIn);
+  const { isNarrow } = useLayoutSize();
   const openCheckIn = () => navigation.navigate('CheckIn');
   useOfflineDailyData();
 
@@ -31,7 +33,7 @@ export function CheckInHomeSection({ home }) {
           />
         ) : (
           <ListRow
-            icon={Sun}
+            icon={isNarrow ? undefined : Sun}
             title={t('title')}
             subtitle={t('home.prompt')}
             trailing={

@@ -2,7 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   EmptyState,
   Notice,
   Screen,
+  ScreenList,
   SectionHeader,
   Text,
   TextField,
@@ -125,12 +126,11 @@ export function ReportEditor({
         <SaveFooter state={state} saveStatus={saveStatus} onSave={onSave} />
       }
     >
-      <FlatList
+      <ScreenList
         data={state.rows}
         keyExtractor={row => String(row.id)}
-        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={tw`gap-2 pb-8`}
+        contentContainerStyle={tw`gap-2`}
         ListHeaderComponent={
           <View style={tw`gap-3`}>
             {intro}

@@ -1,10 +1,6 @@
 import { useMemo } from 'react';
-import { FlatList, View } from 'react-native';
-import {
-  SectionHeader,
-  SkeletonList,
-  useRefreshControl,
-} from '../../../components';
+import { View } from 'react-native';
+import { ScreenList, SectionHeader, SkeletonList } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { getSectionTitle } from '../entryText';
 import { EntryRow } from './EntryRow';
@@ -29,7 +25,6 @@ export function EntryList({
   onOpenEntry,
 }) {
   const { tw } = useTheme();
-  const refreshControl = useRefreshControl(onRefresh);
   const rows = useMemo(() => buildRows(entries), [entries]);
 
   function renderRow({ item: { entry, sectionTitle, isLast } }) {
@@ -54,7 +49,7 @@ export function EntryList({
 
   return (
     <View style={tw`-mx-4 flex-1`}>
-      <FlatList
+      <ScreenList
         data={rows}
         keyExtractor={row => row.entry.id}
         renderItem={renderRow}
@@ -65,8 +60,8 @@ export function EntryList({
         ListFooterComponentStyle={tw`mt-3`}
         onEndReached={onEndReached}
         windowSize={7}
-        refreshControl={refreshControl}
-        contentContainerStyle={tw`px-4 pb-10`}
+        onRefresh={onRefresh}
+        contentContainerStyle={tw`px-4`}
       />
     </View>
   );

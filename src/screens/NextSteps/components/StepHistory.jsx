@@ -1,9 +1,8 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { useGetStepHistoryInfiniteQuery } from '../../../api/nextSteps';
 import { getPageItems, loadNextPage } from '../../../api/pagination';
-import { EmptyState, QueryState, useRefreshControl } from '../../../components';
+import { EmptyState, QueryState, ScreenList } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { StepCard } from './StepCard';
 import { StepSkeleton } from './StepSkeleton';
@@ -13,7 +12,6 @@ export function StepHistory({ state, onShowOpen }) {
   const { t } = useTranslation('nextSteps');
   const { tw } = useTheme();
   const query = useGetStepHistoryInfiniteQuery(state);
-  const refreshControl = useRefreshControl(query.refetch);
   return (
     <QueryState
       query={query}
@@ -29,12 +27,12 @@ export function StepHistory({ state, onShowOpen }) {
       }
     >
       {data => (
-        <FlatList
+        <ScreenList
           data={getPageItems(data)}
           renderItem={({ item }) => <StepCard step={item} />}
-          refreshControl={refreshControl}
+          onRefresh={query.refetch}
           onEndReached={() => loadNextPage(query)}
-          contentContainerStyle={tw`gap-3 pb-8`}
+          contentContainerStyle={tw`gap-3`}
         />
       )}
     </QueryState>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useListUrgentResultsQuery } from '../../../api/results';
-import { Notice } from '../../../components';
+import { Notice, UrgentCard } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import { UrgentMessage } from './UrgentMessage';
 
@@ -12,17 +12,13 @@ function CriticalNotice({ result, isLatest }) {
   if (items.length > 0) {
     return <UrgentMessage urgent={{ ...urgent, items }} />;
   }
-  const isCurrent = result.isUrgent && isLatest;
-  return (
-    <Notice
-      tone="danger"
-      title={t('urgent.datedTitle', {
-        date: formatShortDate(result.collectedOn),
-      })}
-      message={
-        isCurrent ? t('urgent.currentMessage') : t('urgent.datedMessage')
-      }
-    />
+  const title = t('urgent.datedTitle', {
+    date: formatShortDate(result.collectedOn),
+  });
+  return result.isUrgent && isLatest ? (
+    <UrgentCard title={title} message={t('urgent.currentMessage')} />
+  ) : (
+    <Notice tone="danger" title={title} message={t('urgent.datedMessage')} />
   );
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { RangeBar, Text, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatShortDate } from '../../../utils/dates';
 import {
   formatMeasurement,
@@ -12,8 +13,6 @@ import {
 } from '../resultText';
 import { ResultBadge } from './ResultBadge';
 
-const MIN_WIDTH_FOR_RANGE_BAR = 360;
-
 /**
  * One `ResultItem`. A catalogue marker opens its detail screen, unless `isPressable` is false.
  * Any other analyte has no detail screen, so its range is written out.
@@ -22,12 +21,11 @@ export function ResultRow({ result, showsDate = false, isPressable = true }) {
   const { t } = useTranslation('results');
   const { tw } = useTheme();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow, isStacked } = useLayoutSize();
   const { id, markerCode, name, rangeText } = result;
   const opensDetail = isPressable && markerCode !== null;
   const Container = opensDetail ? Touchable : View;
-  const showsRangeBar =
-    result.flag !== null && width / fontScale >= MIN_WIDTH_FOR_RANGE_BAR;
+  const showsRangeBar = result.flag !== null && !isNarrow;
   const details = joinDetails(
     showsDate && formatShortDate(result.collectedOn),
     !opensDetail && rangeText && t('labels.range', { range: rangeText }),
@@ -50,9 +48,12 @@ export function ResultRow({ result, showsDate = false, isPressable = true }) {
         .filter(Boolean)
         .join(', ')}
       {...(opensDetail && { onPress: openDetail })}
-      style={tw`min-h-15 flex-row items-center gap-2 py-3`}
+      style={tw.style(
+        'min-h-15 gap-2 py-3',
+        isStacked ? 'items-start' : 'flex-row items-center',
+      )}
     >
-      <View style={tw`flex-1`}>
+      <View style={!isStacked && tw`flex-1`}>
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="muted">
           <Text variant="caption" weight="bold">
@@ -75,7 +76,7 @@ export function ResultRow({ result, showsDate = false, isPressable = true }) {
         />
       )}
       {formatStatus(result) && (
-        <View style={tw`min-w-22 items-end`}>
+        <View style={!isStacked && tw`min-w-22 items-end`}>
           <ResultBadge result={result} />
         </View>
       )}

@@ -1,9 +1,5 @@
-import { FlatList, View } from 'react-native';
-import {
-  ListCard,
-  SectionHeader,
-  useRefreshControl,
-} from '../../../components';
+import { View } from 'react-native';
+import { ListCard, ScreenList, SectionHeader } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 
 const INITIAL_SECTION_COUNT = 3;
@@ -16,11 +12,10 @@ export function SectionCardList({
   ...listProps
 }) {
   const { tw } = useTheme();
-  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View style={tw`-mx-4 flex-1`}>
-      <FlatList
+      <ScreenList
         data={sections}
         keyExtractor={section => section.code}
         renderItem={({ item: section }) => (
@@ -30,10 +25,8 @@ export function SectionCardList({
           </View>
         )}
         initialNumToRender={INITIAL_SECTION_COUNT}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={tw`gap-3 px-4 pb-8`}
+        onRefresh={onRefresh}
+        contentContainerStyle={tw`gap-3 px-4`}
         {...listProps}
       />
     </View>
