@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import './reactNative';
 
 jest.mock(
   'react-native-safe-area-context',

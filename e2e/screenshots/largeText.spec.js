@@ -68,7 +68,7 @@ test('Results at 200% text, with large values', async ({ page }) => {
   const member = await createMember('active');
   await deliverReport(member, '2026-03-05', EXTREME_RESULTS);
   await openApp(page, member, 'results');
-  const row = page.getByRole('button', { name: /^Creatine kinase/ });
+  const row = page.getByRole('button', { name: /^CK, / });
   await expect(row).toBeVisible();
   await captureLongScreen(page, 'large-results');
 

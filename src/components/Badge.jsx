@@ -19,7 +19,7 @@ export function Badge({ label, icon: Icon, tone = 'neutral', style }) {
   return (
     <View
       style={[
-        tw`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 bg-${tone}Tint`,
+        tw`max-w-full flex-row items-center gap-1 rounded-2xl px-2.5 py-1 bg-${tone}Tint`,
         style,
       ]}
     >

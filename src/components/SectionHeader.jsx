@@ -13,7 +13,12 @@ export function SectionHeader({
 }) {
   const { tw } = useTheme();
   return (
-    <View style={[tw`mt-1 flex-row items-center justify-between gap-3`, style]}>
+    <View
+      style={[
+        tw`mt-1 flex-row flex-wrap items-center justify-between gap-x-3`,
+        style,
+      ]}
+    >
       <Text
         role="heading"
         variant={variant}
@@ -23,7 +28,7 @@ export function SectionHeader({
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={tw`shrink`}>
           {detail}
         </Text>
       ) : null}

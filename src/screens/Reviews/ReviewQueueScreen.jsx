@@ -123,7 +123,8 @@ export function ReviewQueueScreen() {
         }
         onRefresh={refetchQueue}
         onEndReached={() => loadNextPage(sectionQuery)}
-        contentContainerStyle={tw`gap-3`}
+        style={tw`-mx-4`}
+        contentContainerStyle={tw`gap-3 px-4`}
       />
     </Screen>
   );

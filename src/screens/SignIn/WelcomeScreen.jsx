@@ -22,7 +22,8 @@ export function WelcomeScreen() {
   const { t } = useTranslation('signIn');
   const { tw, colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   const hasExpired = useSelector(selectSessionStatus) === 'expired';
 
   return (
@@ -47,6 +48,7 @@ export function WelcomeScreen() {
           <Text
             role="heading"
             variant={isTall ? 'display' : 'title'}
+            maxFontSizeMultiplier={1.4}
             style={tw`max-w-72`}
           >
             {t('headline')}

@@ -30,7 +30,7 @@ export function PlanActions({ overview, hasAccess, isCreating, onCreate }) {
     );
   }
   return (
-    <View style={tw`flex-row gap-2`}>
+    <View style={tw`flex-row flex-wrap gap-2`}>
       {hasAccess && (
         <Button
           variant="secondary"
@@ -42,7 +42,7 @@ export function PlanActions({ overview, hasAccess, isCreating, onCreate }) {
       <Button
         icon={ShoppingBasket}
         label={t('shopping.title')}
-        style={tw`flex-1`}
+        style={tw`grow`}
         onPress={() => navigation.navigate('ShoppingList')}
       />
       <ConfirmSheet

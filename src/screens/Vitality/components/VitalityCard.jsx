@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, HeroCard, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatNumber, roundNumber } from '../../../utils/numbers';
 import { VitalityGauge } from './VitalityGauge';
 
@@ -16,6 +17,7 @@ export function VitalityCard({ vitality, onPress }) {
 function ScoredCard({ vitality, onPress }) {
   const { t } = useTranslation('vitality');
   const { tw, colors } = useTheme();
+  const { isStacked } = useLayoutSize();
   // Rounding first makes the three displayed numbers add up.
   const offsetYears = roundNumber(
     roundNumber(vitality.vitalityAge, 1) -
@@ -30,9 +32,12 @@ function ScoredCard({ vitality, onPress }) {
       accessible
       aria-label={t('summaryLabel', { vitalityAge, difference })}
       onPress={onPress}
-      style={tw`flex-row flex-wrap items-center justify-between gap-y-3 px-4 py-3.5`}
+      style={tw.style(
+        'items-center gap-y-3 px-4 py-3.5',
+        !isStacked && 'flex-row flex-wrap justify-between',
+      )}
     >
-      <View style={tw`items-start`}>
+      <View style={isStacked ? tw`items-center` : tw`items-start`}>
         <Text color="onHeroMuted">{t('title')}</Text>
         <Text variant="hero" color="white" maxFontSizeMultiplier={1.4}>
           {vitalityAge}
