@@ -17,4 +17,5 @@ function UnbatchedFlatList(listProps) {
     <FlatList updateCellsBatchingPeriod={BATCHING_PERIOD_MS} {...listProps} />
   );
 }
-jest.spyOn(ReactNative, 'FlatList', 'get').mockReturnValue(UnbatchedFlatList);
+// Not a spy, because some test files restore all mocks.
+Object.defineProperty(ReactNative, 'FlatList', { value: UnbatchedFlatList });

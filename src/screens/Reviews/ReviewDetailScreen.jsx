@@ -10,6 +10,7 @@ import {
   SkeletonList,
 } from '../../components';
 import { DraftCard } from './components/DraftCard';
+import { MemberContact } from './components/MemberContact';
 import { MemberRecord } from './components/MemberRecord';
 import { ReviewActions } from './components/ReviewActions';
 import { ReviewHeading } from './components/ReviewHeading';
@@ -33,6 +34,7 @@ function ReviewContent({ review }) {
         />
       )}
       <DraftCard review={review} />
+      {review.section !== 'held' && <MemberContact member={review.member} />}
       <MemberRecord member={review.member} />
     </>
   );

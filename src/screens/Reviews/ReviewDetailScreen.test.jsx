@@ -178,3 +178,15 @@ test('bold text continues across a highlight', () => {
 
   expect(boldParts.map(part => part.text).join('')).toBe('not stop');
 });
+
+test('an urgent alert shows how to reach the member', async () => {
+  await renderDetail({
+    [DETAIL_ROUTE]: {
+      ...review,
+      section: 'urgent',
+      itemType: 'urgent_message',
+    },
+  });
+
+  expect(await screen.findByText('Maya · maya@example.com')).toBeVisible();
+});
