@@ -1,6 +1,7 @@
 """The real clients, connected to stand-ins. Development and tests share this wiring."""
 
 from dataclasses import dataclass, field
+from functools import cache
 
 import httpx
 from flask import Flask
@@ -44,6 +45,12 @@ def connect_client(stand_in: Flask) -> httpx.Client:
     return httpx.Client(transport=httpx.WSGITransport(stand_in), trust_env=False)
 
 
+@cache
+def _get_network_client() -> httpx.Client:
+    """Shared, because each new client parses the CA bundle and each test builds its services."""
+    return httpx.Client()
+
+
 def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
     identity = build_identity_settings()
     identity_http = connect_client(stand_ins.identity)
@@ -54,7 +61,7 @@ def build_dev_services(settings: Settings, stand_ins: StandIns) -> Services:
         apple_identity=build_apple_verifier(identity, identity_http),
         apple_tokens=HttpAppleTokenClient(identity, identity_http),
         google_identity=build_google_verifier(identity.google_client_ids, identity_http),
-        language_model=build_language_model(LanguageModelSettings(), httpx.Client()),
+        language_model=build_language_model(LanguageModelSettings(), _get_network_client()),
         push=build_dev_push_senders(connect_client(stand_ins.push)),
         app_store=build_dev_app_store(),
         play_store=build_dev_play_store(connect_client(stand_ins.play_store), identity_http),
