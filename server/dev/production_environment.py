@@ -7,7 +7,7 @@ from pathlib import Path
 from cryptography.fernet import Fernet
 
 from dev.stand_ins.google_credentials import create_service_account_key
-from dev.stand_ins.identity import get_apple_client_key
+from dev.stand_ins.identity import get_apple_private_key
 from dev.stand_ins.lab_fhir import ACCESS_TOKEN
 from dev.stand_ins.mail import find_free_port
 from dev.stand_ins.wearables.oauth import CLIENT_ID, CLIENT_SECRET
@@ -16,7 +16,7 @@ from dev.stand_ins.wearables.oauth import CLIENT_ID, CLIENT_SECRET
 def build_production_environment(directory: Path) -> dict[str, str]:
     """Return the required variables. Their addresses name a loopback port that is closed."""
     address = f"127.0.0.1:{find_free_port()}"
-    private_key = get_apple_client_key().as_pem(private=True).decode()
+    private_key = get_apple_private_key().get_secret_value()
     service_account_path = str(_write_service_account_file(directory, f"http://{address}"))
     environment = {
         "PATH": os.environ["PATH"],

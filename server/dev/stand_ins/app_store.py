@@ -1,6 +1,6 @@
 """A local App Store: issues signed transactions and notifications that only dev trusts."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
@@ -9,6 +9,7 @@ from dateutil.relativedelta import relativedelta
 from flask import Flask, request
 
 from dev.stand_ins.app_store_signing import CertificateChain
+from markwell.clock import get_utc_now
 from markwell.integrations.app_store import AppStore, AppStoreSettings, AppStoreVerifier
 from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID
 
@@ -37,7 +38,7 @@ def build_transaction(
     product_id: str = MEMBERSHIP_PRODUCT_ID,
     purchased_at: datetime | None = None,
 ) -> Payload:
-    purchased_at = purchased_at or datetime.now(UTC)
+    purchased_at = purchased_at or get_utc_now()
     transaction_id = str(uuid4().int)[:16]
     transaction = {
         "transactionId": transaction_id,
@@ -69,7 +70,7 @@ def sign_notification(
     signed_at: datetime | None = None,
 ) -> str:
     chain = get_certificate_chain()
-    signed_date = {"signedDate": to_epoch_milliseconds(signed_at or datetime.now(UTC))}
+    signed_date = {"signedDate": to_epoch_milliseconds(signed_at or get_utc_now())}
     data: Payload = {
         "bundleId": SETTINGS.bundle_id,
         "environment": ENVIRONMENT,

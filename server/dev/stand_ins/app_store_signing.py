@@ -1,7 +1,7 @@
 """Signs payloads as the App Store does, with a generated three-certificate chain."""
 
 from base64 import b64encode
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from typing import Any
 
 import jwt
@@ -9,6 +9,8 @@ from cryptography import x509
 from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding
+
+from markwell.clock import get_utc_now
 
 LEAF_MARKER_OID = "1.2.840.113635.100.6.11.1"
 INTERMEDIATE_MARKER_OID = "1.2.840.113635.100.6.2.1"
@@ -24,7 +26,7 @@ class _Identity:
         self.name: x509.Name = x509.Name.from_rfc4514_string(f"CN={common_name}")
         issuer = issuer or self
         is_authority = marker_oid != LEAF_MARKER_OID
-        now = datetime.now(UTC)
+        now = get_utc_now()
         builder = (
             x509.CertificateBuilder()
             .subject_name(self.name)

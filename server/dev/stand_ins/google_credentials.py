@@ -3,10 +3,9 @@
 from functools import cache
 
 import jwt
-from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import rsa
 from flask import Flask, request
 from flask.typing import ResponseReturnValue
+from joserfc.jwk import RSAKey
 from pydantic import SecretStr
 
 from markwell.integrations.google_credentials import ServiceAccountKey
@@ -16,10 +15,7 @@ ACCESS_TOKEN = "stand-in-access-token"
 
 @cache
 def _generate_private_key_pem() -> str:
-    key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-    return key.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    ).decode("ascii")
+    return RSAKey.generate_key(2048).as_pem(private=True).decode()
 
 
 def create_service_account_key(base_url: str) -> ServiceAccountKey:

@@ -28,12 +28,17 @@ def get_apple_client_key() -> ECKey:
     return ECKey.generate_key("P-256")
 
 
+def get_apple_private_key() -> SecretStr:
+    """Return the PEM text of the client key, as a .p8 file holds it."""
+    return SecretStr(get_apple_client_key().as_pem(private=True).decode())
+
+
 def build_identity_settings() -> IdentitySettings:
     return IdentitySettings(
         apple_client_id=APPLE_CLIENT_ID,
         apple_team_id="DEVTEAM000",
         apple_key_id="DEVKEY0000",
-        apple_private_key=SecretStr(get_apple_client_key().as_pem(private=True).decode()),
+        apple_private_key=get_apple_private_key(),
         google_client_ids=[GOOGLE_CLIENT_ID],
     )
 

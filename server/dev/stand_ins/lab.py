@@ -35,12 +35,12 @@ class OrderProcessor:
     def advance_order(self, order_id: str, step: Step) -> None:
         order = self.state.resources[f"ServiceRequest/{order_id}"]
         if step == "result":
-            self.state.save(order | {"status": "completed"})
+            self.state.save_resource(order | {"status": "completed"})
             self._post_webhook(RESULTS_WEBHOOK_PATH, build_order_report(order))
             return
         specimen = [{"reference": f"Specimen/{order_id}"}]
         changes = {"specimen": specimen} if step == "draw" else {"status": "revoked"}
-        updated_order = self.state.save(order | changes)
+        updated_order = self.state.save_resource(order | changes)
         self._post_webhook(STATUS_WEBHOOK_PATH, json.dumps(updated_order).encode())
         self.schedule_next_step(updated_order)
 

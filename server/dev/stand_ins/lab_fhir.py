@@ -30,7 +30,7 @@ class LabState:
         resource = self.resources.get(reference)
         return int(resource["meta"]["versionId"]) if resource else 1
 
-    def save(self, resource: Resource) -> Resource:
+    def save_resource(self, resource: Resource) -> Resource:
         reference = f"{resource['resourceType']}/{resource['id']}"
         meta = {"versionId": str(self.get_version(reference) + 1)}
         self.resources[reference] = resource | {"meta": meta}
@@ -70,7 +70,7 @@ def create_fhir_routes(state: LabState, on_order_saved: Callable[[Resource], Non
                 current_etag = f'W/"{state.get_version(update["url"])}"'
                 if update.get("ifMatch", current_etag) != current_etag:
                     abort(412)
-            saved_resources = [state.save(entry["resource"]) for entry in entries]
+            saved_resources = [state.save_resource(entry["resource"]) for entry in entries]
         for resource in saved_resources:
             if resource["resourceType"] == "ServiceRequest":
                 on_order_saved(resource)

@@ -1,7 +1,6 @@
 """A local Google Play Developer API with the purchase routes that the server calls."""
 
 from dataclasses import dataclass, field
-from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -15,6 +14,7 @@ from dev.stand_ins.google_credentials import (
     create_service_account_key,
     has_access_token,
 )
+from markwell.clock import get_utc_now
 from markwell.integrations.google_credentials import GoogleTokenSource
 from markwell.integrations.identity_tokens import build_google_verifier
 from markwell.integrations.play_store import (
@@ -46,7 +46,7 @@ class PlayStoreState:
         token = uuid4().hex
         line_item = {
             "productId": MEMBERSHIP_PRODUCT_ID,
-            "expiryTime": (datetime.now(UTC) + relativedelta(years=1)).isoformat(),
+            "expiryTime": (get_utc_now() + relativedelta(years=1)).isoformat(),
             "latestSuccessfulOrderId": f"GPA.{uuid4()}",
             "autoRenewingPlan": {"autoRenewEnabled": True},
         }

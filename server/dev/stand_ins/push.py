@@ -5,17 +5,15 @@ from typing import Any
 
 import httpx
 import jwt
-from cryptography.hazmat.primitives import serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 from flask import Flask, request
 from flask.typing import ResponseReturnValue
-from pydantic import SecretStr
 
 from dev.stand_ins.google_credentials import (
     add_token_route,
     create_service_account_key,
     has_access_token,
 )
+from dev.stand_ins.identity import get_apple_private_key
 from markwell.integrations.google_credentials import GoogleTokenSource
 from markwell.integrations.push.apns import ApnsSender, ApnsSettings
 from markwell.integrations.push.fcm import FCM_SCOPE, FcmSender
@@ -66,10 +64,7 @@ def create_push_stand_in() -> PushStandIn:
 
 
 def build_dev_push_senders(http: httpx.Client) -> PushSenders:
-    private_key = ec.generate_private_key(ec.SECP256R1()).private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    apns = ApnsSettings(team_id="TEAM", key_id="KEY", private_key=SecretStr(private_key.decode()))
+    apns = ApnsSettings(team_id="TEAM", key_id="KEY", private_key=get_apple_private_key())
     tokens = GoogleTokenSource(create_service_account_key("http://push.test"), FCM_SCOPE, http)
     return {
         PushPlatform.IOS: ApnsSender(apns, http),
@@ -78,7 +73,7 @@ def build_dev_push_senders(http: httpx.Client) -> PushSenders:
 
 
 def _has_provider_token() -> bool:
-    """Each sender has its own key, so only the header and claims are checked."""
+    """Each process has its own key, so only the header and claims are checked."""
     token = request.headers.get("authorization", "").removeprefix("bearer ")
     header = jwt.get_unverified_header(token)
     claims = jwt.decode(token, options={"verify_signature": False})

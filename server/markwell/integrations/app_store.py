@@ -66,7 +66,7 @@ class AppStoreVerifier:
         ]
 
     def verify_transaction(self, signed_transaction: str) -> VerifiedPurchase:
-        transaction = self._decode(
+        transaction = self._decode_jws(
             SignedDataVerifier.verify_and_decode_signed_transaction, signed_transaction
         )
         if not (
@@ -88,16 +88,19 @@ class AppStoreVerifier:
         )
 
     def verify_notification(self, signed_payload: str) -> VerifiedPurchase | None:
-        data = self._decode(SignedDataVerifier.verify_and_decode_notification, signed_payload).data
+        data = self._decode_jws(
+            SignedDataVerifier.verify_and_decode_notification, signed_payload
+        ).data
         if data is None or data.signedTransactionInfo is None:
             return None
         purchase = self.verify_transaction(data.signedTransactionInfo)
         if data.signedRenewalInfo is None:
             return purchase
-        info = self._decode(
+        info = self._decode_jws(
             SignedDataVerifier.verify_and_decode_renewal_info, data.signedRenewalInfo
         )
-        grace_end = info.gracePeriodExpiresDate if data.status is Status.BILLING_GRACE_PERIOD else 0
+        is_in_grace_period = data.status is Status.BILLING_GRACE_PERIOD
+        grace_end = info.gracePeriodExpiresDate if is_in_grace_period else None
         renewal = RenewalState(
             will_renew=info.autoRenewStatus is AutoRenewStatus.ON,
             grace_ends_at=_parse_time(grace_end) if grace_end else None,
@@ -105,7 +108,9 @@ class AppStoreVerifier:
         )
         return replace(purchase, renewal=renewal)
 
-    def _decode(self, decode: Callable[[SignedDataVerifier, str], Payload], jws: str) -> Payload:
+    def _decode_jws(
+        self, decode: Callable[[SignedDataVerifier, str], Payload], jws: str
+    ) -> Payload:
         """Return the payload from the first environment's verifier that accepts `jws`."""
         failures = []
         for verifier in self._verifiers:

@@ -37,10 +37,10 @@ def load_service_account_key(path: Path) -> ServiceAccountKey:
 class GoogleTokenSource:
     """Caches the access token of one scope until shortly before it expires."""
 
-    def __init__(self, key: ServiceAccountKey, scope: str, http_client: httpx.Client) -> None:
+    def __init__(self, key: ServiceAccountKey, scope: str, http: httpx.Client) -> None:
         self._key = key
         self._scope = scope
-        self._http_client = http_client
+        self._http = http
         self._lock = threading.Lock()
         self._access_token = ""
         self._refresh_at = 0.0
@@ -59,7 +59,7 @@ class GoogleTokenSource:
             "assertion": self._sign_assertion(),
         }
         try:
-            response = self._http_client.post(self._key.token_uri, data=form).raise_for_status()
+            response = self._http.post(self._key.token_uri, data=form).raise_for_status()
             return _TokenResponse.model_validate_json(response.content)
         except (httpx.HTTPError, ValidationError) as error:
             message = f"{self._key.token_uri} issued no token for {self._key.client_email}"

@@ -73,9 +73,9 @@ def _translate_errors() -> Iterator[None]:
 
 
 class FhirLabClient:
-    def __init__(self, settings: LabSettings, http_client: httpx.Client) -> None:
+    def __init__(self, settings: LabSettings, http: httpx.Client) -> None:
         self._base_url = settings.fhir_url.rstrip("/")
-        self._http_client = http_client
+        self._http = http
         self._headers = {
             "Accept": FHIR_MEDIA_TYPE,
             "Authorization": f"Bearer {settings.access_token.get_secret_value()}",
@@ -88,12 +88,12 @@ class FhirLabClient:
     @_translate_errors()
     def list_sites(self) -> list[LabLocation]:
         query = {"status": "active", "type": COLLECTION_SITE_TYPE}
-        return [parse_location(resource) for resource in self._search("Location", query)]
+        return [parse_location(resource) for resource in self._search_resources("Location", query)]
 
     @_translate_errors()
     def find_mobile_unit(self, state: str) -> LabLocation | None:
         query = {"status": "active", "type": MOBILE_UNIT_TYPE, "address-state": state}
-        resources = self._search("Location", query)
+        resources = self._search_resources("Location", query)
         return parse_location(resources[0]) if resources else None
 
     @_translate_errors()
@@ -114,7 +114,7 @@ class FhirLabClient:
         if current := self._read_changeable_request(requisition.order_id):
             updates += self._build_slot_releases(current)
             service_request["meta"] = current["meta"]
-        if self._commit([*updates, service_request]):
+        if self._commit_resources([*updates, service_request]):
             return slot
         raise SlotTakenError
 
@@ -123,11 +123,12 @@ class FhirLabClient:
         current = self._read_changeable_request(order_id)
         if current is None or current["status"] != "active":
             return
-        if not self._commit([*self._build_slot_releases(current), current | {"status": "revoked"}]):
+        updates = [*self._build_slot_releases(current), current | {"status": "revoked"}]
+        if not self._commit_resources(updates):
             raise LabUnavailableError(f"ServiceRequest/{order_id} changed during cancellation")
 
     def _read_changeable_request(self, order_id: UUID) -> Resource | None:
-        resource = self._read(f"ServiceRequest/{order_id}")
+        resource = self._read_resource(f"ServiceRequest/{order_id}")
         if resource and (resource.get("specimen") or resource["status"] == "completed"):
             raise AlreadyDrawnError
         return resource
@@ -136,21 +137,22 @@ class FhirLabClient:
         if service_request["status"] != "active":
             return []
         references = [item["reference"] for item in service_request.get("supportingInfo", [])]
-        slots = [self._read(reference) for reference in references if reference.startswith("Slot/")]
+        slot_references = [reference for reference in references if reference.startswith("Slot/")]
+        slots = map(self._read_resource, slot_references)
         return [slot | {"status": "free"} for slot in slots if slot and slot["status"] == "busy"]
 
     def _search_free_slots(self, location_id: str, query: Resource) -> list[Resource]:
-        slots = self._search(
+        slots = self._search_resources(
             "Slot", {"status": "free", "schedule.actor": f"Location/{location_id}", **query}
         )
         # A search index can lag behind a booking, while the resources that it returns are current.
         return [slot for slot in slots if slot["status"] == "free"]
 
-    def _search(self, resource_type: str, query: Resource) -> list[Resource]:
+    def _search_resources(self, resource_type: str, query: Resource) -> list[Resource]:
         url = httpx.URL(f"{self._base_url}/{resource_type}", params={**query, "_count": PAGE_SIZE})
         resources = []
         for _ in range(MAX_PAGE_COUNT):
-            bundle = self._http_client.get(url, headers=self._headers).raise_for_status().json()
+            bundle = self._http.get(url, headers=self._headers).raise_for_status().json()
             resources += [entry["resource"] for entry in bundle.get("entry", [])]
             links = {link["relation"]: link["url"] for link in bundle.get("link", [])}
             if "next" not in links:
@@ -162,14 +164,14 @@ class FhirLabClient:
             url = next_url
         return [resource for resource in resources if resource["resourceType"] == resource_type]
 
-    def _read(self, reference: str) -> Resource | None:
-        response = self._http_client.get(f"{self._base_url}/{reference}", headers=self._headers)
+    def _read_resource(self, reference: str) -> Resource | None:
+        response = self._http.get(f"{self._base_url}/{reference}", headers=self._headers)
         if response.status_code in {HTTPStatus.NOT_FOUND, HTTPStatus.GONE}:
             return None
         resource: Resource = response.raise_for_status().json()
         return resource
 
-    def _commit(self, resources: list[Resource]) -> bool:
+    def _commit_resources(self, resources: list[Resource]) -> bool:
         """Write `resources` in one FHIR transaction. Return False on a version conflict."""
         bundle = {
             "resourceType": "Bundle",
@@ -177,7 +179,7 @@ class FhirLabClient:
             "entry": [_build_update_entry(self._base_url, resource) for resource in resources],
         }
         headers = {**self._headers, "Content-Type": FHIR_MEDIA_TYPE}
-        response = self._http_client.post(self._base_url, json=bundle, headers=headers)
+        response = self._http.post(self._base_url, json=bundle, headers=headers)
         if response.status_code in {HTTPStatus.CONFLICT, HTTPStatus.PRECONDITION_FAILED}:
             return False
         response.raise_for_status()

@@ -81,14 +81,14 @@ class ChatCompletionsClient:
             "temperature": 0.2,
             "response_format": {"type": "json_schema", "json_schema": json_schema},
         }
-        api_key = settings.api_key
+        headers = {}
+        if settings.api_key:
+            headers["Authorization"] = f"Bearer {settings.api_key.get_secret_value()}"
         try:
             response = self._http.post(
                 f"{str(settings.base_url).rstrip('/')}/chat/completions",
                 json=body,
-                headers={"Authorization": f"Bearer {api_key.get_secret_value()}"}
-                if api_key
-                else {},
+                headers=headers,
                 timeout=settings.timeout_seconds,
             )
         except httpx.HTTPError as error:

@@ -68,13 +68,13 @@ class PlayStoreClient:
         settings: PlayStoreSettings,
         token_source: GoogleTokenSource,
         push_verifier: TokenVerifier,
-        http_client: httpx.Client,
+        http: httpx.Client,
     ) -> None:
         self.package_name = settings.package_name
         self._settings = settings
         self._token_source = token_source
         self._push_verifier = push_verifier
-        self._http_client = http_client
+        self._http = http
 
     def verify_subscription(self, token: str) -> VerifiedPurchase:
         path = _build_token_path("subscriptionsv2", token)
@@ -126,7 +126,7 @@ class PlayStoreClient:
         url = f"{self._settings.api_url}/applications/{self.package_name}/purchases/{path}"
         headers = {"Authorization": f"Bearer {self._token_source.get_access_token()}"}
         try:
-            response = self._http_client.request(method, url, json=body, headers=headers)
+            response = self._http.request(method, url, json=body, headers=headers)
             if response.status_code in UNKNOWN_TOKEN_STATUSES:
                 raise InvalidPurchaseError(f"Google Play returned status {response.status_code}")
             return response.raise_for_status()
@@ -141,11 +141,11 @@ def _build_token_path(collection: str, token: str) -> str:
     return f"{collection}/tokens/{quote(token, safe='')}"
 
 
-def build_play_store(settings: PlayStoreSettings, http_client: httpx.Client) -> PlayStore:
+def build_play_store(settings: PlayStoreSettings, http: httpx.Client) -> PlayStore:
     key = load_service_account_key(PlayStoreCredentialSettings().service_account_file)
     return PlayStoreClient(
         settings,
-        GoogleTokenSource(key, API_SCOPE, http_client),
-        build_google_verifier([settings.push_audience], http_client),
-        http_client,
+        GoogleTokenSource(key, API_SCOPE, http),
+        build_google_verifier([settings.push_audience], http),
+        http,
     )

@@ -2,8 +2,10 @@
 
 import math
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from random import Random
+
+from markwell.clock import get_utc_now
 
 
 @dataclass(frozen=True)
@@ -16,7 +18,7 @@ class SampleDay:
 
 
 def get_today() -> date:
-    return datetime.now(UTC).date()
+    return get_utc_now().date()
 
 
 def generate_day(provider_name: str, day: date) -> SampleDay:

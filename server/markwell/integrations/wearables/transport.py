@@ -2,13 +2,14 @@
 
 import re
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Any, Generic, TypeVar
 
 import httpx
 from pydantic import AliasChoices, BaseModel, Field, ValidationError
 
+from markwell.clock import get_utc_now
 from markwell.integrations.wearables.protocol import (
     AccessDeniedError,
     AuthorizationError,
@@ -108,7 +109,7 @@ def request_tokens(http: httpx.Client, token_url: str, **options: Any) -> Tokens
     body = parse_response(response, TokenResponse)
     return Tokens(
         access_token=body.access_token,
-        expires_at=datetime.now(UTC) + timedelta(seconds=body.expires_in),
+        expires_at=get_utc_now() + timedelta(seconds=body.expires_in),
         refresh_token=body.refresh_token,
         provider_user_id=None if body.x_user_id is None else str(body.x_user_id),
     )
