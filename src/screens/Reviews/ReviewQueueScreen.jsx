@@ -123,8 +123,7 @@ export function ReviewQueueScreen() {
         }
         onRefresh={refetchQueue}
         onEndReached={() => loadNextPage(sectionQuery)}
-        style={tw`-mx-4`}
-        contentContainerStyle={tw`gap-3 px-4`}
+        contentContainerStyle={tw`gap-3`}
       />
     </Screen>
   );

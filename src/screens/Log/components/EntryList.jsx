@@ -48,21 +48,16 @@ export function EntryList({
   }
 
   return (
-    <View style={tw`-mx-4 flex-1`}>
-      <ScreenList
-        data={rows}
-        keyExtractor={row => row.entry.id}
-        renderItem={renderRow}
-        ListHeaderComponent={<View style={tw`gap-3`}>{header}</View>}
-        ListFooterComponent={
-          isLoadingMore ? <SkeletonList rowCount={2} /> : null
-        }
-        ListFooterComponentStyle={tw`mt-3`}
-        onEndReached={onEndReached}
-        windowSize={7}
-        onRefresh={onRefresh}
-        contentContainerStyle={tw`px-4`}
-      />
-    </View>
+    <ScreenList
+      data={rows}
+      keyExtractor={row => row.entry.id}
+      renderItem={renderRow}
+      ListHeaderComponent={<View style={tw`gap-3`}>{header}</View>}
+      ListFooterComponent={isLoadingMore ? <SkeletonList rowCount={2} /> : null}
+      ListFooterComponentStyle={tw`mt-3`}
+      onEndReached={onEndReached}
+      windowSize={7}
+      onRefresh={onRefresh}
+    />
   );
 }

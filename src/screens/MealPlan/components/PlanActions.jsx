@@ -35,6 +35,7 @@ export function PlanActions({ overview, hasAccess, isCreating, onCreate }) {
         <Button
           variant="secondary"
           label={t('create.again')}
+          style={tw`grow`}
           onPress={() => setIsConfirming(true)}
           {...creationProps}
         />
@@ -42,7 +43,7 @@ export function PlanActions({ overview, hasAccess, isCreating, onCreate }) {
       <Button
         icon={ShoppingBasket}
         label={t('shopping.title')}
-        style={tw`grow`}
+        style={tw`grow-6`}
         onPress={() => navigation.navigate('ShoppingList')}
       />
       <ConfirmSheet

@@ -14,21 +14,19 @@ export function SectionCardList({
   const { tw } = useTheme();
 
   return (
-    <View style={tw`-mx-4 flex-1`}>
-      <ScreenList
-        data={sections}
-        keyExtractor={section => section.code}
-        renderItem={({ item: section }) => (
-          <View style={tw`gap-2`}>
-            <SectionHeader variant="overline" title={section.name} />
-            <ListCard>{renderRows(section)}</ListCard>
-          </View>
-        )}
-        initialNumToRender={INITIAL_SECTION_COUNT}
-        onRefresh={onRefresh}
-        contentContainerStyle={tw`gap-3 px-4`}
-        {...listProps}
-      />
-    </View>
+    <ScreenList
+      data={sections}
+      keyExtractor={section => section.code}
+      renderItem={({ item: section }) => (
+        <View style={tw`gap-2`}>
+          <SectionHeader variant="overline" title={section.name} />
+          <ListCard>{renderRows(section)}</ListCard>
+        </View>
+      )}
+      initialNumToRender={INITIAL_SECTION_COUNT}
+      onRefresh={onRefresh}
+      contentContainerStyle={tw`gap-3`}
+      {...listProps}
+    />
   );
 }
