@@ -85,7 +85,6 @@ class Biomarker(Definition):
     varies_in_pregnancy: bool = False
     critical_limits: tuple[CriticalLimit, ...] = ()
     within_person_cv_percent: float | None = None
-    better_direction: Literal["lower", "higher"] | None = None
     explanation: Explanation
 
     @property

@@ -12,7 +12,6 @@ biomarkers:
       - { high: 90, is_high_inclusive: false }
     varies_in_pregnancy: true
     within_person_cv_percent: 7.4
-    better_direction: lower
     explanation:
       about: >-
         ApoB counts the particles that can carry cholesterol into artery walls. Each of these
@@ -56,7 +55,6 @@ biomarkers:
       - { high: 100, is_high_inclusive: false }
     varies_in_pregnancy: true
     within_person_cv_percent: 8.3
-    better_direction: lower
     explanation:
       about: >-
         LDL carries cholesterol from your liver to the rest of your body. It is often called bad
@@ -96,7 +94,6 @@ biomarkers:
       - { sex: female, low: 50 }
       - { sex: male, low: 40 }
     within_person_cv_percent: 5.8
-    better_direction: higher
     explanation:
       about: HDL carries spare cholesterol back to your liver. It is often called good cholesterol.
       low: >-
@@ -128,7 +125,6 @@ biomarkers:
     ranges:
       - { high: 130, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This is your total cholesterol minus HDL. It adds up all the kinds that can build plaque in
@@ -163,7 +159,6 @@ biomarkers:
       - { high: 200, is_high_inclusive: false }
     varies_in_pregnancy: true
     within_person_cv_percent: 5.3
-    better_direction: lower
     explanation:
       about: >-
         This is all the cholesterol in your blood, both LDL and HDL. Your body uses it to build
@@ -207,7 +202,6 @@ biomarkers:
       - { high: 150, is_high_inclusive: false }
     varies_in_pregnancy: true
     within_person_cv_percent: 20.0
-    better_direction: lower
     explanation:
       about: >-
         Triglycerides are the main fat in your blood. Your body makes them from spare calories and
@@ -231,7 +225,6 @@ biomarkers:
     ranges:
       - { high: 30, is_high_inclusive: false }
     within_person_cv_percent: 8.9
-    better_direction: lower
     explanation:
       about: >-
         Lp(a) is a sticky form of LDL that is set mostly by your genes. This test weighs it, so it
@@ -254,7 +247,6 @@ biomarkers:
     ranges:
       - { high: 75, is_high_inclusive: false }
     within_person_cv_percent: 8.9
-    better_direction: lower
     explanation:
       about: >-
         Lp(a) is a sticky form of LDL that is set mostly by your genes. This test counts it, so it
@@ -283,7 +275,6 @@ biomarkers:
     ranges:
       - { high: 30 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         VLDL carries triglycerides from your liver to the rest of your body. Labs usually estimate
@@ -314,7 +305,6 @@ biomarkers:
     ranges:
       - { high: 5, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This compares all your cholesterol with the helpful HDL part. It is a quick guide to heart
@@ -341,7 +331,6 @@ biomarkers:
       - { sex: female, high: 3.2 }
       - { sex: male, high: 3.6 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This compares the cholesterol heading to your arteries with the kind being carried away.
@@ -360,7 +349,6 @@ biomarkers:
     ranges:
       - { high: 3, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This compares your triglycerides with your HDL, both in mg/dL. It gives a hint of how well
@@ -382,7 +370,6 @@ biomarkers:
       - { sex: female, low: 140 }
       - { sex: male, low: 120 }
     varies_in_pregnancy: true
-    better_direction: higher
     explanation:
       about: ApoA1 is the main protein in HDL. It helps pull spare cholesterol out of your tissues.
       low: A low level goes with low HDL and is linked with a higher risk of heart disease.
@@ -404,7 +391,6 @@ biomarkers:
       - { sex: female, high: 0.8 }
       - { sex: male, high: 0.9 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: This compares the particles that build plaque with those that clear cholesterol away.
       low: A low ratio is linked with a lower risk of heart attack.
@@ -423,7 +409,6 @@ biomarkers:
     ranges:
       - { high: 1000, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: This counts your LDL particles rather than the cholesterol inside them.
       low: Few LDL particles means fewer chances for plaque to form.
@@ -448,7 +433,6 @@ biomarkers:
     ranges:
       - { high: 15 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: Homocysteine is made when your body uses protein. B vitamins help break it down.
       low: A low level is usually not a concern.
@@ -474,7 +458,6 @@ biomarkers:
     ranges:
       - { max_age: 74, high: 125, is_high_inclusive: false }
       - { min_age: 75, high: 450, is_high_inclusive: false }
-    better_direction: lower
     explanation:
       about: >-
         Your heart releases this protein when its walls are stretched. It is used to check for heart
@@ -496,7 +479,6 @@ biomarkers:
       - { unit: pmol/L, factor: 0.289 }
     ranges:
       - { high: 100, is_high_inclusive: false }
-    better_direction: lower
     explanation:
       about: BNP is a hormone your heart makes when it has to pump against extra fluid or pressure.
       low: A low level suggests your heart is coping well with its load.
@@ -523,7 +505,6 @@ biomarkers:
     other_entry_units: [ng/mL]
     critical_limits:
       - { operator: '>=', limit: 300 }
-    better_direction: lower
     explanation:
       about: >-
         Troponin I is a protein that leaks from heart muscle when it is injured. Each lab method has
@@ -552,7 +533,6 @@ biomarkers:
     other_entry_units: [ng/mL]
     critical_limits:
       - { operator: '>', limit: 100 }
-    better_direction: lower
     explanation:
       about: >-
         Troponin T helps heart muscle squeeze, and it enters the blood when that muscle is hurt.

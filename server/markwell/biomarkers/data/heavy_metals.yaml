@@ -16,7 +16,6 @@ biomarkers:
       - { high: 3.5, is_high_inclusive: false }
     critical_limits:
       - { operator: '>', limit: 45 }
-    better_direction: lower
     explanation:
       about: Lead is a toxic metal found in old paint, old pipes and some jobs and hobbies.
       low: Your body has no use for lead, so lower is better.
@@ -37,7 +36,6 @@ biomarkers:
       - { unit: nmol/L, factor: 4.985 }
     ranges:
       - { high: 10 }
-    better_direction: lower
     explanation:
       about: >-
         Mercury is a toxic metal. Most of what is in your blood comes from large fish, such as tuna

@@ -28,7 +28,6 @@ biomarkers:
       - { high: 3 }
     varies_in_pregnancy: true
     within_person_cv_percent: 58.9
-    better_direction: lower
     explanation:
       about: >-
         hsCRP picks up small amounts of inflammation in your body. A steady, low-grade rise is
@@ -55,7 +54,6 @@ biomarkers:
       - { high: 8 }
     varies_in_pregnancy: true
     within_person_cv_percent: 34.1
-    better_direction: lower
     explanation:
       about: >-
         Your liver makes CRP when there is inflammation. This standard test looks for the large
@@ -89,7 +87,6 @@ biomarkers:
       - { sex: male, max_age: 49, high: 15 }
       - { sex: male, min_age: 50, high: 20 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         ESR measures how fast red cells settle in a tube. They settle faster when there is
@@ -109,7 +106,6 @@ biomarkers:
     si: { unit: 'k[IU]/L', precision: 0 }
     ranges:
       - { high: 14, is_high_inclusive: false }
-    better_direction: lower
     explanation:
       about: >-
         Rheumatoid factor is an antibody that can target your own tissues. It is used to look into

@@ -66,7 +66,6 @@ biomarkers:
     ranges:
       - { low: 60 }
     varies_in_pregnancy: true
-    better_direction: higher
     explanation:
       about: >-
         eGFR estimates how much blood your kidneys filter each minute. It is worked out from your
@@ -166,7 +165,6 @@ biomarkers:
       - { max_age: 49, low: 0.6, high: 1 }
       - { min_age: 50, low: 0.6, high: 1.2 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This is a small protein that your kidneys filter out. Unlike creatinine, it depends little

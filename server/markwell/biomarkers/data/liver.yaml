@@ -20,7 +20,6 @@ biomarkers:
     ranges:
       - { low: 10, high: 40 }
     within_person_cv_percent: 10.1
-    better_direction: lower
     explanation:
       about: >-
         ALT is an enzyme found mostly in your liver. It leaks into the blood when liver cells are
@@ -77,7 +76,6 @@ biomarkers:
     ranges:
       - { sex: female, high: 40 }
       - { sex: male, high: 60 }
-    better_direction: lower
     explanation:
       about: GGT is an enzyme from your liver and bile ducts. It is quick to react to alcohol.
       low: A low level is not a concern.

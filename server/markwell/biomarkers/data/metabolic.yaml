@@ -136,7 +136,6 @@ biomarkers:
       - { low: 4, high: 5.6 }
     varies_in_pregnancy: true
     within_person_cv_percent: 1.2
-    better_direction: lower
     explanation:
       about: >-
         HbA1c shows your average blood sugar over the past two to three months. It measures how much
@@ -166,7 +165,6 @@ biomarkers:
     ranges:
       - { low: 68, high: 117, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This turns your HbA1c into the units of a blood sugar test. It estimates your average over
@@ -192,7 +190,6 @@ biomarkers:
       - { high: 20, is_high_inclusive: false }
     varies_in_pregnancy: true
     within_person_cv_percent: 28.5
-    better_direction: lower
     explanation:
       about: >-
         Insulin is the hormone that moves sugar from your blood into your cells. A fasting level
@@ -216,7 +213,6 @@ biomarkers:
     ranges:
       - { high: 2.5, is_high_inclusive: false }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: >-
         This score combines fasting glucose and insulin. It estimates how well your cells respond to
@@ -291,7 +287,6 @@ biomarkers:
     ranges:
       - { low: 200, high: 285 }
     varies_in_pregnancy: true
-    better_direction: lower
     explanation:
       about: Fructosamine shows your average blood sugar over the past two to three weeks.
       low: A low result can reflect low blood protein rather than low blood sugar.

@@ -14,7 +14,6 @@ biomarkers:
       - { sex: male, min_age: 50, max_age: 59, high: 3.5 }
       - { sex: male, min_age: 60, max_age: 69, high: 4.5 }
       - { sex: male, min_age: 70, high: 6.5 }
-    better_direction: lower
     explanation:
       about: PSA is a protein made by the prostate. It tends to rise slowly with age.
       low: A low level is the expected result.

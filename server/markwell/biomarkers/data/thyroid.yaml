@@ -189,7 +189,6 @@ biomarkers:
       - Thyroid peroxidase antibodies TPO
     us: { unit: '[IU]/mL', precision: 0 }
     si: { unit: 'k[IU]/L', precision: 0 }
-    better_direction: lower
     explanation:
       about: >-
         These antibodies show whether your immune system is targeting your thyroid. Each lab method
@@ -213,7 +212,6 @@ biomarkers:
       - Antithyroglobulin antibodies
     us: { unit: '[IU]/mL', precision: 0 }
     si: { unit: 'k[IU]/L', precision: 0 }
-    better_direction: lower
     explanation:
       about: >-
         These antibodies target a protein your thyroid uses to make hormones. Each lab method has

@@ -121,7 +121,6 @@ biomarkers:
     other_entry_units: [umol/L]
     ranges:
       - { high: 400 }
-    better_direction: lower
     explanation:
       about: >-
         MMA builds up when your cells are short of B12. It can show this before a B12 test does.
@@ -314,7 +313,6 @@ biomarkers:
     si: { unit: '%', precision: 1 }
     ranges:
       - { low: 4 }
-    better_direction: higher
     explanation:
       about: >-
         This is the share of fat in your red cells that is omega-3. It reflects the past few months
