@@ -1,5 +1,6 @@
 """Formats values and ranges in the member's unit system, at each marker's precision."""
 
+import math
 from dataclasses import dataclass, replace
 from datetime import date
 from functools import cache
@@ -33,7 +34,7 @@ class DisplayScale:
         return None if value is None else self.convert(value)
 
     def round_value(self, value: float) -> float:
-        return round(value, self._count_decimals(value, 0.0))
+        return _round_half_up(value, self._count_decimals(value, 0.0))
 
     def fit_precision(self, value: float, low: float | None, high: float | None) -> Self:
         """Add decimals if `value` would round onto a bound that it is outside: 99.4 above 99."""
@@ -45,7 +46,8 @@ class DisplayScale:
 
     def format_value(self, value: float) -> str:
         """Format a converted `value`. One that would round to zero gets extra decimals."""
-        number = f"{value:,.{self._count_decimals(value, 0.0)}f}"
+        decimals = self._count_decimals(value, 0.0)
+        number = f"{_round_half_up(value, decimals):,.{decimals}f}"
         return number if self.biomarker else strip_trailing_zeros(number)
 
     def format_range(
@@ -70,7 +72,7 @@ class DisplayScale:
         if value == limit or abs(value - limit) > 1:
             return self.precision
         for decimals in range(self.precision, self.precision + _MAX_EXTRA_DECIMALS):
-            if round(value, decimals) != round(limit, decimals):
+            if _round_half_up(value, decimals) != _round_half_up(limit, decimals):
                 return decimals
         return self.precision + _MAX_EXTRA_DECIMALS
 
@@ -95,3 +97,9 @@ def format_date(value: date) -> str:
 
 def strip_trailing_zeros(number: str) -> str:
     return number.rstrip("0").rstrip(".") if "." in number else number
+
+
+def _round_half_up(value: float, decimals: int) -> float:
+    """Round as a lab does. `round` alone gives 188 for 188.5, and 2.67 for 2.675."""
+    # A millionth of the last digit breaks a tie, at a fraction of the cost of `Decimal`.
+    return round(value + math.copysign(10 ** -(decimals + 6), value), decimals)

@@ -7,6 +7,13 @@ def test_value_is_rounded_to_the_marker_precision():
     assert get_marker_scale("hba1c", "us").format_value(5.2000001) == "5.2"
 
 
+@pytest.mark.parametrize(
+    ("marker_code", "value", "expected"), [("shbg", 188.5, "189"), ("hba1c", 5.35, "5.4")]
+)
+def test_half_is_rounded_up(marker_code, value, expected):
+    assert get_marker_scale(marker_code, "us").format_value(value) == expected
+
+
 def test_si_scale_converts_the_value_and_names_its_unit():
     scale = get_marker_scale("glucose", "si")
 
