@@ -31,7 +31,12 @@ class RemoteUser:
         self.token = token
         self.http = create_http_client(url, token)
         self.events = []
-        self._patient = SamplePatient(patient_identifier, DATE_OF_BIRTH, "female")
+        # Built here, because 200 threads would each parse the catalogue before it is cached.
+        self._report = build_report_bundle(
+            patient=SamplePatient(patient_identifier, DATE_OF_BIRTH, "female"),
+            collected_at=get_utc_now() - timedelta(days=2),
+            values=REPORT_VALUES,
+        )
         self._socket = socketio.Client(
             reconnection=False, handle_sigint=False, request_timeout=TIMEOUT_SECONDS
         )
@@ -49,17 +54,11 @@ class RemoteUser:
     def save_log_entry(self, entry_id):
         return self.http.put(f"/logs/{entry_id}", json=build_write("workout"))
 
-    def build_report(self):
-        collected_at = get_utc_now() - timedelta(days=2)
-        return build_report_bundle(
-            patient=self._patient, collected_at=collected_at, values=REPORT_VALUES
-        )
-
-    def deliver_report(self, deployment, report=None):
-        """Post `report` to the lab's webhook, as the lab would."""
-        report = report or self.build_report()
-        headers = build_signature_headers(deployment.environment["LAB_WEBHOOK_SECRET"], report)
-        return self.http.post("/webhooks/lab/results", content=report, headers=headers)
+    def deliver_report(self, deployment):
+        """Post the member's one report to the webhook, as the lab would."""
+        secret = deployment.environment["LAB_WEBHOOK_SECRET"]
+        headers = build_signature_headers(secret, self._report)
+        return self.http.post("/webhooks/lab/results", content=self._report, headers=headers)
 
     def connect_socket(self, url):
         self._socket.connect(

@@ -64,11 +64,10 @@ def test_only_the_readiness_probe_fails_during_the_outage(deployment, member):
 
 
 def test_refused_report_is_stored_and_followed_up_on_redelivery(deployment, member):
-    report = member.build_report()
     with simulate_outage(deployment.postgres):
-        assert member.deliver_report(deployment, report).status_code == 503
+        assert member.deliver_report(deployment).status_code == 503
 
-    member.deliver_report(deployment, report).raise_for_status()
+    member.deliver_report(deployment).raise_for_status()
 
     wait_until(lambda: "next_steps_ready" in member.list_notification_kinds())
     assert member.list_notification_kinds() == ["next_steps_ready", "results_ready"]
