@@ -6,7 +6,7 @@ from threading import BoundedSemaphore
 from uuid import UUID
 
 from markwell.auth.principal import Principal
-from markwell.database import db
+from markwell.database import db, release_connection
 from markwell.errors import ApiError
 from markwell.labs.drafts import build_draft_row, build_observation
 from markwell.labs.parsing.limits import MAX_NAME_LENGTH, clean_text
@@ -28,12 +28,12 @@ from markwell.results.reports import IncomingReport, StoredReport, find_report_i
 MAX_CONCURRENT_PARSE_COUNT = 2
 PARSE_QUEUE_TIMEOUT_SECONDS = 10
 
-_parse_slots = BoundedSemaphore(MAX_CONCURRENT_PARSE_COUNT)
+_parse_semaphore = BoundedSemaphore(MAX_CONCURRENT_PARSE_COUNT)
 
 
 def build_file_draft(principal: Principal, content: bytes, file_name: str | None) -> ImportDraft:
     """Parse an uploaded file. Neither the file nor its results are stored."""
-    report = _parse_in_slot(content)
+    report = _parse_within_concurrency_limit(content)
     if len(report.patients) > 1:
         raise ApiError(422, "several_patients", "The file has results of more than one patient.")
     content_hash = compute_content_hash(content)
@@ -102,15 +102,14 @@ def delete_import(user_id: UUID, report_id: UUID) -> None:
     db.session.commit()
 
 
-def _parse_in_slot(content: bytes) -> ParsedReport:
-    # Parsing can take seconds, so the connection that authentication used returns to the pool.
-    db.session.close()
-    if not _parse_slots.acquire(timeout=PARSE_QUEUE_TIMEOUT_SECONDS):
+def _parse_within_concurrency_limit(content: bytes) -> ParsedReport:
+    release_connection()
+    if not _parse_semaphore.acquire(timeout=PARSE_QUEUE_TIMEOUT_SECONDS):
         raise ApiError(503, "service_unavailable", "Too many files are being parsed. Retry later.")
     try:
         return parse_upload(content)
     finally:
-        _parse_slots.release()
+        _parse_semaphore.release()
 
 
 def _get_traits(principal: Principal) -> MemberTraits:

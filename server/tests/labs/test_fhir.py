@@ -18,7 +18,7 @@ POTASSIUM = build_observation()
 UNDATED_POTASSIUM = build_observation(id="k", effectiveDateTime=None)
 
 
-def parse_one(*resources):
+def parse_observation(*resources):
     (observation,) = parse_observations(build_bundle(*resources))
     return observation
 
@@ -51,11 +51,13 @@ def test_a_panel_member_takes_the_date_of_its_report():
         "result": [{"reference": "https://lab.example/fhir/Observation/panel"}],
     }
 
-    assert parse_one(report, panel, UNDATED_POTASSIUM).collected_on == date(2024, 2, 1)
+    assert parse_observation(report, panel, UNDATED_POTASSIUM).collected_on == date(2024, 2, 1)
 
 
 def test_the_collection_day_does_not_shift_to_utc():
-    observation = parse_one(build_observation(effectiveDateTime="2025-04-23T23:30:00-08:00"))
+    observation = parse_observation(
+        build_observation(effectiveDateTime="2025-04-23T23:30:00-08:00")
+    )
 
     assert observation.collected_on == date(2025, 4, 23)
 
@@ -76,7 +78,9 @@ def test_components_are_results():
 def test_a_urine_specimen_is_recorded():
     specimen = {"resourceType": "Specimen", "id": "s", "type": {"coding": [{"code": "122575003"}]}}
 
-    observation = parse_one(specimen, build_observation(specimen={"reference": "Specimen/s"}))
+    observation = parse_observation(
+        specimen, build_observation(specimen={"reference": "Specimen/s"})
+    )
 
     assert observation.specimen is Specimen.URINE
 
@@ -98,7 +102,7 @@ def test_a_vital_sign_is_not_a_result():
 
 
 def test_a_number_in_a_string_keeps_its_comparator_and_unit():
-    observation = parse_one(build_observation(valueQuantity=None, valueString="<0.3 mg/L"))
+    observation = parse_observation(build_observation(valueQuantity=None, valueString="<0.3 mg/L"))
 
     assert (observation.comparator, observation.value, observation.raw_unit) == (
         Comparator.LESS_THAN,
@@ -109,7 +113,7 @@ def test_a_number_in_a_string_keeps_its_comparator_and_unit():
 
 @pytest.mark.parametrize("text", ["Negative", "1+", "1:40", "2-5", "120/80", "3 colonies seen"])
 def test_a_qualitative_string_is_not_a_number(text):
-    observation = parse_one(build_observation(valueQuantity=None, valueString=text))
+    observation = parse_observation(build_observation(valueQuantity=None, valueString=text))
 
     assert (observation.value, observation.text_value) == (None, text)
 
@@ -119,7 +123,7 @@ def test_a_qualitative_string_is_not_a_number(text):
     [("amended", ResultStatus.CORRECTED), ("entered-in-error", ResultStatus.CANCELLED)],
 )
 def test_the_status_is_mapped(status, expected):
-    assert parse_one(build_observation(status=status)).status is expected
+    assert parse_observation(build_observation(status=status)).status is expected
 
 
 @pytest.mark.parametrize(
@@ -133,11 +137,13 @@ def test_the_status_is_mapped(status, expected):
     ],
 )
 def test_only_one_normal_range_in_the_values_unit_is_used(ranges, expected):
-    assert parse_one(build_observation(referenceRange=ranges)).lab_range == expected
+    assert parse_observation(build_observation(referenceRange=ranges)).lab_range == expected
 
 
 def test_the_labs_critical_mark_is_kept():
-    observation = parse_one(build_observation(interpretation=[{"coding": [{"code": "HH"}]}]))
+    observation = parse_observation(
+        build_observation(interpretation=[{"coding": [{"code": "HH"}]}])
+    )
 
     assert observation.is_lab_critical
 

@@ -11,7 +11,7 @@ POTASSIUM = "OBX|1|NM|2823-3^Potassium^LN||4.2|mmol/L|3.5-5.1|N|||F"
 MESSAGE = build_hl7_message(POTASSIUM)
 
 
-def parse_one(*segments):
+def parse_observation(*segments):
     (observation,) = parse_observations(build_hl7_message(*segments))
     return observation
 
@@ -35,31 +35,31 @@ def test_every_message_of_a_file_is_read():
 
 
 def test_a_result_takes_the_collection_time_of_its_order():
-    assert parse_one(POTASSIUM).collected_at.isoformat() == "2025-04-23T08:15:00-05:00"
+    assert parse_observation(POTASSIUM).collected_at.isoformat() == "2025-04-23T08:15:00-05:00"
 
 
 def test_a_results_own_date_overrides_its_orders():
-    assert parse_one(f"{POTASSIUM}|||20250101").collected_on == date(2025, 1, 1)
+    assert parse_observation(f"{POTASSIUM}|||20250101").collected_on == date(2025, 1, 1)
 
 
 @pytest.mark.parametrize(("value_type", "value"), [("SN", "<^15"), ("NM", "<15")])
 def test_a_comparator_is_kept(value_type, value):
-    observation = parse_one(f"OBX|1|{value_type}|^eGFR||{value}|MLMIN")
+    observation = parse_observation(f"OBX|1|{value_type}|^eGFR||{value}|MLMIN")
 
     assert (observation.comparator, observation.value) == (Comparator.LESS_THAN, 15)
 
 
 def test_a_titre_is_text():
-    assert parse_one("OBX|1|SN|^ANA||^1^:^160").text_value == "1:160"
+    assert parse_observation("OBX|1|SN|^ANA||^1^:^160").text_value == "1:160"
 
 
 @pytest.mark.parametrize("unit", ["10^9/L", "10\\S\\9/L"])
 def test_an_exponent_survives_the_component_separator(unit):
-    assert parse_one(f"OBX|1|NM|^WBC||6.1|{unit}").raw_unit == "10^9/L"
+    assert parse_observation(f"OBX|1|NM|^WBC||6.1|{unit}").raw_unit == "10^9/L"
 
 
 def test_a_local_code_that_resembles_loinc_is_not_used():
-    assert parse_one("OBX|1|NM|2823-3^Zonulin^L||4|ng/mL").loinc_codes == ()
+    assert parse_observation("OBX|1|NM|2823-3^Zonulin^L||4|ng/mL").loinc_codes == ()
 
 
 def test_a_later_specimen_segment_applies_to_the_order():
@@ -69,10 +69,10 @@ def test_a_later_specimen_segment_applies_to_the_order():
 
 
 def test_a_correction_repeats_the_identifier():
-    correction = parse_one("OBX|1|NM|2823-3^Potassium^LN||5.0|mmol/L|||||C")
+    correction = parse_observation("OBX|1|NM|2823-3^Potassium^LN||5.0|mmol/L|||||C")
 
     assert correction.status is ResultStatus.CORRECTED
-    assert correction.identifier == parse_one(POTASSIUM).identifier
+    assert correction.identifier == parse_observation(POTASSIUM).identifier
 
 
 def test_an_embedded_pdf_is_an_attachment_and_not_a_result():
@@ -90,6 +90,6 @@ def test_a_comma_before_three_digits_is_ambiguous():
 
 
 def test_text_in_the_observation_time_leaves_the_order_date():
-    observation = parse_one("OBX|1|NM|2823-3^Potassium^LN||4.2|mmol/L|||||F|||LAB^Main")
+    observation = parse_observation("OBX|1|NM|2823-3^Potassium^LN||4.2|mmol/L|||||F|||LAB^Main")
 
     assert observation.collected_on.isoformat() == "2025-04-23"

@@ -59,8 +59,9 @@ def parse_hl7(text: str) -> ParsedReport:
         for _, result in results
         if _get_field(result, 2) == "ED"
     )
-    references = (clean_text(_get_field(item, 2)) for item in _filter(segments, "ORC", "OBR"))
-    lab_names = (_get_field(header, 4) for header in _filter(segments, "MSH"))
+    order_segments = _select_segments(segments, "ORC", "OBR")
+    references = (clean_text(_get_field(segment, 2)) for segment in order_segments)
+    lab_names = (_get_field(header, 4) for header in _select_segments(segments, "MSH"))
     return ParsedReport(
         rows=[
             convert_text_row(row, get_message_separator(row.value))
@@ -68,7 +69,7 @@ def parse_hl7(text: str) -> ParsedReport:
             if row.name and (row.value or (row.status is ResultStatus.CANCELLED and row.identifier))
         ],
         lab_name=clean_text(next(lab_names, ""), MAX_NAME_LENGTH) or None,
-        patients=list(dict.fromkeys(_read_patient(item) for item in _filter(segments, "PID"))),
+        patients=list(dict.fromkeys(map(_read_patient, _select_segments(segments, "PID")))),
         order_references=tuple(dict.fromkeys(filter(None, references))),
         pdf=next(filter(None, attachments), None),
     )
@@ -88,7 +89,7 @@ def _iterate_segments(text: str) -> Iterator[hl7.Segment]:
             ) from error
 
 
-def _filter(segments: list[hl7.Segment], *names: str) -> Iterator[hl7.Segment]:
+def _select_segments(segments: list[hl7.Segment], *names: str) -> Iterator[hl7.Segment]:
     return (segment for segment in segments if str(segment[0]) in names)
 
 
