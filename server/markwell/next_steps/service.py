@@ -92,4 +92,4 @@ def mark_steps_read(user_id: UUID, step_ids: list[UUID]) -> None:
 
 def _list_open_steps(user_id: UUID) -> list[NextStepItem]:
     rows = read_rows(_SELECT_OPEN_ITEMS, user_id=user_id)
-    return [NextStepItem.model_validate(row) for row in rows]
+    return [NextStepItem.model_validate(row._asdict()) for row in rows]

@@ -6,8 +6,14 @@ from sqlalchemy.orm import aliased
 from markwell.auth.principal import Principal
 from markwell.database import read_rows
 from markwell.results.critical_values import IS_UNACKNOWLEDGED, present_urgent_results
-from markwell.results.models import IS_CURRENT_RESULT, IS_FLAGGED_RESULT, Draw, Result, ResultSource
-from markwell.results.observations import ResultStatus
+from markwell.results.models import (
+    CANCELLED_STATUS,
+    IS_CURRENT_RESULT,
+    IS_FLAGGED_RESULT,
+    Draw,
+    Result,
+    ResultSource,
+)
 from markwell.results.presentation import get_catalogue_index, present_result
 from markwell.results.records import RECORD_COLUMNS, ResultRecord
 from markwell.results.schemas import HomeResults
@@ -21,7 +27,7 @@ _IS_LATEST_OF_MARKER = Result.marker_code.is_not(None) & ~exists().where(
     _later.collected_on >= Result.collected_on,
     (_later.collected_on > Result.collected_on) | (_later.collected_at > Result.collected_at),
     _later.superseded_by_id.is_(None),
-    _later.status != ResultStatus.CANCELLED,
+    _later.status != CANCELLED_STATUS,
 )
 _latest_draw = (
     select(func.max(Draw.collected_on).label("collected_on"))

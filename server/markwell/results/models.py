@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, ForeignKey, Index, UniqueConstraint, and_, literal_column, text
+from sqlalchemy import Double, ForeignKey, Index, Text, UniqueConstraint, and_, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from markwell.database import CreatedAt, Model, PrimaryKey, UserId
@@ -106,8 +106,9 @@ class Result(Model):
     is_critical: Mapped[bool]
 
 
-IS_CURRENT_RESULT = and_(Result.superseded_by_id.is_(None), Result.status != ResultStatus.CANCELLED)
-# Inline SQL, so that a prepared statement can use the partial index.
+# These values are inline SQL, so that a prepared statement keeps its plan and its partial index.
+CANCELLED_STATUS = literal_column("'cancelled'", Text)
+IS_CURRENT_RESULT = and_(Result.superseded_by_id.is_(None), Result.status != CANCELLED_STATUS)
 IS_FLAGGED_RESULT = Result.flag.in_([literal_column("'low'"), literal_column("'high'")]) | (
     Result.is_critical
 )

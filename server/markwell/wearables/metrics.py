@@ -123,7 +123,7 @@ def get_wearables_summary(user_id: UUID, today: date) -> WearablesSummary:
     rows_by_provider = {row.provider: row for row in rows}
     series = merge_rows(row for row in rows if row.day)
     return WearablesSummary(
-        links=[LinkDetail.model_validate(row) for row in rows_by_provider.values()],
+        links=[LinkDetail.model_validate(row._asdict()) for row in rows_by_provider.values()],
         latest_values=[
             LatestValue(metric=metric, **vars(values[-1]))
             for metric, values in series.items()
