@@ -83,7 +83,8 @@ test('a ready export shows its size', async () => {
 });
 
 test('a ready export is downloaded and shared', async () => {
-  const { files } = await renderExport(readyExport);
+  const createdAt = new Date(2027, 0, 10, 12).toISOString();
+  const { files } = await renderExport({ ...readyExport, createdAt });
 
   await pressButton('Save or share');
 

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { checkIn, responses } from '../../../dev/api-stub/data/daily';
+import { setCurrentDate } from '../../../test/clock';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { selectOutboxItems } from '../../store/outbox';
-import { toDateString } from '../../utils/dates';
 import { CheckInScreen } from './CheckInScreen';
 import { CheckInHomeSection } from './components/CheckInHomeSection';
 
-const todaysCheckIn = { ...checkIn, date: toDateString(new Date()) };
+setCurrentDate(new Date(2027, 0, 10, 12));
+
+const todaysCheckIn = { ...checkIn, date: '2027-01-10' };
 
 function respondWith(...items) {
   return { ...responses, 'GET /checkins': { items, nextCursor: null } };

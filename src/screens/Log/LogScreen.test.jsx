@@ -12,6 +12,9 @@ import { saveEntry } from './entryChanges';
 import { LogScreen } from './LogScreen';
 import { useOutboxSync } from './useOutboxSync';
 
+// Summaries count calendar days, so midnight or a daylight saving change would shift them.
+jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) });
+
 const weights = [
   buildLogEntry(1, 'weight', { weightKg: 64.2 }),
   buildLogEntry(30, 'weight', { weightKg: 65.1 }),
@@ -39,10 +42,6 @@ function renderLog(category, entries, options = {}) {
 function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
-
-// The list renders further rows on a timer, which must not fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('shows a skeleton while loading', async () => {
   await renderLog('weight', [], { responses: { 'GET /logs': replyNever } });

@@ -5,10 +5,14 @@ import {
   scheduledOrder,
 } from '../../../dev/api-stub/data/orders';
 import { createRemindersStandIn } from '../../../dev/stand-ins/reminders';
+import { setCurrentDate } from '../../../test/clock';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { OrdersHomeSection } from './components/OrdersHomeSection';
 import { OrderDetailScreen } from './OrderDetailScreen';
 import { OrdersScreen } from './OrdersScreen';
+
+// A reminder exists only while its time is in the future.
+setCurrentDate(new Date(2038, 0, 8, 12));
 
 const orderId = scheduledOrder.id;
 const ORDER_ROUTE = `GET /orders/${orderId}`;
