@@ -58,7 +58,7 @@ export function UrgentHelpScreen() {
 
   function callNumber(number) {
     Linking.openURL(`tel:${number.replace(/\D/g, '')}`).catch(() =>
-      showToast(t('urgent.callFailed', { number })),
+      showToast(t('urgent.callFailed', { number }), 'danger'),
     );
   }
 

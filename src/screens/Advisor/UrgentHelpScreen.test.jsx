@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
+import { Toast } from '../../components/Toast';
 import { getDefaultRegion } from './emergencyNumbers';
 import { UrgentHelpScreen } from './UrgentHelpScreen';
 
@@ -24,6 +25,15 @@ test('a device that cannot call shows the number to dial', async () => {
   await callUkEmergencyNumber();
 
   expect(await screen.findByText(/Dial 999 from a phone/)).toBeOnTheScreen();
+});
+
+test('a failed call is shown as an error', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No handler for tel:'));
+
+  await callUkEmergencyNumber();
+  await screen.findByText(/Dial 999 from a phone/);
+
+  expect(screen.UNSAFE_getByType(Toast).props.tone).toBe('danger');
 });
 
 test.each([
