@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { storeResponseAs } from './mutationHandlers';
 
 const membershipApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -27,18 +28,7 @@ const membershipApi = baseApi.injectEndpoints({
     submitPurchase: build.mutation({
       query: body => ({ url: '/membership/purchases', method: 'POST', body }),
       // Shows the result at once, so that the product cannot be bought again during the refetch.
-      async onQueryStarted(_body, { dispatch, queryFulfilled }) {
-        const { data } = await queryFulfilled.catch(() => ({}));
-        if (data) {
-          dispatch(
-            membershipApi.util.updateQueryData(
-              'getMembership',
-              undefined,
-              () => data,
-            ),
-          );
-        }
-      },
+      onQueryStarted: storeResponseAs('getMembership'),
       invalidatesTags: ['Account', 'Membership', 'Orders'],
     }),
   }),

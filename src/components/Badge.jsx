@@ -14,6 +14,11 @@ const STATUSES = {
   critical: { tone: 'danger', icon: TriangleAlert },
 };
 
+/** The tone of a cited value; `primary` for one without a flag. */
+export function getFlagTone(flag) {
+  return STATUSES[flag]?.tone ?? 'primary';
+}
+
 export function Badge({ label, icon: Icon, tone = 'neutral', style }) {
   const { tw, colors } = useTheme();
   return (

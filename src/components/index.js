@@ -1,4 +1,4 @@
-export { Badge, StatusBadge } from './Badge';
+export { Badge, getFlagTone, StatusBadge } from './Badge';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card, Divider, ListCard } from './Card';
@@ -6,6 +6,7 @@ export { Chip, ChipBar } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState, LapsedState } from './EmptyState';
+export { Footnote } from './Footnote';
 export { ChoiceCard } from './form/ChoiceCard';
 export { ChoiceField, toggleItem } from './form/ChoiceField';
 export { DateField } from './form/DateField';
@@ -16,12 +17,14 @@ export {
   FormNumberField,
   FormTextField,
 } from './form/formFields';
+export { NOT_BLANK_RULES } from './form/rules';
 export { TextField } from './form/TextField';
 export { Gradient, HeroCard } from './Gradient';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow, SwitchRow } from './ListRow';
 export { Notice } from './Notice';
+export { PagedList } from './PagedList';
 export { PageTitle } from './PageTitle';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';

@@ -3,7 +3,10 @@ import { useDispatch } from 'react-redux';
 import { homeApi } from '../api/home';
 import { profileApi } from '../api/profile';
 import i18n from '../i18n';
-import { formatProviders } from '../screens/Wearables/metrics';
+import {
+  describeFailedLinks,
+  formatProviders,
+} from '../screens/Wearables/metrics';
 import { formatDayMonth, formatRecentTime } from '../utils/dates';
 
 function describeFocusAreas(items = []) {
@@ -13,13 +16,7 @@ function describeFocusAreas(items = []) {
     .join(', ');
 }
 
-function describeLinks(links = []) {
-  const failedLinks = links.filter(link => link.status === 'error');
-  if (failedLinks.length > 0) {
-    return i18n.t('wearables:banner.title', {
-      providers: formatProviders(failedLinks.map(link => link.provider)),
-    });
-  }
+function describeLatestSync(links) {
   const [latestLink] = links
     .filter(link => link.lastSyncAt)
     .sort((first, second) => second.lastSyncAt.localeCompare(first.lastSyncAt));
@@ -47,6 +44,7 @@ export function useDrawerSubtitles(isOpen) {
   const { data: home } = homeApi.endpoints.getHome.useQueryState();
   const { data: focusAreas } =
     profileApi.endpoints.getFocusAreas.useQueryState();
+  const links = home?.wearables.links ?? [];
 
   // The request waits for the drawer to open, so that it does not compete with Home's.
   useEffect(() => {
@@ -56,7 +54,7 @@ export function useDrawerSubtitles(isOpen) {
   }, [dispatch, isOpen]);
 
   return {
-    Connections: describeLinks(home?.wearables.links),
+    Connections: describeFailedLinks(links) ?? describeLatestSync(links),
     FocusAreas: describeFocusAreas(focusAreas?.items),
     Orders: describeUpcomingOrder(home?.upcomingOrder),
   };

@@ -27,6 +27,14 @@ export const formatMonthYear = createFormatter('MMM yyyy');
 export const formatWeekdayDate = createFormatter('EEEE d MMMM');
 /** "Saturday" */
 export const formatWeekday = createFormatter('EEEE');
+/** "Sat" */
+export const formatShortWeekday = createFormatter('EEE');
+/** "12" */
+export const formatDayOfMonth = createFormatter('d');
+/** "December" */
+export const formatMonth = createFormatter('MMMM');
+/** "12 Dec, 7:30 am" */
+export const formatDayMonthTime = createFormatter('d MMM, h:mm aaa');
 /** "7:30 am" */
 export const formatTime = createFormatter('h:mm aaa');
 

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Footnote,
   ListCard,
   ListRow,
   PageTitle,
@@ -16,7 +17,6 @@ import {
 } from '../../components';
 import { useIsOnline } from '../../store/connection';
 import { DeletionSheet } from './components/DeletionSheet';
-import { Footnote } from './components/Footnote';
 import { RenewalNotice } from './components/RenewalNotice';
 
 const ICONS_BY_CONSEQUENCE = {

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useGetProfileQuery } from '../../api/profile';
 import {
   Button,
+  Footnote,
   HeroCard,
   ListCard,
   ListRow,
@@ -22,7 +23,6 @@ import { useTheme } from '../../context/ThemeContext';
 import { useIsOnline } from '../../store/connection';
 import { toFormValues } from '../Profile/formValues';
 import { getOptionLabel } from '../Profile/questionOptions';
-import { Footnote } from './components/Footnote';
 import { SummaryIllustration } from './components/SummaryIllustration';
 
 const ANSWER_ROWS = [

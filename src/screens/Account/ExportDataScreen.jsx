@@ -7,6 +7,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import { useTranslation } from 'react-i18next';
 import { useGetExportOverviewQuery } from '../../api/exports';
 import {
+  Footnote,
   ListCard,
   ListRow,
   Notice,
@@ -17,7 +18,6 @@ import {
 } from '../../components';
 import { ExportActions } from './components/ExportActions';
 import { ExportHero } from './components/ExportHero';
-import { Footnote } from './components/Footnote';
 
 const POLL_INTERVAL_MS = 3000;
 

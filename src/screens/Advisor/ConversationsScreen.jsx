@@ -3,14 +3,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { useGetConversationsInfiniteQuery } from '../../api/advisor';
-import { getPageItems, loadNextPage } from '../../api/pagination';
-import {
-  EmptyState,
-  IconButton,
-  QueryState,
-  Screen,
-  ScreenList,
-} from '../../components';
+import { EmptyState, IconButton, PagedList, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { ConversationCard } from './components/ConversationCard';
 
@@ -33,9 +26,8 @@ export function ConversationsScreen({ navigation }) {
         />
       }
     >
-      <QueryState
+      <PagedList
         query={conversationsQuery}
-        isEmpty={data => getPageItems(data).length === 0}
         empty={
           <EmptyState
             icon={MessagesSquare}
@@ -47,24 +39,16 @@ export function ConversationsScreen({ navigation }) {
             }}
           />
         }
-      >
-        {data => (
-          <ScreenList
-            data={getPageItems(data)}
-            onRefresh={conversationsQuery.refetch}
-            contentContainerStyle={tw`gap-2`}
-            onEndReached={() => loadNextPage(conversationsQuery)}
-            renderItem={({ item }) => (
-              <ConversationCard
-                conversation={item}
-                onPress={() =>
-                  navigation.popTo('Advisor', { conversationId: item.id })
-                }
-              />
-            )}
+        contentContainerStyle={tw`gap-2`}
+        renderItem={({ item }) => (
+          <ConversationCard
+            conversation={item}
+            onPress={() =>
+              navigation.popTo('Advisor', { conversationId: item.id })
+            }
           />
         )}
-      </QueryState>
+      />
     </Screen>
   );
 }

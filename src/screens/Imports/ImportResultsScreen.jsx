@@ -4,10 +4,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useCreateImportDraftMutation } from '../../api/imports';
 import {
+  Footnote,
   HeroCard,
   ListCard,
   ListRow,
@@ -128,12 +129,7 @@ export function ImportResultsScreen({ navigation }) {
           onPress={() => navigation.navigate('ImportedReports')}
         />
       </ListCard>
-      <View style={tw`flex-row gap-2 px-1`}>
-        <ShieldCheck size={16} color={colors.muted} />
-        <Text variant="caption" color="muted" style={tw`flex-1`}>
-          {t('start.limits')}
-        </Text>
-      </View>
+      <Footnote icon={ShieldCheck}>{t('start.limits')}</Footnote>
     </Screen>
   );
 }

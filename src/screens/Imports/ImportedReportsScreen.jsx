@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { formatDate, formatMonthYear } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 function formatDateSpan({ firstCollectedOn, lastCollectedOn, createdAt }) {
   return firstCollectedOn === lastCollectedOn
@@ -25,10 +26,10 @@ function formatDateSpan({ firstCollectedOn, lastCollectedOn, createdAt }) {
 function ReportCard({ report, onPress }) {
   const { t } = useTranslation('imports');
   const isManual = report.source === 'manual';
-  const summary = [
+  const summary = joinDetails(
     t(`reports.sources.${report.source}`),
     t('reports.count', { count: report.resultCount }),
-  ].join(' · ');
+  );
   const origin = report.labName ?? report.fileName;
 
   return (

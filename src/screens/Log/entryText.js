@@ -3,7 +3,7 @@ import { getLogCategory } from '../../api/logs';
 import i18n from '../../i18n';
 import { formatWeight } from '../../utils/bodyUnits';
 import {
-  formatDayMonth,
+  formatDayMonthTime,
   formatDuration,
   formatMonthYear,
   formatTime,
@@ -54,10 +54,6 @@ export function describeEntry(entry, unitSystem) {
   return DESCRIBERS[getLogCategory(entry)](entry.payload, unitSystem);
 }
 
-export function joinParts(parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Returns the title of the section that `at` belongs to. */
 export function getSectionTitle(at, now) {
   const dayCount = differenceInCalendarDays(now, parseDate(at));
@@ -73,6 +69,7 @@ export function formatEntryTime(at, now = new Date()) {
   if (dayCount <= 0) {
     return formatTime(at);
   }
-  const day = dayCount < 7 ? formatWeekday(at) : formatDayMonth(at);
-  return `${day}, ${formatTime(at)}`;
+  return dayCount < 7
+    ? `${formatWeekday(at)}, ${formatTime(at)}`
+    : formatDayMonthTime(at);
 }

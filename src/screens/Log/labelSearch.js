@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { hasWordPrefixes } from '../../utils/text';
 import labelGroups from './labels.json';
 
 const MAX_RESULT_COUNT = 5;
@@ -33,9 +34,7 @@ function createLabelSearch(labels) {
     const prefixes = splitWords(query);
     return indexedLabels
       .filter(
-        ({ words }) =>
-          prefixes.length > 0 &&
-          prefixes.every(prefix => words.some(word => word.startsWith(prefix))),
+        ({ words }) => prefixes.length > 0 && hasWordPrefixes(words, prefixes),
       )
       .map(({ label }) => label);
   }

@@ -5,14 +5,8 @@ import {
   useGetNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
 } from '../../api/notifications';
-import { getPageItems, loadNextPage } from '../../api/pagination';
-import {
-  EmptyState,
-  IconButton,
-  QueryState,
-  Screen,
-  ScreenList,
-} from '../../components';
+import { getPageItems } from '../../api/pagination';
+import { EmptyState, IconButton, PagedList, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { NotificationCard } from './components/NotificationCard';
@@ -42,9 +36,8 @@ export function NotificationsScreen({ navigation }) {
         )
       }
     >
-      <QueryState
+      <PagedList
         query={query}
-        isEmpty={() => notifications.length === 0}
         empty={
           <EmptyState
             icon={Bell}
@@ -56,18 +49,11 @@ export function NotificationsScreen({ navigation }) {
             }}
           />
         }
-      >
-        {() => (
-          <ScreenList
-            data={notifications.filter(isKnownNotification)}
-            renderItem={({ item }) => <NotificationCard notification={item} />}
-            ListHeaderComponent={<PushPermissionNotice />}
-            onRefresh={query.refetch}
-            onEndReached={() => loadNextPage(query)}
-            contentContainerStyle={tw`gap-2`}
-          />
-        )}
-      </QueryState>
+        data={notifications.filter(isKnownNotification)}
+        renderItem={({ item }) => <NotificationCard notification={item} />}
+        ListHeaderComponent={<PushPermissionNotice />}
+        contentContainerStyle={tw`gap-2`}
+      />
     </Screen>
   );
 }

@@ -2,14 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useTranslation } from 'react-i18next';
 import { useGetOrdersInfiniteQuery } from '../../api/orders';
-import { getPageItems, loadNextPage } from '../../api/pagination';
-import {
-  EmptyState,
-  IconButton,
-  QueryState,
-  Screen,
-  ScreenList,
-} from '../../components';
+import { EmptyState, IconButton, PagedList, Screen } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { OrderCard } from './components/OrderCard';
 
@@ -28,9 +21,8 @@ export function OrdersScreen({ navigation }) {
       scrolls={false}
       headerRight={<IconButton icon={Plus} {...bookAction} />}
     >
-      <QueryState
+      <PagedList
         query={ordersQuery}
-        isEmpty={data => getPageItems(data).length === 0}
         empty={
           <EmptyState
             icon={TestTubes}
@@ -39,17 +31,9 @@ export function OrdersScreen({ navigation }) {
             action={bookAction}
           />
         }
-      >
-        {data => (
-          <ScreenList
-            data={getPageItems(data)}
-            renderItem={({ item }) => <OrderCard order={item} />}
-            onEndReached={() => loadNextPage(ordersQuery)}
-            onRefresh={ordersQuery.refetch}
-            contentContainerStyle={tw`gap-3`}
-          />
-        )}
-      </QueryState>
+        renderItem={({ item }) => <OrderCard order={item} />}
+        contentContainerStyle={tw`gap-3`}
+      />
     </Screen>
   );
 }

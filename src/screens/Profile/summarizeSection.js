@@ -1,6 +1,7 @@
 import i18n from '../../i18n';
 import { formatHeight, formatWeight } from '../../utils/bodyUnits';
 import { formatDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { toFormValues } from './formValues';
 import { getOptionLabel } from './questionOptions';
 import { getApplicableQuestions } from './sections';
@@ -33,9 +34,6 @@ export function summarizeSection(section, profile) {
     .filter(question => values[question.name] !== null)
     .map(question =>
       formatAnswer(question, values[question.name], profile.unitSystem),
-    )
-    .filter(Boolean);
-  return answers.length > 0
-    ? answers.join(' · ')
-    : i18n.t('profile:unanswered');
+    );
+  return joinDetails(...answers) || i18n.t('profile:unanswered');
 }

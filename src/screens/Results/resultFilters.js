@@ -1,3 +1,4 @@
+import { hasWordPrefixes } from '../../utils/text';
 import { isOutOfRange } from './resultText';
 
 export const ALL_FILTER = 'all';
@@ -27,11 +28,7 @@ export function createSearchMatcher(searchText, biomarkers = []) {
   return ({ name, markerCode }) =>
     [name, ...(namesByCode.get(markerCode) ?? [])]
       .map(splitWords)
-      .some(words =>
-        searchWords.every(searchWord =>
-          words.some(word => word.startsWith(searchWord)),
-        ),
-      );
+      .some(words => hasWordPrefixes(words, searchWords));
 }
 
 /** Keeps the results that meet `predicate`, and drops sections left empty. */

@@ -1,11 +1,13 @@
-import { format, isSameMonth, isSameYear } from 'date-fns';
+import { isSameMonth, isSameYear } from 'date-fns';
 import i18n from '../../i18n';
 import {
   formatDate,
   formatDayMonth,
+  formatMonth,
   formatMonthYear,
   parseDate,
 } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 const t = i18n.getFixedT(null, 'results');
 
@@ -43,7 +45,7 @@ function formatEarlierDate(earlierValue, laterValue) {
     return formatDayMonth(earlier);
   }
   return isSameYear(earlier, later)
-    ? format(earlier, 'MMMM')
+    ? formatMonth(earlier)
     : formatMonthYear(earlier);
 }
 
@@ -62,10 +64,6 @@ export function formatChange({ change, collectedOn }) {
 export function formatReferenceRange({ rangeText, isCatalogueRange }) {
   const key = isCatalogueRange ? 'trend.typicalRange' : 'trend.labRange';
   return rangeText && t(key, { range: rangeText });
-}
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** A marker's results as plain text, newest first. */

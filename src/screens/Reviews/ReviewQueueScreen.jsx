@@ -18,12 +18,9 @@ import {
 import { useTheme } from '../../context/ThemeContext';
 import { PushPermissionNotice } from '../Notifications/components/PushPermissionNotice';
 import { QueueCard } from './components/QueueCard';
+import { appendCount } from './reviewText';
 
 const POLLING_INTERVAL_MS = 60_000;
-
-function formatCount(t, key, count) {
-  return count ? t('withCount', { label: t(key), count }) : t(key);
-}
 
 function UrgentAlerts({ query }) {
   const { t } = useTranslation('reviews');
@@ -36,7 +33,7 @@ function UrgentAlerts({ query }) {
       {data => (
         <>
           <SectionHeader
-            title={formatCount(t, 'queue.urgent', data.pages[0].counts.urgent)}
+            title={appendCount(t('queue.urgent'), data.pages[0].counts.urgent)}
             variant="overline"
           />
           {getPageItems(data).map(item => (
@@ -75,10 +72,10 @@ export function ReviewQueueScreen() {
         value={section}
         onChange={setSection}
         options={[
-          { value: 'held', label: formatCount(t, 'queue.held', counts?.held) },
+          { value: 'held', label: appendCount(t('queue.held'), counts?.held) },
           {
             value: 'follow_up',
-            label: formatCount(t, 'queue.followUps', counts?.followUp),
+            label: appendCount(t('queue.followUps'), counts?.followUp),
           },
         ]}
       />

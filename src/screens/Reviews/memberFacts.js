@@ -3,7 +3,7 @@ import i18n from '../../i18n';
 import { formatHeight, formatWeight } from '../../utils/bodyUnits';
 import { formatDate, formatDuration, formatShortDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
-import { joinDetails } from '../Results/resultText';
+import { joinDetails } from '../../utils/text';
 import { formatCompactValue, formatProviders } from '../Wearables/metrics';
 
 const t = i18n.getFixedT(null, 'reviews');

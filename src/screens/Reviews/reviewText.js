@@ -23,6 +23,11 @@ export function formatWaitingTime(minutes) {
     : t('waiting.days', { days: Math.floor(hours / HOURS_PER_DAY) });
 }
 
+/** `label` with its `count`, or alone when the count is zero or unknown. */
+export function appendCount(label, count) {
+  return count ? t('withCount', { label, count }) : label;
+}
+
 export function joinSegments(segments) {
   return segments.map(segment => segment.text).join('');
 }

@@ -68,3 +68,15 @@ export function formatProviders(providers) {
     .map(provider => i18n.t(`wearables:providers.${provider}`))
     .join(', ');
 }
+
+/** "Oura stopped syncing"; null when no link has failed. */
+export function describeFailedLinks(links) {
+  const providers = links
+    .filter(link => link.status === 'error')
+    .map(link => link.provider);
+  return providers.length > 0
+    ? i18n.t('wearables:banner.title', {
+        providers: formatProviders(providers),
+      })
+    : null;
+}

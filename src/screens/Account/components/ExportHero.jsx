@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDayMonth, formatTime } from '../../../utils/dates';
+import { formatDayMonthTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 
 const BYTES_PER_KILOBYTE = 1000;
@@ -20,17 +20,13 @@ function formatSize(sizeBytes, t) {
       });
 }
 
-function formatDateTime(value) {
-  return `${formatDayMonth(value)}, ${formatTime(value)}`;
-}
-
 function ExportFacts({ latest }) {
   const { t } = useTranslation('account');
   const { tw } = useTheme();
   const facts = {
     size: formatSize(latest.sizeBytes, t),
-    created: formatDateTime(latest.createdAt),
-    expires: formatDateTime(latest.expiresAt),
+    created: formatDayMonthTime(latest.createdAt),
+    expires: formatDayMonthTime(latest.expiresAt),
   };
 
   return (

@@ -5,12 +5,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Smile from 'lucide-react-native/icons/smile';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Touchable } from '../../../components';
+import { Badge, getFlagTone, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { formatDayMonth } from '../../../utils/dates';
 
-const TONES_BY_FLAG = { low: 'warning', normal: 'success', high: 'warning' };
 const KINDS = {
   result: {
     icon: FlaskConical,
@@ -48,7 +47,7 @@ function CitationChip({ citation }) {
     >
       <Badge
         icon={subject === 'sleep' ? Moon : KINDS[kind].icon}
-        tone={TONES_BY_FLAG[flag] ?? 'primary'}
+        tone={getFlagTone(flag)}
         label={t('answer.citation', { label, value, period })}
       />
     </Touchable>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Card, Chip, StatusBadge, Text, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import {
   formatReportedRange,
   formatReportedValue,
@@ -50,15 +51,15 @@ function RowWarning({ row, dispatch }) {
   );
 }
 
-function listDetails({ result, markerName }, showsDate, t) {
+function formatDetails({ result, markerName }, showsDate, t) {
   const isRenamed =
     markerName && markerName.toLowerCase() !== result.name.toLowerCase();
-  return [
+  return joinDetails(
     result.labRange &&
       t('review.range', { range: formatReportedRange(result.labRange) }),
     showsDate && result.collectedOn && formatShortDate(result.collectedOn),
     isRenamed && `“${result.name}”`,
-  ].filter(Boolean);
+  );
 }
 
 export const DraftRow = memo(function DraftRowCard({
@@ -72,7 +73,7 @@ export const DraftRow = memo(function DraftRowCard({
   const name = getRowName(row);
   const valueText = formatReportedValue(row.result);
   const details = row.isIncluded
-    ? listDetails(row, showsDate, t).join(' · ')
+    ? formatDetails(row, showsDate, t)
     : t('review.skipped');
   const Checkbox = row.isIncluded ? SquareCheck : Square;
   const color = row.isIncluded ? 'text' : 'muted';

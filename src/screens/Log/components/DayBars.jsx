@@ -1,8 +1,7 @@
-import { format } from 'date-fns';
 import { View } from 'react-native';
 import { Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatWeekday } from '../../../utils/dates';
+import { formatShortWeekday, formatWeekday } from '../../../utils/dates';
 
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
@@ -47,7 +46,7 @@ export function DayBars({ days, tone, formatTotal }) {
             color={index === days.length - 1 ? 'text' : 'muted'}
             maxFontSizeMultiplier={1.2}
           >
-            {format(date, 'EEE')}
+            {formatShortWeekday(date)}
           </Text>
         </View>
       ))}

@@ -5,8 +5,9 @@ import { useAccount } from '../../../api/account';
 import { getLogCategory } from '../../../api/logs';
 import { Divider, ListRow } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
+import { joinDetails } from '../../../utils/text';
 import { CATEGORIES } from '../categories';
-import { describeEntry, formatEntryTime, joinParts } from '../entryText';
+import { describeEntry, formatEntryTime } from '../entryText';
 import { usePhotoUri } from '../usePhotoUri';
 import { RejectionNotice, SyncBadge } from './SyncStatus';
 
@@ -41,7 +42,7 @@ export const EntryRow = memo(({ entry, isFirst, isLast, onPress }) => {
   const { unitSystem } = useAccount();
   const { icon, tone } = CATEGORIES[getLogCategory(entry)];
   const { title, measure, detail } = describeEntry(entry, unitSystem);
-  const facts = joinParts([measure, detail, formatEntryTime(entry.at)]);
+  const facts = joinDetails(measure, detail, formatEntryTime(entry.at));
 
   return (
     <View

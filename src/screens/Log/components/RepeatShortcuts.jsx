@@ -5,8 +5,9 @@ import { useDispatch } from 'react-redux';
 import { Chip, SectionHeader } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
+import { joinDetails } from '../../../utils/text';
 import { repeatEntry } from '../entryChanges';
-import { describeEntry, joinParts } from '../entryText';
+import { describeEntry } from '../entryText';
 
 const MAX_SHORTCUT_COUNT = 8;
 const SOURCE_ENTRY_COUNT = 50;
@@ -16,7 +17,7 @@ function listShortcuts(entries) {
   const entriesByLabel = new Map();
   for (const entry of entries.slice(0, SOURCE_ENTRY_COUNT)) {
     const { title, measure } = describeEntry(entry);
-    const label = joinParts([title, measure]);
+    const label = joinDetails(title, measure);
     if (!entriesByLabel.has(label)) {
       entriesByLabel.set(label, entry);
     }

@@ -8,9 +8,10 @@ import {
   FormTextField,
   ListCard,
   ListRow,
+  NOT_BLANK_RULES,
 } from '../../../components';
-import { joinParts } from '../entryText';
-import { listOptions, MAX_NAME_LENGTH, NOT_BLANK_RULES } from './options';
+import { joinDetails } from '../../../utils/text';
+import { listOptions, MAX_NAME_LENGTH } from './options';
 
 /** A name with suggestions, an amount and a unit. Picking a label sets the name and `labelFields`. */
 export function DoseFields({ form, searchLabels, labelFields }) {
@@ -53,10 +54,10 @@ export function DoseFields({ form, searchLabels, labelFields }) {
             <ListRow
               key={label.name}
               title={label.name}
-              subtitle={joinParts([
+              subtitle={joinDetails(
                 t(`forms.${label.form}`),
                 t(`units.${label.unit}`),
-              ])}
+              )}
               trailing={null}
               onPress={() => selectLabel(label)}
             />

@@ -3,9 +3,10 @@ import {
   FormChoiceField,
   FormNumberField,
   FormTextField,
+  NOT_BLANK_RULES,
 } from '../../../components';
 import { PhotoField } from '../components/PhotoField';
-import { listOptions, MAX_NAME_LENGTH, NOT_BLANK_RULES } from './options';
+import { listOptions, MAX_NAME_LENGTH } from './options';
 
 const MEAL_END_HOURS = { breakfast: 11, lunch: 15, snack: 17, dinner: 24 };
 

@@ -8,11 +8,6 @@ export function listOptions(key) {
   return Object.entries(labels).map(([value, label]) => ({ value, label }));
 }
 
-/** `required` alone accepts text that is only spaces. */
-export const NOT_BLANK_RULES = {
-  validate: text => Boolean(text?.trim()) || i18n.t('form.required'),
-};
-
 export function toOptionalText(text) {
   return text?.trim() || null;
 }

@@ -5,8 +5,9 @@ import {
   FormChoiceField,
   FormNumberField,
   FormTextField,
+  NOT_BLANK_RULES,
 } from '../../../components';
-import { listOptions, MAX_NAME_LENGTH, NOT_BLANK_RULES } from './options';
+import { listOptions, MAX_NAME_LENGTH } from './options';
 
 function WorkoutFields({ form: { control, setValue } }) {
   const { t } = useTranslation('log');

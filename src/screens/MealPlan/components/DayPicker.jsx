@@ -1,8 +1,11 @@
-import { format } from 'date-fns';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatWeekdayDate, parseDate } from '../../../utils/dates';
+import {
+  formatDayOfMonth,
+  formatShortWeekday,
+  formatWeekdayDate,
+} from '../../../utils/dates';
 
 export function DayPicker({ days, selectedIndex, onSelect }) {
   const { tw } = useTheme();
@@ -28,14 +31,14 @@ export function DayPicker({ days, selectedIndex, onSelect }) {
               color={isSelected ? 'white' : 'muted'}
               maxFontSizeMultiplier={1.3}
             >
-              {format(parseDate(date), 'EEE')}
+              {formatShortWeekday(date)}
             </Text>
             <Text
               variant="heading"
               color={isSelected ? 'white' : 'text'}
               maxFontSizeMultiplier={1.3}
             >
-              {parseDate(date).getDate()}
+              {formatDayOfMonth(date)}
             </Text>
           </Touchable>
         );

@@ -1,8 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { useGetStepHistoryInfiniteQuery } from '../../../api/nextSteps';
-import { getPageItems, loadNextPage } from '../../../api/pagination';
-import { EmptyState, QueryState, ScreenList } from '../../../components';
+import { EmptyState, PagedList } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { StepCard } from './StepCard';
 import { StepSkeleton } from './StepSkeleton';
@@ -13,10 +12,9 @@ export function StepHistory({ state, onShowOpen }) {
   const { tw } = useTheme();
   const query = useGetStepHistoryInfiniteQuery(state);
   return (
-    <QueryState
+    <PagedList
       query={query}
       skeleton={<StepSkeleton />}
-      isEmpty={data => getPageItems(data).length === 0}
       empty={
         <EmptyState
           icon={ListChecks}
@@ -25,16 +23,8 @@ export function StepHistory({ state, onShowOpen }) {
           action={{ label: t('history.action'), onPress: onShowOpen }}
         />
       }
-    >
-      {data => (
-        <ScreenList
-          data={getPageItems(data)}
-          renderItem={({ item }) => <StepCard step={item} />}
-          onRefresh={query.refetch}
-          onEndReached={() => loadNextPage(query)}
-          contentContainerStyle={tw`gap-3`}
-        />
-      )}
-    </QueryState>
+      renderItem={({ item }) => <StepCard step={item} />}
+      contentContainerStyle={tw`gap-3`}
+    />
   );
 }

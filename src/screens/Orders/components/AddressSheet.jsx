@@ -2,7 +2,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLazyGetAvailabilityQuery } from '../../../api/orders';
-import { BottomSheet, Button, FormTextField } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  FormTextField,
+  NOT_BLANK_RULES,
+} from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 
 const POSTAL_CODE_PATTERN = /^\s*\d{5}([- ]?\d{4})?\s*$/;
@@ -39,7 +44,7 @@ export function AddressSheet({ isOpen, address, onSave, onClose }) {
       control,
       name,
       label: t(`address.${name}`),
-      rules: { validate: text => Boolean(text?.trim()) || t('form.required') },
+      rules: NOT_BLANK_RULES,
       autoCapitalize: 'words',
       autoCorrect: false,
       maxLength: 120,

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -12,7 +11,13 @@ import {
   Touchable,
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatTime, formatWeekdayDate, parseDate } from '../../../utils/dates';
+import {
+  formatDayOfMonth,
+  formatMonth,
+  formatShortWeekday,
+  formatTime,
+  formatWeekdayDate,
+} from '../../../utils/dates';
 import { getLocalSlot } from '../useAppointment';
 
 function DayTile({ date, isSelected, onPress }) {
@@ -29,10 +34,10 @@ function DayTile({ date, isSelected, onPress }) {
       ]}
     >
       <Text variant="caption" color={isSelected ? 'white' : 'text'}>
-        {format(parseDate(date), 'EEE')}
+        {formatShortWeekday(date)}
       </Text>
       <Text variant="heading" color={isSelected ? 'white' : 'text'}>
-        {format(parseDate(date), 'd')}
+        {formatDayOfMonth(date)}
       </Text>
     </Touchable>
   );
@@ -86,7 +91,7 @@ export function SlotPicker({ appointment }) {
         detail={
           day &&
           t('slots.detail', {
-            month: format(parseDate(day.date), 'MMMM'),
+            month: formatMonth(day.date),
             timeZone: day.timeZoneName,
           })
         }

@@ -7,6 +7,7 @@ import {
   FormDateField,
   FormNumberField,
   FormTextField,
+  NOT_BLANK_RULES,
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { getQuestionOptions } from '../questionOptions';
@@ -17,13 +18,12 @@ import { ListQuestion } from './ListQuestion';
 const PICKER_START_AGE = 35;
 
 function NameQuestion(fieldProps) {
-  const { t } = useTranslation();
   return (
     <FormTextField
       autoCapitalize="words"
       autoComplete="given-name"
       maxLength={60}
-      rules={{ validate: value => value.trim() !== '' || t('form.required') }}
+      rules={NOT_BLANK_RULES}
       {...fieldProps}
     />
   );

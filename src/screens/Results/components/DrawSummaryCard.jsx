@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDate } from '../../../utils/dates';
-import { joinDetails } from '../resultText';
+import { joinDetails } from '../../../utils/text';
 import { DrawBadge } from './DrawBadge';
 import { DrawPdfButton } from './DrawPdfButton';
 

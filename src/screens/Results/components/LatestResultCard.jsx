@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { Badge, Card, RangeBar, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDate } from '../../../utils/dates';
-import { formatChange, joinDetails, listOriginLabels } from '../resultText';
+import { joinDetails } from '../../../utils/text';
+import { formatChange, listOriginLabels } from '../resultText';
 import { ResultBadge } from './ResultBadge';
 
 export function LatestResultCard({ result }) {

@@ -5,10 +5,10 @@ import { RangeBar, Text, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatShortDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import {
   formatMeasurement,
   formatStatus,
-  joinDetails,
   listOriginLabels,
 } from '../resultText';
 import { ResultBadge } from './ResultBadge';

@@ -12,11 +12,11 @@ import {
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import {
   formatMeasurement,
   formatReferenceRange,
   isLargeChange,
-  joinDetails,
   listOriginLabels,
 } from '../resultText';
 import { listPlottableResults } from '../trendLayout';

@@ -1,7 +1,7 @@
 import { differenceInMonths } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
-import { TimeChart } from '../../../components';
+import { DASH_PATTERN, TimeChart } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import {
   formatDayMonth,
@@ -19,12 +19,13 @@ function TrendDot({ x, y, result, isSelected }) {
   const flagColor = result.isCritical ? colors.danger : colors.highlight;
   const color = isOutOfRange(result) ? flagColor : colors.primary;
   const isFilled = isSelected || isOutOfRange(result);
+  const restingRadius = isOutOfRange(result) ? 6 : 4;
   return (
     <Circle
       testID="trend-dot"
       cx={x}
       cy={y}
-      r={isSelected ? 7 : isFilled ? 6 : 4}
+      r={isSelected ? 7 : restingRadius}
       fill={isFilled ? color : colors.card}
       stroke={isFilled ? colors.card : color}
       strokeWidth={2}
@@ -79,7 +80,7 @@ export function TrendChart({ history, results, selectedResult, onSelect }) {
         color: colors.clinician,
         opacity: 1,
         strokeWidth: 1.5,
-        strokeDasharray: [5, 4],
+        strokeDasharray: DASH_PATTERN,
       }))}
       renderDot={({ x, y, dataIndex }) => (
         <TrendDot

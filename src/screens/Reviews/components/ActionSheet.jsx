@@ -5,6 +5,7 @@ import {
   BottomSheet,
   Button,
   FormTextField,
+  NOT_BLANK_RULES,
   Notice,
   SwitchRow,
   Text,
@@ -15,14 +16,11 @@ const MAX_DRAFT_LENGTH = 20_000;
 const MAX_NOTE_LENGTH = 4000;
 
 function MultilineField({ isRequired = true, ...fieldProps }) {
-  const { t } = useTranslation();
-  const validate = value =>
-    !isRequired || value.trim() !== '' || t('form.required');
   return (
     <FormTextField
       multiline
       maxLength={MAX_NOTE_LENGTH}
-      rules={{ validate }}
+      rules={{ validate: isRequired ? NOT_BLANK_RULES.validate : undefined }}
       {...fieldProps}
     />
   );

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Text } from '../../../components';
+import { Badge, Card, getFlagTone, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatShortDate } from '../../../utils/dates';
-import { formatMeasurement, joinDetails } from '../../Results/resultText';
+import { joinDetails } from '../../../utils/text';
+import { formatMeasurement } from '../../Results/resultText';
 import { applyBoldMarkers, applyListMarkers } from '../reviewText';
 import { HoldReasons } from './HoldReasons';
-
-const TONES_BY_FLAG = { low: 'warning', normal: 'success', high: 'warning' };
 
 function Part({ title, children }) {
   const { tw } = useTheme();
@@ -47,7 +46,7 @@ function CitationBadge({ citation }) {
   const { label, value, unit, flag, measuredOn, periodDays } = citation;
   return (
     <Badge
-      tone={TONES_BY_FLAG[flag] ?? 'primary'}
+      tone={getFlagTone(flag)}
       label={joinDetails(
         `${label} ${formatMeasurement({ valueText: value, unit })}`,
         flag && t(`status.${flag}`),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { joinDetails } from '../../Results/resultText';
+import { joinDetails } from '../../../utils/text';
 
 /** An alert or a follow-up may need the member reached outside the app. */
 export function MemberContact({ member }) {

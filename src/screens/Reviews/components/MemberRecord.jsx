@@ -7,6 +7,7 @@ import {
   listProfileFacts,
   listWearableFacts,
 } from '../memberFacts';
+import { appendCount } from '../reviewText';
 import { FactList } from './FactList';
 import { LabList } from './LabList';
 
@@ -26,9 +27,7 @@ export function MemberRecord({ member }) {
 
   function formatTabLabel(name) {
     const label = t(`record.tabs.${name}`);
-    return name === 'medications' && medicationCount
-      ? t('withCount', { label, count: medicationCount })
-      : label;
+    return name === 'medications' ? appendCount(label, medicationCount) : label;
   }
 
   return (

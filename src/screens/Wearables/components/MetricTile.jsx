@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Gradient, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
+import { joinDetails } from '../../../utils/text';
 import { formatCompactValue, METRICS } from '../metrics';
 
 const STAGGER_DELAY_MS = 70;
@@ -19,7 +20,7 @@ export function MetricTile({ metric, value, dayLabel, index }) {
   const valueText = hasValue
     ? formatCompactValue(metric, value)
     : t('home.noValue');
-  const label = [t(`metrics.${metric}`), dayLabel].filter(Boolean).join(' · ');
+  const label = joinDetails(t(`metrics.${metric}`), dayLabel);
 
   return (
     <Animated.View

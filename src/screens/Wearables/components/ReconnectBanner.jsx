@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
-import { formatProviders } from '../metrics';
+import { describeFailedLinks } from '../metrics';
 
 export function ReconnectBanner({ home }) {
   const { t } = useTranslation('wearables');
   const navigation = useNavigation();
-  const failedLinks = home.wearables.links.filter(
-    link => link.status === 'error',
-  );
-  if (failedLinks.length === 0) {
+  const title = describeFailedLinks(home.wearables.links);
+  if (!title) {
     return null;
   }
 
   return (
     <Notice
       tone="warning"
-      title={t('banner.title', {
-        providers: formatProviders(failedLinks.map(link => link.provider)),
-      })}
+      title={title}
       message={t('banner.message')}
       action={{
         label: t('banner.action'),

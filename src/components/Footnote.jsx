@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useTheme } from '../context/ThemeContext';
+import { Text } from './Text';
 
 export function Footnote({ icon: Icon, children }) {
   const { tw, colors } = useTheme();
