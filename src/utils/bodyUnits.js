@@ -1,11 +1,14 @@
 /** The API uses kilograms and centimeters. `unitSystem` is `metric` or `us`. */
+import i18n from '../i18n';
 import { formatNumber, roundNumber } from './numbers';
 
 const KILOGRAMS_PER_POUND = 0.45359237;
 const CENTIMETERS_PER_INCH = 2.54;
 
 export function getWeightUnit(unitSystem) {
-  return unitSystem === 'us' ? 'lb' : 'kg';
+  return i18n.t(
+    unitSystem === 'us' ? 'bodyUnits.pounds' : 'bodyUnits.kilograms',
+  );
 }
 
 export function fromKilograms(weightKg, unitSystem) {
@@ -39,8 +42,9 @@ export function toCentimeters({ feet, inches }) {
 /** "168 cm" or "5 ft 6 in" */
 export function formatHeight(heightCm, unitSystem) {
   if (unitSystem !== 'us') {
-    return `${formatNumber(heightCm, 0)} cm`;
+    return i18n.t('bodyUnits.metricHeight', {
+      centimeters: formatNumber(heightCm, 0),
+    });
   }
-  const { feet, inches } = toFeetAndInches(heightCm);
-  return `${feet} ft ${inches} in`;
+  return i18n.t('bodyUnits.usHeight', toFeetAndInches(heightCm));
 }

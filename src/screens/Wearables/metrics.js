@@ -49,7 +49,9 @@ export function formatMetricValue(metric, value) {
 /** Like `formatMetricValue`, but "4/6" for Polar, so that it cannot be read as a score of 100. */
 export function formatCompactValue(metric, value) {
   const text = formatMetricValue(metric, value);
-  return metric === 'recharge' ? `${text}/6` : text;
+  return metric === 'recharge'
+    ? i18n.t('wearables:rechargeRating', { rating: text })
+    : text;
 }
 
 export function formatAxisValue(metric, axisValue) {

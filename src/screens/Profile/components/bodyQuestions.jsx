@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceField, Field, FormNumberField } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
+import { getWeightUnit } from '../../../utils/bodyUnits';
 import { readBodyValues, toBodyValues } from '../formValues';
 import { getQuestionOptions } from '../questionOptions';
 
@@ -48,7 +49,7 @@ export function HeightQuestion({ control, label }) {
         control={control}
         name="heightCm"
         label={label}
-        suffix="cm"
+        suffix={t('bodyUnits.centimeters')}
         min={90}
         max={250}
       />
@@ -62,7 +63,7 @@ export function HeightQuestion({ control, label }) {
           name="feet"
           label={t('heightFeet')}
           hidesLabel
-          suffix="ft"
+          suffix={t('bodyUnits.feet')}
           min={3}
           max={7}
           isInteger
@@ -74,7 +75,7 @@ export function HeightQuestion({ control, label }) {
           name="inches"
           label={t('heightInches')}
           hidesLabel
-          suffix="in"
+          suffix={t('bodyUnits.inches')}
           min={0}
           max={11.9}
           style={tw`flex-1`}
@@ -85,8 +86,8 @@ export function HeightQuestion({ control, label }) {
 }
 
 const WEIGHT_FIELDS = {
-  metric: { name: 'weightKg', suffix: 'kg', min: 20, max: 400 },
-  us: { name: 'weightLb', suffix: 'lb', min: 45, max: 880 },
+  metric: { name: 'weightKg', min: 20, max: 400 },
+  us: { name: 'weightLb', min: 45, max: 880 },
 };
 
 export function WeightQuestion({ control, label }) {
@@ -96,6 +97,7 @@ export function WeightQuestion({ control, label }) {
       key={unitSystem}
       control={control}
       label={label}
+      suffix={getWeightUnit(unitSystem)}
       {...WEIGHT_FIELDS[unitSystem]}
     />
   );

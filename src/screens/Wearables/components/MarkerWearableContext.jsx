@@ -24,7 +24,7 @@ export function MarkerWearableContext({ drawDates }) {
     return (
       <Notice
         message={t('draws.error')}
-        action={{ label: t('common:actions.retry'), onPress: refetch }}
+        action={{ label: t('actions.retry'), onPress: refetch }}
       />
     );
   }
