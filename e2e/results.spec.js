@@ -93,7 +93,7 @@ test('a marker that was never opened is readable offline', async ({
 }) => {
   const member = await openAs('history');
   const { results } = await callApi('GET /home', { member });
-  await waitForStoredText(page, 'cache', 'listMarkerHistories');
+  await waitForStoredText(page, 'cache', 'getMarkerHistories');
   await waitForStoredText(
     page,
     'cache',

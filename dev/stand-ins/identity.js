@@ -1,12 +1,12 @@
 import axios from 'axios';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 
 /** Gets a signed identity token for `<provider>@example.com` from the dev server. */
 export function createIdentityStandIn({ apiUrl }) {
   return {
     providers: ['apple', 'google'],
     async requestCredentials(provider) {
-      const nonce = provider === 'apple' ? createUuid() : undefined;
+      const nonce = provider === 'apple' ? createId() : undefined;
       const { data } = await axios.post(`${apiUrl}/dev/identity/credentials`, {
         provider,
         nonce,

@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi';
 
-export const authApi = baseApi.injectEndpoints({
+const authApi = baseApi.injectEndpoints({
   endpoints: build => ({
     requestCode: build.mutation({
       query: body => ({ url: '/auth/code/request', method: 'POST', body }),

@@ -7,7 +7,7 @@ import {
   signedIn,
 } from '../store/session';
 import { sendRequest } from './baseQuery';
-import { getErrorMessage, isConnectionError, isLapsedError } from './errors';
+import { getErrorMessage, isLapsedError } from './errors';
 import { createHttpClient } from './httpClient';
 
 let stub;
@@ -45,7 +45,10 @@ test('a response later than the timeout gives the timeout message', async () => 
 test('an unreachable server gives a connection error', async () => {
   await stub.stop();
 
-  expect(isConnectionError((await requestHome()).error)).toBe(true);
+  expect((await requestHome()).error).toEqual({
+    status: null,
+    code: 'network_error',
+  });
 });
 
 test('a 401 expires the session', async () => {

@@ -14,7 +14,7 @@ async function cacheKeychainCode(_argument, { dispatch, queryFulfilled }) {
 export const checkInsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** @see {import('./schema').components['schemas']['CheckInPage']} */
-    listCheckIns: build.infiniteQuery({
+    getCheckIns: build.infiniteQuery({
       ...paginateByCursor(() => ({ url: '/checkins' })),
       providesTags: ['CheckIns'],
     }),
@@ -35,10 +35,10 @@ export const checkInsApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useGetCheckInsInfiniteQuery,
   useGetKeychainCodeQuery,
   useIssueKeychainCodeMutation,
   useLazyGetKeychainCodeQuery,
-  useListCheckInsInfiniteQuery,
   useRevokeKeychainCodeMutation,
 } = checkInsApi;
 
@@ -52,7 +52,7 @@ export function cacheCheckInChange(_item, savedCheckIn) {
     const { util } = checkInsApi;
     const isOtherDay = ({ date }) => date !== savedCheckIn.date;
     dispatch(
-      util.updateQueryData('listCheckIns', undefined, ({ pages: [page] }) => {
+      util.updateQueryData('getCheckIns', undefined, ({ pages: [page] }) => {
         page.items = [savedCheckIn, ...page.items.filter(isOtherDay)];
       }),
     );

@@ -25,10 +25,6 @@ export function toApiError({ response, code }) {
   };
 }
 
-export function isConnectionError(error) {
-  return error?.status === null;
-}
-
 export function isLapsedError(error) {
   return error?.status === 403 && error.code === 'membership_lapsed';
 }

@@ -16,7 +16,7 @@ function provideCategoryTag(_result, _error, category) {
 export const logsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** @see {import('./schema').components['schemas']['LogPage']} */
-    listLogEntries: build.infiniteQuery({
+    getLogEntries: build.infiniteQuery({
       ...pagination,
       infiniteQueryOptions: {
         ...pagination.infiniteQueryOptions,
@@ -33,8 +33,7 @@ export const logsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetLogSummaryQuery, useListLogEntriesInfiniteQuery } =
-  logsApi;
+export const { useGetLogEntriesInfiniteQuery, useGetLogSummaryQuery } = logsApi;
 
 export function getLogCategory({ type }) {
   return type === 'medication' ? 'supplement' : type;
@@ -89,7 +88,7 @@ export function cacheLogChange(item, savedEntry) {
     const savedEntries = item.isDeletion ? [] : [savedEntry];
     const isOther = ({ id }) => id !== item.recordId;
     dispatch(
-      util.updateQueryData('listLogEntries', category, ({ pages }) => {
+      util.updateQueryData('getLogEntries', category, ({ pages }) => {
         pages.forEach(page => (page.items = page.items.filter(isOther)));
         pages[0].items.push(...savedEntries);
       }),
@@ -101,7 +100,7 @@ export function cacheLogChange(item, savedEntry) {
     );
     // A read that is in flight may predate the change, and a failed one lacks it.
     const isCacheCurrent = [
-      endpoints.listLogEntries,
+      endpoints.getLogEntries,
       endpoints.getLogSummary,
     ].every(endpoint => endpoint.select(category)(getState()).isSuccess);
     dispatch(

@@ -1,8 +1,8 @@
 import { baseApi } from './baseApi';
 import { storeResponseAs } from './mutationHandlers';
 
-/** Shows the tick at once. A failed request removes it, and its caller reports the failure. */
-async function checkCachedItem(change, { dispatch, queryFulfilled }) {
+/** Updates the cache before the response. A failed request reverts it, and its caller reports the failure. */
+async function checkItemOptimistically(change, { dispatch, queryFulfilled }) {
   function setChecked(isChecked) {
     dispatch(
       baseApi.util.updateQueryData('getMealPlan', undefined, ({ plan }) => {
@@ -55,7 +55,7 @@ const mealPlansApi = baseApi.injectEndpoints({
         method: 'PUT',
         body: { isChecked },
       }),
-      onQueryStarted: checkCachedItem,
+      onQueryStarted: checkItemOptimistically,
     }),
   }),
 });

@@ -1,7 +1,10 @@
 import { baseApi } from './baseApi';
 import { paginateByCursor } from './pagination';
 
-async function showSettingAtOnce(setting, { dispatch, queryFulfilled }) {
+async function updateSettingOptimistically(
+  setting,
+  { dispatch, queryFulfilled },
+) {
   const patch = dispatch(
     baseApi.util.updateQueryData('getPushSettings', undefined, settings => {
       settings.items = settings.items.map(item =>
@@ -36,7 +39,7 @@ export const notificationsApi = baseApi.injectEndpoints({
         method: 'PUT',
         body: { items: [setting] },
       }),
-      onQueryStarted: showSettingAtOnce,
+      onQueryStarted: updateSettingOptimistically,
     }),
     registerDevice: build.mutation({
       query: body => ({ url: '/notifications/device', method: 'PUT', body }),

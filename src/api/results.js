@@ -6,7 +6,7 @@ const providesTags = ['Results'];
 
 export const resultsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listDraws: build.infiniteQuery({
+    getDraws: build.infiniteQuery({
       ...paginateByCursor(() => ({ url: '/results' })),
       providesTags,
     }),
@@ -22,11 +22,11 @@ export const resultsApi = baseApi.injectEndpoints({
       query: markerCode => `/results/markers/${encodeURIComponent(markerCode)}`,
       providesTags,
     }),
-    listMarkerHistories: build.query({
+    getMarkerHistories: build.query({
       query: () => '/results/markers',
       providesTags,
     }),
-    listUrgentResults: build.query({
+    getUrgentResults: build.query({
       query: () => '/results/urgent',
       providesTags,
     }),
@@ -37,7 +37,7 @@ export const resultsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: invalidateOnSuccess(providesTags),
     }),
-    listBiomarkers: build.query({
+    getBiomarkers: build.query({
       query: () => '/results/biomarkers',
       providesTags: ['Biomarkers'],
     }),
@@ -47,10 +47,10 @@ export const resultsApi = baseApi.injectEndpoints({
 export const {
   useAcknowledgeResultMutation,
   useCompareDrawsQuery,
+  useGetBiomarkersQuery,
   useGetDrawQuery,
+  useGetDrawsInfiniteQuery,
+  useGetMarkerHistoriesQuery,
   useGetMarkerHistoryQuery,
-  useListBiomarkersQuery,
-  useListDrawsInfiniteQuery,
-  useListMarkerHistoriesQuery,
-  useListUrgentResultsQuery,
+  useGetUrgentResultsQuery,
 } = resultsApi;

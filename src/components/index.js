@@ -8,7 +8,7 @@ export { DiscardGuard } from './DiscardGuard';
 export { EmptyState, LapsedState } from './EmptyState';
 export { Footnote } from './Footnote';
 export { ChoiceCard } from './form/ChoiceCard';
-export { ChoiceField, toggleItem } from './form/ChoiceField';
+export { ChoiceField, toggleListValue } from './form/ChoiceField';
 export { DateField } from './form/DateField';
 export { Field } from './form/Field';
 export {

@@ -5,7 +5,7 @@ import { resultsApi } from '../api/results';
 import { signedOut } from './session';
 
 const { getAccount } = accountApi.endpoints;
-const { getDraw, listDraws } = resultsApi.endpoints;
+const { getDraw, getDraws } = resultsApi.endpoints;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 afterEach(() => jest.restoreAllMocks());
@@ -103,10 +103,10 @@ test('only the first page of a list is stored', async () => {
     },
   });
   const { dispatch } = environment.store;
-  await dispatch(listDraws.initiate());
-  await dispatch(listDraws.initiate(undefined, { direction: 'forward' }));
+  await dispatch(getDraws.initiate());
+  await dispatch(getDraws.initiate(undefined, { direction: 'forward' }));
 
-  const { pages } = await readAfterRestart(environment, listDraws.select());
+  const { pages } = await readAfterRestart(environment, getDraws.select());
 
   expect(pages).toEqual([{ items: ['newest'], nextCursor: 'next' }]);
 });

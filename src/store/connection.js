@@ -14,7 +14,7 @@ const connectionSlice = createSlice({
 
 export const connectionReducer = connectionSlice.reducer;
 export const { connectionChanged } = connectionSlice.actions;
-export const { selectIsOnline } = connectionSlice.selectors;
+const { selectIsOnline } = connectionSlice.selectors;
 
 export function useIsOnline() {
   return useSelector(selectIsOnline);

@@ -1,5 +1,5 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { v4 as generateId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { selectUserId, sessionRestored, signedIn, signedOut } from './session';
 
 /**
@@ -38,7 +38,11 @@ function queueChange(outbox, { payload: change }) {
     localPhotoId: keepsPhoto ? previousPhotoId : (change.localPhotoId ?? null),
     error: null,
   };
-  outbox.items[index === -1 ? outbox.items.length : index] = item;
+  if (index === -1) {
+    outbox.items.push(item);
+  } else {
+    outbox.items[index] = item;
+  }
 }
 
 function setItemError(outbox, itemId, error) {
@@ -53,7 +57,7 @@ const outboxSlice = createSlice({
   initialState: { activeUserId: null, items: [] },
   reducers: {
     changeQueued: {
-      prepare: change => ({ payload: { ...change, id: generateId() } }),
+      prepare: change => ({ payload: { ...change, id: createId() } }),
       reducer: queueChange,
     },
     itemRemoved(outbox, { payload: itemId }) {

@@ -16,7 +16,7 @@ function createFormatter(pattern) {
 /** "2026-12-12", in local time, for the API. */
 export const toDateString = createFormatter('yyyy-MM-dd');
 /** "12 December 2026" */
-export const formatDate = createFormatter('d MMMM yyyy');
+export const formatLongDate = createFormatter('d MMMM yyyy');
 /** "12 Dec 2026" */
 export const formatShortDate = createFormatter('d MMM yyyy');
 /** "12 Dec" */

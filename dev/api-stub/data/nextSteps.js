@@ -1,4 +1,4 @@
-export const ferritinCitation = {
+const ferritinCitation = {
   kind: 'result',
   recordId: '0b0e6f0c-5d0a-4a55-9c0e-0d5c1d1f7a01',
   subject: 'ferritin',

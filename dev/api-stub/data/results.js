@@ -42,7 +42,7 @@ export const lowFerritin = buildResult({
   },
 });
 
-export const normalHdl = buildResult({
+const normalHdl = buildResult({
   id: '5e5017a0-0000-4000-8000-000000000003',
   markerCode: 'hdl_cholesterol',
   name: 'HDL',

@@ -10,7 +10,7 @@ const LAYOUT_CLASSES = {
   chip: 'flex-row flex-wrap gap-2',
 };
 
-export function toggleItem(items, item) {
+export function toggleListValue(items, item) {
   return items.includes(item)
     ? items.filter(other => other !== item)
     : [...items, item];
@@ -41,7 +41,9 @@ export function ChoiceField({
       isSelected: selectedValues.includes(optionValue),
       onPress: () =>
         onChange(
-          isMultiple ? toggleItem(selectedValues, optionValue) : optionValue,
+          isMultiple
+            ? toggleListValue(selectedValues, optionValue)
+            : optionValue,
         ),
     };
     return layout === 'chip' ? (

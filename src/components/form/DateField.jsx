@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import {
-  formatDate,
+  formatLongDate,
   formatTime,
   parseDate,
   toDateString,
@@ -16,7 +16,7 @@ import { Touchable } from '../Touchable';
 import { Field, getInputClasses } from './Field';
 
 const MODES = {
-  date: { Icon: Calendar, format: formatDate, serialize: toDateString },
+  date: { Icon: Calendar, format: formatLongDate, serialize: toDateString },
   time: {
     Icon: Clock,
     format: formatTime,

@@ -23,7 +23,7 @@ import {
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
-import { formatDate } from '../../utils/dates';
+import { formatLongDate } from '../../utils/dates';
 
 const CODE_SIZE = 232;
 const QUIET_ZONE = 24;
@@ -75,7 +75,7 @@ function CodeDetails({ code }) {
           {t('code.instructions')}
         </Text>
         <Text variant="caption" color="muted">
-          {t('code.createdOn', { date: formatDate(code.createdAt) })}
+          {t('code.createdOn', { date: formatLongDate(code.createdAt) })}
         </Text>
       </Card>
       <Notice message={t('code.privacy')} />

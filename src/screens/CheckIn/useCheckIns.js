@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { useListCheckInsInfiniteQuery } from '../../api/checkIns';
+import { useGetCheckInsInfiniteQuery } from '../../api/checkIns';
 import { getPageItems } from '../../api/pagination';
 import { applyOutboxItems, selectOutboxItems } from '../../store/outbox';
 import { toDateString } from '../../utils/dates';
@@ -9,7 +9,7 @@ import { toDateString } from '../../utils/dates';
  * `fallbackCheckIn` is one that the caller already has; it is used until the list loads.
  */
 export function useCheckIns(fallbackCheckIn) {
-  const query = useListCheckInsInfiniteQuery();
+  const query = useGetCheckInsInfiniteQuery();
   const items = useSelector(selectOutboxItems).filter(
     item => item.kind === 'checkIn',
   );

@@ -15,7 +15,7 @@ export function useOfflineDailyData() {
       dispatch(endpoint.initiate(argument, PREFETCH_OPTIONS));
     prefetchQuery(checkInsApi.endpoints.getKeychainCode);
     for (const category of Object.keys(CATEGORIES)) {
-      prefetchQuery(logsApi.endpoints.listLogEntries, category);
+      prefetchQuery(logsApi.endpoints.getLogEntries, category);
       prefetchQuery(logsApi.endpoints.getLogSummary, category);
     }
   }, [dispatch]);

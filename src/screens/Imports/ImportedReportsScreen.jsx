@@ -14,12 +14,12 @@ import {
   ScreenList,
 } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
-import { formatDate, formatMonthYear } from '../../utils/dates';
+import { formatLongDate, formatMonthYear } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 function formatDateSpan({ firstCollectedOn, lastCollectedOn, createdAt }) {
   return firstCollectedOn === lastCollectedOn
-    ? formatDate(firstCollectedOn ?? createdAt)
+    ? formatLongDate(firstCollectedOn ?? createdAt)
     : `${formatMonthYear(firstCollectedOn)} – ${formatMonthYear(lastCollectedOn)}`;
 }
 

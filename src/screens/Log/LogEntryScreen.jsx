@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { v4 as generateId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { useAccount } from '../../api/account';
 import {
   Button,
@@ -30,7 +30,7 @@ export function LogEntryScreen({ navigation, route }) {
   const { showError, showToast } = useToast();
   const { unitSystem } = useAccount();
   const dispatch = useDispatch();
-  const [entryId] = useState(() => entry?.id ?? generateId());
+  const [entryId] = useState(() => entry?.id ?? createId());
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm({

@@ -1,5 +1,5 @@
 /** Actions that put a change of a log entry into the outbox. */
-import { v4 as generateId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { changeQueued, getNextEditTime } from '../../store/outbox';
 
 function queueEntry({ outboxItem, ...record }, options) {
@@ -18,7 +18,7 @@ export function saveEntry(entry, { previousEntry, isPhotoLocal } = {}) {
 export function repeatEntry({ type, payload }) {
   const isNoteOnly = type === 'sleep' && !payload.durationMinutes;
   return saveEntry({
-    id: generateId(),
+    id: createId(),
     type,
     at: new Date().toISOString(),
     payload: isNoteOnly ? payload : { ...payload, note: null },

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays, subDays } from 'date-fns';
 import { parseDate } from '../../utils/dates';
 
-export const WEIGHT_DAY_COUNT = 30;
+const WEIGHT_DAY_COUNT = 30;
 export const BAR_DAY_COUNT = 7;
 
 export function sumValues(values) {

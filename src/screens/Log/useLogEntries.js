@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import {
   getLogCategory,
   toLogPoint,
+  useGetLogEntriesInfiniteQuery,
   useGetLogSummaryQuery,
-  useListLogEntriesInfiniteQuery,
 } from '../../api/logs';
 import { getPageItems } from '../../api/pagination';
 import { applyOutboxItems, selectOutboxItems } from '../../store/outbox';
@@ -18,7 +18,7 @@ function mergeNewestFirst(records, items) {
 
 /** Returns a category's entries and chart points, newest first, with the unsent changes applied. */
 export function useLogEntries(category) {
-  const listQuery = useListLogEntriesInfiniteQuery(category);
+  const listQuery = useGetLogEntriesInfiniteQuery(category);
   const summaryQuery = useGetLogSummaryQuery(category);
   const outboxItems = useSelector(selectOutboxItems);
   const list = listQuery.currentData;

@@ -14,7 +14,7 @@ import { PlanWeek } from './components/PlanWeek';
 export function MealPlanScreen() {
   const { t } = useTranslation('mealPlan');
   const { showError } = useToast();
-  const hasAccess = Boolean(useAccount().membership?.hasAccess);
+  const { hasAccess } = useAccount().membership;
   const planQuery = useGetMealPlanQuery();
   const [requestPlan, creation] = useCreateMealPlanMutation();
   const overview = planQuery.currentData;

@@ -24,7 +24,7 @@ export function useMealSwap({ planId, dayIndex, mealType }) {
   return {
     swapMeal,
     isSwapping: isLoading,
-    canSwap: isOnline && Boolean(membership?.hasAccess),
+    canSwap: isOnline && membership.hasAccess,
   };
 }
 

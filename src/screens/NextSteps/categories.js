@@ -4,7 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Pill from 'lucide-react-native/icons/pill';
 import Salad from 'lucide-react-native/icons/salad';
 
-export const CATEGORY_STYLES = {
+export const CATEGORY_APPEARANCES = {
   lifestyle: { icon: Footprints, tone: 'success' },
   nutrition: { icon: Salad, tone: 'success' },
   test: { icon: FlaskConical, tone: 'primary' },

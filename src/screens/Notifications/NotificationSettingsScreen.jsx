@@ -23,7 +23,7 @@ import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../store/connection';
 import { PushPermissionNotice } from './components/PushPermissionNotice';
 
-const TOPIC_STYLES = {
+const TOPIC_APPEARANCES = {
   results: { icon: FlaskConical, tone: 'primary' },
   clinician: { icon: Stethoscope, tone: 'clinician' },
   next_steps: { icon: ListChecks, tone: 'success' },
@@ -67,7 +67,7 @@ export function NotificationSettingsScreen() {
                       .unwrap()
                       .catch(showError)
                   }
-                  {...TOPIC_STYLES[topic]}
+                  {...TOPIC_APPEARANCES[topic]}
                 />
               ))}
             </ListCard>

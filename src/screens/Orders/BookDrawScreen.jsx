@@ -11,7 +11,7 @@ import {
   Screen,
   Skeleton,
   SkeletonList,
-  toggleItem,
+  toggleListValue,
 } from '../../components';
 import { hasAccess } from '../Membership/membershipStatus';
 import { AppointmentForm } from './components/AppointmentForm';
@@ -49,7 +49,9 @@ function BookingForm({ membership, navigation }) {
       membership={membership}
       ownedPanels={ownedPanels}
       selectedPanels={selectedPanels}
-      onToggle={panelId => setExcludedIds(toggleItem(excludedIds, panelId))}
+      onToggle={panelId =>
+        setExcludedIds(toggleListValue(excludedIds, panelId))
+      }
     />
   );
 

@@ -17,7 +17,7 @@ import { PreparationGuide } from './components/PreparationGuide';
 function OrderSections({ order, isConfirmation }) {
   const { t } = useTranslation('orders');
   const isScheduled = order.status === 'scheduled';
-  const visitDetails = order.mode && <VisitDetails order={order} />;
+  const visitCard = order.mode && <VisitDetails order={order} />;
 
   return (
     <>
@@ -25,12 +25,12 @@ function OrderSections({ order, isConfirmation }) {
         order={order}
         eyebrow={isConfirmation ? t('detail.booked') : undefined}
       />
-      {isScheduled && visitDetails}
+      {isScheduled && visitCard}
       {isScheduled && <PreparationGuide order={order} />}
       <SectionHeader variant="overline" title={t('timeline.title')} />
       <OrderTimeline order={order} />
       <OrderedPanels order={order} />
-      {!isScheduled && visitDetails}
+      {!isScheduled && visitCard}
     </>
   );
 }

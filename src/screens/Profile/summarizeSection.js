@@ -1,6 +1,6 @@
 import i18n from '../../i18n';
 import { formatHeight, formatWeight } from '../../utils/bodyUnits';
-import { formatDate } from '../../utils/dates';
+import { formatLongDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { toFormValues } from './formValues';
 import { getOptionLabel } from './questionOptions';
@@ -11,7 +11,7 @@ function formatAnswer({ name, type }, value, unitSystem) {
     case 'units':
       return null;
     case 'birthDate':
-      return formatDate(value);
+      return formatLongDate(value);
     case 'height':
       return formatHeight(value, unitSystem);
     case 'weight':

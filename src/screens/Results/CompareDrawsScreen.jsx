@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { getPageItems } from '../../api/pagination';
 import {
   useCompareDrawsQuery,
-  useListDrawsInfiniteQuery,
+  useGetDrawsInfiniteQuery,
 } from '../../api/results';
 import {
   BottomSheet,
@@ -102,7 +102,7 @@ function Comparison({ drawsQuery, initialDate }) {
 /** Compares the latest draw with `route.params.collectedOn`, or with the draw before it. */
 export function CompareDrawsScreen({ navigation, route }) {
   const { t } = useTranslation('results');
-  const drawsQuery = useListDrawsInfiniteQuery();
+  const drawsQuery = useGetDrawsInfiniteQuery();
 
   return (
     <Screen title={t('compare.title')} scrolls={false}>

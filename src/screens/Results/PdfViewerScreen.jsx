@@ -27,16 +27,16 @@ export function PdfViewerScreen({ route }) {
   const [isUnreadable, setIsUnreadable] = useState(false);
   const file = download.data;
 
-  const downloadPdf = useCallback(
+  const startDownload = useCallback(
     () => downloadFile({ path, fileName: `${title}.pdf` }),
     [downloadFile, path, title],
   );
   const needsDownload = isOnline && !file;
   useEffect(() => {
     if (needsDownload) {
-      downloadPdf();
+      startDownload();
     }
-  }, [downloadPdf, needsDownload]);
+  }, [startDownload, needsDownload]);
 
   const shareAction = {
     label: t('pdf.share'),
@@ -50,7 +50,7 @@ export function PdfViewerScreen({ route }) {
       headerRight={file && <IconButton icon={Share} {...shareAction} />}
     >
       <QueryState
-        query={{ ...download, currentData: file, refetch: downloadPdf }}
+        query={{ ...download, currentData: file, refetch: startDownload }}
         skeleton={<Skeleton height={480} />}
         isEmpty={() => isUnreadable}
         empty={

@@ -9,8 +9,8 @@ import { getPageItems, loadNextPage } from '../../api/pagination';
 import {
   resultsApi,
   useGetDrawQuery,
-  useListDrawsInfiniteQuery,
-  useListUrgentResultsQuery,
+  useGetDrawsInfiniteQuery,
+  useGetUrgentResultsQuery,
 } from '../../api/results';
 import {
   Button,
@@ -52,7 +52,7 @@ function DrawHistory({ drawsQuery }) {
   const dispatch = useDispatch();
   const [latestDraw, ...earlierDraws] = getPageItems(drawsQuery.currentData);
   const drawQuery = useGetDrawQuery(latestDraw.collectedOn);
-  const { data: urgent } = useListUrgentResultsQuery();
+  const { data: urgent } = useGetUrgentResultsQuery();
 
   function refreshResults() {
     dispatch(resultsApi.util.invalidateTags(['Results']));
@@ -79,7 +79,7 @@ function DrawHistory({ drawsQuery }) {
 
 export function ResultsScreen({ navigation }) {
   const { t } = useTranslation('results');
-  const drawsQuery = useListDrawsInfiniteQuery();
+  const drawsQuery = useGetDrawsInfiniteQuery();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasDraws = drawsQuery.currentData?.pages[0].items.length > 0;
   useOfflineResults();

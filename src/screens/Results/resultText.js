@@ -1,8 +1,8 @@
 import { isSameMonth, isSameYear } from 'date-fns';
 import i18n from '../../i18n';
 import {
-  formatDate,
   formatDayMonth,
+  formatLongDate,
   formatMonth,
   formatMonthYear,
   parseDate,
@@ -70,7 +70,7 @@ export function formatReferenceRange({ rangeText, isCatalogueRange }) {
 export function formatShareMessage({ fullName, results }) {
   const lines = results.map(result =>
     t('marker.shareLine', {
-      date: formatDate(result.collectedOn),
+      date: formatLongDate(result.collectedOn),
       measurement: joinDetails(
         formatMeasurement(result),
         formatStatus(result),

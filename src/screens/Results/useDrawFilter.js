@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { resultsApi, useListBiomarkersQuery } from '../../api/results';
+import { resultsApi, useGetBiomarkersQuery } from '../../api/results';
 import {
   ALL_FILTER,
   applyFilter,
@@ -14,11 +14,11 @@ export function useDrawFilter(draw) {
   const { t } = useTranslation('results');
   const [filter, setFilter] = useState(ALL_FILTER);
   const [searchText, setSearchText] = useState(null);
-  const { data: biomarkers } = useListBiomarkersQuery(undefined, {
+  const { data: biomarkers } = useGetBiomarkersQuery(undefined, {
     skip: searchText === null,
   });
   const { data: histories } =
-    resultsApi.endpoints.listMarkerHistories.useQueryState();
+    resultsApi.endpoints.getMarkerHistories.useQueryState();
 
   function searchSections() {
     const otherDraws = {

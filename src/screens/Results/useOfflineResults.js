@@ -3,8 +3,8 @@ import { useDispatch } from 'react-redux';
 import { getPageItems } from '../../api/pagination';
 import {
   resultsApi,
-  useListDrawsInfiniteQuery,
-  useListMarkerHistoriesQuery,
+  useGetDrawsInfiniteQuery,
+  useGetMarkerHistoriesQuery,
 } from '../../api/results';
 
 const OFFLINE_DRAW_COUNT = 5;
@@ -13,13 +13,13 @@ const MAX_AGE_SECONDS = 60 * 60;
 /** Loads recent draws and every marker's history, so that they open offline without a prior visit. */
 export function useOfflineResults() {
   const dispatch = useDispatch();
-  const { data, fulfilledTimeStamp } = useListDrawsInfiniteQuery();
+  const { data, fulfilledTimeStamp } = useGetDrawsInfiniteQuery();
   const drawDates = (data ? getPageItems(data) : [])
     .slice(0, OFFLINE_DRAW_COUNT)
     .map(draw => draw.collectedOn)
     .join();
   // This response is large, so it is not refetched on each return to the foreground.
-  useListMarkerHistoriesQuery(undefined, {
+  useGetMarkerHistoriesQuery(undefined, {
     skip: !drawDates,
     refetchOnFocus: false,
     refetchOnMountOrArgChange: MAX_AGE_SECONDS,

@@ -1,7 +1,11 @@
 /** Turns a member's record into the `{ label, value }` rows of a `FactList`. */
 import i18n from '../../i18n';
 import { formatHeight, formatWeight } from '../../utils/bodyUnits';
-import { formatDate, formatDuration, formatShortDate } from '../../utils/dates';
+import {
+  formatDuration,
+  formatLongDate,
+  formatShortDate,
+} from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 import { formatCompactValue, formatProviders } from '../Wearables/metrics';
@@ -88,7 +92,7 @@ export function listProfileFacts({ profile, email }) {
     activity: formatOption('activityLevel', profile.activityLevel),
     smoking: formatOption('smokingStatus', profile.smokingStatus),
     alcohol: formatOption('alcoholUse', profile.alcoholUse),
-    dob: formatDate(profile.dob),
+    dob: formatLongDate(profile.dob),
     contact: joinDetails(profile.firstName, email),
   });
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '../../api/profile';
 import { Screen, Text } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
-import { formatDate } from '../../utils/dates';
+import { formatLongDate } from '../../utils/dates';
 import { DisclaimerPoints } from '../Profile/components/DisclaimerPoints';
 
 export function DisclaimerScreen() {
@@ -15,7 +15,7 @@ export function DisclaimerScreen() {
       <DisclaimerPoints />
       {acceptedAt && (
         <Text variant="caption" color="muted" style={tw`text-center`}>
-          {t('disclaimerAccepted', { date: formatDate(acceptedAt) })}
+          {t('disclaimerAccepted', { date: formatLongDate(acceptedAt) })}
         </Text>
       )}
     </Screen>

@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { getIncludedRows, getSharedDateGroup } from '../draftState';
 import { getRowName } from '../resultText';
 
@@ -47,8 +47,8 @@ function DateQuestion({ group, rows, isShared, onChange }) {
   const options = group.options.map(date => ({
     value: date,
     label: isAmbiguous
-      ? formatDate(date)
-      : t('review.reportDate', { date: formatDate(date) }),
+      ? formatLongDate(date)
+      : t('review.reportDate', { date: formatLongDate(date) }),
   }));
 
   return (

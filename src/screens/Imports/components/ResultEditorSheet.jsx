@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useListBiomarkersQuery } from '../../../api/results';
+import { useGetBiomarkersQuery } from '../../../api/results';
 import { BottomSheet, Button, QueryState } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { buildRowEdits, getFormValues } from '../resultForm';
@@ -19,7 +19,7 @@ function findRowTest(row, markers = []) {
 export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
   const { t } = useTranslation('imports');
   const { tw } = useTheme();
-  const markersQuery = useListBiomarkersQuery();
+  const markersQuery = useGetBiomarkersQuery();
   const [chosenTest, setChosenTest] = useState(null);
   const [isSearching, setIsSearching] = useState(!row);
   const { control, formState, handleSubmit, setValue } = useForm({

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { v4 as generateId } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { Button, Field, IconButton, Notice } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -54,7 +54,7 @@ export function PhotoField({ control, entryId }) {
       const uri = await getUri();
       if (uri) {
         const draftUri = await photos.compressPhoto(uri);
-        field.onChange({ id: generateId(), draftUri });
+        field.onChange({ id: createId(), draftUri });
       }
       setStatus('idle');
     } catch (error) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { hasAccess } from '../membershipStatus';
 
 export function PlanHero({ membership, price }) {
@@ -26,7 +26,7 @@ export function PlanHero({ membership, price }) {
       </Text>
       <Text color="onHeroMuted">
         {t(`plan.${status}.message`, {
-          date: periodEnd && formatDate(periodEnd),
+          date: periodEnd && formatLongDate(periodEnd),
         })}
       </Text>
       {!isMember && price ? (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
 import { openRoute } from '../../../navigation/openRoute';
-import { CATEGORY_STYLES } from '../categories';
+import { CATEGORY_APPEARANCES } from '../categories';
 
 const MAX_ROW_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function NextStepsHomeSection({ home }) {
               title={title}
               subtitle={t('home.citation', { ...citation })}
               onPress={openNextSteps}
-              {...CATEGORY_STYLES[category]}
+              {...CATEGORY_APPEARANCES[category]}
             />
           ))}
       </ListCard>

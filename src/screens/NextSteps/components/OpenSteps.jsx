@@ -16,7 +16,7 @@ import { FollowUpCard } from '../../Notifications/components/FollowUpCard';
 import { StepCard } from './StepCard';
 import { StepSkeleton } from './StepSkeleton';
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   ready: { icon: CircleCheck, tone: 'success', route: 'Advisor' },
   no_results: { icon: ListChecks, tone: 'primary', route: 'BookDraw' },
   preparing: { icon: Hourglass, tone: 'primary', route: 'Results' },
@@ -25,7 +25,7 @@ const STATUS_STYLES = {
 
 function NoSteps({ status }) {
   const { t } = useTranslation('nextSteps');
-  const { icon, tone, route } = STATUS_STYLES[status];
+  const { icon, tone, route } = STATUS_APPEARANCES[status];
   return (
     <EmptyState
       icon={icon}
@@ -48,8 +48,8 @@ function StepList({ items, heldCount, status, followUps }) {
       {(status === 'preparing' || status === 'blocked') && (
         <ListCard>
           <ListRow
-            icon={STATUS_STYLES[status].icon}
-            tone={STATUS_STYLES[status].tone}
+            icon={STATUS_APPEARANCES[status].icon}
+            tone={STATUS_APPEARANCES[status].tone}
             title={t(`statuses.${status}.title`)}
             subtitle={t(`statuses.${status}.message`)}
           />

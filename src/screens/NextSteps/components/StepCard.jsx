@@ -11,7 +11,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatShortDate } from '../../../utils/dates';
 import { ClinicianNote } from '../../Advisor/components/ClinicianNote';
-import { CATEGORY_STYLES } from '../categories';
+import { CATEGORY_APPEARANCES } from '../categories';
 
 function CitedResult({ citation }) {
   const { t } = useTranslation('nextSteps');
@@ -101,7 +101,7 @@ export function StepCard({ step }) {
       <View style={tw`flex-row flex-wrap items-center gap-1.5`}>
         <Badge
           label={t(`categories.${step.category}`)}
-          {...CATEGORY_STYLES[step.category]}
+          {...CATEGORY_APPEARANCES[step.category]}
         />
         {wasUnread && step.state === 'released' && (
           <Badge label={t('step.new')} />

@@ -12,7 +12,11 @@ import {
   Screen,
 } from '../../../components';
 import { useIsOnline } from '../../../store/connection';
-import { formatDate, formatTime, formatWeekday } from '../../../utils/dates';
+import {
+  formatLongDate,
+  formatTime,
+  formatWeekday,
+} from '../../../utils/dates';
 import { formatPhone } from '../orderText';
 import { getLocalSlot, useAppointment } from '../useAppointment';
 import { LocationPicker } from './LocationPicker';
@@ -20,7 +24,7 @@ import { SlotPicker } from './SlotPicker';
 
 function describeError(error, t) {
   return error.code === 'baseline_used'
-    ? t('baselineUsed', { date: formatDate(error.details.renewsOn) })
+    ? t('baselineUsed', { date: formatLongDate(error.details.renewsOn) })
     : getErrorMessage(error);
 }
 

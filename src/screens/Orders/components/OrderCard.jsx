@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import {
   describeStatus,
   formatPanelNames,
@@ -23,7 +23,7 @@ function describeVisit(order) {
     return describeStatus(order);
   }
   return {
-    title: formatDate(order.schedule.localSlot),
+    title: formatLongDate(order.schedule.localSlot),
     message: formatTimeAndLocation(order),
   };
 }

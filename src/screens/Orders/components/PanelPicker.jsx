@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Notice, SectionHeader } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { AddOnRow } from '../../Membership/components/AddOnRow';
 import { AddOnSheet } from '../../Membership/components/AddOnSheet';
 import { getPanelAppearance } from '../../Membership/panelAppearance';
@@ -62,7 +62,9 @@ export function PanelPicker({
     <>
       {membership.baselineUsedForPeriod && (
         <Notice
-          title={t('baselineUsed', { date: formatDate(membership.periodEnd) })}
+          title={t('baselineUsed', {
+            date: formatLongDate(membership.periodEnd),
+          })}
           message={hasOwnedPanel ? null : t('panels.buyAddOn')}
         />
       )}

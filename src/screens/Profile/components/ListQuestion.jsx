@@ -8,7 +8,7 @@ import {
   Field,
   IconButton,
   TextField,
-  toggleItem,
+  toggleListValue,
 } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import {
@@ -39,7 +39,7 @@ export function ListQuestion({ name, label, hint }) {
   const isNone = field.value?.length === 0;
 
   function toggleEntry(entry) {
-    const nextEntries = toggleItem(entries, entry);
+    const nextEntries = toggleListValue(entries, entry);
     field.onChange(nextEntries.length > 0 ? nextEntries : null);
   }
 

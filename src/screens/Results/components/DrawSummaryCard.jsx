@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { DrawBadge } from './DrawBadge';
 import { DrawPdfButton } from './DrawPdfButton';
@@ -51,7 +51,7 @@ export function DrawSummaryCard({ draw, onPress }) {
     <Card {...(onPress && { onPress })} style={tw`gap-3`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
         <View style={tw`shrink`}>
-          <Text variant="heading">{formatDate(draw.collectedOn)}</Text>
+          <Text variant="heading">{formatLongDate(draw.collectedOn)}</Text>
           {subtitle ? (
             <Text variant="caption" color="muted" numberOfLines={2}>
               {subtitle}

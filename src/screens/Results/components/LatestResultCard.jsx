@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Badge, Card, RangeBar, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatChange, listOriginLabels } from '../resultText';
 import { ResultBadge } from './ResultBadge';
@@ -29,7 +29,10 @@ export function LatestResultCard({ result }) {
           <ResultBadge result={result} />
         </View>
         <Text variant="caption" color="muted">
-          {joinDetails(formatDate(result.collectedOn), formatChange(result))}
+          {joinDetails(
+            formatLongDate(result.collectedOn),
+            formatChange(result),
+          )}
         </Text>
       </View>
       {result.flag !== null && (

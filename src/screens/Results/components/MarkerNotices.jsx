@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useListUrgentResultsQuery } from '../../../api/results';
+import { useGetUrgentResultsQuery } from '../../../api/results';
 import { Notice, UrgentCard } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import { UrgentMessage } from './UrgentMessage';
 
 function CriticalNotice({ result, isLatest }) {
   const { t } = useTranslation('results');
-  const { data: urgent } = useListUrgentResultsQuery();
+  const { data: urgent } = useGetUrgentResultsQuery();
   const items = urgent?.items.filter(item => item.id === result.id) ?? [];
 
   if (items.length > 0) {

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
 import { openRoute } from '../../../navigation/openRoute';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { useOfflineResults } from '../useOfflineResults';
 import { ResultRow } from './ResultRow';
 
@@ -41,7 +41,9 @@ function FlaggedResults({ latestCollectedOn, flagged, flaggedCount }) {
             icon={CircleCheck}
             tone="success"
             title={t('home.clear')}
-            subtitle={t('home.latest', { date: formatDate(latestCollectedOn) })}
+            subtitle={t('home.latest', {
+              date: formatLongDate(latestCollectedOn),
+            })}
             onPress={openResults}
           />
         )}

@@ -4,7 +4,7 @@ import { useAcknowledgeResultMutation } from '../../../api/results';
 import { Text, UrgentCard } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { formatMeasurement } from '../resultText';
 
 /** The fixed message for the critical values in `urgent.items`, until the member acknowledges them. */
@@ -43,7 +43,7 @@ export function UrgentMessage({ urgent }) {
             {result.name} {formatMeasurement(result)}
           </Text>
           <Text variant="caption" color="muted">
-            {formatDate(result.collectedOn)}
+            {formatLongDate(result.collectedOn)}
           </Text>
         </View>
       ))}

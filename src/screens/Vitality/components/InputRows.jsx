@@ -44,7 +44,7 @@ export function PresentInputRow({ input }) {
     <ListRow
       icon={icon}
       title={t(`inputs.${name}`)}
-      subtitle={describeInput(t, input)}
+      subtitle={describeInput(input, t)}
       trailing={
         years === null ? undefined : (
           <Badge
@@ -84,8 +84,8 @@ function getYearsTone(years) {
 }
 
 function describeInput(
-  t,
   { name, value, displayValue, unit, comparator, collectedOn, dayCount },
+  t,
 ) {
   switch (name) {
     case 'bmi':

@@ -25,7 +25,7 @@ function ScoredCard({ vitality, onPress }) {
     1,
   );
   const vitalityAge = formatNumber(roundNumber(vitality.vitalityAge, 1), 1);
-  const difference = describeOffset(t, offsetYears);
+  const difference = describeOffset(offsetYears, t);
 
   return (
     <HeroCard
@@ -105,7 +105,7 @@ function UnscoredCard({ vitality, onPress }) {
   );
 }
 
-function describeOffset(t, offsetYears) {
+function describeOffset(offsetYears, t) {
   if (offsetYears === 0) {
     return t('same');
   }

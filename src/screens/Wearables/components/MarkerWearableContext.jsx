@@ -4,7 +4,7 @@ import { useGetDrawAveragesQuery } from '../../../api/wearables';
 import { Card, Divider, Notice, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useIsOnline } from '../../../store/connection';
-import { formatDate } from '../../../utils/dates';
+import { formatLongDate } from '../../../utils/dates';
 import { formatCompactValue, formatProviders } from '../metrics';
 
 const MAX_DRAW_COUNT = 24;
@@ -62,7 +62,7 @@ function DrawRow({ drawDate, averages }) {
       <View
         style={tw`flex-row flex-wrap items-baseline justify-between gap-x-3`}
       >
-        <Text variant="label">{formatDate(drawDate)}</Text>
+        <Text variant="label">{formatLongDate(drawDate)}</Text>
         <Text variant="caption" color="muted">
           {t('draws.dayCount', {
             count: Math.max(...averages.map(average => average.dayCount)),

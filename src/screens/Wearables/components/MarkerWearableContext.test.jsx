@@ -3,7 +3,7 @@ import { drawAverages } from '../../../../dev/api-stub/data/wearables';
 import { renderScreen, replyWithError } from '../../../../test/renderScreen';
 import { MarkerWearableContext } from './MarkerWearableContext';
 
-function renderContext(response) {
+function renderAverages(response) {
   return renderScreen(
     () => <MarkerWearableContext drawDates={['2026-12-12']} />,
     { responses: { 'GET /wearables/draw-averages': response } },
@@ -11,20 +11,20 @@ function renderContext(response) {
 }
 
 test('a draw shows its rounded averages', async () => {
-  await renderContext(drawAverages);
+  await renderAverages(drawAverages);
 
   expect(await screen.findByText('7h 18m')).toBeVisible();
   expect(screen.getByText('8,905')).toBeVisible();
 });
 
 test('nothing is shown without wearable data', async () => {
-  await renderContext({ items: [] });
+  await renderAverages({ items: [] });
 
   expect(screen.queryByText('The 30 days before each draw')).toBeNull();
 });
 
 test('a failure offers a retry', async () => {
-  await renderContext(replyWithError(500));
+  await renderAverages(replyWithError(500));
 
   expect(await screen.findByText('Try again')).toBeVisible();
 });

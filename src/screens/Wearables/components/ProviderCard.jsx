@@ -15,13 +15,13 @@ import { useIsOnline } from '../../../store/connection';
 import { formatDayMonth, formatTime, parseDate } from '../../../utils/dates';
 import { formatProviders } from '../metrics';
 
-const PROVIDER_STYLES = {
+const PROVIDER_APPEARANCES = {
   oura: { icon: CircleDot, tone: 'clinician' },
   whoop: { icon: Activity, tone: 'success' },
   polar: { icon: Watch, tone: 'primary' },
 };
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   linked: { icon: Check, tone: 'success' },
   error: { icon: TriangleAlert, tone: 'warning' },
 };
@@ -32,7 +32,7 @@ export function ProviderCard({ link, onLink, onUnlink }) {
   const isOnline = useIsOnline();
   const provider = formatProviders([link.provider]);
   const rowProps = {
-    ...PROVIDER_STYLES[link.provider],
+    ...PROVIDER_APPEARANCES[link.provider],
     title: provider,
     style: tw`min-h-0 py-0`,
   };
@@ -67,11 +67,11 @@ export function ProviderCard({ link, onLink, onUnlink }) {
     <Card style={tw`gap-3`}>
       <ListRow
         {...rowProps}
-        subtitle={describeSync(t, link)}
+        subtitle={describeSync(link, t)}
         trailing={
           <Badge
             label={t(`connections.status.${link.status}`)}
-            {...STATUS_STYLES[link.status]}
+            {...STATUS_APPEARANCES[link.status]}
           />
         }
       />
@@ -123,7 +123,7 @@ function SyncButton({ link, ...buttonProps }) {
   );
 }
 
-function describeSync(t, { isSyncPending, lastSyncAt }) {
+function describeSync({ isSyncPending, lastSyncAt }, t) {
   if (isSyncPending) {
     return t('connections.syncing');
   }

@@ -25,7 +25,7 @@ export function TrendSummary({ trend, dayCount }) {
           )}
         </View>
         <Text variant="caption" weight="medium" color="white">
-          {describeChange(t, trend, dayCount)}
+          {describeChange(trend, dayCount, t)}
         </Text>
       </View>
       <IconTile icon={METRICS[metric].icon} tone="onHero" size={44} />
@@ -34,9 +34,9 @@ export function TrendSummary({ trend, dayCount }) {
 }
 
 function describeChange(
-  t,
   { metric, points, average, previousAverage },
   dayCount,
+  t,
 ) {
   if (previousAverage === null) {
     return t('trend.dayCount', { count: points.length, total: dayCount });
