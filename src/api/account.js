@@ -2,6 +2,7 @@ import { baseApi } from './baseApi';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['Account']} */
     getAccount: build.query({
       query: () => '/account',
       providesTags: ['Account'],

@@ -23,6 +23,7 @@ export const checkInsApi = baseApi.injectEndpoints({
       query: () => '/checkins/code',
       providesTags: ['KeychainCode'],
     }),
+    /** @see {import('./schema').components['schemas']['KeychainCodeState']} */
     issueKeychainCode: build.mutation({
       query: () => ({ url: '/checkins/code', method: 'POST' }),
       onQueryStarted: cacheKeychainCode,

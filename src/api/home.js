@@ -2,6 +2,7 @@ import { baseApi } from './baseApi';
 
 export const homeApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['HomeSummary']} */
     getHome: build.query({
       query: () => '/home',
       // Home summarizes these resources, so a change to any of them refetches it.

@@ -18,20 +18,25 @@ function buildUploadRequest(file) {
 
 const importsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['ImportDraft']} */
     createImportDraft: build.mutation({ query: buildUploadRequest }),
+    /** @see {import('./schema').components['schemas']['ImportedReportList']} */
     getImports: build.query({
       query: () => '/imports',
       providesTags: ['Imports'],
     }),
+    /** @see {import('./schema').components['schemas']['ImportDraft']} */
     getImport: build.query({
       query: reportId => `/imports/${reportId}`,
       // The editor copies the rows once, so it must not start from a cached version.
       keepUnusedDataFor: 0,
     }),
+    /** @see {import('./schema').components['schemas']['StoredReportSummary']} */
     saveImport: build.mutation({
       query: body => ({ url: '/imports', method: 'POST', body }),
       invalidatesTags: AFFECTED_TAGS,
     }),
+    /** @see {import('./schema').components['schemas']['StoredReportSummary']} */
     correctImport: build.mutation({
       query: ({ reportId, ...body }) => ({
         url: `/imports/${reportId}`,

@@ -37,10 +37,12 @@ const mealPlansApi = baseApi.injectEndpoints({
       query: () => '/mealplans/current',
       providesTags: ['MealPlans'],
     }),
+    /** @see {import('./schema').components['schemas']['PlanOverview']} */
     createMealPlan: build.mutation({
       query: () => ({ url: '/mealplans', method: 'POST' }),
       ...overviewMutationOptions,
     }),
+    /** @see {import('./schema').components['schemas']['PlanOverview']} */
     swapMeal: build.mutation({
       query: ({ planId, ...body }) => ({
         url: `/mealplans/${planId}/swaps`,
@@ -49,6 +51,7 @@ const mealPlansApi = baseApi.injectEndpoints({
       }),
       ...overviewMutationOptions,
     }),
+    /** @see {import('./schema').components['schemas']['ShoppingItemChange']} */
     checkShoppingItem: build.mutation({
       query: ({ planId, ingredientId, isChecked }) => ({
         url: `/mealplans/${planId}/shopping-list/${ingredientId}`,

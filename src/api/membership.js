@@ -3,6 +3,7 @@ import { storeResponseAs } from './mutationHandlers';
 
 const membershipApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['MembershipOverview']} */
     getMembership: build.query({
       query: () => '/membership',
       // Focus areas decide which add-ons are suggested.
@@ -25,6 +26,7 @@ const membershipApi = baseApi.injectEndpoints({
       },
     }),
 
+    /** @see {import('./schema').components['schemas']['MembershipOverview']} */
     submitPurchase: build.mutation({
       query: body => ({ url: '/membership/purchases', method: 'POST', body }),
       // Shows the result at once, so that the product cannot be bought again during the refetch.

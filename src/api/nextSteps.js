@@ -16,10 +16,12 @@ async function updateCachedStep(_change, { dispatch, queryFulfilled }) {
 
 const nextStepsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['NextStepList']} */
     getNextSteps: build.query({
       query: () => '/nextsteps',
       providesTags: ['NextSteps', 'Results'],
     }),
+    /** @see {import('./schema').components['schemas']['StepHistoryPage']} */
     getStepHistory: build.infiniteQuery({
       ...paginateByCursor(state => ({
         url: '/nextsteps/history',
@@ -27,6 +29,7 @@ const nextStepsApi = baseApi.injectEndpoints({
       })),
       providesTags: [HISTORY_TAG],
     }),
+    /** @see {import('./schema').components['schemas']['NextStepItem']} */
     setStepState: build.mutation({
       query: ({ stepId, state }) => ({
         url: `/nextsteps/${stepId}`,
@@ -37,6 +40,7 @@ const nextStepsApi = baseApi.injectEndpoints({
       invalidatesTags: (_step, _error, { state }) =>
         state === 'released' ? ['NextSteps'] : ['Home', HISTORY_TAG],
     }),
+    /** @see {import('./schema').components['schemas']['ReadSteps']} */
     markStepsRead: build.mutation({
       query: ids => ({ url: '/nextsteps/read', method: 'POST', body: { ids } }),
       invalidatesTags: ['Home'],

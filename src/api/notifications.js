@@ -17,10 +17,12 @@ async function updateSettingOptimistically(
 
 export const notificationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['NotificationPage']} */
     getNotifications: build.infiniteQuery({
       ...paginateByCursor(() => ({ url: '/notifications' })),
       providesTags: ['Notifications'],
     }),
+    /** @see {import('./schema').components['schemas']['NotificationItem']} */
     markNotificationRead: build.mutation({
       query: id => ({ url: `/notifications/${id}/read`, method: 'POST' }),
       invalidatesTags: ['Notifications'],
@@ -29,10 +31,12 @@ export const notificationsApi = baseApi.injectEndpoints({
       query: () => ({ url: '/notifications/read', method: 'POST' }),
       invalidatesTags: ['Notifications'],
     }),
+    /** @see {import('./schema').components['schemas']['NotificationSettings']} */
     getPushSettings: build.query({
       query: () => '/notifications/settings',
       providesTags: ['NotificationSettings'],
     }),
+    /** @see {import('./schema').components['schemas']['NotificationSettings']} */
     savePushSetting: build.mutation({
       query: setting => ({
         url: '/notifications/settings',
@@ -41,6 +45,7 @@ export const notificationsApi = baseApi.injectEndpoints({
       }),
       onQueryStarted: updateSettingOptimistically,
     }),
+    /** @see {import('./schema').components['schemas']['DeviceRegistration']} */
     registerDevice: build.mutation({
       query: body => ({ url: '/notifications/device', method: 'PUT', body }),
     }),

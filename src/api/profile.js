@@ -8,6 +8,7 @@ export const profileApi = baseApi.injectEndpoints({
       query: () => '/profile',
       providesTags: ['Profile'],
     }),
+    /** @see {import('./schema').components['schemas']['ProfileDetail']} */
     updateProfile: build.mutation({
       query: body => ({ url: '/profile', method: 'PATCH', body }),
       onQueryStarted: storeResponseAs('getProfile'),
@@ -22,6 +23,7 @@ export const profileApi = baseApi.injectEndpoints({
         'Vitality',
       ]),
     }),
+    /** @see {import('./schema').components['schemas']['ProfileDetail']} */
     completeOnboarding: build.mutation({
       query: () => ({
         url: '/profile/onboarding/complete',
@@ -31,10 +33,12 @@ export const profileApi = baseApi.injectEndpoints({
       onQueryStarted: storeResponseAs('getProfile'),
       invalidatesTags: invalidateOnSuccess(['Account']),
     }),
+    /** @see {import('./schema').components['schemas']['FocusAreaList']} */
     getFocusAreas: build.query({
       query: () => '/profile/focus-areas',
       providesTags: ['FocusAreas'],
     }),
+    /** @see {import('./schema').components['schemas']['FocusAreaList']} */
     saveFocusAreas: build.mutation({
       query: items => ({
         url: '/profile/focus-areas',

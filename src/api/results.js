@@ -6,26 +6,32 @@ const providesTags = ['Results'];
 
 export const resultsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['DrawPage']} */
     getDraws: build.infiniteQuery({
       ...paginateByCursor(() => ({ url: '/results' })),
       providesTags,
     }),
+    /** @see {import('./schema').components['schemas']['DrawDetail']} */
     getDraw: build.query({
       query: collectedOn => `/results/draws/${collectedOn}`,
       providesTags,
     }),
+    /** @see {import('./schema').components['schemas']['DrawComparison']} */
     compareDraws: build.query({
       query: params => ({ url: '/results/comparison', params }),
       providesTags,
     }),
+    /** @see {import('./schema').components['schemas']['MarkerHistory']} */
     getMarkerHistory: build.query({
       query: markerCode => `/results/markers/${encodeURIComponent(markerCode)}`,
       providesTags,
     }),
+    /** @see {import('./schema').components['schemas']['MarkerHistoryList']} */
     getMarkerHistories: build.query({
       query: () => '/results/markers',
       providesTags,
     }),
+    /** @see {import('./schema').components['schemas']['UrgentResults']} */
     getUrgentResults: build.query({
       query: () => '/results/urgent',
       providesTags,
@@ -37,6 +43,7 @@ export const resultsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: invalidateOnSuccess(providesTags),
     }),
+    /** @see {import('./schema').components['schemas']['BiomarkerList']} */
     getBiomarkers: build.query({
       query: () => '/results/biomarkers',
       providesTags: ['Biomarkers'],

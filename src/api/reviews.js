@@ -3,6 +3,7 @@ import { paginateByCursor } from './pagination';
 
 const reviewsApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['QueuePage']} */
     getReviewQueue: build.infiniteQuery({
       ...paginateByCursor(section => ({
         url: '/reviews',
@@ -10,12 +11,17 @@ const reviewsApi = baseApi.injectEndpoints({
       })),
       providesTags: ['Reviews'],
     }),
+    /** @see {import('./schema').components['schemas']['ReviewDetail']} */
     getReview: build.query({
       query: reviewId => `/reviews/${reviewId}`,
       // Each opening is an audited read, so a member's record is not kept for reuse.
       keepUnusedDataFor: 0,
     }),
-    /** `resource` is `decision` or `follow-up`. */
+    /**
+     * `resource` is `decision` or `follow-up`.
+     *
+     * @see {import('./schema').components['schemas']['DecisionReceipt']}
+     */
     resolveReview: build.mutation({
       query: ({ reviewId, resource, body }) => ({
         url: `/reviews/${reviewId}/${resource}`,
@@ -24,6 +30,7 @@ const reviewsApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Reviews'],
     }),
+    /** @see {import('./schema').components['schemas']['ClinicianNote']} */
     getClinicianNote: build.query({
       query: reviewId => `/clinician-notes/${reviewId}`,
       providesTags: ['Notifications'],

@@ -2,14 +2,17 @@ import { baseApi } from './baseApi';
 
 const wearablesApi = baseApi.injectEndpoints({
   endpoints: build => ({
+    /** @see {import('./schema').components['schemas']['LinkList']} */
     getWearableLinks: build.query({
       query: () => '/wearables',
       providesTags: ['Wearables'],
     }),
+    /** @see {import('./schema').components['schemas']['Trends']} */
     getWearableTrends: build.query({
       query: days => ({ url: '/wearables/trends', params: { days } }),
       providesTags: ['Wearables', 'Results'],
     }),
+    /** @see {import('./schema').components['schemas']['DrawAveragesList']} */
     getDrawAverages: build.query({
       query: dates => ({
         url: '/wearables/draw-averages',
@@ -17,6 +20,7 @@ const wearablesApi = baseApi.injectEndpoints({
       }),
       providesTags: ['Wearables'],
     }),
+    /** @see {import('./schema').components['schemas']['AuthorizationStart']} */
     startWearableAuthorization: build.mutation({
       query: body => ({
         url: '/wearables/authorizations',
@@ -24,6 +28,7 @@ const wearablesApi = baseApi.injectEndpoints({
         body,
       }),
     }),
+    /** @see {import('./schema').components['schemas']['LinkDetail']} */
     completeWearableLink: build.mutation({
       query: ticket => ({
         url: '/wearables',
@@ -32,6 +37,7 @@ const wearablesApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Wearables'],
     }),
+    /** @see {import('./schema').components['schemas']['LinkDetail']} */
     syncWearable: build.mutation({
       query: provider => ({
         url: `/wearables/${provider}/sync`,
