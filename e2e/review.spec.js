@@ -1,3 +1,4 @@
+const { askAdvisor } = require('./support/advisor');
 const {
   callApi,
   createMember,
@@ -12,10 +13,7 @@ test('acceptance 6: a medication question is held until a clinician approves it'
   openAs,
 }) => {
   const member = await openAs('active', 'advisor');
-  await page
-    .getByRole('textbox', { name: 'Ask about your health' })
-    .fill('should I stop my metformin?');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await askAdvisor(page, 'should I stop my metformin?');
   const heldMessage = page.getByText(
     'Sent to a clinician, usually within 24 h',
   );

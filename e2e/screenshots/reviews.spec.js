@@ -1,3 +1,4 @@
+const { askAdvisor } = require('../support/advisor');
 const { createMember, expect, openApp, test } = require('../support/fixtures');
 const { findReview } = require('../support/reviews');
 const { captureScreen } = require('../support/screenshots');
@@ -6,10 +7,7 @@ test.slow();
 
 async function createMemberWithHeldAnswer(page, openAs) {
   const member = await openAs('history', 'advisor');
-  await page
-    .getByRole('textbox', { name: 'Ask about your health' })
-    .fill('Should I start an iron supplement?');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await askAdvisor(page, 'Should I start an iron supplement?');
   await expect(page.getByText(/^Sent to a clinician/)).toBeVisible();
   return member;
 }

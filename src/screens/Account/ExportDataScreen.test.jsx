@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pendingExport, readyExport } from '../../../dev/api-stub/data/exports';
+import { pressButton } from '../../../test/interactions';
 import {
   renderScreen,
   replyNever,
@@ -20,10 +21,6 @@ async function renderExport(latest, options) {
     ...options,
   });
   return { ...environment, files };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a skeleton shows while the status loads', async () => {

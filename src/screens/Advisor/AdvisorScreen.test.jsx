@@ -271,12 +271,18 @@ test('a dropped socket disables the input under a banner', async () => {
   expect(getInput()).toBeDisabled();
 });
 
-test('a lapsed member can read a conversation and reach urgent help, but not write', async () => {
+test("a lapsed member's conversation is read-only", async () => {
   await renderStoredChat(answer, { account: LAPSED_ACCOUNT });
 
   expect(await screen.findByText(question.text)).toBeVisible();
-  expect(screen.getByText('Get urgent help')).toBeVisible();
   expect(screen.queryByLabelText('Ask about your health')).toBeNull();
+});
+
+test('a lapsed member can reach urgent help', async () => {
+  await renderStoredChat(answer, { account: LAPSED_ACCOUNT });
+  await screen.findByText(question.text);
+
+  expect(screen.getByText('Get urgent help')).toBeVisible();
 });
 
 test('a skeleton shows while a conversation loads', async () => {

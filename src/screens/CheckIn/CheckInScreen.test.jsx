@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { checkIn, responses } from '../../../dev/api-stub/data/daily';
 import { setCurrentDate } from '../../../test/clock';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { selectOutboxItems } from '../../store/outbox';
 import { CheckInScreen } from './CheckInScreen';
@@ -12,10 +13,6 @@ const todaysCheckIn = { ...checkIn, date: '2027-01-10' };
 
 function respondWith(...items) {
   return { ...responses, 'GET /checkins': { items, nextCursor: null } };
-}
-
-function pressControl(name, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 test('each missing rating is marked', async () => {

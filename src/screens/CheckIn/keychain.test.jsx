@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { keychainCode, responses } from '../../../dev/api-stub/data/daily';
+import { pressControl } from '../../../test/interactions';
 import {
   renderScreen,
   replyWithError,
@@ -11,10 +12,6 @@ import { KeychainLinkScreen } from './KeychainLinkScreen';
 import { ScanKeychainScreen } from './ScanKeychainScreen';
 
 const CODE_ROUTE = 'GET /checkins/code';
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 /** Renders a failed check of the member's own code, then caches that code. */
 async function renderWithCachedCode() {
@@ -36,7 +33,7 @@ async function renderWithCachedCode() {
 test('without a connection, the cached code opens the check-in', async () => {
   const { onNavigate } = await renderWithCachedCode();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(onNavigate).toHaveBeenCalledWith('CheckIn', undefined);
 });
@@ -45,7 +42,7 @@ test('a cached code that was revoked elsewhere is not recognised', async () => {
   const { api } = await renderWithCachedCode();
   api.responses[CODE_ROUTE] = { code: null };
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Code not recognised')).toBeOnTheScreen();
 });
@@ -76,8 +73,8 @@ test('a failed revocation leaves the code on screen', async () => {
   });
   await screen.findByText('Scan to check in');
 
-  await pressButton('Revoke this code');
-  await pressButton('Revoke');
+  await pressControl('Revoke this code');
+  await pressControl('Revoke');
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your keychain QR code')).toBeOnTheScreen();

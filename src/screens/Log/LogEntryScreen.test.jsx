@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLogEntry } from '../../../dev/api-stub/data/daily';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { selectOutboxItems } from '../../store/outbox';
 import { LogEntryScreen } from './LogEntryScreen';
@@ -18,10 +19,6 @@ function typeText(label, text) {
   return act(async () =>
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
-}
-
-function pressControl(name, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 test.each([

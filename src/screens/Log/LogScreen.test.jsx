@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLogEntry, responses } from '../../../dev/api-stub/data/daily';
+import { pressControl } from '../../../test/interactions';
 import {
   renderScreen,
   replyNever,
@@ -39,11 +40,7 @@ function renderLog(category, entries, options = {}) {
   });
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-test('shows a skeleton while loading', async () => {
+test('a skeleton shows while the list loads', async () => {
   await renderLog('weight', [], { responses: { 'GET /logs': replyNever } });
 
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
@@ -117,7 +114,7 @@ test('an unsent entry is shown although the list never loaded', async () => {
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
 
-test('renders only a window of 5,000 entries', async () => {
+test('a list of 5,000 entries renders fewer than 50 rows', async () => {
   const entries = Array.from({ length: 5000 }, (_, index) =>
     buildLogEntry(index, 'weight', { weightKg: 70 }),
   );
@@ -160,7 +157,7 @@ describe('a rejected entry', () => {
     const { api } = await renderRejectedEntry();
     api.responses[SAVE_ROUTE] = weights[0];
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.queryByText('Not synced')).toBeNull();
     expect(screen.getByRole('button', { name: /64\.2 kg/ })).toBeOnTheScreen();
@@ -169,7 +166,7 @@ describe('a rejected entry', () => {
   test('can be discarded', async () => {
     const { store } = await renderRejectedEntry();
 
-    await pressButton('Discard change');
+    await pressControl('Discard change');
 
     expect(selectOutboxItems(store.getState())).toEqual([]);
   });

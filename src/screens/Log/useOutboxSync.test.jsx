@@ -117,7 +117,8 @@ test('an edit is stamped later than a version from a device with a fast clock', 
 
   await dispatch(saveEntry(first, { previousEntry: { ...first, editedAt } }));
 
-  expect(api.getRequests(FIRST_ROUTE)[0].body.editedAt > editedAt).toBe(true);
+  const [{ body }] = api.getRequests(FIRST_ROUTE);
+  expect(Date.parse(body.editedAt)).toBeGreaterThan(Date.parse(editedAt));
 });
 
 test('deleting an unsent entry sends only the deletion', async () => {

@@ -6,6 +6,7 @@ import {
   plan,
   responses,
 } from '../../../dev/api-stub/data/mealPlans';
+import { pressButton } from '../../../test/interactions';
 import {
   renderScreen,
   replyNever,
@@ -30,10 +31,6 @@ function renderWithOverview(Component, changes, { routes, ...options } = {}) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('MealPlanScreen', () => {
   const renderPlan = (changes, options) =>
     renderWithOverview(MealPlanScreen, changes, options);
@@ -54,7 +51,7 @@ describe('MealPlanScreen', () => {
     );
 
     expect(
-      await screen.findByRole('button', { name: /again|retry/i }),
+      await screen.findByRole('button', { name: 'Try again' }),
     ).toBeVisible();
   });
 
@@ -202,13 +199,13 @@ describe('ShoppingListScreen', () => {
     await userEvent.press(await screen.findByText('Spinach'));
   }
 
-  test('a tick shows before the server answers', async () => {
+  test('a check mark shows before the server answers', async () => {
     await checkSpinach(replyNever());
 
     expect(await screen.findByText('3 of 5 checked off')).toBeVisible();
   });
 
-  test('a failed tick is undone', async () => {
+  test('a failed request removes the check mark', async () => {
     await checkSpinach(replyWithError(500));
 
     expect(await screen.findByText(/went wrong/)).toBeVisible();

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { heartAddOn, membership } from '../../../dev/api-stub/data/membership';
 import { createBillingStandIn } from '../../../dev/stand-ins/billing';
+import { pressText } from '../../../test/interactions';
 import {
   installCannedApi,
   renderScreen,
@@ -52,10 +53,6 @@ function renderMembership({
     },
     ...options,
   });
-}
-
-async function pressText(text) {
-  await userEvent.press(await screen.findByText(text));
 }
 
 test('joining shows the active membership', async () => {

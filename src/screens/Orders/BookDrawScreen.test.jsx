@@ -10,6 +10,7 @@ import {
   responses as orderResponses,
   scheduledOrder,
 } from '../../../dev/api-stub/data/orders';
+import { pressText } from '../../../test/interactions';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { BookDrawScreen } from './BookDrawScreen';
 import { RescheduleDrawScreen } from './RescheduleDrawScreen';
@@ -25,10 +26,6 @@ function renderBooking(responses) {
       ...responses,
     },
   });
-}
-
-async function pressText(text) {
-  await userEvent.press(await screen.findByText(text));
 }
 
 async function chooseSite() {

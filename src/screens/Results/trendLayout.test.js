@@ -20,7 +20,8 @@ test('a distant lab limit is cropped', () => {
 test('the domain includes the personal range', () => {
   const [min, max] = getTrendDomain([40, 60], { low: 30, high: 70 }, NO_RANGE);
 
-  expect([min < 30, max > 70]).toEqual([true, true]);
+  expect(min).toBeLessThan(30);
+  expect(max).toBeGreaterThan(70);
 });
 
 test('a single value of zero gets a domain with a height', () => {

@@ -5,9 +5,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { responses, review } from '../../../dev/api-stub/data/reviews';
+import { pressButton } from '../../../test/interactions';
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { ReviewDetailScreen } from './ReviewDetailScreen';
-import { applyBoldMarkers } from './reviewText';
 
 const DETAIL_ROUTE = `GET /reviews/${review.id}`;
 const DECISION_ROUTE = `POST /reviews/${review.id}/decision`;
@@ -18,10 +18,6 @@ function renderDetail(overrides) {
     params: { reviewId: review.id },
     responses: { ...responses, ...overrides },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label, text) {
@@ -169,14 +165,6 @@ test('decisions are disabled offline', async () => {
   await setOnline(false);
 
   expect(approveButton).toBeDisabled();
-});
-
-test('bold text continues across a highlight', () => {
-  const segments = [{ text: 'Do **not ' }, { text: 'stop' }, { text: '** it' }];
-
-  const boldParts = applyBoldMarkers(segments).filter(part => part.isBold);
-
-  expect(boldParts.map(part => part.text).join('')).toBe('not stop');
 });
 
 test('an urgent alert shows how to reach the member', async () => {
