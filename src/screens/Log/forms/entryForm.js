@@ -20,6 +20,10 @@ export const FORMS = {
 
 /** Returns the local time of day of `time`, on `day`. */
 export function combineDayAndTime({ day, time }) {
+  // Rebuilding the date would move a time in the repeated hour of a daylight saving change.
+  if (toDateString(time) === day) {
+    return parseDate(time);
+  }
   const date = parseDate(day);
   return set(parseDate(time), {
     year: date.getFullYear(),
