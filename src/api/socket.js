@@ -53,6 +53,11 @@ export function useSocket() {
   return socket;
 }
 
+/**
+ * `message:done` and `message:held` carry one item of a message page.
+ *
+ * @see {import('./schema').components['schemas']['MessagePage']}
+ */
 export function useSocketEvent(socket, event, listener) {
   const handleEvent = useEffectEvent(listener);
 
