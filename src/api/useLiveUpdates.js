@@ -68,6 +68,7 @@ export function useLiveUpdates() {
     }
   });
   useSocketEvent(socket, 'connect_error', error => {
+    hasMissedEvents.current = true;
     if (error.message === 'unauthorized') {
       dispatch(sessionExpired());
     }

@@ -45,6 +45,21 @@ test('a reconnection refetches what may have been missed', async () => {
   await waitFor(() => expect(countRequests(api)).toBe(2));
 });
 
+test('a connection after a failed first attempt refetches what may have been missed', async () => {
+  const { api } = await receiveEvents(
+    ['connect_error', new Error('timeout')],
+    ['connect'],
+  );
+
+  await waitFor(() => expect(countRequests(api)).toBe(2));
+});
+
+test('a first connection refetches nothing', async () => {
+  const { api } = await receiveEvents(['connect']);
+
+  expect(countRequests(api)).toBe(1);
+});
+
 test('a refused token ends the session', async () => {
   const { store } = await receiveEvents([
     'connect_error',
