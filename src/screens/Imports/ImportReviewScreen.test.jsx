@@ -9,9 +9,6 @@ import { responses as resultResponses } from '../../../dev/api-stub/data/results
 import { renderScreen, replyWithError } from '../../../test/renderScreen';
 import { ImportReviewScreen } from './ImportReviewScreen';
 
-// FlatList schedules its rendering with a timer.
-jest.useFakeTimers();
-
 const responses = { ...resultResponses, ...importResponses };
 
 function buildRow(resultChanges, rowChanges) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLogEntry, responses } from '../../../dev/api-stub/data/daily';
+import { setCurrentDate } from '../../../test/clock';
 import { pressControl } from '../../../test/interactions';
 import {
   renderScreen,
@@ -14,7 +15,7 @@ import { LogScreen } from './LogScreen';
 import { useOutboxSync } from './useOutboxSync';
 
 // Summaries count calendar days, so midnight or a daylight saving change would shift them.
-jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) });
+setCurrentDate(new Date(2027, 0, 10, 12));
 
 const weights = [
   buildLogEntry(1, 'weight', { weightKg: 64.2 }),
