@@ -2,16 +2,25 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from markwell.clock import get_local_today
 from markwell.database import acquire_lock, db
 from markwell.errors import ApiError, InvalidFieldsError
 from markwell.logs.models import LogEntry, LogTombstone, LogType
 from markwell.logs.photos import detach_photo
 from markwell.logs.schemas import LogEntryItem, LogEntryWrite
-from markwell.profiles.service import apply_profile_changes
+from markwell.profiles.service import apply_profile_changes, get_profile
+
+
+class _LoggedWeight(NamedTuple):
+    at: datetime
+    weight_kg: float
 
 
 def save_entry(user_id: UUID, entry_id: UUID, write: LogEntryWrite) -> LogEntryItem:
@@ -68,18 +77,28 @@ def _change_entries(user_id: UUID) -> Iterator[None]:
     previous_weight = _find_newest_weight(user_id)
     yield
     weight = _find_newest_weight(user_id)
-    # Comparing first preserves a weight that the member has since typed into the profile.
-    if weight is not None and weight != previous_weight:
-        _entry_id, weight_kg = weight
-        apply_profile_changes(user_id, {"weight_kg": weight_kg})
+    if weight and weight != previous_weight:
+        _copy_weight_to_profile(user_id, weight, previous_weight)
     db.session.commit()
 
 
-def _find_newest_weight(user_id: UUID) -> tuple[UUID, float | None] | None:
+def _copy_weight_to_profile(
+    user_id: UUID, weight: _LoggedWeight, previous_weight: _LoggedWeight | None
+) -> None:
+    """A weight typed into the profile has no date, so only an entry of today replaces it."""
+    profile = get_profile(user_id)
+    previous_weight_kg = previous_weight.weight_kg if previous_weight else None
+    is_typed = profile.weight_kg not in (None, previous_weight_kg)
+    entry_date = weight.at.astimezone(ZoneInfo(profile.time_zone)).date()
+    if not is_typed or entry_date >= get_local_today(profile.time_zone):
+        apply_profile_changes(user_id, {"weight_kg": weight.weight_kg})
+
+
+def _find_newest_weight(user_id: UUID) -> _LoggedWeight | None:
     row = db.session.execute(
-        select(LogEntry.id, LogEntry.quantity)
+        select(LogEntry.at, LogEntry.quantity)
         .filter_by(user_id=user_id, type=LogType.WEIGHT)
         .order_by(LogEntry.at.desc(), LogEntry.edited_at.desc())
         .limit(1)
     ).first()
-    return (row.id, row.quantity) if row else None
+    return _LoggedWeight._make(row) if row else None

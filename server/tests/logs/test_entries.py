@@ -172,6 +172,22 @@ def test_deleting_the_newest_weight_restores_the_previous_one(member):
     assert get_profile_weight(member) == 75
 
 
+def test_backdated_first_weight_keeps_a_weight_typed_into_the_profile(member):
+    member.patch("/profile", json={"weightKg": 68})
+
+    create_entry(member, "weight", days_ago=30, weightKg=75)
+
+    assert get_profile_weight(member) == 68
+
+
+def test_backdated_weight_fills_a_profile_without_one(create_user):
+    member = create_user(weight_kg=None)
+
+    create_entry(member, "weight", days_ago=30, weightKg=75)
+
+    assert get_profile_weight(member) == 75
+
+
 def test_unrelated_entry_keeps_a_weight_typed_into_the_profile(member):
     create_entry(member, "weight", weightKg=75)
     member.patch("/profile", json={"weightKg": 68})
