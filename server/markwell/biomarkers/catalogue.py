@@ -3,9 +3,8 @@
 from functools import cache
 from pathlib import Path
 
-import yaml
-
 from markwell.biomarkers.definitions import Biomarker, BodySystem, BodySystemFile
+from markwell.data_files import read_yaml_file
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -43,4 +42,4 @@ def _index_by_code() -> dict[str, Biomarker]:
 
 
 def _read_system_file(path: Path) -> BodySystemFile:
-    return BodySystemFile.model_validate(yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader))
+    return BodySystemFile.model_validate(read_yaml_file(path))

@@ -1,6 +1,5 @@
 """Lays out the doctor summary on at most two pages."""
 
-from datetime import date
 from itertools import accumulate
 from textwrap import shorten
 
@@ -10,6 +9,7 @@ from reportlab.platypus import Flowable, Spacer
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.exports.doctor_summary import DoctorSummary, FlaggedResult
 from markwell.exports.sparkline import build_sparkline
+from markwell.phrasing import format_short_date
 from markwell.profiles.choices import LabUnitSystem
 from markwell.results import pdf_layout as layout
 from markwell.results.display import format_date
@@ -125,8 +125,6 @@ def _build_results(results: list[FlaggedResult], limit: int) -> list[Flowable]:
         return []
     shown_results = results[:limit]
     table = build_table(RESULT_COLUMN_SHARES, list(map(_build_result_row, shown_results)))
-    # A page break inside a row would separate a value from its flag.
-    table.splitInRow = 0
     content = [Spacer(0, 4), table, Spacer(0, 8)]
     if omitted_results := results[limit:]:
         content += [_build_omission_note(omitted_results), Spacer(0, 8)]
@@ -149,7 +147,7 @@ def _build_result_row(result: FlaggedResult) -> list[Flowable | list[Flowable]]:
     item = result.latest
     name = get_biomarker(item.marker_code).name if item.marker_code else item.name
     origins = [ORIGIN_LABELS.get(item.source), ORIGIN_LABELS.get(item.status)]
-    details = ", ".join(filter(None, [_format_short_date(item.collected_on), *origins]))
+    details = ", ".join(filter(None, [format_short_date(item.collected_on), *origins]))
     change_mark = " †" if item.change and item.change.significance in LARGE_CHANGES else ""
     range_mark = " *" if item.is_catalogue_range else ""
     return [
@@ -174,7 +172,3 @@ def _build_earlier_cells(items: list[ResultItem]) -> list[list[Flowable]]:
 
 def _truncate_text(text: str) -> str:
     return text if len(text) <= MAX_CELL_LENGTH else f"{text[: MAX_CELL_LENGTH - 1]}…"
-
-
-def _format_short_date(value: date) -> str:
-    return f"{value.day} {value:%b %Y}"

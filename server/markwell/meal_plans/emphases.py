@@ -7,8 +7,9 @@ from functools import cache
 
 from pydantic import BaseModel, ConfigDict
 
+from markwell.data_files import read_yaml_file
 from markwell.meal_plans.content import Emphasis
-from markwell.meal_plans.library import Nutrient, Recipe, read_data_file
+from markwell.meal_plans.library import DATA_DIRECTORY, Nutrient, Recipe
 from markwell.next_steps.library import Trait
 from markwell.next_steps.traits import collect_traits
 from markwell.profiles.choices import Goal, PregnancyStatus
@@ -57,7 +58,7 @@ class EmphasisRule(BaseModel):
 
 @cache
 def get_rules_by_nutrient() -> dict[Nutrient, EmphasisRule]:
-    rules = map(EmphasisRule.model_validate, read_data_file("emphases.yaml"))
+    rules = map(EmphasisRule.model_validate, read_yaml_file(DATA_DIRECTORY / "emphases.yaml"))
     return {rule.nutrient: rule for rule in rules}
 
 

@@ -1,8 +1,6 @@
 """The ingredients that a member's diet, allergies, conditions and pregnancy exclude."""
 
-import re
 from collections import defaultdict
-from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
 
@@ -11,16 +9,15 @@ from markwell.meal_plans.library import (
     Recipe,
     get_ingredients_by_id,
     get_recipes_by_name,
-    read_data_file,
 )
-from markwell.profiles.choices import Diet, PregnancyStatus
+from markwell.profiles.choices import PregnancyStatus
+from markwell.profiles.food_restrictions import (
+    collect_excluded_tags,
+    extract_food_stems,
+    extract_stems,
+    find_synonym_tags,
+)
 from markwell.profiles.models import Profile
-
-_EXCLUDED_TAGS_BY_DIET: dict[Diet | None, set[str]] = {
-    Diet.PESCATARIAN: {"meat"},
-    Diet.VEGETARIAN: {"meat", "fish", "shellfish"},
-    Diet.VEGAN: {"meat", "fish", "shellfish", "milk", "eggs", "honey"},
-}
 
 
 @dataclass(frozen=True)
@@ -36,65 +33,39 @@ class Exclusions:
         return list(filter(self.allows_recipe, get_recipes_by_name().values()))
 
 
-@dataclass(frozen=True)
-class _Vocabulary:
-    ignored_stems: set[str]
-    ingredients_by_stem: dict[str, set[Ingredient]]
-    ingredients_by_condition_stem: dict[str, set[Ingredient]]
-
-
 def collect_exclusions(profile: Profile) -> Exclusions:
-    """Each known word of a free-text entry excludes on its own, which errs towards excluding."""
-    vocabulary = _load_vocabulary()
-    tags = {*(profile.allergies or ()), *_EXCLUDED_TAGS_BY_DIET.get(profile.diet, ())}
+    tags = collect_excluded_tags(profile)
     if profile.pregnancy_status in (PregnancyStatus.PREGNANT, PregnancyStatus.TRYING):
         tags.add("pregnancy_risk")
-    excluded = _find_ingredients(tags)
-    for stem in _extract_stems(profile.conditions or ()):
-        excluded.update(vocabulary.ingredients_by_condition_stem.get(stem, ()))
+    excluded = _find_tagged_ingredients(tags)
 
     unchecked_allergies = []
     for entry in profile.other_allergies or ():
-        stems = _extract_stems([entry]) - vocabulary.ignored_stems
-        matches = [vocabulary.ingredients_by_stem.get(stem, set()) for stem in stems]
+        matches = [_find_named_ingredients(stem) for stem in extract_food_stems(entry)]
         excluded.update(*matches)
         if not (matches and all(matches)):
             unchecked_allergies.append(entry)
     return Exclusions(frozenset(excluded), unchecked_allergies)
 
 
-def _find_ingredients(labels: set[str]) -> set[Ingredient]:
-    """Return the ingredients with a tag or a group in `labels`."""
+def _find_tagged_ingredients(tags: set[str]) -> set[Ingredient]:
+    """Return the ingredients with a tag or a group in `tags`."""
     return {
         ingredient
         for ingredient in get_ingredients_by_id().values()
-        if labels & (ingredient.tags | ingredient.groups)
+        if tags & (ingredient.tags | ingredient.groups)
     }
 
 
-def _extract_stems(phrases: Iterable[str]) -> set[str]:
-    """Return the lowercase words, without the endings that differ in the plural."""
-    words = re.findall(r"[^\W_]+", " ".join(phrases).casefold())
-    return {re.sub(r"(?<=..)(ies|[eiy]?s|[eiy])$", "", word) for word in words}
-
-
-def _index_synonyms(words_by_label: dict[str, str]) -> defaultdict[str, set[Ingredient]]:
-    index = defaultdict[str, set[Ingredient]](set)
-    for label, words in words_by_label.items():
-        for stem in _extract_stems([words]):
-            index[stem] |= _find_ingredients({label})
-    return index
+def _find_named_ingredients(stem: str) -> set[Ingredient]:
+    synonym_matches = _find_tagged_ingredients(find_synonym_tags({stem}))
+    return _index_ingredients_by_stem().get(stem, set()) | synonym_matches
 
 
 @cache
-def _load_vocabulary() -> _Vocabulary:
-    terms = read_data_file("allergy_terms.yaml")
-    ingredients_by_stem = _index_synonyms(terms["synonyms"])
+def _index_ingredients_by_stem() -> dict[str, set[Ingredient]]:
+    index = defaultdict[str, set[Ingredient]](set)
     for ingredient in get_ingredients_by_id().values():
-        for stem in _extract_stems([ingredient.id, *ingredient.tags, *ingredient.groups]):
-            ingredients_by_stem[stem].add(ingredient)
-    return _Vocabulary(
-        ignored_stems=_extract_stems([terms["ignored"]]),
-        ingredients_by_stem=dict(ingredients_by_stem),
-        ingredients_by_condition_stem=dict(_index_synonyms(terms["conditions"])),
-    )
+        for stem in extract_stems([ingredient.id, *ingredient.tags, *ingredient.groups]):
+            index[stem].add(ingredient)
+    return dict(index)

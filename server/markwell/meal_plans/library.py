@@ -7,7 +7,7 @@ from functools import cache, cached_property
 from pathlib import Path
 from typing import Any
 
-import yaml
+from markwell.data_files import read_yaml_file
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -93,10 +93,6 @@ class Recipe:
         }
 
 
-def read_data_file(name: str) -> Any:
-    return yaml.load((DATA_DIRECTORY / name).read_bytes(), Loader=yaml.CSafeLoader)
-
-
 @cache
 def get_ingredients_by_id() -> dict[str, Ingredient]:
     with (DATA_DIRECTORY / "ingredients.csv").open(encoding="utf-8", newline="") as file:
@@ -108,7 +104,7 @@ def get_recipes_by_name() -> dict[str, Recipe]:
     return {
         name: _parse_recipe(name, meal_type, fields)
         for meal_type in MealType
-        for name, fields in read_data_file(f"recipes/{meal_type}.yaml").items()
+        for name, fields in read_yaml_file(DATA_DIRECTORY / f"recipes/{meal_type}.yaml").items()
     }
 
 

@@ -5,9 +5,9 @@ from functools import cache
 from pathlib import Path
 from typing import Literal
 
-import yaml
 from pydantic import BaseModel, ConfigDict
 
+from markwell.data_files import read_yaml_file
 from markwell.profiles.choices import Area, Depth, SexAtBirth
 
 MEMBERSHIP_PRODUCT_ID = "markwell.membership.annual"
@@ -52,7 +52,7 @@ class Panel(BaseModel):
 @cache
 def get_panels_by_id() -> dict[str, Panel]:
     """Return every panel in display order, the baseline first."""
-    entries = yaml.load(PANELS_PATH.read_bytes(), Loader=yaml.CSafeLoader)
+    entries = read_yaml_file(PANELS_PATH)
     return {entry["id"]: Panel.model_validate(entry) for entry in entries}
 
 

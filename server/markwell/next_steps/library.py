@@ -3,11 +3,10 @@
 from enum import StrEnum
 from functools import cache
 from pathlib import Path
-from typing import Any
 
-import yaml
 from pydantic import BaseModel, ConfigDict
 
+from markwell.data_files import read_yaml_file
 from markwell.next_steps.models import StepCategory
 from markwell.profiles.choices import Area
 
@@ -68,13 +67,9 @@ class Topic(_Definition):
 
 @cache
 def list_topics() -> tuple[Topic, ...]:
-    return tuple(map(Topic.model_validate, _load_yaml("topics.yaml")))
+    return tuple(map(Topic.model_validate, read_yaml_file(DATA_DIRECTORY / "topics.yaml")))
 
 
 @cache
 def get_tags_by_food() -> dict[str, list[str]]:
-    return dict(_load_yaml("foods.yaml"))
-
-
-def _load_yaml(file_name: str) -> Any:
-    return yaml.load((DATA_DIRECTORY / file_name).read_bytes(), Loader=yaml.CSafeLoader)
+    return dict(read_yaml_file(DATA_DIRECTORY / "foods.yaml"))

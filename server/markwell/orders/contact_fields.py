@@ -5,8 +5,9 @@ from functools import cache
 from pathlib import Path
 from typing import Annotated
 
-import yaml
 from pydantic import AfterValidator, StringConstraints
+
+from markwell.data_files import read_yaml_file
 
 STATES_PATH = Path(__file__).parent / "data" / "us_states.yaml"
 POSTAL_CODE_PATTERN = re.compile(r"(\d{5})(?:[- ]?(\d{4}))?", re.ASCII)
@@ -16,7 +17,7 @@ PHONE_PATTERN = re.compile(r"(?:\+?1)?([2-9]\d{9})", re.ASCII)
 
 @cache
 def _get_state_codes_by_spelling() -> dict[str, str]:
-    names_by_code = yaml.load(STATES_PATH.read_bytes(), Loader=yaml.CSafeLoader)
+    names_by_code = read_yaml_file(STATES_PATH)
     return {
         spelling.upper(): code for code, name in names_by_code.items() for spelling in (code, name)
     }

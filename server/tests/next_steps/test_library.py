@@ -60,7 +60,12 @@ def test_the_gate_releases_a_self_care_step(key):
         ({"other_allergies": [" Lentil "]}, "lentils"),
         ({"other_allergies": ["Legumes"]}, "chickpeas"),
         ({"other_allergies": ["oranges and kiwi"]}, "citrus"),
+        ({"other_allergies": ["Celiac"]}, "barley"),
+        ({"other_allergies": ["pecans"]}, "walnuts"),
+        ({"other_allergies": ["alpha-gal"]}, "lean beef"),
         ({"conditions": ["Coeliac disease"]}, "barley"),
+        ({"conditions": ["Lactose intolerance"]}, "yogurt"),
+        ({"conditions": ["Alpha-gal syndrome"]}, "lean beef"),
     ],
 )
 def test_an_excluded_food_is_left_out(answers, food):

@@ -1,5 +1,5 @@
 # Every food that a step may name. A food is left out when a word of its name or tags matches the
-# member's diet exclusions, allergens or free-text allergies.
+# member's free-text allergies, or a tag from `profiles/food_restrictions.py`.
 almonds: [tree_nuts]
 apples: [fruit]
 avocado: [fruit, latex]
@@ -15,7 +15,7 @@ eggs: []
 fortified nutritional yeast: []
 fortified soy drink: [soya, soybean, legume]
 ground flaxseed: [flax, linseed, seed]
-lean beef: [meat, red, alpha, gal]
+lean beef: [meat, red, mammal]
 lentils: [legume, pulse]
 oats: [gluten, grain, oatmeal, wheat]
 olive oil: []
