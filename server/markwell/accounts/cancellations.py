@@ -35,7 +35,7 @@ def record_cancellations(user_id: UUID) -> list[PendingCancellation]:
     return cancellations
 
 
-def call_service(cancellation: PendingCancellation) -> None:
+def request_cancellation(cancellation: PendingCancellation) -> None:
     """Raise `ServiceUnavailableError` if the call must be retried."""
     services = get_services()
     reference = decrypt_text(cancellation.encrypted_reference)

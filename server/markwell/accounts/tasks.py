@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-from markwell.accounts.cancellations import call_service, record_cancellations
+from markwell.accounts.cancellations import record_cancellations, request_cancellation
 from markwell.accounts.models import Erasure, PendingCancellation
 from markwell.auth.models import User
 from markwell.clock import get_utc_now
@@ -54,7 +54,7 @@ def send_cancellation(cancellation_id: UUID) -> None:
     if cancellation is None:
         return
     try:
-        call_service(cancellation)
+        request_cancellation(cancellation)
     except ServiceUnavailableError as error:
         is_overdue = cancellation.created_at + CANCELLATION_ALERT_AGE < get_utc_now()
         level = logging.ERROR if is_overdue else logging.WARNING

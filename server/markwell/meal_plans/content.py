@@ -1,5 +1,7 @@
 """What a plan stores. Ingredients, steps and nutrients are read from the library."""
 
+from pydantic import Field
+
 from markwell.meal_plans.library import MealType, Nutrient, Recipe, get_recipes_by_name
 from markwell.profiles.choices import PregnancyStatus
 from markwell.schemas import ApiModel
@@ -37,7 +39,7 @@ class PlanContent(ApiModel):
     days: list[list[PlannedMeal]]
     # A clinician edited the summary or added a note, which a new plan would not carry over.
     has_clinician_advice: bool = False
-    swapped_out_recipe_names: list[str] = []  # noqa: RUF012
+    swapped_out_recipe_names: list[str] = Field(default_factory=list)
 
     def list_meals(self) -> list[PlannedMeal]:
         return [meal for day in self.days for meal in day]

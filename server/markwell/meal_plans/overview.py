@@ -65,6 +65,7 @@ def find_outdated_reason(
         return "library"
     if content.pregnancy_status is not (profile.pregnancy_status or PregnancyStatus.NONE):
         return "pregnancy"
-    if profile.allergies is None or not all(exclusions.allows_recipe(m.recipe) for m in meals):
+    has_excluded_meal = not all(exclusions.allows_recipe(meal.recipe) for meal in meals)
+    if profile.allergies is None or has_excluded_meal:
         return "exclusions"
     return None

@@ -20,9 +20,7 @@ def present_ingredient(
     count = grams / ingredient.measure_grams
     if ingredient.measure in _COUNTED_MEASURES:
         noun = "" if ingredient.measure == "piece" else ingredient.measure
-        # Nobody cooks 2¼ eggs, so a count above one is whole.
-        rounded_count = math.ceil(count) if buys_whole else round(count) if count > 1 else count
-        metric_amount = us_amount = _format_count(rounded_count, noun)
+        metric_amount = us_amount = _format_count(_round_count(count, buys_whole), noun)
     else:
         us_amount = _format_us_amount(count, ingredient.measure)
         is_spooned = ingredient.measure in ("tsp", "tbsp") and us_amount.endswith("sp")
@@ -36,6 +34,13 @@ def present_ingredient(
     )
 
 
+def _round_count(count: float, buys_whole: bool) -> float:
+    if buys_whole:
+        return math.ceil(count)
+    # Nobody cooks 2¼ eggs, so a count above one is whole.
+    return round(count) if count > 1 else count
+
+
 def _format_metric_amount(grams: float, ingredient: Ingredient) -> str:
     unit = "ml" if ingredient.measure == "liquid_cup" else "g"
     return f"{max(round(grams / 5) * 5, 5):,} {unit}"
@@ -46,14 +51,18 @@ def _format_us_amount(count: float, measure: str) -> str:
         if count >= OUNCES_PER_POUND:
             return f"{_format_quarters(count / OUNCES_PER_POUND)} lb"
         return f"{_format_quarters(count)} oz"
-    tablespoon_count = {"tsp": count / TEASPOONS_PER_TABLESPOON, "tbsp": count}.get(
-        measure, count * TABLESPOONS_PER_CUP
-    )
+    tablespoon_count = _convert_to_tablespoons(count, measure)
     if tablespoon_count < 1:
         return f"{_format_quarters(tablespoon_count * TEASPOONS_PER_TABLESPOON)} tsp"
     if tablespoon_count < TABLESPOONS_PER_CUP / 2:
         return f"{_format_quarters(round(tablespoon_count * 2) / 2)} tbsp"
     return _format_count(tablespoon_count / TABLESPOONS_PER_CUP, "cup")
+
+
+def _convert_to_tablespoons(count: float, measure: str) -> float:
+    if measure == "tsp":
+        return count / TEASPOONS_PER_TABLESPOON
+    return count if measure == "tbsp" else count * TABLESPOONS_PER_CUP
 
 
 def _format_count(count: float, noun: str) -> str:

@@ -1,4 +1,4 @@
-"""Purchases that the app submits, and the store side of account deletion."""
+"""Purchases that the app submits for verification with their store."""
 
 from uuid import UUID
 

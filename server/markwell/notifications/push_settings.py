@@ -26,13 +26,13 @@ def register_device(principal: Principal, registration: DeviceRegistration) -> N
     db.session.commit()
 
 
-def get_settings(user_id: UUID) -> NotificationSettings:
+def get_topic_settings(user_id: UUID) -> NotificationSettings:
     muted = set(db.session.scalars(select(MutedPushTopic.topic).filter_by(user_id=user_id)))
     items = [TopicSetting(topic=topic, enabled=topic not in muted) for topic in PushTopic]
     return NotificationSettings(items=items)
 
 
-def save_settings(user_id: UUID, settings: list[TopicSetting]) -> NotificationSettings:
+def save_topic_settings(user_id: UUID, settings: list[TopicSetting]) -> NotificationSettings:
     acquire_lock(f"push-topics:{user_id}")
     for setting in settings:
         if setting.enabled:
@@ -41,4 +41,4 @@ def save_settings(user_id: UUID, settings: list[TopicSetting]) -> NotificationSe
         else:
             db.session.merge(MutedPushTopic(user_id=user_id, topic=setting.topic))
     db.session.commit()
-    return get_settings(user_id)
+    return get_topic_settings(user_id)

@@ -48,7 +48,7 @@ def mark_notification_read(notification_id: UUID) -> NotificationItem:
 @blueprint.output(NotificationSettings)
 def get_notification_settings() -> NotificationSettings:
     """List every push topic with the member's setting."""
-    return push_settings.get_settings(get_principal().user_id)
+    return push_settings.get_topic_settings(get_principal().user_id)
 
 
 @blueprint.put("/settings")
@@ -57,7 +57,7 @@ def get_notification_settings() -> NotificationSettings:
 @blueprint.output(NotificationSettings)
 def save_notification_settings(body: NotificationSettings) -> NotificationSettings:
     """Set the given push topics."""
-    return push_settings.save_settings(get_principal().user_id, body.items)
+    return push_settings.save_topic_settings(get_principal().user_id, body.items)
 
 
 @blueprint.put("/device")
