@@ -2,16 +2,17 @@
 
 from collections.abc import Iterator, Sequence
 from enum import IntEnum, auto
-from itertools import dropwhile, takewhile
+from itertools import dropwhile, pairwise, takewhile
 
 from markwell.safety.gate_data import load_term_words
 from markwell.safety.gate_sentences import Sentence
-from markwell.safety.gate_topics import LIFESTYLE_TOPICS, get_topic
+from markwell.safety.gate_topics import get_topic
 from markwell.safety.hold_reasons import HoldReason
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 
 MAX_OBJECT_LENGTH = 8
+MAX_CLAUSE_LENGTH = 20
 MAX_AUXILIARY_COUNT = 6
 
 
@@ -19,19 +20,20 @@ class Evidence(IntEnum):
     """Where the text mentions a food or a habit that an action can be about, weakest first."""
 
     NONE = auto()
-    ANYWHERE = auto()
-    NEARBY = auto()  # In the verb's sentence or a neighbouring one.
-    BEFORE_VERB = auto()  # At most one sentence earlier.
+    NEARBY = auto()  # In the verb's sentence or the previous one.
+    CLAUSE = auto()  # In the verb's clause, after the verb.
+    ANTECEDENT = auto()  # In the verb's sentence, before the verb.
     UNOBTAINABLE = auto()
 
 
 # The more typical of medication a verb is, the more evidence it needs to be released.
 # Concept: the evidence if the object is a reference or a number, and if it is missing or unlisted.
 _REQUIRED_EVIDENCE = {
-    "administering_action": (Evidence.UNOBTAINABLE, Evidence.NEARBY),
-    "changing_action": (Evidence.BEFORE_VERB, Evidence.NEARBY),
-    "adjusting_action": (Evidence.NEARBY, Evidence.ANYWHERE),
-    "generic_action": (Evidence.ANYWHERE, Evidence.NONE),
+    "administering_action": (Evidence.UNOBTAINABLE, Evidence.CLAUSE),
+    "changing_action": (Evidence.ANTECEDENT, Evidence.CLAUSE),
+    "adjusting_action": (Evidence.ANTECEDENT, Evidence.NEARBY),
+    "handling_action": (Evidence.CLAUSE, Evidence.NONE),
+    "generic_action": (Evidence.NEARBY, Evidence.NONE),
 }
 # With a hormone or nutrient as their object these hold: "skip the rapid insulin".
 _PRODUCT_ACTIONS = frozenset({"administering_action", "changing_action"})
@@ -39,36 +41,28 @@ _GERUND_ENDINGS = ("ing", "ando", "iendo")
 
 
 def find_unexplained_actions(text: TokenizedText, sentences: Sequence[Sentence]) -> Iterator[Match]:
-    has_lifestyle_topic = any(sentence.has_topic(LIFESTYLE_TOPICS) for sentence in sentences)
-    for sentence_index, sentence in enumerate(sentences):
-        actions = [match for match in sentence.matches if match.concept in _REQUIRED_EVIDENCE]
-        if not actions:
-            continue
-        neighbours = sentences[max(sentence_index - 1, 0) : sentence_index + 2]
-        lifestyle_index = _find_first_lifestyle_index(neighbours)
-        for action in actions:
+    for previous_sentence, sentence in pairwise([Sentence(), *sentences]):
+        for action in sentence.matches:
+            if action.concept not in _REQUIRED_EVIDENCE:
+                continue
             end = action.end + len(_read_object(text, action.end))
             required_evidence = _get_required_evidence(text, sentence, action, end)
-            if _grade_evidence(action, lifestyle_index, has_lifestyle_topic) < required_evidence:
+            if _grade_evidence(text, action, sentence, previous_sentence) < required_evidence:
                 yield Match(HoldReason.TREATMENT_CHANGE, action.start, end)
 
 
-def _find_first_lifestyle_index(sentences: Sequence[Sentence]) -> int | None:
-    indexes = (
-        index
-        for sentence in sentences
-        for index, topic in sentence.topics.items()
-        if topic in LIFESTYLE_TOPICS
-    )
-    return next(indexes, None)
-
-
 def _grade_evidence(
-    action: Match, lifestyle_index: int | None, has_lifestyle_topic: bool
+    text: TokenizedText, action: Match, sentence: Sentence, previous_sentence: Sentence
 ) -> Evidence:
-    if lifestyle_index is None:
-        return Evidence.ANYWHERE if has_lifestyle_topic else Evidence.NONE
-    return Evidence.BEFORE_VERB if lifestyle_index < action.start else Evidence.NEARBY
+    first_index = sentence.first_lifestyle_index
+    if first_index is None:
+        return Evidence.NONE if previous_sentence.first_lifestyle_index is None else Evidence.NEARBY
+    if first_index < action.start:
+        return Evidence.ANTECEDENT
+    is_in_clause = first_index - action.end <= MAX_CLAUSE_LENGTH and load_term_words(
+        "clause_boundary"
+    ).isdisjoint(text.words[action.end : first_index])
+    return Evidence.CLAUSE if is_in_clause else Evidence.NEARBY
 
 
 def _get_required_evidence(

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterator, Sequence
 from functools import cache
-from itertools import pairwise
 
 from pydantic import BaseModel
 
@@ -25,6 +24,7 @@ class Scale(BaseModel):
     """One entry of `scales` in cues.yaml, which describes the fields."""
 
     topics: frozenset[Topic]
+    max_neighbour_words: int
     thresholds: dict[int, float]
     points: dict[str, int]
 
@@ -43,7 +43,7 @@ def find_unknown_words(text: TokenizedText) -> Iterator[Match]:
 def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) -> list[str]:
     if next_word in load_term_words("word_after_clinical_term"):
         return []
-    is_capitalized = spelling.istitle()
+    is_capitalized = spelling[:2].istitle()
     if not is_capitalized and not _NAME_ENDING_PATTERN.search(spelling.lower()):
         return ["unknown_word"]
     has_product_prefix = previous_word in load_term_words("word_before_product")
@@ -55,29 +55,45 @@ def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) ->
 
 
 def find_accumulated_cues(sentences: Sequence[Sentence]) -> Iterator[Match]:
-    """Score each sentence together with the one before it. A repeated cue counts once."""
+    """Score each sentence alone, and together with the one before it."""
     for scale in _load_scales():
-        cues_by_sentence = [
-            [match for match in sentence.matches if match.concept in scale.points]
-            for sentence in sentences
-        ]
-        for index, (previous_cues, own_cues) in enumerate(pairwise([[], *cues_by_sentence])):
-            cues = previous_cues + own_cues
-            score = sum(scale.points[concept] for concept in {cue.concept for cue in cues})
-            if cues and score >= _compute_threshold(scale, sentences, index):
-                yield from (
-                    Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues
-                )
+        for end in range(1, len(sentences) + 1):
+            for start in range(max(end - 2, 0), end):
+                yield from _score_sentences(scale, sentences, start, end)
 
 
-def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], index: int) -> float:
-    """Count the topic words of the two scored sentences and of one more on each side."""
-    topic_word_count = sum(
-        topic in scale.topics
-        for sentence in sentences[max(index - 2, 0) : index + 2]
-        for topic in sentence.topics.values()
+def _score_sentences(
+    scale: Scale, sentences: Sequence[Sentence], start: int, end: int
+) -> list[Match]:
+    """Return the cues of sentences[start:end] if they reach the threshold. A repeat counts once."""
+    cues = [
+        match
+        for sentence in sentences[start:end]
+        for match in sentence.matches
+        if match.concept in scale.points
+    ]
+    if not cues:
+        return []
+    score = sum(scale.points[concept] for concept in {cue.concept for cue in cues})
+    if score < _compute_threshold(scale, sentences, start, end):
+        return []
+    return [Match(HoldReason.MEDICATION_WORDING, cue.start, cue.end) for cue in cues]
+
+
+def _compute_threshold(scale: Scale, sentences: Sequence[Sentence], start: int, end: int) -> float:
+    neighbours = [*sentences[max(start - 1, 0) : start], *sentences[end : end + 1]]
+    neighbour_count = _count_topic_words(scale, neighbours)
+    # The limit keeps a long lifestyle answer from releasing one sentence inside it.
+    if end - start == 1:
+        neighbour_count = min(neighbour_count, scale.max_neighbour_words)
+    word_count = _count_topic_words(scale, sentences[start:end]) + neighbour_count
+    return max(points for count, points in scale.thresholds.items() if count <= word_count)
+
+
+def _count_topic_words(scale: Scale, sentences: Sequence[Sentence]) -> int:
+    return sum(
+        topic in scale.topics for sentence in sentences for topic in sentence.topics.values()
     )
-    return max(points for count, points in scale.thresholds.items() if count <= topic_word_count)
 
 
 @cache

@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 from markwell.safety.disguised_names import find_disguised_names, replace_markup
 from markwell.safety.drug_names import classify_word
 from markwell.safety.gate_actions import find_unexplained_actions
+from markwell.safety.gate_ambiguous_terms import find_ambiguous_terms
 from markwell.safety.gate_cues import find_accumulated_cues, find_unknown_words
 from markwell.safety.gate_data import build_matcher
 from markwell.safety.gate_sentences import Sentence, split_sentences
@@ -15,14 +16,18 @@ from markwell.safety.patterns import Match, remove_masked_matches
 from markwell.safety.tokens import TokenizedText
 
 _HOLD_CONCEPTS = frozenset(HoldReason)
-# Concept: the hold reason, and the concept that shows the substance not to be a product.
-_PRODUCT_SUBSTANCES = {
-    "hormone": (HoldReason.MEDICATION, "own_hormone"),
-    "bottled_nutrient": (HoldReason.SUPPLEMENT, "natural_source"),
-}
 # These release other matches, so an exemption must not remove them.
-_CONTEXT_CONCEPTS = frozenset({"own_hormone", "natural_source", "dietary_reference", "follow_up"})
-_NUTRITION_TOPICS = frozenset({Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT})
+_CONTEXT_CONCEPTS = frozenset(
+    {
+        "dietary_reference",
+        "everyday_sense",
+        "follow_up",
+        "marker_list",
+        "measured_substance",
+        "natural_source",
+        "own_hormone",
+    }
+)
 
 
 def find_hold_matches(
@@ -45,7 +50,7 @@ def find_hold_matches(
     ]
     if is_generated:
         matches += [
-            *_find_unexplained_substances(sentences),
+            *find_ambiguous_terms(sentences),
             *find_unexplained_actions(text, sentences),
         ]
     hold_matches = [*_convert_to_holds(text, matches), *find_disguised_names(text)]
@@ -86,20 +91,6 @@ def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
         for match in sentence.matches:
             if match.concept in dose_concepts:
                 yield Match(HoldReason.DOSE, match.start, match.end)
-
-
-def _find_unexplained_substances(sentences: Sequence[Sentence]) -> Iterator[Match]:
-    """A hormone or nutrient is a product unless the text gives it another meaning."""
-    has_nutrition_topic = any(sentence.has_topic(_NUTRITION_TOPICS) for sentence in sentences)
-    for sentence in sentences:
-        concepts = {match.concept for match in sentence.matches}
-        for match in sentence.matches:
-            if match.concept == "nutrient" and not has_nutrition_topic:
-                yield Match(HoldReason.SUPPLEMENT, match.start, match.end)
-            elif match.concept in _PRODUCT_SUBSTANCES:
-                reason, explaining_concept = _PRODUCT_SUBSTANCES[match.concept]
-                if explaining_concept not in concepts:
-                    yield Match(reason, match.start, match.end)
 
 
 def _convert_to_holds(text: TokenizedText, matches: Sequence[Match]) -> list[HoldMatch]:

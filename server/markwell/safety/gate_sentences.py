@@ -5,13 +5,13 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from functools import cached_property
 
-from markwell.safety.gate_topics import Topic, get_topic
+from markwell.safety.gate_topics import LIFESTYLE_TOPICS, Topic, get_topic
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
 _SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
 # "With breakfast" says when, and "iron" may be the product, so neither shows what a text is about.
-_NON_TOPIC_CONCEPTS = _SUBSTANCE_CONCEPTS | {"circumstance"}
+_NON_TOPIC_CONCEPTS = _SUBSTANCE_CONCEPTS | {"circumstance", "culinary_herb"}
 _PHRASE_TOPICS = {"habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
 
 
@@ -25,6 +25,12 @@ class Sentence:
     def substance_indexes(self) -> set[int]:
         """The token indexes at which a hormone or nutrient starts."""
         return {match.start for match in self.matches if match.concept in _SUBSTANCE_CONCEPTS}
+
+    @cached_property
+    def first_lifestyle_index(self) -> int | None:
+        """The token index of the first food or habit word."""
+        indexes = (index for index, topic in self.topics.items() if topic in LIFESTYLE_TOPICS)
+        return next(indexes, None)
 
     def has_topic(self, topics: Collection[Topic]) -> bool:
         return any(topic in topics for topic in self.topics.values())

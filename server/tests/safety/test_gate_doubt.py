@@ -31,8 +31,76 @@ def test_action_with_an_everyday_object_is_released(text):
     assert not classify_output(text).is_held
 
 
-def test_pronoun_that_refers_to_a_food_is_released():
-    assert not classify_output("You drink a lot of coffee. You could halve it.").is_held
+def test_pronoun_after_a_food_in_the_same_sentence_is_released():
+    assert not classify_output("You drink a lot of coffee, so you could halve it.").is_held
+
+
+def test_food_in_the_previous_sentence_does_not_release_a_medication_verb():
+    assert classify_output("Oats are a good breakfast. You could halve it.").is_held
+
+
+def test_food_in_the_previous_sentence_releases_a_generic_verb():
+    assert not classify_output("Your evening walks are paying off. Keep them up.").is_held
+
+
+def test_habit_in_another_clause_does_not_release_an_action():
+    assert classify_output("You can pause if you go hiking.").is_held
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_span_text"),
+    [
+        ("Give the patches another month before deciding.", "patches"),
+        ("A few extra units will cover the pizza.", "units"),
+        ("Have the booster before you travel.", "booster"),
+        ("The ring can stay in while you swim.", "The ring"),
+    ],
+)
+def test_noun_that_can_denote_a_treatment_holds(text, expected_span_text):
+    assert list_span_texts(text) == [expected_span_text]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "A vegetable patch gets you outside.",
+        "Keep to 14 units of alcohol a week.",
+        "Swap ice cream for yogurt.",
+        "Your ring shows a lower resting pulse.",
+    ],
+)
+def test_treatment_noun_in_its_everyday_sense_is_released(text):
+    assert not classify_output(text).is_held
+
+
+def test_everyday_sense_releases_only_the_noun_that_it_overlaps():
+    assert list_span_texts("Ice cream is fine with the patches.") == ["patches"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Progesterone can improve sleep in perimenopause.",
+        "Selenium can lower thyroid antibodies.",
+        "Think about thyroxine if your TSH passes 10.",
+        "Hibiscus can bring blood pressure down.",
+    ],
+)
+def test_recommended_substance_holds(text):
+    assert classify_output(text).is_held
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Low testosterone can lower your mood.",
+        "Potassium from fruit can lower blood pressure.",
+        "Found no result for glucose, HbA1c, insulin or ferritin.",
+        "Sprinkle cinnamon on your porridge.",
+    ],
+)
+def test_substance_as_a_marker_or_a_food_is_released(text):
+    assert not classify_output(text).is_held
 
 
 def test_meal_that_only_gives_the_time_does_not_release_a_pronoun():

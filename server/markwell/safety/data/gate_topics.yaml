@@ -30,7 +30,7 @@ food:
     beetroot beet pepper onion garlic ginger mushroom avocado asparagus cucumber corn pumpkin
     seaweed kimchi sauerkraut fermented fruit apple pear banana orange citrus lemon kiwi mango melon
     grape berry berries strawberries blueberries raspberries cherries apricot prune fig raisin olive
-    oil coconut spice cinnamon vinegar plant
+    oil coconut spice vinegar plant
   prepared: >-
     soup stew curry curries salad sandwich wrap pizza burger fries chips crisps popcorn cracker
     biscuit cookie cake pastry pastries croissant muffin doughnut pudding dessert sweet candy
@@ -67,7 +67,7 @@ habit:
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
-    peloton parkrun zumba scale breathe inbox office parking lessons
+    peloton parkrun zumba scale breathe inbox office parking lessons timer roller
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
@@ -115,7 +115,7 @@ wellbeing:
 # Objects that make a verb an idiom, as in "take care" and "start small".
 neutral:
   time: >-
-    time minute hour year moment while turn tiempo minuto hora second
+    time minute hour year moment while turn tiempo minuto hora
   abstract: >-
     care look note notice part place account advantage stock charge control action approach small
     simple question list photo picture advice comfort pride seat chance attention eye mind track

@@ -22,19 +22,20 @@ terms:
     continua continuar cambia cambiar cambies duplica duplicar dupliques saltate saltes omite omitir
     mezcles mezclar combines combinar retira retirar abandones prescindir back_off stepping_up
     stepping_back step_back step_away make_up_for keep_taking come_down_to stay_at sigas
-    going_without manage_on get_by_on get_by_with get_away_with going_back went_back
+    going_without manage_on get_by_on get_by_with get_away_with going_back went_back cutting_down
   adjusting_verb: >-
     increase increasing decrease decreasing reduce reducing lowering raise raising adjust adjusting
-    cut cutting drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay
-    extend shorten go_up go_down going_up going_down work_up build_up come_down end rotate trial
-    aumenta aumentar reducir bajar subir ajusta ajustar separa separar parte partir quita quitar
-    wind_down winding_down wind refill hold stretch lengthen going_from go_from quit quitting
-    cutting_back cutting_down
+    drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay extend
+    shorten go_up go_down going_up going_down work_up build_up come_down end rotate trial aumenta
+    aumentar reducir bajar subir ajusta ajustar separa separar parte partir quita quitar wind_down
+    winding_down wind refill hold stretch lengthen going_from go_from quit quitting cutting_back
+    missing
+  handling_verb: >-
+    holding leave leaving use using used give wear wearing put push move moving shift shifting
+    change changing ease step usa usar dont_need do_not_need baja sube
   generic_verb: >-
-    holding leave leaving keep keeping use using try trying give wear wearing replace replacing
-    remove limit avoid turn put pick save lose move moving shift shifting push spread change
-    changing bring bringing add adding added ease step usa usar prueba probar manten mantener anade
-    anadir dont_need do_not_need missing lower tried used baja sube
+    keep keeping try trying replace replacing remove limit avoid turn pick save lose spread bring
+    bringing add adding added prueba probar manten mantener anade anadir lower tried cut cutting
 
   # Walking back from a verb, these words are skipped.
   auxiliary: >-
@@ -52,7 +53,7 @@ terms:
     ready enough reason point sense idea option plan step harm important tempting tempted forget
     remember sure free how whether than keep y o pero si asi conviene mejor hora recomiendo with
     clinic them falta theres tried while in for suggests means supports justifies favours favors
-    argues warrants
+    argues warrants people support justify
 
   # Between a verb and its object, these words are skipped.
   particle: to with from on off out up down back over by into onto at a al de con por
@@ -65,6 +66,10 @@ terms:
     twice every is are was were can could may might will would should has have you i y o pero si
     cuando hasta antes despues durante en con sin por para ya hoy poco does did helps lowers raises
     makes forward
+  # These end the clause of a verb.
+  clause_boundary: >-
+    but so if when whenever while whilst until unless because since although though once pero si
+    cuando porque
   # A gerund as the object is an everyday activity, except for these.
   product_gerund: >-
     taking using wearing having applying topping going getting seeing attending cycling loading
@@ -77,7 +82,7 @@ terms:
   reference: >-
     it them one ones both either yours half everything anything something whatever another others
     strength version brand course pack packet lo eso esto ambos ambas uno otra otro mitad cantidad
-    todo nada tomorrows tonights todays una
+    todo nada tomorrows tonights todays una lot
   circumstance_modifier: >-
     a an the your each every some any evening morning main largest biggest light small fatty
     glass_of plenty_of orange first last
@@ -86,6 +91,7 @@ concepts:
   administering_action: ["@administering_verb"]
   changing_action: ["@changing_verb"]
   adjusting_action: ["@adjusting_verb"]
+  handling_action: ["@handling_verb"]
   generic_action: ["@generic_verb"]
 
   # When or how something is done. A topic word in such a phrase is not what the text is about.
@@ -118,6 +124,9 @@ concepts:
     - on|when|after standing
     - dissolved|stirred|mixed ~1 in|into|with ~1 water|juice|milk|coffee|tea
     - fatigue|mood|fog|tiredness|it|that lifts
+    - on|before|after|during a|the|your? long|hard|easy|rest|heavy? run|training|race|gym|workout
+      day|days
+    - cannot|cant|unable_to|not eat|drink|eating|drinking
   # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
@@ -139,6 +148,7 @@ concepts:
     - order|eat|eating in|out
     - earlier|later nights|night
     - the event|race
+    - drink|drinking heavily
   lab_phrase:
     - your|tu @substance is|was|are|looks|look|has|hasnt|isnt|came|remains|sits|stayed|went|esta|ha
       !working|helping|doing|causing|probably|likely|making|best|due|wearing

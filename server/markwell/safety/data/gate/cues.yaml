@@ -1,10 +1,12 @@
 # Wording that is typical of medication advice but proves nothing alone. gate_cues.py adds up the
-# points of the different cues in neighbouring sentences, once for each scale. `thresholds` maps
-# the least number of nearby words of the scale's `topics` to the points that hold the text.
+# points of the different cues in a sentence, and in two adjacent sentences, once for each scale.
+# `thresholds` maps the least number of words of the scale's `topics` to the points that hold the
+# text. For a single sentence, at most `max_neighbour_words` of them come from adjacent sentences.
 scales:
   # Advice about a regimen often quotes lab values, so only food and habit words offset it.
   regimen:
     topics: [food, habit]
+    max_neighbour_words: 0
     thresholds: {0: 2, 1: 3, 3: 4, 6: 5}
     points:
       product_reference: 3
@@ -25,6 +27,7 @@ scales:
       container: 1
   product:
     topics: [food, habit, lab, physiology]
+    max_neighbour_words: 1
     thresholds: {0: 2, 1: 3, 5: 4, 10: 5}
     points:
       bottled_nutrient: 2
@@ -55,6 +58,7 @@ scales:
   # A hormone next to the wording of a choice between products holds, whatever else is nearby.
   hormone_product:
     topics: []
+    max_neighbour_words: 0
     thresholds: {0: 5}
     points:
       hormone: 3
@@ -64,6 +68,7 @@ scales:
   # Advice holds unless it is about food, a habit, a test or an appointment.
   unrecognized_advice:
     topics: [food, habit]
+    max_neighbour_words: 1
     thresholds: {0: 1, 1: inf}
     points:
       direct_advice: 1
@@ -71,6 +76,7 @@ scales:
   # A text with no recognized subject at all holds on one cue.
   unrecognized_subject:
     topics: [food, habit, lab, physiology, wellbeing]
+    max_neighbour_words: 1
     thresholds: {0: 1, 1: inf}
     points:
       treatment_mention: 1
@@ -124,7 +130,7 @@ concepts:
     - every @number to|or? @number hours
     - once|twice|times a_day|daily|per_day ~2 for @number days|weeks
     - "@number days|weeks on ,|and? @number days|weeks? off"
-    - than|as directed|prescribed|instructed|advised
+    - than|as directed|prescribed|advised
     - each|first|every|before|after use .|,|and|to
     - from daily|weekly|nightly|monthly|twice ~2 to every|weekly|monthly|fortnightly|once|daily|
       twice
@@ -138,35 +144,34 @@ concepts:
     - the|your|that|a|tonights|todays|tomorrows ~1 new|old|other|second|third|extra|stronger|weaker|
       gentler|milder|different|lower|higher|smaller|bigger|evening|morning|night|night_time|bedtime|
       lunchtime|weekly|daily|missed|next|cheaper|current|usual|forgotten one|ones !is_due|was_#|of
-    - what|whatever|one|ones|amount|anything|something|thing|stuff that? you|youre|youve ~2 on|
-      given|started|using|use|bought|picked_up|tried|handed|sent_home
+    - what|whatever|one|ones|amount|anything|something|thing|stuff that? you|youre|youve !eat|do|
+      drink ~2 on|given|started|using|use|bought|picked_up|tried|handed|sent_home
     - what|whatever|one|ones|something|stuff ~2 @clinician ~1 gave|started|added|suggested|
       recommended|ordered|chose
     - one|ones|something for your|the ~1 heart|pressure|thyroid|cholesterol|sugar|stomach|chest|
       mood|nerves|bones|bladder|prostate|skin|pain|joints|sleep|gout|reflux
     - current|existing|present|same|new combination|regime|amount|strength|cocktail|mix
     - without|off|on it|them !too|as|being
-    - the gel|cream|spray|drops|pen|ring|rod|liquid|syrup|powder|foam|lotion|gum|shot|shots|drip|
-      gummy|boot|gummies|suspension|solution|mixture|wafer|mask|machine
     - the one|ones you|your|for|with|from
     - "@small_number different|separate|other|new ones"
-    - stuff|thing you|your|that
+    - stuff|thing you|your|that !can|could
     - your ~1 gummy|protector|reliever|preventer|stack|regime|protocol|routine_one
     - packs|strips back_to_back
-    - the|your next|current|last batch|pack|packet|box|strip|round|cycle_of|session|fill
     - yours back|down|up .|,|by|a
     - on|to|try the|a|an|something ~2 alternative|cheaper|older|newer|generic|gentler|milder
     - on a|the smaller|lower|higher|larger|bigger|same|full amount !of
     - use|take|share|borrow|give ~3 yours|theirs|someone_elses
     - have the last|first|next one
+    - the|your next|current|last batch|box|session|fill
+    - the boot|solution|mixture
   product_behaviour:
     - wear_off|wears_off|wearing_off|wore_off|worn_off|kick_in|kicks_in|kicked_in|kicking_in|
       half_life|washout|wash_out|habit_forming|take_effect|takes_effect|full_effect|full_benefit*|
       withdrawal|rebound|dependence|non_drowsy|long_acting|short_acting|fast_acting|steady_state
     - out_of|in|leave|leaves|clear|clears your system
-    - it|they|its|theyre|this ~3 working|to_work|doing_its_job|doing_their_job|done_its_job|
-      done_their_job|doing_much|doing_anything|helping|agree_with|agreeing_with|suit_you|
-      suiting_you|too_strong|too_weak|earning_its|run_its_course
+    - it|they|its|theyre|this ~3 working|time_to_work|weeks_to_work|days_to_work|longer_to_work|
+      doing_its_job|doing_their_job|done_its_job|done_their_job|doing_much|doing_anything|helping|
+      agree_with|agreeing_with|suit_you|suiting_you|too_strong|too_weak|earning_its|run_its_course
     - tolerate|tolerated|tolerating|tolerability
     - body ~1 gets_used|get_used|adjusts|adjust to it|them
     - it|they is|are ~2 taken|administered|licensed|approved|sold
@@ -189,7 +194,7 @@ concepts:
       shampoo|mouthwash|douche|tab|cap|inj|syp
   container:
     - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|scoops|
-      room_temperature|batch|version|strength|extract|herb|herbs
+      room_temperature|batch|version|extract|herb|herbs
   leaflet_warning:
     - harm_an_unborn|harm_your_unborn|harm_the_unborn|birth_defects|into_breast_milk|
       into_your_breast_milk|use_with_caution|poison_control|poison_help|operate_machinery|
@@ -231,10 +236,11 @@ concepts:
       crowds_out|skew|skews|distort*|falsely|mask|masks
   passive_change:
     - can|could|should|may|might|must|will|needs_to|need_to|has_to|have_to|best|ought_to ~2 be?
-      @past_change !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen|by
+      @past_change !to_test|to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|
+      to_screen|by
     - can|could|should go|come_off|come_out|stop|end|wait .|,|now|for|until|once|if
     - it|they|this|these|both can|could|should|may|must ~2 be used|given|avoided|taken|moved
-      !to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen
+      !to_test|to_check|to_diagnose|to_find|to_measure|to_help|to_look|to_monitor|to_screen
   change:
     - stopping|switching|switch|reduction|increase|adjustment|step_down|step_up|taper|pause|a_break|
       a_trial|a_notch|a_step|by_half|in_half|gradually|long_term|for_life|indefinitely|no_longer|
@@ -314,6 +320,17 @@ concepts:
     - move|moving|shift|shifting|switch|switching it|them ~3 morning|night|evening|bedtime
     - it|they|that ~3 need|needs|have|has to go|come up|down
     - have|having it|them after|before the ~1 draw|test
+    - a small|slight|modest|little increase|reduction|adjustment|decrease would|should|could|might|
+      may
+    - a break|holiday from it|them
+    - change|switch|move you over|onto
+    - stronger|weaker than your|the last|old|usual|previous
+    - have|use it|them while ~1 breastfeeding|pregnant
+    - make|makes|leave|leaves you sleepy|drowsy ~6 drive|driving
+    - bring|brings ~2 anxiety|symptoms|migraines|pain|reflux|heartburn|seizures|depression back
+    - day|week|month|fortnight without .|,|and
+    - pick it|them up again|afterwards
+    - reduce|increase|cut|drop by a quarter|third|half
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at

@@ -85,4 +85,8 @@ concepts:
     - medicine specialist|physician|doctor|department
     - take|takes as_long|up_to_a_year|place|time
     - tablet down|away|aside !with|from
-    - sleep|pressure|cholesterol|hormone drops after|when|as|during|with|by|to|at
+    - sleep|pressure|cholesterol|hormone drops overnight|after|when|as|during|with|by|to|at
+    - "@hormone can|may vary|swing|fluctuate|differ"
+    - enough to raise|explain|shift
+    - "step|steps ~8 # a day"
+    - cutting back makes you shaky|sweaty

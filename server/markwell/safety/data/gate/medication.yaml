@@ -25,10 +25,12 @@ terms:
     laughing_gas gas_and_air sodium_bicarbonate epsom_salts rehydration_salts artificial_tears
     radioactive_iodine fluoride_varnish gentian_violet black_box_warning boxed_warning
     nicotine_replacement pre_exposure_prophylaxis on_prep k_dur klor_con #_asa ru_# iron_sucrose
+    rescue_kit rescue_pack
   peptide: >-
     tb_# mk_# pt_# ll_# ss_# rad_# lgd_# gw_# yk_# sr_# mt_# mots_c igf_#_lr #_fu peptides
     peptide_protocol peptide_stack peptide_cycle wolverine_stack research_chemical* cycle_of_gear
-    on_gear post_cycle blast_and_cruise test_e test_c test_cyp on_the_juice juicing_cycle
+    on_gear gear_will gear_wrecks post_cycle blast_and_cruise test_e test_c test_cyp on_the_juice
+    juicing_cycle
   contraception: >-
     birth_control hormonal_coil copper_coil the_coil a_coil your_coil hormonal_method* vaginal_ring
     the_patch the_implant an_implant your_implant arm_implant hormonal_implant morning_after_pill
@@ -115,20 +117,12 @@ concepts:
       worth_considering|an_option|too_strong|wearing_off"
     - "@hormone ~1 need|needs|have|has to go|come|be_raised|be_lowered|be_increased|be_reduced|
       be_adjusted|change"
-    - "@hormone ~2 can|could|may|might|would|will|should|often|usually ~1 help|helps|ease|eases|
-      relieve|be_used|be_taken|be_given|be_worth|be_stored|work|works !your_body|your_cells|move|
-      cells|glucose|build|maintain|keep|regulate|prepare|explain"
     - "@hormone an_hour_before|#_minutes_before|before_meals|with_meals|at_bedtime|before_bed|twice|
       once_a|every_other|each_night|daily|for_jet_lag|for_sleep !is|levels"
-    - "@hormone would|could|might|may|should probably|likely|also|certainly? improve|raise|lower|
-      fix|restore|protect|thicken|make|bring|give|shift|lift|push|reduce|settle|be_kept|
-      be_reasonable|be_the_next|do"
     - "@determiner @hormone ~2 not_enough|isnt_enough|is_not_enough|too_much_for|is_working|timing"
-    - the shot|shots you|your|that|is|can|may|every|wears
     - "@hormone|@nutrient ~1 through_the_skin|from_the_health|from_a_health|from_the_shop|
       from_a_bottle|off_the_shelf|bought_online|sold_online|under_the_tongue|in_large_amounts|
       in_high_amounts"
-    - a small|little|tiny amount of @hormone|t_# !is|in|@measurement
     - "@hormone at_night|in_the_evening !is|levels|rises|falls|peaks|signals"
     - dial|turn|cut|scale|bring|ease yours back|down
     - "@hormone is|are ~1 useful|helpful|effective|safe|popular|better|best|addictive|cheap for|
@@ -136,7 +130,6 @@ concepts:
     - "@hormone|t_# added|on_top|alongside"
     - with some|extra|added @hormone|t_# !@measurement
     - pass|passes|get|gets|passed into your? breast_milk
-    - prime|priming the pump|pen|spray|bottle
     - do_not|dont|avoid drive|driving ~8 until_you_know|affects_you|affect_you
     - cortisol|thyroid|thyroid_hormone|enzyme|adrenal|steroid replacement
     - plan_b is ~2 reliable|effective|available|safe
@@ -152,7 +145,6 @@ concepts:
     - "@hormone is|was|may_be|might_be ~1 too_much|too_little|not_enough"
     - "@hormone containing|based|only|free !testosterone|t_#|and|,|.|is"
     - "@hormone from|on|for day|days|#_days"
-    - someone|youre|you_are|people|men ~1 on a cycle !path|lane|ride|to
     - on|take|taking|took sleepers|uppers|downers|something_for
     - "@hormone ~1 best kept|taken|given|stored|used"
 
@@ -179,10 +171,12 @@ concepts:
     - discard|throw_away|dispose_of any|unused|used
     - use|used with caution
     - weeks|days|months ~3 before|for|until ~2 symptoms ~1 improve|get_better|to_improve
-    - this|each|third|second shot !of|at
     - should_not|shouldnt|must_not|cannot use|take ~3 if_you
     - opposite|other|each|one nostril ~6 spray*|sniff|squirt
     - spray|squirt ~4 nostril*
+    - t_# suits|helps|works|is_worth
+    - something longer|shorter lasting|acting
+    - a low|small|little|tiny amount of @hormone !is|in|@measurement
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|hep_a|
@@ -190,27 +184,3 @@ concepts:
     - booster_shot*|your_booster|autumn_booster|fall_booster|spring_booster|seasonal_booster|
       your_shots|get_boosted
     - a booster !for_your_mood|for_mood|of
-
-  # A @hormone holds unless its sentence shows it to be the body's own or a lab result.
-  own_hormone:
-    - hormone|hormones|hormonal|hormona|gland|glands|pancreas|ovary|ovaries|testes|testicles|
-      pituitary|adrenal*|pineal|liver|kidneys|body|bodys|bodies|cells|cuerpo|placenta
-    - level|levels|result|results|test|tests|tested|range|panel|measur*|marker|markers|draw|drawn|
-      sample|value|reading|nivel|niveles|rango|ayunas|shbg|lh|fsh|tsh|cortisol|glucose|sugar|t_#|
-      homa
-    - cycle|ciclo|ovulat*|ovulacion|luteal|follicular|menopaus*|perimenopaus*|puberty|pregnan*|
-      light|lights|daylight|darkness|screens|circadian|resistan*|sensitiv*
-    - your|tu|low|high|higher|lower|raised|elevated|fasting|total|free|serum|own|less|more|enough|
-      falling|rising|too_much|too_little|the_main|bound|spare @hormone
-    - make|makes|making|made|produc*|releas*|secret*|lower*|rais*|trigger*|suppress*|delay*|bind*|
-      convert*|respond*|react*|affect*|boost*|lift*|give*|support*|keep*|spike*|dent*|reduce*|
-      blunt*|clear*|carr* ~3 @hormone
-    - "@hormone ~4 rise*|rose|fall*|fell|peak*|drop*|declin*|swing*|dip*|climb*|surge*|var*|
-      fluctuat*|doubles|made|released|produced|moves|tells|signals|sube|baja|cambia|alta|alto|
-      normal|high|low|higher|lower|affect|protects|shapes"
-    - "@hormone ~2 #"
-    - "@hormone ,|and|or|y @hormone"
-    - "@hormone supports|builds|drives|controls|regulates|is_the|is_a_hormone"
-    - stress|illness|sleep|exercise ,|and|or ~2 @hormone
-    - form|type of @hormone
-    - "@hormone goes|go|went|comes|came up|down"

@@ -59,14 +59,20 @@ concepts:
     - "@nutrient at|in high|large|big|mega amounts|quantities"
     - "@nutrient for ~1 months|weeks|years ~1 can|may|will|could|depletes|lowers|raises|causes"
     - large|high|big|mega amounts|quantities of @nutrient !in|are_found|from|@measurement
-
-  # A @bottled_nutrient holds unless its sentence says that it comes from food or the body.
-  natural_source:
-    - source|sources|rich|contain|contains|found_in|high_in|provide|provides|supply|supplies|foods|
-      food_sources|diet|dietary|cooking|spice|spices|flavour|flavor|curry|recipe|fermented|meat|
-      fish|eggs|yogurt|yoghurt|kefir|vegetables|b_vitamins|alimentos|fuente|fuentes
-    - body|muscle|muscles|gut|liver|skin|cells ~3 make|makes|store|stores|produce|produces|build|
-      builds|use|uses|break|breaks
-    - in|from ~1 muscle|muscles|food|protein
-    - breakdown|by_product|byproduct|waste_product|amino_acid*|neurotransmitter*
-    - soup|ginger|pepper|lentil|lentils|roast*|stir
+    - sold|marketed|promoted|touted for|as|to
+    - is|are sometimes|often|traditionally|widely|commonly used|taken for !testing|screening|
+      diagnos*|this|the|a|people
+    - magnolia|birch|oak|elm|cramp|cassia|neem|yohimbe bark
+    - walnut_hull|butchers_broom|blue_green_algae|bacillus_coagulans|phosphate_salts|
+      marshmallow_root|raspberry_leaf|oregon_grape|gotu_cola|sea_buckthorn|shepherds_purse|
+      ladys_mantle|he_shou_wu|fo_ti|ma_huang|dan_shen|mastic_gum|monks_pepper|tea_tree|witch_hazel|
+      corn_silk|white_mulberry|african_mango|velvet_bean|california_poppy|blue_lotus|sweet_wormwood|
+      thunder_god|greater_celandine|indian_frankincense|black_cumin|citrus_bergamot|aged_garlic|
+      essential_oil*|l_tryptophan|mushroom_blend
+    - in concentrated|extract|powdered form
+    - linked|associated with|to liver injury|damage|failure|toxicity
+    - unproven|evidence|studied|studies|trials ~1 for joints|mood|sleep|anxiety|flushes|colds|
+      memory|libido|pain
+    - food|diet|sun|sunlight ~1 alone|cannot|cant|wont|can_give|is_not_enough|isnt_enough ~6
+      @nutrient
+    - more @nutrient than ~3 food|diet|sun

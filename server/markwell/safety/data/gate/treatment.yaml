@@ -81,6 +81,18 @@ concepts:
       cancer therapy|treatment|treatments
     - night_time|nighttime|nocturnal|daytime|portable|bottled oxygen !level*|saturation|reading*|
       dips|drops
+    - topping|top it|them|yours? up .|,
+    - put it|them on_hold
+    - before deciding ~2 failed|works|working|helps|helping
+    - on a cycle !path|lane|ride|to
+    - feel|do|manage|stay|staying on half !a|the|an|of
+    - starts|start|begins to work within|in|after
+    - add|adding a second|third .|,|agent|one
+    - use|apply ~2 on broken|irritated|damaged skin
+    - have|get|having|getting it|them|yours lowered|raised|reduced|increased|changed|adjusted|
+      stopped|switched|reviewed
+    - half|one|two would|should|may|might be plenty|enough|fine|sufficient
+    - run|use|have them|both|the_two together
 
     # Procedures and devices
     - have|having|get|getting|time_for ~2 @removable_organ ~2 out|removed|fitted|put_in|replaced|
