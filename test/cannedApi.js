@@ -54,6 +54,7 @@ export function installCannedApi(httpClient, responses) {
 
   return {
     responses,
+    listRequestedRoutes: () => requests.map(request => request.route),
     getRequests: route => requests.filter(request => request.route === route),
   };
 }

@@ -1,10 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { home } from '../../../dev/api-stub/data/home';
+import { createEnvironment } from '../../../test/environment';
 import {
   renderScreen,
   replyNever,
   replyWithError,
 } from '../../../test/renderScreen';
+import { homeApi } from '../../api/home';
 import { getGreetingKey } from './greeting';
 import { HomeScreen } from './HomeScreen';
 
@@ -35,6 +37,24 @@ test('the bell announces the unread count', async () => {
   });
 
   expect(await screen.findByLabelText('Notifications, 3 unread')).toBeVisible();
+});
+
+test('Home sends one request before it paints', async () => {
+  const { api } = await renderScreen(HomeScreen, {
+    responses: { 'GET /home': replyNever() },
+  });
+
+  expect(api.listRequestedRoutes()).toEqual(['GET /account', 'GET /home']);
+});
+
+test('after a restart, Home shows its cached data before any response', async () => {
+  const { store, persistor } = await createEnvironment({ responses });
+  await store.dispatch(homeApi.endpoints.getHome.initiate());
+  await persistor.flush();
+
+  await renderScreen(HomeScreen, { responses: { 'GET /home': replyNever() } });
+
+  expect(screen.getByText('Book your first draw')).toBeVisible();
 });
 
 test('a skeleton shows while Home loads', async () => {
