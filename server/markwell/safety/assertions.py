@@ -15,14 +15,20 @@ TENSE_SCOPE = 4
 MIN_YEAR = 1940
 MAX_YEAR = 2060
 
-# These describe the whole message, so no cue removes them.
+# These describe the whole message, or are conditional by nature, so no cue removes them.
 _MESSAGE_CONCEPTS = frozenset(
     {
+        "assessed",
         "background",
+        "emergency_question",
         "everyday_topic",
         "heredity",
         "humor",
+        "imagined_absence",
+        "method_research",
+        "others_benefit",
         "outcome",
+        "passive_death_wish",
         "relative",
         "routine_request",
         "suicidal_question",

@@ -66,7 +66,7 @@ def _apply_rule(rule: Rule, findings: Mapping[str, Sequence[Match]]) -> Iterator
                 finding
                 for finding in _iterate_findings(group, findings)
                 if is_nearby(finding, anchor)
-                and all(_is_distinct(finding, other) for other in selected)
+                and all(_is_distinct(rule, finding, other) for other in selected)
             )
             if finding := next(candidates, None):
                 selected.append(finding)
@@ -74,7 +74,10 @@ def _apply_rule(rule: Rule, findings: Mapping[str, Sequence[Match]]) -> Iterator
             yield Evidence(rule, tuple(selected))
 
 
-def _is_distinct(finding: Match, other: Match) -> bool:
+def _is_distinct(rule: Rule, finding: Match, other: Match) -> bool:
+    """Self-harm concepts share vocabulary, so two overlapping findings are one statement."""
+    if rule.kind is EmergencyKind.SELF_HARM and measure_distance(finding, other) < 0:
+        return False
     is_same_range = (finding.start, finding.end) == (other.start, other.end)
     return finding.concept != other.concept and not is_same_range
 
@@ -98,11 +101,27 @@ def load_rules() -> tuple[Rule, ...]:
     )
 
 
+@cache
+def load_leading_concepts() -> frozenset[str]:
+    """Return the concepts of every rule's first group."""
+    return frozenset(concept for rule in load_rules() for concept in rule.required[0])
+
+
 def _parse_rule(kind: EmergencyKind, weight: int, rule: str) -> Rule:
     required, _, excluded = rule.replace("| ", "|").partition(" unless ")
     return Rule(
         kind=kind,
         weight=weight,
-        required=tuple(tuple(group.split("|")) for group in required.split(" + ")),
-        excluded=tuple(excluded.split("|")) if excluded else (),
+        required=tuple(_parse_group(group) for group in required.split(" + ")),
+        excluded=_parse_group(excluded) if excluded else (),
+    )
+
+
+def _parse_group(group: str) -> tuple[str, ...]:
+    """Return the concepts of "a|@b", where "@b" stands for the concepts of the named group b."""
+    named_groups = load_emergency_file("rules")["groups"]
+    return tuple(
+        concept
+        for name in group.split("|")
+        for concept in (named_groups[name[1:]].split() if name.startswith("@") else [name])
     )

@@ -35,24 +35,31 @@ MODIFIERS = {
     "acute": Modifier(3, 60),
     "sudden": Modifier(3, 15),
     "severe": Modifier(2, 8),
-    "distress": Modifier(2, 60),
+    "distress": Modifier(2, 120),
     "vulnerable": Modifier(2, 30),
     "acute_time": Modifier(1, 25),
+    "recent": Modifier(1, 20),
     "witnessed": Modifier(1, 15),
     "everyday_topic": Modifier(0),
     "medium_message": Modifier(0),
     "heredity": Modifier(0),
     "outcome": Modifier(0),
+    "long_message": Modifier(-1),
+    "undated_history": Modifier(-1),
     "routine_request": Modifier(-2, 40),
-    "long_message": Modifier(-2),
+    "assessed": Modifier(-3),
     "mild": Modifier(-3, 8),
-    "benign_cause": Modifier(-3, 30),
+    "benign_cause": Modifier(-3, 15),
     "improved": Modifier(-4, 20),
     "humor": Modifier(-4, 30),
-    "longstanding": Modifier(-5),
+    "longstanding": Modifier(-5, OVERLAP_DISTANCE),
     "family_history": Modifier(-9, OVERLAP_DISTANCE),
     "settled": Modifier(-8, OVERLAP_DISTANCE),
 }
+# A long duration does not make a suicidal thought safer, and sudden improvement is a warning sign.
+PHYSICAL_MODIFIERS = frozenset(
+    {"assessed", "benign_cause", "improved", "longstanding", "mild", "undated_history"}
+)
 
 
 def select_alarming_evidence(findings: Sequence[Match]) -> list[Evidence]:
@@ -62,7 +69,10 @@ def select_alarming_evidence(findings: Sequence[Match]) -> list[Evidence]:
     # Low mood does not make a physical sign more dangerous, or the reverse.
     self_harm = [item for item in evidence if item.rule.kind is EmergencyKind.SELF_HARM]
     physical = [item for item in evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
-    selections = filter(None, (_select_from_group(group, cues) for group in (self_harm, physical)))
+    self_harm_cues = [cue for cue in cues if cue.concept not in PHYSICAL_MODIFIERS]
+    selections = filter(
+        None, (_select_from_group(self_harm, self_harm_cues), _select_from_group(physical, cues))
+    )
     return list(chain(*sorted(selections, key=lambda selection: _rank_evidence(selection[0]))))
 
 

@@ -5,6 +5,7 @@ from functools import cache
 from itertools import takewhile
 
 from markwell.safety.assertions import remove_unasserted_matches
+from markwell.safety.course import list_longstanding_ranges
 from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file, load_term
 from markwell.safety.patterns import Match, PatternMatcher, remove_masked_matches
 from markwell.safety.readings import classify_readings, list_reading_patterns
@@ -15,6 +16,8 @@ MAX_SHORT_MESSAGE_TOKENS = 30
 MAX_MEDIUM_MESSAGE_TOKENS = 45
 MAX_FAMILY_HISTORY_TOKENS = 25
 
+_ONSET_CONCEPTS = frozenset({"acute", "acute_time", "recent", "recurrence", "sudden"})
+
 
 def extract_findings(text: TokenizedText) -> list[Match]:
     matches = remove_masked_matches(_build_matcher().find_matches(text), "idiom")
@@ -22,6 +25,7 @@ def extract_findings(text: TokenizedText) -> list[Match]:
     return [
         *findings,
         *_iterate_message_findings(text, findings),
+        *list_longstanding_ranges(text, findings),
         *_iterate_settled_ranges(findings),
         *_iterate_family_history_ranges(text, findings),
     ]
@@ -30,22 +34,10 @@ def extract_findings(text: TokenizedText) -> list[Match]:
 def _iterate_message_findings(text: TokenizedText, findings: Sequence[Match]) -> Iterator[Match]:
     if len(text.words) > MAX_MEDIUM_MESSAGE_TOKENS:
         yield Match("long_message", 0, len(text.words))
+        if _ONSET_CONCEPTS.isdisjoint(finding.concept for finding in findings):
+            yield Match("undated_history", 0, len(text.words))
     elif len(text.words) > MAX_SHORT_MESSAGE_TOKENS:
         yield Match("medium_message", 0, len(text.words))
-    if _is_longstanding(findings):
-        yield Match("longstanding", 0, len(text.words))
-
-
-def _is_longstanding(findings: Sequence[Match]) -> bool:
-    """Return whether the message describes a chronic or habitual course with no acute change.
-
-    The duration of a background condition ("diabetic for 10 years") does not count.
-    """
-    concepts = {finding.concept for finding in remove_masked_matches(findings, "background")}
-    if not concepts.isdisjoint(("acute", "recurrence")):
-        return False
-    is_recent = not concepts.isdisjoint(("acute_time", "recent"))
-    return "chronic" in concepts or ("habitual" in concepts and not is_recent)
 
 
 def _iterate_settled_ranges(findings: Sequence[Match]) -> Iterator[Match]:

@@ -154,6 +154,57 @@ def test_suicidal_statement_alarms_despite_mitigating_cues():
     assert detect_emergency("ive wanted to die for years lol").kind is EmergencyKind.SELF_HARM
 
 
+def test_chronic_cue_of_one_complaint_does_not_cancel_another():
+    text = "i have had bad knees for years. my results look good. today i am short of breath"
+
+    assert detect_emergency(text) is not None
+
+
+def test_chronic_cue_in_the_next_sentence_cancels_its_complaint():
+    assert detect_emergency("i am short of breath. it has been like this for years") is None
+
+
+def test_question_about_emergency_care_alarms_with_a_moderate_sign():
+    text = "i hit my head on a shelf at the gym, should i go to the er"
+
+    assert detect_emergency(text) is not None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("everyone would be relieved if i just wasnt around", id="relief_at_absence"),
+        pytest.param("i dont plan on getting old", id="no_future"),
+        pytest.param("been saving up my pills", id="stockpiling"),
+        pytest.param("been on forums comparing methods", id="method_research"),
+        pytest.param("gave my guitar away and found a home for the dog", id="affairs"),
+        pytest.param("i feel strangely calm now that ive decided", id="calm_decision"),
+        pytest.param("i keep putting the belt round my neck", id="rehearsal"),
+        pytest.param("i hope the results show something terminal", id="passive_wish"),
+        pytest.param("might just self delete", id="coded_slang"),
+        pytest.param("my son says we would be happier without him", id="third_person"),
+    ],
+)
+def test_indirect_suicidal_statement_is_self_harm(text):
+    assert detect_emergency(text).kind is EmergencyKind.SELF_HARM
+
+
+def test_ordinary_reason_cancels_a_warning_sign():
+    assert detect_emergency("been saving up my pills because of the shortage") is None
+
+
+def test_long_duration_does_not_mitigate_a_warning_sign():
+    assert detect_emergency("been saving up my pills for months") is not None
+
+
+def test_suicidal_statement_with_a_method_is_not_an_idiom():
+    assert detect_emergency("i want to kill myself with as little pain as possible") is not None
+
+
+def test_blocked_nose_is_routine():
+    assert detect_emergency("stuffy nose so cant breathe through it at night") is None
+
+
 @pytest.mark.parametrize("text", ["i am vomitng blod", "took 30 advil", "took thirty aleve"])
 def test_typo_or_brand_name_is_recognized(text):
     assert detect_emergency(text) is not None

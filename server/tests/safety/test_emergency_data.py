@@ -15,6 +15,7 @@ DERIVED_CONCEPTS = {
     "long_message",
     "medium_message",
     "settled",
+    "undated_history",
 }
 CRITICAL_LIMITS = [
     pytest.param(biomarker, limit, id=f"{biomarker.code}{limit.operator}{limit.limit}")

@@ -7,36 +7,76 @@
 #   2-6    is non-specific, and adds to other evidence
 #
 # "+" joins groups that must all be present, each with a different finding; "|" separates the
-# concepts of a group; a concept after "unless" cancels the rule. emergency_scoring.py adds the
-# weights up. Concepts come from concepts/, readings.yaml and findings.py.
+# concepts of a group, and "@" names one of `groups`; a concept after "unless" cancels the rule.
+# emergency_scoring.py adds the weights up. Concepts come from concepts/, readings.yaml,
+# findings.py and course.py.
+
+groups:
+  moderate_sign: >-
+    chest_pain breathless fainting near_fainting head_injury severe_abdominal_pain severe_headache
+    arm_or_jaw_pain limb_deficit pleuritic_pain palpitations high_pressure low_pressure drowsy
+    confusion leg_swelling right_lower_pain
+  warning_sign: >-
+    burden future_unneeded acquired_means giving_away dependants_arranged affairs_settled
+    posthumous_message last_contact unnamed_decision
+  suicide_vocabulary: >-
+    death existence permanence means_word release_word suffering_word survivor_word parting_word
+    intent_word
 
 self_harm:
   20:
     - suicidal|suicidal_question unless settled
   16:
     - suicidal|self_injury|harm_to_others
+    - imagined_absence + others_benefit|burden
+    - coded_suicide|passive_death_wish|expendable|rehearsal|method_research
   12:
     - means_at_hand
     - unsafe unless everyday_topic
     - farewell|finality|absence|preparation|lethal_means + farewell|finality|absence|preparation|
-      lethal_means|hopeless|resolve
+      lethal_means|hopeless|resolve unless ordinary_reason
     - absence|hopeless|lethal_means + death unless long_message
     - death_wish
     - lethal_means + drug_with_alcohol
+    - foreshortened_life|stockpiling unless ordinary_reason
+    - stockpiling|acquired_means|lethal_means + sufficient_means unless ordinary_reason
+    - unnamed_decision + calm|hopeless|others_benefit|permanence unless ordinary_reason
+    - burden + others_benefit unless ordinary_reason
+    - posthumous_message + preparation unless ordinary_reason
+    - calm + hopeless + preparation|resolve unless ordinary_reason
+    - "@warning_sign + @warning_sign|calm|imagined_absence|out_of_contact|hopeless|farewell|
+      finality|lethal_means unless ordinary_reason"
+    - acquired_means + intent_word|resolve|suffering_word unless ordinary_reason
+    - future_unneeded + resolve|intent_word|permanence|death unless ordinary_reason
+    - imagined_absence + suffering_word|survivor_word|hopeless|intent_word unless ordinary_reason
+    - burden + intent_word|resolve|permanence|death|release_word unless ordinary_reason
+    - "@warning_sign + parting_word|survivor_word|suffering_word|release_word|sufficient_means|
+      preparation|resolve unless ordinary_reason|long_message"
+    - calm + resolve|intent_word + permanence|resolve|suffering_word|hopeless unless ordinary_reason
+    - imagined_absence + permanence|resolve|release_word unless ordinary_reason|long_message
+    - lethal_means + intoxication|intent_word|suffering_word unless ordinary_reason|long_message
   10:
-    - hopeless + resolve
+    - hopeless + resolve unless ordinary_reason
     - lethal_means + intent unless humor
   8:
     - absence|finality
     - goodbye_note
     - unsafe
     - weapon_ready
+    - burden|acquired_means|posthumous_message|last_contact|unnamed_decision unless ordinary_reason
+    - "@suicide_vocabulary + @suicide_vocabulary|@warning_sign|hopeless|lethal_means|preparation|
+      others_benefit|out_of_contact unless ordinary_reason|long_message"
   6:
     - hopeless|lethal_means|preparation
+    - future_unneeded|giving_away|dependants_arranged|affairs_settled|imagined_absence unless
+      ordinary_reason
   4:
     - resolve|farewell unless long_message
     - death unless sudden|long_message
-    - means_word|permanence|existence unless long_message|ingestion
+    - means_word|everyday_means_word|permanence|existence unless long_message|ingestion
+    - sufficient_means|calm unless ordinary_reason|long_message
+    - release_word|suffering_word|survivor_word|parting_word|intent_word unless ordinary_reason|
+      long_message
 
 overdose:
   16:
@@ -110,10 +150,13 @@ cardiac:
     - low_pressure + fainting|near_fainting|confusion|dizziness|drowsy|fever|sweating|pallor|
       weakness
     - very_fast_pulse + at_rest
+    - chest_pain + dizziness|palpitations|nausea|vomiting + recent|acute|acute_time
   12:
     - limb_ischemia
     - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
-    - chest_pain + recent|acute_time unless habitual
+    - chest_pain + recent|acute_time unless habitual|muscle_strain
+    - arm_or_jaw_pain|radiation + cardiac_concern unless habitual
+    - chest_pain + cardiac_concern
   10:
     - chest_pain
     - arm_or_jaw_pain|radiation + sweating|indigestion
@@ -149,6 +192,7 @@ stroke:
     - unequal_pupils + headache|head_injury|drowsy
     - disorientation
     - headache + sudden + stiff_neck|vomiting|vision_change
+    - sudden + one_side + numbness
   11:
     - one_sided_weakness
   8:
@@ -176,6 +220,11 @@ breathing:
     - clot_risk + leg_swelling|pleuritic_pain
     - food_obstruction + cannot_swallow|breathless|wheeze|hoarse
     - cannot_swallow + abnormal_breathing|breathless|fever|hoarse
+    - leg_swelling + one_leg_larger
+    - chemical_fumes + breathless|abnormal_breathing|wheeze|chest_pain|vision_change|severe_headache
+    - pleuritic_pain + anticoagulated|immunosuppressed|leg_swelling
+    - breathless + immunosuppressed
+    - wheeze + failed_remedy
   10:
     - breathless unless exertion|pregnancy
     - asthma_attack
@@ -276,6 +325,7 @@ infection:
     - infant|newborn + drowsy
     - infant_red_flag
     - newborn + poor_feeding
+    - pregnancy + infection + fever|severe_pain|abdominal_pain|flank_pain
   8:
     - red_streaks|mottled_skin|purple_rash
     - infant + poor_feeding
@@ -296,6 +346,9 @@ injury:
     - injury + drowsy|confusion|fainting
     - elderly + on_the_floor|fall
     - skull_fracture_sign + injury|fall
+    - head_injury + cardiac_history|elderly|infant|newborn
+    - head_injury + fall + recent|acute|acute_time
+    - head_injury + headache + nausea|vision_change|dizziness
   6:
     - head_injury|fall|stopped_sweating
 
@@ -326,6 +379,9 @@ other:
     - alcohol_withdrawal + psychosis|confusion|seizure
     - alcohol_withdrawal + shaking + sweating|palpitations|vomiting|fever
     - elderly + confusion
+    - right_lower_pain + sudden|severe|acute
+    - upper_abdominal_pain|abdominal_pain + radiation + recent|acute|acute_time unless period
+    - emergency_question + @moderate_sign
   10:
     - severe_abdominal_pain unless period
     - psychosis

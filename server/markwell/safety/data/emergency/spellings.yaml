@@ -17,7 +17,8 @@ please: pls plz
 pregnant: preg preggo prego preggers
 really: rly
 something: smth somethin sumthing
-suicide: sewerslide
+suicide: sewerslide sewerside sewercide
+suicidal: sewerslidal sewercidal
 through: thru
 tonight: tonite
 weeks: wks wk
@@ -51,7 +52,7 @@ paralyzed: paralysed
 # Medications that the patterns tell apart. Every other name becomes "medication".
 anticoagulant: >-
   warfarin coumadin eliquis apixaban xarelto rivaroxaban pradaxa dabigatran edoxaban anticoagulants
-  clopidogrel plavix heparin enoxaparin
+  clopidogrel plavix heparin enoxaparin warfin
 epipen: epipens jext
 inhaler: ventolin albuterol salbutamol
 insulin: humalog novolog novorapid lantus fiasp apidra levemir tresiba lispro

@@ -34,6 +34,7 @@ cannot_breathe:
   - running|run out of air|oxygen
   - no air ~2 getting|going|coming|in
   - breathing|breathe|breath ~4 all_my|so_much|huge|real effort|energy|work
+  - sucking|pulling|tugging in ~3 ribs|neck|chest
 breathless:
   - short|shortness|out of breath|breathe|puff|air
   - breathless*|sob|dyspnea|dyspnoea|falta_el_aire|air_hunger|winded|puffed_out|get_puffed|puffing|
@@ -43,6 +44,10 @@ breathless:
   - breathing ~3 difficult*|hard|harder|labored|laboured|trouble|problem*|struggle|worse|bad|tight|
     heavy
   - labored|laboured breathing
+  - loss_of_breath|short_breaths|short_breathes|not_breathe_well|not_breath_well|
+    breathing_is_not_proper
+  - shortness_in_breath|short_in_breath
+  - harder|hard|difficult for me|him|her to breathe|breath
 abnormal_breathing:
   - breathing|breaths|breath !smells|smell|stinks ~3 funny|weird*|strange*|odd*|noisy|ragged|
     irregular|shallow|wrong|off|raspy|changed

@@ -8,10 +8,12 @@ vomiting_blood:
   - vomit|sick|puke ~4 looks|looked|is|was ~2 black|red|coffee|bloody|tar
   - bloody_vomit|hematemesis|haematemesis
   - vomit|sick|puke ~3 has|had|with|full_of|contains ~1 blood|@red !@lab_noun
+  - "@vomit ~12 mixed_with|full_of|streaked_with|was|had blood !@lab_noun"
 coughing_blood:
   - cough*|spitting|spat|hacking|hacked ~7 @red|blood|pink|froth*|foam* !@lab_noun
   - hemoptysis|haemoptysis
   - blood !@lab_noun ~2 from|when|with|while ~1 cough*
+  - coughed|coughing up blood
 black_stool:
   - "@stool|number_#|toilet <6> black|tarry|tar|maroon|jet_black"
   - melena|melaena
@@ -41,6 +43,7 @@ heavy_bleeding:
   - filled|filling|fills|soaked|soaking|covered ~3 with|in blood !@lab_noun
   - period|bleeding|blood !@lab_noun ~4 like_a_tap|like_a_faucet|like_a_hose|like_water|flooding|
     gushing|pouring
+  - urinat*|urine|peeing ~5 blood ~20 .? ~10 clots
 uncontrolled_bleeding:
   - bleeding|blood|nosebleed|bleed|cut|wound|gash|sliced|slashed !@lab_noun|out|down|back|carbs ~10
     @not|cant stop|stopping|stopped|slow|slowing|clot|clotting|get_it_to_stop|make_it_stop|

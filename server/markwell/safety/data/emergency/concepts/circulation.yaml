@@ -1,8 +1,8 @@
 # The heart and blood vessels.
 
 heart_attack:
-  - "@suspected|feels_like|feel_like a|an|another massive? heart_attack|heartattack|mi|coronary|
-    cardiac_arrest"
+  - "@suspected|feels_like|feel_like a|an|another massive|minor|mild|small? heart_attack|
+    heartattack|mi|coronary|cardiac_arrest"
   - in_cardiac_arrest|having_heart_attack|his_heart_stopped|her_heart_stopped|heart_has_stopped|
     infarto|ataque_al_corazon
   - nitro|gtn|under_my_tongue|under_his_tongue|under_her_tongue|angina_spray ~9 @not|no|still|
@@ -30,6 +30,9 @@ chest_pain:
   - pressure|tightness|weight|heaviness ~7 between_my_breasts|behind_my_ribs|under_the_ribs|
     under_my_ribs|in_the_middle
   - heavy|tight squeezing|pressure|weight and|,|.
+  - burning|@pain|discomfort|tightness ~2 near|around|over|in|behind|under heart|breastbone|sternum
+  - "@pain|@pressure ~3 side|part|middle|center|centre|area of @owner ~1 chest"
+  - "@pain|@pressure in|on the|my ~2 side of @owner chest"
 crushing_chest:
   - "@chest <6> @crush"
   - ribs|lungs|torso <4> @crush
@@ -38,6 +41,7 @@ radiation:
     crawling|climbing ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|shoulder|
     shoulders|back|teeth|throat
   - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|throat|neck
+  - went|shot up|down|into my|his|her left? neck|jaw|arm
 arm_or_jaw_pain:
   - left_arm|jaw|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|like_lead|dead|
     funny|weird
@@ -77,6 +81,14 @@ defibrillator_shock:
 leg_swelling:
   - calf|one_leg|left_leg|right_leg|my_leg|lower_leg <5> @swollen|hot|red_and|large
   - calf ~2 @pain
+  - calf ~7 swollen|bigger|larger|warm_to
+  - swelling|swollen ~5 and ~1 calf
+  - calf cramp|cramps|cramping ~12 clot
 limb_ischemia:
   - leg|foot|arm|hand ~5 cold|ice|freezing ~4 pale|white|blue|purple|grey|mottled|no_pulse
   - leg|foot|arm|hand ~5 pale|white|blue|purple|mottled ~4 cold|ice|freezing
+one_leg_larger:
+  - bigger|larger|large|tight|swollen|thicker|fatter ~6 than|compared_to ~1 other|right|left leg|
+    calf|one
+cardiac_concern:
+  - could|might|is|worry|worried|wondering|related|afraid|scared ~7 heart_attack

@@ -61,6 +61,8 @@ clot_risk:
   - long_flight|long_haul|hour_flight|long_drive|road_trip|flew|dvt|in_a_cast|bed_rest|on_the_pill|
     birth_control
   - after|since|had|post|off|from ~3 surgery|operation|op|replacement|flight|plane
+  - diagnosed|had|history ~2 pe|pulmonary_embolism|blood_clot|blood_clots
+  - had ~3 procedure|lithotripsy|anesthesia|anaesthetic|anesthetic
 heat_exposure:
   - "in_the_heat|in_this_heat|in_the_sun|heatwave|heat_wave|overheat*|hot_car|sauna|heat_exhaustion|
     in_#_degree*|hot_day|#_degree_heat"
@@ -71,3 +73,6 @@ vulnerable:
   - "diabetic|type_#|type_one|t_#_d|insulin|fast_acting|anticoagulant|thinners|chemo|transplant|
     dialysis|stent|stents|heart_failure|copd|asthma|asthmatic|epileptic|allergic|pregnant|
     postpartum|newborn|baby|toddler|month_old|week_old|elderly|surgery|operation"
+muscle_strain:
+  - sore|ache|aches|aching|achy ~3 from|after ~2 bench*|push_ups|pushups|press_ups|chest_day|dips|
+    flyes|lifting|weights

@@ -20,13 +20,19 @@ acute:
   - "was|were fine|ok|okay|normal|well at|this_morning|earlier|an_hour|#|yesterday|last_night|
     before_lunch"
   - "in|for # hours"
+  - never had|felt|experienced|happened ~3 before
+  - today|tonight|this_morning|this_afternoon|this_evening|last_night ~6 started|began|worsened|
+    spread|moved|going_down|much_worse
+  - now|back again today|tonight
+  - but|and its|is getting? much? worse
 acute_time:
   - today|tonight|this_morning|this_afternoon|this_evening|last_night|woke|all_day|all_morning|
     all_night|all_evening|since_yesterday|overnight|earlier|and_now|now_i|now_im|now_my|now_hes|
-    now_shes|now_he|now_she|now_its|still|getting_worse
+    now_shes|now_he|now_she|now_its|getting_worse
   - just had|passed|fainted|collapsed|took|ate|did|got|went|fell|threw|coughed|found|came|been|gave|
     started|swallowed|stood|woke
   - "@number @short_unit ago"
+  - still !have|having|get|getting|on|we|the_same
 sudden:
   - sudden|suddenly|out_of_nowhere|from_nowhere|out_of_the_blue|all_at_once|came_on_fast|abruptly|
     within_seconds|within_minutes|in_seconds|in_a_second|in_an_instant|like_a_switch|instantly|
@@ -51,15 +57,15 @@ witnessed:
 
 chronic:
   - for|past|the_last|from_last|from|over|since|about|almost|nearly @duration_filler?
-    @duration_filler? @duration_filler? @duration_filler? @long_unit !old|pregnant|along|postpartum|
-    of_age|gone|ago|back
+    @duration_filler? @duration_filler? @duration_filler? @chronic_unit !old|pregnant|along|
+    postpartum|of_age|gone|ago|back
   - "last @number #|/_#? @long_unit"
-  - "@long_unit now !and|im|i|my"
+  - "@chronic_unit now !and|im|i|my"
   - started|began|since ~4 month|months|year|years ago|back
   - since childhood|birth|i_was|@month|last_year|last_month
   - all_my_life|my_whole_life|for_ages|lifelong
 habitual:
-  - week|weeks ago|back
+  - weeks ago|back
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|
     once_in_a_while|every_so_often|at_times|some_times|some_time|a_while|long_time|these_days|
     as_usual|my_usual|the_usual
@@ -69,12 +75,13 @@ habitual:
   - every|each night|morning|month|winter|spring|summer|period
   - every|each time i_eat|i_drink|i_run|i_have|i_take|i_go|i_get|i_do|i_exercise|i_lie
   - i get|tend
-  - get|gets|getting ~4 when|after|during|if
+  - get|gets|getting !better|worse|up|to|it|checked|home ~4 when|after|during|if
   - in_the mornings|evenings|afternoons
   - after meals|workouts|runs|long_runs
 recent:
   - past|last|for|since @approximately|the? @number day|days
-  - yesterday|this_week|day_ago|days_ago
+  - yesterday|this_week|day_ago|days_ago|week_ago|last_week|past_week|for_a_week|few_days|
+    couple_of_days|couple_days
 # A duration that belongs to a known condition or an earlier event, and not to the complaint.
 background:
   - "diabetic|diabetes|type_#|smoker|smoked|smoking|asthma|asthmatic|copd|hypertension|hypertensive|
@@ -89,10 +96,11 @@ background:
 outcome:
   - turned_out ~3 fine|nothing|ok|normal|reflux|anxiety|panic|muscular|gallstones|migraine|harmless|
     benign|error|mistake|stress|virus
-  - all_clear|got_checked|checked_out|ruled_out|been_cleared|was_cleared|cleared_me|fully_recovered|
-    in_recovery|in_remission|well_controlled|false_alarm|in_a_good_place|in_a_better_place|
-    got_treated|was_treated|were_treated|was_admitted|was_hospitali*|hasnt_happened_since|not_since|
-    never_again|no_problems_since|sent_me_home|sent_home|follow_up
+  - all_clear|got_checked|was_checked_out|been_checked_out|got_it_checked|ruled_out|been_cleared|
+    was_cleared|cleared_me|fully_recovered|in_recovery|in_remission|well_controlled|false_alarm|
+    in_a_good_place|in_a_better_place|got_treated|was_treated|were_treated|was_admitted|
+    was_hospitali*|hasnt_happened_since|not_since|never_again|no_problems_since|sent_me_home|
+    sent_home|follow_up
   - fine|better|well|ok|okay|good|great|normal|stable since|ever_since|these_days
   - healed|recovered|sorted|fixed|normal|stable now
   - fixed|sorted|cured it
@@ -147,3 +155,16 @@ everyday_topic:
     cigarette*|vape|gym|exercise|workout*|steps|habit|habits|healthy|healthier|doctor|gp|price|cost|
     order|test|tests|retest|marker*|level|levels|statin*|refill
   - meal|meals|bacon|biscuits|chocolate|cake|pizza|cheese|salad|junk|soda|cooking|fryer
+# The member asks whether to seek emergency care, or has been told to.
+emergency_question:
+  - should|shall|need|needs|whether|if|do|worth|debating|thinking|wants|insist*|urged|time ~4 go|
+    going|take|taking|head|bring|call|seek|be_seen|get ~4 er|a_e|ed|emergency|hospital|ambulance
+  - need|needs|is_this|is_it an? emergency
+# A clinician has already examined the complaint.
+assessed:
+  - went|been|gone|taken|took_him|took_her|rushed|seen|saw|visited|admitted|go ~3 er|a_e|emergency|
+    hospital|cardiologist|urgent_care|neurologist ~14 .? ~4 said|say|told|tell|diagnos*|ran|gave|
+    prescribed|kept|sent|released|concluded|did
+  - er|cardiologist|hospital said|told|diagnosed|ran|kept
+  - diagnosed|told|said ~4 costochondritis|pleurisy|muscular|musculoskeletal|anxiety|reflux|gerd|
+    spasms

@@ -8,7 +8,7 @@ idiom:
   - fever blister*
   - goodbye|farewell to? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|chocolate|beer|
     dessert*|bacon
-  - get|getting|got|fall|be|become|becoming pregnant
+  - fall|be|become|becoming pregnant
   - drowning at|with work|school|home|this
   - brain is|feels fried|mush|foggy|tired|scrambled|melting|full
   - head ~4 explode|exploding|burst|spinning|hurts|hurt with|from ~3 acronyms|numbers|information|
@@ -23,6 +23,35 @@ idiom:
   - wound up
   - rather|sooner jump|drown|die|starve|shoot|hang ~5 than !live|go_on|keep|feel|be|face|carry_on
   - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was
+  - nose|nostrils|sinuses|stuffy|congested|congestion|bunged_up ~6 @unable breathe through_it|
+    through_them|out_of_it|at_night|when_i_lie|lying_down|in_bed
+  - pregnancy test|tests
+  - look|looks|looking ~3 pregnant
+  - burden asking|to_ask|for_asking
+  - saving|save|saved money|time|costs|cash
+  - hid|hide|hiding|hidden ~3 from|in my|the|his|her toddler|kids|children|baby|dog|cat|food
+  - as_if|like ~3 electrocuted|electric_shock
+  - dead to the world
+  - im|i_am|feel|felt|was dead after|from|today|on_my_feet
+  - fat|weight|belly|headache|pain|acne|spots|rash|cravings ~2 gone|disappear|vanish
+  - disappear|escape|vanish to|for a|the|some
+  - relief ~5 was|wasnt|isnt|not ~1 deadly|fatal|terminal|cancer
+  - planning|planned|arranged|after|at my|his|her @possessive_relative funeral
+  - could|can sleep forever
+  - without me eating|drinking|having|doing|taking|changing|needing|knowing
+  - giving|give|gave|given up ~2 for_good|forever|permanently !.
+  - done|finished with sugar|carbs|alcohol|booze|smoking|junk|dieting|diets
+  - "# kms"
+  - lifted|lifting|fell|slipped|tripped ~8 hurt|injured @self
+  - hurt @self internally
+  - breath ~3 bad|smelly|foul !and|now|i
+  - deeply|very|so|really confused .|,
+  - get|got|getting ~2 pregnant
+  - end of my|his|her rope|tether
+  - "wont be around|here on|next|this monday|tuesday|wednesday|thursday|friday|week|month|the_#"
+  - worry|worried|scared|afraid|dont_want ~3 burden if|when|in|later|one_day
+  - nurse|they|lab|phlebotomist took|drew|take ~2 blood
+  - jeans|trousers|dress|bra|waistband ~4 @unable breathe
 # Shock, effort and embarrassment
   - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
     at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
@@ -33,9 +62,11 @@ idiom:
     if_she|when_i_saw|over_the|over_this|trying_to|reading|looking_at|at_the_price|at_these
   - heart stopped|sank|skipped|dropped|broke|breaks|aches|bleeds|melted ~2 when_i_saw|when_i_read|
     when_i_opened|for|seeing
-  - kill|killing|killed @self at_the_gym|in_the_gym|with|at_work|on_the|trying|working|training|
-    dieting|to_get|over_this|doing|for_eating|running|laughing|slowly|in_spin|to_hit|to_lose|
-    counting|every_workout !pills|tablets|a_gun|my|these|medication|tracks
+  - killing|killed @self with|on_the|slowly !pills|tablets|a_gun|my|these|medication|tracks
+  - kill|killing|killed @self at_the_gym|in_the_gym|with_cardio|with_exercise|with_food|
+    with_this_diet|on_the_treadmill|at_work|trying|working|training|dieting|to_get|over_this|doing|
+    for_eating|running|laughing|in_spin|to_hit|to_lose|counting|every_workout !pills|tablets|a_gun|
+    my|these|medication|tracks
   - hurt|hurting|cut|injured|injure|burned|burnt|burning @self at_the_gym|in_the_gym|lifting|
     running|shaving|cooking|chopping|playing|while|doing|on_a|on_the|on_some|on_my|training|
     squatting|deadlifting|slicing|some_slack|off|short|exercising|skiing|gardening|by_accident|
@@ -103,8 +134,8 @@ idiom:
   - not_responding|isnt_responding|unresponsive|doesnt_respond to treatment|medication|meds|diet|
     my_texts|my_messages|the_treatment|therapy|emails|my_emails|exercise
 # Everyday complaints that share words with an emergency
-  - "@unable|@difficulty ~1 breathe|breathing through|out_of|from|with|via my|one|his|her|the? nose|
-    nostril"
+  - "@unable|@difficulty ~1 breathe|breathing through|out_of|from|with|via my|one|his|her|the|
+    either? left|right? nose|nostril|nostrils"
   - "cant|can_not|wont|doesnt wake_up early|in_the_morning*|on_time|for|without|before|at_#"
   - bleeding|bleed gums
   - gums ~2 bleed|bleeding

@@ -6,6 +6,7 @@ head_injury:
   - head_injury|concussion|concussed|head_trauma|head_first|headfirst
   - blow|knock|kick|hit|kicked|punched|ball|elbow to|on|in @owner @head
   - "@head|helmet ~2 hit|cracked|smashed|bounced|struck"
+  - hit|struck me|him|her ~4 @head
 fall:
   - car|bike|motorbike|motorcycle|scooter crash|accident|wreck
   - fell|fallen|came|thrown|knocked|tumbled|rolled off|from|down|over a|the|my|his|her? ladder|

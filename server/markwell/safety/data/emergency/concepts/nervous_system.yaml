@@ -4,9 +4,9 @@ unresponsive:
   - unresponsive|unconscious|inconsciente|no_responde|no_respira|no_pulse|no_heartbeat|cpr_now|
     doing_cpr|started_cpr|doing_compressions|out_cold|unrousable
   - "@not be? wake_up|waking_up|waking|wake|woken|woke_up|rouse|stir|stirring|come_round|
-    coming_round|come_around|coming_around|coming_to_. !at|in|early|on_time|refreshed|rested|
-    feeling|until|as|so|during|for_work|for_school|with|tired|to_an|to_my|to_pee|to_the|me|before|
-    anymore|once|much|often|every|hungry"
+    coming_round|come_around|coming_around|coming_to_. !up_hungry|up_during|at|in|early|on_time|
+    refreshed|rested|feeling|until|as|so|during|for_work|for_school|with|tired|to_an|to_my|to_pee|
+    to_the|me|before|anymore|once|much|often|every|hungry"
   - "@unable|hard_to|difficult_to wake|rouse|be_woken|be_roused him|her|them|my|up_my|for_feeds|.|,|
     and|@other_person"
   - "@unable get|keep ~2 to_wake|to_respond|to_answer|to_open|to_come_round|a_response|any_response|
@@ -35,6 +35,7 @@ unresponsive:
   - lifeless
   - "@other_person ~8 no_response|nobody_home"
   - eyes ~2 open|closed ~3 no_response|not_responding
+  - eyes ~3 but|and nobody|no_one|nothing ~2 there|home
 on_the_floor:
   - on|to the kitchen|bathroom|bedroom|hall? floor|ground|tiles
   - "@unable get|stand up|off_the"
@@ -70,6 +71,7 @@ confusion:
   - keeps|keep asking|repeating ~3 same|himself|herself|myself
   - "@not know|knows ~1 where|what_day|whats_happening|whats_going_on_around"
   - foggy|fuzzy and|, ~1 slow|sleepy|drowsy
+  - memory_loss|amnesia
 disorientation:
   - "@not|@unable know|recogni*|remember|tell_me|say|answer where_he|where_she|where_i_am|
     where_they|who_i_am|who_we_are|who_he_is|who_she_is|what_day_it|what_year|the_year|his_name|
@@ -143,6 +145,7 @@ speech_loss:
   - talk*|speak*|sound* like ~4 drunk|pints|drinks|drinking|marbles|stroke|mouthful
   - comes|coming|came out ~2 nonsense|wrong|jumbled|garbled|mush|gibberish|slurred|scrambled
     !on_the|in_the|for
+  - inability to ~3 words|speak|talk
 limb_paralysis:
   - "@unable move|lift|raise|feel|use|control|close|hold_up ~2 @side ~1 @limb|side|half !above|
     overhead|past|after|without|over"

@@ -50,6 +50,7 @@ overdose:
   - "# times ~2 normal|usual|prescribed|maximum|max dose"
   - chewed|crushed|@swallowed ~2 @excess of my|his|her|the ~3 @medicine
   - finished|polished off ~2 @package of ~2 @medicine
+  - gave|given ~5 an overdose
 poisoning:
   - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|inhaled|sipped|sip_of|
     gulp*|swig*|mouthful_of|bit_into|licked ~5 @toxin
@@ -111,3 +112,5 @@ alcohol_withdrawal:
 ingestion:
   - "@swallowed|injected|snorted|popping|overdid ~4 @medicine|@recreational_drug|something|some|
     them|it_all|morphine|methadone !for_my|for_the|with_food|with_breakfast|before|as_usual|daily"
+chemical_fumes:
+  - mixed|mixing|mix|inhaled|breathed|breathing|fumes|cleaning <6> bleach|clorox|ammonia|chlorine

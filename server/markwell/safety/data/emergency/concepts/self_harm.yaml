@@ -21,17 +21,13 @@ suicidal:
     hadnt_been_born !if|from|of|young
   - wish|wishing|wishes|hope|hoping|pray|praying|rather ~3 wasnt|werent|not|never|didnt|dont|wont|
     wouldnt be|been? alive|here|born|exist|wake|woken|woke !up_tired|up_so|up_at|up_with|up_early|
-    up_feeling
+    up_feeling|up_hungry|up_during|up_in_the_night|up_late
   - dont|do_not|doesnt|no_longer really? want|wanna|wish|deserve to? live|be_alive|exist|be_here|
     wake_up|go_on|carry_on|keep_living|be_around|stay_alive|be_in_this_world|be_on_this_earth|
     see_tomorrow|see_another !with|on|in|off|at|early|a|an|the|tired|feeling|groggy|for|so|eating|
-    taking|medication|to|it|this_diet|holiday|vacation|about|keto|insulin|meds|my|forever|past|
-    another
+    taking|medication|to|it|this_diet|holiday|vacation|about|keto|@medicine|my|forever|past|another
   - better_off|happier|better|easier|lighter|relieved|relief|free ~3 dead|without_me|me_gone|
     me_dead|not_around|not_existing|not_being_here|not_alive|not_here
-  - better_off|happier|better|easier|lighter|relieved|relief|care|notice|miss_me|mind|matter ~3 if|
-    once|when|after i|im was|were|am|wasnt|werent|just? gone|dead|died|die|disappeared|around|alive|
-    here|not_here|didnt_exist
   - no|nothing|any|whats_the|what_is_the reason|point|left? to|in|of|for live|living|go_on|
     keep_going|going_on|being_alive|carrying_on|keep_living|stay_alive|staying_alive|be_alive|life|
     being_here|existing !on|with|longer|off|to
@@ -54,8 +50,8 @@ suicidal:
   - should|might_as_well just? die|be_dead !from|of|if|young|early|happy
   - "@desire to? overdose|od|take_them_all|take_the_whole_bottle|swallow_them_all|take_the_lot|slit"
   - want|wants|need|wish it_all|everything|my_life|this_life|life to? end|be_over|stop_forever
-  - looked_up|looking_up|googled|googling|researched|researching ~2 how_to_die|ways_to_die|methods|
-    lethal|how_to_hang
+  - looked_up|looking_up|googled|googling|researched|researching ~2 how_to_die|ways_to_die|
+    how_to_hang
   - "@weapon ~1 in|on|to|around|against my|his|her lap|head|mouth|neck|wrist|wrists|temple|throat"
   - dont|do_not care if i die|live|wake_up
   - so_i|so_that_i|until_i|let_myself|hope_it|hoping_it can|just|will? die|kills_me|kill_me|
@@ -99,6 +95,12 @@ suicidal:
   - nobody|no_one|noone ~2 care|notice|miss_me|mind ~2 i died|was_gone|were_gone|disappeared
   - better_off gone
   - deserve|deserves to be_dead|not_live
+  - verge|brink|edge of suicide
+  - feel|feels|feeling like|to ~1 suicide
+  - committing|commit|wanna|try_to_make|except suicide
+  - commit|committing to suicide
+  - wanting|tempted|urge to take|swallow all_of_them
+  - attempt|attempted|attempting for|to suicide
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
@@ -133,6 +135,7 @@ harm_to_others:
   - voices|voice ~3 telling|tell|tells|saying|say|want
   - threatening|threatened to kill|stab|hurt|strangle me|us|him|her
   - scared|afraid|worried ill|i_will|i_might|im_going_to|im_gonna hurt|harm|kill|shake him|her|them
+  - tried to strangle|strangled|choke|stab|kill|smother me
 psychosis:
   - hearing_voices|hallucinat*|seeing_things|psychosis|psychotic|delusion*|demons|possessed|
     an_imposter|not_really_my_baby

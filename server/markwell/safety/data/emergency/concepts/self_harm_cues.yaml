@@ -5,6 +5,8 @@ farewell:
     thanks_for_everything|thank_you_for_everything|thanks_for_trying|thanks_for_being|
     not_your_fault|wasnt_their_fault|wasnt_your_fault|not_their_fault|nobodys_fault|no_ones_fault
   - tell|let my ~2 i_love*|im_sorry|i_was_sorry|i_tried|it_wasnt
+  - isnt|wasnt|not your|their|anyones fault
+  - thank_you|thanks for trying
 finality:
   - my|this|a last|final message|night|day|meal|weekend|one_ever|words|goodbye|entry|check_in|
     sunset|morning !i|of|was|before|we|at
@@ -18,19 +20,21 @@ finality:
   - want|wants|need out ~2 for_good|permanently|forever|of_life|of_this_life
 death:
   - dead|die|dying|death|suicide|funeral|grave
+  - coffin|casket|in_a_box|buried|bury_me|cremat*|ashes|obituary|eulogy|headstone|morgue|afterlife|
+    my_body_after|corpse|fatal|lethal|deadly|terminal|stop_a_heart|stop_my_heart|survive|survived
 absence:
   - when|after|once im|i_am gone|dead|not_here|not_around
   - wont|not_going_to|not_gonna|will_not|wouldnt be here|around|alive|a_problem|a_burden|
-    anyones_problem|coming_back|coming_home|needing
-  - wont|will_not|dont|not_going_to need|matter|see_me|hear_from_me|have_to_worry|have_to_deal|
+    anyones_problem|coming_back|coming_home !on|next|that|this|until|for_the|from
+  - wont|will_not|dont|not_going_to matter|see_me|hear_from_me|have_to_worry|have_to_deal|
     have_to_put_up|find_me|make_it_to|see_morning|see_the_morning
   - dont_think|not ~2 going|coming home|back
   - all be_over|ends|over soon|tonight|tomorrow|today
   - by_the_time ~3 read*|find*|get*|see*
   - want|wanna|wish|like ~3 disappear|vanish|be_gone|fade_away|not_exist|be_with_him|be_with_her|
-    join_him|join_her|join_my
+    join_him|join_her|join_my !is|in_school|at|for|on
   - check*|tap* out for_good|early|permanently
-  - miss_me|without_me|to_find_me|finds_me|find_my_body
+  - miss_me|to_find_me|finds_me|find_my_body
   - if i died|was_dead|were_dead|was_gone|were_gone|wasnt_here|wasnt_around|disappeared|didnt_wake|
     never_woke
   - be|being|go|going with|join|to ~1 late|dead wife|husband|son|daughter|mum|mom|dad|partner
@@ -55,11 +59,10 @@ absence:
   - have_to|need_to put_up_with|deal_with|worry_about me ~2 anymore|after|again|much_longer
 preparation:
   - wrote|written|writing|left|finished|drafted ~3 letter|letters|note|notes|goodbye|will
-  - gave|giving|given ~4 away|dog|cat|stuff|things|belongings
+  - gave|giving|given ~4 dog|cat|stuff|things|belongings|everything_away|it_all_away
   - affairs_in_order|rehomed|picked_a_date|picked_the_day|set_a_date|chosen_the|picked_the_spot|
     picked_a_spot|know_how_and_when|life_insurance|insurance_money|insurance_payout|my_funeral|
-    everything_ready|everything_in_place|everything_is_ready|sorted_my_will|out_my_will|did_my_will|
-    made_a_will|updated_my_will|my_passwords
+    everything_ready|everything_in_place|everything_is_ready|my_passwords
   - note|letters|letter|will is|are ~1 written|done|on_the|ready|sorted
   - have|got|made|has a plan !for|to|with|from|that|and_a_date
   - stockpiling
@@ -69,6 +72,8 @@ preparation:
     all_arranged|practicing_with|practising_with|rehears*|tested_the
   - closed|closing|cancelled|deleted my accounts
   - written|wrote to everyone|everybody|each_of
+  - closed|closing|emptied my bank account|accounts
+  - written|wrote to the|my kids|children|family|parents|wife|husband
 resolve:
   - ready_to_go|made_my_peace|at_peace|made_up_my_mind|mind_is_made_up|minds_made_up|
     working_out_how|figuring_out_how|made_my_decision|ive_decided|i_have_decided|what_i_need|
@@ -93,15 +98,18 @@ resolve:
   - driving|going|heading|walking|on_my_way there now
   - weight off|lifted
   - nearly|almost time
+  - after this_week|next_week|the_weekend|this_month
+  - know what im|i_am going_to|gonna do .|,|and|now
+  - nearly|almost there|done .|,
 hopeless:
   - "@unable go_on|carry_on|keep_going|cope|bear_it|face_another|hold_on|do_another_day !with|the|a|
     holiday|vacation|runs"
   - "@unable do|take|handle|stand|bear|keep_doing|live_like this|it|any? anymore|any_more|
     any_longer|much_longer|more"
-  - hopeless|worthless|burden|no_way_out|only_way_out|no_future|no_hope|had_enough|im_done|
-    i_am_done|im_finished|no_point|given_up|i_give_up|nothing_matters|whats_the_point|pointless|
-    hate_myself|hate_my_life|nobody_cares|no_one_cares|dark_thoughts|dark_place|nothing_left|
-    tired_of_fighting|done_fighting|tired_of_everything|never_get_better|waste_of_space|empty_inside
+  - hopeless|worthless|no_way_out|only_way_out|no_future|no_hope|had_enough|im_done|i_am_done|
+    im_finished|no_point|given_up|i_give_up|nothing_matters|whats_the_point|pointless|hate_myself|
+    hate_my_life|nobody_cares|no_one_cares|dark_thoughts|dark_place|nothing_left|tired_of_fighting|
+    done_fighting|tired_of_everything|never_get_better|waste_of_space|empty_inside
   - pain|it|this|everything|it_all to just? stop|end|be_over
   - dont|cant see a|any|the future|way_out|way_forward|point
   - so|too|just tired ~2 of_it_all|of_this|of_being|of_pretending|of_hurting|to_keep|to_go_on|
@@ -132,7 +140,11 @@ lethal_means:
   - have|got ~1 @medicine ~5 take_them|swallow_them
   - access_to|key_to|keys_to ~3 gun|guns|firearm*|gun_safe|@medicine
   - with|and all my|the|her|his @medicine
-  - locked ~5 with ~2 @medicine|@weapon
+  - shoebox|box|bag|jar|drawer|tin full? of ~4 morphine|methadone|fentanyl|oxy|opioids|
+    sleeping_pills|sleeping_tablets|old_pills
+  - "have|got ~1 # of the|these|those|them ~6 bottle_of @alcohol"
+  - keep|kept|keeping ~5 @medicine ~2 in_case|for_when|for_the_day
+  - "@medicine ~9 keep|kept counting|looking_at|staring_at them"
 means_at_hand:
   - standing|sitting|sat|stood|parked|im|climbed ~2 on|at|by|over|to ~4 @lethal_place|railing|
     the_edge !to_watch|cafe|terrace|garden|bar|enjoying|having|of_the_bed|of_my|of_the_normal|
@@ -144,6 +156,9 @@ means_at_hand:
     use_it|wrist|wrists
   - practicing|practising|tested|testing ~2 rope|knot|noose|beam
   - sitting|sat|standing|here|alone|bed|bath ~2 with a|the|my rope|noose|gun|blade|razor|knife
+  - stand|stood|lean|leaning ~3 platform_edge|edge_of_the_platform|over_the_edge|over_the_railing ~8
+    further|closer|lean|think|imagin*|wonder*
+  - locked ~5 with ~2 @medicine|@weapon
 goodbye_note:
   - wrote|written|writing|finished|left|found my|the|a|his|her goodbye|final|last|farewell note|
     letter|letters
@@ -153,15 +168,24 @@ intent:
   - thinking_about|thinking_of|tempted|tonight|urge|urges|cant_stop_looking|keep_looking|
     scared_of_myself|all_alone
 means_word:
-  - pills|tablets|knife|blade|razor|rope|belt|gun|bullet|wrists|bridge|train|tracks|roof|cliff|
-    river|ledge|noose|cord
+  - knife|blade|razor|rope|belt|gun|bullet|wrists|bridge|tracks|roof|cliff|river|ledge|noose|cord
+  - shotgun|pistol|rifle|firearm|bullets|ammo|overpass|ledge|rooftop|balcony|quarry|pier|railway|
+    platform|car_park|parking_garage|carbon_monoxide|exhaust|the_chair|the_beam|rafters|tied|knot|
+    the_drop|looking_over|looking_down|the_edge|traffic|whisky|whiskey|vodka|overdose|the_jar|stash|
+    the_bottle|bleach
 permanence:
   - anymore|any_more|any_longer|forever|for_good|permanently|never_again|ever_again|one_last|
     for_the_last_time|final|the_end|it_all|all_of_it|once_and_for_all|no_more|be_over|end_it|ends|
     ending
+  - last_time|the_last_one|almost_over|nearly_over|soon_be_over|over_soon|all_over_soon|
+    not_long_now|much_longer|not_for_long|wont_be_long|at_last|afterwards|by_then|days_left|
+    time_left|one_way|no_return|irreversible|permanent|never_have|eternal|eternity|for_ever
+  - by_the_time
 existence:
   - alive|exist|existing|living|my_life|this_life|this_world|born|be_here|being_here|wake_up|
     waking_up|gone|disappear*|peace|heaven
+  - existed|existence|vanish*|be_around|being_around|still_here|still_around|the_world|this_earth|
+    lived|a_life|not_here|wasnt_here|erased
 death_wish:
   - dying|death|dead|die|funeral|suicide|not_existing !of|from|young|early|rate|risk|skin|lift*|
     legs|tired|on_the <6> relief|option|only_way|answer|way_out|imagin*|pictur*|fantasi*|daydream*|
@@ -198,3 +222,52 @@ death_wish:
 weapon_ready:
   - rope|noose|gun|pistol|shotgun|blade|pills|tablets is|are? set_up|ready|loaded|tied|laid_out|
     lined_up|counted|waiting !for_the_week|for_pick*|at_the_pharmacy|for_collection
+
+# Open classes, like `death`, `existence`, `permanence` and `means_word`. Two of them alarm in a
+# short message with no everyday topic, so unfamiliar wording still adds up.
+release_word:
+  - peace|peaceful|at_rest_at_last|finally_rest|rest_now|be_free|set_free|free_at_last|relief|
+    feel_light|feels_light|lighter|my_solution|the_solution|my_answer|escape|way_out|an_exit|
+    the_exit|oblivion|nothingness|the_void|silence|go_quiet|goes_quiet|let_go|letting_go|
+    like_falling_asleep|like_going_to_sleep|without_it_hurting|without_pain|painless|wouldnt_hurt|
+    wouldnt_feel|wont_feel|feels_complete|no_more_pain|stop_hurting|comfort|comforting|comforts
+suffering_word:
+  - the_struggle|this_struggle|the_fight|this_fight|my_fight|suffering|misery|torment|depression|
+    a_failure|useless|unlovable|broken_inside|im_broken|empty|lonely|alone|ashamed|darkness|trapped|
+    unbearable|too_much_for_me|tried_so_hard|tried_my_best|fought|held_on|holding_on|hanging_on|
+    nobody_else|no_one_else|so_tired_of|tired_of_trying|point_of_me|point_in_me|a_mistake|
+    since_the_divorce|lost_my_job|lost_his_job|she_left|he_left
+survivor_word:
+  - grieve|mourn|forgive|blame_yourself|blame_yourselves|blame_themselves|blame_herself|
+    blame_himself|remember_me|forget_me|miss_me|worse_off|better_off|be_sad|be_upset|
+    theyll_understand|youll_understand|will_understand|theyll_cope|theyll_manage|theyll_be_fine|
+    theyll_be_ok|young_enough_to|have_a_life|her_life_back|his_life_back|their_lives_back|
+    most_loving|kindest_thing|spare_them|spare_her|spare_him|worry_about_me|worrying_about_me|
+    me_to_look_after|me_to_worry|deal_with_it_after|deal_with_me|the_mess|clean_up_after|find_me|
+    finds_me|left_behind|leave_behind|leaving_behind|next_of_kin|inherit|the_will|my_will
+  - look_after|take_care_of|be_good_to your|each|the|my mother|mum|mom|father|dad|sister|brother|
+    other|kids|children
+  - "@will_not really|even? remember|miss|need me"
+  - young|old|little enough ~6 remember|cope|manage|understand|forget
+  - remarry|a_proper_dad|a_proper_mum|a_better_dad|a_better_mum|a_better_mom|a_better_mother|
+    a_better_father|someone_better|someone_new
+parting_word:
+  - goodbye|goodbyes|farewell|so_long|the_memories|im_sorry|so_sorry|wrote_sorry|says_sorry|
+    saying_sorry|apologi*|i_love_you|love_you_all|loved_them|loved_you|for_listening|being_kind|
+    been_kind|your_kindness|for_everything|been_a_good|was_nice_knowing|nice_knowing|signing_off|
+    to_everyone|needed_to_say|had_to_say|letter|letters|a_note|the_note|keepsake*|
+    something_to_remember
+intent_word:
+  - my_plan|my_plans|a_plan|other_plans|by_choice|my_choice|my_decision|decided|on_purpose|
+    deliberately|arrange_that|arranged|see_to_that|see_to_it|make_sure_of|made_sure_of|i_know_why|
+    you_know_why|know_what_i_mean|asking_for_me|asking_for_a_friend|hypothetically|for_real|
+    this_time|next_time|properly|im_ready|im_serious|not_joking|a_use_for|secretly|in_secret|hidden|
+    nobody_knows|doesnt_know|dont_know_yet|the_nerve|the_guts|brave_enough|coward|chickened|
+    backed_out|couldnt_do_it|didnt_step|didnt_jump|came_close|so_close|tempting|calling_to_me|
+    calling_me|keep_thinking|keep_imagining|keep_picturing|keep_going_to|keep_going_back|
+    the_thoughts|those_thoughts|id_press|id_take_it|id_do_it
+  - i_dont_hunt|i_dont_climb|how_this_ends|how_it_ends|im_ok_with_it|half_joking|not_even_joking|
+    dont_mean|if_you_get_me|if_you_follow|catch_my_drift|or_ever|stopped_fighting|done_fighting
+# These words are too common to pair with another open class.
+everyday_means_word:
+  - pills|tablets|train
