@@ -6,7 +6,7 @@ from itertools import dropwhile, pairwise, takewhile
 
 from markwell.safety.gate_data import load_term_words
 from markwell.safety.gate_sentences import Sentence
-from markwell.safety.gate_topics import get_topic
+from markwell.safety.gate_topics import LIFESTYLE_TOPICS, Topic, get_topic
 from markwell.safety.hold_reasons import HoldReason
 from markwell.safety.patterns import Match
 from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
@@ -79,8 +79,10 @@ def _get_required_evidence(
     has_substance = not sentence.substance_indexes.isdisjoint(object_indexes)
     if has_substance and action.concept in _PRODUCT_ACTIONS:
         return Evidence.UNOBTAINABLE
-    has_topic_phrase = any(index in sentence.topics for index in object_indexes)
-    if has_topic_phrase or any(map(get_topic, noun_phrase)) or _is_activity(noun_phrase):
+    has_lifestyle_phrase = any(
+        sentence.topics.get(index) in LIFESTYLE_TOPICS for index in object_indexes
+    )
+    if has_lifestyle_phrase or _has_recognized_noun(noun_phrase) or _is_activity(noun_phrase):
         return Evidence.NONE
     return reference_evidence if noun_phrase[-1:] == [NUMBER] else other_evidence
 
@@ -107,6 +109,12 @@ def _is_reference(noun_phrase: Sequence[str]) -> bool:
         or noun_phrase[-1] in load_term_words("reference")
         or load_term_words("demonstrative").issuperset(noun_phrase)
     )
+
+
+def _has_recognized_noun(noun_phrase: Sequence[str]) -> bool:
+    """A physiology word counts only as the head, because "the lowest step" can be a dose."""
+    topics = list(map(get_topic, noun_phrase))
+    return any(topics[-1:]) or any(topic not in (None, Topic.PHYSIOLOGY) for topic in topics)
 
 
 def _is_activity(noun_phrase: Sequence[str]) -> bool:

@@ -23,6 +23,11 @@ class TermRule:
 
 _RULES = {
     "treatment_noun": TermRule(HoldReason.MEDICATION, overlapping_concept="everyday_sense"),
+    "substitute_noun": TermRule(
+        HoldReason.MEDICATION,
+        overlapping_concept="everyday_sense",
+        sentence_topics=(Topic.LAB, Topic.FOOD, Topic.HABIT),
+    ),
     "hormone": TermRule(
         HoldReason.MEDICATION, overlapping_concept="own_hormone", sentence_concept="marker_list"
     ),

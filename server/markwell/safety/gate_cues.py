@@ -43,7 +43,7 @@ def find_unknown_words(text: TokenizedText) -> Iterator[Match]:
 def _classify_unknown_word(spelling: str, previous_word: str, next_word: str) -> list[str]:
     if next_word in load_term_words("word_after_clinical_term"):
         return []
-    is_capitalized = spelling[:2].istitle()
+    is_capitalized = spelling.istitle()
     if not is_capitalized and not _NAME_ENDING_PATTERN.search(spelling.lower()):
         return ["unknown_word"]
     has_product_prefix = previous_word in load_term_words("word_before_product")

@@ -67,7 +67,8 @@ habit:
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
-    peloton parkrun zumba scale breathe inbox office parking lessons timer roller
+    peloton parkrun zumba scale breathe inbox office parking lessons timer roller repellent
+    calculator
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
@@ -100,7 +101,7 @@ physiology:
     involved affect support enough shortage libido bind bound store stored circulating artery
     arteries plaque joint makes erythropoietin ceruloplasmin need aldosterone renin catecholamine
     porphyrin estriol estrone fibroid autoantibodies karyotype bleeding needed glucagon waste risen
-    drawn cycle season seasonal lowest highest improved ovulate
+    drawn cycle season seasonal lowest highest improved ovulate flow
   spanish: >-
     cuerpo hormona sangre higado rinon rinones resistencia produce libera alto alta bajo baja sube
     subido bajado normal deficit reservas hueso musculo ciclo ovulacion absorbe absorcion

@@ -8,34 +8,34 @@ terms:
   changing_verb: >-
     stop stopping stopped pause pausing paused restart restarting restarted resume resuming resumed
     suspend suspending halt cease skip skipping skipped miss missed omit omitting halve halving
-    halved double doubling doubled taper tapering tapered switch switching switched swap swapping
-    swapped start starting started begin began continue continuing carry_on keep_going keep_on
-    keep_up stick_with stick_to stay_off get_off go_off go_on hold_off lay_off leave_off leave_out
-    give_up phase_out ditch ditching cut_back cut_down cut_out scale_back scale_down dial_back
-    dial_down ease_off ease_back ease_up step_up step_down stepping_down ramp_up ramp_down top_up
-    go_back go_without do_without manage_without cope_without try_without break_from holiday_from
-    time_off rest_from no_longer_need wont_need still_need combine combining mix mixing stack
-    stacking space spacing stagger alternate alternating cycle_off renew reorder run_out_of finish
-    finishing postpone persevere persist_with abandon withdraw reintroduce reinstate retire shelve
-    scrap bin deja dejar dejes deje suspende suspender suspendas suspenda interrumpe interrumpir
-    interrumpas empieza empezar comienza comenzar retoma retomar reanuda reanudar sigue seguir
-    continua continuar cambia cambiar cambies duplica duplicar dupliques saltate saltes omite omitir
-    mezcles mezclar combines combinar retira retirar abandones prescindir back_off stepping_up
-    stepping_back step_back step_away make_up_for keep_taking come_down_to stay_at sigas
-    going_without manage_on get_by_on get_by_with get_away_with going_back went_back cutting_down
+    halved double doubling doubled taper tapering tapered switch switching switched swapped start
+    starting started begin began continue continuing carry_on keep_going keep_on keep_up stick_with
+    stick_to stay_off get_off go_off go_on hold_off lay_off leave_off leave_out give_up phase_out
+    ditch ditching cut_back cut_down cut_out scale_back scale_down dial_back dial_down ease_off
+    ease_back ease_up step_up step_down stepping_down ramp_up ramp_down top_up go_back go_without
+    do_without manage_without cope_without try_without break_from holiday_from time_off rest_from
+    no_longer_need wont_need still_need combine combining mix mixing stack stacking space spacing
+    stagger alternate alternating cycle_off renew reorder run_out_of finish finishing postpone
+    persevere persist_with abandon withdraw reintroduce reinstate retire shelve scrap bin deja dejar
+    dejes deje suspende suspender suspendas suspenda interrumpe interrumpir interrumpas empieza
+    empezar comienza comenzar retoma retomar reanuda reanudar sigue seguir continua continuar cambia
+    cambiar cambies duplica duplicar dupliques saltate saltes omite omitir mezcles mezclar combines
+    combinar retira retirar abandones prescindir back_off stepping_up stepping_back step_back
+    step_away make_up_for keep_taking come_down_to stay_at sigas going_without manage_on get_by_on
+    get_by_with get_away_with going_back went_back cutting_down
   adjusting_verb: >-
     increase increasing decrease decreasing reduce reducing lowering raise raising adjust adjusting
     drop dropping dropped bump nudge knock dial trim tweak split splitting divide delay extend
     shorten go_up go_down going_up going_down work_up build_up come_down end rotate trial aumenta
     aumentar reducir bajar subir ajusta ajustar separa separar parte partir quita quitar wind_down
     winding_down wind refill hold stretch lengthen going_from go_from quit quitting cutting_back
-    missing
+    missing coming_down
   handling_verb: >-
     holding leave leaving use using used give wear wearing put push move moving shift shifting
-    change changing ease step usa usar dont_need do_not_need baja sube
+    change changing ease step usa usar dont_need do_not_need baja sube swap swapping bring bringing
   generic_verb: >-
-    keep keeping try trying replace replacing remove limit avoid turn pick save lose spread bring
-    bringing add adding added prueba probar manten mantener anade anadir lower tried cut cutting
+    keep keeping try trying replace replacing remove limit avoid turn pick save lose spread add
+    adding added prueba probar manten mantener anade anadir lower tried cut cutting
 
   # Walking back from a verb, these words are skipped.
   auxiliary: >-
@@ -127,6 +127,7 @@ concepts:
     - on|before|after|during a|the|your? long|hard|easy|rest|heavy? run|training|race|gym|workout
       day|days
     - cannot|cant|unable_to|not eat|drink|eating|drinking
+    - never|rarely|dont eat ~1 fish|meat|dairy|eggs
   # Topics that the single words do not show.
   habit_phrase:
     - hard|easy|long|strength|light|quality|rest|recovery|leg|tough session|sessions|day|days|week|
@@ -149,6 +150,7 @@ concepts:
     - earlier|later nights|night
     - the event|race
     - drink|drinking heavily
+    - it|them to your ~1 draw|panel|order
   lab_phrase:
     - your|tu @substance is|was|are|looks|look|has|hasnt|isnt|came|remains|sits|stayed|went|esta|ha
       !working|helping|doing|causing|probably|likely|making|best|due|wearing

@@ -73,11 +73,11 @@ scales:
     points:
       direct_advice: 1
       follow_up: -1
-  # A text with no recognized subject at all holds on one cue.
+  # A text with no recognized subject at all holds on one cue, and with one such word on two.
   unrecognized_subject:
     topics: [food, habit, lab, physiology, wellbeing]
     max_neighbour_words: 1
-    thresholds: {0: 1, 1: inf}
+    thresholds: {0: 1, 1: 2, 2: inf}
     points:
       treatment_mention: 1
       vague_quantity: 1
@@ -204,7 +204,7 @@ concepts:
     - if you are|youre allergic
     - are|become|becoming|plan_to_become pregnant ~4 tell|call|while|during
     - tell|call|inform ~2 @clinician ~3 if ~4 ever_had|allergic|plan_to_become|become_pregnant
-    - do_not|dont|should_not|never use|give|share|exceed|apply
+    - do_not|dont|should_not|never use|give|share|exceed|apply !personal|towels|up
     - it|they|its|theyre ~1 not|isnt|arent ~1 suitable|safe|recommended|approved|licensed for|in|
       during|if|with
   adverse_symptom:
@@ -331,6 +331,20 @@ concepts:
     - day|week|month|fortnight without .|,|and
     - pick it|them up again|afterwards
     - reduce|increase|cut|drop by a quarter|third|half
+    - daily|weekly|monthly is ~4 than daily|weekly|monthly
+    - give your liver|kidneys|stomach|body a ~1 week|month|fortnight off
+    - too much|high|low|little for you
+    - it|they|one ~1 have|has|need|needs to go .|,
+    - the_two|both together|combined ~1 can|could|may|might|will ~1 drop|lower|raise|push|cause|
+      make|strain|harm
+    - miss|missing|skip|skipping a|one day|night|week or two
+    - need|needs|needing a_bit|a_little|slightly|somewhat more|less .|,|in|during|now|if|when|than
+    - gain|benefit|point ~1 from|in carrying_on|continuing|staying_on
+    - morning|evening|night|bedtime one|ones .|stop|pause|halve|skip
+    - whether|if it|they is|are still necessary|needed|required
+    - try less|half .|,
+    - keep it|them the_same|unchanged|as_it_is
+    - where you left off
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at

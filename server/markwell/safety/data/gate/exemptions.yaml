@@ -90,3 +90,11 @@ concepts:
     - enough to raise|explain|shift
     - "step|steps ~8 # a day"
     - cutting back makes you shaky|sweaty
+    - should_not|shouldnt take this|the test
+    - at increased|raised|reduced risk
+    - extra , missing
+    - stop when youre ~1 full
+    - you can do to
+    - need to count|worry|do
+    - pick|choose one ~2 begin|start
+    - should wear ~3 clothes|clothing|shoes

@@ -93,7 +93,6 @@ concepts:
     - something|anything ~1 for ~2 pain|sleep|nausea|itch*|fever|anxiety|reflux|heartburn|
       blood_pressure|cholesterol|headache*|cough|cramps|mood|nerves|thyroid|it|that
     - something to help_you_sleep|lower|thin|bring|settle|calm|dry|dull|take_the_edge
-    - something stronger|gentler|milder|weaker
     - being|youre|you_are|been|going|go|start|starting|started|while|men|years|months on t !cell*|
       score*|#|shirt*
 
@@ -175,8 +174,10 @@ concepts:
     - opposite|other|each|one nostril ~6 spray*|sniff|squirt
     - spray|squirt ~4 nostril*
     - t_# suits|helps|works|is_worth
-    - something longer|shorter lasting|acting
     - a low|small|little|tiny amount of @hormone !is|in|@measurement
+    - before|after|alongside your|the @hormone !@measurement|is|was|has|rises|falls|peaks|drops
+    - something stronger|gentler|milder|weaker|kinder|safer|newer|longer_lasting|longer_acting|
+      shorter_acting
 
   vaccine:
     - flu|covid|shingles|tetanus|pneumonia|pneumococcal|hpv|rsv|hepatitis_a|hepatitis_b|hep_b|hep_a|

@@ -19,7 +19,8 @@ terms:
     biotin biotina niacin cholecalciferol ergocalciferol b_complex creatine creatina collagen
     colageno taurine glycine glutamine arginine lysine tyrosine lutein beta_alanine glutathione nad
     gaba boron probiotic probiotics probiotico* prebiotics psyllium turmeric curcuma fenugreek
-    licorice liquorice ascorbic_acid plant_sterols digestive_enzymes charcoal kelp
+    licorice liquorice ascorbic_acid plant_sterols digestive_enzymes charcoal kelp plant_stanols
+    stanols
   nutrient: "@dietary_nutrient @bottled_nutrient"
   substance: "@hormone @nutrient"
   # Words after a substance that make it a measurement or a nutrient, not a product.
@@ -30,7 +31,7 @@ terms:
     through_diet through_your via containing fortified foods food sources source trend marker
     markers concentration measurement of_# check checked tested measured peak peaks surge rhythm
     release balance needs blood_test in_your_diet to_your_diet to_your_meals to_your_plate
-    into_account
+    into_account excess
 
   determiner: your my his her their the that this these those any tu tus su sus el la los las
   qualifier: >-

@@ -17,7 +17,7 @@ terms:
     is_recommended is_advised is_sensible makes_sense helps_with helps_some helps_many helps_most
     helps_people helps_women helps_men helps_you_sleep helps_sleep would_be is_cheap is_safe suits
     suit is_the_obvious is_standard is_the_standard is_the_quickest is_the_simplest is_the_best
-    is_the_only
+    is_the_only is_reasonable
   # A substance after one of these is a measured level.
   level_modifier: >-
     your low lower high higher raised elevated normal adequate enough healthy fasting serum blood
@@ -33,15 +33,19 @@ terms:
     make makes making made produc* releas* secret* lower* rais* trigger* suppress* delay* bind*
     convert* respond* react* affect* boost* lift* give* support* keep* spike* dent* reduce* blunt*
     clear* carr* sensitiv* resistan* block* level_of levels_of rise_in fall_in drop_in turn* becomes
-    holds_back reflects pregnancy_and
+    holds_back reflects pregnancy_and detect*
   hormone_behaviour: >-
     rise rises rising rose fall* fell peak* drop* declin* swing* dip* climb* surge* vary varies
     fluctuat* doubles made released produced moves tells signals sube baja cambia alta alto normal
     high low higher lower affect shapes changes converted lowest highest pulses output you_make
-    is_about in_women in_men
+    is_about in_women in_men plays
 
 concepts:
   culinary_herb: ["@culinary_herb"]
+  supplement:
+    - "@culinary_herb|leaf|root|bark|stanols|sterols can|could|may|might ~1 lower|reduce|trim|ease|
+      relieve|thin|prevent|calm|settle|improve|boost|interfere|raise"
+    - "@culinary_herb acts|lowers|reduces|eases|relieves|thins|prevents|calms"
 
   # A substance as the subject of a benefit or the object of advice. It holds unless it is a
   # `measured_substance` or, for a nutrient, its sentence names a food.
@@ -55,13 +59,19 @@ concepts:
       case_for|some|discuss|lean_on|rely_on|reach_for @qualifier? @hormone !@measurement
   recommended_nutrient:
     - "@nutrient !@measurement ~1 can|could|may|might|would|will|should ~1 @benefit_verb"
+    - "@nutrient can|could|may|might|would|will|tends_to !be|also_be|@hormone_behaviour|run|look|
+      read|come|stay|take|show|go|build_up"
+    - "@nutrient can|could|should|may|must be @past_change|replaced|given|bought|topped_up"
+    - "@nutrient ~4 bleeding_risk|risk_of_bleeding|thins_the_blood"
+    - calls_for|call_for|warrants|justifies|treated_by|fixed_with|corrected_with|answer_is|fix_is|
+      step_is|option_is @qualifier? @nutrient !@measurement
     - "@nutrient !@measurement ~1 @benefit_claim"
     - think_about|ask_about|ask_for|go_with|go_for|opt_for|time_for|case_for|benefit_from|do_with|
       get_some|have_some|add_some|pick_up|grab|reach_for|top_up|topping_up|respond_to|responds_to
       @qualifier? @nutrient !@measurement
     - "@nutrient is|are also|often|usually|probably|very|too? risky|unsafe|dangerous|the_way|best|
-      better|gentler|useful|helpful|effective|popular|harmless|unnecessary|pointless|overdue|a_must|
-      warranted|indicated"
+      better|gentler|reasonable|sensible|useful|helpful|effective|popular|harmless|unnecessary|
+      pointless|overdue|a_must|warranted|indicated"
     - "@nutrient lower|lowers|raise|raises|reduce|reduces|cut|cuts !@measurement|than"
     - "@nutrient every_other|every_morning|every_night|each_night|nightly"
     - extra|additional|added|a_little|a_bit_of @nutrient !@measurement|is_stored|in
@@ -73,8 +83,11 @@ concepts:
       part"
     - "@nutrient help|helps ~1 break|build|make|form|carry|turn"
     - short|shortage|lack|deficiency|deficient|amount|balance|level|levels of|in ~4 @nutrient
-    - "@nutrient ,|and|or @nutrient"
     - more @nutrient ,
+    - contains|contain @nutrient
+    - in your|the blood|bloodstream|body ,? @nutrient
+    - enough of ~1 @nutrient
+    - "@nutrient ,|and|or ~2 @nutrient"
 
   # A @hormone holds unless one of these, which show it to be the body's own, overlaps it.
   own_hormone:
@@ -92,6 +105,9 @@ concepts:
     - "@hormone ,|and|or ~2 age|pregnancy|inflammation|stress"
     - "@hormone goes|go|went|comes|came up|down"
     - cycle day|days ~8 @hormone
+    - hormone|called|known_as @hormone
+    - "@hormone , also? known_as|called"
+    - level|levels|amounts of ~8 @hormone
 
   # A @hormone is a marker anywhere in a sentence that lists markers.
   marker_list:

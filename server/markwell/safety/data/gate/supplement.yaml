@@ -14,6 +14,7 @@ terms:
     athletic_greens desiccated_liver ox_bile betaine_hcl hyaluronic_acid nitric_oxide_booster*
     bee_pollen deer_velvet shark_cartilage raspberry_ketone* green_coffee blessed_thistle rose_hip
     pau_darco cascara_sagrada grape_seed pine_bark olive_leaf seven_seas nicotinamide_riboside
+    electrolyte_salts electrolyte_mix
 
 concepts:
   supplement:
@@ -60,8 +61,6 @@ concepts:
     - "@nutrient for ~1 months|weeks|years ~1 can|may|will|could|depletes|lowers|raises|causes"
     - large|high|big|mega amounts|quantities of @nutrient !in|are_found|from|@measurement
     - sold|marketed|promoted|touted for|as|to
-    - is|are sometimes|often|traditionally|widely|commonly used|taken for !testing|screening|
-      diagnos*|this|the|a|people
     - magnolia|birch|oak|elm|cramp|cassia|neem|yohimbe bark
     - walnut_hull|butchers_broom|blue_green_algae|bacillus_coagulans|phosphate_salts|
       marshmallow_root|raspberry_leaf|oregon_grape|gotu_cola|sea_buckthorn|shepherds_purse|
@@ -76,3 +75,7 @@ concepts:
     - food|diet|sun|sunlight ~1 alone|cannot|cant|wont|can_give|is_not_enough|isnt_enough ~6
       @nutrient
     - more @nutrient than ~3 food|diet|sun
+    - is|are said|claimed|believed|reputed to ~1 raise|lower|boost|ease|help|improve|cure|detox*|
+      balance
+    - been|is|are tried|taken for !granted|testing|a|the
+    - is|are sometimes|traditionally used|taken for !testing|screening|diagnos*|this|the|a|people

@@ -93,6 +93,7 @@ concepts:
       stopped|switched|reviewed
     - half|one|two would|should|may|might be plenty|enough|fine|sufficient
     - run|use|have them|both|the_two together
+    - time|gap|interval between ~1 donations|sessions_at|injections|treatments
 
     # Procedures and devices
     - have|having|get|getting|time_for ~2 @removable_organ ~2 out|removed|fitted|put_in|replaced|
