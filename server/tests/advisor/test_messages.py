@@ -34,6 +34,15 @@ def test_deltas_concatenate_to_the_final_answer(chat):
     assert "".join(payload["text"] for _name, payload in deltas) == answer["text"]
 
 
+@pytest.mark.parametrize("marker_code", ["vitamin_d", "iron", "insulin"])
+def test_large_change_in_a_marker_that_is_also_a_substance_is_not_held(chat, marker_code):
+    store_values(chat.member, marker_code, {get_past_date(120): 60, get_past_date(10): 12})
+
+    answer = chat.ask_question("Is this bad?", markerCode=marker_code)
+
+    assert answer["reviewStatus"] == "none"
+
+
 def test_citation_resolves_to_the_members_record(chat):
     store_falling_ferritin(chat.member)
 

@@ -31,7 +31,7 @@ def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None
     changed = [result for result in results if result.has_large_change]
     if changed:
         answer.add_reasoning(
-            f"Found a bigger change than usual in {_join_or_count_names(changed)}."
+            f"Found that your {_join_or_count_names(changed)} moved more than usual."
         )
     elif any(result.change for result in results):
         answer.add_reasoning("Found no change beyond normal variation since the draw before.")
