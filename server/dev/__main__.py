@@ -34,7 +34,7 @@ def run_dev_server(seed: bool) -> None:
     click.echo(f"API: {settings.public_url}")
     if seed:
         click.echo("Test logins (the sign-in code is printed here):")
-        for email, (_scenario, description) in TEST_LOGINS.items():
+        for email, (_create_login, description) in TEST_LOGINS.items():
             click.echo(f"  {email:<24}{description}")
     _run_worker(app)
 

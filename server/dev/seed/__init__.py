@@ -3,6 +3,7 @@
 from collections.abc import Callable
 
 from sqlalchemy import select
+from tzlocal import get_localzone_name
 
 from dev.seed.daily import seed_daily_use
 from dev.seed.members import (
@@ -29,8 +30,8 @@ def create_active_member(email: str, **answers: object) -> User:
     return user
 
 
-def create_member_with_history(email: str) -> User:
-    user = create_active_member(email)
+def create_member_with_history(email: str, **answers: object) -> User:
+    user = create_active_member(email, **answers)
     seed_result_history(user.id)
     seed_daily_use(user.id)
     seed_wearables(user.id)
@@ -63,6 +64,11 @@ def create_lapsed_member_with_history(email: str) -> User:
     return user
 
 
+def create_local_member_with_history(email: str) -> User:
+    """Use this machine's time zone, so that seeded logs show at plausible hours in the preview."""
+    return create_member_with_history(email, time_zone=get_localzone_name())
+
+
 SCENARIOS: dict[str, Callable[[str], User]] = {
     "new": create_new_member,
     "onboarded": create_onboarded_member,
@@ -74,19 +80,19 @@ SCENARIOS: dict[str, Callable[[str], User]] = {
     "clinician": create_clinician,
 }
 
-TEST_LOGINS = {
-    "maya@example.com": ("history", "five draws over two years"),
-    "new@example.com": ("new", "starts at onboarding"),
-    "critical@example.com": ("critical", "has a critical value"),
-    "lapsed@example.com": ("lapsed_history", "membership expired"),
-    "clinician@example.com": ("clinician", "opens the review queue"),
+TEST_LOGINS: dict[str, tuple[Callable[[str], User], str]] = {
+    "maya@example.com": (create_local_member_with_history, "five draws over two years"),
+    "new@example.com": (create_new_member, "starts at onboarding"),
+    "critical@example.com": (create_member_with_critical_value, "has a critical value"),
+    "lapsed@example.com": (create_lapsed_member_with_history, "membership expired"),
+    "clinician@example.com": (create_clinician, "opens the review queue"),
 }
 
 
 def seed_test_logins() -> None:
     """Create the logins that are missing, and leave the others' data as it is."""
     existing_emails = set(db.session.scalars(select(User.email)))
-    for email, (scenario, _description) in TEST_LOGINS.items():
+    for email, (create_login, _description) in TEST_LOGINS.items():
         if email not in existing_emails:
-            SCENARIOS[scenario](email)
+            create_login(email)
     seed_review_queue()
