@@ -11,7 +11,7 @@ from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.profiles.choices import Depth
 from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
-from markwell.results.trends import ChangeSignificance
+from markwell.results.trends import LARGE_CHANGES, ChangeSignificance
 
 
 def parse_number(text: str) -> float:
@@ -64,7 +64,7 @@ class MarkerResult:
 
     @property
     def has_large_change(self) -> bool:
-        return self.change in (ChangeSignificance.LARGE_DROP, ChangeSignificance.LARGE_RISE)
+        return self.change in LARGE_CHANGES
 
 
 class SignalKind(StrEnum):

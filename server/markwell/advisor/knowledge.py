@@ -6,10 +6,10 @@ from functools import cache
 from pathlib import Path
 from typing import Any, Literal
 
-import yaml
 from pydantic import BaseModel, ConfigDict
 
 from markwell.advisor.context import MarkerResult, SignalKind
+from markwell.data_files import read_yaml_file
 from markwell.results.flags import Flag
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -71,7 +71,7 @@ class Topic(Entry):
 
 
 def read_data_file(name: str) -> Any:
-    return yaml.load((DATA_DIRECTORY / f"{name}.yaml").read_bytes(), Loader=yaml.CSafeLoader)
+    return read_yaml_file(DATA_DIRECTORY / f"{name}.yaml")
 
 
 @cache

@@ -7,7 +7,7 @@ from uuid import UUID
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, Signal, SignalKind
 from markwell.check_ins.history import compute_check_in_averages
 from markwell.clock import get_utc_now
-from markwell.logs.history import compute_log_totals
+from markwell.logs.history import LogTotals, compute_log_totals
 from markwell.profiles.choices import UnitSystem
 from markwell.vitality.service import get_vitality_summary
 from markwell.wearables.merging import Metric, compute_average
@@ -19,6 +19,7 @@ POUNDS_PER_KG = 2.20462
 WINDOW = timedelta(days=SIGNAL_WINDOW_DAYS)
 WEEKS_PER_WINDOW = SIGNAL_WINDOW_DAYS / 7
 
+_WEIGHT_UNITS = {UnitSystem.US: ("lb", POUNDS_PER_KG), UnitSystem.METRIC: ("kg", 1.0)}
 _METRICS_BY_KIND = {
     SignalKind.SLEEP: Metric.SLEEP,
     SignalKind.RECOVERY: Metric.RECOVERY,
@@ -89,23 +90,24 @@ def _load_log_signals(
     if not kinds:
         return
     now = get_utc_now()
-    unit, factor = ("lb", POUNDS_PER_KG) if unit_system is UnitSystem.US else ("kg", 1.0)
+    weight_unit, weight_factor = _WEIGHT_UNITS[unit_system]
     recent, baseline = (
-        {
-            SignalKind.SLEEP: totals.mean_sleep_minutes,
-            SignalKind.WEIGHT: totals.mean_weight_kg and totals.mean_weight_kg * factor,
-            # No workout in a window may only mean that the member was not logging.
-            SignalKind.WORKOUT: totals.workout_count / WEEKS_PER_WINDOW or None,
-        }
-        for totals in (
-            compute_log_totals(user_id, end - WINDOW, end) for end in (now, now - WINDOW)
-        )
+        _get_log_values(compute_log_totals(user_id, end - WINDOW, end), weight_factor)
+        for end in (now, now - WINDOW)
     )
     for kind in kinds:
         if value := recent[kind]:
-            yield Signal(
-                kind, "log", value, baseline[kind], unit if kind is SignalKind.WEIGHT else ""
-            )
+            unit = weight_unit if kind is SignalKind.WEIGHT else ""
+            yield Signal(kind, "log", value, baseline[kind], unit)
+
+
+def _get_log_values(totals: LogTotals, weight_factor: float) -> dict[SignalKind, float | None]:
+    return {
+        SignalKind.SLEEP: totals.mean_sleep_minutes,
+        SignalKind.WEIGHT: totals.mean_weight_kg and totals.mean_weight_kg * weight_factor,
+        # No workout in a window may only mean that the member was not logging.
+        SignalKind.WORKOUT: totals.workout_count / WEEKS_PER_WINDOW or None,
+    }
 
 
 def _load_vitality_signal(user_id: UUID) -> Iterator[Signal]:

@@ -22,7 +22,7 @@ from markwell.results.draw_pdf import (
 )
 from markwell.results.pdf_layout import build_table, build_text, render_document
 from markwell.results.schemas import ResultItem
-from markwell.results.trends import ChangeSignificance
+from markwell.results.trends import LARGE_CHANGES
 
 MAX_PAGE_COUNT = 2
 # Limits on (result rows, characters per list), tried in order. The last fits any content.
@@ -54,7 +54,6 @@ RESULT_COLUMN_SHARES = {
 }
 ANSWER_COLUMN_SHARES = {"Topic": 0.3, "As reported by the patient": 0.7}
 UNIT_SYSTEM_LABELS = {LabUnitSystem.US: "US units", LabUnitSystem.SI: "SI units"}
-LARGE_CHANGES = (ChangeSignificance.LARGE_RISE, ChangeSignificance.LARGE_DROP)
 TREND_NOTE = (
     "Shaded band: the latest range. † The change from the previous result exceeds the "
     "reference change value."

@@ -13,7 +13,7 @@ from markwell.next_steps.models import StepCategory
 from markwell.next_steps.traits import classify_finding
 from markwell.profiles.choices import Area, Depth
 from markwell.results.schemas import ResultItem
-from markwell.results.trends import ChangeSignificance
+from markwell.results.trends import LARGE_CHANGES
 
 MAX_STEP_COUNT = 6
 MAX_RESULT_AGE = timedelta(days=365)
@@ -21,8 +21,6 @@ MAX_RESULT_AGE = timedelta(days=365)
 STEP_INDEX_PENALTY = 18
 WORSENING_BONUS = 8
 FOCUS_BONUSES = {Depth.LIGHT: 3, Depth.STANDARD: 6, Depth.DEEP: 12}
-
-_LARGE_CHANGES = (ChangeSignificance.LARGE_RISE, ChangeSignificance.LARGE_DROP)
 
 
 @dataclass(frozen=True)
@@ -120,7 +118,7 @@ def _is_applicable(template: StepTemplate, traits: frozenset[Trait]) -> bool:
 def _score_topic(topic: Topic, result: ResultItem, focus_depths: Mapping[Area, Depth]) -> int:
     bonuses = [FOCUS_BONUSES[depth] for area, depth in focus_depths.items() if area in topic.areas]
     change = result.change
-    is_worsening = change and change.significance in _LARGE_CHANGES and not change.is_improved
+    is_worsening = change and change.significance in LARGE_CHANGES and not change.is_improved
     return topic.priority + max(bonuses, default=0) + (WORSENING_BONUS if is_worsening else 0)
 
 

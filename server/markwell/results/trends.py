@@ -25,6 +25,9 @@ class ChangeSignificance(StrEnum):
     LARGE_DROP = "largeDrop"
 
 
+LARGE_CHANGES = (ChangeSignificance.LARGE_RISE, ChangeSignificance.LARGE_DROP)
+
+
 def compute_personal_range(exact_values: Sequence[float]) -> PersonalRange | None:
     """Return mean ± 2 sample SD of the newest `exact_values`, which are ordered oldest first."""
     values = exact_values[-PERSONAL_RANGE_MAX_RESULTS:]

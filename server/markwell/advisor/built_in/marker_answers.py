@@ -9,6 +9,7 @@ from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, load_topics
 from markwell.advisor.vocabulary import Intent
 from markwell.biomarkers.catalogue import get_biomarker
+from markwell.phrasing import join_words
 from markwell.profiles.choices import Depth
 
 MAX_LISTED_RESULTS = 6
@@ -127,7 +128,7 @@ def _write_untested_answer(
     answer: Answer, context: MemberContext, intent: Intent | None, marker_codes: Sequence[str]
 ) -> None:
     sections.record_untested_markers(answer, context, marker_codes[:3])
-    names = wording.join_words(map(wording.format_marker_name, marker_codes[:3]), "or")
+    names = join_words(map(wording.format_marker_name, marker_codes[:3]), "or")
     answer.add_paragraph(get_biomarker(marker_codes[0]).explanation.about)
     answer.add_paragraph(
         f"I don't have a result for {names} from you yet. You can book a draw from the menu, or "

@@ -1,10 +1,11 @@
 """Drafts for a clinician, written so that they can be released to the member unchanged."""
 
 from markwell.advisor.answers import Answer
-from markwell.advisor.built_in import sections, wording
+from markwell.advisor.built_in import sections
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, load_topics
 from markwell.advisor.questions import Question, parse_question
+from markwell.phrasing import join_words
 
 MAX_DRAFT_TOPICS = 2
 
@@ -75,9 +76,9 @@ def _describe_indication(context: MemberContext, topic: Topic) -> str:
 
 def _add_profile_cautions(answer: Answer, context: MemberContext) -> None:
     if entries := (*context.medications, *context.supplements):
-        answer.add_reasoning(f"Your profile and log list {wording.join_words(entries)}.")
+        answer.add_reasoning(f"Your profile and log list {join_words(entries)}.")
     if context.medication_allergies:
-        allergies = wording.join_words(context.medication_allergies)
+        allergies = join_words(context.medication_allergies)
         answer.add_reasoning(f"Your profile lists an allergy to {allergies}.")
     if context.is_pregnant:
         answer.add_paragraph("As you are pregnant, check any change with your maternity team.")

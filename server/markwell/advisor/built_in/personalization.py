@@ -7,10 +7,10 @@ from functools import cache
 from pydantic import Field
 
 from markwell.advisor.answers import Answer
-from markwell.advisor.built_in.wording import join_words
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Direction, Entry, Topic, matches_direction, read_data_file
 from markwell.advisor.phrases import KeywordIndex, tokenize
+from markwell.phrasing import join_words
 
 MAX_FOOD_COUNT = 5
 MAX_FACTOR_COUNT = 2

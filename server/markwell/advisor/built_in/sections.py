@@ -8,6 +8,7 @@ from markwell.advisor.built_in.personalization import suggest_foods
 from markwell.advisor.built_in.signal_wording import SIGNAL_STYLES, describe_signal
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, find_improvement_topic
+from markwell.phrasing import format_short_date, join_words
 from markwell.profiles.choices import Depth
 from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 
@@ -27,7 +28,7 @@ def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None
     newest_date = max(result.latest.collected_on for result in results)
     is_short = len(results) <= MAX_NAMED_RESULTS
     names = wording.join_marker_names(results) if is_short else f"{len(results)} latest results"
-    answer.add_reasoning(f"Read your {names}, as of {newest_date.day} {newest_date:%b %Y}.")
+    answer.add_reasoning(f"Read your {names}, as of {format_short_date(newest_date)}.")
     changed = [result for result in results if result.has_large_change]
     if changed:
         answer.add_reasoning(
@@ -40,7 +41,7 @@ def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None
 def record_untested_markers(answer: Answer, context: MemberContext, codes: Iterable[str]) -> None:
     names = [wording.format_marker_name(code) for code in codes if code not in context.results]
     if names:
-        answer.add_reasoning(f"Found no result for {wording.join_words(names, 'or')}.")
+        answer.add_reasoning(f"Found no result for {join_words(names, 'or')}.")
 
 
 def record_topic_read(answer: Answer, topic: Topic) -> None:
@@ -63,7 +64,7 @@ def describe_staleness(context: MemberContext, results: Sequence[MarkerResult]) 
 def describe_signals(answer: Answer, context: MemberContext) -> str:
     if context.signals:
         subjects = (SIGNAL_STYLES[signal.kind].subject for signal in context.signals)
-        answer.add_reasoning(f"Looked at your recent {wording.join_words(subjects)}.")
+        answer.add_reasoning(f"Looked at your recent {join_words(subjects)}.")
         answer.cited_signals = list(context.signals)
     return " ".join(map(describe_signal, context.signals))
 

@@ -11,6 +11,7 @@ from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, matches_direction
 from markwell.advisor.questions import Question
 from markwell.advisor.vocabulary import Intent
+from markwell.phrasing import join_words
 from markwell.profiles.choices import Depth
 from markwell.results.flags import Flag
 
@@ -70,7 +71,7 @@ def _describe_missing_data(topic: Topic) -> str:
     if topic.signals:
         return "I have no recent wearable, log or check-in data on this from you."
     if topic.related_markers:
-        names = wording.join_words(map(wording.format_marker_name, topic.related_markers), "or")
+        names = join_words(map(wording.format_marker_name, topic.related_markers), "or")
         return f"I don't have a result for {names} from you yet."
     return ""
 
@@ -112,7 +113,7 @@ def _write_unexplained_symptom(
             sections.describe_staleness(context, in_range),
         )
     elif topic.markers and not candidates:
-        names = wording.join_words(map(wording.format_marker_name, list(topic.markers)[:4]))
+        names = join_words(map(wording.format_marker_name, list(topic.markers)[:4]))
         answer.add_paragraph(f"For {topic.title} I would check {names}, which you haven't tested.")
     answer.add_paragraph(
         topic.summary,
@@ -129,7 +130,7 @@ def _describe_causes(
     answer: Answer, context: MemberContext, topic: Topic, causes: Sequence[MarkerResult]
 ) -> str:
     answer.cite_results(*causes)
-    findings = wording.join_words(
+    findings = join_words(
         f"your {wording.describe_finding(result, context.today)}" for result in causes
     )
     sentence = f"{wording.capitalize_first(findings)}, which can cause {topic.title}."

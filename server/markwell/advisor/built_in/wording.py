@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from markwell.advisor.context import MarkerResult
 from markwell.biomarkers.catalogue import get_biomarker
+from markwell.phrasing import join_words
 from markwell.results.flags import Flag
 
 # Beyond this, a month name alone could mean either of two years.
@@ -16,11 +17,6 @@ MIN_DRIFT_LENGTH = 4
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
-
-
-def join_words(words: Iterable[str], conjunction: str = "and") -> str:
-    *leading_words, last_word = words
-    return f"{', '.join(leading_words)} {conjunction} {last_word}" if leading_words else last_word
 
 
 def format_marker_name(marker_code: str) -> str:
