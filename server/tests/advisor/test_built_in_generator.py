@@ -5,8 +5,11 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from markwell.advisor.answers import Answer
 from markwell.advisor.built_in.generator import generate_answer
+from markwell.advisor.built_in.personalization import suggest_foods
 from markwell.advisor.context import Measurement, Signal, SignalKind, Turn
+from markwell.advisor.knowledge import load_topics
 from markwell.advisor.questions import parse_question
 from markwell.advisor.vocabulary import load_vocabulary
 from markwell.profiles.choices import Depth
@@ -159,6 +162,16 @@ def test_food_advice_respects_diet_allergies_and_memory(fields, excluded_food):
 
     assert excluded_food in answer_question(question).text
     assert excluded_food not in answer_question(question, **fields).text
+
+
+@pytest.mark.parametrize(
+    ("condition", "food"), [("Coeliac disease", "barley"), ("Lactose intolerance", "plain yogurt")]
+)
+def test_food_advice_respects_a_diagnosed_condition(condition, food):
+    topic = load_topics()["tiredness"].model_copy(update={"foods": (food, "lentils")})
+    context = build_context(profile_facts=(f"Condition: {condition}",))
+
+    assert suggest_foods(Answer(), topic, context) == "Good choices for you are lentils."
 
 
 def test_relevant_memory_fact_is_used():

@@ -17,7 +17,7 @@ MAX_FACTOR_COUNT = 2
 
 _NEGATION = re.compile(r"\b(?:not|no longer|don'?t|never|quit|stopped|gave up)\b", re.IGNORECASE)
 _FOOD_RESTRICTION = re.compile(
-    r"allerg|intoleran|vegan|vegetarian|pescatarian|celiac|avoid|hate|dislike|gave up"
+    r"allerg|intoleran|vegan|vegetarian|pescatarian|co?eliac|avoid|hate|dislike|gave up"
     r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink)",
     re.IGNORECASE,
 )
@@ -59,8 +59,8 @@ def _load_factor_index() -> KeywordIndex[tuple[PersonalFactor, bool]]:
 
 def suggest_foods(answer: Answer, topic: Topic, context: MemberContext) -> str:
     """Return a sentence with the topic's foods that the member can eat, or ""."""
-    remembered = [fact for fact in context.memory_facts if _FOOD_RESTRICTION.search(fact)]
-    words = set(tokenize(" ".join((*context.food_restrictions, *remembered))))
+    facts = filter(_FOOD_RESTRICTION.search, (*context.memory_facts, *context.profile_facts))
+    words = set(tokenize(" ".join((*context.food_restrictions, *facts))))
     food_file = _load_food_file()
     excluded_tags = {tag for word in words for tag in food_file.excluded_tags.get(word, ())}
     foods = [

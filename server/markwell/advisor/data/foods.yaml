@@ -36,3 +36,4 @@ excluded_tags:
   wheat: [wheat]
   gluten: [wheat]
   celiac: [wheat]
+  coeliac: [wheat]
