@@ -5,7 +5,7 @@ import pytest
 from markwell.realtime import socketio
 from tests.access.accounts import delete_account, expire_membership
 from tests.advisor.chat import Chat
-from tests.reviews.queue import decide, list_section
+from tests.reviews.queue import list_section, submit_decision
 
 QUESTION = "What is ferritin?"
 EMERGENCY = "I have crushing chest pain"
@@ -93,7 +93,7 @@ def test_each_emitted_event_reaches_only_the_owner(member, create_user, clinicia
 
     chat.ask_question(QUESTION)
     chat.ask_question("Should I stop my metformin?")
-    decide(clinician, list_section(clinician)[0], "approved")
+    submit_decision(clinician, list_section(clinician)[0], "approved")
 
     event_names = {name for name, _payload in chat.take_events()}
     assert event_names == {"message:delta", "message:done", "message:held", "notification:created"}

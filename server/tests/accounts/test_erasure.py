@@ -12,13 +12,13 @@ from markwell.exports import tasks as export_tasks
 from markwell.exports.archive import write_archive
 from markwell.reviews.models import ReviewAuditEvent
 from markwell.storage import build_member_path
+from tests.support.clock import run_periodic_job
+from tests.support.logs import add_meal_photo
 from tests.support.member_data import (
-    add_meal_photo,
     count_member_rows,
     delete_account,
     fill_every_table,
     list_stored_files,
-    run_periodic_job,
 )
 
 

@@ -13,10 +13,10 @@ from markwell.accounts.tasks import retry_erasures
 from markwell.database import db
 from markwell.integrations.errors import ServiceUnavailableError
 from tests.support.billing import book_draw, submit_proof
+from tests.support.clock import run_periodic_job
 from tests.support.member_data import (
     count_member_rows,
     delete_account,
-    run_periodic_job,
     sign_in_with_apple,
 )
 from tests.support.wearables import link_wearable

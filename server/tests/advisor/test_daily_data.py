@@ -13,7 +13,7 @@ from tests.results.reports import get_past_date, store_values
 from tests.support.logs import create_entry
 
 
-def link_wearable(member, provider):
+def store_wearable_history(member, provider):
     with member.application.app_context():
         seed_wearables(member.user_id, provider)
 
@@ -61,7 +61,7 @@ def test_supplement_named_after_a_marker_does_not_hold_answers_about_the_result(
 
 
 def test_built_in_answer_states_and_cites_the_sleep_average(chat):
-    link_wearable(chat.member, Provider.OURA)
+    store_wearable_history(chat.member, Provider.OURA)
 
     answer = chat.ask_question("How is my sleep?")
 
@@ -70,7 +70,7 @@ def test_built_in_answer_states_and_cites_the_sleep_average(chat):
 
 @pytest.mark.parametrize(("provider", "is_sent"), [(Provider.WHOOP, True), (Provider.OURA, False)])
 def test_sleep_average_goes_to_the_model_unless_it_is_ouras(chat, model_script, provider, is_sent):
-    link_wearable(chat.member, provider)
+    store_wearable_history(chat.member, provider)
 
     chat.ask_question("How is my sleep?")
 
@@ -87,7 +87,7 @@ def test_vitality_age_derived_from_oura_does_not_go_to_the_model(create_user, mo
 
 
 def test_earlier_answer_that_quoted_oura_does_not_go_to_the_model(chat, model_script):
-    link_wearable(chat.member, Provider.OURA)
+    store_wearable_history(chat.member, Provider.OURA)
     model_script.replies.append(build_error(503, "unavailable_error"))
     built_in_answer = chat.ask_question("How is my sleep?")
 

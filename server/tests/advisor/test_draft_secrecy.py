@@ -9,7 +9,7 @@ from pathlib import Path
 import pytest
 
 from tests.advisor.chat import Chat, build_model_reply
-from tests.reviews.queue import decide
+from tests.reviews.queue import submit_decision
 
 SENTINEL = "Zqsentinel"
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
@@ -33,9 +33,15 @@ def chat(request, create_user, clinician, model_script):
     assert SENTINEL in chat.review.draft["text"]
     review = {"id": chat.review.id}
     if request.param == "rejected":
-        assert decide(clinician, review, "rejected", note=f"{SENTINEL} is wrong.").status_code < 300
+        assert (
+            submit_decision(clinician, review, "rejected", note=f"{SENTINEL} is wrong.").status_code
+            < 300
+        )
     if request.param == "edited":
-        assert decide(clinician, review, "edited", text="Keep the same dose.").status_code < 300
+        assert (
+            submit_decision(clinician, review, "edited", text="Keep the same dose.").status_code
+            < 300
+        )
     return chat
 
 

@@ -1,21 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
-import time_machine
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from sqlalchemy.exc import SQLAlchemyError
 
 from markwell.advisor import answering, events, service, tasks
-from markwell.clock import get_utc_now
 from markwell.safety import gate
 from markwell.safety.emergency_kinds import URGENT_MESSAGE
 from tests.advisor.chat import Chat, store_falling_ferritin
 from tests.results.reports import get_past_date, store_values
 from tests.support.clients import record_queries
+from tests.support.clock import travel_forward
 
 EMERGENCY_TEXT = "I have crushing chest pain and my left arm is numb"
 
@@ -275,7 +273,7 @@ def test_answer_left_pending_by_a_crash_is_finished_by_the_periodic_job(app, cha
         chat.send_message("How can I sleep better?")
     assert chat.list_messages()[-1]["status"] == "pending"
 
-    with time_machine.travel(get_utc_now() + timedelta(minutes=3)), app.app_context():
+    with travel_forward(minutes=3), app.app_context():
         tasks.finish_abandoned_answers()
 
     assert "seven to nine hours" in chat.list_messages()[-1]["text"]

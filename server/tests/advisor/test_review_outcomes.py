@@ -1,6 +1,6 @@
 import pytest
 
-from tests.reviews.queue import decide, get_first_review
+from tests.reviews.queue import get_first_review, submit_decision
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def get_done_payload(chat):
 
 
 def test_approval_reaches_the_open_socket(chat, clinician, review):
-    decide(clinician, review, "approved")
+    submit_decision(clinician, review, "approved")
 
     answer = get_done_payload(chat)
     assert answer["reviewStatus"] == "approved"
@@ -23,7 +23,7 @@ def test_approval_reaches_the_open_socket(chat, clinician, review):
 
 
 def test_edit_reaches_the_open_socket(chat, clinician, review):
-    decide(clinician, review, "edited", text="Keep taking it.")
+    submit_decision(clinician, review, "edited", text="Keep taking it.")
 
     answer = get_done_payload(chat)
     assert (answer["reviewStatus"], answer["text"]) == ("edited", "Keep taking it.")
@@ -33,14 +33,14 @@ def test_edit_reaches_the_open_socket(chat, clinician, review):
 def test_rejection_shows_only_a_note_marked_for_the_member(
     chat, clinician, review, is_for_member, expected_note
 ):
-    decide(clinician, review, "rejected", note="Call us.", isNoteForMember=is_for_member)
+    submit_decision(clinician, review, "rejected", note="Call us.", isNoteForMember=is_for_member)
 
     answer = get_done_payload(chat)
     assert (answer["reviewStatus"], answer["clinicianNote"]) == ("rejected", expected_note)
 
 
 def test_follow_up_is_appended_to_the_conversation(chat, clinician, review):
-    decide(clinician, review, "rejected", note="Needs a call.")
+    submit_decision(clinician, review, "rejected", note="Needs a call.")
 
     clinician.post(f"/reviews/{review['id']}/follow-up", json={"reply": "Please keep taking it."})
 

@@ -1,6 +1,6 @@
 from markwell.advisor import memory
 from tests.advisor.chat import Chat, store_falling_ferritin
-from tests.next_steps.steps import store_draw
+from tests.results.reports import store_draw
 from tests.support.clients import record_queries
 
 

@@ -1,14 +1,11 @@
-from datetime import timedelta
-
 import pytest
-import time_machine
 from sqlalchemy import select
 
 from dev.stand_ins.mail import find_free_port
 from markwell.auth.models import SignInCode
-from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.integrations.mail import SmtpMailer
+from tests.support.clock import travel_forward
 
 EMAIL = "ada@example.com"
 
@@ -63,7 +60,7 @@ def test_code_works_once(client, request_code):
 def test_code_expires_after_ten_minutes(client, request_code):
     code = request_code()
 
-    with time_machine.travel(get_utc_now() + timedelta(minutes=10, seconds=1)):
+    with travel_forward(minutes=10, seconds=1):
         assert verify_code(client, code).json["code"] == "code_expired"
 
 

@@ -14,13 +14,12 @@ from markwell.exports.table_files import format_cell
 from markwell.logs.models import LogEntry
 from markwell.meal_plans.models import MealPlan, PlanState
 from tests.advisor.chat import Chat
-from tests.next_steps.steps import get_steps, store_draw
-from tests.results.reports import MARCH, build_observation, store_observations
-from tests.reviews.queue import decide, get_first_review
-from tests.support.logs import create_entry
+from tests.next_steps.steps import get_steps
+from tests.results.reports import MARCH, build_observation, store_draw, store_observations
+from tests.reviews.queue import get_first_review, submit_decision
+from tests.support.logs import add_meal_photo, create_entry
 from tests.support.member_data import (
     LAB_PDF,
-    add_meal_photo,
     export_archive,
     list_stored_files,
     read_dataset,
@@ -66,13 +65,15 @@ def test_held_draft_is_not_exported(member, draft_opening):
 
 
 def test_rejected_draft_is_not_exported(member, clinician, draft_opening):
-    decide(clinician, get_first_review(clinician), "rejected", note="No", isNoteForMember=True)
+    submit_decision(
+        clinician, get_first_review(clinician), "rejected", note="No", isNoteForMember=True
+    )
 
     assert draft_opening not in read_json_text(export_archive(member))
 
 
 def test_approved_draft_is_exported(member, clinician, draft_opening):
-    decide(clinician, get_first_review(clinician), "approved")
+    submit_decision(clinician, get_first_review(clinician), "approved")
 
     assert draft_opening in read_json_text(export_archive(member))
 
@@ -81,7 +82,9 @@ def test_approved_draft_is_exported(member, clinician, draft_opening):
 @pytest.mark.usefixtures("draft_opening")
 def test_clinician_note_is_exported_only_if_marked_for_the_member(member, clinician, is_for_member):
     review = get_first_review(clinician)
-    decide(clinician, review, "rejected", note="Check adherence", isNoteForMember=is_for_member)
+    submit_decision(
+        clinician, review, "rejected", note="Check adherence", isNoteForMember=is_for_member
+    )
 
     assert ("Check adherence" in read_json_text(export_archive(member))) is is_for_member
 

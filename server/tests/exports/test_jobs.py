@@ -8,14 +8,13 @@ import pytest
 from markwell.exports import tasks
 from markwell.exports.archive import write_archive
 from tests.reviews.queue import list_notification_kinds
+from tests.support.clock import run_periodic_job, travel_forward
 from tests.support.member_data import (
     download_export,
     export_archive,
     get_latest_export,
     list_stored_files,
     read_dataset,
-    run_periodic_job,
-    travel_forward,
 )
 
 

@@ -5,7 +5,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from markwell.logs.images import MAX_PHOTO_BYTES
-from tests.support.logs import build_write, create_entry, list_entries
+from tests.support.logs import build_write, create_entry, list_entries, upload_photo
 
 PHOTO_ID = str(uuid4())
 
@@ -14,10 +14,6 @@ def encode_image(size=(80, 60), image_format="JPEG", mode="RGB", **options):
     output = BytesIO()
     Image.new(mode, size).save(output, image_format, **options)
     return output.getvalue()
-
-
-def upload_photo(member, url, content):
-    return member.put(url, data={"file": (BytesIO(content), "meal.jpg")})
 
 
 def download_photo(member, url):

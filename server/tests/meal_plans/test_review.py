@@ -8,6 +8,7 @@ from markwell.meal_plans.models import MealPlan
 from markwell.profiles.choices import Goal
 from markwell.safety.gate import classify_output
 from tests.meal_plans.plans import create_plan, get_overview
+from tests.reviews.queue import list_section, submit_decision
 
 
 @pytest.fixture
@@ -18,16 +19,9 @@ def pregnant_member(create_user):
     return member
 
 
-def list_held_items(clinician):
-    return clinician.get("/reviews", query_string={"section": "held"}).json["items"]
-
-
 def decide_plan(clinician, decision, **fields):
-    (item,) = list_held_items(clinician)
-    response = clinician.post(
-        f"/reviews/{item['id']}/decision", json={"decision": decision, **fields}
-    )
-    assert response.status_code == 200
+    (item,) = list_section(clinician)
+    assert submit_decision(clinician, item, decision, **fields).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -68,7 +62,7 @@ def test_held_plan_is_stored_only_on_the_review(app):
 
 @pytest.mark.usefixtures("pregnant_member")
 def test_clinician_sees_the_calorie_change_and_every_meal(clinician):
-    (item,) = list_held_items(clinician)
+    (item,) = list_section(clinician)
 
     draft = clinician.get(f"/reviews/{item['id']}").json["draft"]
 
@@ -117,10 +111,10 @@ def test_second_calorie_change_is_held(pregnant_member, clinician):
 def test_new_plan_replaces_the_held_one_in_the_queue(pregnant_member, clinician):
     create_plan(pregnant_member)
 
-    assert len(list_held_items(clinician)) == 1
+    assert len(list_section(clinician)) == 1
 
 
 def test_new_allergy_withdraws_the_held_plan(pregnant_member, clinician):
     pregnant_member.patch("/profile", json={"allergies": ["fish"]})
 
-    assert list_held_items(clinician) == []
+    assert list_section(clinician) == []

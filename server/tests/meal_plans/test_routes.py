@@ -16,8 +16,7 @@ from tests.meal_plans.plans import (
     list_meals,
     swap_first_lunch,
 )
-from tests.next_steps.steps import store_draw
-from tests.results.reports import build_observation, get_past_date, store_observations
+from tests.results.reports import build_observation, get_past_date, store_draw, store_observations
 from tests.support.clients import record_queries
 
 

@@ -1,10 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 
-import time_machine
 from sqlalchemy import text
 
-from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.next_steps.planning import MAX_STEP_COUNT
 from markwell.next_steps.subscribers import update_steps_for_profile, update_steps_for_results
@@ -14,9 +11,15 @@ from markwell.results.members import lock_member
 from markwell.results.observations import LabRange
 from markwell.results.subscribers import update_results_for_profile
 from markwell.safety import gate
-from tests.next_steps.steps import get_steps, get_titles, set_state, store_draw
-from tests.results.reports import build_observation, get_past_date, store_observations
-from tests.reviews.queue import decide, get_first_review, list_notification_kinds, list_section
+from tests.next_steps.steps import get_steps, get_titles, set_state
+from tests.results.reports import build_observation, get_past_date, store_draw, store_observations
+from tests.reviews.queue import (
+    get_first_review,
+    list_notification_kinds,
+    list_section,
+    submit_decision,
+)
+from tests.support.clock import run_periodic_job
 
 IRON_FOOD_TITLE = "Add iron-rich food four days a week"
 FIBER_TITLE = "Eat soluble fiber every day"
@@ -165,20 +168,20 @@ def test_closing_the_critical_alert_resumes_generation(member, clinician, run_jo
     store_draw(member, ferritin=12, potassium=6.4)
     run_jobs()
 
-    decide(clinician, get_first_review(clinician, "urgent"), "closed", note="Reached by phone.")
+    submit_decision(
+        clinician, get_first_review(clinician, "urgent"), "closed", note="Reached by phone."
+    )
     run_jobs()
 
     assert IRON_FOOD_TITLE in get_titles(member)
 
 
-def test_the_periodic_job_recovers_a_lost_job(app, member, services, run_jobs):
+def test_the_periodic_job_recovers_a_lost_job(app, member, services):
     store_draw(member, ferritin=12)
     services.job_queue.pending_jobs.clear()
     assert get_steps(member)["status"] == "preparing"
 
-    with time_machine.travel(get_utc_now() + timedelta(minutes=6)), app.app_context():
-        enqueue_unfinished_generations()
-    run_jobs()
+    run_periodic_job(app, enqueue_unfinished_generations, minutes=6)
 
     assert IRON_FOOD_TITLE in get_titles(member)
 
@@ -218,7 +221,9 @@ def test_a_critical_value_keeps_the_steps_of_other_draws(member, run_jobs):
 def test_changing_units_keeps_a_step_that_a_clinician_edited(member, clinician, run_jobs):
     store_draw(member, vitamin_b12=120)
     run_jobs()
-    decide(clinician, get_first_review(clinician), "edited", text="Book a visit\nThis week.")
+    submit_decision(
+        clinician, get_first_review(clinician), "edited", text="Book a visit\nThis week."
+    )
 
     member.patch("/profile", json={"labUnitSystem": "si"})
     run_jobs()
@@ -244,7 +249,7 @@ def test_a_step_approved_after_a_change_of_units_cites_the_new_unit(member, clin
     member.patch("/profile", json={"labUnitSystem": "si"})
     run_jobs()
 
-    decide(clinician, get_first_review(clinician), "approved")
+    submit_decision(clinician, get_first_review(clinician), "approved")
 
     assert {step["citation"]["unit"] for step in get_steps(member)["items"]} == {"pmol/L"}
 

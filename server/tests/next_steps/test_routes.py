@@ -3,7 +3,8 @@ from sqlalchemy import select
 
 from markwell.database import db
 from markwell.next_steps.models import NextStep, StepState
-from tests.next_steps.steps import get_steps, get_titles, set_state, store_draw
+from tests.next_steps.steps import get_steps, get_titles, set_state
+from tests.results.reports import store_draw
 from tests.support.clients import record_queries
 
 

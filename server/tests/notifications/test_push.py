@@ -1,19 +1,17 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import httpx
 import pytest
-import time_machine
 from sqlalchemy import func, select
 
 from dev.stand_ins.push import build_dev_push_senders
-from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.integrations.push.protocol import PushMessage, PushOutcome, PushPlatform
 from markwell.notifications.models import NotificationKind, PushDelivery, PushDevice, PushTopic
 from markwell.notifications.push_messages import TEMPLATES_BY_KIND
 from markwell.notifications.service import create_notification
 from markwell.notifications.tasks import MAX_ATTEMPT_COUNT, enqueue_due_deliveries
+from tests.support.clock import run_periodic_job, travel_forward
 
 TOKEN = "ab12" * 16
 MESSAGE = PushMessage("1", "Title", "Body", {})
@@ -47,17 +45,6 @@ def notify_member(app, member, run_jobs):
         run_jobs()
 
     return send_notification
-
-
-@pytest.fixture
-def retry_after(app, run_jobs):
-    def run_retries(**delay):
-        with time_machine.travel(get_utc_now() + timedelta(**delay)):
-            with app.app_context():
-                enqueue_due_deliveries()
-            run_jobs()
-
-    return run_retries
 
 
 def test_every_kind_has_a_push_message():
@@ -168,26 +155,26 @@ def test_only_an_invalid_token_is_deleted(
 @pytest.mark.parametrize("platform", ["ios", "android"])
 @pytest.mark.parametrize("status", [429, 503])
 def test_a_transient_failure_is_delivered_once_on_retry(
-    member, stand_ins, notify_member, retry_after, messages, platform, status
+    app, member, stand_ins, notify_member, messages, platform, status
 ):
     register_device(member, platform)
     stand_ins.push.errors_by_token[TOKEN] = (status, "UNAVAILABLE")
     notify_member()
     stand_ins.push.errors_by_token.clear()
 
-    retry_after(minutes=2)
-    retry_after(minutes=10)
+    run_periodic_job(app, enqueue_due_deliveries, minutes=2)
+    run_periodic_job(app, enqueue_due_deliveries, minutes=10)
 
     assert len(messages) == 1
 
 
-def test_a_delivery_ends_after_the_last_attempt(app, member, stand_ins, notify_member, retry_after):
+def test_a_delivery_ends_after_the_last_attempt(app, member, stand_ins, notify_member):
     register_device(member)
     stand_ins.push.errors_by_token[TOKEN] = (503, "ServiceUnavailable")
     notify_member()
 
     for day in range(1, MAX_ATTEMPT_COUNT):
-        retry_after(days=day)
+        run_periodic_job(app, enqueue_due_deliveries, days=day)
 
     assert count_rows(app, PushDelivery) == 0
 
@@ -209,7 +196,7 @@ def test_the_apns_provider_token_is_renewed_within_apples_limits(
     sender = services.push[PushPlatform.IOS]
     sender.send_message(TOKEN, MESSAGE)
 
-    with time_machine.travel(get_utc_now() + timedelta(minutes=minutes)):
+    with travel_forward(minutes=minutes):
         sender.send_message(TOKEN, MESSAGE)
 
     first, second = (headers["Authorization"] for _token, _body, headers in messages)

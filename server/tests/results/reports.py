@@ -1,9 +1,10 @@
 """Builders for tests that need stored results."""
 
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from uuid import uuid4
 
 from markwell.biomarkers.catalogue import get_biomarker
+from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.results.models import ReportSource
 from markwell.results.observations import Observation
@@ -13,7 +14,7 @@ JANUARY, FEBRUARY, MARCH = date(2026, 1, 5), date(2026, 2, 5), date(2026, 3, 5)
 
 
 def get_past_date(days):
-    return datetime.now(UTC).date() - timedelta(days=days)
+    return get_utc_now().date() - timedelta(days=days)
 
 
 def build_observation(marker_code, value, collected_on=MARCH, **fields):
@@ -34,6 +35,14 @@ def store_observations(member, *observations, **fields):
         )
         db.session.commit()
     return stored
+
+
+def store_draw(member, days_ago=3, **values_by_marker):
+    collected_on = get_past_date(days_ago)
+    observations = [
+        build_observation(code, value, collected_on) for code, value in values_by_marker.items()
+    ]
+    return store_observations(member, *observations)
 
 
 def store_values(member, marker_code, values_by_date):

@@ -18,7 +18,7 @@ def get_first_review(clinician, section="held"):
     return clinician.get(f"/reviews/{list_section(clinician, section)[0]['id']}").json
 
 
-def decide(clinician, review, decision, **fields):
+def submit_decision(clinician, review, decision, **fields):
     return clinician.post(
         f"/reviews/{review['id']}/decision", json={"decision": decision, **fields}
     )

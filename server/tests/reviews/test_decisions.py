@@ -5,15 +5,15 @@ import pytest
 
 from markwell.results.observations import ResultStatus
 from tests.advisor.chat import Chat
-from tests.next_steps.steps import get_steps, store_draw
-from tests.results.reports import build_observation, store_observations
+from tests.next_steps.steps import get_steps
+from tests.results.reports import build_observation, store_draw, store_observations
 from tests.reviews.queue import (
     ask_advisor,
-    decide,
     get_first_review,
     join_segments,
     list_notification_kinds,
     list_section,
+    submit_decision,
 )
 
 
@@ -43,7 +43,7 @@ def close_follow_up(clinician, review, reply):
 
 
 def test_approval_releases_the_answer(member, clinician, conversation_id, answer_review):
-    decide(clinician, answer_review, "approved")
+    submit_decision(clinician, answer_review, "approved")
 
     expected_text = join_segments(answer_review["draft"]["text"])
     assert get_last_message(member, conversation_id)["text"] == expected_text
@@ -52,14 +52,14 @@ def test_approval_releases_the_answer(member, clinician, conversation_id, answer
 def test_a_decision_notifies_with_the_conversation(
     member, clinician, conversation_id, answer_review
 ):
-    decide(clinician, answer_review, "approved")
+    submit_decision(clinician, answer_review, "approved")
 
     (notification,) = member.get("/notifications").json["items"]
     assert (notification["kind"], notification["targetId"]) == ("answer_ready", conversation_id)
 
 
 def test_an_edit_replaces_the_text_and_reasoning(member, clinician, conversation_id, answer_review):
-    decide(clinician, answer_review, "edited", text="Keep taking it.")
+    submit_decision(clinician, answer_review, "edited", text="Keep taking it.")
 
     message = get_last_message(member, conversation_id)
     assert message["text"] == "Keep taking it."
@@ -67,14 +67,16 @@ def test_an_edit_replaces_the_text_and_reasoning(member, clinician, conversation
 
 
 def test_an_edited_steps_first_line_is_its_title(member, clinician, step_review):
-    decide(clinician, step_review, "edited", text="Start iron\nTake it with breakfast.")
+    submit_decision(clinician, step_review, "edited", text="Start iron\nTake it with breakfast.")
 
     (step,) = [step for step in get_steps(member)["items"] if step["isReviewed"]]
     assert (step["title"], step["text"]) == ("Start iron", "Take it with breakfast.")
 
 
 def test_a_rejected_step_gives_the_note_and_never_the_text(member, clinician, step_review):
-    decide(clinician, step_review, "rejected", note="Let's talk first.", isNoteForMember=True)
+    submit_decision(
+        clinician, step_review, "rejected", note="Let's talk first.", isNoteForMember=True
+    )
 
     steps = member.get("/nextsteps")
     note = member.get(f"/clinician-notes/{step_review['id']}")
@@ -84,25 +86,27 @@ def test_a_rejected_step_gives_the_note_and_never_the_text(member, clinician, st
 
 
 def test_a_note_is_internal_by_default(member, clinician, step_review):
-    decide(clinician, step_review, "rejected", note="Possible malabsorption.")
+    submit_decision(clinician, step_review, "rejected", note="Possible malabsorption.")
 
     assert get_steps(member)["followUps"][0]["note"] is None
 
 
 def test_another_members_note_is_not_found(create_user, clinician, step_review):
-    decide(clinician, step_review, "rejected", note="Let's talk first.", isNoteForMember=True)
+    submit_decision(
+        clinician, step_review, "rejected", note="Let's talk first.", isNoteForMember=True
+    )
 
     assert create_user().get(f"/clinician-notes/{step_review['id']}").status_code == 404
 
 
 def test_a_rejection_stays_in_the_queue_as_a_follow_up(clinician, answer_review):
-    decide(clinician, answer_review, "rejected", note="Needs a call.")
+    submit_decision(clinician, answer_review, "rejected", note="Needs a call.")
 
     assert get_first_review(clinician, "follow_up")["note"] == "Needs a call."
 
 
 def test_a_reply_reaches_the_conversation(member, clinician, conversation_id, answer_review):
-    decide(clinician, answer_review, "rejected", note="Needs a call.")
+    submit_decision(clinician, answer_review, "rejected", note="Needs a call.")
 
     close_follow_up(clinician, answer_review, "Please call your prescriber.")
 
@@ -110,7 +114,7 @@ def test_a_reply_reaches_the_conversation(member, clinician, conversation_id, an
 
 
 def test_a_reply_about_a_step_reaches_the_member(member, clinician, step_review):
-    decide(clinician, step_review, "rejected", note="Needs a call.")
+    submit_decision(clinician, step_review, "rejected", note="Needs a call.")
 
     close_follow_up(clinician, step_review, "Book a visit first.")
 
@@ -118,7 +122,7 @@ def test_a_reply_about_a_step_reaches_the_member(member, clinician, step_review)
 
 
 def test_closing_a_follow_up_removes_it(clinician, answer_review):
-    decide(clinician, answer_review, "rejected", note="Needs a call.")
+    submit_decision(clinician, answer_review, "rejected", note="Needs a call.")
 
     close_follow_up(clinician, answer_review, None)
 
@@ -132,7 +136,9 @@ def test_an_undecided_item_has_no_follow_up(clinician, answer_review):
 def test_an_alert_closed_with_an_internal_note_tells_the_member_nothing(member, clinician):
     store_draw(member, potassium=6.4)
 
-    decide(clinician, get_first_review(clinician, "urgent"), "closed", note="Reached by phone.")
+    submit_decision(
+        clinician, get_first_review(clinician, "urgent"), "closed", note="Reached by phone."
+    )
 
     assert list_notification_kinds(member) == ["critical_result"]
 
@@ -140,7 +146,10 @@ def test_an_alert_closed_with_an_internal_note_tells_the_member_nothing(member, 
 def test_an_alert_cannot_be_approved(member, clinician):
     store_draw(member, potassium=6.4)
 
-    assert decide(clinician, get_first_review(clinician, "urgent"), "approved").status_code == 422
+    assert (
+        submit_decision(clinician, get_first_review(clinician, "urgent"), "approved").status_code
+        == 422
+    )
 
 
 @pytest.mark.parametrize(
@@ -156,15 +165,15 @@ def test_an_alert_cannot_be_approved(member, clinician):
 def test_an_incomplete_decision_names_the_field(
     clinician, answer_review, decision, fields, invalid_field
 ):
-    response = decide(clinician, answer_review, decision, **fields)
+    response = submit_decision(clinician, answer_review, decision, **fields)
 
     assert list(response.json["details"]["fields"]) == [invalid_field]
 
 
 def test_a_rejected_item_cannot_be_approved(clinician, answer_review):
-    decide(clinician, answer_review, "rejected", note="Needs a call.")
+    submit_decision(clinician, answer_review, "rejected", note="Needs a call.")
 
-    assert decide(clinician, answer_review, "approved").status_code == 409
+    assert submit_decision(clinician, answer_review, "approved").status_code == 409
 
 
 def test_two_simultaneous_decisions_give_one_winner(
@@ -176,7 +185,7 @@ def test_two_simultaneous_decisions_give_one_winner(
 
     def submit_edit(clinician, text):
         barrier.wait()
-        return decide(clinician, answer_review, "edited", text=text).status_code
+        return submit_decision(clinician, answer_review, "edited", text=text).status_code
 
     with ThreadPoolExecutor(len(texts)) as executor:
         statuses = list(executor.map(submit_edit, clinicians, texts))
@@ -190,7 +199,7 @@ def test_the_next_item_is_an_urgent_alert_before_an_older_draft(member, clinicia
     ask_advisor(member)
     store_draw(member, potassium=6.4)
 
-    receipt = decide(clinician, answer_review, "approved").json
+    receipt = submit_decision(clinician, answer_review, "approved").json
 
     assert receipt["nextReviewId"] == list_section(clinician, "urgent")[0]["id"]
 
@@ -207,13 +216,15 @@ def chat_before_correction(member):
 
 @pytest.mark.usefixtures("chat_before_correction")
 def test_answer_that_cites_a_corrected_result_cannot_be_approved(clinician):
-    response = decide(clinician, get_first_review(clinician), "approved")
+    response = submit_decision(clinician, get_first_review(clinician), "approved")
 
     assert (response.status_code, response.json.get("code")) == (409, "draft_outdated")
 
 
 def test_edited_answer_omits_the_citation_of_a_corrected_result(clinician, chat_before_correction):
-    decide(clinician, get_first_review(clinician), "edited", text="Keep your current dose.")
+    submit_decision(
+        clinician, get_first_review(clinician), "edited", text="Keep your current dose."
+    )
 
     answer = chat_before_correction.list_messages()[-1]
     assert (answer["text"], answer["citations"]) == ("Keep your current dose.", [])

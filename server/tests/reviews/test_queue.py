@@ -12,13 +12,13 @@ from markwell.reviews.highlights import split_at_spans
 from markwell.reviews.models import Review, ReviewAuditEvent, ReviewItemType
 from markwell.reviews.service import hold_draft
 from markwell.safety.gate import classify_output
-from tests.next_steps.steps import store_draw
+from tests.results.reports import store_draw
 from tests.reviews.queue import (
     ask_advisor,
-    decide,
     get_first_review,
     list_notification_kinds,
     list_section,
+    submit_decision,
 )
 from tests.support.clients import record_queries
 
@@ -42,7 +42,7 @@ def test_a_member_cannot_open_the_queue(member, clinician):
     responses = [
         member.get("/reviews"),
         member.get(f"/reviews/{review['id']}"),
-        decide(member, review, "approved"),
+        submit_decision(member, review, "approved"),
         member.post(f"/reviews/{review['id']}/follow-up", json={"reply": None}),
     ]
 
@@ -135,7 +135,7 @@ def test_the_detail_shows_a_drafts_sections(app, member, clinician):
 def test_a_decided_item_no_longer_gives_access_to_the_member(member, clinician):
     ask_advisor(member)
     review = get_first_review(clinician)
-    decide(clinician, review, "approved")
+    submit_decision(clinician, review, "approved")
 
     assert clinician.get(f"/reviews/{review['id']}").json["code"] == "already_decided"
 
@@ -150,13 +150,13 @@ def test_a_deleted_members_item_leaves_the_queue(app, member, clinician):
 
     assert list_section(clinician) == []
     assert clinician.get(f"/reviews/{review['id']}").status_code == 404
-    assert decide(clinician, review, "approved").status_code == 404
+    assert submit_decision(clinician, review, "approved").status_code == 404
 
 
 def test_each_read_and_decision_is_audited(app, member, clinician):
     ask_advisor(member)
 
-    decide(clinician, get_first_review(clinician), "approved")
+    submit_decision(clinician, get_first_review(clinician), "approved")
 
     assert list_audit_events(app) == [
         ("list", clinician.user_id, None),

@@ -1,7 +1,10 @@
 """Builders of log requests."""
 
 from datetime import timedelta
+from io import BytesIO
 from uuid import uuid4
+
+from PIL import Image
 
 from markwell.clock import get_utc_now
 
@@ -32,6 +35,24 @@ def create_entry(member, log_type, **options):
     url = f"/logs/{uuid4()}"
     response = member.put(url, json=build_write(log_type, **options))
     assert response.status_code == 200, response.json
+    return url
+
+
+def build_photo():
+    output = BytesIO()
+    Image.new("RGB", (80, 60)).save(output, "JPEG")
+    return output.getvalue()
+
+
+def upload_photo(member, url, content):
+    return member.put(url, data={"file": (BytesIO(content), "meal.jpg")})
+
+
+def add_meal_photo(member):
+    """Save a meal with a photo, and return the photo's URL."""
+    photo_id = str(uuid4())
+    url = f"{create_entry(member, 'meal', photo_id=photo_id)}/photos/{photo_id}"
+    upload_photo(member, url, build_photo())
     return url
 
 

@@ -1,23 +1,18 @@
 """A member with a row in every table, and helpers that export, delete and count their data."""
 
 import json
-from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
 from zipfile import ZipFile
 
-import time_machine
-from PIL import Image
 from sqlalchemy import func, select
 
 from dev.stand_ins.identity import APPLE_AUTHORIZATION_CODE, sign_identity_token
 from markwell.clock import get_local_today, get_utc_now
 from markwell.database import Model, db
-from tests.next_steps.steps import store_draw
-from tests.results.reports import build_observation, get_past_date, store_observations
-from tests.reviews.queue import ask_advisor, decide, get_first_review
+from tests.results.reports import build_observation, get_past_date, store_draw, store_observations
+from tests.reviews.queue import ask_advisor, get_first_review, submit_decision
 from tests.support.billing import book_draw
-from tests.support.logs import create_entry
+from tests.support.logs import add_meal_photo, create_entry
 from tests.support.wearables import link_wearable, start_authorization
 
 LAB_PDF = b"%PDF-1.4 the lab's report"
@@ -75,15 +70,6 @@ def sign_in_with_apple(member):
     return member.post("/auth/oauth", json=body).json
 
 
-def add_meal_photo(member):
-    photo_id = str(uuid4())
-    photo = BytesIO()
-    Image.new("RGB", (80, 60)).save(photo, "JPEG")
-    url = f"{create_entry(member, 'meal', photo_id=photo_id)}/photos/{photo_id}"
-    member.put(url, data={"file": (BytesIO(photo.getvalue()), "meal.jpg")})
-    return url
-
-
 def fill_every_table(member, clinician, run_jobs):
     sign_in_with_apple(member)
     book_draw(member)
@@ -94,7 +80,9 @@ def fill_every_table(member, clinician, run_jobs):
     member.post("/mealplans")
     ask_advisor(member, "I work night shifts. How can I sleep better?")
     ask_advisor(member, "should I stop my metformin?")
-    decide(clinician, get_first_review(clinician), "rejected", note="Call me", isNoteForMember=True)
+    submit_decision(
+        clinician, get_first_review(clinician), "rejected", note="Call me", isNoteForMember=True
+    )
     member.put("/notifications/settings", json={"items": [{"topic": "orders", "enabled": False}]})
     member.put("/notifications/device", json={"platform": "ios", "token": PUSH_TOKEN})
     member.post("/export")
@@ -135,15 +123,3 @@ def read_dataset(archive, name):
 
 def delete_account(member, confirmation="DELETE"):
     return member.post("/account/deletion", json={"confirmation": confirmation})
-
-
-def travel_forward(**duration):
-    return time_machine.travel(get_utc_now() + timedelta(**duration))
-
-
-def run_periodic_job(app, job, **delay):
-    """Run `job` and the jobs that it enqueues, `delay` from now."""
-    with travel_forward(**delay):
-        with app.app_context():
-            job()
-        app.extensions["services"].job_queue.run_jobs(app)

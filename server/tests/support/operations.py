@@ -18,8 +18,8 @@ from markwell.clock import get_utc_now
 from markwell.labs.signatures import build_signature_headers
 from tests.results.reports import get_past_date
 from tests.support.billing import HEART_PRODUCT_ID, build_appointment
-from tests.support.logs import build_write
-from tests.support.records import build_import_body, build_photo
+from tests.support.logs import build_photo, build_write
+from tests.support.records import build_import_body
 from tests.support.wearables import RETURN_URL, obtain_callback_url, obtain_ticket
 
 SPEC = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())

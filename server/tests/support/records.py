@@ -1,26 +1,17 @@
 """One member's records. Each is created through the product's own paths when first read."""
 
 from functools import cached_property
-from io import BytesIO
 from uuid import uuid4
-
-from PIL import Image
 
 from dev.lab_bundles import SamplePatient, build_report_bundle
 from markwell.clock import get_utc_now
 from markwell.profiles.service import get_profile
-from tests.next_steps.steps import get_steps, store_draw
-from tests.results.reports import build_observation, get_past_date, store_observations
-from tests.reviews.queue import ask_advisor, decide, list_section
+from tests.next_steps.steps import get_steps
+from tests.results.reports import build_observation, get_past_date, store_draw, store_observations
+from tests.reviews.queue import ask_advisor, list_section, submit_decision
 from tests.support.billing import book_draw
-from tests.support.logs import create_entry
+from tests.support.logs import build_photo, create_entry, upload_photo
 from tests.support.wearables import link_wearable
-
-
-def build_photo():
-    output = BytesIO()
-    Image.new("RGB", (8, 8)).save(output, "JPEG")
-    return output.getvalue()
 
 
 def build_import_body(days_ago=40):
@@ -99,8 +90,7 @@ class MemberRecords:
     @cached_property
     def entry_id(self):
         url = create_entry(self.member, "meal", photo_id=self.photo_id)
-        upload = {"file": (BytesIO(build_photo()), "meal.jpg")}
-        self.member.put(f"{url}/photos/{self.photo_id}", data=upload)
+        upload_photo(self.member, f"{url}/photos/{self.photo_id}", build_photo())
         return url.removeprefix("/logs/")
 
     @cached_property
@@ -136,7 +126,9 @@ class MemberRecords:
     @cached_property
     def rejected_review_id(self):
         review = self._hold_answer()
-        decide(self._clinician, review, "rejected", note="Please call us.", isNoteForMember=True)
+        submit_decision(
+            self._clinician, review, "rejected", note="Please call us.", isNoteForMember=True
+        )
         return review["id"]
 
     @cached_property

@@ -6,17 +6,17 @@ from markwell.clock import get_utc_now
 from markwell.results.observations import Comparator, ResultStatus
 from markwell.vitality.service import get_vitality_summary
 from markwell.vitality.tasks import enqueue_stale_scores
-from tests.results.reports import build_observation, get_past_date, store_observations
+from tests.results.reports import build_observation, get_past_date, store_draw, store_observations
 from tests.support.clients import record_queries
 from tests.support.wearables import link_wearable, store_days
 
 LAB_VALUES = {"hba1c": 5.4, "apolipoprotein_b": 110, "hs_crp": 0.8}
 
 
-def store_draw(member, days_ago, **values):
-    collected_on = get_past_date(days_ago)
-    observations = [build_observation(code, value, collected_on) for code, value in values.items()]
-    store_observations(member, *observations)
+@pytest.fixture(autouse=True)
+def noon_clock(time_machine):
+    """Each run of the daily task adds a minute, which near midnight would skip a date."""
+    time_machine.move_to(get_utc_now().replace(hour=12))
 
 
 @pytest.fixture
