@@ -67,7 +67,9 @@ test('A link that stopped syncing', async ({ page, openAs }) => {
   await page.route('**/wearables', route => route.fulfill({ json: links }));
 
   await page.goto('/');
-  await expect(page.getByText('Oura stopped syncing')).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText('Oura stopped syncing'),
+  ).toBeVisible();
   await captureScreen(page, 'home-reconnect');
   await openDrawerItem(page, 'Connections');
   await captureScreen(page, 'connections');
