@@ -1,6 +1,6 @@
 """Bodies of the webhook and the import routes."""
 
-from datetime import date, datetime
+from datetime import date
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -18,8 +18,8 @@ from markwell.labs.parsing.numbers import MAX_MAGNITUDE
 from markwell.labs.questions import Question
 from markwell.labs.uploads import MAX_STORED_RESULT_COUNT
 from markwell.results.flags import Flag
-from markwell.results.models import ReportSource
 from markwell.results.observations import Comparator, ResultStatus, Specimen
+from markwell.results.schemas import ImportedReportItem
 from markwell.schemas import ApiModel, RequestModel
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
@@ -119,17 +119,6 @@ class ImportDraft(ApiModel):
     report_id: UUID | None = Field(description="The stored report that has this content hash.")
     has_other_date_of_birth: bool
     rows: list[DraftRow]
-
-
-class ImportedReportItem(ApiModel):
-    id: UUID
-    source: ReportSource
-    lab_name: str | None
-    file_name: str | None
-    created_at: datetime
-    result_count: int
-    first_collected_on: date | None
-    last_collected_on: date | None
 
 
 class ImportedReportList(ApiModel):

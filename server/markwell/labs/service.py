@@ -14,7 +14,6 @@ from markwell.labs.parsing.report import ParsedReport, ParsedRow
 from markwell.labs.schemas import (
     ImportCorrection,
     ImportDraft,
-    ImportedReportItem,
     ImportedReportList,
     ImportRequest,
 )
@@ -69,8 +68,7 @@ def build_report_draft(principal: Principal, report_id: UUID) -> ImportDraft:
 
 
 def list_imports(user_id: UUID) -> ImportedReportList:
-    reports = imported_reports.list_imported_reports(user_id)
-    return ImportedReportList(items=[ImportedReportItem.model_validate(item) for item in reports])
+    return ImportedReportList(items=imported_reports.list_imported_reports(user_id))
 
 
 def save_import(principal: Principal, body: ImportRequest) -> StoredReport:

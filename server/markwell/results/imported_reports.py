@@ -1,8 +1,7 @@
 """Lists, corrects and deletes the reports that a member added. The caller commits."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
-from typing import NamedTuple
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
@@ -22,21 +21,11 @@ from markwell.results.observations import Observation, ResultStatus
 from markwell.results.recomputation import propagate_changes
 from markwell.results.reports import StoredReport, get_report
 from markwell.results.result_batches import prepare_batch, write_batch
+from markwell.results.schemas import ImportedReportItem
 from markwell.services import get_services
 
 
-class ImportedReport(NamedTuple):
-    id: UUID
-    source: ReportSource
-    lab_name: str | None
-    file_name: str | None
-    created_at: datetime
-    result_count: int
-    first_collected_on: date | None
-    last_collected_on: date | None
-
-
-def list_imported_reports(user_id: UUID) -> list[ImportedReport]:
+def list_imported_reports(user_id: UUID) -> list[ImportedReportItem]:
     """Return the member's imports and manual entries, the most recently added first."""
     rows = db.session.execute(
         select(
@@ -45,16 +34,16 @@ def list_imported_reports(user_id: UUID) -> list[ImportedReport]:
             LabReport.lab_name,
             LabReport.file_name,
             LabReport.created_at,
-            func.count(Result.id),
-            func.min(Result.collected_on),
-            func.max(Result.collected_on),
+            func.count(Result.id).label("result_count"),
+            func.min(Result.collected_on).label("first_collected_on"),
+            func.max(Result.collected_on).label("last_collected_on"),
         )
         .outerjoin(Result)
         .where(LabReport.user_id == user_id, LabReport.source != ReportSource.LAB)
         .group_by(LabReport.id)
         .order_by(LabReport.created_at.desc())
     )
-    return [ImportedReport._make(row) for row in rows]
+    return [ImportedReportItem.model_validate(row) for row in rows]
 
 
 def get_imported_report(user_id: UUID, report_id: UUID) -> LabReport:

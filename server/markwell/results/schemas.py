@@ -1,13 +1,13 @@
 """Bodies of the results routes. Numbers and text are in the member's unit system."""
 
-from datetime import date
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from markwell.results.flags import Flag
-from markwell.results.models import ResultSource
+from markwell.results.models import ReportSource, ResultSource
 from markwell.results.observations import Comparator, ResultStatus
 from markwell.results.trends import ChangeSignificance
 from markwell.schemas import ApiModel, RequestModel
@@ -158,3 +158,14 @@ class BiomarkerItem(ApiModel):
 
 class BiomarkerList(ApiModel):
     items: list[BiomarkerItem]
+
+
+class ImportedReportItem(ApiModel):
+    id: UUID
+    source: ReportSource
+    lab_name: str | None
+    file_name: str | None
+    created_at: datetime
+    result_count: int
+    first_collected_on: date | None
+    last_collected_on: date | None
