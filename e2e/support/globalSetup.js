@@ -37,7 +37,7 @@ function dropDatabase(name) {
   ]);
 }
 
-function startServer(port, databaseName, storageDirectory) {
+function startServer(port, databaseName) {
   const logFile = fs.openSync(SERVER_LOG_PATH, 'w');
   return spawn(PYTHON_PATH, ['-m', 'dev', '--no-seed'], {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
@@ -45,7 +45,6 @@ function startServer(port, databaseName, storageDirectory) {
       ...process.env,
       API_PORT: port,
       DATABASE_URL: replaceDatabaseName(readDatabaseUrl(), databaseName),
-      STORAGE_URL: storageDirectory,
     },
     stdio: ['ignore', logFile, logFile],
     // A process group lets the teardown stop the worker too.
@@ -98,11 +97,7 @@ module.exports = async function startServers() {
   process.env.API_PORT = apiPort;
   process.env.E2E_API_URL = `http://127.0.0.1:${apiPort}`;
 
-  const server = startServer(
-    apiPort,
-    databaseName,
-    path.join(runDirectory, 'storage'),
-  );
+  const server = startServer(apiPort, databaseName);
   let preview;
 
   async function stopServers() {
@@ -110,6 +105,11 @@ module.exports = async function startServers() {
     await stopServer(server);
     dropDatabase(databaseName);
     fs.rmSync(runDirectory, { recursive: true });
+    // The dev server keeps each database's files in a directory of that name.
+    fs.rmSync(path.join(ROOT_DIRECTORY, 'build/storage', databaseName), {
+      recursive: true,
+      force: true,
+    });
   }
 
   try {
