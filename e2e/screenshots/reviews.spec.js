@@ -35,6 +35,8 @@ test('Review queue and detail', async ({ page, openAs }) => {
   await captureScreen(page, 'review-profile');
   await page.getByRole('button', { name: 'Edit' }).click();
   await captureScreen(page, 'review-edit');
+  await page.getByRole('radio', { name: 'Preview' }).click();
+  await captureScreen(page, 'review-edit-preview');
 });
 
 test('Urgent alert', async ({ page }) => {

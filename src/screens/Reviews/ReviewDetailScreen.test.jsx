@@ -20,6 +20,11 @@ function renderDetail(overrides) {
   });
 }
 
+function renderDraft(text) {
+  const draft = { ...review.draft, text: [{ text, isHighlighted: false }] };
+  return renderDetail({ [DETAIL_ROUTE]: { ...review, draft } });
+}
+
 async function fillField(label, text) {
   await userEvent.paste(screen.getByLabelText(label), text);
 }
@@ -59,6 +64,54 @@ test('an edit sends the changed text', async () => {
     note: null,
     isNoteForMember: false,
   });
+});
+
+test.each([
+  ['Your **ferritin** is _low_.', 'Your ferritin is low.'],
+  ['## Options\n\n- *Iron*\n1. Retest', 'Options\n\n- Iron\n1. Retest'],
+  ['Take 2 * 65 mg\n\nor 1 * 130 mg', 'Take 2 * 65 mg\n\nor 1 * 130 mg'],
+])('the answer %j is edited as %j', async (text, expectedText) => {
+  await renderDraft(text);
+
+  await pressButton('Edit');
+
+  expect(screen.getByLabelText('Text for the member').props.value).toBe(
+    expectedText,
+  );
+});
+
+test('the preview formats an edited answer as the member gets it', async () => {
+  await renderDetail();
+  await pressButton('Edit');
+  await fillField('Text for the member', 'Ask about:\n- Iron tablets');
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Preview' }));
+
+  expect(screen.getByText('Iron tablets')).toBeOnTheScreen();
+});
+
+test('approval from the preview sends the edited answer', async () => {
+  const { api } = await renderDetail();
+  await pressButton('Edit');
+  await fillField('Text for the member', 'See your doctor first.');
+  await userEvent.press(screen.getByRole('radio', { name: 'Preview' }));
+
+  await pressButton('Approve with edits');
+
+  expect(api.getRequests(DECISION_ROUTE)[0].body.text).toBe(
+    'See your doctor first.',
+  );
+});
+
+test('a blank answer is refused from the preview', async () => {
+  await renderDetail();
+  await pressButton('Edit');
+  await fillField('Text for the member', ' ');
+  await userEvent.press(screen.getByRole('radio', { name: 'Preview' }));
+
+  await pressButton('Approve with edits');
+
+  expect(screen.getByText('This is needed to continue.')).toBeOnTheScreen();
 });
 
 test('a rejection needs a note', async () => {

@@ -1,4 +1,5 @@
 import i18n from '../../i18n';
+import { convertToPlainText } from '../Advisor/markdown';
 
 const t = i18n.getFixedT(null, 'reviews');
 
@@ -30,6 +31,12 @@ export function appendCount(label, count) {
 
 export function joinSegments(segments) {
   return segments.map(segment => segment.text).join('');
+}
+
+/** Only an advisor answer is Markdown; steps and meal plans are plain text already. */
+export function getEditableText({ itemType, draft }) {
+  const text = joinSegments(draft.text);
+  return itemType === 'message' ? convertToPlainText(text) : text;
 }
 
 /** Splits `segments` at Markdown's `**` markers, which it replaces with `isBold`. */

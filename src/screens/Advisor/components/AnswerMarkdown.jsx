@@ -1,19 +1,10 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown from 'react-native-markdown-display';
 import { Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { fonts, textVariants } from '../../../theme/tokens';
-
-// The `zero` preset parses nothing else, so an answer cannot load an image, a link or HTML.
-const parser = MarkdownIt('zero').enable([
-  'emphasis',
-  'escape',
-  'heading',
-  'list',
-  'newline',
-  'table',
-]);
+import { answerParser } from '../markdown';
 
 const rules = {
   // The default bullet on iOS is a middle dot, which is too faint beside body text.
@@ -48,7 +39,7 @@ export function AnswerMarkdown({ text }) {
   const { colors } = useTheme();
   const styles = useMemo(() => createStyles(colors), [colors]);
   return (
-    <Markdown markdownit={parser} rules={rules} style={styles}>
+    <Markdown markdownit={answerParser} rules={rules} style={styles}>
       {text}
     </Markdown>
   );

@@ -11,8 +11,8 @@ import {
   Text,
 } from '../../../components';
 import { REVIEW_ACTIONS } from '../reviewActions';
+import { DraftEditor } from './DraftEditor';
 
-const MAX_DRAFT_LENGTH = 20_000;
 const MAX_NOTE_LENGTH = 4000;
 
 function MultilineField({ isRequired = true, ...fieldProps }) {
@@ -79,14 +79,7 @@ export function ActionSheet({
         {t(`reviewActions.${actionName}.message`, { context: itemType })}
       </Text>
       {fields.includes('text') && (
-        <MultilineField
-          control={control}
-          name="text"
-          label={t('fields.text')}
-          hint={itemType === 'message' ? t('fields.textHint') : undefined}
-          maxLength={MAX_DRAFT_LENGTH}
-          rows={9}
-        />
+        <DraftEditor control={control} isAnswer={itemType === 'message'} />
       )}
       {fields.includes('reply') && (
         <MultilineField

@@ -9,7 +9,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import { useIsOnline } from '../../../store/connection';
 import { ACTION_NAMES_BY_SECTION, REVIEW_ACTIONS } from '../reviewActions';
-import { joinSegments } from '../reviewText';
+import { getEditableText } from '../reviewText';
 import { ActionSheet } from './ActionSheet';
 
 /** Navigates in an effect, so that the discard guard is off by then. */
@@ -35,7 +35,7 @@ export function ReviewActions({ review }) {
   const { control, getValues, trigger, formState, clearErrors } = useForm({
     mode: 'onChange',
     defaultValues: {
-      text: joinSegments(review.draft.text),
+      text: getEditableText(review),
       note: '',
       isNoteForMember: false,
       reply: '',
