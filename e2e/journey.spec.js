@@ -1,10 +1,5 @@
 const { advanceOrder, bookHomeDraw } = require('./support/booking');
-const {
-  expect,
-  pressButton,
-  test,
-  waitForSocket,
-} = require('./support/fixtures');
+const { expect, pressButton, test } = require('./support/fixtures');
 const { completeOnboarding } = require('./support/onboarding');
 const { signInByEmail } = require('./support/signIn');
 
@@ -23,7 +18,6 @@ test('a new account joins, books a draw, and gets results and next steps', async
   await bookHomeDraw(page);
   const order = await (await bookingResponse).json();
 
-  await waitForSocket(page);
   await advanceOrder(order.id, 'draw');
   await expect(
     page.getByRole('heading', { name: 'Your sample is being tested' }),

@@ -4,7 +4,6 @@ const {
   expect,
   openApp,
   test,
-  waitForSocket,
   waitForStoredText,
 } = require('./support/fixtures');
 const { deliverReport } = require('./support/labReports');
@@ -36,7 +35,6 @@ test('acceptance 4: the personal range appears with the third result', async ({
   await expect(page.getByText('personal range after 3 tests')).toBeVisible();
   await expect(page.getByText(/^Your range/)).toHaveCount(0);
 
-  await waitForSocket(page);
   await deliverReport(member, '2026-03-05', [{ ...FERRITIN, value: 60 }]);
 
   await expect(page.getByText('Your range 30–70')).toBeVisible();

@@ -6,7 +6,7 @@ const {
   openApp,
   test,
 } = require('./support/fixtures');
-const { getDraftText, openReviewOf } = require('./support/reviews');
+const { findReview, getDraftText, openReviewOf } = require('./support/reviews');
 
 test('acceptance 6: a medication question is held until a clinician approves it', async ({
   page,
@@ -57,6 +57,32 @@ test('acceptance 7: a rejected next step gives the follow-up note and never its 
   ).toBeVisible();
   await expect(page.getByText('1 step is with a clinician')).toBeVisible();
   await expect(page.getByText(/65 mg|Start iron/)).toHaveCount(0);
+});
+
+test("a decision made during the socket's first handshake reaches the member", async ({
+  page,
+}) => {
+  let finishHandshake;
+  const handshake = new Promise(resolve => (finishHandshake = resolve));
+  await page.routeWebSocket(/socket\.io/, async socket => {
+    await handshake;
+    socket.connectToServer();
+  });
+  const clinician = await createMember('clinician');
+  const member = await createMember('history');
+  // Otherwise the app saves the device's time zone, which also refetches the steps.
+  await callApi('PATCH /profile', { member, body: { timeZone: 'UTC' } });
+  await openApp(page, member, 'next-steps');
+  await expect(page.getByText('2 steps are with a clinician')).toBeVisible();
+  const review = await findReview(clinician, member);
+  await callApi(`POST /reviews/${review.id}/decision`, {
+    member: clinician,
+    body: { decision: 'approved' },
+  });
+
+  finishHandshake();
+
+  await expect(page.getByText('1 step is with a clinician')).toBeVisible();
 });
 
 test('a step that is done can be undone from its history', async ({

@@ -16,10 +16,7 @@ const services = {
     apiUrl: `${location.origin}/api`,
     initialUrl,
   }),
-  openSocket(options) {
-    services.socket = io(location.origin, options);
-    return services.socket;
-  },
+  openSocket: options => io(location.origin, options),
 };
 
 services.network.setOnline(navigator.onLine);

@@ -4,7 +4,6 @@ const {
   expect,
   openApp,
   test,
-  waitForSocket,
 } = require('../support/fixtures');
 const { findReview } = require('../support/reviews');
 const { captureScreen } = require('../support/screenshots');
@@ -16,7 +15,6 @@ test('Next steps', async ({ page, openAs }) => {
   await expect(page.getByText('2 steps are with a clinician')).toBeVisible();
   await captureScreen(page, 'next-steps');
 
-  await waitForSocket(page);
   const clinician = await createMember('clinician');
   const review = await findReview(clinician, member);
   await callApi(`POST /reviews/${review.id}/decision`, {

@@ -5,7 +5,6 @@ const {
   openApp,
   pressButton,
   test,
-  waitForSocket,
 } = require('../support/fixtures');
 const { deliverReport } = require('../support/labReports');
 const { captureScreen } = require('../support/screenshots');
@@ -75,7 +74,6 @@ test('No results, unusual results and offline', async ({ page, context }) => {
   await expect(page.getByText('No results yet')).toBeVisible();
   await captureScreen(page, 'results-empty');
 
-  await waitForSocket(page);
   await deliverReport(member, '2026-03-05', [
     { name: 'Creatinine', value: 71, unit: 'umol/L', low: 45, high: 90 },
     { name: 'Hemoglobin', value: 12.5, unit: 'g/mL', low: 12, high: 16 },

@@ -47,11 +47,6 @@ async function openApp(page, member, path = '') {
   await page.goto(`/${path}`);
 }
 
-/** Waits for the app's socket, because the server sends a live update only to connected clients. */
-function waitForSocket(page) {
-  return page.waitForFunction(() => window.standIns?.socket?.connected);
-}
-
 /** Waits until the data stored under redux-persist's `key` contains `text`. */
 function waitForStoredText(page, key, text) {
   return page.waitForFunction(
@@ -116,6 +111,5 @@ module.exports = {
   openDrawerItem,
   pressButton,
   test,
-  waitForSocket,
   waitForStoredText,
 };

@@ -1,4 +1,4 @@
-const { callApi, createMember, openApp, waitForSocket } = require('./fixtures');
+const { callApi, createMember, openApp } = require('./fixtures');
 
 function getDraftText(review) {
   return review.draft.text.map(segment => segment.text).join('');
@@ -32,7 +32,6 @@ async function findReview(
 
 /** Opens the member's held item as a new clinician, in a second browser context. */
 async function openReviewOf(member, memberPage, options) {
-  await waitForSocket(memberPage);
   const clinician = await createMember('clinician');
   const review = await findReview(clinician, member, options);
   const clinicianPage = await memberPage.context().browser().newPage({

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useIsOnline } from '../store/connection';
 import { sessionExpired } from '../store/session';
@@ -28,6 +28,32 @@ const ALL_TAGS = [
   ]),
 ];
 
+/**
+ * Thunk that repeats the requests for live data that started since `startTime`. Invalidation
+ * would also evict every restored response that no screen shows, which offline use needs.
+ */
+function refetchQueriesSince(startTime) {
+  return async (dispatch, getState) => {
+    const { queries } = getState().api;
+    // RTK Query does not repeat a request in flight, and learns its tags from the response.
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    baseApi.util
+      .selectInvalidatedBy(getState(), ALL_TAGS)
+      .filter(
+        ({ queryCacheKey }) =>
+          queries[queryCacheKey]?.startedTimeStamp >= startTime,
+      )
+      .forEach(({ endpointName, originalArgs }) =>
+        dispatch(
+          baseApi.endpoints[endpointName].initiate(originalArgs, {
+            subscribe: false,
+            forceRefetch: true,
+          }),
+        ),
+      );
+  };
+}
+
 /** socket.io retries by itself only after transport errors, and with a growing delay. */
 function useReconnection(socket) {
   const isOnline = useIsOnline();
@@ -46,6 +72,7 @@ function useReconnection(socket) {
 export function useLiveUpdates() {
   const dispatch = useDispatch();
   const socket = useSocket();
+  const [mountTime] = useState(Date.now);
   const hasMissedEvents = useRef(false);
   const invalidateTags = tags => dispatch(baseApi.util.invalidateTags(tags));
   useReconnection(socket);
@@ -65,6 +92,9 @@ export function useLiveUpdates() {
     if (hasMissedEvents.current) {
       hasMissedEvents.current = false;
       invalidateTags(ALL_TAGS);
+    } else {
+      // The server sends no event to a socket that is still in its first handshake.
+      dispatch(refetchQueriesSince(mountTime));
     }
   });
   useSocketEvent(socket, 'connect_error', error => {

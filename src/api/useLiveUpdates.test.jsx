@@ -3,6 +3,7 @@ import { responses } from '../../dev/api-stub/data/advisor';
 import { renderScreen } from '../../test/renderScreen';
 import { selectSessionStatus, signedOut } from '../store/session';
 import { useGetMemoryFactsQuery } from './advisor';
+import { baseApi } from './baseApi';
 import { useLiveUpdates } from './useLiveUpdates';
 
 function MemorySubscriber() {
@@ -54,10 +55,35 @@ test('a connection after a failed first attempt refetches what may have been mis
   await waitFor(() => expect(countRequests(api)).toBe(2));
 });
 
-test('a first connection refetches nothing', async () => {
+test('a first connection refetches what was loaded during the handshake', async () => {
   const { api } = await receiveEvents(['connect']);
 
-  expect(countRequests(api)).toBe(1);
+  await waitFor(() => expect(countRequests(api)).toBe(2));
+});
+
+test('a request in flight at the first connection is repeated after its response', async () => {
+  let sendResponse;
+  const response = new Promise(resolve => (sendResponse = resolve));
+  const { api, socket } = await renderScreen(MemorySubscriber, {
+    responses: { 'GET /advisor/memory': () => response },
+  });
+  await act(async () => socket.receive('connect'));
+
+  await act(async () => sendResponse(responses['GET /advisor/memory']));
+
+  await waitFor(() => expect(countRequests(api)).toBe(2));
+});
+
+test('a first connection keeps cached data that no screen shows', async () => {
+  const { socket, store } = await renderScreen(MemorySubscriber, { responses });
+  const { getConversations } = baseApi.endpoints;
+  await store.dispatch(
+    getConversations.initiate(undefined, { subscribe: false }),
+  );
+
+  await act(async () => socket.receive('connect'));
+
+  expect(getConversations.select()(store.getState()).data).toBeDefined();
 });
 
 test('a refused token ends the session', async () => {
