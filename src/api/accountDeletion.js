@@ -5,6 +5,8 @@ const accountDeletionApi = baseApi.injectEndpoints({
     /** @see {import('./schema').components['schemas']['DeletionRequest']} */
     deleteAccount: build.mutation({
       query: body => ({ url: '/account/deletion', method: 'POST', body }),
+      // A failed request may still have deleted the account, which its refetch then reports.
+      invalidatesTags: (_result, error) => (error ? ['Account'] : []),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { selectToken, sessionExpired } from '../store/session';
+import { getSessionEndAction, selectToken } from '../store/session';
 import { toApiError } from './errors';
 
 /**
@@ -27,7 +27,7 @@ export async function sendRequest(
     const error = toApiError(axiosError);
     // A late 401 for a previous token must not end the current session.
     if (error.status === 401 && token && token === selectToken(getState())) {
-      dispatch(sessionExpired());
+      dispatch(getSessionEndAction(error.code));
     }
     return { error };
   }

@@ -1,4 +1,4 @@
-import { selectToken, sessionExpired } from '../store/session';
+import { selectToken } from '../store/session';
 import { baseApi } from './baseApi';
 import { toApiError } from './errors';
 
@@ -22,8 +22,9 @@ async function downloadFile({ path, fileName }, { dispatch, extra, getState }) {
   if (status === 200) {
     return { data: { uri, fileName: safeFileName } };
   }
-  if (status === 401 && token === selectToken(getState())) {
-    dispatch(sessionExpired());
+  if (status === 401) {
+    // A download has no error code, so the account's request finds out why the session ended.
+    dispatch(baseApi.util.invalidateTags(['Account']));
   }
   return { error: { status, code: ERROR_CODES[status] ?? 'unexpected' } };
 }

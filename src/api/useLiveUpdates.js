@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useIsOnline } from '../store/connection';
-import { sessionExpired } from '../store/session';
+import { getSessionEndAction, SESSION_ERROR_CODES } from '../store/session';
 import { baseApi } from './baseApi';
 import { useIsDisconnected, useSocket, useSocketEvent } from './socket';
 
@@ -99,8 +99,8 @@ export function useLiveUpdates() {
   });
   useSocketEvent(socket, 'connect_error', error => {
     hasMissedEvents.current = true;
-    if (error.message === 'unauthorized') {
-      dispatch(sessionExpired());
+    if (SESSION_ERROR_CODES.includes(error.message)) {
+      dispatch(getSessionEndAction(error.message));
     }
   });
 }

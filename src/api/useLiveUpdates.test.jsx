@@ -86,14 +86,17 @@ test('a first connection keeps cached data that no screen shows', async () => {
   expect(getConversations.select()(store.getState()).data).toBeDefined();
 });
 
-test('a refused token ends the session', async () => {
-  const { store } = await receiveEvents([
-    'connect_error',
-    new Error('unauthorized'),
-  ]);
+test.each([
+  ['unauthorized', 'expired'],
+  ['account_deleted', 'deleted'],
+])(
+  'a token refused as %s ends the session as %s',
+  async (code, expectedStatus) => {
+    const { store } = await receiveEvents(['connect_error', new Error(code)]);
 
-  expect(selectSessionStatus(store.getState())).toBe('expired');
-});
+    expect(selectSessionStatus(store.getState())).toBe(expectedStatus);
+  },
+);
 
 test('signing out closes the socket', async () => {
   const { socket, store } = await receiveEvents();

@@ -1,6 +1,11 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { v4 as createId } from 'uuid';
-import { selectUserId, sessionRestored, signedIn, signedOut } from './session';
+import {
+  isFinalSessionEnd,
+  selectUserId,
+  sessionRestored,
+  signedIn,
+} from './session';
 
 /**
  * The latest unsent change of one record.
@@ -73,7 +78,7 @@ const outboxSlice = createSlice({
   // An expired session keeps its items until the same account signs in again.
   extraReducers: builder =>
     builder
-      .addCase(signedOut, outbox => {
+      .addMatcher(isFinalSessionEnd, outbox => {
         outbox.items = outbox.items.filter(
           item => item.userId !== outbox.activeUserId,
         );

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedOut } from './session';
+import { isFinalSessionEnd } from './session';
 
 /** A `{ name, params }` route that opens as soon as the signed-in navigator is mounted. */
 const pendingRouteSlice = createSlice({
@@ -9,7 +9,7 @@ const pendingRouteSlice = createSlice({
     routeRequested: (_route, { payload }) => payload,
     routeOpened: () => null,
   },
-  extraReducers: builder => builder.addCase(signedOut, () => null),
+  extraReducers: builder => builder.addMatcher(isFinalSessionEnd, () => null),
 });
 
 export const pendingRouteReducer = pendingRouteSlice.reducer;

@@ -20,9 +20,10 @@ const sessionSlice = createSlice({
       userId,
       role,
     }),
-    /** The user signed out or deleted the account. */
     signedOut: () => signedOutState,
-    /** The server answered 401. */
+    /** The account was deleted, on this device or another. */
+    accountDeleted: () => ({ ...signedOutState, status: 'deleted' }),
+    /** The server refused the token of an account that still exists. */
     sessionExpired: () => ({ ...signedOutState, status: 'expired' }),
   },
   selectors: {
@@ -34,9 +35,23 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { sessionRestored, signedIn, signedOut, sessionExpired } =
-  sessionSlice.actions;
+export const {
+  sessionRestored,
+  signedIn,
+  signedOut,
+  accountDeleted,
+  sessionExpired,
+} = sessionSlice.actions;
 export const { selectSessionStatus, selectToken, selectUserId, selectRole } =
   sessionSlice.selectors;
 
-export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
+/** Unlike an expiry, these leave nothing for the account's next sign-in. */
+export const isFinalSessionEnd = isAnyOf(signedOut, accountDeleted);
+export const isSessionEnd = isAnyOf(isFinalSessionEnd, sessionExpired);
+
+/** The error codes with which the server refuses a token. */
+export const SESSION_ERROR_CODES = ['unauthorized', 'account_deleted'];
+
+export function getSessionEndAction(errorCode) {
+  return errorCode === 'account_deleted' ? accountDeleted() : sessionExpired();
+}

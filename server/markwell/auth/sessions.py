@@ -6,6 +6,7 @@ from uuid import UUID
 import jwt
 from sqlalchemy import bindparam, delete, select, update
 
+from markwell.auth.lookup import is_user_deleted
 from markwell.auth.models import Role, User, UserSession
 from markwell.auth.principal import Principal
 from markwell.clock import get_utc_now
@@ -47,8 +48,12 @@ _SELECT_PRINCIPAL = (
 
 
 class InvalidSessionError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(401, "unauthorized", "The session token is missing, invalid or expired.")
+    def __init__(
+        self,
+        code: str = "unauthorized",
+        message: str = "The session token is missing, invalid or expired.",
+    ) -> None:
+        super().__init__(401, code, message)
 
 
 def create_session(user: User) -> str:
@@ -63,9 +68,11 @@ def create_session(user: User) -> str:
 
 def authenticate_token(token: str) -> Principal:
     """Return the token's user in one query, or raise `InvalidSessionError`."""
-    parameters = {"session_id": _read_session_id(token)}
-    row = db.session.connection().execute(_SELECT_PRINCIPAL, parameters).first()
+    user_id, session_id = _read_token_ids(token)
+    row = db.session.connection().execute(_SELECT_PRINCIPAL, {"session_id": session_id}).first()
     if row is None:
+        if is_user_deleted(user_id):
+            raise InvalidSessionError("account_deleted", "The token's account has been deleted.")
         raise InvalidSessionError
     principal = Principal._make(row)
     remaining_time = principal.session_expires_at - get_utc_now()
@@ -90,12 +97,13 @@ def _get_signing_key() -> jwt.Key:
     return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def _read_session_id(token: str) -> UUID:
+def _read_token_ids(token: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id."""
     try:
         claims = jwt.decode(token, _get_signing_key(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
-    return UUID(claims["sid"])
+    return UUID(claims["sub"]), UUID(claims["sid"])
 
 
 def _renew_member_session(session_id: UUID, remaining_time: timedelta) -> None:

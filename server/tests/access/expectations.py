@@ -8,7 +8,7 @@ OK = "ok"
 PUBLIC = dict.fromkeys(
     ("anonymous", "deleted", "onboarding", "other_member", "clinician", "lapsed", "owner"), OK
 )
-ANY_USER = PUBLIC | {"anonymous": "unauthorized", "deleted": "unauthorized"}
+ANY_USER = PUBLIC | {"anonymous": "unauthorized", "deleted": "account_deleted"}
 ANY_MEMBER = ANY_USER | {"clinician": "forbidden"}
 ONBOARDED_MEMBER = ANY_MEMBER | {"onboarding": "onboarding_required"}
 PAYING_MEMBER = ONBOARDED_MEMBER | {"lapsed": "membership_lapsed"}
@@ -17,7 +17,7 @@ OWNER = ONBOARDED_MEMBER | {"other_member": "not_found"}
 PAYING_OWNER = PAYING_MEMBER | {"other_member": "not_found"}
 CLINICIAN = dict.fromkeys(PUBLIC, "forbidden") | {
     "anonymous": "unauthorized",
-    "deleted": "unauthorized",
+    "deleted": "account_deleted",
     "clinician": OK,
 }
 

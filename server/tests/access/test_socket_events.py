@@ -57,8 +57,8 @@ def test_message_gives_each_caller_its_outcome(create_user, scenario, text, expe
     [
         (expire_membership, QUESTION, "membership_lapsed"),
         (expire_membership, EMERGENCY, "urgent"),
-        (delete_account, QUESTION, "unauthorized"),
-        (delete_account, EMERGENCY, "unauthorized"),
+        (delete_account, QUESTION, "account_deleted"),
+        (delete_account, EMERGENCY, "account_deleted"),
     ],
 )
 def test_open_socket_follows_the_account_state(member, change_account, text, expected_outcome):

@@ -45,6 +45,19 @@ def test_deletion_ends_the_sessions_of_other_devices(app, member):
     assert other_device.get("/account").status_code == 401
 
 
+def test_token_of_a_deleted_account_is_refused_with_its_own_code(member):
+    delete_account(member)
+
+    assert member.get("/account").json["code"] == "account_deleted"
+
+
+def test_token_of_an_erased_account_is_refused_with_its_own_code(member, run_jobs):
+    delete_account(member)
+    run_jobs()
+
+    assert member.get("/account").json["code"] == "account_deleted"
+
+
 def test_clinician_cannot_delete_an_account(clinician):
     assert delete_account(clinician).status_code == 403
 

@@ -38,7 +38,9 @@ def test_token_signed_with_another_key_is_refused(client, member):
 def test_sign_out_revokes_the_token(member):
     member.post("/auth/logout")
 
-    assert member.get("/account").status_code == 401
+    response = member.get("/account")
+
+    assert (response.status_code, response.json["code"]) == (401, "unauthorized")
 
 
 def test_unused_member_session_expires_after_30_days(member):

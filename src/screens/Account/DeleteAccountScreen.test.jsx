@@ -1,8 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { account } from '../../../dev/api-stub/data/account';
 import { membership } from '../../../dev/api-stub/data/membership';
-import { renderScreen, replyWithError } from '../../../test/renderScreen';
+import {
+  renderScreen,
+  replyWithError,
+  replyWithNetworkError,
+} from '../../../test/renderScreen';
 import { changeQueued } from '../../store/outbox';
 import { selectSessionStatus } from '../../store/session';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -30,6 +34,13 @@ async function typeConfirmation(text) {
 async function confirmDeletion() {
   await typeConfirmation('DELETE ');
   await userEvent.press(getButton('Delete forever'));
+}
+
+function queueCheckIn(store) {
+  const change = { kind: 'checkIn', recordId: '2027-01-10', record: {} };
+  act(() => {
+    store.dispatch(changeQueued(change));
+  });
 }
 
 test('an export is offered first', async () => {
@@ -110,20 +121,30 @@ test('deletion signs out and erases the cache', async () => {
 
   await confirmDeletion();
 
-  expect(selectSessionStatus(store.getState())).toBe('signedOut');
+  expect(selectSessionStatus(store.getState())).toBe('deleted');
   expect(JSON.stringify(store.getState())).not.toContain(account.email);
 });
 
 test('deletion erases unsent entries', async () => {
   const { store } = await renderDeletion();
-  const change = { kind: 'checkIn', recordId: '2027-01-10', record: {} };
-  act(() => {
-    store.dispatch(changeQueued(change));
-  });
+  queueCheckIn(store);
 
   await confirmDeletion();
 
   expect(store.getState().outbox.items).toEqual([]);
+});
+
+test('a deletion whose response is lost erases unsent entries and the cache', async () => {
+  const { api, store } = await renderDeletion({
+    responses: { 'POST /account/deletion': replyWithNetworkError() },
+  });
+  queueCheckIn(store);
+  api.responses['GET /account'] = replyWithError(401, 'account_deleted');
+
+  await confirmDeletion();
+
+  await waitFor(() => expect(store.getState().outbox.items).toEqual([]));
+  expect(JSON.stringify(store.getState())).not.toContain(account.email);
 });
 
 test('a failed deletion shows the error and keeps the session', async () => {

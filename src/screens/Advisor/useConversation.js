@@ -6,9 +6,10 @@ import { useGetMessagesInfiniteQuery } from '../../api/advisor';
 import { baseApi } from '../../api/baseApi';
 import { getPageItems } from '../../api/pagination';
 import { emitWithAck, useSocketEvent } from '../../api/socket';
+import { SESSION_ERROR_CODES } from '../../store/session';
 import { createUnsentAnswer, getMessageKey, mergeMessages } from './messages';
 
-const ACCOUNT_ERROR_CODES = ['membership_lapsed', 'unauthorized'];
+const ACCOUNT_ERROR_CODES = ['membership_lapsed', ...SESSION_ERROR_CODES];
 
 /** A conversation's messages, newest first. Without `storedConversationId` it starts a new one. */
 export function useConversation(socket, storedConversationId) {

@@ -1,6 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderScreen } from '../../../test/renderScreen';
-import { selectToken } from '../../store/session';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderScreen, replyWithError } from '../../../test/renderScreen';
+import { selectSessionStatus, selectToken } from '../../store/session';
 import { PdfViewerScreen } from './PdfViewerScreen';
 
 const DOWNLOAD = { status: 200, uri: 'file:///cache/report.pdf' };
@@ -66,10 +66,22 @@ test('the download starts when the connection returns', async () => {
   expect(await screen.findByLabelText('Lipids 1/2')).toBeVisible();
 });
 
-test('a 401 ends the session', async () => {
-  const { store } = await renderViewer(
-    jest.fn().mockResolvedValue({ status: 401 }),
-  );
+test.each([
+  ['unauthorized', 'expired'],
+  ['account_deleted', 'deleted'],
+])(
+  'a 401 with code %s ends the session as %s',
+  async (code, expectedStatus) => {
+    let finishDownload;
+    const { api, store } = await renderViewer(
+      () => new Promise(resolve => (finishDownload = resolve)),
+    );
+    api.responses['GET /account'] = replyWithError(401, code);
 
-  expect(selectToken(store.getState())).toBeFalsy();
-});
+    await act(async () => finishDownload({ status: 401 }));
+
+    await waitFor(() =>
+      expect(selectSessionStatus(store.getState())).toBe(expectedStatus),
+    );
+  },
+);

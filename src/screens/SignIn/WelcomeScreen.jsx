@@ -17,6 +17,10 @@ import { TrendIllustration } from './components/TrendIllustration';
 
 // Below this window height the illustration would push the sign-in buttons off screen.
 const MIN_ILLUSTRATED_HEIGHT = 780;
+const NOTICE_KEYS_BY_STATUS = {
+  expired: 'sessionExpired',
+  deleted: 'accountDeleted',
+};
 
 export function WelcomeScreen() {
   const { t } = useTranslation('signIn');
@@ -24,7 +28,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
-  const hasExpired = useSelector(selectSessionStatus) === 'expired';
+  const noticeKey = NOTICE_KEYS_BY_STATUS[useSelector(selectSessionStatus)];
 
   return (
     <KeyboardAvoidingView
@@ -53,8 +57,8 @@ export function WelcomeScreen() {
           >
             {t('headline')}
           </Text>
-          {hasExpired && <Notice message={t('sessionExpired')} />}
-          {isTall && !hasExpired && <TrendIllustration />}
+          {noticeKey && <Notice message={t(noticeKey)} />}
+          {isTall && !noticeKey && <TrendIllustration />}
         </View>
         <Gradient
           style={[

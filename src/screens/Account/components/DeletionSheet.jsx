@@ -11,15 +11,13 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
-import { signedOut } from '../../../store/session';
+import { accountDeleted } from '../../../store/session';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 export function DeletionSheet({ isOpen, onClose }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
-  const { showToast } = useToast();
   const { email } = useAccount();
   const [deleteAccount, deletion] = useDeleteAccountMutation();
   const [typedText, setTypedText] = useState('');
@@ -32,8 +30,7 @@ export function DeletionSheet({ isOpen, onClose }) {
   async function handleDelete() {
     const { error } = await deleteAccount({ confirmation });
     if (!error) {
-      showToast(t('deletion.done'));
-      dispatch(signedOut());
+      dispatch(accountDeleted());
     }
   }
 
