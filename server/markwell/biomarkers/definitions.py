@@ -69,6 +69,10 @@ class Biomarker(Definition):
     aliases: tuple[str, ...] = ()
     # Names that identify this marker only with a unit of the same dimension as the key.
     aliases_by_unit: dict[str, tuple[str, ...]] = {}
+    # Names of a broader marker, which this marker's LOINC code narrows: "Calcium" for ionized.
+    generic_names: tuple[str, ...] = ()
+    # LOINC codes of a broader marker, which this marker's name narrows: CRP's for hs-CRP.
+    generic_loinc_codes: tuple[str, ...] = ()
     # Specimen words that make the name another test, such as folate in whole blood.
     excluded_specimens: tuple[str, ...] = ()
     # Units that make the name another test, such as "T4" in pmol/L, which is free T4.

@@ -49,6 +49,7 @@ def match_by_loinc(loinc_code: str) -> Biomarker | None:
     return _index_by_loinc().get(loinc_code.strip())
 
 
+@lru_cache(maxsize=2048)
 def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
     """Return the marker for a printed `name`, or None.
 
@@ -71,6 +72,14 @@ def is_non_blood(text: str, unit: str | None = None) -> bool:
     return bool(
         _NON_BLOOD_SPECIMEN.search(normalize_text(text)) or _NON_BLOOD_UNIT.search(unit or "")
     )
+
+
+def is_generic_name(name: str, biomarker: Biomarker) -> bool:
+    """Return whether `name` is a broader term for `biomarker`, such as "Bilirubin" for direct."""
+    # A name key omits "fasting", which makes "Glucose" specific.
+    if "fasting" in normalize_text(name):
+        return False
+    return build_name_key(name) in map(build_name_key, biomarker.generic_names)
 
 
 def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension | None]]:
@@ -106,7 +115,6 @@ def _is_same_unit(unit: Unit, other_spelling: str) -> bool:
     return math.isclose(unit.scale, other_unit.scale)
 
 
-@lru_cache(maxsize=4096)
 def _match_name(name: str, dimension: Dimension | None) -> Biomarker | None:
     return (
         _match_whole_name(name, dimension)

@@ -6,11 +6,12 @@ from functools import cache
 from rapidfuzz import fuzz, process, utils
 
 from markwell.biomarkers.catalogue import get_biomarker, list_biomarkers
+from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.units import can_convert, format_unit
 from markwell.labs.parsing.report import ParsedRow
 from markwell.labs.questions import Question, list_questions
 from markwell.labs.schemas import ConfirmedResult, DraftRow, ImportResult, MarkerSuggestion
-from markwell.results.interpretation import MemberTraits, interpret_observation
+from markwell.results.interpretation import Interpretation, MemberTraits, interpret_observation
 from markwell.results.observations import LabRange, Observation
 
 MAX_SUGGESTION_COUNT = 3
@@ -34,7 +35,7 @@ def build_draft_row(row: ParsedRow, traits: MemberTraits) -> DraftRow:
         value_options=row.value_options,
         date_options=row.date_options,
         marker_suggestions=(
-            _suggest_markers(observation.name, unit) if Question.UNKNOWN_MARKER in questions else []
+            _suggest_markers(interpretation, unit) if Question.UNKNOWN_MARKER in questions else []
         ),
     )
 
@@ -48,8 +49,17 @@ def build_observation(result: ConfirmedResult) -> Observation:
     )
 
 
-def _suggest_markers(name: str, unit: str | None) -> list[MarkerSuggestion]:
-    """Return the markers with a similar name that `unit` fits. Only the member can accept one."""
+def _suggest_markers(interpretation: Interpretation, unit: str | None) -> list[MarkerSuggestion]:
+    """Return the conflicting markers, else similar ones. Only the member can accept one."""
+    markers = [get_biomarker(code) for code in interpretation.conflicting_marker_codes]
+    return [
+        MarkerSuggestion(code=marker.code, name=marker.short_name)
+        for marker in markers or _find_similar_markers(interpretation.name, unit)
+    ]
+
+
+def _find_similar_markers(name: str, unit: str | None) -> list[Biomarker]:
+    """Return the markers whose name is similar to `name` and that `unit` fits."""
     codes_by_name = _index_marker_names()
     matches = process.extract(
         utils.default_process(name),
@@ -59,11 +69,7 @@ def _suggest_markers(name: str, unit: str | None) -> list[MarkerSuggestion]:
         limit=None,
     )
     markers = dict.fromkeys(get_biomarker(codes_by_name[match[0]]) for match in matches)
-    return [
-        MarkerSuggestion(code=marker.code, name=marker.short_name)
-        for marker in markers
-        if can_convert(marker, unit)
-    ][:MAX_SUGGESTION_COUNT]
+    return [marker for marker in markers if can_convert(marker, unit)][:MAX_SUGGESTION_COUNT]
 
 
 @cache

@@ -5,9 +5,9 @@ from datetime import date
 
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.biomarkers.definitions import Biomarker
-from markwell.biomarkers.matching import match_by_loinc, match_by_name
+from markwell.biomarkers.identification import list_candidate_markers
 from markwell.biomarkers.ranges import find_reference_range, is_critical, is_range_mismatch
-from markwell.biomarkers.units import can_convert, convert_to_canonical
+from markwell.biomarkers.units import can_convert, convert_to_canonical, normalize_unit
 from markwell.clock import calculate_age
 from markwell.results.flags import Flag, compute_flag
 from markwell.results.observations import LabRange, Observation, Specimen
@@ -51,6 +51,8 @@ class Interpretation:
     is_catalogue_range: bool = False
     is_low_inclusive: bool = True
     is_high_inclusive: bool = True
+    # The markers of the name and of the LOINC codes, when they differ. `marker_code` is then None.
+    conflicting_marker_codes: tuple[str, ...] = ()
 
     @property
     def converted_value(self) -> float | None:
@@ -61,7 +63,10 @@ def interpret_observation(
     observation: Observation, member: MemberTraits | None = None
 ) -> Interpretation:
     """Interpret `observation`. Without `member`, only ranges that apply to every adult are used."""
-    biomarker = match_biomarker(observation)
+    candidates = _list_candidates(observation)
+    if len(candidates) > 1:
+        return _interpret_conflict(observation, candidates)
+    biomarker = candidates[0] if candidates else None
     if biomarker is None or observation.value is None:
         return _interpret_as_reported(observation, biomarker)
     unit = _find_convertible_unit(biomarker, observation)
@@ -97,20 +102,35 @@ def interpret_observation(
 
 
 def match_biomarker(observation: Observation) -> Biomarker | None:
-    """Return the marker that the member selected, else the one named by LOINC code or by name."""
+    """Return the marker of `observation`, or None if it is unknown or its code and name differ."""
+    candidates = _list_candidates(observation)
+    return candidates[0] if len(candidates) == 1 else None
+
+
+def _list_candidates(observation: Observation) -> tuple[Biomarker, ...]:
     if observation.marker_code is not None:
-        return find_biomarker(observation.marker_code)
+        selected_marker = find_biomarker(observation.marker_code)
+        return (selected_marker,) if selected_marker else ()
     if observation.specimen in (Specimen.URINE, Specimen.OTHER):
-        return None
-    unit = observation.ucum_unit or observation.raw_unit
-    coded = next(filter(None, map(match_by_loinc, observation.loinc_codes)), None)
-    if coded is None:
-        return match_by_name(observation.name, unit)
-    if can_convert(coded, _find_convertible_unit(coded, observation)):
-        return coded
-    # Labs send the mass code of Lp(a) with molar values, which are a separate series.
-    sibling = match_by_name(coded.short_name, unit)
-    return sibling if sibling and can_convert(sibling, unit) else coded
+        return ()
+    is_coded_unit_known = normalize_unit(observation.ucum_unit) is not None
+    unit = observation.ucum_unit if is_coded_unit_known else observation.raw_unit
+    return list_candidate_markers(
+        observation.loinc_codes, observation.name, unit or observation.ucum_unit
+    )
+
+
+def _interpret_conflict(
+    observation: Observation, candidates: tuple[Biomarker, ...]
+) -> Interpretation:
+    """Keep `observation` as reported. It is critical if it would be for any of `candidates`."""
+    codes = tuple(candidate.code for candidate in candidates)
+    alternatives = (interpret_observation(replace(observation, marker_code=code)) for code in codes)
+    return replace(
+        _interpret_as_reported(observation, None),
+        is_critical=any(alternative.is_critical for alternative in alternatives),
+        conflicting_marker_codes=codes,
+    )
 
 
 def _interpret_as_reported(observation: Observation, biomarker: Biomarker | None) -> Interpretation:

@@ -67,6 +67,15 @@ def test_a_misspelled_name_gets_a_suggestion_and_no_marker(member):
     assert row["markerSuggestions"][0] == {"code": "ferritin", "name": "Ferritin"}
 
 
+def test_a_name_that_contradicts_its_code_offers_both_markers(member):
+    content = "Date,Test,LOINC,Result,Unit\n2025-04-23,Troponin I,6598-7,8,ng/L\n"
+
+    (row,) = upload_file(member, content).json["rows"]
+
+    assert (row["result"]["markerCode"], row["questions"]) == (None, ["unknown_marker"])
+    assert [marker["code"] for marker in row["markerSuggestions"]] == ["troponin_i", "troponin_t"]
+
+
 def test_another_date_of_birth_is_pointed_out(member):
     patient = {"resourceType": "Patient", "birthDate": "1950-01-01"}
 

@@ -12,6 +12,7 @@ from markwell.orders.models import LabOrder, OrderStatus
 from markwell.profiles.models import Profile
 from markwell.results.models import LabReport, Result
 from markwell.results.reports import read_original_pdf
+from markwell.reviews.models import Review
 from tests.support.clients import record_queries
 from tests.support.lab_files import build_bundle, build_hl7_message, build_observation, build_pdf
 
@@ -77,6 +78,23 @@ def test_an_hl7_report_is_stored(patient, deliver_report):
     )
 
     assert deliver_report(message).json["resultCount"] == 1
+
+
+def test_a_critical_value_whose_name_contradicts_its_code_is_stored_as_urgent(
+    app, patient, deliver_report
+):
+    identifier, dob = patient["identifier"][0]["value"], patient["birthDate"].replace("-", "")
+    message = build_hl7_message(
+        "OBX|1|NM|6598-7^Troponin I^LN||150|ng/L", patient=f"PID|1||{identifier}||||{dob}"
+    )
+
+    deliver_report(message)
+
+    with app.app_context():
+        result = db.session.scalars(select(Result)).one()
+        assert (result.marker_code, result.name, result.reported_value) == (None, "Troponin I", 150)
+        assert result.is_urgent
+        assert "Troponin I 150 ng/L" in db.session.scalars(select(Review)).one().draft["text"]
 
 
 def test_an_order_reference_identifies_the_member(app, patient, order_reference, deliver_report):

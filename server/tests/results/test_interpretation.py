@@ -95,6 +95,22 @@ def test_conversion_follows_the_unit_rather_than_the_loinc_code():
     assert round(result.value) == 178
 
 
+@pytest.mark.parametrize(
+    ("name", "loinc_code", "value", "expected"),
+    [
+        ("Troponin I", "6598-7", 150, True),
+        ("Troponin T", "10839-9", 150, True),
+        ("Troponin I", "6598-7", 8, False),
+    ],
+)
+def test_conflicting_result_is_critical_if_either_marker_would_be(
+    name, loinc_code, value, expected
+):
+    result = interpret_value(name, value, "ng/L", loinc_codes=(loinc_code,))
+
+    assert (result.marker_code, result.is_critical) == (None, expected)
+
+
 def test_coded_unit_is_used_when_the_printed_unit_is_unknown():
     assert interpret_value("Sodium", 140, "millimol", ucum_unit="mmol/L").value == 140
 

@@ -194,6 +194,7 @@ biomarkers:
       - Calcium corrige
       - Ca corrected
       - Cor. calcium
+    generic_names: [Calcium, Ca]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -218,6 +219,7 @@ biomarkers:
     short_name: Ionized calcium
     loinc_codes: [17864-0, 1995-0, 1994-3, 12180-6, 13959-2, 17863-2, 38230-9, 41645-3, 59471-3]
     aliases: [Free calcium, iCa, Calcium ionise, Ca ionized, Calcium ion]
+    generic_names: [Calcium, Ca]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: mmol/L, precision: 2 }
     conversions:

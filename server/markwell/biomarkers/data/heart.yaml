@@ -46,6 +46,7 @@ biomarkers:
       - LDL (bad) cholesterol
     excluded_units: [nm]
     search_terms: [bad cholesterol]
+    generic_names: [Cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -85,6 +86,7 @@ biomarkers:
       - HDL (good) cholesterol
     excluded_units: [umol/L]
     search_terms: [good cholesterol]
+    generic_names: [Cholesterol]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -451,6 +453,7 @@ biomarkers:
       - N-terminal pro B-type natriuretic peptide
       - N-terminal pro-brain natriuretic peptide
       - N-terminal proBNP
+    generic_names: [BNP]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: ng/L, precision: 0 }
     conversions:

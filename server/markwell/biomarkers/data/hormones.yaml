@@ -38,6 +38,7 @@ biomarkers:
     short_name: Free testosterone
     loinc_codes: [2991-8, 14914-6, 103227-5, 96559-0]
     aliases: [Free testosterone direct, Freies Testosteron, Testosterone libre]
+    generic_names: [Testosterone]
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 0 }
     conversions:

@@ -19,6 +19,8 @@ biomarkers:
       - CRP ultrasensible
       - CRP hochsensitiv
     search_terms: [inflammation marker]
+    generic_names: [CRP, C-reactive protein]
+    generic_loinc_codes: [1988-5, 76485-2]
     us: { unit: mg/L, precision: 2 }
     si: { unit: mg/L, precision: 2 }
     conversions:

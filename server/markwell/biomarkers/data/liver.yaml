@@ -157,6 +157,7 @@ biomarkers:
       - Bilirubine conjuguee
       - Bilirrubina directa
       - D. Bilirubin
+    generic_names: [Bilirubin]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -180,6 +181,7 @@ biomarkers:
       - Bilirubin indirekt
       - Bilirrubina indirecta
       - I. Bilirubin
+    generic_names: [Bilirubin]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:

@@ -84,6 +84,8 @@ biomarkers:
       - Nonfasting glucose
       - Blood sugar (PP)
       - Glucose (R)
+    generic_names: [Glucose, GLU, Blood sugar]
+    generic_loinc_codes: [2345-7, 2339-0, 14749-6, 15074-8, 74774-1, 77135-2]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:

@@ -27,6 +27,7 @@ biomarkers:
     short_name: Free PSA
     loinc_codes: [10886-0, 83113-1]
     aliases: [fPSA, Prostate specific Ag free, Prostate specific antigen PSA free]
+    generic_names: [PSA]
     us: { unit: ng/mL, precision: 2 }
     si: { unit: ug/L, precision: 2 }
     explanation:

@@ -57,6 +57,7 @@ biomarkers:
       - Vrij T4
       - Fritt T4
       - Serbest T4
+    generic_names: [T4, Thyroxine]
     us: { unit: ng/dL, precision: 2 }
     si: { unit: pmol/L, precision: 1 }
     conversions:
@@ -92,6 +93,7 @@ biomarkers:
       - Vrij T3
       - Fritt T3
       - Serbest T3
+    generic_names: [T3, Triiodothyronine]
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 1 }
     conversions:

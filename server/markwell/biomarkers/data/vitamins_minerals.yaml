@@ -75,6 +75,7 @@ biomarkers:
     short_name: Active B12
     loinc_codes: [72160-5]
     aliases: [Holotranscobalamin, Holo-TC, HoloTC, Active vitamin B12]
+    generic_names: [Vitamin B12, B12]
     us: { unit: pmol/L, precision: 0 }
     si: { unit: pmol/L, precision: 0 }
     ranges:
