@@ -105,3 +105,12 @@ class BodySystemFile(Definition):
 
     system: BodySystem
     biomarkers: tuple[dict[str, object], ...]
+
+
+class LanguageFile(Definition):
+    """One language's printed words and phrases, keyed by their English translation."""
+
+    terms: dict[str, tuple[str, ...]]
+    # Articles, prepositions and assay methods, which never distinguish two tests.
+    ignored_words: tuple[str, ...] = ()
+    units: dict[str, tuple[str, ...]] = {}

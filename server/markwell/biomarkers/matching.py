@@ -8,13 +8,14 @@ from functools import cache, lru_cache
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.name_keys import PERCENT_TOKEN, NameKey, build_name_key, normalize_text
+from markwell.biomarkers.translation import translate_text, translate_unit
 from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
 from markwell.biomarkers.units import GIGA_PER_LITER_SPELLINGS, can_convert
 
 MAX_NAME_LENGTH = 200
 
 _NON_BLOOD_SPECIMEN = re.compile(
-    r"\b(urin(e|es|a|ary|aire|alysis)?|ur|harn|orina|csf|cerebrospinal|liquor|stool|fa?ecal"
+    r"\b(urin(e|ary|alysis)|ur|csf|cerebrospinal|stool|fa?ecal"
     r"|fa?eces|saliva\w*|semen|seminal|sweat|sputum|fluid|pleural|peritoneal|synovial|ascit\w+"
     r"|dialysate|swab|hair)\b|^\s*d?u\s*[-_]"
     # "UA" abbreviates both urinalysis and uric acid.
@@ -22,6 +23,8 @@ _NON_BLOOD_SPECIMEN = re.compile(
 )
 # Per microscope field, per day or per creatinine: units used only for urine and other fluids.
 _NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", re.IGNORECASE)
+# Another language's abbreviation, such as "VS" or "OB" for ESR, needs the marker's unit.
+_SHORT_ABBREVIATION = re.compile(r"(?:[A-Za-z]\.?){1,3}")
 
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
 _SYNONYM_SEPARATOR = re.compile(r"[/,;\s–-]+")
@@ -55,7 +58,40 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
 
     `unit` decides between markers that share a name, such as a percentage and an absolute count.
     """
-    if len(name) > MAX_NAME_LENGTH or is_non_blood(name, unit):
+    if len(name) > MAX_NAME_LENGTH or _is_non_blood_unit(unit):
+        return None
+    return _match_english_name(name, unit) or _match_translated_name(name, unit)
+
+
+def is_non_blood(text: str, unit: str | None = None) -> bool:
+    """Return whether `text` (a test name, heading or specimen) or `unit` rules out blood."""
+    return (
+        _names_other_specimen(text)
+        or _names_other_specimen(translate_text(text))
+        or _is_non_blood_unit(unit)
+    )
+
+
+def is_generic_name(name: str, biomarker: Biomarker) -> bool:
+    """Return whether `name` is a broader term for `biomarker`, such as "Bilirubin" for direct."""
+    english_name = translate_text(name)
+    # A name key omits "fasting", which makes "Glucose" specific.
+    if "fasting" in normalize_text(english_name):
+        return False
+    return build_name_key(english_name) in map(build_name_key, biomarker.generic_names)
+
+
+def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension | None]]:
+    """Yield each key of `biomarker` with the dimension that it requires, if any."""
+    for name in (biomarker.name, biomarker.short_name, *biomarker.aliases):
+        yield build_name_key(name), None
+    for unit, names in biomarker.aliases_by_unit.items():
+        for name in names:
+            yield build_name_key(name), _find_dimension(unit)
+
+
+def _match_english_name(name: str, unit: str | None) -> Biomarker | None:
+    if _names_other_specimen(name):
         return None
     biomarker = _match_name(name, _find_dimension(unit))
     if biomarker is None and unit in GIGA_PER_LITER_SPELLINGS:
@@ -67,28 +103,25 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
     return biomarker
 
 
-def is_non_blood(text: str, unit: str | None = None) -> bool:
-    """Return whether `text` (a test name, heading or specimen) or `unit` rules out blood."""
-    return bool(
-        _NON_BLOOD_SPECIMEN.search(normalize_text(text)) or _NON_BLOOD_UNIT.search(unit or "")
-    )
+def _match_translated_name(name: str, unit: str | None) -> Biomarker | None:
+    english_name = translate_text(name)
+    if english_name == name or _names_other_specimen(name):
+        return None
+    biomarker = _match_english_name(english_name, unit)
+    if biomarker and _SHORT_ABBREVIATION.fullmatch(name):
+        return biomarker if unit and can_convert(biomarker, unit) else None
+    return biomarker
 
 
-def is_generic_name(name: str, biomarker: Biomarker) -> bool:
-    """Return whether `name` is a broader term for `biomarker`, such as "Bilirubin" for direct."""
-    # A name key omits "fasting", which makes "Glucose" specific.
-    if "fasting" in normalize_text(name):
+def _names_other_specimen(text: str) -> bool:
+    return _NON_BLOOD_SPECIMEN.search(normalize_text(text)) is not None
+
+
+def _is_non_blood_unit(unit: str | None) -> bool:
+    if not unit:
         return False
-    return build_name_key(name) in map(build_name_key, biomarker.generic_names)
-
-
-def iterate_name_keys(biomarker: Biomarker) -> Iterator[tuple[NameKey, Dimension | None]]:
-    """Yield each key of `biomarker` with the dimension that it requires, if any."""
-    for name in (biomarker.name, biomarker.short_name, *biomarker.aliases):
-        yield build_name_key(name), None
-    for unit, names in biomarker.aliases_by_unit.items():
-        for name in names:
-            yield build_name_key(name), _find_dimension(unit)
+    english_unit = unit if parse_unit(unit) else translate_unit(unit)
+    return _NON_BLOOD_UNIT.search(english_unit) is not None
 
 
 def _implies_another_test(biomarker: Biomarker, unit: str | None) -> bool:

@@ -16,8 +16,6 @@ _TEXT_REPLACEMENTS = [
         (r"\[[^\[\]]*/\s*vol(ume)?\]", " "),
         (r"\b(serum|ser|s)\s*/\s*(plasma|plas|p)\b", " "),
         (r"\b(lc\s*[-/]?\s*)?ms\s*/\s*ms\b|\blc\s*/\s*ms\b", " "),
-        # German for "in serum" and "in plasma": Kreatinin i.S.
-        (r"\bi\. ?[sp]\b", " "),
         # Dotted abbreviations: S.G.P.T.
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
         # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine, S_25-OH vitamin D.
@@ -74,8 +72,8 @@ _TOKEN_SYNONYMS = {
 # Specimen, method and filler words that never distinguish two markers of the catalogue.
 _QUALIFIERS = frozenset(
     """
-    serum plasma blood whole venous ser plas serpl bld edta sang serique suero
-    in or by of to the level lvl observation test assay method measurement result
+    serum plasma blood whole venous ser plas serpl bld edta
+    in or by of to the level lvl observation test assay method measurement result estimation
     fasting calc calculated calculation derived measured auto automated manual
     quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
     photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry
@@ -83,11 +81,15 @@ _QUALIFIERS = frozenset(
     """.split()  # noqa: SIM905
 )
 _MIN_PLURAL_LENGTH = 5
+# Letters that Unicode does not decompose into a base letter and an accent.
+_BASE_LETTERS = str.maketrans({"ı": "i", "ł": "l", "đ": "d", "ø": "o", "œ": "oe", "æ": "ae"})
 
 
 def normalize_text(name: str) -> str:
     """Return `name` in lowercase, without accents or zero-width characters."""
-    decomposed_name = unicodedata.normalize("NFKD", name.casefold())
+    if name.isascii():
+        return name.lower()
+    decomposed_name = unicodedata.normalize("NFKD", name.casefold()).translate(_BASE_LETTERS)
     return "".join(
         char for char in decomposed_name if unicodedata.category(char) not in ("Mn", "Cf")
     ).lower()
@@ -105,9 +107,11 @@ def build_name_key(name: str) -> NameKey:
     return tuple(sorted(tokens))
 
 
+def remove_plural_suffix(token: str) -> str:
+    return token if len(token) < _MIN_PLURAL_LENGTH else token.removesuffix("s")
+
+
 def _normalize_token(token: str) -> str:
     if token in _TOKEN_SYNONYMS:
         return _TOKEN_SYNONYMS[token]
-    if token in _QUALIFIERS or len(token) < _MIN_PLURAL_LENGTH:
-        return token
-    return token.removesuffix("s")
+    return token if token in _QUALIFIERS else remove_plural_suffix(token)

@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from functools import lru_cache
 
+from markwell.biomarkers.translation import translate_unit
+
 MAX_UNIT_LENGTH = 64
 
 
@@ -37,6 +39,9 @@ class Unit:
     dimension: Dimension
     scale: float = 1
 
+
+# "Mil" is a million in English, and a thousand in Spanish and Portuguese. The marker decides.
+MIL_PER_MICROLITER = Unit("{mil}/uL", "mil/µL", Dimension.CELL_CONCENTRATION)
 
 _SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹"
 _TO_SUPERSCRIPT = str.maketrans("0123456789", _SUPERSCRIPT_DIGITS)
@@ -103,6 +108,7 @@ _FIXED_UNITS = [
         ),
         (r"(mosm(ol)?|mmol)/kg(h2o)?", Unit("mosm/kg", "mOsm/kg", Dimension.OSMOLALITY)),
         (r"nm", Unit("nm", "nm", Dimension.LENGTH)),
+        (r"x?mil/ul", MIL_PER_MICROLITER),
     ]
 ]
 
@@ -111,8 +117,9 @@ _CELL_COUNT_EXPONENTS = [
     for pattern, exponent in [
         (r"", 0),
         (r"10[*^e]?3|1000|k|th|thou|thous|thousands?|tsd", 3),
+        (r"10[*^e]4", 4),
         (r"10[*^e]5|lakhs?|lacs?", 5),
-        (r"10[*^e]?6|m|mill?|millions?|mio", 6),
+        (r"10[*^e]?6|m|mill|millions?|mio", 6),
         (r"10[*^e]?9|e9|giga|gpt", 9),
         (r"10[*^e]?12|e12|t|tera|tpt", 12),
     ]
@@ -127,8 +134,12 @@ _CELL_COUNT = re.compile(r"[x*]?(.*?)(?:cells?)?/([munp]?l)")
 @lru_cache(maxsize=1024)
 def parse_unit(text: str) -> Unit | None:
     """Return the unit that `text` spells, or None if it is not recognised."""
-    if len(text) > MAX_UNIT_LENGTH:
+    if not text or len(text) > MAX_UNIT_LENGTH:
         return None
+    return _parse_english_unit(text) or _parse_english_unit(translate_unit(text))
+
+
+def _parse_english_unit(text: str) -> Unit | None:
     spelling = _normalize_spelling(text)
     for pattern, unit in _FIXED_UNITS:
         if pattern.fullmatch(spelling):

@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 
 from markwell.biomarkers.definitions import Biomarker, Conversion, DisplayUnit, UnitSystem
-from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
+from markwell.biomarkers.unit_parsing import MIL_PER_MICROLITER, Dimension, Unit, parse_unit
 
 # Removes binary rounding error, so that 0.07 L/L converts to exactly 7 % at a range boundary.
 _SIGNIFICANT_DIGITS = 12
@@ -17,8 +17,8 @@ _IMPLIED_DIMENSIONS = (
     Dimension.SEDIMENTATION_RATE,
 )
 
-# French and Swiss labs write giga per litre like grams per litre.
-GIGA_PER_LITER_SPELLINGS = ("G/L", "G/l")
+# French, Swiss, Polish and Ukrainian labs write giga per litre like grams per litre.
+GIGA_PER_LITER_SPELLINGS = ("G/L", "G/l", "Г/л")
 
 
 def normalize_unit(unit: str | None) -> str | None:
@@ -86,14 +86,18 @@ def _find_conversion(biomarker: Biomarker, unit: str | None) -> Conversion | Non
 
 
 def _resolve_unit(biomarker: Biomarker, unit: str) -> Unit | None:
-    """Parse `unit`, including the two spellings whose meaning depends on the marker."""
+    """Parse `unit`, including the spellings whose meaning depends on the marker."""
     canonical_unit = parse_unit(biomarker.unit)
     dimension = canonical_unit.dimension if canonical_unit else None
     if not unit and dimension in _IMPLIED_DIMENSIONS:
         return canonical_unit
     if unit in GIGA_PER_LITER_SPELLINGS and dimension is Dimension.CELL_CONCENTRATION:
         return parse_unit("10*9/L")
-    return parse_unit(unit)
+    parsed_unit = parse_unit(unit)
+    if parsed_unit is MIL_PER_MICROLITER and dimension is Dimension.CELL_CONCENTRATION:
+        # Red cells are counted in millions, and every other cell in thousands.
+        return canonical_unit
+    return parsed_unit
 
 
 def _round_significant(value: float) -> float:

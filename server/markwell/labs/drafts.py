@@ -7,6 +7,7 @@ from rapidfuzz import fuzz, process, utils
 
 from markwell.biomarkers.catalogue import get_biomarker, list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
+from markwell.biomarkers.translation import translate_text
 from markwell.biomarkers.units import can_convert, format_unit
 from markwell.labs.parsing.report import ParsedRow
 from markwell.labs.questions import Question, list_questions
@@ -62,7 +63,7 @@ def _find_similar_markers(name: str, unit: str | None) -> list[Biomarker]:
     """Return the markers whose name is similar to `name` and that `unit` fits."""
     codes_by_name = _index_marker_names()
     matches = process.extract(
-        utils.default_process(name),
+        utils.default_process(translate_text(name)),
         list(codes_by_name),
         scorer=fuzz.token_sort_ratio,
         score_cutoff=MIN_SUGGESTION_SCORE,

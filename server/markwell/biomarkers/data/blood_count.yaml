@@ -5,7 +5,7 @@ biomarkers:
     name: Hemoglobin
     short_name: Hemoglobin
     loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1, 105274-5, 93846-4]
-    aliases: [Hb, Hgb, Hemoglobin estimation, Hamoglobin, Hemoglobine, Hemoglobina, Emoglobina]
+    aliases: [Hb, Hgb]
     excluded_specimens: [serum, plasma]
     excluded_units: [mg/dL, pg]
     us: { unit: g/dL, precision: 1 }
@@ -36,18 +36,7 @@ biomarkers:
     name: Hematocrit
     short_name: Hematocrit
     loinc_codes: [4544-3, 20570-8, 4545-0, 31100-1, 71833-8]
-    aliases:
-      - Hct
-      - PCV
-      - Packed cell volume
-      - Hamatokrit
-      - Hkt
-      - Hematocrite
-      - Hematocrito
-      - Hematocriet
-      - Ematocrito
-      - EVF
-      - Hematokrit
+    aliases: [Hct, PCV, Packed cell volume]
     us: { unit: '%', precision: 1 }
     si: { unit: L/L, precision: 2 }
     conversions:
@@ -74,19 +63,7 @@ biomarkers:
     name: Red blood cell count
     short_name: Red cells
     loinc_codes: [789-8, 26453-1, 790-6]
-    aliases:
-      - RBC
-      - RCC
-      - Erythrocytes
-      - Red blood corpuscles
-      - Erythrozyten
-      - Erytrocyten
-      - Hematies
-      - Eritrocitos
-      - Eritrociti
-      - Globules rouges
-      - Rode bloedcellen
-      - Eritrosit
+    aliases: [RBC, RCC, Erythrocytes, Red blood corpuscles]
     excluded_units: [/mL]
     search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
@@ -110,7 +87,7 @@ biomarkers:
     name: Mean corpuscular volume
     short_name: MCV
     loinc_codes: [787-2, 30428-7]
-    aliases: [Mean cell volume, Mean red cell volume, VGM, VCM]
+    aliases: [Mean cell volume, Mean red cell volume]
     us: { unit: fL, precision: 1 }
     si: { unit: fL, precision: 1 }
     ranges:
@@ -130,7 +107,7 @@ biomarkers:
     name: Mean corpuscular hemoglobin
     short_name: MCH
     loinc_codes: [785-6, 28539-5]
-    aliases: [Mean cell hemoglobin, Mean cell Hb, Mean corpuscular Hb, TCMH, HCM]
+    aliases: [Mean cell hemoglobin, Mean cell Hb, Mean corpuscular Hb]
     us: { unit: pg, precision: 1 }
     si: { unit: pg, precision: 1 }
     conversions:
@@ -152,8 +129,6 @@ biomarkers:
       - Mean corpuscular Hb concentration
       - Mean cell Hb concentration
       - Mean corpuscular hemoglobin conc
-      - CCMH
-      - CHCM
       - MCH concentration (MCHC)
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
@@ -213,18 +188,7 @@ biomarkers:
     name: Platelet count
     short_name: Platelets
     loinc_codes: [777-3, 26515-7, 778-1]
-    aliases:
-      - Platelet
-      - PLT
-      - Plts
-      - Thrombocytes
-      - Thrombozyten
-      - Trombocyten
-      - Trombocyter
-      - Plaquettes
-      - Plaquetas
-      - Piastrine
-      - Trombosit
+    aliases: [Platelet, PLT, Plts, Thrombocytes]
     excluded_specimens: [serum, plasma]
     us: { unit: 10*3/uL, precision: 0 }
     si: { unit: 10*9/L, precision: 0 }
@@ -249,7 +213,6 @@ biomarkers:
     name: Mean platelet volume
     short_name: MPV
     loinc_codes: [32623-1, 28542-9, 776-5]
-    aliases: [VPM]
     us: { unit: fL, precision: 1 }
     si: { unit: fL, precision: 1 }
     ranges:

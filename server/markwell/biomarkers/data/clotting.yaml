@@ -68,7 +68,7 @@ biomarkers:
     name: Fibrinogen
     short_name: Fibrinogen
     loinc_codes: [3255-7]
-    aliases: [Fibrinogen activity, Fibrinogen Clauss, Fibrinogene, Fibrinogeno]
+    aliases: [Fibrinogen activity, Fibrinogen Clauss]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 1 }
     ranges:
@@ -88,7 +88,7 @@ biomarkers:
     name: D-dimer
     short_name: D-dimer
     loinc_codes: [48065-7, 111766-2]
-    aliases: [D-dimer FEU, D-Dimere, Fibrin D-dimer FEU, Dimero D]
+    aliases: [D-dimer FEU, Fibrin D-dimer FEU]
     us: { unit: ug/mL, precision: 2 }
     si: { unit: mg/L, precision: 2 }
     other_entry_units: [ng/mL]

@@ -5,7 +5,6 @@ biomarkers:
     name: Sodium
     short_name: Sodium
     loinc_codes: [2951-2, 2947-0, 77139-4, 39791-9]
-    aliases: [Natrium, Sodio, Sodyum]
     aliases_by_unit:
       mmol/L: [Na]
       meq/L: [Na]
@@ -34,7 +33,6 @@ biomarkers:
     name: Potassium
     short_name: Potassium
     loinc_codes: [2823-3, 6298-4, 77142-8, 39789-3]
-    aliases: [Kalium, Potasio, Potassio, Potasyum]
     aliases_by_unit:
       mmol/L: [K]
       meq/L: [K]
@@ -62,13 +60,7 @@ biomarkers:
     name: Chloride
     short_name: Chloride
     loinc_codes: [2075-0, 2069-3, 77138-6, 41649-5]
-    aliases:
-      - Cl
-      - Chlorid
-      - Chlorure
-      - Chlore
-      - Cloro
-      - Chloor
+    aliases: [Cl]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
     conversions:
@@ -101,7 +93,7 @@ biomarkers:
       - 34728-6
       - 48391-7
       - 57922-7
-    aliases: [Carbon dioxide, CO2, TCO2, HCO3, Bicarb, Bikarbonat, Bicarbonato]
+    aliases: [Carbon dioxide, CO2, TCO2, HCO3, Bicarb]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
     conversions:
@@ -148,10 +140,7 @@ biomarkers:
     name: Calcium
     short_name: Calcium
     loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8, 42857-3]
-    aliases:
-      - Kalzium
-      - Calcio
-      - Calcium (Ca)
+    aliases: [Calcium (Ca)]
     aliases_by_unit:
       mg/dL: [Ca]
       mmol/L: [Ca]
@@ -191,7 +180,6 @@ biomarkers:
       - Albumin-adjusted calcium
       - Calcium adj
       - Calcium corr
-      - Calcium corrige
       - Ca corrected
       - Cor. calcium
     generic_names: [Calcium, Ca]
@@ -218,7 +206,7 @@ biomarkers:
     name: Ionized calcium
     short_name: Ionized calcium
     loinc_codes: [17864-0, 1995-0, 1994-3, 12180-6, 13959-2, 17863-2, 38230-9, 41645-3, 59471-3]
-    aliases: [Free calcium, iCa, Calcium ionise, Ca ionized, Calcium ion]
+    aliases: [Free calcium, iCa, Ca ionized, Calcium ion]
     generic_names: [Calcium, Ca]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: mmol/L, precision: 2 }
@@ -242,9 +230,7 @@ biomarkers:
     name: Magnesium
     short_name: Magnesium
     loinc_codes: [19123-9, 2601-3, 21377-7]
-    aliases:
-      - Magnesio
-      - Magnesium (Mg++)
+    aliases: [Magnesium (Mg++)]
     aliases_by_unit:
       mg/dL: [Mg]
       mmol/L: [Mg]
@@ -287,10 +273,6 @@ biomarkers:
       - Phosphate (as phosphorus)
       - PHOS
       - PO4
-      - Phosphat
-      - Phosphore
-      - Fosfaat
-      - Fosforo
     us: { unit: mg/dL, precision: 1 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -314,7 +296,6 @@ biomarkers:
     name: Osmolality
     short_name: Osmolality
     loinc_codes: [2692-2, 18182-6]
-    aliases: [Osmolalitat, Osmolalite]
     us: { unit: mosm/kg, precision: 0 }
     si: { unit: mosm/kg, precision: 0 }
     ranges:

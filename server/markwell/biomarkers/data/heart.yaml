@@ -5,7 +5,7 @@ biomarkers:
     name: Apolipoprotein B
     short_name: ApoB
     loinc_codes: [1884-6, 76482-9, 1871-3]
-    aliases: [Apo B, Apolipoprotein B-100, Apo B-100, Apolipoproteine B]
+    aliases: [Apo B, Apolipoprotein B-100, Apo B-100]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 2 }
     ranges:
@@ -40,9 +40,6 @@ biomarkers:
       - LDL Chol Calc (NIH)
       - LDL cholesterol (Friedewald)
       - LDL cholesterol (Martin-Hopkins)
-      - LDL-Cholesterin
-      - Colesterol LDL
-      - LDL-kolesterol
       - LDL (bad) cholesterol
     excluded_units: [nm]
     search_terms: [bad cholesterol]
@@ -80,9 +77,6 @@ biomarkers:
       - HDL cholesterol direct
       - High density lipoprotein
       - High density lipoprotein cholesterol
-      - HDL-Cholesterin
-      - Colesterol HDL
-      - HDL-kolesterol
       - HDL (good) cholesterol
     excluded_units: [umol/L]
     search_terms: [good cholesterol]
@@ -115,8 +109,6 @@ biomarkers:
     aliases:
       - Non-HDL-C
       - NonHDL cholesterol
-      - Non-HDL-Cholesterin
-      - Colesterol no HDL
       - Non high density lipoprotein cholesterol
       - Se non HDL cholesterol
     us: { unit: mg/dL, precision: 0 }
@@ -141,16 +133,7 @@ biomarkers:
     name: Total cholesterol
     short_name: Cholesterol
     loinc_codes: [2093-3, 35200-5, 14647-2]
-    aliases:
-      - TC
-      - Cholesterin
-      - Gesamtcholesterin
-      - Cholesterin gesamt
-      - Colesterol
-      - Colesterolo totale
-      - Kolesterol
-      - Cholesterol totaal
-      - T. Cholesterol
+    aliases: [TC, T. Cholesterol]
     excluded_units: [/uL]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -179,18 +162,7 @@ biomarkers:
     name: Triglycerides
     short_name: Triglycerides
     loinc_codes: [2571-8, 3043-7, 35217-9, 14927-8, 3048-6, 30524-3, 70218-3, 12951-0, 47210-0]
-    aliases:
-      - Trig
-      - Trigs
-      - TRIGL
-      - TGL
-      - Triglyzeride
-      - Trigliceridos
-      - Trigliceridi
-      - Triglyceriden
-      - Triglycerider
-      - Triglyceridy
-      - Triglicerideos
+    aliases: [Trig, Trigs, TRIGL, TGL]
     aliases_by_unit:
       mg/dL: [TG]
       mmol/L: [TG]
@@ -220,7 +192,7 @@ biomarkers:
     name: Lipoprotein(a)
     short_name: Lp(a)
     loinc_codes: [10835-7]
-    aliases: [LPA, Lipoprotein little a, Lipoproteine (a)]
+    aliases: [LPA, Lipoprotein little a]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mg/L, precision: 0 }
     other_entry_units: [g/L]
@@ -243,7 +215,7 @@ biomarkers:
     short_name: Lp(a) particles
     loinc_codes: [43583-4]
     aliases_by_unit:
-      nmol/L: [Lipoprotein(a), Lp(a), LPA, Lipoprotein little a, Lipoproteine (a)]
+      nmol/L: [Lipoprotein(a), Lp(a), LPA, Lipoprotein little a]
     us: { unit: nmol/L, precision: 0 }
     si: { unit: nmol/L, precision: 0 }
     ranges:
@@ -365,7 +337,7 @@ biomarkers:
     name: Apolipoprotein A1
     short_name: ApoA1
     loinc_codes: [1869-7]
-    aliases: [Apolipoprotein A-I, Apo A-I, Apolipoproteine A1]
+    aliases: [Apolipoprotein A-I, Apo A-I]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 2 }
     ranges:
@@ -423,11 +395,7 @@ biomarkers:
     name: Homocysteine
     short_name: Homocysteine
     loinc_codes: [13965-9, 2428-1]
-    aliases:
-      - HCY
-      - Homocystein
-      - Homocisteina
-      - Homocyst(e)ine
+    aliases: [HCY, Homocyst(e)ine]
     us: { unit: umol/L, precision: 1 }
     si: { unit: umol/L, precision: 1 }
     conversions:
@@ -550,7 +518,7 @@ biomarkers:
     name: Creatine kinase
     short_name: CK
     loinc_codes: [2157-6]
-    aliases: [CPK, Creatine phosphokinase, Creatinkinase, Kreatinkinase]
+    aliases: [CPK, Creatine phosphokinase]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

@@ -5,7 +5,7 @@ biomarkers:
     name: Lead
     short_name: Lead
     loinc_codes: [77307-7, 5671-3, 14807-2]
-    aliases: [Pb, Blei, Plomb]
+    aliases: [Pb]
     excluded_specimens: [serum, plasma]
     us: { unit: ug/dL, precision: 1 }
     si: { unit: umol/L, precision: 2 }
@@ -28,7 +28,6 @@ biomarkers:
     name: Mercury
     short_name: Mercury
     loinc_codes: [5685-3, 25170-2]
-    aliases: [Quecksilber, Mercure]
     excluded_specimens: [serum, plasma]
     us: { unit: ug/L, precision: 1 }
     si: { unit: nmol/L, precision: 0 }

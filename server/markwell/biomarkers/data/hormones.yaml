@@ -5,11 +5,7 @@ biomarkers:
     name: Total testosterone
     short_name: Testosterone
     loinc_codes: [2986-8, 14913-8, 105121-8, 83115-6, 83116-4]
-    aliases:
-      - Testosteron
-      - Testosterona
-      - Testosterone, total, males (adult)
-      - Testosterone (T)
+    aliases: ['Testosterone, total, males (adult)', Testosterone (T)]
     excluded_units: [pmol/L, pg/mL]
     us: { unit: ng/dL, precision: 0 }
     si: { unit: nmol/L, precision: 1 }
@@ -37,7 +33,7 @@ biomarkers:
     name: Free testosterone
     short_name: Free testosterone
     loinc_codes: [2991-8, 14914-6, 103227-5, 96559-0]
-    aliases: [Free testosterone direct, Freies Testosteron, Testosterone libre]
+    aliases: [Free testosterone direct]
     generic_names: [Testosterone]
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 0 }
@@ -82,13 +78,7 @@ biomarkers:
     name: Estradiol
     short_name: Estradiol
     loinc_codes: [2243-4, 14715-7, 83096-8, 83097-6]
-    aliases:
-      - E2
-      - 17-beta estradiol
-      - Estradiol sensitive
-      - Estradiol ultrasensitive
-      - Ostradiol
-      - Estradiolo
+    aliases: [E2, 17-beta estradiol, Estradiol sensitive, Estradiol ultrasensitive]
     search_terms: [estrogen, oestrogen]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: pmol/L, precision: 0 }
@@ -115,7 +105,6 @@ biomarkers:
     name: Progesterone
     short_name: Progesterone
     loinc_codes: [2839-9, 14890-8, 83109-9, 83110-7]
-    aliases: [Progesteron, Progesterona]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: nmol/L, precision: 1 }
     conversions:
@@ -192,7 +181,7 @@ biomarkers:
     name: Anti-Müllerian hormone
     short_name: AMH
     loinc_codes: [38476-8, 83104-0, 48377-6, 83105-7]
-    aliases: [Antimullerian hormone, Mullerian inhibiting substance, Anti-Muller-Hormon]
+    aliases: [Antimullerian hormone, Mullerian inhibiting substance]
     search_terms: [ovarian reserve, egg count]
     us: { unit: ng/mL, precision: 2 }
     si: { unit: pmol/L, precision: 1 }
@@ -214,7 +203,7 @@ biomarkers:
     name: Prolactin
     short_name: Prolactin
     loinc_codes: [2842-3, 15081-3, 20568-2, 83111-5]
-    aliases: [PRL, Prolaktin, Prolactine, Prolactina]
+    aliases: [PRL]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: ug/L, precision: 1 }
     conversions:
@@ -263,7 +252,7 @@ biomarkers:
     name: Cortisol
     short_name: Cortisol
     loinc_codes: [2143-6, 9813-7, 14675-3, 14679-5, 101586-6, 83088-5, 83090-1]
-    aliases: [Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM, Kortisol]
+    aliases: [Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM]
     search_terms: [stress hormone]
     us: { unit: ug/dL, precision: 1 }
     si: { unit: nmol/L, precision: 0 }
@@ -312,13 +301,7 @@ biomarkers:
     name: Parathyroid hormone
     short_name: PTH
     loinc_codes: [2731-8, 14866-8, 90741-0, 95768-8]
-    aliases:
-      - PTH intact
-      - iPTH
-      - Intact parathyroid hormone
-      - Parathormone
-      - Parathormon
-      - Parathyrin intact
+    aliases: [PTH intact, iPTH, Intact parathyroid hormone, Parathormone, Parathyrin intact]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: pmol/L, precision: 1 }
     conversions:

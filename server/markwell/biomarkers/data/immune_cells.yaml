@@ -5,21 +5,7 @@ biomarkers:
     name: White blood cell count
     short_name: White cells
     loinc_codes: [6690-2, 26464-8, 804-5]
-    aliases:
-      - WBC
-      - WCC
-      - TLC
-      - Leukocytes
-      - Leukozyten
-      - Leukocyten
-      - Leukocyter
-      - Leucocitos
-      - Leucociti
-      - Globules blancs
-      - White blood count
-      - Witte bloedcellen
-      - Total white blood count
-      - Lokosit
+    aliases: [WBC, WCC, TLC, Leukocytes, White blood count, Total white blood count]
     aliases_by_unit:
       10*3/uL: [TC]
     excluded_units: [/mL]
@@ -50,7 +36,7 @@ biomarkers:
     loinc_codes: [751-8, 26499-4, 753-4, 30451-9, 768-2]
     aliases: [ANC, 'Neut #', 'NEU #', 'NE #', Segmented neutrophils absolute]
     aliases_by_unit:
-      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Neutrophile, Neutrofilos, Polynucleaires neutrophiles, Notrofil]
+      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -73,19 +59,7 @@ biomarkers:
     loinc_codes: [770-8, 26511-6, 23761-0]
     aliases: [Neut %, NEU %, NE %, Neutrophils/100 leukocytes, Neutrophils/Leukocytes]
     aliases_by_unit:
-      '%':
-        - Neutrophils
-        - Neut
-        - Neuts
-        - NEU
-        - Segmented neutrophils
-        - Segs
-        - Polymorphs
-        - Polys
-        - Neutrophile
-        - Neutrofilos
-        - Polynucleaires neutrophiles
-        - Notrofil
+      '%': [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Segs, Polymorphs, Polys]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -104,7 +78,7 @@ biomarkers:
     loinc_codes: [731-0, 26474-7, 732-8]
     aliases: [ALC, 'Lymph #', 'LYM #', 'LY #']
     aliases_by_unit:
-      10*3/uL: [Lymphocytes, Lymphs, LYM, Lymphozyten, Linfocitos, Lenfosit]
+      10*3/uL: [Lymphocytes, Lymphs, LYM]
     excluded_units: [mg/dL]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
@@ -127,7 +101,7 @@ biomarkers:
     loinc_codes: [736-9, 26478-8, 737-7]
     aliases: [Lymph %, LYM %, Lymphocytes/100 leukocytes, Lymphocytes/Leukocytes]
     aliases_by_unit:
-      '%': [Lymphocytes, Lymphs, LYM, LY, Lymphozyten, Linfocitos, Lenfosit]
+      '%': [Lymphocytes, Lymphs, LYM, LY]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -151,7 +125,7 @@ biomarkers:
     loinc_codes: [742-7, 26484-6, 743-5]
     aliases: ['Mono #', 'Monos #', 'MON #', 'MO #']
     aliases_by_unit:
-      10*3/uL: [Monocytes, Mono, MON, Monozyten, Monocitos, Monosit]
+      10*3/uL: [Monocytes, Mono, MON]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -171,7 +145,7 @@ biomarkers:
     loinc_codes: [5905-5, 26485-3, 744-3]
     aliases: [Mono %, MON %, MO %, Monocytes/100 leukocytes, Monocytes/Leukocytes]
     aliases_by_unit:
-      '%': [Monocytes, Mono, MON, Monozyten, Monocitos, Monosit]
+      '%': [Monocytes, Mono, MON]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -189,7 +163,7 @@ biomarkers:
     loinc_codes: [711-2, 26449-9, 712-0]
     aliases: [AEC, 'Eos #', 'EO #']
     aliases_by_unit:
-      10*3/uL: [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles, Eozinofil]
+      10*3/uL: [Eosinophils, Eos, EO]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -209,7 +183,7 @@ biomarkers:
     loinc_codes: [713-8, 26450-7, 714-6]
     aliases: [Eos %, EO %, Eosinophils/100 leukocytes, Eosinophils/Leukocytes]
     aliases_by_unit:
-      '%': [Eosinophils, Eos, EO, Eosinophile, Eosinofilos, Polynucleaires eosinophiles, Eozinofil]
+      '%': [Eosinophils, Eos, EO]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -227,7 +201,7 @@ biomarkers:
     loinc_codes: [704-7, 26444-0, 705-4]
     aliases: ['Baso #', 'BAS #', 'BA #']
     aliases_by_unit:
-      10*3/uL: [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles, Bazofil]
+      10*3/uL: [Basophils, Baso, BAS]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -247,7 +221,7 @@ biomarkers:
     loinc_codes: [706-2, 30180-4, 707-0]
     aliases: [Baso %, BAS %, BA %, Basophils/100 leukocytes, Basophils/Leukocytes]
     aliases_by_unit:
-      '%': [Basophils, Baso, BAS, Basophile, Basofilos, Polynucleaires basophiles, Bazofil]
+      '%': [Basophils, Baso, BAS]
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:

@@ -16,8 +16,9 @@ biomarkers:
       - CRP cardiac
       - C-reactive protein cardiac
       - CRP ultrasensitive
-      - CRP ultrasensible
-      - CRP hochsensitiv
+      - C-reactive protein ultrasensitive
+      - C-reactive protein ultra sensitive
+      - CRP ultra sensitive
     search_terms: [inflammation marker]
     generic_names: [CRP, C-reactive protein]
     generic_loinc_codes: [1988-5, 76485-2]
@@ -46,7 +47,6 @@ biomarkers:
     name: C-reactive protein
     short_name: CRP
     loinc_codes: [1988-5, 76485-2, 105126-7, 112900-6]
-    aliases: [C-reaktives Protein, Proteine C reactive, Proteina C reactiva]
     us: { unit: mg/L, precision: 1 }
     si: { unit: mg/L, precision: 1 }
     conversions:
@@ -77,9 +77,6 @@ biomarkers:
       - Sedimentation rate Westergren
       - ESR Westergren
       - Sed rate by modified Westergren
-      - BSG
-      - Vitesse de sedimentation
-      - VSG
       - ESR 1st hour
     us: { unit: mm/h, precision: 0 }
     si: { unit: mm/h, precision: 0 }
@@ -103,7 +100,7 @@ biomarkers:
     name: Rheumatoid factor
     short_name: RF
     loinc_codes: [11572-5, 15205-8, 6928-6]
-    aliases: [RA factor, Rheumafaktor, Facteur rhumatoide]
+    aliases: [RA factor]
     us: { unit: '[IU]/mL', precision: 0 }
     si: { unit: 'k[IU]/L', precision: 0 }
     ranges:

@@ -5,7 +5,7 @@ biomarkers:
     name: Ferritin
     short_name: Ferritin
     loinc_codes: [2276-4, 20567-4, 14723-1]
-    aliases: [Ferritine, Ferritina, FERR]
+    aliases: [FERR]
     search_terms: [iron stores]
     us: { unit: ng/mL, precision: 0 }
     si: { unit: ug/L, precision: 0 }
@@ -33,7 +33,7 @@ biomarkers:
     name: Iron
     short_name: Iron
     loinc_codes: [2498-4, 14798-3]
-    aliases: [Fe, Eisen, Fer, Hierro, Ferro, Sideremia, IJzer, Jarn]
+    aliases: [Fe]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 1 }
     conversions:
@@ -66,8 +66,6 @@ biomarkers:
       - '% Saturation'
       - Transferrin saturation index
       - Fe saturation
-      - Transferrinsattigung
-      - Saturation de la transferrine
       - Iron % saturation
       - Trans sat
       - TRF sat
@@ -96,7 +94,7 @@ biomarkers:
     name: Total iron-binding capacity
     short_name: TIBC
     loinc_codes: [2500-7, 14800-7, 35215-3]
-    aliases: [Iron binding capacity, Iron Bind.Cap., Total iron binding, Eisenbindungskapazitat]
+    aliases: [Iron binding capacity, Iron Bind.Cap., Total iron binding]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -134,7 +132,7 @@ biomarkers:
     name: Transferrin
     short_name: Transferrin
     loinc_codes: [3034-6, 22674-6]
-    aliases: [Transferrine, Transferrina, TRF, Transferin]
+    aliases: [TRF]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 2 }
     conversions:

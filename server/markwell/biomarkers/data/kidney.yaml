@@ -5,12 +5,7 @@ biomarkers:
     name: Creatinine
     short_name: Creatinine
     loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8, 101475-2, 103616-9, 77140-2]
-    aliases:
-      - Creat
-      - CREA
-      - Kreatinin
-      - Creatinina
-      - SCr
+    aliases: [Creat, CREA, SCr]
     aliases_by_unit:
       mg/dL: [Cr]
     excluded_units: [mL/min]
@@ -56,7 +51,6 @@ biomarkers:
       - eGFR non-African American
       - eGFR non-Afr. American
       - eGFR If NonAfricn Am
-      - DFG estime
       - GFR calculated abbreviated MDRD
       - eGFR using creatinine (CKD-EPI) per 1.73 square metres
       - Creatinine-based estimated glomerular filtration rate
@@ -82,9 +76,9 @@ biomarkers:
     name: Blood urea nitrogen
     short_name: BUN
     loinc_codes: [3094-0, 6299-2, 14937-7, 22664-7, 59570-2, 12962-7, 72903-8, 72926-9, 77136-0]
-    aliases: [Urea N, Harnstoff-N, Harnstoff-Stickstoff, Nitrogeno ureico]
+    aliases: [Urea N]
     aliases_by_unit:
-      mmol/L: [Urea, Harnstoff, Uree, Ureum]
+      mmol/L: [Urea]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -111,7 +105,6 @@ biomarkers:
     name: Urea
     short_name: Urea
     loinc_codes: [3091-6, 20977-5]
-    aliases: [Harnstoff, Uree, Ureum]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -157,7 +150,6 @@ biomarkers:
     name: Cystatin C
     short_name: Cystatin C
     loinc_codes: [33863-2]
-    aliases: [Cystatine C, Cistatina C]
     excluded_units: [mL/min]
     us: { unit: mg/L, precision: 2 }
     si: { unit: mg/L, precision: 2 }

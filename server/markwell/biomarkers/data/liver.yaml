@@ -5,14 +5,7 @@ biomarkers:
     name: Alanine aminotransferase
     short_name: ALT
     loinc_codes: [1742-6, 1743-4, 1744-2, 76625-3, 77144-4]
-    aliases:
-      - SGPT
-      - GPT
-      - ALAT
-      - Alanine transaminase
-      - Alanine amino transferase
-      - TGP
-      - Alanine transferase
+    aliases: [SGPT, GPT, ALAT, Alanine transaminase, Alanine amino transferase, Alanine transferase]
     search_terms: [liver enzyme]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
@@ -40,7 +33,6 @@ biomarkers:
       - ASAT
       - Aspartate transaminase
       - Aspartate amino transferase
-      - TGO
       - Aspartate transferase
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
@@ -88,15 +80,7 @@ biomarkers:
     name: Alkaline phosphatase
     short_name: ALP
     loinc_codes: [6768-6, 1783-0, 77141-0]
-    aliases:
-      - Alk phos
-      - Alk phosphatase
-      - ALKP
-      - Alkalische Phosphatase
-      - Phosphatases alcalines
-      - Fosfatasa alcalina
-      - Fosfatasi alcalina
-      - Alkaline phosphate
+    aliases: [Alk phos, Alk phosphatase, ALKP, Alkaline phosphate]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -116,15 +100,7 @@ biomarkers:
     name: Total bilirubin
     short_name: Bilirubin
     loinc_codes: [1975-2, 14631-6, 42719-5, 54363-7, 59828-4, 77137-8, 89871-8]
-    aliases:
-      - TBIL
-      - T Bili
-      - Total bili
-      - T Bilirubin
-      - Bilirubin gesamt
-      - Bilirubine totale
-      - Bilirrubina total
-      - Bili
+    aliases: [TBIL, T Bili, Total bili, T Bilirubin, Bili]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -148,15 +124,7 @@ biomarkers:
     name: Direct bilirubin
     short_name: Direct bilirubin
     loinc_codes: [1968-7, 14629-0, 15152-2, 29760-6]
-    aliases:
-      - Conjugated bilirubin
-      - DBIL
-      - D Bili
-      - Direct bili
-      - Bilirubin direkt
-      - Bilirubine conjuguee
-      - Bilirrubina directa
-      - D. Bilirubin
+    aliases: [Conjugated bilirubin, DBIL, D Bili, Direct bili, D. Bilirubin]
     generic_names: [Bilirubin]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
@@ -174,13 +142,7 @@ biomarkers:
     name: Indirect bilirubin
     short_name: Indirect bilirubin
     loinc_codes: [1971-1, 14630-8]
-    aliases:
-      - Unconjugated bilirubin
-      - IBIL
-      - Indirect bili
-      - Bilirubin indirekt
-      - Bilirrubina indirecta
-      - I. Bilirubin
+    aliases: [Unconjugated bilirubin, IBIL, Indirect bili, I. Bilirubin]
     generic_names: [Bilirubin]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
@@ -200,7 +162,7 @@ biomarkers:
     name: Albumin
     short_name: Albumin
     loinc_codes: [1751-7, 61151-7, 54347-0, 61152-5, 2862-1, 101198-0, 103577-3]
-    aliases: [ALB, Albumine, Albumina]
+    aliases: [ALB]
     excluded_units: [mg/dL]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
@@ -224,12 +186,7 @@ biomarkers:
     name: Total protein
     short_name: Total protein
     loinc_codes: [2885-2]
-    aliases:
-      - Gesamteiweiss
-      - Proteines totales
-      - Proteinas totales
-      - Totaal eiwit
-      - T. Protein
+    aliases: [T. Protein]
     aliases_by_unit:
       g/dL: [TP]
     excluded_units: [mg/dL]
@@ -253,7 +210,7 @@ biomarkers:
     name: Globulin
     short_name: Globulin
     loinc_codes: [10834-0, 2336-6]
-    aliases: [GLOB, Globuline, Globulina]
+    aliases: [GLOB]
     excluded_units: [nmol/L]
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
@@ -291,7 +248,7 @@ biomarkers:
     name: Lactate dehydrogenase
     short_name: LDH
     loinc_codes: [14804-9, 2532-0, 14805-6]
-    aliases: [Lactic dehydrogenase, Laktatdehydrogenase]
+    aliases: [Lactic dehydrogenase]
     aliases_by_unit:
       U/L: [LD]
     us: { unit: U/L, precision: 0 }

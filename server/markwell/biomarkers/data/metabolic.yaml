@@ -21,28 +21,7 @@ biomarkers:
       - 74774-1
       - 77135-2
       - 77145-1
-    aliases:
-      - Blood sugar
-      - Glucose (hexokinase)
-      - FBS
-      - FBG
-      - FPG
-      - GLU
-      - Gluc
-      - Glucose (F)
-      - Glukose
-      - Glukos
-      - Glucosa
-      - Glycemie
-      - Glycemie a jeun
-      - Glicemia
-      - Nuchternglukose
-      - Blutzucker
-      - Glucose nuchter
-      - Glukoza
-      - Glukosa
-      - Glicose
-      - Glukoz
+    aliases: [Blood sugar, Glucose (hexokinase), FBS, FBG, FPG, GLU, Gluc, Glucose (F)]
     search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
@@ -121,13 +100,8 @@ biomarkers:
       - Glycated Hb
       - Glycosylated Hb
       - Hemoglobin A1c/Hemoglobin.total
-      - Hemoglobine glyquee
-      - Hemoglobina glicosilada
-      - Emoglobina glicata
-      - Hemoglobine A1c
       - Hb A1c
       - Hemoglobin A1c/Total hemoglobin
-      - Glikozile hemoglobin
     excluded_units: [mg/dL, mmol/L, g/dL]
     search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }
@@ -182,7 +156,6 @@ biomarkers:
     name: Fasting insulin
     short_name: Insulin
     loinc_codes: [20448-7, 27873-9, 14796-7, 59179-2]
-    aliases: [Insuline, Insulina]
     us: { unit: 'u[IU]/mL', precision: 1 }
     si: { unit: pmol/L, precision: 0 }
     conversions:
@@ -229,7 +202,7 @@ biomarkers:
     name: C-peptide
     short_name: C-peptide
     loinc_codes: [1986-9, 14633-2, 13037-7, 42180-0]
-    aliases: [C-Peptid, Connecting peptide]
+    aliases: [Connecting peptide]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: nmol/L, precision: 2 }
     conversions:
@@ -254,7 +227,7 @@ biomarkers:
     name: Uric acid
     short_name: Uric acid
     loinc_codes: [3084-1, 14933-6, 98981-4]
-    aliases: [Urate, Harnsaure, Acide urique, Acido urico, Urinezuur, Urat, UA (Uric acid)]
+    aliases: [Urate, UA (Uric acid)]
     search_terms: [gout marker]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }
@@ -283,7 +256,6 @@ biomarkers:
     name: Fructosamine
     short_name: Fructosamine
     loinc_codes: [15069-8]
-    aliases: [Fructosamin]
     us: { unit: umol/L, precision: 0 }
     si: { unit: umol/L, precision: 0 }
     ranges:
@@ -299,7 +271,6 @@ biomarkers:
     name: Leptin
     short_name: Leptin
     loinc_codes: [21365-2]
-    aliases: [Leptine]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: ug/L, precision: 1 }
     varies_in_pregnancy: true

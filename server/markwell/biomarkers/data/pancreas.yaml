@@ -5,7 +5,6 @@ biomarkers:
     name: Lipase
     short_name: Lipase
     loinc_codes: [3040-3]
-    aliases: [Lipasa, Lipasi]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -23,7 +22,7 @@ biomarkers:
     name: Amylase
     short_name: Amylase
     loinc_codes: [1798-8, 69357-2, 77146-9]
-    aliases: [Alpha-amylase, Amilasa, Amilasi, AMY, AMS (Amylase)]
+    aliases: [Alpha-amylase, AMY, AMS (Amylase)]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

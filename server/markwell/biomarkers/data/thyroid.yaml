@@ -18,8 +18,6 @@ biomarkers:
       - TSH us
       - TSH w/reflex to FT4
       - TSH with reflex to free T4
-      - Thyreostimuline
-      - Tirotropina
       - TSH ultra
       - uTSH
       - TSH ultrasensitive 4th Gen
@@ -46,17 +44,7 @@ biomarkers:
     name: Free thyroxine
     short_name: Free T4
     loinc_codes: [3024-7, 14920-3, 6892-4, 83121-4, 83122-2]
-    aliases:
-      - FT4
-      - T4 free direct
-      - Thyroxine free direct
-      - Free thyroxine T4
-      - Freies T4
-      - T4 libre
-      - T4L
-      - Vrij T4
-      - Fritt T4
-      - Serbest T4
+    aliases: [FT4, T4 free direct, Thyroxine free direct, Free thyroxine T4]
     generic_names: [T4, Thyroxine]
     us: { unit: ng/dL, precision: 2 }
     si: { unit: pmol/L, precision: 1 }
@@ -83,16 +71,7 @@ biomarkers:
     name: Free triiodothyronine
     short_name: Free T3
     loinc_codes: [3051-0, 14928-6]
-    aliases:
-      - FT3
-      - Free triiodothyronine T3
-      - Free tri-iodothyronine
-      - Freies T3
-      - T3 libre
-      - T3L
-      - Vrij T3
-      - Fritt T3
-      - Serbest T3
+    aliases: [FT3, Free triiodothyronine T3, Free tri-iodothyronine]
     generic_names: [T3, Triiodothyronine]
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 1 }
@@ -184,7 +163,6 @@ biomarkers:
       - Anti-TPO
       - Anti-TPO antibodies
       - TPOAb
-      - TPO-AK
       - Anti-thyroid peroxidase
       - Anti-thyroid peroxidase antibodies
       - Thyroperoxidase antibodies

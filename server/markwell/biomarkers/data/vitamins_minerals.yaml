@@ -16,10 +16,6 @@ biomarkers:
       - 25-hydroxyvitamin D2+D3
       - Calcidiol
       - 25-hydroxycholecalciferol
-      - Vitamine D
-      - 25-OH vitamine D
-      - Vitamina D
-      - 25-OH vitamina D
       - Vitamin D (25-OH cholecalciferol)
     excluded_units: [pmol/L, pg/mL]
     search_terms: [sunshine vitamin]
@@ -47,7 +43,7 @@ biomarkers:
     name: Vitamin B12
     short_name: Vitamin B12
     loinc_codes: [2132-9, 14685-2, 16695-9]
-    aliases: [B12, Cobalamin, Cyanocobalamin, Vitamine B12, Vitamina B12, Kobalamin]
+    aliases: [B12, Cobalamin, Cyanocobalamin]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: pmol/L, precision: 0 }
     conversions:
@@ -90,7 +86,7 @@ biomarkers:
     name: Folate
     short_name: Folate
     loinc_codes: [2284-8, 14732-2]
-    aliases: [Folic acid, Vitamin B9, Folsaure, Folat, Acide folique, Acido folico, Foliumzuur]
+    aliases: [Folic acid, Vitamin B9]
     excluded_specimens: [blood]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: nmol/L, precision: 1 }
@@ -114,7 +110,7 @@ biomarkers:
     name: Methylmalonic acid
     short_name: MMA
     loinc_codes: [13964-2]
-    aliases: [Methylmalonate, Methylmalonsaure]
+    aliases: [Methylmalonate]
     us: { unit: nmol/L, precision: 0 }
     si: { unit: nmol/L, precision: 0 }
     conversions:
@@ -240,7 +236,7 @@ biomarkers:
     name: Zinc
     short_name: Zinc
     loinc_codes: [5763-8, 14955-9]
-    aliases: [Zn, Zink]
+    aliases: [Zn]
     excluded_specimens: [blood]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 1 }
@@ -263,7 +259,7 @@ biomarkers:
     name: Copper
     short_name: Copper
     loinc_codes: [5631-7, 14665-4]
-    aliases: [Cu, Kupfer, Cuivre]
+    aliases: [Cu]
     excluded_specimens: [blood]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 1 }
@@ -287,7 +283,6 @@ biomarkers:
     name: Selenium
     short_name: Selenium
     loinc_codes: [5724-0, 25521-6]
-    aliases: [Selen]
     excluded_specimens: [blood]
     us: { unit: ug/L, precision: 0 }
     si: { unit: umol/L, precision: 2 }
