@@ -15,11 +15,13 @@ from markwell.integrations.errors import ServiceUnavailableError
 from markwell.integrations.lab_resources import (
     COLLECTION_SITE_TYPE,
     MOBILE_UNIT_TYPE,
+    LabAppointment,
     LabLocation,
     LabSlot,
     Requisition,
     Resource,
     build_service_request,
+    parse_appointment,
     parse_location,
     parse_slot,
 )
@@ -59,6 +61,9 @@ class Lab(Protocol):
 
     def schedule_draw(self, requisition: Requisition, earliest_start: datetime) -> LabSlot:
         """Create or replace the order and reserve its slot, releasing any earlier slot."""
+
+    def find_appointment(self, order_id: UUID) -> LabAppointment | None:
+        """Return what the lab holds for the order, or None if the order is not active there."""
 
     def cancel_draw(self, order_id: UUID) -> None:
         """Revoke the order and release its slot. An unknown or revoked order is not an error."""
@@ -117,6 +122,11 @@ class FhirLabClient:
         if self._commit_resources([*updates, service_request]):
             return slot
         raise SlotTakenError
+
+    @_translate_errors()
+    def find_appointment(self, order_id: UUID) -> LabAppointment | None:
+        resource = self._read_resource(f"ServiceRequest/{order_id}")
+        return parse_appointment(resource) if resource and resource["status"] == "active" else None
 
     @_translate_errors()
     def cancel_draw(self, order_id: UUID) -> None:

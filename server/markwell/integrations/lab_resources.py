@@ -64,6 +64,13 @@ class Requisition:
     slot_id: str
 
 
+@dataclass(frozen=True)
+class LabAppointment:
+    location_id: str
+    starts_at: datetime
+    patient: LabPatient
+
+
 def parse_location(resource: Resource) -> LabLocation:
     address = resource["address"]
     extensions = {extension["url"]: extension for extension in resource["extension"]}
@@ -79,6 +86,15 @@ def parse_location(resource: Resource) -> LabLocation:
 
 def parse_slot(resource: Resource) -> LabSlot:
     return LabSlot(id=resource["id"], starts_at=datetime.fromisoformat(resource["start"]))
+
+
+def parse_appointment(service_request: Resource) -> LabAppointment:
+    contained_by_id = {resource["id"]: resource for resource in service_request["contained"]}
+    return LabAppointment(
+        location_id=service_request["locationReference"][0]["reference"].removeprefix("Location/"),
+        starts_at=datetime.fromisoformat(service_request["occurrenceDateTime"]),
+        patient=_parse_patient(contained_by_id["patient"]),
+    )
 
 
 def build_service_request(requisition: Requisition, slot: LabSlot) -> Resource:
@@ -99,6 +115,21 @@ def build_service_request(requisition: Requisition, slot: LabSlot) -> Resource:
         "locationReference": [{"reference": f"Location/{requisition.location_id}"}],
         "supportingInfo": [{"reference": f"Slot/{slot.id}"}],
     }
+
+
+def _parse_patient(resource: Resource) -> LabPatient:
+    addresses = [
+        HomeAddress(address["line"], address["city"], address["state"], address["postalCode"])
+        for address in resource.get("address", [])
+    ]
+    return LabPatient(
+        identifier=resource["identifier"][0]["value"],
+        first_name=resource["name"][0]["given"][0],
+        date_of_birth=date.fromisoformat(resource["birthDate"]),
+        sex=resource["gender"],
+        phone=resource["telecom"][0]["value"],
+        address=addresses[0] if addresses else None,
+    )
 
 
 def _build_patient(patient: LabPatient) -> Resource:

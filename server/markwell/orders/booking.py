@@ -1,21 +1,24 @@
-"""Booking and rescheduling. Nothing is committed until the lab has reserved the slot."""
+"""Booking and rescheduling. No order changes until the lab has reserved the slot."""
 
-from uuid import UUID
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID, uuid4
 
 from markwell.auth.principal import Principal
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.errors import ApiError, InvalidFieldsError
-from markwell.integrations.lab_resources import HomeAddress, LabPatient, Requisition
+from markwell.integrations.lab_resources import LabPatient, Requisition
 from markwell.memberships.catalogue import BASELINE_PANEL_ID, get_panels_by_id
 from markwell.memberships.models import Purchase
 from markwell.memberships.periods import list_purchases, lock_purchases
+from markwell.orders.appointments import build_home_address, set_appointment_details
 from markwell.orders.availability import get_earliest_start, get_location
 from markwell.orders.credits import filter_credits
 from markwell.orders.errors import OrderNotScheduledError, translate_lab_errors
 from markwell.orders.lookup import find_pending_order, get_member_order
-from markwell.orders.models import LabOrder, OrderStatus, Redemption
-from markwell.orders.schemas import Address, AppointmentRequest, BookingRequest, Site
+from markwell.orders.models import BookingAttempt, LabOrder, OrderStatus, Redemption
+from markwell.orders.schemas import AppointmentRequest, BookingRequest
 from markwell.profiles.models import Profile
 from markwell.services import get_services
 
@@ -23,31 +26,59 @@ from markwell.services import get_services
 def book_draw(principal: Principal, request: BookingRequest) -> LabOrder:
     user_id = principal.user_id
     panel_ids = _sort_panel_ids(request.panel_ids)
-    lock_purchases(user_id)
-    credits = _select_credits(principal, panel_ids)
-
-    pending_order = find_pending_order(user_id) if BASELINE_PANEL_ID in panel_ids else None
-    order = pending_order or LabOrder(user_id=user_id)
-    order.status = OrderStatus.SCHEDULED
-    order.panel_ids = panel_ids
-    db.session.add(order)
-    db.session.flush()
-    db.session.add_all(
-        Redemption(purchase_id=credit.id, order_id=order.id, user_id=user_id) for credit in credits
-    )
-    _reserve_appointment(order, request)
-    db.session.commit()
+    order_id = _choose_order_id(user_id, panel_ids)
+    with _attempt_booking(user_id, order_id):
+        credits = _select_credits(principal, panel_ids)
+        order = _find_order_to_schedule(user_id, panel_ids) or LabOrder(
+            id=order_id, user_id=user_id
+        )
+        if order.id != order_id:
+            raise ApiError(409, "order_changed", "The pending order was replaced. Retry.")
+        order.status = OrderStatus.SCHEDULED
+        order.panel_ids = panel_ids
+        db.session.add(order)
+        db.session.flush()
+        db.session.add_all(
+            Redemption(purchase_id=credit.id, order_id=order.id, user_id=user_id)
+            for credit in credits
+        )
+        _reserve_appointment(order, request)
     return order
 
 
 def reschedule_draw(user_id: UUID, order_id: UUID, request: AppointmentRequest) -> LabOrder:
-    lock_purchases(user_id)
     order = get_member_order(user_id, order_id)
-    if order.status is not OrderStatus.SCHEDULED:
-        raise OrderNotScheduledError
-    _reserve_appointment(order, request)
-    db.session.commit()
+    with _attempt_booking(user_id, order_id):
+        if order.status is not OrderStatus.SCHEDULED:
+            raise OrderNotScheduledError
+        _reserve_appointment(order, request)
     return order
+
+
+@contextmanager
+def _attempt_booking(user_id: UUID, order_id: UUID) -> Iterator[None]:
+    """Run the block under `lock_purchases` and commit it.
+
+    Any failure, a crash included, leaves a `BookingAttempt` for `reconcile_bookings`.
+    """
+    attempt = BookingAttempt(user_id=user_id, order_id=order_id)
+    db.session.add(attempt)
+    db.session.commit()
+    lock_purchases(user_id)
+    # Rows that were read before the lock may have changed.
+    db.session.expire_all()
+    yield
+    db.session.delete(attempt)
+    db.session.commit()
+
+
+def _find_order_to_schedule(user_id: UUID, panel_ids: list[str]) -> LabOrder | None:
+    return find_pending_order(user_id) if BASELINE_PANEL_ID in panel_ids else None
+
+
+def _choose_order_id(user_id: UUID, panel_ids: list[str]) -> UUID:
+    order = _find_order_to_schedule(user_id, panel_ids)
+    return order.id if order else uuid4()
 
 
 def _sort_panel_ids(panel_ids: list[str]) -> list[str]:
@@ -75,13 +106,8 @@ def _select_credits(principal: Principal, panel_ids: list[str]) -> list[Purchase
 def _reserve_appointment(order: LabOrder, request: AppointmentRequest) -> None:
     address = request.address
     location = get_location(request.site_id, address.state if address else None)
-    order.mode = request.mode
-    order.site = None if address else Site.model_validate(location).model_dump()
-    order.address = address.model_dump() if address else None
-    order.phone = request.phone
     patient = _build_patient(order.user_id, request)
-    order.patient_dob = patient.date_of_birth
-    order.time_zone = location.time_zone.key
+    set_appointment_details(order, location, patient)
     order.scheduled_at = get_utc_now()
     # A value that the database refuses must fail before the lab reserves the slot.
     db.session.flush()
@@ -106,10 +132,5 @@ def _build_patient(user_id: UUID, request: AppointmentRequest) -> LabPatient:
         date_of_birth=profile.dob,
         sex=profile.sex_at_birth,
         phone=request.phone,
-        address=_build_home_address(request.address) if request.address else None,
+        address=build_home_address(request.address) if request.address else None,
     )
-
-
-def _build_home_address(address: Address) -> HomeAddress:
-    lines = [line for line in (address.street, address.unit) if line]
-    return HomeAddress(lines, address.city, address.state, address.postal_code)

@@ -81,3 +81,17 @@ class Redemption(Model):
         ForeignKey("lab_orders.id", ondelete="CASCADE"), index=True
     )
     user_id: Mapped[UserId] = mapped_column(index=True)
+
+
+class BookingAttempt(Model):
+    """A booking or rescheduling that the lab may have accepted without our recording it.
+
+    The order may never have been stored and the user may be erased, so there are no foreign keys.
+    """
+
+    __tablename__ = "booking_attempts"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID]
+    order_id: Mapped[UUID]
+    created_at: Mapped[CreatedAt]

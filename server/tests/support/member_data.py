@@ -23,6 +23,7 @@ TABLES_WITHOUT_MEMBER_DATA = {
     "sign_in_codes": "Keyed digests only, which a periodic job deletes.",
     "review_audit_events": "A record of clinicians' access, with ids and no health data.",
     "erasures": "The id of a deleted account, until its last file sweep.",
+    "booking_attempts": "The ids of a failed booking, until the lab and the order agree.",
     "pending_cancellations": "An outside service's reference, until that service accepts the call.",
 }
 
