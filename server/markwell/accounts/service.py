@@ -12,12 +12,14 @@ from markwell.auth.sessions import revoke_user_sessions
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.jobs import enqueue_job
+from markwell.memberships.unclaimed import detach_apple_periods
 from markwell.orders.cancellation import cancel_open_orders
 
 
 def delete_account(user_id: UUID) -> None:
     """Calls no outside service, so an outage cannot prevent a deletion."""
     cancel_open_orders(user_id)
+    detach_apple_periods(user_id)
     db.session.execute(
         update(User).filter_by(id=user_id).values(email=None, deleted_at=get_utc_now())
     )

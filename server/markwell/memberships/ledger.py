@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from markwell.clock import get_utc_now
-from markwell.database import db
+from markwell.database import acquire_lock, db
 from markwell.integrations.store_purchases import InvalidPurchaseError, VerifiedPurchase
 from markwell.memberships.catalogue import BASELINE_PANEL_ID, find_panel_by_product_id
 from markwell.memberships.models import Membership, Purchase
@@ -18,6 +18,7 @@ from markwell.memberships.periods import (
     list_purchases,
     lock_purchases,
 )
+from markwell.memberships.unclaimed import is_from_deleted_subscriber
 from markwell.orders.cancellation import cancel_refunded_orders
 from markwell.orders.credits import sync_pending_order
 from markwell.profiles.models import Profile
@@ -25,14 +26,23 @@ from markwell.profiles.models import Profile
 SAME_PERIOD_TOLERANCE = timedelta(days=1)
 
 
+def lock_ownership(verified: VerifiedPurchase) -> None:
+    """Keep `find_owner_id` from changing until the transaction ends. Call before other locks."""
+    acquire_lock(f"ownership:{verified.store}:{verified.store_reference}")
+
+
 def find_owner_id(verified: VerifiedPurchase) -> UUID | None:
-    """Return the account that the app attached, else the owner of the same subscription."""
-    if verified.account_id:
+    """Return the account that the app attached, else the owner of the same subscription.
+
+    A restored subscription's transactions still name the deleted account that bought it.
+    """
+    if verified.account_id and not is_from_deleted_subscriber(verified):
         return verified.account_id
     references = [verified.store_reference, verified.previous_store_reference]
     return db.session.scalar(
         select(Purchase.user_id)
         .where(Purchase.store == verified.store, Purchase.store_reference.in_(references))
+        .where(Purchase.user_id.is_not(None))
         .order_by(Purchase.created_at.desc())
         .limit(1)
     )
@@ -46,12 +56,18 @@ def record_purchase(user_id: UUID, verified: VerifiedPurchase) -> None:
         or _transfer_continued_period(user_id, verified)
         or _add_purchase(user_id, verified)
     )
+    purchase.user_id = purchase.user_id or user_id
     if purchase.user_id != user_id:
         raise InvalidPurchaseError("The transaction is recorded for another account")
     # A differing reference is a token that a resubscription has replaced.
     if purchase.store_reference == verified.store_reference:
         _apply_store_state(purchase, verified)
     refresh_entitlements(user_id)
+
+
+def record_unclaimed_period(verified: VerifiedPurchase) -> None:
+    """Store the state that a later restore must respect, such as a refund."""
+    _apply_store_state(_find_purchase(verified) or _add_purchase(None, verified), verified)
 
 
 def refresh_entitlements(user_id: UUID) -> None:
@@ -99,7 +115,7 @@ def _transfer_continued_period(user_id: UUID, verified: VerifiedPurchase) -> Pur
     return purchase
 
 
-def _add_purchase(user_id: UUID, verified: VerifiedPurchase) -> Purchase:
+def _add_purchase(user_id: UUID | None, verified: VerifiedPurchase) -> Purchase:
     panel = find_panel_by_product_id(verified.product_id)
     if panel is None or (panel.id == BASELINE_PANEL_ID) != (verified.expires_at is not None):
         raise InvalidPurchaseError(f"Product {verified.product_id} is not in the catalogue")

@@ -2,8 +2,9 @@
 
 from datetime import date, datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from markwell.database import CreatedAt, Model, PrimaryKey, UserId
@@ -35,7 +36,10 @@ class Purchase(Model):
     __table_args__ = (UniqueConstraint("store", "transaction_id"),)
 
     id: Mapped[PrimaryKey]
-    user_id: Mapped[UserId] = mapped_column(index=True)
+    # Null for an App Store period between its account's deletion and a restore.
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
     store: Mapped[Store]
     transaction_id: Mapped[str]
     store_reference: Mapped[str] = mapped_column(index=True)
@@ -43,6 +47,8 @@ class Purchase(Model):
     created_at: Mapped[CreatedAt]
     reported_at: Mapped[datetime]
     refunded_at: Mapped[datetime | None]
+    # Stands for the `Redemption` that was erased with that account.
+    is_used_by_deleted_account: Mapped[bool] = mapped_column(server_default=false())
 
     # These columns are null for an add-on.
     expires_at: Mapped[datetime | None]

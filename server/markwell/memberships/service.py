@@ -11,8 +11,9 @@ from markwell.integrations.store_purchases import (
     VerifiedPurchase,
 )
 from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID, find_panel_by_product_id
-from markwell.memberships.ledger import find_owner_id, record_purchase
+from markwell.memberships.ledger import find_owner_id, lock_ownership, record_purchase
 from markwell.memberships.schemas import PurchaseRequest
+from markwell.memberships.unclaimed import is_from_deleted_subscriber
 from markwell.services import get_services
 
 
@@ -20,7 +21,10 @@ def submit_purchase(user_id: UUID, request: PurchaseRequest) -> None:
     release_connection()
     try:
         verified = _verify_request(request)
-        if find_owner_id(verified) != user_id:
+        lock_ownership(verified)
+        owner_id = find_owner_id(verified)
+        is_unclaimed = owner_id is None and is_from_deleted_subscriber(verified)
+        if owner_id != user_id and not is_unclaimed:
             raise ApiError(409, "purchase_not_owned", "The purchase is not bound to this account.")
         commit_purchase(user_id, verified)
     except InvalidPurchaseError as error:

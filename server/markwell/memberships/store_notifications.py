@@ -9,7 +9,7 @@ from dataclasses import replace
 
 from sqlalchemy import select
 
-from markwell.auth.models import User
+from markwell.auth.lookup import is_user_deleted
 from markwell.clock import get_utc_now
 from markwell.database import db
 from markwell.errors import ApiError
@@ -21,10 +21,16 @@ from markwell.integrations.store_purchases import (
     VerifiedPurchase,
 )
 from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID
-from markwell.memberships.ledger import find_owner_id, refresh_entitlements
+from markwell.memberships.ledger import (
+    find_owner_id,
+    lock_ownership,
+    record_unclaimed_period,
+    refresh_entitlements,
+)
 from markwell.memberships.models import Purchase
 from markwell.memberships.periods import lock_purchases
 from markwell.memberships.service import commit_purchase, verify_play_purchase
+from markwell.memberships.unclaimed import is_from_deleted_subscriber
 from markwell.services import get_services
 
 logger = logging.getLogger(__name__)
@@ -55,11 +61,13 @@ def handle_play_notification(notification: DeveloperNotification) -> None:
 
 
 def _commit_for_owner(verified: VerifiedPurchase) -> None:
-    owner_id = db.session.scalar(
-        select(User.id).filter_by(id=find_owner_id(verified), deleted_at=None)
-    )
-    if owner_id:
+    lock_ownership(verified)
+    owner_id = find_owner_id(verified)
+    if owner_id and not is_user_deleted(owner_id):
         commit_purchase(owner_id, verified)
+    elif is_from_deleted_subscriber(verified):
+        record_unclaimed_period(verified)
+        db.session.commit()
     else:
         logger.info("No account owns %s transaction %s.", verified.store, verified.transaction_id)
 
@@ -68,7 +76,7 @@ def _refund_play_order(voided: VoidedPurchaseNotification) -> None:
     purchase = db.session.scalar(
         select(Purchase).filter_by(store=Store.GOOGLE, transaction_id=voided.order_id)
     )
-    if purchase:
+    if purchase and purchase.user_id:
         lock_purchases(purchase.user_id)
         purchase.refunded_at = purchase.refunded_at or get_utc_now()
         refresh_entitlements(purchase.user_id)

@@ -26,7 +26,11 @@ def filter_credits(purchases: Sequence[Purchase]) -> list[Purchase]:
         candidates.append(period)
     is_candidate = Redemption.purchase_id.in_([purchase.id for purchase in candidates])
     redeemed_ids = set(db.session.scalars(select(Redemption.purchase_id).where(is_candidate)))
-    return [purchase for purchase in candidates if purchase.id not in redeemed_ids]
+    return [
+        purchase
+        for purchase in candidates
+        if purchase.id not in redeemed_ids and not purchase.is_used_by_deleted_account
+    ]
 
 
 def sync_pending_order(user_id: UUID) -> None:

@@ -17,9 +17,12 @@ from markwell.memberships.tasks import expire_memberships
 from tests.support.billing import (
     HEART_PRODUCT_ID,
     book_draw,
+    build_refund,
+    build_renewal,
     get_credit_count,
     get_membership,
     list_order_statuses,
+    post_payload,
     purchase_product,
     submit_transaction,
 )
@@ -32,27 +35,6 @@ TEST_NOTIFICATION = {
 
 def get_time_from_now(**offset):
     return datetime.now(UTC) + timedelta(**offset)
-
-
-def post_payload(client, signed_payload):
-    return client.post("/webhooks/app-store", json={"signedPayload": signed_payload})
-
-
-def build_renewal(transaction):
-    original_id = {"originalTransactionId": transaction["originalTransactionId"]}
-    return build_transaction(transaction["appAccountToken"]) | original_id
-
-
-def build_refund(transaction):
-    return transaction | {"revocationDate": to_epoch_milliseconds(datetime.now(UTC))}
-
-
-@pytest.fixture
-def notify(client):
-    def send_notification(*arguments, **options):
-        assert post_payload(client, sign_notification(*arguments, **options)).status_code == 204
-
-    return send_notification
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 """Purchases and bookings through the HTTP API."""
 
-from dev.stand_ins.app_store import build_transaction, sign_transaction
+from datetime import UTC, datetime
+
+from dev.stand_ins.app_store import build_transaction, sign_transaction, to_epoch_milliseconds
 from markwell.memberships.catalogue import MEMBERSHIP_PRODUCT_ID
 
 HEART_PRODUCT_ID = "markwell.addon.heart"
@@ -27,6 +29,19 @@ def purchase_product(member, product_id=MEMBERSHIP_PRODUCT_ID, purchased_at=None
     transaction = build_transaction(member.user_id, product_id, purchased_at)
     assert submit_transaction(member, transaction).status_code == 200
     return transaction
+
+
+def post_payload(client, signed_payload):
+    return client.post("/webhooks/app-store", json={"signedPayload": signed_payload})
+
+
+def build_renewal(transaction):
+    original_id = {"originalTransactionId": transaction["originalTransactionId"]}
+    return build_transaction(transaction["appAccountToken"]) | original_id
+
+
+def build_refund(transaction):
+    return transaction | {"revocationDate": to_epoch_milliseconds(datetime.now(UTC))}
 
 
 def get_membership(member):
