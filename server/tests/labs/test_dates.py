@@ -22,6 +22,10 @@ from markwell.labs.parsing.labelled_dates import find_labelled_dates, select_dat
         "23rd April 2025",
         "Wednesday, April 23, 2025",
         "45770",
+        "23 de abril de 2025",
+        "23 avr. 2025",
+        "23 Nisan 2025",
+        "2025年4月23日",
     ],
 )
 def test_each_spelling_gives_the_same_day(text):
@@ -58,3 +62,17 @@ def test_the_collection_date_is_told_apart_from_the_other_dates():
     cells = ["DOB: 1985-03-12", "Collected", ": 2025-04-23 08:15 Reported: 2025-04-25"]
 
     assert select_dates(find_labelled_dates(cells)) == ("2025-04-23", "2025-04-25")
+
+
+@pytest.mark.parametrize(
+    "label", ["Data da coleta:", "Prélevé le", "Datum odběru:", "Data:", "Date & Time:"]
+)
+def test_collection_and_bare_date_labels_give_the_collection_date(label):
+    assert select_dates(find_labelled_dates([label, "2025-04-23"]))[0] == "2025-04-23"
+
+
+@pytest.mark.parametrize(
+    "label", ["Date of expiry:", "Date Entered:", "Datum narození:", "Fecha de impresión:"]
+)
+def test_date_of_another_event_is_not_the_collection_date(label):
+    assert select_dates(find_labelled_dates([label, "2025-04-23"]))[0] == ""

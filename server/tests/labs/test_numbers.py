@@ -63,6 +63,9 @@ def test_the_written_number_is_always_among_the_readings(number, separators):
         ("> OR = 60 mL/min/1.73m2", LabRange(low=60)),
         ("<3.0", LabRange(high=3, is_high_inclusive=False)),
         ("Up to 40", LabRange(high=40)),
+        ("De 3,5 a 5,1", LabRange(3.5, 5.1)),
+        ("Inferior ou igual a 40", LabRange(high=40)),
+        ("Maior que 60", LabRange(low=60, is_low_inclusive=False)),
         ("Optimal <100, Borderline 130-159", LabRange(high=100, is_high_inclusive=False)),
     ],
 )
@@ -71,7 +74,21 @@ def test_a_range_gives_its_bounds(text, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["", "[ ]", "Negative", "5-3", "Male: 13-17", "M 13-17 F 12-15", "Deficient <20"]
+    "text",
+    [
+        "",
+        "[ ]",
+        "Negative",
+        "5-3",
+        "Male: 13-17",
+        "M 13-17 F 12-15",
+        "Deficient <20",
+        "13-17 (M)",
+        "136-146 134-144",
+        "40-180 luteal",
+        "<200 Desirable 200-239 Borderline",
+        "Under 20 years: Desirable: <170",
+    ],
 )
 def test_a_missing_or_conditional_range_is_not_used(text):
     assert parse_range(text, ".") is None

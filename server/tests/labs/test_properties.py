@@ -9,7 +9,7 @@ from markwell.labs.drafts import build_draft_row
 from markwell.labs.parsing.errors import UnreadableFileError
 from markwell.labs.parsing.files import parse_file
 from markwell.labs.parsing.pdf_files import read_report
-from markwell.labs.parsing.pdf_text import Box
+from markwell.labs.parsing.pdf_lines import Box
 from markwell.results.interpretation import MemberTraits
 from tests.support.lab_files import build_bundle, build_hl7_message, build_observation
 

@@ -5,7 +5,9 @@ from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from enum import Enum, auto
 
-from dateutil.parser import isoparse, parserinfo
+from dateutil.parser import isoparse
+
+from markwell.labs.parsing.months import MONTH_PATTERN, parse_month
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100
@@ -13,25 +15,23 @@ MAX_YEAR = 2100
 _CENTURY_PIVOT = 69
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 
-_MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}"
 _YEAR = r"[0-9]{4}|[0-9]{2}(?![0-9:])"
-_ORDINAL = r"(?:st|nd|rd|th)?"
+_ORDINAL = r"(?:st|nd|rd|th|er)?"
 DATE_PATTERN = re.compile(
     r"(?<![0-9])(?<![0-9][./-])(?:"
-    rf"(?P<iso_year>[0-9]{{4}})[-/.](?P<iso_month>[0-9]{{1,2}}|{_MONTH})[-/.]"
-    r"(?P<iso_day>[0-9]{1,2})"
+    rf"(?P<iso_year>[0-9]{{4}})(?:[-/.]| ?[年년] ?)(?P<iso_month>[0-9]{{1,2}}|{MONTH_PATTERN})"
+    r"(?:[-/.]| ?[月월] ?)(?P<iso_day>[0-9]{1,2})(?![0-9])"
     r"|(?P<first>[0-9]{1,2})(?P<delimiter>[-/.]) ?(?P<second>[0-9]{1,2})(?P=delimiter) ?"
     rf"(?P<numeric_year>{_YEAR})"
-    rf"|(?P<leading_day>[0-9]{{1,2}}){_ORDINAL}[-/. ]{{0,2}}(?P<middle_month>{_MONTH})"
-    rf"[-/., ]{{0,3}}(?P<day_first_year>{_YEAR})"
-    rf"|(?P<leading_month>{_MONTH})[-/. ]{{1,2}}(?P<middle_day>[0-9]{{1,2}}){_ORDINAL}"
+    rf"|(?P<leading_day>[0-9]{{1,2}}){_ORDINAL}(?: de |[-/. ]{{0,2}})"
+    rf"(?P<middle_month>{MONTH_PATTERN})(?: del? |[-/., ]{{0,3}})(?P<day_first_year>{_YEAR})"
+    rf"|(?P<leading_month>{MONTH_PATTERN})[-/. ]{{1,2}}(?P<middle_day>[0-9]{{1,2}}){_ORDINAL}"
     rf"[-/, ]{{1,2}}(?P<month_first_year>{_YEAR}))",
     re.IGNORECASE,
 )
 _COMPACT_DATE = re.compile(r"([0-9]{4})([0-9]{2})([0-9]{2})(?:T?[0-9]{4}.*)?")
 # Day numbers from 1982 to 2064.
 _SPREADSHEET_SERIAL = re.compile(r"([345][0-9]{4})(?:[.,][0-9]+)?")
-_CALENDAR = parserinfo()
 
 
 class DateOrder(Enum):
@@ -105,10 +105,9 @@ def _build_date(year_text: str, month_text: str, day_text: str) -> tuple[date, .
     year = int(year_text)
     if len(year_text) == 2:
         year += 1900 if year >= _CENTURY_PIVOT else 2000
-    month = int(month_text) if month_text.isdigit() else _CALENDAR.month(month_text[:3])
-    if month is None or not MIN_YEAR <= year <= MAX_YEAR:
+    if not MIN_YEAR <= year <= MAX_YEAR:
         return ()
     try:
-        return (date(year, month, int(day_text)),)
+        return (date(year, parse_month(month_text), int(day_text)),)
     except ValueError:
         return ()

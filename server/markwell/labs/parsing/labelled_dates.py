@@ -18,15 +18,34 @@ class DateKind(IntEnum):
     COLLECTION = 4
 
 
+_KEYWORDS = {
+    DateKind.BIRTH: (
+        r"birth|\bd\.?o\.?b|\bborn|\bgeb\b|geb(?:oren|oorte|urt)|naissance|\bnée? le|nacimiento|"
+        r"\bnasc|naro[zd]en|urodzenia|doğum|lahir|рождения|γέννησης|出生"
+    ),
+    DateKind.COLLECTION: (
+        r"collect|\bcoll\b|drawn?\b|sampl(?:ed|ing)|taken|(?:sample|specimen) date|\bsct\b|"
+        r"pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|coleta|colheita|prelievo|\btoma\b|"
+        r"extracci[oó]n|odb[ěe]r|pobrania|recolt|provtagning|numune alma|pengambilan|взят|забор|"
+        r"ληψίας|λήψης|采样|採血|采集"
+    ),
+    DateKind.RECEIPT: (
+        r"rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang|recep[cç]|réception|"
+        r"entrada|\batend|accettazione"
+    ),
+    DateKind.ISSUE: (
+        r"report|print|releas|approv|issued|result(?:ed)?\b|authori[sz]|generated|libera[cç]|"
+        r"emiss|emisi[oó]n|impres|édit|referto|befund|报告"
+    ),
+    # Other words after "Date", as in "Date of expiry", make it the date of something else.
+    DateKind.GENERIC: (
+        r"(?:^|test |exam |visit |lab |service )(?:date|datum|fecha|data|tarih|tanggal|дата)"
+        r"(?=(?:\W*time)?(?: ?\([^)]*\))?[\W\d]*(?:[ap]m\W*)?$)|tested|"
+        r"date of (?:test|service|visit|exam|analysis)"
+    ),
+}
 _LABELS = re.compile(
-    r"(?P<BIRTH>birth|\bd\.?o\.?b|\bborn|geb(?:oren|urt)|naissance|nacimiento)"
-    r"|(?P<COLLECTION>collect|\bcoll\b|drawn?\b|sampl(?:ed|ing)|taken|(?:sample|specimen) date|"
-    r"\bsct\b|pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|coleta|prelievo|\btoma\b)"
-    r"|(?P<RECEIPT>rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang)"
-    r"|(?P<ISSUE>report|print|releas|approv|issued|result(?:ed)?\b|authori[sz]|generated)"
-    r"|(?P<GENERIC>(?:^|test |exam |visit |lab |service )(?:date|datum|fecha)\b|tested|"
-    r"date of (?:test|service|visit|exam))",
-    re.IGNORECASE,
+    "|".join(f"(?P<{kind.name}>{keywords})" for kind, keywords in _KEYWORDS.items()), re.IGNORECASE
 )
 
 

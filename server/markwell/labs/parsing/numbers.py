@@ -11,13 +11,19 @@ DecimalSeparator = Literal[".", ","]
 DECIMAL_SEPARATORS: tuple[DecimalSeparator, ...] = (".", ",")
 
 NUMBER_PATTERN = r"(?:[0-9]{1,12}(?:[.,'’][0-9]{1,20}){0,4}|[.,][0-9]{1,20})"
-COMPARATOR_PATTERN = r"(?:[<>]\s?(?:or\s?|/)?=|=[<>]|[<>≤≥⩽⩾])"
+_LESS_WORDS = "less|menor|inferiore?|inférieure?|kleiner"
+_GREATER_WORDS = "greater|more|maior|mayor|superiore?|supérieure?|größer"
+COMPARATOR_PATTERN = (
+    r"(?i:[<>]\s?(?:or\s?|/)?=|=[<>]|[<>≤≥⩽⩾]|"
+    rf"(?:igual ou? )?(?:{_LESS_WORDS}|{_GREATER_WORDS}) "
+    r"(?:than(?: or equal to)?|que|als|(?:ou? (?:igual|égal) )?[aà]))"
+)
 MAX_MAGNITUDE = 1e12
 
 _NUMBER = re.compile(NUMBER_PATTERN)
 _GROUPING_SPACE = re.compile(r"(?<![0-9.,])([1-9][0-9]{0,2}) (?=[0-9]{3}(?![0-9]))")
 _MEASUREMENT = re.compile(
-    rf"(?P<comparator>{COMPARATOR_PATTERN}|less than|(?:greater|more) than)?\s*=?\s*"
+    rf"(?P<comparator>{COMPARATOR_PATTERN})?\s*=?\s*"
     rf"(?P<number>[-−+]?{NUMBER_PATTERN}(?:E[-+]?[0-9]{{1,2}}(?![0-9/]))?)"
     r"(?![0-9]|[.,][0-9])\s*(?P<suffix>.*)",
     re.IGNORECASE,
@@ -52,10 +58,10 @@ def remove_grouping_spaces(text: str) -> str:
 def parse_comparator(text: str | None) -> Comparator | None:
     if not text:
         return None
-    is_inclusive = re.search("[=≤≥⩽⩾]", text) is not None
-    if re.search("[<≤⩽]|less", text, re.IGNORECASE):
+    is_inclusive = re.search("[=≤≥⩽⩾]|equal|igual|égal", text, re.IGNORECASE) is not None
+    if re.search(f"[<≤⩽]|{_LESS_WORDS}", text, re.IGNORECASE):
         return Comparator.LESS_OR_EQUAL if is_inclusive else Comparator.LESS_THAN
-    if re.search("[>≥⩾]|greater|more", text, re.IGNORECASE):
+    if re.search(f"[>≥⩾]|{_GREATER_WORDS}", text, re.IGNORECASE):
         return Comparator.GREATER_OR_EQUAL if is_inclusive else Comparator.GREATER_THAN
     return None
 

@@ -4,11 +4,24 @@ import re
 from dataclasses import replace
 
 from markwell.labs.parsing.dates import DATE_PATTERN
-from markwell.labs.parsing.pdf_text import Line
+from markwell.labs.parsing.numbers import NUMBER_PATTERN
+from markwell.labs.parsing.pdf_lines import Line
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 from markwell.labs.parsing.unit_text import find_unit
 
 MIN_BAND_COUNT = 3
+
+
+def join_band_lines(lines: list[Line]) -> list[Line]:
+    """Append each line of nothing but bands to the name and value above it."""
+    joined_lines: list[Line] = []
+    for line in lines:
+        has_only_bands = len(line) >= MIN_BAND_COUNT and all(_is_band(cell.text) for cell in line)
+        if has_only_bands and joined_lines and _is_name_and_value(joined_lines[-1]):
+            joined_lines[-1] = joined_lines[-1] + line
+        else:
+            joined_lines.append(line)
+    return joined_lines
 
 
 def remove_risk_bands(line: Line, is_cumulative: bool) -> Line:
@@ -20,6 +33,10 @@ def remove_risk_bands(line: Line, is_cumulative: bool) -> Line:
         return line
     cells = [replace(cell, text=find_unit(cell.text)) if cell in bands else cell for cell in line]
     return [cell for cell in cells if cell.text]
+
+
+def _is_name_and_value(line: Line) -> bool:
+    return len(line) == 2 and re.fullmatch(NUMBER_PATTERN, line[1].text) is not None
 
 
 def _is_band(text: str) -> bool:

@@ -1,14 +1,16 @@
 """The header line of a PDF table, which locates the column of each cell beneath it."""
 
-import re
 from dataclasses import dataclass
 
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import DATE_PATTERN
-from markwell.labs.parsing.pdf_text import Box, Line
+from markwell.labs.parsing.labelled_dates import DateKind, classify_date_label
+from markwell.labs.parsing.pdf_lines import Box, Line
+from markwell.labs.parsing.unit_text import split_trailing_unit
 
 _NAME_ROLES = {ColumnRole.NAME, ColumnRole.FALLBACK_NAME}
 _DETAIL_ROLES = {ColumnRole.UNIT, ColumnRole.RANGE}
+_DATE_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE}
 
 
 @dataclass(frozen=True, slots=True)
@@ -17,6 +19,12 @@ class Column:
     role: ColumnRole | None
     # Set for a value column that is headed by its collection date.
     date: str = ""
+
+    @property
+    def unit(self) -> str:
+        """The unit in a heading such as "Result (mg/dL)". That of "Result(s)" is a plural."""
+        _, unit = split_trailing_unit(self.heading.text)
+        return "" if unit.isalpha() else unit
 
 
 def read_header(line: Line) -> list[Column] | None:
@@ -34,7 +42,7 @@ def read_header(line: Line) -> list[Column] | None:
     if ColumnRole.VALUE in roles:
         return columns
     # Without a value heading the positions say nothing, but the previous table has ended.
-    return [] if roles & _NAME_ROLES and roles & _DETAIL_ROLES else None
+    return [] if roles & _NAME_ROLES and roles & {*_DETAIL_ROLES, ColumnRole.IGNORED} else None
 
 
 def merge_headers(previous: list[Column], current: list[Column]) -> list[Column]:
@@ -47,10 +55,8 @@ def merge_headers(previous: list[Column], current: list[Column]) -> list[Column]
 def _is_date_line(columns: list[Column]) -> bool:
     """Tell whether a line such as "Date  23/04/24  23/04/25" starts a cumulative report."""
     dates = [column.date for column in columns[1:] if column.date]
-    is_labelled = columns[0].role in (ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE)
     has_only_dates = all(column.date or column.role in _DETAIL_ROLES for column in columns[1:])
-    is_later_date = re.search(r"rec[ei]|report|print", columns[0].heading.text, re.IGNORECASE)
-    return is_labelled and len(dates) > 1 and has_only_dates and not is_later_date
+    return _is_date_column(columns[0]) and len(dates) > 1 and has_only_dates
 
 
 def find_column(columns: list[Column], cell: Box) -> Column:
@@ -63,23 +69,21 @@ def find_column(columns: list[Column], cell: Box) -> Column:
     )
 
 
-def split_side_by_side(columns: list[Column], line: Line) -> list[tuple[list[Column], Line]]:
-    """Split `line` where the header starts a second table, and pair each part with its columns."""
-    starts = [
-        index
-        for index, column in enumerate(columns)
-        if column.role in _NAME_ROLES
-        and any(earlier.role is ColumnRole.VALUE for earlier in columns[:index])
-        and any(later.role is ColumnRole.VALUE for later in columns[index:])
-    ]
-    if not starts:
-        return [(columns, line)]
-    heading = columns[starts[0]].heading
-    boundary = heading.left - heading.height
-    return [
-        (columns[: starts[0]], [cell for cell in line if cell.left < boundary]),
-        (columns[starts[0] :], [cell for cell in line if cell.left >= boundary]),
-    ]
+def find_row_date(columns: list[Column], line: Line) -> str:
+    """Return the cell of `line` that is in a column of collection dates, or ""."""
+    for cell in line if columns else []:
+        if DATE_PATTERN.match(cell.text) and _is_date_column(find_column(columns, cell)):
+            return cell.text
+    return ""
+
+
+def is_name_heading(cell: Box) -> bool:
+    return classify_heading(cell.text) in _NAME_ROLES
+
+
+def _is_date_column(column: Column) -> bool:
+    is_later_date = classify_date_label(column.heading.text) in (DateKind.ISSUE, DateKind.RECEIPT)
+    return column.role in _DATE_ROLES and not is_later_date
 
 
 def _read_column(cell: Box) -> Column:

@@ -6,21 +6,17 @@ from itertools import pairwise
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import normalize_unit
-from markwell.labs.parsing.numbers import parse_number
-from markwell.labs.parsing.pdf_rows import VALUE_LABEL
-from markwell.labs.parsing.pdf_text import Box, Line, join_text
-from markwell.labs.parsing.ranges import RANGE_LABEL
+from markwell.labs.parsing.pdf_lines import Box, Line, join_text
+from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow
 
 # The distance between the middles of two lines of one cell, as a multiple of the text height.
 _MAX_LINE_PITCH = 1.6
-# In mg/dL. No lab reports a higher serum level as normal.
-_MAX_NORMAL_SERUM_MAGNESIUM = 3
 # A second line that changes what was measured, whether or not the whole name is known.
 _QUALIFIER = re.compile(r"\(?(?:ratio|index|urine|free|direct|indirect|ioni[sz]ed)\)?", re.I)
 _OPEN_ENDING = re.compile(r"(?:[,/&-]|\([^)]*)$")
 _OPEN_PREFIX = re.compile(r"non|free|mean (?:corpuscular|cell)|glyc\w+|.*\w ?[,/-]", re.I)
-_TEST_LABEL = re.compile(r"^(?:test|analyte|investigation)(?: name)? ?: ?", re.IGNORECASE)
+_FIELD_LABEL = re.compile(r"\(?(?:m[eé]th?od|sample|specimen)\w* ?:", re.IGNORECASE)
 
 
 def join_wrapped_units(lines: list[Line]) -> list[Line]:
@@ -35,30 +31,32 @@ def join_wrapped_units(lines: list[Line]) -> list[Line]:
     return [line for line in joined_lines if line]
 
 
-def complete_result(result: TextRow, line: Line, above: Line | None, below: Line | None) -> TextRow:
-    """Extend `result`. `above` and `below` are the adjacent lines, if they hold no result."""
-    if VALUE_LABEL.fullmatch(result.name):
-        name = _TEST_LABEL.sub("", join_text(above or []))
-        name = "Magnesium, RBC" if _is_red_cell_magnesium(name, result) else name
-    else:
-        name = _complete_name(result, _get_fragment(line, above), _get_fragment(line, below))
-    text_below = join_text(below or [])
-    range_below = RANGE_LABEL.sub("", text_below) if RANGE_LABEL.match(text_below) else ""
-    return replace(result, name=name, reference_range=result.reference_range or range_below)
+def complete_range(result: TextRow, line: Line, below: Line | None) -> TextRow:
+    """Give `result` the range on the line `below`, if it has none."""
+    if result.reference_range or not below:
+        return result
+    text = join_text(below).lstrip("•·- ")
+    is_wrapped = _is_adjacent(line[-1], below[0]) and below[0].left > line[-1].right
+    if RANGE_LABEL.match(text) or (is_wrapped and result.unit and RANGE_PATTERN.fullmatch(text)):
+        return replace(result, reference_range=RANGE_LABEL.sub("", text))
+    return result
 
 
-def _is_red_cell_magnesium(name: str, result: TextRow) -> bool:
-    """Function Health's dashboard calls the red cell test "Magnesium", and prints no range."""
-    is_not_high = result.name.lower() in ("in range", "below range")
-    if name != "Magnesium" or result.unit != "mg/dL" or not is_not_high:
-        return False
-    return any(value > _MAX_NORMAL_SERUM_MAGNESIUM for value in parse_number(result.value, "."))
+def complete_name(result: TextRow, line: Line, above: Line | None, below: Line | None) -> TextRow:
+    """Extend the name of `result`. `above` and `below` are adjacent lines that hold no result."""
+    prefix, suffix = _get_fragment(line, above), _get_fragment(line, below)
+    # Without a first half above, a name a whole line lower belongs to the next result.
+    if not result.name and not prefix and below and below[0].top >= line[0].bottom:
+        return result
+    return replace(result, name=_join_name(result, prefix, suffix))
+
+
+def _is_adjacent(cell: Box, other: Box) -> bool:
+    return abs(other.middle - cell.middle) <= _MAX_LINE_PITCH * cell.height
 
 
 def _continues_unit(cell: Box, fragment: Box) -> bool:
-    is_below = fragment.middle - cell.middle <= _MAX_LINE_PITCH * cell.height
-    overlaps = fragment.left < cell.right and cell.left < fragment.right
-    if not is_below or not overlaps:
+    if not _is_adjacent(cell, fragment) or not cell.overlaps(fragment):
         return False
     last_word = cell.text.split()[-1]
     return (
@@ -68,7 +66,7 @@ def _continues_unit(cell: Box, fragment: Box) -> bool:
     )
 
 
-def _complete_name(result: TextRow, prefix: str, suffix: str) -> str:
+def _join_name(result: TextRow, prefix: str, suffix: str) -> str:
     def is_marker(text: str) -> bool:
         return match_by_name(text, result.unit) is not None
 
@@ -83,7 +81,8 @@ def _complete_name(result: TextRow, prefix: str, suffix: str) -> str:
     if prefix and (not is_marker(name) or _OPEN_PREFIX.fullmatch(prefix)):
         candidates = [f"{prefix} {name} {suffix}".strip(), *candidates, f"{prefix} {name}"]
     if known_name := next(filter(is_marker, candidates), None):
-        return known_name
+        is_same_marker = match_by_name(known_name, result.unit) is match_by_name(name, result.unit)
+        return name if is_same_marker and not _OPEN_ENDING.search(name) else known_name
     if _OPEN_PREFIX.fullmatch(prefix):
         return f"{prefix} {name}"
     if _QUALIFIER.fullmatch(suffix) or _OPEN_ENDING.search(name):
@@ -95,6 +94,6 @@ def _get_fragment(line: Line, neighbour: Line | None) -> str:
     if not neighbour:
         return ""
     cell, fragment = line[0], neighbour[0]
-    is_adjacent = abs(fragment.middle - cell.middle) <= _MAX_LINE_PITCH * cell.height
     is_in_name_column = fragment.left <= cell.left + 2 * cell.height
-    return fragment.text if is_adjacent and is_in_name_column else ""
+    is_name = is_in_name_column and not _FIELD_LABEL.match(fragment.text)
+    return fragment.text if is_name and _is_adjacent(cell, fragment) else ""

@@ -12,29 +12,45 @@ from markwell.labs.parsing.numbers import (
 )
 from markwell.results.observations import Comparator, LabRange
 
-_UPPER_BOUND_WORDS = r"up\s?to|below|under|max\.?|bis|inf\.? à"
-_LOWER_BOUND_WORDS = r"above|over|min\.?|ab|sup\.? à"
+_UPPER_BOUND_WORDS = r"up\s?to|below|under|max\.?|bis|inf\.? [aà]|até|hasta|fino a|abaixo de|до"
+_LOWER_BOUND_WORDS = r"above|over|min\.?|ab|sup\.? [aà]|acima de"
+RANGE_CONNECTOR = r"(?i:[-‐‑–—−~_]{1,2}|to|[aà]|até|bis|\.\.+)"
 RANGE_PATTERN = re.compile(
-    rf"(?<![\w.,^*/])(?P<low>-?{NUMBER_PATTERN})\s?%?\s?(?:[-‐‑–—−~_]{{1,2}}|to|à|bis|\.\.+)\s?"
+    rf"(?<![\w.,^*/])(?P<low>-?{NUMBER_PATTERN})\s?%?\s?{RANGE_CONNECTOR}\s?"
     rf"(?P<high_comparator><=?)?\s?(?P<high>[-+]?{NUMBER_PATTERN})"
-    rf"|(?:(?P<comparator>{COMPARATOR_PATTERN}|less than|(?:greater|more) than)"
+    # A third bound means two ranges, whose digits "146 134" would pass for one grouped number.
+    r"(?![0-9.,]*[-–][0-9])"
+    rf"|(?:(?P<comparator>{COMPARATOR_PATTERN})"
     rf"|(?<![\w/])(?:(?P<upper_word>{_UPPER_BOUND_WORDS})|{_LOWER_BOUND_WORDS}))"
     rf"\s?(?P<bound>{NUMBER_PATTERN})",
     re.IGNORECASE,
 )
-RANGE_LABEL = re.compile(r"(?:normal|standard|ref\w*\.?)(?: (?:range|value|interval))? ?: ?", re.I)
+RANGE_LABEL = re.compile(
+    r"(?:(?:normal|standard|(?:val\w+ d[ei] )?r[eéi]f\w*\.?)(?: (?:range|value|interval))?) ?: ?",
+    re.IGNORECASE,
+)
 # The ":1" of a ratio's bounds, as in "9:1-23:1".
 _RATIO_DENOMINATOR = re.compile(r"(?<=[0-9]) ?: ?1(?![0-9.,])")
 _HEALTHY_LABEL = re.compile(
-    r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)\W*$",
+    r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)"
+    r"(?: level)?\W*$",
     re.IGNORECASE,
 )
 # Words before a range that do not restrict whom it applies to, and units.
 _NEUTRAL_LABEL = re.compile(
-    r"\b(?:ref\w*|range|interval|values?|bio\w*|adults?|fasting|expected|nr|from|between)\b"
-    r"|above|below"
-    r"|\S*/\S+",
+    r"\b(?:r[eéi]f\w*|range|interval|val(?:ue|or|eur)\w*|bio\w*|adult(?:o?s)?|fasting|expected|nr|"
+    r"from|between|d[aei]|von)\b|above|below|\S*/\S+",
     re.IGNORECASE,
+)
+# A sex, an age or a stage of the cycle.
+_POPULATION_LABEL = re.compile(
+    r"\b(?:(?:fe)?males?|(?:wo)?men|child\w*|pregnan\w+|trimester|luteal|follicular|\w*menopaus\w+|"
+    r"years?|yrs?|a[nñ]os|d[ií]as)\b|\([MF]\)",
+    re.IGNORECASE,
+)
+# After a range, a bare "High" is the result's flag, and ": High" labels the range.
+_TRAILING_RISK_LABEL = re.compile(
+    r"^\s*:\s*(?:low|high|borderline)|\b(?:risk|deficien|insufficien|pre-?diabet)", re.IGNORECASE
 )
 
 
@@ -46,13 +62,16 @@ def parse_range(text: str, separator: DecimalSeparator | None) -> LabRange | Non
     """
     text = _RATIO_DENOMINATOR.sub("", remove_grouping_spaces(text))
     matches = list(RANGE_PATTERN.finditer(text))
-    for match in matches:
-        if _HEALTHY_LABEL.search(text[: match.start()]):
-            return _build_range(match, separator)
-    if len(matches) != 1:
+    if not matches or _POPULATION_LABEL.search(text):
         return None
-    label = _NEUTRAL_LABEL.sub("", text[: matches[0].start()])
-    return None if any(map(str.isalpha, label)) else _build_range(matches[0], separator)
+    first_label = text[: matches[0].start()]
+    if any(map(str.isalpha, _NEUTRAL_LABEL.sub("", first_label))):
+        healthy = (match for match in matches if _HEALTHY_LABEL.search(text[: match.start()]))
+        match = next(healthy, None)
+        return _build_range(match, separator) if match else None
+    if len(matches) > 1 or _TRAILING_RISK_LABEL.search(text[matches[0].end() :]):
+        return None
+    return _build_range(matches[0], separator)
 
 
 def _build_range(match: re.Match[str], separator: DecimalSeparator | None) -> LabRange | None:

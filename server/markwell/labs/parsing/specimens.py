@@ -21,8 +21,9 @@ _BLOOD = re.compile(
 _SERUM = re.compile(r"\b(?:serum|plasma)\b", re.IGNORECASE)
 _BLOOD_ONLY_MARKER_CODES = frozenset(
     """
-    alt apolipoprotein_b ast crp esr ferritin free_t3 free_t4 hba1c hdl_cholesterol hs_crp insulin
-    ldl_cholesterol mcv platelets psa shbg tsh vitamin_b12 vitamin_d
+    alkaline_phosphatase alt apolipoprotein_b ast crp esr ferritin free_t3 free_t4 ggt hba1c
+    hdl_cholesterol hematocrit hs_crp insulin ldl_cholesterol mcv platelets psa shbg
+    total_cholesterol triglycerides tsh vitamin_b12 vitamin_d
     """.split()  # noqa: SIM905
 )
 # Urine tests that labs often name only by the analyte, such as "Glucose" or "Creatinine".

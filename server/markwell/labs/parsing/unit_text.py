@@ -7,7 +7,7 @@ from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.limits import MAX_NAME_LENGTH
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 
-MAX_UNIT_WORD_COUNT = 4
+MAX_UNIT_WORD_COUNT = 5
 
 _UNIT = re.compile(
     r"%|(?:[x×*] ?)?(?:10[\^*eE]?[0-9⁰-⁹¹²³]{1,2} ?)?[^\s0-9/:+\-–]{0,10}(?: ?/ ?[\w.^²³{}*]+){1,3}"
@@ -50,5 +50,5 @@ def split_trailing_unit(text: str) -> tuple[str, str]:
     if match := _TRAILING_UNIT.fullmatch(text):
         unit = match[2] or match[3] or match[4]
         if is_unit(unit) and normalize_unit(unit) and format_unit(unit):
-            return match[1].rstrip(","), unit
+            return match[1].rstrip(", -"), unit
     return text, "%" if text.endswith("%") else ""

@@ -1,0 +1,79 @@
+"""The name, value, unit, range and flag in the cells of one PDF result."""
+
+import re
+from itertools import takewhile
+
+from markwell.biomarkers.matching import is_non_blood, match_by_name
+from markwell.labs.parsing.dates import DATE_PATTERN
+from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
+from markwell.labs.parsing.ranges import RANGE_CONNECTOR, RANGE_PATTERN
+from markwell.labs.parsing.text_rows import TextRow, split_numeric_value
+from markwell.labs.parsing.unit_text import find_unit, split_trailing_unit
+
+MAX_FLAG_WORD_COUNT = 3
+
+NUMERIC_VALUE = re.compile(
+    rf"(?P<flag>[HL] |[*↑↓▲▼] ?)?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
+    rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
+    # A plus sign after one digit is a grade ("2+"), and after a longer number a flag.
+    rf"(?![0-9]|[.,:/][0-9]|(?<![0-9.,][0-9])\+| ?{RANGE_CONNECTOR} ?[0-9]|-[A-Za-z])"
+    # Digits after a space may be the rest of the number, so such a value is not read at all.
+    r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
+)
+# Labcorp prints the performing lab's number, such as "01", after the name.
+FOOTNOTE = re.compile(r"(?<=[\w)]) 0[1-9](?=$|\s+[<>]?[0-9.]+(?:\s(?![-–])|$))")
+_LEADING_FLAG = re.compile(r"^\W*(?:high|low|borderline) (?!:)", re.IGNORECASE)
+
+
+def build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
+    """Build a result. `details` are the cells that can hold its unit, range and flag."""
+    name, name_unit = split_trailing_unit(_clean_name(name_parts))
+    match = NUMERIC_VALUE.match(value_text)
+    if match is None:
+        return TextRow(name=name, value=value_text)
+    details = [DATE_PATTERN.sub("", detail).strip() for detail in (match["suffix"], *details)]
+    unit = next(filter(None, map(find_unit, details)), name_unit)
+    details = [detail.replace(unit, " ") if unit else detail for detail in details]
+    flags = [
+        detail
+        for detail in details
+        if not RANGE_PATTERN.search(detail) and len(detail.split()) <= MAX_FLAG_WORD_COUNT
+    ]
+    return TextRow(
+        name=name,
+        value=match["value"],
+        unit=unit,
+        reference_range=_join_range_cells([" ".join(detail.split()) for detail in details]),
+        flag=" ".join([match["flag"] or "", *flags]),
+    )
+
+
+def _join_range_cells(details: list[str]) -> str:
+    """Join the cells that hold a range, each with a label that a colon attaches to it."""
+    cells = re.sub(r"\t(?=:)|(?<=:)\t", " ", "\t".join(details)).split("\t")
+    first_index = next((i for i, cell in enumerate(cells) if RANGE_PATTERN.search(cell)), None)
+    if first_index is None:
+        return ""
+    # A second value, which is the result in another unit, takes the ranges after it.
+    own_cells = takewhile(lambda cell: not _is_exact_value(cell), cells[first_index:])
+    text = "; ".join(filter(RANGE_PATTERN.search, own_cells))
+    # A flag that shares the range's cell is not a label of the range.
+    return _LEADING_FLAG.sub("", text)
+
+
+def _is_exact_value(text: str) -> bool:
+    return split_numeric_value(text) is not None and not RANGE_PATTERN.search(text)
+
+
+def _clean_name(cells: list[str]) -> str:
+    """Join the cells of a name, without a cell that holds a translation or the lab's own code."""
+    # Medichecks prints "X" as a flag before the value.
+    parts = [cell for cell in cells if re.search(r"[^\W\d_]", cell) and cell != "X"]
+    name = FOOTNOTE.sub("", " ".join(parts))
+    if len(parts) > 1 and not match_by_name(name) and not is_non_blood(name):
+        if re.fullmatch(r"[A-Z0-9-]{2,8}", parts[0]) and match_by_name(parts[1]):
+            name = " ".join(parts[1:])
+        elif parts[0].isascii() and not any(map(str.isascii, parts[1][:2])):
+            name = parts[0]
+    name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·|: ]+)", "", name)
+    return name.rstrip(" :*†‡=.¹²³")
