@@ -20,9 +20,11 @@ test('a member plans a week, swaps a meal and checks off the shopping list', asy
   await page.getByRole('button', { name: /^Lunch/ }).click();
   await expect(page.getByRole('heading', { name: 'Method' })).toBeVisible();
   await page.getByRole('button', { name: 'Swap this meal' }).click();
-  const toast = await page.getByText(/^Swapped for/).textContent();
+  const flashMessage = await page.getByText(/^Swapped for/).textContent();
   await expect(
-    page.getByRole('heading', { name: toast.replace('Swapped for ', '') }),
+    page.getByRole('heading', {
+      name: flashMessage.replace('Swapped for ', ''),
+    }),
   ).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();

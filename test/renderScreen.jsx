@@ -11,7 +11,7 @@ import { createEnvironment } from './environment';
 
 export * from './cannedApi';
 
-const Stack = createNativeStackNavigator();
+const NativeStack = createNativeStackNavigator();
 
 /** Unmounts its children when the session ends, as the root navigator does. */
 function SessionBoundary({ children }) {
@@ -43,13 +43,13 @@ export async function renderScreen(Component, { params, ...options } = {}) {
           ref={navigationRef}
           onUnhandledAction={handleAction}
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen
+          <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+            <NativeStack.Screen
               name="ScreenUnderTest"
               component={Component}
               initialParams={params}
             />
-          </Stack.Navigator>
+          </NativeStack.Navigator>
         </NavigationContainer>
       </SessionBoundary>
     </AppProviders>,

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 
 const STATUSES = {
@@ -20,7 +20,7 @@ export function getFlagTone(flag) {
 }
 
 export function Badge({ label, icon: Icon, tone = 'neutral', style }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <View
       style={[

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -69,7 +69,7 @@ function OpenSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(insets.bottom - BOTTOM_PADDING, 0);
   const [isConfirming, setIsConfirming] = useState(false);

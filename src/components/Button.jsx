@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,7 +31,7 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { classes, color } = VARIANTS[variant];
 
   return (

@@ -1,11 +1,11 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Touchable } from './Touchable';
 
 /** A bordered surface; a button when it has `onPress`. */
 export function Card({ style, ...containerProps }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container
@@ -16,13 +16,13 @@ export function Card({ style, ...containerProps }) {
 }
 
 export function Divider({ style }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return <View style={[tw`h-px bg-border`, style]} />;
 }
 
 /** A card of rows, with a divider between each two. */
 export function ListCard({ children, style }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={[tw`py-0.5`, style]}>
       {Children.toArray(children).map((row, index) => (

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,7 +14,7 @@ export function Chip({
   style,
   ...touchableProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const Icon = role === 'checkbox' && isSelected ? Check : icon;
   const color = isSelected ? 'white' : 'text';
 
@@ -60,7 +60,7 @@ function useCenteredChip(value) {
 
 /** A horizontally scrolling single choice that extends over the screen's gutters. */
 export function ChipBar({ options, value, onChange, leading }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { scrollViewRef, storeLayout } = useCenteredChip(value);
   return (
     <ScrollView

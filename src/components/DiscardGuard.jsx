@@ -10,7 +10,7 @@ export function DiscardGuard({ isActive }) {
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
-  function handleConfirm() {
+  function discardInput() {
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   }
@@ -23,7 +23,7 @@ export function DiscardGuard({ isActive }) {
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       isDestructive
-      onConfirm={handleConfirm}
+      onConfirm={discardInput}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 
 export function Footnote({ icon: Icon, children }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <View style={tw`flex-row gap-2 px-1`}>
       <Icon size={16} color={colors.muted} />

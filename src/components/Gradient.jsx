@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { gradients } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -12,7 +12,7 @@ export function Gradient({
   children,
   ...containerProps
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const gradientId = useId();
   const [startColor, endColor] = gradients[name];
   const Container = containerProps.onPress ? Touchable : View;
@@ -44,7 +44,7 @@ export function Gradient({
 }
 
 export function HeroCard({ style, ...gradientProps }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Gradient style={[tw`rounded-[20px] p-5`, style]} {...gradientProps} />
   );

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +20,7 @@ export function IconButton({
   style,
   ...touchableProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { classes, color } = VARIANTS[variant];
 
   return (

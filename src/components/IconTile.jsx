@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 /** An icon on a tinted square. Besides the palette's tones, `tone` can be `selected` or `onHero`. */
 export function IconTile({ icon: Icon, tone = 'primary', size = 40 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const solidBackground = { selected: 'bg-action', onHero: 'bg-white/15' }[
     tone
   ];

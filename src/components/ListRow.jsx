@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Switch, View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function ListRow({
   style,
   ...containerProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { isStacked } = useLayoutSize();
   const Container = containerProps.onPress ? Touchable : View;
   const chevron = containerProps.onPress && (
@@ -52,7 +52,7 @@ export function ListRow({
 }
 
 export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <ListRow
       {...rowProps}

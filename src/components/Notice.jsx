@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -15,7 +15,7 @@ export function Notice({
   children,
   style,
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const isAlert = tone === 'danger' || tone === 'warning';
   const Icon = icon ?? (isAlert ? TriangleAlert : Info);
 

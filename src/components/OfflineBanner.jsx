@@ -1,12 +1,12 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 
 export function OfflineBanner({ message }) {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <View
       role="alert"

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 
 /** A large title at the top of a screen's body. */
 export function PageTitle({ overline, title, message }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View style={tw`gap-1.5`}>
       {overline ? (

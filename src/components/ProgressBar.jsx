@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 /** `progress` is from 0 to 1. */
 export function ProgressBar({ progress, label, style }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const percent = Math.round(progress * 100);
   return (
     <View

@@ -3,9 +3,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage, isLapsedError } from '../api/errors';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useIsOnline } from '../store/connection';
-import { EmptyState, LapsedState } from './EmptyState';
+import { EmptyView, LapsedState } from './EmptyView';
 import { Notice } from './Notice';
 import { SkeletonList } from './Skeleton';
 
@@ -21,7 +21,7 @@ export function QueryState({
   children,
 }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isOnline = useIsOnline();
   const { currentData: data, error, isError } = query;
   const retryAction = {
@@ -49,7 +49,7 @@ export function QueryState({
   }
   if (!isOnline) {
     return (
-      <EmptyState
+      <EmptyView
         icon={WifiOff}
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
@@ -59,7 +59,7 @@ export function QueryState({
   }
   if (isError) {
     return (
-      <EmptyState
+      <EmptyView
         icon={CloudAlert}
         tone="warning"
         title={t('states.errorTitle')}

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { formatNumber } from '../utils/numbers';
 import { getRangeLayout } from './rangeLayout';
 import { Text } from './Text';
 
 function LimitLabel({ fraction, value, precision }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Text
       variant="caption"
@@ -30,7 +30,7 @@ export function RangeBar({
   showsLimits = false,
   style,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   if (typeof value !== 'number' || (low === null && high === null)) {
     return null;
   }

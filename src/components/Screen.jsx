@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useIsOnline } from '../store/connection';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
@@ -26,7 +26,7 @@ export function Screen({
   isDisconnected = false,
   children,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useLayoutSize } from '../theme/useLayoutSize';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,7 +34,7 @@ function MenuButton() {
 
 /** `variant` is `back` (centered title), `menu` (a tab's large title) or `plain` (large title, no button). */
 export function ScreenHeader({ variant, title, eyebrow, right, onBack }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isCentered = variant === 'back';
   const { isNarrow } = useLayoutSize();
   const eyebrowVariant = isNarrow ? 'heading' : 'subtitle';

@@ -1,13 +1,13 @@
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { useRefreshControl } from './useRefreshControl';
 
 const END_PADDING = 32;
 
 /** The `FlatList` of a `Screen` with `scrolls={false}`. It spans the gutters, and scrolls under the home bar. */
 export function ScreenList({ onRefresh, contentContainerStyle, ...listProps }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
 

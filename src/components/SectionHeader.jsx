@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -11,7 +11,7 @@ export function SectionHeader({
   detail,
   style,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View
       style={[

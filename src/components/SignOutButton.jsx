@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useRevokeSessionMutation } from '../api/auth';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { selectUnsentCount } from '../store/outbox';
 import { signedOut } from '../store/session';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -14,14 +14,14 @@ import { Touchable } from './Touchable';
 /** A red row, or with `isCompact` a header button, that signs out after a confirmation. */
 export function SignOutButton({ isCompact = false }) {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const dispatch = useDispatch();
   const unsentCount = useSelector(selectUnsentCount);
   const [revokeSession, { isLoading }] = useRevokeSessionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const label = t('signOut.action');
 
-  async function handleConfirm() {
+  async function confirmSignOut() {
     // The result is ignored, so that signing out also works offline.
     await revokeSession();
     dispatch(signedOut());
@@ -57,7 +57,7 @@ export function SignOutButton({ isCompact = false }) {
         confirmLabel={label}
         isDestructive
         isLoading={isLoading}
-        onConfirm={handleConfirm}
+        onConfirm={confirmSignOut}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { ListCard } from './Card';
 
 export function Skeleton({ width = '100%', height = 14, radius = 8, style }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View
       style={[tw`bg-border`, { width, height, borderRadius: radius }, style]}
@@ -13,7 +13,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 8, style }) {
 
 /** The shape of a `ListCard` of `ListRow`s. */
 export function SkeletonList({ rowCount = 4 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { fonts, textVariants } from '../theme/tokens';
 
 /** `variant`, `color` and `weight` are keys of `textVariants`, the palette and `fonts`. */
@@ -10,7 +10,7 @@ export function Text({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}

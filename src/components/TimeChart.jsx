@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from './Text';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { fonts } from '../theme/tokens';
 import { formatDayMonth } from '../utils/dates';
 
@@ -12,7 +12,7 @@ const CHART_HEIGHT = 200;
 
 /** A full-width `LineChart` whose rows have a `date` of type Date. `onSelect` gets the tapped row. */
 export function TimeChart({ onSelect, ...chartProps }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
   const theme = {
     background: colors.card,
@@ -56,7 +56,7 @@ export function TimeChart({ onSelect, ...chartProps }) {
 
 /** Each item is `{ label, color, shape }`, where `shape` is `line`, `dashed`, `dot` or `band`. */
 export function ChartLegend({ items }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-x-4 gap-y-1`}>
       {items.map(({ label, color, shape }) => (
@@ -77,7 +77,7 @@ export function ChartLegend({ items }) {
 }
 
 function LegendSwatch({ color, shape }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   if (shape === 'dot' || shape === 'band') {
     const classes =
       shape === 'dot' ? 'h-2.5 w-2.5 rounded-full' : 'h-3 w-3 rounded-sm';

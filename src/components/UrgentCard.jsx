@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ import { Text } from './Text';
 /** The server's fixed urgent `message`, below `children`. `secondaryAction` holds the props of a `Button`. */
 export function UrgentCard({ title, message, secondaryAction, children }) {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const navigation = useNavigation();
 
   return (

@@ -5,7 +5,7 @@ export { Card, Divider, ListCard } from './Card';
 export { Chip, ChipBar } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DiscardGuard } from './DiscardGuard';
-export { EmptyState, LapsedState } from './EmptyState';
+export { EmptyView, LapsedState } from './EmptyView';
 export { Footnote } from './Footnote';
 export { ChoiceCard } from './form/ChoiceCard';
 export { ChoiceField, toggleListValue } from './form/ChoiceField';

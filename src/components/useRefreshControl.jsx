@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 /** Returns a list's `refreshControl`. It spins for a pull only, not for a background refetch. */
 export function useRefreshControl(onRefresh) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {

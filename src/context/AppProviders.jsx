@@ -8,9 +8,9 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import '../i18n';
 import { subscribeToDeviceEvents } from '../store/deviceEvents';
+import { AppThemeProvider } from './AppThemeContext';
+import { FlashMessageProvider } from './FlashMessageContext';
 import { ServicesContext } from './ServicesContext';
-import { ThemeProvider } from './ThemeContext';
-import { ToastProvider } from './ToastContext';
 
 export function AppProviders({ services, store, persistor, children }) {
   useEffect(
@@ -24,9 +24,9 @@ export function AppProviders({ services, store, persistor, children }) {
         <ServicesContext value={services}>
           <Provider store={store}>
             <PersistGate persistor={persistor}>
-              <ThemeProvider>
-                <ToastProvider>{children}</ToastProvider>
-              </ThemeProvider>
+              <AppThemeProvider>
+                <FlashMessageProvider>{children}</FlashMessageProvider>
+              </AppThemeProvider>
             </PersistGate>
           </Provider>
         </ServicesContext>

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListRow, SignOutButton } from '../components';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { MemberSummary } from '../screens/Settings/components/MemberSummary';
 import { openRoute } from './openRoute';
 import { useDrawerSubtitles } from './useDrawerSubtitles';
@@ -29,7 +29,7 @@ const ROWS = [
 
 export function DrawerContent({ navigation }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const subtitles = useDrawerSubtitles(isOpen);

@@ -9,7 +9,7 @@ function findDrawerText(text) {
   return screen.findByText(text, { includeHiddenElements: true });
 }
 
-async function openDrawer(links = []) {
+async function renderDrawer(links = []) {
   const environment = await renderApp({
     account: { timeZone: getDeviceTimeZone() },
     responses: {
@@ -23,13 +23,13 @@ async function openDrawer(links = []) {
 }
 
 test('the drawer names the enabled focus areas', async () => {
-  await openDrawer();
+  await renderDrawer();
 
   expect(await findDrawerText('Longevity')).toBeOnTheScreen();
 });
 
 test('the drawer names the wearable that synced last', async () => {
-  await openDrawer([
+  await renderDrawer([
     { provider: 'oura', status: 'linked', lastSyncAt: '2020-03-04T12:00:00' },
     { provider: 'polar', status: 'linked', lastSyncAt: '2020-03-05T12:00:00' },
   ]);
@@ -38,7 +38,7 @@ test('the drawer names the wearable that synced last', async () => {
 });
 
 test('opening the drawer does not request Home again', async () => {
-  const { api } = await openDrawer();
+  const { api } = await renderDrawer();
   await findDrawerText('Longevity');
 
   expect(api.getRequests('GET /home')).toHaveLength(1);

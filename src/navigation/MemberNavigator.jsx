@@ -12,7 +12,7 @@ import { TabNavigator } from './TabNavigator';
 
 const MAX_DRAWER_WIDTH = 316;
 
-const Drawer = createDrawerNavigator();
+const MenuDrawer = createDrawerNavigator();
 
 /** Mounts the hooks that run for as long as a member is signed in. */
 function BackgroundTasks() {
@@ -30,7 +30,7 @@ export function MemberNavigator() {
 
   return (
     <>
-      <Drawer.Navigator
+      <MenuDrawer.Navigator
         drawerContent={({ navigation }) => (
           <DrawerContent navigation={navigation} />
         )}
@@ -47,8 +47,8 @@ export function MemberNavigator() {
           },
         }}
       >
-        <Drawer.Screen name="Tabs" component={TabNavigator} />
-      </Drawer.Navigator>
+        <MenuDrawer.Screen name="Tabs" component={TabNavigator} />
+      </MenuDrawer.Navigator>
       <BackgroundTasks />
     </>
   );

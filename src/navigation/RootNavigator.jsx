@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useGetAccountQuery } from '../api/account';
 import { QueryState, Screen, SignOutButton } from '../components';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { selectSessionStatus } from '../store/session';
 import { ClinicianNavigator } from './ClinicianNavigator';
 import { useDeepLinks } from './deepLinks';
@@ -46,7 +46,7 @@ function SignedInNavigator() {
 }
 
 export function RootNavigator() {
-  const { navigationTheme } = useTheme();
+  const { navigationTheme } = useAppTheme();
   const sessionStatus = useSelector(selectSessionStatus);
   useDeepLinks(linkableRoutes);
 

@@ -1,13 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-const Stack = createNativeStackNavigator();
+const NativeStack = createNativeStackNavigator();
 
 /** A native stack that starts at the first of `routes`. */
 export function RouteStack({ routes }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NativeStack.Navigator screenOptions={{ headerShown: false }}>
       {routes.map(({ name, component, options, layout }) => (
-        <Stack.Screen
+        <NativeStack.Screen
           key={name}
           name={name}
           component={component}
@@ -15,6 +15,6 @@ export function RouteStack({ routes }) {
           layout={layout}
         />
       ))}
-    </Stack.Navigator>
+    </NativeStack.Navigator>
   );
 }

@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient, Text, Touchable } from '../components';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { getTabRootName, openRoute } from './openRoute';
 
 export const TAB_BAR_HEIGHT = 56;
@@ -21,7 +21,7 @@ const TAB_ICONS = {
 
 function TabItem({ name, isSelected, children, ...touchableProps }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Touchable
       style={tw`flex-1 items-center justify-end gap-0.5 pb-1`}
@@ -43,7 +43,7 @@ function TabItem({ name, isSelected, children, ...touchableProps }) {
 }
 
 function AdvisorButton() {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <TabItem name="Advisor" onPress={() => openRoute('Advisor')}>
       <Gradient
@@ -60,7 +60,7 @@ function AdvisorButton() {
 }
 
 export function TabBar({ state, navigation, insets }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const activeTab = state.routes[state.index];
   const rootName = getTabRootName(activeTab.name);
   if ((getFocusedRouteNameFromRoute(activeTab) ?? rootName) !== rootName) {

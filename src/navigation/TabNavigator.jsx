@@ -9,7 +9,7 @@ import { memberRoutes } from './routes';
 import { RouteStack } from './RouteStack';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
 
-const Tab = createBottomTabNavigator();
+const BottomTabs = createBottomTabNavigator();
 
 /** Reserves the tab bar's space. The bar floats, so hiding it does not resize the stack. */
 function TabRootLayout({ children }) {
@@ -40,15 +40,15 @@ const tabs = TAB_NAMES.map(name => ({
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator
+    <BottomTabs.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false, popToTopOnBlur: true }}
     >
       {tabs.map(({ name, routes }) => (
-        <Tab.Screen key={name} name={name}>
+        <BottomTabs.Screen key={name} name={name}>
           {() => <RouteStack routes={routes} />}
-        </Tab.Screen>
+        </BottomTabs.Screen>
       ))}
-    </Tab.Navigator>
+    </BottomTabs.Navigator>
   );
 }

@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 
 function InlineSpinner({ onChange, onClose, ...pickerProps }) {
-  const { scheme } = useTheme();
+  const { scheme } = useAppTheme();
   // The spinner reports only movement, so the date that it opens on could not be chosen otherwise.
   const reportInitialValue = useEffectEvent(() => onChange(pickerProps.value));
   useEffect(() => {

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -17,7 +17,7 @@ export function ChoiceCard({
   style,
   ...cardProps
 }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const isRow = layout === 'row';
   const Indicator = isSelected ? CircleCheck : Circle;
 

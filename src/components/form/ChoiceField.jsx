@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { Chip } from '../Chip';
 import { ChoiceCard } from './ChoiceCard';
 import { Field } from './Field';
@@ -31,7 +31,7 @@ export function ChoiceField({
   error,
   style,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const selectedValues = isMultiple ? (value ?? []) : [value];
 
   function renderOption({ value: optionValue, description, ...option }) {

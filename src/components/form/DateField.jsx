@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
 import {
   formatLongDate,
   formatTime,
@@ -41,7 +41,7 @@ export function DateField({
   style,
 }) {
   const { t } = useTranslation();
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const { Icon, format, serialize } = MODES[mode];

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { Text } from '../Text';
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, style, children }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const note = error ?? hint;
   return (
     <View style={[tw`gap-2`, style]}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { fonts } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Field, getInputClasses } from './Field';
@@ -17,7 +17,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }) {
-  const { tw, colors, scheme } = useTheme();
+  const { tw, colors, scheme } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(event) {

@@ -19,7 +19,7 @@ import {
   Skeleton,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useIsOnline } from '../../store/connection';
 import { toFormValues } from '../Profile/formValues';
 import { getOptionLabel } from '../Profile/questionOptions';
@@ -48,7 +48,7 @@ function formatAnswer(profile, name, t) {
 
 export function DoctorSummaryScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isOnline = useIsOnline();
   const profileQuery = useGetProfileQuery();
 

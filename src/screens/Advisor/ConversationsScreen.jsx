@@ -3,13 +3,13 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { useGetConversationsInfiniteQuery } from '../../api/advisor';
-import { EmptyState, IconButton, PagedList, Screen } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { EmptyView, IconButton, PagedList, Screen } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { ConversationCard } from './components/ConversationCard';
 
 export function ConversationsScreen({ navigation }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const conversationsQuery = useGetConversationsInfiniteQuery();
   const startConversation = () =>
     navigation.popTo('Advisor', { resetKey: createId() });
@@ -29,7 +29,7 @@ export function ConversationsScreen({ navigation }) {
       <PagedList
         query={conversationsQuery}
         empty={
-          <EmptyState
+          <EmptyView
             icon={MessagesSquare}
             title={t('conversations.emptyTitle')}
             message={t('conversations.emptyMessage')}

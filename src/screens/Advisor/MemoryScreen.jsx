@@ -9,7 +9,7 @@ import {
 import {
   Card,
   ConfirmSheet,
-  EmptyState,
+  EmptyView,
   IconButton,
   ListRow,
   QueryState,
@@ -17,13 +17,13 @@ import {
   ScreenList,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { formatShortDate } from '../../utils/dates';
 
 function FactCard({ fact, onDelete }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`py-0.5 pr-1`}>
       <ListRow
@@ -46,8 +46,8 @@ function FactCard({ fact, onDelete }) {
 
 export function MemoryScreen({ navigation }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
-  const { showError, showToast } = useToast();
+  const { tw } = useAppTheme();
+  const { showError, showMessage } = useFlashMessage();
   const factsQuery = useGetMemoryFactsQuery();
   const [deleteFact, { isLoading: isDeleting }] = useDeleteMemoryFactMutation();
   const [selectedFact, setSelectedFact] = useState(null);
@@ -58,7 +58,7 @@ export function MemoryScreen({ navigation }) {
     if (error) {
       showError(error);
     } else {
-      showToast(t('memory.deleted'));
+      showMessage(t('memory.deleted'));
     }
   }
 
@@ -68,7 +68,7 @@ export function MemoryScreen({ navigation }) {
         query={factsQuery}
         isEmpty={facts => facts.items.length === 0}
         empty={
-          <EmptyState
+          <EmptyView
             icon={Brain}
             tone="clinician"
             title={t('memory.emptyTitle')}

@@ -14,8 +14,8 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { getDeviceTimeZone } from '../../utils/dates';
 import { getDefaultRegion, NUMBERS_BY_REGION } from './emergencyNumbers';
 
@@ -30,7 +30,7 @@ const WARNING_SIGNS = [
 
 function WarningSigns() {
   const { t } = useTranslation('advisor');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <Card style={tw`gap-3`}>
       {WARNING_SIGNS.map(sign => (
@@ -45,8 +45,8 @@ function WarningSigns() {
 
 export function UrgentHelpScreen() {
   const { t } = useTranslation('advisor');
-  const { tw, colors } = useTheme();
-  const { showToast } = useToast();
+  const { tw, colors } = useAppTheme();
+  const { showMessage } = useFlashMessage();
   const [region, setRegion] = useState(() =>
     getDefaultRegion(getDeviceTimeZone()),
   );
@@ -58,7 +58,7 @@ export function UrgentHelpScreen() {
 
   function callNumber(number) {
     Linking.openURL(`tel:${number.replace(/\D/g, '')}`).catch(() =>
-      showToast(t('urgent.callFailed', { number }), 'danger'),
+      showMessage(t('urgent.callFailed', { number }), 'danger'),
     );
   }
 

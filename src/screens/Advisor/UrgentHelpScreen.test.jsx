@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
-import { Toast } from '../../components/Toast';
+import { FlashMessage } from '../../components/FlashMessage';
 import { getDefaultRegion } from './emergencyNumbers';
 import { UrgentHelpScreen } from './UrgentHelpScreen';
 
@@ -33,7 +33,7 @@ test('a failed call is shown as an error', async () => {
   await callUkEmergencyNumber();
   await screen.findByText(/Dial 999 from a phone/);
 
-  expect(screen.UNSAFE_getByType(Toast).props.tone).toBe('danger');
+  expect(screen.UNSAFE_getByType(FlashMessage).props.tone).toBe('danger');
 });
 
 test.each([

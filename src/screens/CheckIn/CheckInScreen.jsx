@@ -19,7 +19,7 @@ export function CheckInScreen({ navigation, route }) {
   const urgentNotice = urgentMessage && <UrgentCard message={urgentMessage} />;
   const history = <CheckInHistory query={query} checkIns={earlierCheckIns} />;
 
-  function handleSaved() {
+  function finishEditing() {
     navigation.setParams({ urgentCheckIn: undefined });
     setIsEditing(false);
   }
@@ -31,7 +31,7 @@ export function CheckInScreen({ navigation, route }) {
         header={urgentNotice}
         // Keeps the form open if a refetch finds a check-in while the member is answering.
         onDirty={() => setIsEditing(true)}
-        onSaved={handleSaved}
+        onSaved={finishEditing}
       >
         {history}
       </CheckInForm>

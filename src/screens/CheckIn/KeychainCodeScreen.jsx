@@ -13,16 +13,16 @@ import {
   Button,
   Card,
   ConfirmSheet,
-  EmptyState,
+  EmptyView,
   Notice,
   QueryState,
   Screen,
   Skeleton,
   Text,
 } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
 import { formatLongDate } from '../../utils/dates';
 
 const CODE_SIZE = 232;
@@ -30,9 +30,9 @@ const QUIET_ZONE = 24;
 
 function CodeDetails({ code }) {
   const { t } = useTranslation('checkIn');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { files } = useServices();
-  const { showError, showToast } = useToast();
+  const { showError, showMessage } = useFlashMessage();
   const [revokeCode, { isLoading }] = useRevokeKeychainCodeMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const svgRef = useRef(null);
@@ -44,14 +44,14 @@ function CodeDetails({ code }) {
           uri: `data:image/png;base64,${base64}`,
           fileName: t('code.fileName'),
         })
-        .catch(() => showToast(t('code.shareFailed'), 'danger')),
+        .catch(() => showMessage(t('code.shareFailed'), 'danger')),
     );
   }
 
   async function handleRevoke() {
     const { error } = await revokeCode();
     setIsConfirming(false);
-    return error ? showError(error) : showToast(t('code.revoked'));
+    return error ? showError(error) : showMessage(t('code.revoked'));
   }
 
   return (
@@ -101,7 +101,7 @@ function CodeDetails({ code }) {
 
 export function KeychainCodeScreen() {
   const { t } = useTranslation('checkIn');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const codeQuery = useGetKeychainCodeQuery();
   const [issueCode, { isLoading }] = useIssueKeychainCodeMutation();
 
@@ -112,7 +112,7 @@ export function KeychainCodeScreen() {
         skeleton={<Skeleton height={380} radius={16} />}
         isEmpty={({ code }) => !code}
         empty={
-          <EmptyState
+          <EmptyView
             icon={QrCode}
             tone="success"
             title={t('code.emptyTitle')}

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLazyGetKeychainCodeQuery } from '../../api/checkIns';
 import { getErrorMessage } from '../../api/errors';
-import { Button, EmptyState, Screen, SkeletonList } from '../../components';
+import { Button, EmptyView, Screen, SkeletonList } from '../../components';
 
 /**
  * Compares `codeId` with the member's code, fetched again because it may have been revoked on
@@ -77,7 +77,7 @@ export function KeychainLinkScreen({ navigation, route }) {
       }
     >
       {problem ? (
-        <EmptyState tone="warning" {...problem} />
+        <EmptyView tone="warning" {...problem} />
       ) : (
         <SkeletonList rowCount={3} />
       )}

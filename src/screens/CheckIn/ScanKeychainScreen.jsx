@@ -3,14 +3,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, Screen, Text } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { CameraView, useCameraPermission } from '../Log/components/CameraView';
 
 const CODE_URL_PATTERN = /^markwell:\/\/checkin\/([\w-]+)\/?$/i;
 
 export function ScanKeychainScreen({ navigation }) {
   const { t } = useTranslation('checkIn');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasReadCode = useRef(false);

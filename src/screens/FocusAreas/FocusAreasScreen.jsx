@@ -12,13 +12,13 @@ import {
   SkeletonList,
   Text,
 } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { FocusAreaCard } from './components/FocusAreaCard';
 
 export function FocusAreasScreen({ route, navigation }) {
   const isOnboarding = route.params?.isOnboarding ?? false;
   const { t } = useTranslation('focusAreas');
-  const { showToast, showError } = useToast();
+  const { showMessage, showError } = useFlashMessage();
   const focusAreasQuery = useGetFocusAreasQuery();
   const [saveFocusAreas, { isLoading }] = useSaveFocusAreasMutation();
   const [editsByArea, setEditsByArea] = useState({});
@@ -30,10 +30,10 @@ export function FocusAreasScreen({ route, navigation }) {
     if (isFinished && isOnboarding) {
       navigation.replace('Membership', { isOnboarding });
     } else if (isFinished) {
-      showToast(t('saved'));
+      showMessage(t('saved'));
       navigation.goBack();
     }
-  }, [isFinished, isOnboarding, navigation, showToast, t]);
+  }, [isFinished, isOnboarding, navigation, showMessage, t]);
 
   async function saveEdits() {
     const { error } = edits.length > 0 ? await saveFocusAreas(edits) : {};

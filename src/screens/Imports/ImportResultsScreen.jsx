@@ -16,8 +16,8 @@ import {
   Screen,
   Text,
 } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
 import { useIsOnline } from '../../store/connection';
 import { TrendIllustration } from './components/TrendIllustration';
 
@@ -54,7 +54,7 @@ function useFileImport(onDraft) {
 
 export function ImportResultsScreen({ navigation }) {
   const { t } = useTranslation('imports');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const isOnline = useIsOnline();
   const { outcome, chooseFile } = useFileImport(
     draft =>

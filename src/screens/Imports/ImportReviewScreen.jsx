@@ -1,13 +1,13 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Notice, Text } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { NewReportEditor } from './components/NewReportEditor';
 import { SavedReportEditor } from './components/SavedReportEditor';
 
 function FileSummary({ draft }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <>
       <Card style={tw`pt-1`}>

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useGetImportsQuery } from '../../api/imports';
 import {
-  EmptyState,
+  EmptyView,
   IconButton,
   ListCard,
   ListRow,
@@ -13,7 +13,7 @@ import {
   Screen,
   ScreenList,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { formatLongDate, formatMonthYear } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
@@ -47,7 +47,7 @@ function ReportCard({ report, onPress }) {
 
 export function ImportedReportsScreen({ navigation }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const reportsQuery = useGetImportsQuery();
   const addAction = {
     label: t('start.title'),
@@ -66,7 +66,7 @@ export function ImportedReportsScreen({ navigation }) {
 
         isEmpty={({ items }) => items.length === 0}
         empty={
-          <EmptyState
+          <EmptyView
             icon={Files}
             title={t('reports.emptyTitle')}
             message={t('reports.emptyMessage')}

@@ -14,8 +14,8 @@ import {
   IconButton,
   Screen,
 } from '../../components';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
 import { deleteEntry, repeatEntry, saveEntry } from './entryChanges';
 import { FORMS, toEntryFields, toFormValues } from './forms/entryForm';
 import { TimeFields } from './forms/TimeFields';
@@ -27,7 +27,7 @@ export function LogEntryScreen({ navigation, route }) {
   const { category, entry } = route.params;
   const { t } = useTranslation('log');
   const { photos } = useServices();
-  const { showError, showToast } = useToast();
+  const { showError, showMessage } = useFlashMessage();
   const { unitSystem } = useAccount();
   const dispatch = useDispatch();
   const [entryId] = useState(() => entry?.id ?? createId());
@@ -48,7 +48,7 @@ export function LogEntryScreen({ navigation, route }) {
 
   function finishWith(change, message) {
     dispatch(change);
-    showToast(message);
+    showMessage(message);
     setIsConfirmingDelete(false);
     setIsFinished(true);
   }

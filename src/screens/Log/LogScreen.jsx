@@ -7,7 +7,7 @@ import { getLogCategory } from '../../api/logs';
 import { loadNextPage } from '../../api/pagination';
 import {
   ChipBar,
-  EmptyState,
+  EmptyView,
   IconButton,
   QueryState,
   Screen,
@@ -53,7 +53,7 @@ function CategoryLog({ category, onOpenEntry }) {
       }
       isEmpty={() => entries.length === 0}
       empty={
-        <EmptyState
+        <EmptyView
           icon={icon}
           tone={tone}
           title={t(`categories.${category}.emptyTitle`)}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useIsOnline } from '../../store/connection';
 import { selectNextItem } from '../../store/outbox';
 import { deliverItem } from '../../store/outboxDelivery';
@@ -20,7 +20,7 @@ function getRetryDelay(attemptCount) {
 /** Sends the outbox one item at a time. A new connection or a changed item restarts the attempt. */
 export function useOutboxSync() {
   const { t } = useTranslation('log');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const item = useSelector(selectNextItem);
@@ -42,7 +42,7 @@ export function useOutboxSync() {
           getRetryDelay(attemptCount),
         );
       } else if (outcome === 'rejected') {
-        showToast(t(`outbox.rejected.${item.kind}`), 'danger');
+        showMessage(t(`outbox.rejected.${item.kind}`), 'danger');
       } else if (data?.urgentMessage) {
         dispatch(
           routeRequested({ name: 'CheckIn', params: { urgentCheckIn: data } }),
@@ -55,5 +55,5 @@ export function useOutboxSync() {
       controller.abort();
       clearTimeout(retryTimer);
     };
-  }, [dispatch, isOnline, item, showToast, t]);
+  }, [dispatch, isOnline, item, showMessage, t]);
 }

@@ -5,7 +5,7 @@ import {
   useGetMealPlanQuery,
 } from '../../api/mealPlans';
 import { QueryState, Screen, Skeleton, SkeletonList } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { PlanActions } from './components/PlanActions';
 import { PlanIntro } from './components/PlanIntro';
 import { PlanNotices } from './components/PlanNotices';
@@ -13,7 +13,7 @@ import { PlanWeek } from './components/PlanWeek';
 
 export function MealPlanScreen() {
   const { t } = useTranslation('mealPlan');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const { hasAccess } = useAccount().membership;
   const planQuery = useGetMealPlanQuery();
   const [requestPlan, creation] = useCreateMealPlanMutation();

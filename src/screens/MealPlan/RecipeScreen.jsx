@@ -17,7 +17,7 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { formatWeekday } from '../../utils/dates';
 import { CurrentPlan } from './components/CurrentPlan';
 import { DishIllustration } from './components/DishIllustration';
@@ -27,7 +27,7 @@ import { findMeal, useMealSwap } from './useMealSwap';
 
 function RecipeHeading({ meal, date }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <>
       <HeroCard style={tw`items-center py-4`}>
@@ -63,7 +63,7 @@ function RecipeHeading({ meal, date }) {
 }
 
 function IngredientList({ ingredients }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { unitSystem } = useAccount();
   return (
     <ListCard>
@@ -82,7 +82,7 @@ function IngredientList({ ingredients }) {
 }
 
 function StepList({ steps }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`gap-4`}>
       {steps.map((step, index) => (

@@ -19,17 +19,17 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
 import { CurrentPlan } from './components/CurrentPlan';
 import { formatShoppingList, getAmount } from './shoppingText';
 
 const UNIT_SYSTEMS = ['metric', 'us'];
 
 function ShoppingRow({ plan, item, unitSystem }) {
-  const { tw, colors } = useTheme();
-  const { showError } = useToast();
+  const { tw, colors } = useAppTheme();
+  const { showError } = useFlashMessage();
   const [checkItem] = useCheckShoppingItemMutation();
   const isChecked = plan.checkedIngredientIds.includes(item.id);
   const Icon = isChecked ? CircleCheck : Circle;
@@ -65,7 +65,7 @@ function ShoppingRow({ plan, item, unitSystem }) {
 
 function ShoppingProgress({ plan }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const items = plan.shoppingList.flatMap(aisle => aisle.items);
   const checkedCount = items.filter(item =>
     plan.checkedIngredientIds.includes(item.id),
@@ -85,7 +85,7 @@ function ShoppingProgress({ plan }) {
 export function ShoppingListScreen() {
   const { t } = useTranslation('mealPlan');
   const { files } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const account = useAccount();
   const [unitSystem, setUnitSystem] = useState(account.unitSystem);
   const planQuery = useGetMealPlanQuery();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSwapMealMutation } from '../../api/mealPlans';
 import { useAccount } from '../../api/account';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useIsOnline } from '../../store/connection';
 
 export function useMealSwap({ planId, dayIndex, mealType }) {
   const { t } = useTranslation('mealPlan');
-  const { showError, showToast } = useToast();
+  const { showError, showMessage } = useFlashMessage();
   const { membership } = useAccount();
   const isOnline = useIsOnline();
   const [requestSwap, { isLoading }] = useSwapMealMutation();
@@ -17,7 +17,7 @@ export function useMealSwap({ planId, dayIndex, mealType }) {
       showError(error);
     } else if (data.plan) {
       const { name } = findMeal(data.plan, dayIndex, mealType);
-      showToast(t('meal.swapped', { name }));
+      showMessage(t('meal.swapped', { name }));
     }
   }
 

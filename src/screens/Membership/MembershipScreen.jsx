@@ -9,8 +9,8 @@ import {
   SkeletonList,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { AddOnCatalogue } from './components/AddOnCatalogue';
 import { BillingRows } from './components/BillingRows';
 import { LegalRows } from './components/LegalRows';
@@ -25,8 +25,8 @@ import { useStorePrices } from './useStorePrices';
 
 function JoinFooter({ membership, prices, checkout }) {
   const { t } = useTranslation('membership');
-  const { tw } = useTheme();
-  const { showToast } = useToast();
+  const { tw } = useAppTheme();
+  const { showMessage } = useFlashMessage();
   return (
     <>
       <PurchaseButton
@@ -34,7 +34,7 @@ function JoinFooter({ membership, prices, checkout }) {
         labelKey={membership.status === 'expired' ? 'plan.renew' : 'plan.join'}
         prices={prices}
         checkout={checkout}
-        onPurchased={() => showToast(t('plan.purchased'))}
+        onPurchased={() => showMessage(t('plan.purchased'))}
       />
       <Text variant="caption" color="muted" style={tw`text-center`}>
         {t('plan.terms')}

@@ -19,7 +19,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useIsOnline } from '../../store/connection';
 import { PushPermissionNotice } from './components/PushPermissionNotice';
 
@@ -33,7 +33,7 @@ const TOPIC_APPEARANCES = {
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const isOnline = useIsOnline();
   const settingsQuery = useGetPushSettingsQuery();
   const [saveSetting] = useSavePushSettingMutation();

@@ -6,17 +6,17 @@ import {
   useMarkAllNotificationsReadMutation,
 } from '../../api/notifications';
 import { getPageItems } from '../../api/pagination';
-import { EmptyState, IconButton, PagedList, Screen } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { EmptyView, IconButton, PagedList, Screen } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { NotificationCard } from './components/NotificationCard';
 import { PushPermissionNotice } from './components/PushPermissionNotice';
 import { isKnownNotification } from './notificationKinds';
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation('notifications');
-  const { tw } = useTheme();
-  const { showError } = useToast();
+  const { tw } = useAppTheme();
+  const { showError } = useFlashMessage();
   const query = useGetNotificationsInfiniteQuery();
   const [markAllRead] = useMarkAllNotificationsReadMutation();
   const notifications = query.data ? getPageItems(query.data) : [];
@@ -39,7 +39,7 @@ export function NotificationsScreen({ navigation }) {
       <PagedList
         query={query}
         empty={
-          <EmptyState
+          <EmptyView
             icon={Bell}
             title={t('empty.title')}
             message={t('empty.message')}

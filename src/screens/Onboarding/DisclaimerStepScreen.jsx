@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useCompleteOnboardingMutation } from '../../api/profile';
 import { Button, ChoiceCard } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { routeRequested } from '../../store/pendingRoute';
 import { DisclaimerPoints } from '../Profile/components/DisclaimerPoints';
 import { StepLayout } from './components/StepLayout';
@@ -11,7 +11,7 @@ import { STEPS } from './steps';
 
 export function DisclaimerStepScreen() {
   const { t } = useTranslation('onboarding');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const dispatch = useDispatch();
   const [isAccepted, setIsAccepted] = useState(false);
   const [completeOnboarding, { isLoading }] = useCompleteOnboardingMutation();

@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useTranslation } from 'react-i18next';
 import { useGetOrdersInfiniteQuery } from '../../api/orders';
-import { EmptyState, IconButton, PagedList, Screen } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { EmptyView, IconButton, PagedList, Screen } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { OrderCard } from './components/OrderCard';
 
 export function OrdersScreen({ navigation }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const ordersQuery = useGetOrdersInfiniteQuery();
   const bookAction = {
     label: t('book.title'),
@@ -24,7 +24,7 @@ export function OrdersScreen({ navigation }) {
       <PagedList
         query={ordersQuery}
         empty={
-          <EmptyState
+          <EmptyView
             icon={TestTubes}
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}

@@ -3,23 +3,23 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetOrderQuery, useRescheduleDrawMutation } from '../../api/orders';
 import { ListCard, ListRow, QueryState, Screen } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { formatWeekdayDate } from '../../utils/dates';
 import { AppointmentForm } from './components/AppointmentForm';
 import { formatTimeAndLocation } from './orderText';
 
 export function RescheduleDrawScreen({ navigation, route }) {
   const { t } = useTranslation('orders');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const { orderId } = route.params;
   const orderQuery = useGetOrderQuery(orderId);
   const [rescheduleDraw] = useRescheduleDrawMutation();
   const order = orderQuery.currentData;
 
   const handleRescheduled = useCallback(() => {
-    showToast(t('reschedule.saved'));
+    showMessage(t('reschedule.saved'));
     navigation.goBack();
-  }, [navigation, showToast, t]);
+  }, [navigation, showMessage, t]);
 
   if (!order) {
     return (

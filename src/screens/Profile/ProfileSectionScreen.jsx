@@ -8,14 +8,14 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { SectionQuestions } from './components/SectionQuestions';
 import { SECTIONS } from './sections';
 import { useSectionForm } from './useSectionForm';
 
 function SectionEditor({ title, section, profile, navigation }) {
   const { t } = useTranslation('profile');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const { form, submitSection, isSaving, isSaved } = useSectionForm({
     section,
     profile,
@@ -25,10 +25,10 @@ function SectionEditor({ title, section, profile, navigation }) {
   // Leaving in an effect lets the render with `isSaved` release the guard first.
   useEffect(() => {
     if (isSaved) {
-      showToast(t('saved'));
+      showMessage(t('saved'));
       navigation.goBack();
     }
-  }, [isSaved, navigation, showToast, t]);
+  }, [isSaved, navigation, showMessage, t]);
 
   return (
     <Screen

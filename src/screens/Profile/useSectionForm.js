@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { applyFieldErrors, getErrorMessage } from '../../api/errors';
 import { useUpdateProfileMutation } from '../../api/profile';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { toAnswers, toFormValues } from './formValues';
 
 /** The form of one section. `submitSection` validates, saves with `extraAnswers`, and calls `onSaved`. */
 export function useSectionForm({ section, profile, extraAnswers, onSaved }) {
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const [updateProfile, { isLoading, isSuccess }] = useUpdateProfileMutation();
   const form = useForm({ defaultValues: toFormValues(profile) });
 

@@ -4,14 +4,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  EmptyState,
+  EmptyView,
   IconButton,
   QueryState,
   Screen,
   Skeleton,
 } from '../../components';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
 import { openRoute } from '../../navigation/openRoute';
 import { MarkerWearableContext } from '../Wearables/components/MarkerWearableContext';
 import { ExplanationCard } from './components/ExplanationCard';
@@ -41,7 +41,7 @@ function MarkerSections({ history, resultId }) {
 export function BiomarkerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('results');
   const { files } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const { markerCode, resultId } = route.params;
   const historyQuery = useMarkerHistory(markerCode);
   const hasNoResults = historyQuery.error?.status === 404;
@@ -76,7 +76,7 @@ export function BiomarkerDetailScreen({ navigation, route }) {
       }
     >
       {hasNoResults ? (
-        <EmptyState
+        <EmptyView
           icon={FlaskConical}
           title={t('marker.noResultsTitle')}
           message={t('marker.noResultsMessage')}

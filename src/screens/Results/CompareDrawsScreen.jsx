@@ -11,19 +11,19 @@ import {
 import {
   BottomSheet,
   Card,
-  EmptyState,
+  EmptyView,
   QueryState,
   Screen,
   SkeletonList,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { formatShortDate } from '../../utils/dates';
 import { ComparisonList } from './components/ComparisonList';
 import { DrawPicker } from './components/DrawPicker';
 
 function DateSelector({ label, date, onPress }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <Card
       onPress={onPress}
@@ -42,7 +42,7 @@ function DateSelector({ label, date, onPress }) {
 
 function Comparison({ drawsQuery, initialDate }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [latest, previous] = getPageItems(drawsQuery.currentData).map(
     draw => draw.collectedOn,
   );
@@ -110,7 +110,7 @@ export function CompareDrawsScreen({ navigation, route }) {
         query={drawsQuery}
         isEmpty={draws => getPageItems(draws).length < 2}
         empty={
-          <EmptyState
+          <EmptyView
             icon={ArrowLeftRight}
             title={t('compare.emptyTitle')}
             message={t('compare.emptyMessage')}

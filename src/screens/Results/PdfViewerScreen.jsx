@@ -4,23 +4,23 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloadFileMutation } from '../../api/files';
 import {
-  EmptyState,
+  EmptyView,
   IconButton,
   QueryState,
   Screen,
   Skeleton,
 } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { useServices } from '../../context/ServicesContext';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
 import { useIsOnline } from '../../store/connection';
 
 /** Downloads and shows the PDF at the API route `route.params.path`. */
 export function PdfViewerScreen({ route }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { files, PdfView } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const isOnline = useIsOnline();
   const { path, title = t('pdf.title') } = route.params;
   const [downloadFile, download] = useDownloadFileMutation();
@@ -54,7 +54,7 @@ export function PdfViewerScreen({ route }) {
         skeleton={<Skeleton height={480} />}
         isEmpty={() => isUnreadable}
         empty={
-          <EmptyState
+          <EmptyView
             icon={FileX}
             tone="warning"
             title={t('pdf.unreadable')}

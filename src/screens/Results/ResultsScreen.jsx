@@ -14,7 +14,7 @@ import {
 } from '../../api/results';
 import {
   Button,
-  EmptyState,
+  EmptyView,
   IconButton,
   QueryState,
   Screen,
@@ -30,7 +30,7 @@ function NoResults({ navigation }) {
   const { membership } = useAccount();
   const bookingRoute = membership.hasAccess ? 'BookDraw' : 'Membership';
   return (
-    <EmptyState
+    <EmptyView
       icon={FlaskConical}
       title={t('empty.title')}
       message={t('empty.message')}
@@ -44,7 +44,7 @@ function NoResults({ navigation }) {
         label={t('add')}
         onPress={() => navigation.navigate('ImportResults')}
       />
-    </EmptyState>
+    </EmptyView>
   );
 }
 

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useGetReviewQuery } from '../../api/reviews';
 import {
-  EmptyState,
+  EmptyView,
   Notice,
   QueryState,
   Screen,
@@ -48,7 +48,7 @@ function ReviewPage({ reviewId, onLeave }) {
   if (UNAVAILABLE_CODES.includes(reviewQuery.error?.code)) {
     return (
       <Screen title={t('detail.title')}>
-        <EmptyState
+        <EmptyView
           icon={CircleCheck}
           title={t('detail.unavailableTitle')}
           message={t('detail.unavailableMessage')}

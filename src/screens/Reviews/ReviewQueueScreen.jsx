@@ -8,14 +8,14 @@ import { useGetReviewQueueInfiniteQuery } from '../../api/reviews';
 import {
   Button,
   ChipBar,
-  EmptyState,
+  EmptyView,
   QueryState,
   Screen,
   ScreenList,
   SectionHeader,
   SignOutButton,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { PushPermissionNotice } from '../Notifications/components/PushPermissionNotice';
 import { QueueCard } from './components/QueueCard';
 import { appendCount } from './reviewText';
@@ -54,7 +54,7 @@ function UrgentAlerts({ query }) {
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation('reviews');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [section, setSection] = useState('held');
   const options = { pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0 };
   const urgentQuery = useGetReviewQueueInfiniteQuery('urgent', options);
@@ -83,7 +83,7 @@ export function ReviewQueueScreen() {
         query={{ ...sectionQuery, refetch: refetchQueue }}
         isEmpty={data => getPageItems(data).length === 0}
         empty={
-          <EmptyState
+          <EmptyView
             icon={CircleCheck}
             tone="success"
             title={t(`queue.empty.${section}.title`)}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '../../api/profile';
 import { Screen, Text } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { formatLongDate } from '../../utils/dates';
 import { DisclaimerPoints } from '../Profile/components/DisclaimerPoints';
 
 export function DisclaimerScreen() {
   const { t } = useTranslation('settings');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const acceptedAt = useGetProfileQuery().data?.disclaimerAcceptedAt;
 
   return (

@@ -21,7 +21,7 @@ import {
   SignOutButton,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { LegalRows } from '../Membership/components/LegalRows';
 import { MemberSummary } from './components/MemberSummary';
 
@@ -54,7 +54,7 @@ const ROWS_BY_GROUP = {
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { email } = useAccount();
 
   function renderRow({ name, ...appearance }) {

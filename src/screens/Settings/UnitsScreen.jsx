@@ -4,14 +4,14 @@ import {
   useUpdateProfileMutation,
 } from '../../api/profile';
 import { ChoiceField, QueryState, Screen } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
-import { useToast } from '../../context/ToastContext';
+import { useAppTheme } from '../../context/AppThemeContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 
 /** Saves on selection, and shows the new choice while the request runs. */
 function UnitChoice({ name, values, profile }) {
   const { t } = useTranslation('settings');
-  const { tw } = useTheme();
-  const { showError } = useToast();
+  const { tw } = useAppTheme();
+  const { showError } = useFlashMessage();
   const [updateProfile, { isLoading, originalArgs }] =
     useUpdateProfileMutation();
 

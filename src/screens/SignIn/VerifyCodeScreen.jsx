@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useVerifyCodeMutation } from '../../api/auth';
 import { getErrorMessage } from '../../api/errors';
 import { Button, IconTile, Notice, PageTitle, Screen } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { signedIn } from '../../store/session';
 import { textVariants } from '../../theme/tokens';
 import { ResendButton } from './components/ResendButton';
@@ -16,7 +16,7 @@ const CODE_LENGTH = 6;
 export function VerifyCodeScreen({ route }) {
   const { email } = route.params;
   const { t } = useTranslation('signIn');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const dispatch = useDispatch();
   const inputRef = useRef(null);
   const [code, setCode] = useState('');

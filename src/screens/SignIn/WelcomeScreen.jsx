@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Gradient, Notice, Text } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { selectSessionStatus } from '../../store/session';
 import { EmailForm } from './components/EmailForm';
 import { ProviderButtons } from './components/ProviderButtons';
@@ -24,7 +24,7 @@ const NOTICE_KEYS_BY_STATUS = {
 
 export function WelcomeScreen() {
   const { t } = useTranslation('signIn');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;

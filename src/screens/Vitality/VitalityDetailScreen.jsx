@@ -11,7 +11,7 @@ import {
   SkeletonList,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { HistoryCard } from './components/HistoryCard';
 import { MissingInputRow, PresentInputRow } from './components/InputRows';
 import { VitalityCard } from './components/VitalityCard';
@@ -19,7 +19,7 @@ import { MAX_OFFSET_YEARS } from './components/VitalityGauge';
 
 export function VitalityDetailScreen() {
   const { t } = useTranslation('vitality');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const query = useGetVitalityQuery();
 
   return (

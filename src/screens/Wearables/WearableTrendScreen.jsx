@@ -6,13 +6,13 @@ import {
   Card,
   Chip,
   ChipBar,
-  EmptyState,
+  EmptyView,
   QueryState,
   Screen,
   Skeleton,
   Text,
 } from '../../components';
-import { useTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { TrendCard } from './components/TrendCard';
 import { TrendSummary } from './components/TrendSummary';
 import { METRICS } from './metrics';
@@ -21,7 +21,7 @@ const DAY_COUNTS = [30, 90];
 
 export function WearableTrendScreen({ navigation, route }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { metric } = route.params;
   const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);
   const query = useGetWearableTrendsQuery(dayCount);
@@ -65,7 +65,7 @@ export function WearableTrendScreen({ navigation, route }) {
         }
         isEmpty={trends => findTrend(trends).points.length === 0}
         empty={
-          <EmptyState
+          <EmptyView
             icon={METRICS[metric].icon}
             title={t('trend.emptyTitle', { count: dayCount })}
             message={t('trend.emptyMessage')}

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompleteWearableLinkMutation } from '../../api/wearables';
-import { useToast } from '../../context/ToastContext';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { formatProviders } from './metrics';
 
 /**
@@ -11,7 +11,7 @@ import { formatProviders } from './metrics';
  */
 export function useLinkCompletion() {
   const { t } = useTranslation('wearables');
-  const { showToast, showError } = useToast();
+  const { showMessage, showError } = useFlashMessage();
   const navigation = useNavigation();
   const { ticket, error: callbackError } = useRoute().params ?? {};
   const [completeLink, { isLoading }] = useCompleteWearableLinkMutation();
@@ -29,7 +29,7 @@ export function useLinkCompletion() {
         .unwrap()
         .then(
           link =>
-            showToast(
+            showMessage(
               t('connections.linked', {
                 provider: formatProviders([link.provider]),
               }),
@@ -42,7 +42,7 @@ export function useLinkCompletion() {
     completeLink,
     navigation,
     showError,
-    showToast,
+    showMessage,
     t,
     ticket,
   ]);

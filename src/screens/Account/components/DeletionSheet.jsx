@@ -27,14 +27,14 @@ export function DeletionSheet({ isOpen, onClose }) {
     !isConfirmed && confirmation.toUpperCase() === CONFIRMATION_WORD;
   const wordOptions = { word: CONFIRMATION_WORD };
 
-  async function handleDelete() {
+  async function confirmDeletion() {
     const { error } = await deleteAccount({ confirmation });
     if (!error) {
       dispatch(accountDeleted());
     }
   }
 
-  function handleClose() {
+  function closeSheet() {
     if (!deletion.isLoading) {
       setTypedText('');
       deletion.reset();
@@ -45,7 +45,7 @@ export function DeletionSheet({ isOpen, onClose }) {
   return (
     <BottomSheet
       isOpen={isOpen}
-      onClose={handleClose}
+      onClose={closeSheet}
       title={t('deletion.confirmTitle')}
       footer={
         <Button
@@ -53,7 +53,7 @@ export function DeletionSheet({ isOpen, onClose }) {
           label={t('deletion.confirm')}
           disabled={!isConfirmed}
           isLoading={deletion.isLoading}
-          onPress={handleDelete}
+          onPress={confirmDeletion}
         />
       }
     >

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useRequestExportMutation } from '../../../api/exports';
 import { useDownloadFileMutation } from '../../../api/files';
 import { Button } from '../../../components';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useToast } from '../../../context/ToastContext';
 import { useIsOnline } from '../../../store/connection';
 import { toDateString } from '../../../utils/dates';
 
@@ -13,7 +13,7 @@ import { toDateString } from '../../../utils/dates';
 export function ExportActions({ query }) {
   const { t } = useTranslation('account');
   const { files } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const isOnline = useIsOnline();
   const [requestExport, request] = useRequestExportMutation();
   const [downloadFile, download] = useDownloadFileMutation();

@@ -3,7 +3,7 @@ import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatDayMonthTime } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 
@@ -22,7 +22,7 @@ function formatSize(sizeBytes, t) {
 
 function ExportFacts({ latest }) {
   const { t } = useTranslation('account');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const facts = {
     size: formatSize(latest.sizeBytes, t),
     created: formatDayMonthTime(latest.createdAt),
@@ -46,7 +46,7 @@ function ExportFacts({ latest }) {
 /** `latest` is the member's latest export, or null. */
 export function ExportHero({ latest }) {
   const { t } = useTranslation('account');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const isReady = latest?.status === 'ready';
   const isPending = latest?.status === 'pending';
   const stage = isReady || isPending ? latest.status : 'start';

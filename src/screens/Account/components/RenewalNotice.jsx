@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../api/account';
 import { useGetMembershipQuery } from '../../../api/membership';
 import { Notice } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { openSubscriptionSettings } from '../../Membership/subscriptionSettings';
 
 /** Says what deletion does to the store subscription. The server cannot cancel an Apple renewal. */
 export function RenewalNotice() {
   const { t } = useTranslation('account');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const { status } = useAccount().membership;
   const store = useGetMembershipQuery().data?.store;
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Polyline, Rect } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const ROW_OFFSETS = [34, 54, 74];
 
 /** A page with three result rows. */
 export function SummaryIllustration() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View aria-hidden>
       <Svg width={76} height={98} viewBox="0 0 76 98">

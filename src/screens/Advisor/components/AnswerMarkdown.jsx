@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { fonts, textVariants } from '../../../theme/tokens';
 import { answerParser } from '../markdown';
 
@@ -36,7 +36,7 @@ function createStyles(colors) {
 }
 
 export function AnswerMarkdown({ text }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const styles = useMemo(() => createStyles(colors), [colors]);
   return (
     <Markdown markdownit={answerParser} rules={rules} style={styles}>

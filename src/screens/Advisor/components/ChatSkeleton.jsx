@@ -1,9 +1,9 @@
 import { Skeleton } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { Bubble } from './Bubble';
 
 export function ChatSkeleton() {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <>
       <Skeleton width="62%" height={42} radius={18} style={tw`self-end`} />

@@ -16,12 +16,12 @@ import {
   Skeleton,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { ConversationCard } from './ConversationCard';
 
 function Starters({ questions, canSend, onAsk }) {
   const { t } = useTranslation('advisor');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <>
       <SectionHeader variant="overline" title={t('welcome.starters')} />
@@ -62,7 +62,7 @@ function RecentConversation() {
 /** An empty conversation. Suggestions are optional, so their failure to load is not shown. */
 export function ChatWelcome({ markerCode, canSend, onAsk }) {
   const { t } = useTranslation('advisor');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { currentData: starters, isFetching } = useGetStartersQuery(markerCode);
   const name = starters?.markerName;
 

@@ -6,7 +6,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, getFlagTone, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { formatDayMonth } from '../../../utils/dates';
 
@@ -26,7 +26,7 @@ const KINDS = {
 
 function CitationChip({ citation }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { kind, subject, label, value, unit, flag, measuredOn, periodDays } =
     citation;
   const period = periodDays
@@ -55,7 +55,7 @@ function CitationChip({ citation }) {
 }
 
 export function Citations({ citations }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View style={tw`-my-1 flex-row flex-wrap gap-x-1.5`}>
       {citations.map(citation => (

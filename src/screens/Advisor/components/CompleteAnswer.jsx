@@ -1,7 +1,7 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { Badge, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble } from './Bubble';
 import { Citations } from './Citations';
@@ -10,7 +10,7 @@ import { Reasoning } from './Reasoning';
 
 export function CompleteAnswer({ message }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { generator, reviewStatus } = message;
   const isByClinician = generator === 'clinician';
 

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGetStartersQuery } from '../../../api/advisor';
 import { Chip, DiscardGuard, IconButton, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { fonts } from '../../../theme/tokens';
 
 const MAX_QUESTION_LENGTH = 2000;
 
 function AttachedMarker({ markerCode, onDetach }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const name = useGetStartersQuery(markerCode).currentData?.markerName;
   return name ? (
     <Chip
@@ -28,7 +28,7 @@ function AttachedMarker({ markerCode, onDetach }) {
 
 export function Composer({ isEnabled, markerCode, onDetachMarker, onSend }) {
   const { t } = useTranslation('advisor');
-  const { tw, colors, scheme } = useTheme();
+  const { tw, colors, scheme } = useAppTheme();
   const [text, setText] = useState('');
   const question = text.trim();
   const excessLength = question.length - MAX_QUESTION_LENGTH;

@@ -2,12 +2,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatRelativeDay } from '../../../utils/dates';
 
 export function ConversationCard({ conversation, onPress }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { title, updatedAt, hasHeldAnswer } = conversation;
   const day = formatRelativeDay(updatedAt);
   return (

@@ -1,13 +1,13 @@
 import { FlatList, View } from 'react-native';
 import { loadNextPage } from '../../../api/pagination';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { getMessageKey } from '../messages';
 import { useAnswerAnchor } from '../useAnswerAnchor';
 import { AnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
 export function MessageList({ conversation, socket, canSend }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { messages, messagesQuery, findQuestion, sendQuestion } = conversation;
   const { listRef, containerProps, handleAnswerLayout } = useAnswerAnchor(
     getMessageKey(messages[0]),

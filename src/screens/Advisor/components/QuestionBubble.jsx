@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 export const QuestionBubble = memo(function QuestionBubble({ message }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View
       style={tw`max-w-[86%] self-end rounded-[18px] rounded-br-md bg-action px-4 py-2.5`}

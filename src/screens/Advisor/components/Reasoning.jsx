@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 export function Reasoning({ steps }) {
   const { t } = useTranslation('advisor');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 

@@ -2,12 +2,12 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 /** What the member can send next with one tap. */
 export function Suggestions({ answer, question, onSend }) {
   const { t } = useTranslation('advisor');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   if (answer.suggestedQuestions.length === 0 && !answer.offersClinician) {
     return null;
   }

@@ -10,7 +10,7 @@ import {
   SectionHeader,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useIsOnline } from '../../../store/connection';
 import { formatRelativeDay } from '../../../utils/dates';
 import { RejectionNotice, SyncBadge } from '../../Log/components/SyncStatus';
@@ -20,7 +20,7 @@ const ROW_COUNT_STEP = 7;
 
 function RatingMarks({ checkIn }) {
   const { t } = useTranslation('checkIn');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <View
       accessible
@@ -41,7 +41,7 @@ function RatingMarks({ checkIn }) {
 }
 
 function HistoryRow({ checkIn }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { date, symptoms, outboxItem } = checkIn;
   return (
     <View>

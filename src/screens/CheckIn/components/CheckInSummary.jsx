@@ -2,14 +2,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, IconTile, ListRow, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { RejectionNotice, SyncBadge } from '../../Log/components/SyncStatus';
 import { RATINGS } from '../ratings';
 
 export function CheckInSummary({ checkIn }) {
   const { t } = useTranslation('checkIn');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { date, symptoms, outboxItem } = checkIn;
 
   return (

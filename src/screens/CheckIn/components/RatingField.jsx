@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Field, IconTile, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { RATING_VALUES } from '../ratings';
 
 export function RatingField({ control, name, icon, tone }) {
   const { t } = useTranslation('checkIn');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { field, fieldState } = useController({
     control,
     name,

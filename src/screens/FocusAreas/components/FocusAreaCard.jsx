@@ -9,7 +9,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Chip, SwitchRow, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const DEPTHS = ['light', 'standard', 'deep'];
 
@@ -26,7 +26,7 @@ const APPEARANCES = {
 
 export function FocusAreaCard({ setting, onChange }) {
   const { t } = useTranslation('focusAreas');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const title = t(`areas.${setting.area}.title`);
 
   return (

@@ -3,11 +3,11 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../api/account';
 import { Button, HeroCard, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 export function FirstDrawHero() {
   const { t } = useTranslation('home');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const { hasAccess } = useAccount().membership;
 

@@ -9,13 +9,13 @@ import {
   IconTile,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import { getIncludedRows, getSharedDateGroup } from '../draftState';
 import { getRowName } from '../resultText';
 
 function QuestionCard({ title, detail, isAnswered, children }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-3`}>

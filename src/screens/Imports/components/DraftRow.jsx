@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Chip, StatusBadge, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import {
@@ -23,7 +23,7 @@ function getWarningKey({ questions, markerSuggestions }) {
 
 function RowWarning({ row, dispatch }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const warningKey = getWarningKey(row);
   if (!warningKey) {
     return null;
@@ -69,7 +69,7 @@ export const DraftRow = memo(function DraftRowCard({
   onEdit,
 }) {
   const { t } = useTranslation('imports');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const name = getRowName(row);
   const valueText = formatReportedValue(row.result);
   const details = row.isIncluded

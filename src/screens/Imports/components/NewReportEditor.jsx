@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveImportMutation } from '../../../api/imports';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { ReportEditor } from './ReportEditor';
 
@@ -10,7 +10,7 @@ import { ReportEditor } from './ReportEditor';
 export function NewReportEditor({ draft, ...editorProps }) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const [saveImport, saveStatus] = useSaveImportMutation();
   const { contentHash, fileName } = draft;
 
@@ -22,10 +22,10 @@ export function NewReportEditor({ draft, ...editorProps }) {
     }
   }, [saveStatus.isSuccess, navigation]);
 
-  async function handleSave(body) {
+  async function saveReport(body) {
     const { data } = await saveImport({ ...body, contentHash, fileName });
     if (data) {
-      showToast(t('review.saved', { count: data.resultCount }));
+      showMessage(t('review.saved', { count: data.resultCount }));
     }
   }
 
@@ -35,7 +35,7 @@ export function NewReportEditor({ draft, ...editorProps }) {
       draft={draft}
       saveStatus={saveStatus}
       isFinished={saveStatus.isSuccess}
-      onSave={handleSave}
+      onSave={saveReport}
     />
   );
 }

@@ -8,7 +8,7 @@ import {
   Button,
   DateField,
   DiscardGuard,
-  EmptyState,
+  EmptyView,
   Notice,
   Screen,
   ScreenList,
@@ -16,7 +16,7 @@ import {
   Text,
   TextField,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useIsOnline } from '../../../store/connection';
 import {
   buildRequestBody,
@@ -60,7 +60,7 @@ function ReportFields({ state, dispatch }) {
 
 function SaveFooter({ state, saveStatus, onSave }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isOnline = useIsOnline();
   const count = getIncludedRows(state).length;
   const questionCount = countOpenQuestions(state);
@@ -103,7 +103,7 @@ export function ReportEditor({
   onSave,
 }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [state, dispatch] = useReducer(reduceDraft, draft, createDraftState);
   const [editorTarget, setEditorTarget] = useState(null);
   const openEditor = useCallback(row => setEditorTarget({ row }), []);
@@ -150,7 +150,7 @@ export function ReportEditor({
           />
         )}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyView
             icon={FlaskConical}
             title={t('review.emptyTitle')}
             message={t('review.emptyMessage')}

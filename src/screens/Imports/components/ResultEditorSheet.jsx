@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useGetBiomarkersQuery } from '../../../api/results';
 import { BottomSheet, Button, QueryState } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { buildRowEdits, getFormValues } from '../resultForm';
 import { getRowName } from '../resultText';
 import { MarkerSearch } from './MarkerSearch';
@@ -18,7 +18,7 @@ function findRowTest(row, markers = []) {
 /** Edits `row`, or adds a result when it is absent, starting with the search for its test. */
 export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const markersQuery = useGetBiomarkersQuery();
   const [chosenTest, setChosenTest] = useState(null);
   const [isSearching, setIsSearching] = useState(!row);
@@ -28,7 +28,7 @@ export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
   const test =
     chosenTest ?? (row && findRowTest(row, markersQuery.data?.items));
 
-  function handleSelect(selectedTest) {
+  function chooseTest(selectedTest) {
     // With several units none is preselected, because a wrong one would change the flag.
     const onlyUnit = selectedTest.units.length === 1 && selectedTest.units[0];
     setValue('unitLabel', row?.unitLabel || onlyUnit?.label || '');
@@ -46,7 +46,7 @@ export function ResultEditorSheet({ row, showsDate, onSave, onClose }) {
       >
         <QueryState query={markersQuery}>
           {({ items }) => (
-            <MarkerSearch markers={items} onSelect={handleSelect} />
+            <MarkerSearch markers={items} onSelect={chooseTest} />
           )}
         </QueryState>
       </BottomSheet>

@@ -8,7 +8,7 @@ import {
   FormTextField,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { EXACT_COMPARATOR } from '../resultForm';
 
 const MAX_UNIT_LENGTH = 40;
@@ -43,7 +43,7 @@ function UnitField({ control, test, reportedUnitLabel }) {
 
 function RangeFields({ control }) {
   const { t } = useTranslation('imports');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const low = useWatch({ control, name: 'low' });
   return (
     <View style={tw`gap-1.5`}>

@@ -15,14 +15,14 @@ import {
   QueryState,
   Screen,
 } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { ReportEditor } from './ReportEditor';
 
 /** Corrects or deletes a report that the member added, then goes back. */
 export function SavedReportEditor({ reportId }) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const reportQuery = useGetImportQuery(reportId);
   const [correctImport, saveStatus] = useCorrectImportMutation();
   const [deleteImport, deleteStatus] = useDeleteImportMutation();
@@ -38,7 +38,7 @@ export function SavedReportEditor({ reportId }) {
   async function announceSuccess(request, message) {
     const { error } = await request;
     if (!error) {
-      showToast(message);
+      showMessage(message);
     }
   }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const POINTS = [
   [20, 46],
@@ -11,7 +11,7 @@ const POINTS = [
 
 /** A decorative trend line across a range band. */
 export function TrendIllustration() {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   return (
     <View aria-hidden style={tw`mb-2 w-full`}>
       <Svg width="100%" height={68} viewBox="0 0 300 64">

@@ -2,9 +2,9 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
-import { EmptyState } from '../../../components';
+import { EmptyView } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useTheme } from '../../../context/ThemeContext';
 
 /** Requests the permission on mount, and checks it again on return from the system's settings. */
 export function useCameraPermission() {
@@ -27,15 +27,15 @@ export function useCameraPermission() {
 /** The camera with `children` over it, or `reason` and a link to settings if `permission` is denied. */
 export function CameraView({ permission, reason, children, ...cameraProps }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { Camera, permissions } = useServices();
 
   if (permission === 'unavailable') {
-    return <EmptyState icon={CameraOff} title={t('camera.unavailable')} />;
+    return <EmptyView icon={CameraOff} title={t('camera.unavailable')} />;
   }
   if (permission === 'denied') {
     return (
-      <EmptyState
+      <EmptyView
         icon={CameraOff}
         title={t('camera.denied')}
         message={reason}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortWeekday, formatWeekday } from '../../../utils/dates';
 
 const MAX_BAR_HEIGHT = 56;
@@ -8,7 +8,7 @@ const MIN_BAR_HEIGHT = 4;
 
 /** One bar per `{ date, total }` of `days`, the last being today. */
 export function DayBars({ days, tone, formatTotal }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const maxTotal = Math.max(1, ...days.map(day => day.total));
   const label = days
     .map(({ date, total }) => `${formatWeekday(date)} ${formatTotal(total)}`)

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { ScreenList, SectionHeader, SkeletonList } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { getSectionTitle } from '../entryText';
 import { EntryRow } from './EntryRow';
 
@@ -24,7 +24,7 @@ export function EntryList({
   onRefresh,
   onOpenEntry,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const rows = useMemo(() => buildRows(entries), [entries]);
 
   function renderRow({ item: { entry, sectionTitle, isLast } }) {

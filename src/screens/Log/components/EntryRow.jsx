@@ -4,7 +4,7 @@ import { Image, View } from 'react-native';
 import { useAccount } from '../../../api/account';
 import { getLogCategory } from '../../../api/logs';
 import { Divider, ListRow } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { joinDetails } from '../../../utils/text';
 import { CATEGORIES } from '../categories';
 import { describeEntry, formatEntryTime } from '../entryText';
@@ -13,7 +13,7 @@ import { RejectionNotice, SyncBadge } from './SyncStatus';
 
 function Thumbnail({ entry }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const uri = usePhotoUri(entry.id, entry.photoId);
   return (
     <View style={tw`h-12 w-12 overflow-hidden rounded-xl bg-neutralTint`}>
@@ -38,7 +38,7 @@ function renderTrailing(entry) {
 
 /** One row of a section's card. `isFirst` and `isLast` close the card's border. */
 export const EntryRow = memo(({ entry, isFirst, isLast, onPress }) => {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { unitSystem } = useAccount();
   const { icon, tone } = CATEGORIES[getLogCategory(entry)];
   const { title, measure, detail } = describeEntry(entry, unitSystem);

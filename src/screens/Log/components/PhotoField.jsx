@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { v4 as createId } from 'uuid';
 import { Button, Field, IconButton, Notice } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { usePhotoUri } from '../usePhotoUri';
 import { PhotoCapture } from './PhotoCapture';
 
 function PhotoPreview({ entryId, photo, onRemove }) {
   const { t } = useTranslation('log');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const savedUri = usePhotoUri(entryId, photo.draftUri ? null : photo.id);
   const uri = photo.draftUri ?? savedUri;
   return (
@@ -43,7 +43,7 @@ function PhotoPreview({ entryId, photo, onRemove }) {
 /** The form's `photo` is null, `{ id }` for a saved photo, or `{ id, draftUri }` for a new one. */
 export function PhotoField({ control, entryId }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { permissions, photos } = useServices();
   const { field } = useController({ control, name: 'photo' });
   const [status, setStatus] = useState('idle');

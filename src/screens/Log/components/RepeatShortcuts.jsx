@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Chip, SectionHeader } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { joinDetails } from '../../../utils/text';
 import { repeatEntry } from '../entryChanges';
 import { describeEntry } from '../entryText';
@@ -29,13 +29,13 @@ function listShortcuts(entries) {
 
 export function RepeatShortcuts({ entries }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
-  const { showToast } = useToast();
+  const { tw } = useAppTheme();
+  const { showMessage } = useFlashMessage();
   const dispatch = useDispatch();
 
   function handlePress(label, entry) {
     dispatch(repeatEntry(entry));
-    showToast(t('repeat.done', { label }));
+    showMessage(t('repeat.done', { label }));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const HEIGHT = 76;
 const PADDING = 6;
@@ -23,7 +23,7 @@ function computeCoordinates(series, width) {
 
 /** An axis-free line on a true time scale. `series` is `{ time, value }`, oldest first, with two distinct times. */
 export function Sparkline({ series, label }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
   const coordinates = computeCoordinates(series, width);
   const [lastX, lastY] = coordinates.at(-1);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../../api/account';
 import { Badge, Card, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { fromKilograms, getWeightUnit } from '../../../utils/bodyUnits';
 import { formatDuration } from '../../../utils/dates';
 import { formatNumber, formatSignedNumber } from '../../../utils/numbers';
@@ -17,7 +17,7 @@ import { DayBars } from './DayBars';
 import { Sparkline } from './Sparkline';
 
 function SummaryLayout({ value, unit, badge, children }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { getErrorMessage } from '../../../api/errors';
 import { Badge, Button, Notice } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { itemRetried } from '../../../store/outbox';
 import { discardItem } from '../../../store/outboxDelivery';
 
@@ -21,7 +21,7 @@ export function SyncBadge({ item }) {
 /** Renders nothing unless the server rejected `item`. */
 export function RejectionNotice({ item, style }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const dispatch = useDispatch();
   if (!item?.error) {
     return null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormNumberField } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import i18n from '../../../i18n';
 
 function toDurationMinutes({ hours, minutes }) {
@@ -10,7 +10,7 @@ function toDurationMinutes({ hours, minutes }) {
 
 function SleepFields({ form: { control } }) {
   const { t } = useTranslation('log');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View style={tw`flex-row gap-3`}>
       <FormNumberField

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Salad from 'lucide-react-native/icons/salad';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState } from '../../../components';
+import { EmptyView, QueryState } from '../../../components';
 import { UncheckedAllergyNotice } from './UncheckedAllergyNotice';
 
 /** Renders `children(plan)` under the allergy warning, or why there is no plan to show. */
@@ -14,7 +14,7 @@ export function CurrentPlan({ query, children }) {
       query={query}
       isEmpty={overview => !overview.plan}
       empty={
-        <EmptyState
+        <EmptyView
           icon={Salad}
           tone="success"
           title={t('missing.title')}

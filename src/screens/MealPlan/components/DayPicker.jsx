@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import {
   formatDayOfMonth,
   formatShortWeekday,
@@ -8,7 +8,7 @@ import {
 } from '../../../utils/dates';
 
 export function DayPicker({ days, selectedIndex, onSelect }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View role="radiogroup" style={tw`flex-row`}>
       {days.map(({ date }, index) => {

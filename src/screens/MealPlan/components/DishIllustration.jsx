@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 // Food keeps its colors in both themes. Each entry is a fill and a shade.
 const FOOD_COLORS = {
@@ -60,7 +60,7 @@ function FoodPiece({ color }) {
 
 /** A plate seen from above, drawn from the colors of the meal's ingredients, main one first. */
 export function DishIllustration({ meal, size }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [baseColor, ...otherColors] = new Set(
     meal.ingredients.map(({ color }) => color),
   );

@@ -9,14 +9,14 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatNumber } from '../../../utils/numbers';
 import { useMealSwap } from '../useMealSwap';
 import { DishIllustration } from './DishIllustration';
 
 export function MealCard({ planId, dayIndex, meal }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const { mealType, name, minutes, nutrition, reasons } = meal;
   const { swapMeal, isSwapping, canSwap } = useMealSwap({

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatNumber } from '../../../utils/numbers';
 
 const FIELDS = ['calories', 'protein', 'carbohydrate', 'fat', 'fiber'];
 
 export function NutritionRow({ nutrition }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`flex-row flex-wrap justify-between gap-2 py-3`}>
       {FIELDS.map(field => (

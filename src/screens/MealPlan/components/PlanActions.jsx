@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ConfirmSheet } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useIsOnline } from '../../../store/connection';
 import { useOpenFoodProfile } from '../useOpenFoodProfile';
 
 export function PlanActions({ overview, hasAccess, isCreating, onCreate }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const openFoodProfile = useOpenFoodProfile();
   const isOnline = useIsOnline();

@@ -4,7 +4,7 @@ import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroCard, ListCard, ListRow, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useOpenFoodProfile } from '../useOpenFoodProfile';
 import { DishIllustration } from './DishIllustration';
 
@@ -24,7 +24,7 @@ const DECORATIVE_DISHES = [
 
 export function PlanIntro() {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const openFoodProfile = useOpenFoodProfile();
 
   function getRowText(key) {

@@ -13,7 +13,7 @@ import {
   SectionHeader,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatDayMonth, toDateString } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { ClinicianNote } from '../../Advisor/components/ClinicianNote';
@@ -23,7 +23,7 @@ import { NutritionRow } from './NutritionRow';
 
 function PlanHero({ plan }) {
   const { t } = useTranslation('mealPlan');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <HeroCard style={tw`gap-1`}>
       <Text variant="overline" color="onHeroMuted">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useIsOnline } from '../../../store/connection';
 import { hasAccess } from '../membershipStatus';
 import { usePurchase } from '../usePurchase';
@@ -10,15 +10,15 @@ import { PurchaseButton } from './PurchaseButton';
 
 export function AddOnSheet({ addOn, membership, prices, onClose }) {
   const { t } = useTranslation('membership');
-  const { tw } = useTheme();
-  const { showToast } = useToast();
+  const { tw } = useAppTheme();
+  const { showMessage } = useFlashMessage();
   const isOnline = useIsOnline();
   const checkout = usePurchase(membership);
   const memberNoteKey = isOnline ? 'addOns.oneTime' : 'offline';
 
   function handlePurchased() {
     onClose();
-    showToast(t('addOns.purchased', { name: addOn.name }));
+    showMessage(t('addOns.purchased', { name: addOn.name }));
   }
 
   const footer = (

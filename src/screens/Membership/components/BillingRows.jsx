@@ -3,18 +3,18 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useIsOnline } from '../../../store/connection';
 import { openSubscriptionSettings } from '../subscriptionSettings';
 
 export function BillingRows({ store, checkout }) {
   const { t } = useTranslation('membership');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const isOnline = useIsOnline();
 
   async function handleRestore() {
     if (await checkout.restore()) {
-      showToast(t('billing.restored'));
+      showMessage(t('billing.restored'));
     }
   }
 

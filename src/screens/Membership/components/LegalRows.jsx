@@ -2,8 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useToast } from '../../../context/ToastContext';
 
 const PAGE_ICONS = { terms: FileText, privacyPolicy: ShieldCheck };
 
@@ -11,7 +11,7 @@ const PAGE_ICONS = { terms: FileText, privacyPolicy: ShieldCheck };
 export function LegalRows() {
   const { t } = useTranslation('membership');
   const { browser } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
 
   return (
     <>

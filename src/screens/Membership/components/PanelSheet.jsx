@@ -8,12 +8,12 @@ import {
   SectionHeader,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 /** What a panel measures. */
 export function PanelSheet({ panel, footer, onClose }) {
   const { t } = useTranslation('membership');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
 
   return (
     <BottomSheet isOpen title={panel.name} footer={footer} onClose={onClose}>

@@ -3,13 +3,13 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import { hasAccess } from '../membershipStatus';
 
 export function PlanHero({ membership, price }) {
   const { t } = useTranslation('membership');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { status, periodEnd } = membership;
   const isMember = hasAccess(membership);
 

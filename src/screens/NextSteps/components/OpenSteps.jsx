@@ -4,13 +4,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import {
-  EmptyState,
+  EmptyView,
   ListCard,
   ListRow,
   QueryState,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { FollowUpCard } from '../../Notifications/components/FollowUpCard';
 import { StepCard } from './StepCard';
@@ -27,7 +27,7 @@ function NoSteps({ status }) {
   const { t } = useTranslation('nextSteps');
   const { icon, tone, route } = STATUS_APPEARANCES[status];
   return (
-    <EmptyState
+    <EmptyView
       icon={icon}
       tone={tone}
       title={t(`statuses.${status}.title`)}
@@ -42,7 +42,7 @@ function NoSteps({ status }) {
 
 function StepList({ items, heldCount, status, followUps }) {
   const { t } = useTranslation('nextSteps');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <>
       {(status === 'preparing' || status === 'blocked') && (

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSetStepStateMutation } from '../../../api/nextSteps';
 import { Badge, Button, Card, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { formatShortDate } from '../../../utils/dates';
 import { ClinicianNote } from '../../Advisor/components/ClinicianNote';
 import { CATEGORY_APPEARANCES } from '../categories';
@@ -35,8 +35,8 @@ function CitedResult({ citation }) {
 
 function StepActions({ step }) {
   const { t } = useTranslation('nextSteps');
-  const { tw } = useTheme();
-  const { showError } = useToast();
+  const { tw } = useAppTheme();
+  const { showError } = useFlashMessage();
   const [setStepState, { isLoading, originalArgs }] = useSetStepStateMutation();
 
   function getButtonProps(state) {
@@ -93,7 +93,7 @@ function StepActions({ step }) {
 
 export function StepCard({ step }) {
   const { t } = useTranslation('nextSteps');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   // Showing the card marks it read, and the badge should outlast that refetch.
   const [wasUnread] = useState(!step.readAt);
   return (

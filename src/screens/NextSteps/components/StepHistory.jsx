@@ -1,22 +1,22 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { useGetStepHistoryInfiniteQuery } from '../../../api/nextSteps';
-import { EmptyState, PagedList } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { EmptyView, PagedList } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { StepCard } from './StepCard';
 import { StepSkeleton } from './StepSkeleton';
 
 /** `state` is `done` or `dismissed`. */
 export function StepHistory({ state, onShowOpen }) {
   const { t } = useTranslation('nextSteps');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const query = useGetStepHistoryInfiniteQuery(state);
   return (
     <PagedList
       query={query}
       skeleton={<StepSkeleton />}
       empty={
-        <EmptyState
+        <EmptyView
           icon={ListChecks}
           title={t(`history.${state}.title`)}
           message={t(`history.${state}.message`)}

@@ -1,8 +1,8 @@
 import { Card, Skeleton } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 export function StepSkeleton() {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return [0, 1, 2].map(index => (
     <Card key={index} style={tw`gap-3`}>
       <Skeleton width={88} height={22} radius={11} />

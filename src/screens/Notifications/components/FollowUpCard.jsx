@@ -1,7 +1,7 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { ClinicianNote } from '../../Advisor/components/ClinicianNote';
 
 function getTitleKey({ isFollowUpOpen, reply }) {
@@ -14,7 +14,7 @@ function getTitleKey({ isFollowUpOpen, reply }) {
 /** What a clinician wrote about a rejected draft or an urgent alert. */
 export function FollowUpCard({ note }) {
   const { t } = useTranslation('notifications');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Card style={tw`gap-3`}>
       <ListRow

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMarkNotificationReadMutation } from '../../../api/notifications';
 import { Card, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { formatRelativeDay, formatTime } from '../../../utils/dates';
 import { getNotificationRoute, NOTIFICATION_KINDS } from '../notificationKinds';
 
 export function NotificationCard({ notification }) {
   const { t } = useTranslation('notifications');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [markRead] = useMarkNotificationReadMutation();
   const { id, kind, createdAt, readAt } = notification;
   const { icon, tone } = NOTIFICATION_KINDS[kind];

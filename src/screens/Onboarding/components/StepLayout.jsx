@@ -8,7 +8,7 @@ import {
   Screen,
   SignOutButton,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { STEPS } from '../steps';
 
 export function StepLayout({
@@ -21,7 +21,7 @@ export function StepLayout({
   children,
 }) {
   const { t } = useTranslation('onboarding');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const stepNumber = stepIndex + 1;
 
   const header = (

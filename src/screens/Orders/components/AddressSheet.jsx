@@ -8,7 +8,7 @@ import {
   FormTextField,
   NOT_BLANK_RULES,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const POSTAL_CODE_PATTERN = /^\s*\d{5}([- ]?\d{4})?\s*$/;
 
@@ -20,7 +20,7 @@ const STATE_ERROR_KEYS = {
 /** Stays mounted while closed, so that closing the sheet keeps what was typed. */
 export function AddressSheet({ isOpen, address, onSave, onClose }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [getAvailability] = useLazyGetAvailabilityQuery();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: address ?? {},

@@ -5,21 +5,21 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import { useCancelOrderMutation } from '../../../api/orders';
 import { Button, ConfirmSheet, Notice } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { openRoute } from '../../../navigation/openRoute';
 import { useIsOnline } from '../../../store/connection';
 
 function CancelSheet({ orderId, onClose }) {
   const { t } = useTranslation('orders');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const [cancelOrder, { isLoading, error }] = useCancelOrderMutation();
 
-  async function handleConfirm() {
+  async function confirmCancellation() {
     const { data } = await cancelOrder(orderId);
     if (data) {
       onClose();
-      showToast(t('cancel.done'));
+      showMessage(t('cancel.done'));
     }
   }
 
@@ -32,7 +32,7 @@ function CancelSheet({ orderId, onClose }) {
       confirmLabel={t('cancel.confirm')}
       cancelLabel={t('cancel.keep')}
       isLoading={isLoading}
-      onConfirm={handleConfirm}
+      onConfirm={confirmCancellation}
       onClose={onClose}
     >
       {error && <Notice tone="warning" message={getErrorMessage(error)} />}
@@ -42,7 +42,7 @@ function CancelSheet({ orderId, onClose }) {
 
 function ScheduledActions({ orderId }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);

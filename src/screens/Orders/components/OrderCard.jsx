@@ -9,7 +9,7 @@ import {
   ListRow,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import {
   describeStatus,
@@ -31,7 +31,7 @@ function describeVisit(order) {
 /** A pending order opens the booking form; any other opens its details. */
 export function OrderCard({ order }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const { title, message } = describeVisit(order);
   const { icon, tone } = STATUS_APPEARANCES[order.status];

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { describeStatus } from '../orderText';
 import { STATUS_APPEARANCES } from '../statusAppearance';
 
 export function OrderHero({ order, eyebrow, children }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { title, message } = describeStatus(order);
 
   return (

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 
 /** Returns `{ status, reachedAt }` in order. A cancelled order ends at its cancellation. */
@@ -26,7 +26,7 @@ function listSteps(order) {
 }
 
 function StepMarker({ status, reachedAt }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const isCancelled = status === 'cancelled';
   const Icon = isCancelled ? X : Check;
   const reachedClasses = isCancelled ? 'bg-inverse' : 'bg-brand';
@@ -41,7 +41,7 @@ function StepMarker({ status, reachedAt }) {
 
 function TimelineStep({ step, nextStep }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { status, reachedAt } = step;
   return (
     <View accessible style={tw`flex-row gap-3`}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { FirstDrawHero } from '../../Home/components/FirstDrawHero';
 import { useDrawReminders } from '../useDrawReminders';
 import { OrderCard } from './OrderCard';
@@ -10,7 +10,7 @@ import { OrderHero } from './OrderHero';
 /** The order is Home's hero until the member has results, and a card afterwards. */
 export function OrdersHomeSection({ home }) {
   const { t } = useTranslation('orders');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const order = home.upcomingOrder;
   const isScheduled = order?.status === 'scheduled';

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, Notice, SectionHeader } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import { AddOnRow } from '../../Membership/components/AddOnRow';
 import { AddOnSheet } from '../../Membership/components/AddOnSheet';
@@ -11,7 +11,7 @@ import { getPanelAppearance } from '../../Membership/panelAppearance';
 import { useStorePrices } from '../../Membership/useStorePrices';
 
 function OwnedPanelRow({ panel, subtitle, isSelected, onPress }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const Indicator = isSelected ? CircleCheck : Circle;
   return (
     <ListRow

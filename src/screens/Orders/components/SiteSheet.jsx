@@ -6,7 +6,7 @@ import { useGetSitesQuery } from '../../../api/orders';
 import {
   BottomSheet,
   ChoiceField,
-  EmptyState,
+  EmptyView,
   QueryState,
   TextField,
 } from '../../../components';
@@ -48,7 +48,7 @@ export function SiteSheet({ site, onSelect, onClose }) {
         query={sitesQuery}
         isEmpty={() => options.length === 0}
         empty={
-          <EmptyState
+          <EmptyView
             icon={Building}
             title={t('sites.emptyTitle')}
             message={t('sites.emptyMessage')}

@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import {
   formatDayOfMonth,
   formatMonth,
@@ -21,7 +21,7 @@ import {
 import { getLocalSlot } from '../useAppointment';
 
 function DayTile({ date, isSelected, onPress }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Touchable
       role="radio"
@@ -47,7 +47,7 @@ function DaysAndTimes({
   days,
   appointment: { day, slot, setDate, setSlotId },
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <>
       <ScrollView

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const POINTS = [
   { id: 'care', icon: HeartHandshake, tone: 'success' },
@@ -15,7 +15,7 @@ const POINTS = [
 
 export function DisclaimerPoints() {
   const { t } = useTranslation('profile');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <ListCard>
       {POINTS.map(({ id, icon, tone }) => (

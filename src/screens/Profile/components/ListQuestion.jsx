@@ -10,7 +10,7 @@ import {
   TextField,
   toggleListValue,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import {
   addListEntry,
   getOptionLabel,
@@ -23,7 +23,7 @@ const MAX_ENTRY_LENGTH = 120;
 /** Chips with free text. The value is null when unanswered, and an empty list for "None". */
 export function ListQuestion({ name, label, hint }) {
   const { t } = useTranslation('profile');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { field, fieldState } = useController({
     name,
     rules: {

@@ -9,7 +9,7 @@ import {
   FormTextField,
   NOT_BLANK_RULES,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { getQuestionOptions } from '../questionOptions';
 import { getApplicableQuestions } from '../sections';
 import { HeightQuestion, UnitsQuestion, WeightQuestion } from './bodyQuestions';
@@ -61,7 +61,7 @@ const COMPONENTS_BY_TYPE = {
 
 export function SectionQuestions({ section, profile, form }) {
   const { t } = useTranslation('profile');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
 
   function renderQuestion({ type, isFemaleOnly, ...question }) {
     const Question = COMPONENTS_BY_TYPE[type];

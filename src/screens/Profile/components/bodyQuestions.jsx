@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceField, Field, FormNumberField } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { getWeightUnit } from '../../../utils/bodyUnits';
 import { readBodyValues, toBodyValues } from '../formValues';
 import { getQuestionOptions } from '../questionOptions';
@@ -40,7 +40,7 @@ export function UnitsQuestion({ name, label }) {
 
 export function HeightQuestion({ control, label }) {
   const { t } = useTranslation('profile');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [unitSystem, inches] = useWatch({ name: ['unitSystem', 'inches'] });
 
   if (unitSystem !== 'us') {

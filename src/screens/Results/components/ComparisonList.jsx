@@ -4,8 +4,8 @@ import Equal from 'lucide-react-native/icons/equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipBar, EmptyState, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { ChipBar, EmptyView, Text, Touchable } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import {
   formatMeasurement,
   formatStatus,
@@ -27,7 +27,7 @@ function isNotableChange({ earlier, later }) {
 
 function ComparedValue({ result, sharedUnit }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   if (result === null) {
     return (
       <Text
@@ -58,7 +58,7 @@ function ComparedValue({ result, sharedUnit }) {
 
 function ComparisonRow({ earlier, later }) {
   const { t } = useTranslation('results');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const navigation = useNavigation();
   const { name, markerCode, unit } = later ?? earlier;
   const sharedUnit = (earlier ?? later).unit === unit ? unit : null;
@@ -126,11 +126,7 @@ export function ComparisonList({ sections, onRefresh }) {
         />
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={Equal}
-          tone="neutral"
-          title={t('compare.noChanges')}
-        />
+        <EmptyView icon={Equal} tone="neutral" title={t('compare.noChanges')} />
       }
     />
   );

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipBar, IconButton, TextField } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { ALL_FILTER, OUT_OF_RANGE_FILTER } from '../resultFilters';
 
 const MAX_SEARCH_LENGTH = 60;
@@ -11,7 +11,7 @@ const MAX_SEARCH_LENGTH = 60;
 /** Filter chips, or the search field in their place. `drawFilter` is from `useDrawFilter`. */
 export function DrawFilterBar({ draw, drawFilter }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { filter, setFilter, searchText, setSearchText } = drawFilter;
 
   if (searchText !== null) {

@@ -3,13 +3,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ListCard, ListRow } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 
 /** Opens the draw's PDF, or a choice if it has several. */
 export function DrawPdfButton({ draw: { collectedOn, documents } }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
 

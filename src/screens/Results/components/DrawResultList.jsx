@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, SectionHeader } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { EmptyView, SectionHeader } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useDrawFilter } from '../useDrawFilter';
 import { DrawFilterBar } from './DrawFilterBar';
 import { DrawSummaryCard } from './DrawSummaryCard';
@@ -20,7 +20,7 @@ function renderResultRows({ results, showsDates }) {
 function NoMatches({ drawFilter: { isSearching, searchText, reset } }) {
   const { t } = useTranslation('results');
   return (
-    <EmptyState
+    <EmptyView
       icon={isSearching ? SearchX : CircleCheck}
       tone={isSearching ? 'neutral' : 'success'}
       title={
@@ -35,7 +35,7 @@ function NoMatches({ drawFilter: { isSearching, searchText, reset } }) {
 
 function EarlierDraws({ draws }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   return (
     <View style={tw`mt-2 gap-3`}>
@@ -61,7 +61,7 @@ export function DrawResultList({
   onRefresh,
   onEndReached,
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const drawFilter = useDrawFilter(draw);
   // The summary makes room for matches above the keyboard.
   const isSearchOpen = drawFilter.searchText !== null;

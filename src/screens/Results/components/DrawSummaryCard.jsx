@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { DrawBadge } from './DrawBadge';
@@ -12,7 +12,7 @@ function countUnflagged({ resultCount, inRangeCount, outOfRangeCount }) {
 }
 
 function FlagShareBar({ draw }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { inRangeCount, outOfRangeCount, criticalCount } = draw;
   const countsByColor = {
     rangeInside: inRangeCount,
@@ -37,7 +37,7 @@ function FlagShareBar({ draw }) {
 /** With `onPress`, the card opens the draw; without, it heads the draw and offers its PDF. */
 export function DrawSummaryCard({ draw, onPress }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const subtitle = joinDetails(
     draw.title,
     draw.isImported && t('draw.imported'),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 /** The keys of the notes that say where the result and its range came from. */
 function listNoteKeys(result, { reportedText, personalRange }) {
@@ -23,7 +23,7 @@ function listNoteKeys(result, { reportedText, personalRange }) {
 
 export function ExplanationCard({ history }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const latest = history.results.at(-1);
   const significance = !latest.isCritical && latest.change?.significance;
   const meaning = [

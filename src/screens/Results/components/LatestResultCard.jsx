@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { Badge, Card, RangeBar, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatLongDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatChange, listOriginLabels } from '../resultText';
 import { ResultBadge } from './ResultBadge';
 
 export function LatestResultCard({ result }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const originLabels = listOriginLabels(result);
 
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RangeBar, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -19,7 +19,7 @@ import { ResultBadge } from './ResultBadge';
  */
 export function ResultRow({ result, showsDate = false, isPressable = true }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const { isNarrow, isStacked } = useLayoutSize();
   const { id, markerCode, name, rangeText } = result;

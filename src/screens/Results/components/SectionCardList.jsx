@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ListCard, ScreenList, SectionHeader } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const INITIAL_SECTION_COUNT = 3;
 
@@ -11,7 +11,7 @@ export function SectionCardList({
   onRefresh,
   ...listProps
 }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
 
   return (
     <ScreenList

@@ -10,7 +10,7 @@ import {
   IconButton,
   Text,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import {
@@ -24,7 +24,7 @@ import { ResultBadge } from './ResultBadge';
 import { TrendChart } from './TrendChart';
 
 function HistoryRow({ result, style }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const details = joinDetails(
     formatShortDate(result.collectedOn),
     formatReferenceRange(result),
@@ -57,7 +57,7 @@ function ChangeBadge({ change }) {
 
 function RangeLegend({ referenceResult, personalRange }) {
   const { t } = useTranslation('results');
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const referenceRange =
     referenceResult && formatReferenceRange(referenceResult);
   const items = [
@@ -79,7 +79,7 @@ function RangeLegend({ referenceResult, personalRange }) {
 
 export function TrendCard({ history, initialResultId }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const latest = history.results.at(-1);
   const [selectedId, setSelectedId] = useState(
     initialResultId === latest.id ? null : initialResultId,

@@ -2,7 +2,7 @@ import { differenceInMonths } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-svg';
 import { DASH_PATTERN, TimeChart } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import {
   formatDayMonth,
   formatMonthYear,
@@ -15,7 +15,7 @@ import { getLabBand, getTrendDomain } from '../trendLayout';
 const MONTHS_FOR_YEAR_LABELS = 4;
 
 function TrendDot({ x, y, result, isSelected }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const flagColor = result.isCritical ? colors.danger : colors.highlight;
   const color = isOutOfRange(result) ? flagColor : colors.primary;
   const isFilled = isSelected || isOutOfRange(result);
@@ -36,7 +36,7 @@ function TrendDot({ x, y, result, isSelected }) {
 /** `results` are plottable and oldest first. The band is the range of the last one. */
 export function TrendChart({ history, results, selectedResult, onSelect }) {
   const { t } = useTranslation('results');
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { name, personalRange } = history;
   // The chart spaces strings evenly, and only Date values by time.
   const data = results.map(result => ({

@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAcknowledgeResultMutation } from '../../../api/results';
 import { Text, UrgentCard } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { formatLongDate } from '../../../utils/dates';
 import { formatMeasurement } from '../resultText';
 
 /** The fixed message for the critical values in `urgent.items`, until the member acknowledges them. */
 export function UrgentMessage({ urgent }) {
   const { t } = useTranslation('results');
-  const { tw } = useTheme();
-  const { showError } = useToast();
+  const { tw } = useAppTheme();
+  const { showError } = useFlashMessage();
   const [acknowledgeResult, { isLoading }] = useAcknowledgeResultMutation();
   if (!urgent?.items.length) {
     return null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, getFlagTone, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatMeasurement } from '../../Results/resultText';
@@ -9,7 +9,7 @@ import { applyBoldMarkers, applyListMarkers } from '../reviewText';
 import { HoldReasons } from './HoldReasons';
 
 function Part({ title, children }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View style={tw`gap-1.5`}>
       <Text role="heading" variant="overline" color="muted">
@@ -21,7 +21,7 @@ function Part({ title, children }) {
 }
 
 function HighlightedText({ segments, variant = 'body', color = 'text' }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <Text selectable variant={variant} color={color}>
       {applyBoldMarkers(applyListMarkers(segments)).map(
@@ -61,7 +61,7 @@ function CitationBadge({ citation }) {
 /** The question, and everything that approval would release. */
 export function DraftCard({ review }) {
   const { t } = useTranslation('reviews');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { earlierTurns, question, text, reasoning, citations, sections } =
     review.draft;
   const textTitle = t(

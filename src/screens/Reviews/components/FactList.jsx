@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { ListCard, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 /** A card of `{ label, value }` rows. */
 export function FactList({ facts }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <ListCard>
       {facts.map(({ label, value }, index) => (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ListCard, ListRow, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatMonthYear, formatShortDate } from '../../../utils/dates';
 import { ResultRow } from '../../Results/components/ResultRow';
 import { isOutOfRange } from '../../Results/resultText';
@@ -12,7 +12,7 @@ const MAX_TREND_VALUE_COUNT = 5;
 
 function LabRow({ results }) {
   const { t } = useTranslation('reviews');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const trend = results.slice(-MAX_TREND_VALUE_COUNT);
   const latestDate = formatShortDate(results.at(-1).collectedOn);
   return (

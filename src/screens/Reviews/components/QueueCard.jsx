@@ -5,7 +5,7 @@ import Salad from 'lucide-react-native/icons/salad';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Card, IconTile } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { HoldReasons } from './HoldReasons';
 import { ReviewHeading } from './ReviewHeading';
 
@@ -17,7 +17,7 @@ const TILES_BY_ITEM_TYPE = {
 };
 
 export function QueueCard({ item }) {
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const navigation = useNavigation();
   const isUrgent = item.section === 'urgent';
   return (

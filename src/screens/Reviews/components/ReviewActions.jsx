@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useResolveReviewMutation } from '../../../api/reviews';
 import { Button, DiscardGuard } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useIsOnline } from '../../../store/connection';
 import { ACTION_NAMES_BY_SECTION, REVIEW_ACTIONS } from '../reviewActions';
 import { getEditableText } from '../reviewText';
@@ -26,8 +26,8 @@ function useOpenNextItem(receipt) {
 
 export function ReviewActions({ review }) {
   const { t } = useTranslation('reviews');
-  const { tw } = useTheme();
-  const { showToast, showError } = useToast();
+  const { tw } = useAppTheme();
+  const { showMessage, showError } = useFlashMessage();
   const isOnline = useIsOnline();
   const [sheetAction, setSheetAction] = useState(null);
   const [resolveReview, resolution] = useResolveReviewMutation();
@@ -53,7 +53,7 @@ export function ReviewActions({ review }) {
       body: buildBody(values),
     });
     if (!error) {
-      showToast(t(`reviewActions.${name}.success`));
+      showMessage(t(`reviewActions.${name}.success`));
     } else if (!fields) {
       showError(error);
     }

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatMember, formatWaitingTime } from '../reviewText';
 
 const NEARLY_OVERDUE_MINUTES = 12 * 60;
@@ -17,7 +17,7 @@ function getWaitingTone({ section, isOverdue, waitingMinutes }) {
 /** Who the item is about, its kind and how long it has waited. */
 export function ReviewHeading({ item, style }) {
   const { t } = useTranslation('reviews');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   return (
     <View
       style={[

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../../api/account';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 
 export function MemberSummary({ style }) {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { firstName, email, membership } = useAccount();
   const name = firstName ?? email;
   const [initial] = name.toUpperCase();

@@ -5,14 +5,14 @@ import { TextInput, View } from 'react-native';
 import { useRequestCodeMutation } from '../../../api/auth';
 import { getErrorMessage } from '../../../api/errors';
 import { Button, Notice, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { fonts } from '../../../theme/tokens';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function EmailForm() {
   const { t } = useTranslation('signIn');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const navigation = useNavigation();
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const { control, handleSubmit, setError } = useForm({

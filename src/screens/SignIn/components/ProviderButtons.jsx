@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useVerifyIdentityMutation } from '../../../api/auth';
 import { Button, Text } from '../../../components';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useServices } from '../../../context/ServicesContext';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
 import { signedIn } from '../../../store/session';
 import { AppleLogo, GoogleLogo } from './providerLogos';
 
@@ -17,9 +17,9 @@ const APPEARANCES = {
 
 export function ProviderButtons() {
   const { t } = useTranslation('signIn');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { identity } = useServices();
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const dispatch = useDispatch();
   const [verifyIdentity] = useVerifyIdentityMutation();
   const [activeProvider, setActiveProvider] = useState(null);

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCodeMutation } from '../../../api/auth';
 import { Button, Text } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 
 const COOLDOWN_SECONDS = 30;
 
 export function ResendButton({ email, onResent }) {
   const { t } = useTranslation('signIn');
-  const { showToast, showError } = useToast();
+  const { showMessage, showError } = useFlashMessage();
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const [seconds, setSeconds] = useState(COOLDOWN_SECONDS);
   const isCoolingDown = seconds > 0;
@@ -28,7 +28,7 @@ export function ResendButton({ email, onResent }) {
       return;
     }
     setSeconds(COOLDOWN_SECONDS);
-    showToast(t('code.resent'));
+    showMessage(t('code.resent'));
     onResent();
   }
 

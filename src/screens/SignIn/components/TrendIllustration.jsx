@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { Card, StatusBadge, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 const POINTS = [
   [14, 72],
@@ -13,7 +13,7 @@ const POINTS = [
 
 export function TrendIllustration() {
   const { t } = useTranslation('signIn');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
 
   return (
     <Card

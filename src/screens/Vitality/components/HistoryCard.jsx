@@ -8,7 +8,7 @@ import {
   Text,
   TimeChart,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate, parseDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { computeDomain } from '../../Wearables/chartData';
@@ -18,7 +18,7 @@ const AXIS_STEP_YEARS = 2;
 
 export function HistoryCard({ history }) {
   const { t } = useTranslation('vitality');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const [selectedRow, setSelectedRow] = useState(null);
   const rows = history.map(point => ({
     ...point,

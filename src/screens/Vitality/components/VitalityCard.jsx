@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, HeroCard, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatNumber, roundNumber } from '../../../utils/numbers';
 import { VitalityGauge } from './VitalityGauge';
@@ -16,7 +16,7 @@ export function VitalityCard({ vitality, onPress }) {
 
 function ScoredCard({ vitality, onPress }) {
   const { t } = useTranslation('vitality');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { isStacked } = useLayoutSize();
   // Rounding first makes the three displayed numbers add up.
   const offsetYears = roundNumber(
@@ -61,7 +61,7 @@ function ScoredCard({ vitality, onPress }) {
 
 function UnscoredCard({ vitality, onPress }) {
   const { t } = useTranslation('vitality');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isPaused = vitality.status === 'paused';
 
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { palettes } from '../../../theme/tokens';
 import { formatNumber } from '../../../utils/numbers';
 
@@ -29,7 +29,7 @@ function buildArcPath(fromYears, toYears) {
 
 export function VitalityGauge({ chronologicalAge, offsetYears }) {
   const { t } = useTranslation('vitality');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const knob = getGaugePoint(offsetYears);
   // The hero card is dark in both color schemes.
   const arcColor =

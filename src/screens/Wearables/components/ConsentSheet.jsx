@@ -25,7 +25,7 @@ export function ConsentSheet({ provider, onClose }) {
   const [errorMessage, setErrorMessage] = useState(null);
   const names = { provider: formatProviders([provider]) };
 
-  async function handleConfirm() {
+  async function startLinking() {
     const { data, error } = await startAuthorization({
       provider,
       returnUrl: browser.createAppUrl('connections'),
@@ -49,7 +49,7 @@ export function ConsentSheet({ provider, onClose }) {
       title={t('consent.title', names)}
       confirmLabel={t('consent.confirm')}
       isLoading={isLoading}
-      onConfirm={handleConfirm}
+      onConfirm={startLinking}
       onClose={onClose}
     >
       <View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGetDrawAveragesQuery } from '../../../api/wearables';
 import { Card, Divider, Notice, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { useIsOnline } from '../../../store/connection';
 import { formatLongDate } from '../../../utils/dates';
 import { formatCompactValue, formatProviders } from '../metrics';
@@ -12,7 +12,7 @@ const MAX_DRAW_COUNT = 24;
 /** Wearable averages for the 30 days before each of `drawDates`. Renders nothing without data. */
 export function MarkerWearableContext({ drawDates }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isOnline = useIsOnline();
   const dates = [...new Set(drawDates)].sort().slice(-MAX_DRAW_COUNT);
   const { currentData, isError, refetch } = useGetDrawAveragesQuery(dates, {
@@ -54,7 +54,7 @@ export function MarkerWearableContext({ drawDates }) {
 
 function DrawRow({ drawDate, averages }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
 
   return (
     <View style={tw`gap-2`}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Gradient, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { joinDetails } from '../../../utils/text';
 import { formatCompactValue, METRICS } from '../metrics';
 
@@ -13,7 +13,7 @@ const ENTRANCE_DURATION_MS = 280;
 /** `dayLabel` names the value's day when it is older than the other tiles'. */
 export function MetricTile({ metric, value, dayLabel, index }) {
   const { t } = useTranslation('wearables');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const navigation = useNavigation();
   const { icon: Icon, gradient } = METRICS[metric];
   const hasValue = value !== undefined;

@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSyncWearableMutation } from '../../../api/wearables';
 import { Badge, Button, Card, ListRow, Notice } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
-import { useToast } from '../../../context/ToastContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { useIsOnline } from '../../../store/connection';
 import { formatDayMonth, formatTime, parseDate } from '../../../utils/dates';
 import { formatProviders } from '../metrics';
@@ -28,7 +28,7 @@ const STATUS_APPEARANCES = {
 
 export function ProviderCard({ link, onLink, onUnlink }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const isOnline = useIsOnline();
   const provider = formatProviders([link.provider]);
   const rowProps = {
@@ -106,7 +106,7 @@ export function ProviderCard({ link, onLink, onUnlink }) {
 
 function SyncButton({ link, ...buttonProps }) {
   const { t } = useTranslation('wearables');
-  const { showError } = useToast();
+  const { showError } = useFlashMessage();
   const [syncWearable, { isLoading }] = useSyncWearableMutation();
   const provider = formatProviders([link.provider]);
 

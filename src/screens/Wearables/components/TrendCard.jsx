@@ -9,7 +9,7 @@ import {
   Text,
   TimeChart,
 } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatDayMonth, formatRelativeDay } from '../../../utils/dates';
 import { buildChartData } from '../chartData';
 import {
@@ -25,7 +25,7 @@ const DRAW_LINE_TOP = 12;
 /** The daily chart. `range` has the API's `startDate`, `endDate` and `drawDates`. */
 export function TrendCard({ trend, range, dayCount }) {
   const { t } = useTranslation('wearables');
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useAppTheme();
   const { metric, points, average } = trend;
   const [selectedPoint, setSelectedPoint] = useState(null);
   const shownPoint = selectedPoint ?? points[points.length - 1];

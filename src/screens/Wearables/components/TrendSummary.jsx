@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HeroCard, IconTile, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatMetricValue, METRICS } from '../metrics';
 
 export function TrendSummary({ trend, dayCount }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { metric, average } = trend;
 
   return (

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/errors';
 import { useUnlinkWearableMutation } from '../../../api/wearables';
 import { ConfirmSheet, Notice } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useFlashMessage } from '../../../context/FlashMessageContext';
 import { formatProviders } from '../metrics';
 
 export function UnlinkSheet({ provider, onClose }) {
   const { t } = useTranslation('wearables');
-  const { showToast } = useToast();
+  const { showMessage } = useFlashMessage();
   const [unlinkWearable, { isLoading, error }] = useUnlinkWearableMutation();
   const names = { provider: formatProviders([provider]) };
 
-  async function handleConfirm() {
+  async function confirmUnlink() {
     const result = await unlinkWearable(provider);
     if (!result.error) {
       onClose();
-      showToast(t('connections.unlinked', names));
+      showMessage(t('connections.unlinked', names));
     }
   }
 
@@ -27,7 +27,7 @@ export function UnlinkSheet({ provider, onClose }) {
       message={t('unlinkSheet.message', names)}
       confirmLabel={t('unlinkSheet.confirm')}
       isLoading={isLoading}
-      onConfirm={handleConfirm}
+      onConfirm={confirmUnlink}
       onClose={onClose}
     >
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}

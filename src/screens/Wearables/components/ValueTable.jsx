@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 
 /** A chart's values as a list behind a toggle. Each row is `{ label, detail, value }`. */
 export function ValueTable({ rows }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (

@@ -4,7 +4,7 @@ import Watch from 'lucide-react-native/icons/watch';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListCard, ListRow, SectionHeader } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
+import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatRelativeDay, formatTime, parseDate } from '../../../utils/dates';
 import { formatProviders } from '../metrics';
 import { useSyncPolling } from '../useSyncPolling';
@@ -12,7 +12,7 @@ import { MetricTile } from './MetricTile';
 
 export function WearablesHomeSection({ home }) {
   const { t } = useTranslation('wearables');
-  const { tw } = useTheme();
+  const { tw } = useAppTheme();
   const { links, latestValues } = home.wearables;
   useSyncPolling(links);
   if (latestValues.length === 0) {

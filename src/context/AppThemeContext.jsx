@@ -4,24 +4,24 @@ import { useSelector } from 'react-redux';
 import { selectAppearance } from '../store/preferences';
 import { themes } from '../theme/themes';
 
-const ThemeContext = createContext(themes.light);
+const AppThemeContext = createContext(themes.light);
 
-export function ThemeProvider({ children }) {
+export function AppThemeProvider({ children }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useSelector(selectAppearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
   return (
-    <ThemeContext value={themes[scheme]}>
+    <AppThemeContext value={themes[scheme]}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       {children}
-    </ThemeContext>
+    </AppThemeContext>
   );
 }
 
 /** Returns `{ tw, colors, scheme }` for the active color scheme. */
-export function useTheme() {
-  return useContext(ThemeContext);
+export function useAppTheme() {
+  return useContext(AppThemeContext);
 }

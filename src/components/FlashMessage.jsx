@@ -2,11 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Text } from './Text';
 
-export function Toast({ message, tone }) {
-  const { tw, colors } = useTheme();
+export function FlashMessage({ message, tone }) {
+  const { tw, colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
 

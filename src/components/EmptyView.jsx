@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { useAppTheme } from '../context/AppThemeContext';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 /** `action` holds the props of a `Button`. */
-export function EmptyState({ icon, tone, title, message, action, children }) {
-  const { tw } = useTheme();
+export function EmptyView({ icon, tone, title, message, action, children }) {
+  const { tw } = useAppTheme();
   return (
     <View style={tw`grow items-center justify-center gap-2 px-6 py-10`}>
       <View style={tw`rounded-[26px] border border-border bg-card p-1.5`}>
@@ -33,7 +33,7 @@ export function LapsedState({ message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <EmptyView
       icon={Lock}
       title={t('states.lapsedTitle')}
       message={message ?? t('states.lapsedMessage')}
