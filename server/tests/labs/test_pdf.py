@@ -41,6 +41,7 @@ LAYOUTS = {
         ("Potassium", "5.4", "mmol/L", "3.5", "5.1"),
     ],
     "UK practice record": ["Serum potassium level (XE2pz) 5.4 mmol/L [3.5 - 5.1]"],
+    "flag in parentheses": [HEADER, ("Potassium", "(H) 5.4", "mmol/L", "3.5-5.1")],
     "Australian": [("Potassium", "* 5.4", "(3.5-5.1)", "mmol/L")],
     "block": ["Test: Potassium", "Result: 5.4 mmol/L", "Reference range: 3.5 - 5.1"],
     "portal card": ["Potassium", "Normal range: 3.5 - 5.1 mmol/L", ("3.5", "5.1"), "5.4 High"],
@@ -96,6 +97,12 @@ def test_the_date_of_birth_settles_the_date_order():
     content = build_pdf([("DOB: 23/11/1985", "Collected: 03/04/2025"), POTASSIUM])
 
     assert parse_observations(content)[0].collected_on == date(2025, 4, 3)
+
+
+def test_each_date_of_birth_is_a_patient():
+    pages = [[f"DOB: {day}", POTASSIUM] for day in ("1985-11-23", "1990-01-01", "1985-11-23")]
+
+    assert len(parse_file(build_pdf(*pages)).patients) == 2
 
 
 def test_tables_side_by_side_are_both_read():

@@ -50,3 +50,26 @@ def test_method_that_contains_a_panel_name_does_not_end_a_urine_section():
     content = build_pdf([HEADER, "Urinalysis", "Polyelectrolyte strip", GLUCOSE])
 
     assert parse_values(content) == [(None, 91)]
+
+
+@pytest.mark.parametrize(
+    "line", ["Examen general de orina", ("Specific Gravity", "1.02", "", "1.01-1.03")]
+)
+def test_translated_heading_or_urinalysis_test_starts_a_urine_section(line):
+    assert parse_values(build_pdf([HEADER, line, GLUCOSE]))[-1] == (None, 91)
+
+
+def test_capped_value_without_a_range_is_a_result():
+    assert parse_values(build_pdf(["hs-CRP: <0.2 mg/L"])) == [("hs_crp", 0.2)]
+
+
+def test_threshold_of_a_test_with_an_exact_result_is_not_a_result():
+    content = build_pdf(["hs-CRP: 2.4 mg/L", "Low risk", "hs-CRP: <1.0 mg/L"])
+
+    assert parse_values(content) == [("hs_crp", 2.4)]
+
+
+def test_time_in_parentheses_is_part_of_the_name():
+    content = build_pdf([("Cortisol (08:00)", "14.2", "ug/dL", "6-18")])
+
+    assert [value for _, value in parse_values(content)] == [14.2]

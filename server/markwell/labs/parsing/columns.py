@@ -3,7 +3,7 @@
 import re
 from enum import Enum, auto
 
-from markwell.biomarkers.name_keys import normalize_text
+from markwell.labs.parsing.heading_words import translate_heading
 
 MAX_HEADING_LENGTH = 80
 
@@ -32,18 +32,17 @@ class ColumnRole(Enum):
 
 _TEST = (
     r"tests?|analytes?|(?:bio)?markers?|components?|parameters?|investigations?|observations?|"
-    r"assay|exam(?:ination|en|e)?|analys[ei]s?|analito|untersuchung|bepaling|prueba|esame|"
-    r"laborwert|metric|measure|determination|particulars"
+    r"assay|examination|analys[ei]s|metric|measure|determination|particulars"
 )
-_VALUE = r"results?|values?|resultaa?t|resultado|risultato|ergebnis|(?:mess)?wert|valeur|valor"
+_VALUE = r"results?|values?"
 _REFERENCE = r"ref\w*|normal|norm\w*|range|interval|limit|bound|standard"
-_DATE = r"date\w*|datum|fecha|data|time\w*|dt|dtc|day"
+_DATE = r"date\w*|data|time\w*|dt|dtc|day"
 
 # The first pattern that matches the whole normalized heading wins.
 _ROLE_PATTERNS = [
-    (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt|naissance).*"),
+    (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt|naissance|nasci|nacimiento).*"),
     (ColumnRole.IGNORED, r".*\b(?:prev\w*|prior|past|last|optimal|target|change|delta|method\w*|"
-                         r"technology|converted|canonical|vorwert|anterior\w*)\b.*|lab|site|comments?|notes?"),
+                         r"technology|converted|canonical)\b.*|lab|site|comments?|notes?"),
     (ColumnRole.PATIENT, r"(?:patient|subject|person|member|pt)(?: ?(?:id|name|no|number))?|"
                          r"mrn|usubjid|nhs number"),
     (ColumnRole.CODE, r".*loinc(?: code| num\w*| id)?|(?:(?:test|lab|observation) )?code"),
@@ -53,8 +52,8 @@ _ROLE_PATTERNS = [
     (ColumnRole.FALLBACK_DATE, rf"(?!data\b.)(?:.* )?(?:{_DATE})(?: .*)?|"
                                r"(?:observed|measured|tested|recorded|reported|resulted)(?: ..)?"),
     (ColumnRole.RANGE, r".*\b(?:low high|min max)\b.*"),
-    (ColumnRole.UNIT, r"(?:(?!ref|range)\w+ )?(?:units?|uom)(?: of measure\w*| name)?|einheit|"
-                      r"eenheid|unites?|unidade?s?|unita|valueuom|lborresu"),
+    (ColumnRole.UNIT, r"(?:(?!ref|range)\w+ )?(?:units?|uom)(?:(?: of)? measure\w*| name)?|"
+                      r"u ?m|valueuom|lborresu"),
     (ColumnRole.RANGE_LOW, rf"(?:(?:{_REFERENCE}|lab) )*(?:low(?:er)?|min(?:imum)?|lo|lln)"
                            rf"(?: (?:{_REFERENCE}|of|value))*|lbornrlo"),
     (ColumnRole.RANGE_HIGH, rf"(?:(?:{_REFERENCE}|lab) )*(?:high|upper|max(?:imum)?|hi|uln)"
@@ -69,7 +68,7 @@ _ROLE_PATTERNS = [
                        rf"measurement|{_TEST}) )*(?:{_VALUE})"
                        r"(?: (?:s|num\w*|text|quantity|observed|as number))?|"
                        r"reading|level|measurement|current|observed|findings?|valuenum|lborres"),
-    (ColumnRole.NAME, rf"(?:(?:lab|laboratory|blood|test|name of|name of the) )*(?:{_TEST})"
+    (ColumnRole.NAME, rf"(?:(?:lab|laboratory|blood|test|name|name of|name of the) )*(?:{_TEST})"
                       rf"(?: (?:s|name|description|done|performed|{_TEST}))?|lbtest|result name"),
     (ColumnRole.FALLBACK_NAME, r"(?:(?:lab|item|display|code|loinc) )?"
                                r"(?:name|description|display|label|item)|(?:test|lab) type"),
@@ -84,5 +83,5 @@ def classify_heading(heading: str) -> ColumnRole | None:
         return None
     without_remarks = re.sub(r"\([^)]*\)|\[[^\]]*\]", " ", heading)
     with_word_breaks = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", without_remarks)
-    words = " ".join(re.findall(r"[a-z0-9]+", normalize_text(with_word_breaks)))
+    words = translate_heading(with_word_breaks)
     return next((role for role, pattern in _COMPILED_PATTERNS if pattern.fullmatch(words)), None)

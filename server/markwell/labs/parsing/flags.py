@@ -2,6 +2,9 @@
 
 import re
 
+# A flag before a value.
+LEADING_FLAG_PATTERN = r"(?:[HL] |[(\[][HL][)\]] ?|[*↑↓▲▼] ?(?:[HLv^] )?)"
+
 _CRITICAL_WORDS = r"HH|LL|AA|[HL]\*\*|(?i:critical(?:ly)?|crit|panic|alert)"
 _CRITICAL_FLAG = re.compile(rf"(?<![\w/-])(?<!(?i:no[nt]) )(?:{_CRITICAL_WORDS})(?![\w/])")
 _FLAG = re.compile(

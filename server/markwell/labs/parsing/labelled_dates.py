@@ -26,8 +26,8 @@ _KEYWORDS = {
     DateKind.COLLECTION: (
         r"collect|\bcoll\b|drawn?\b|sampl(?:ed|ing)|taken|(?:sample|specimen) date|\bsct\b|"
         r"pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|coleta|colheita|prelievo|\btoma\b|"
-        r"extracci[oó]n|odb[ěe]r|pobrania|recolt|provtagning|numune alma|pengambilan|взят|забор|"
-        r"ληψίας|λήψης|采样|採血|采集"
+        r"extracci[oó]n|odb[ěe]r|pobrania|recolt|provtagning|(?:numune|örnek) al[ıi]?m|"
+        r"pengambilan|взят|забор|ληψίας|λήψης|采样|採血|采集"
     ),
     DateKind.RECEIPT: (
         r"rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang|recep[cç]|réception|"

@@ -2,6 +2,7 @@
 
 import re
 
+from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import can_convert, normalize_unit
 from markwell.labs.parsing.numbers import parse_comparator
@@ -32,6 +33,13 @@ _NOT_A_TEST = re.compile(
     r"|[<>=0-9.]+ ?%|[0-9.,]+$|[0-9]+:|.*\b(?:of|by|to|at|de)$",
     re.IGNORECASE,
 )
+# Markers whose results are often outside the assay's measuring range.
+_OFTEN_CAPPED_MARKER_CODES = frozenset(
+    """
+    crp d_dimer egfr estradiol folate hcg hs_crp lead mercury nt_probnp progesterone psa
+    rheumatoid_factor thyroglobulin_antibodies tpo_antibodies troponin_i troponin_t tsh vitamin_b12
+    """.split()  # noqa: SIM905
+)
 # Words that continue a sentence, where a row would end or go on with a range.
 _SENTENCE_CONTINUATION = re.compile(
     r"(?<![<>] )\b(?:in(?! range)|for|and|or|is|are|was|were|with|may|on|at|"
@@ -52,8 +60,9 @@ def has_evidence(result: TextRow, *, is_in_value_column: bool, is_separated: boo
     if label := VALUE_LABEL.fullmatch(result.name):
         return has_unit or has_range or bool(label["status"])
     if parse_comparator(result.value):
+        is_marked = is_in_value_column or (is_separated and _is_often_capped(marker))
         # With less, "LDL <100 mg/dL" is more likely a target than a result.
-        return has_unit + has_range + (is_in_value_column and is_known) >= 2
+        return has_unit + has_range + (is_marked and is_known) >= 2
     if is_in_value_column:
         return has_unit or has_range or is_known
     if has_range:
@@ -62,6 +71,10 @@ def has_evidence(result: TextRow, *, is_in_value_column: bool, is_separated: boo
         return is_separated and "/" in (normalize_unit(result.unit) or "")
     # The unit of a dose, as in "Vitamin D3 1000 IU", does not convert.
     return can_convert(marker, result.unit)
+
+
+def _is_often_capped(marker: Biomarker | None) -> bool:
+    return marker is not None and marker.code in _OFTEN_CAPPED_MARKER_CODES
 
 
 def is_sentence_continuation(text: str) -> bool:

@@ -5,6 +5,7 @@ from itertools import takewhile
 
 from markwell.biomarkers.matching import is_non_blood, match_by_name
 from markwell.labs.parsing.dates import DATE_PATTERN
+from markwell.labs.parsing.flags import LEADING_FLAG_PATTERN
 from markwell.labs.parsing.numbers import COMPARATOR_PATTERN, NUMBER_PATTERN
 from markwell.labs.parsing.ranges import RANGE_CONNECTOR, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow, split_numeric_value
@@ -13,16 +14,18 @@ from markwell.labs.parsing.unit_text import find_unit, split_trailing_unit
 MAX_FLAG_WORD_COUNT = 3
 
 NUMERIC_VALUE = re.compile(
-    rf"(?P<flag>[HL] |[*↑↓▲▼] ?)?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
+    rf"(?P<flag>{LEADING_FLAG_PATTERN})?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
     rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
     # A plus sign after one digit is a grade ("2+"), and after a longer number a flag.
-    rf"(?![0-9]|[.,:/][0-9]|(?<![0-9.,][0-9])\+| ?{RANGE_CONNECTOR} ?[0-9]|-[A-Za-z])"
+    rf"(?![0-9]|(?:[.,:/]| / )[0-9]|(?<![0-9.,][0-9])\+| ?{RANGE_CONNECTOR} ?[0-9]|-[A-Za-z])"
     # Digits after a space may be the rest of the number, so such a value is not read at all.
     r"(?! [0-9]+(?: [HL]\b|$))(?P<suffix>.*)"
 )
 # Labcorp prints the performing lab's number, such as "01", after the name.
 FOOTNOTE = re.compile(r"(?<=[\w)]) 0[1-9](?=$|\s+[<>]?[0-9.]+(?:\s(?![-–])|$))")
-_LEADING_FLAG = re.compile(r"^\W*(?:high|low|borderline) (?!:)", re.IGNORECASE)
+_FLAG_BEFORE_RANGE = re.compile(r"^\W*(?:high|low|borderline) (?!:)", re.IGNORECASE)
+# Medichecks prints "X" as a flag before the value.
+_FLAG_CELL = re.compile(f"{LEADING_FLAG_PATTERN}|X ")
 
 
 def build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
@@ -58,7 +61,7 @@ def _join_range_cells(details: list[str]) -> str:
     own_cells = takewhile(lambda cell: not _is_exact_value(cell), cells[first_index:])
     text = "; ".join(filter(RANGE_PATTERN.search, own_cells))
     # A flag that shares the range's cell is not a label of the range.
-    return _LEADING_FLAG.sub("", text)
+    return _FLAG_BEFORE_RANGE.sub("", text)
 
 
 def _is_exact_value(text: str) -> bool:
@@ -67,8 +70,11 @@ def _is_exact_value(text: str) -> bool:
 
 def _clean_name(cells: list[str]) -> str:
     """Join the cells of a name, without a cell that holds a translation or the lab's own code."""
-    # Medichecks prints "X" as a flag before the value.
-    parts = [cell for cell in cells if re.search(r"[^\W\d_]", cell) and cell != "X"]
+    parts = [
+        cell
+        for cell in cells
+        if re.search(r"[^\W\d_]", cell) and not _FLAG_CELL.fullmatch(f"{cell} ")
+    ]
     name = FOOTNOTE.sub("", " ".join(parts))
     if len(parts) > 1 and not match_by_name(name) and not is_non_blood(name):
         if re.fullmatch(r"[A-Z0-9-]{2,8}", parts[0]) and match_by_name(parts[1]):
@@ -76,4 +82,4 @@ def _clean_name(cells: list[str]) -> str:
         elif parts[0].isascii() and not any(map(str.isascii, parts[1][:2])):
             name = parts[0]
     name = re.sub(r"^(?:[0-9]{1,2}[.)] |[-#*•·|: ]+)", "", name)
-    return name.rstrip(" :*†‡=.¹²³")
+    return re.sub(r" ?\([ª*†‡]\)", "", name).rstrip(" :*†‡=.¹²³")

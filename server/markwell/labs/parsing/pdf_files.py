@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
-from markwell.labs.parsing.dates import detect_date_order, parse_date
+from markwell.labs.parsing.dates import DateOrder, detect_date_order, parse_date
 from markwell.labs.parsing.labelled_dates import DateKind, select_dates
 from markwell.labs.parsing.pdf_bands import join_band_lines
 from markwell.labs.parsing.pdf_cards import (
@@ -17,7 +17,7 @@ from markwell.labs.parsing.pdf_evidence import VALUE_LABEL, is_complete_name
 from markwell.labs.parsing.pdf_headers import Column, find_row_date, merge_headers, read_header
 from markwell.labs.parsing.pdf_history import remove_previous_results
 from markwell.labs.parsing.pdf_lines import Line, join_text
-from markwell.labs.parsing.pdf_repeats import remove_repeats
+from markwell.labs.parsing.pdf_repeats import remove_repeats, remove_thresholds
 from markwell.labs.parsing.pdf_rows import read_results
 from markwell.labs.parsing.pdf_side_by_side import stack_tables
 from markwell.labs.parsing.pdf_specimens import find_own_specimen, update_specimen
@@ -26,7 +26,7 @@ from markwell.labs.parsing.pdf_text import extract_pages
 from markwell.labs.parsing.pdf_titles import MAX_TITLE_DISTANCE, name_by_title
 from markwell.labs.parsing.pdf_wrapping import complete_name, complete_range, join_wrapped_units
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
-from markwell.labs.parsing.specimens import is_blood_only_test
+from markwell.labs.parsing.specimens import infer_specimen
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
 from markwell.results.observations import Specimen
 
@@ -60,11 +60,9 @@ def read_report(pages: list[list[Line]]) -> ParsedReport:
     ]
 
     texts = [join_text(line) for page in pages for line in page]
-    birth_date = dates_by_line[0].get(DateKind.BIRTH, "") if lines else ""
-    birth_dates = parse_date(birth_date, detect_date_order(texts))
     return ParsedReport(
-        rows=convert_text_rows(remove_repeats(results), texts),
-        patients=[ReportedPatient(date_of_birth=birth_dates[0])] if len(birth_dates) == 1 else [],
+        rows=convert_text_rows(remove_repeats(remove_thresholds(results)), texts),
+        patients=_list_patients(dates_by_line, detect_date_order(texts)),
     )
 
 
@@ -141,8 +139,7 @@ def _apply_specimens(
         if not results and not line.is_header:
             specimen = update_specimen(specimen, line.cells)
         for result in results:
-            if is_blood_only_test(result.name, result.unit):
-                specimen = Specimen.BLOOD
+            specimen = infer_specimen(result.name, result.unit) or specimen
             yield index, replace(result, specimen=result.specimen or specimen)
 
 
@@ -154,3 +151,12 @@ def _apply_dates(result: TextRow, dates: dict[DateKind, str]) -> TextRow:
     )
     own_date = "" if is_issue_date else result.collection_date
     return replace(result, collection_date=own_date or collection_date, issue_date=issue_date)
+
+
+def _list_patients(
+    dates_by_line: list[dict[DateKind, str]], order: DateOrder | None
+) -> list[ReportedPatient]:
+    """Return a patient for each distinct date of birth."""
+    texts = {dates.get(DateKind.BIRTH, "") for dates in dates_by_line}
+    readings = sorted({parse_date(text, order) for text in texts})
+    return [ReportedPatient(date_of_birth=dates[0]) for dates in readings if len(dates) == 1]

@@ -6,7 +6,8 @@ from dataclasses import replace
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import can_convert
 from markwell.labs.parsing.columns import ColumnRole
-from markwell.labs.parsing.flags import split_flags
+from markwell.labs.parsing.dates import DATE_PATTERN
+from markwell.labs.parsing.flags import LEADING_FLAG_PATTERN, split_flags
 from markwell.labs.parsing.numbers import NUMBER_PATTERN
 from markwell.labs.parsing.pdf_bands import remove_risk_bands
 from markwell.labs.parsing.pdf_evidence import (
@@ -24,7 +25,9 @@ from markwell.labs.parsing.unit_text import is_unit
 
 _LOINC_LABEL = re.compile(rf" ?[(\[]?LOINC:? ?({LOINC_CODE.pattern})[)\]]?")
 _CELL_BREAK = " \t"
-_VALUE_START = re.compile(r"(?<=\S)(?: \t?|[:=] ?)(?=[<>≤≥*↑↓▲▼0-9]|[-.][0-9]|[HL] [0-9<>])")
+_VALUE_START = re.compile(
+    rf"(?<=\S)(?: \t?|[:=] ?)(?={LEADING_FLAG_PATTERN}?(?:[<>≤≥0-9]|[-.][0-9]))"
+)
 _PREVIOUS_RESULT = re.compile(
     r"(?P<current>\s[<>]?[0-9.]+(?:\s+(?:High|Low))?)\s+[<>]?[0-9.]+\*?(?:\s+(?:High|Low))?"
     r"\s+[0-9]{2}/[0-9]{2}/[0-9]{4}"
@@ -106,7 +109,7 @@ def _is_value(text: str) -> bool:
 
 def _is_skipped_cell(column: Column, text: str, index: int) -> bool:
     """A long name can reach into the next column, so a first cell with letters is kept."""
-    is_long_name = index == 0 and text[0].isalpha()
+    is_long_name = index == 0 and re.search(r"[^\W\d_]", text) and not DATE_PATTERN.search(text)
     return column.role in _SKIPPED_ROLES and not is_long_name
 
 
@@ -144,6 +147,9 @@ def _read_by_order(line: Line) -> list[TextRow]:
         name, remainder = text[: boundary.start()], text[boundary.end() :]
         if re.search(r"(?:\t|: )[0-9<>]|[-–<>=]$", name):
             break
+        # A number in parentheses, as in "Cortisol (08:00)", is part of the name.
+        if re.search(r"\([^)\t]*$", name + boundary[0]):
+            continue
         value, *details = remainder.split(_CELL_BREAK)
         is_separated = boundary[0] != " " or name.endswith(":")
         if not NUMERIC_VALUE.match(value) or (not is_separated and is_sentence_continuation(value)):

@@ -2,6 +2,7 @@
 
 import re
 
+from markwell.biomarkers.translation import translate_text
 from markwell.labs.parsing.dates import DATE_PATTERN
 from markwell.labs.parsing.pdf_lines import Line, join_text
 from markwell.labs.parsing.specimens import classify_specimen
@@ -10,8 +11,8 @@ from markwell.results.observations import Specimen
 MAX_HEADING_WORD_COUNT = 8
 
 _SPECIMEN_LABEL = re.compile(
-    r"(?:specimen|sample|materiale?|matériel|muestra|amostra|campione)(?: type| biológico)?"
-    r" ?: ?(.{0,30})",
+    r"(?:specimen|sample|materiale?|matériel|muestra|amostra|campione|örnek)"
+    r"(?: type| biológico| türü)? ?: ?(.{0,30})",
     re.IGNORECASE,
 )
 _BLOOD_PANEL = re.compile(
@@ -36,7 +37,7 @@ def update_specimen(specimen: Specimen | None, line: Line) -> Specimen | None:
     ]
     if not _is_heading(heading):
         return specimen
-    text = join_text(heading)
+    text = translate_text(join_text(heading))
     return _classify_single_specimen(text, None if _BLOOD_PANEL.search(text) else specimen)
 
 
@@ -60,5 +61,5 @@ def _classify_single_specimen(text: str, default: Specimen | None) -> Specimen |
     """Classify `text`. One that names two specimens, such as "Serum, urine", settles nothing."""
     if classify_specimen(text) is None:
         return default
-    specimens = {classify_specimen(word) for word in text.split()} - {None}
+    specimens = {classify_specimen(word) for word in translate_text(text).split()} - {None}
     return specimens.pop() if len(specimens) == 1 else None

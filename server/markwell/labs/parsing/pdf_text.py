@@ -15,6 +15,17 @@ MAX_MEMORY_BYTES = 1024 * 1024 * 1024
 TIMEOUT_SECONDS = 40
 MAX_WORD_COUNT = 100_000
 
+# An unmapped glyph, or an icon from a private-use font.
+_UNKNOWN_GLYPH = r"(?:\(cid:\d+\)|[\ue000-\uf8ff\ufffd-\uffff])"
+_WORD_REPLACEMENTS = (
+    # Calibri's "ti" ligature, which Windows prints without a Unicode map.
+    (re.compile(r"(?<=[a-z])(?:\(cid:415\)|Ɵ)"), "ti"),
+    # In a unit, an unknown glyph can be a prefix or an exponent, so the unit must stay unknown.
+    (re.compile(rf"{_UNKNOWN_GLYPH}(?=[A-Za-z]{{0,3}}/)"), "?"),
+    (re.compile(rf"{_UNKNOWN_GLYPH}|\.{{4,}}|_{{3,}}"), " "),
+    (re.compile(r"(?<![0-9.,])10[~ˆ](?=(?:3|6|9|12)/)"), "10^"),
+)
+
 _WORKER_PATH = Path(__file__).with_name("pdf_worker.py")
 _FAILURE_MESSAGES = {
     FailureCause.TOO_MANY_PAGES: f"The PDF has more than {MAX_PAGE_COUNT} pages.",
@@ -58,5 +69,6 @@ def _run_worker(content: bytes) -> list[list[Box]]:
 
 
 def _clean_word(text: str) -> str:
-    """Remove unmapped glyphs, icons from private-use fonts, and dot leaders."""
-    return clean_text(re.sub(r"\(cid:\d+\)|[\ue000-\uf8ff\ufffd-\uffff]|\.{4,}|_{3,}", " ", text))
+    for pattern, replacement in _WORD_REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    return clean_text(text)

@@ -6,6 +6,7 @@ API. It imports nothing from the application, which keeps its start-up short.
 
 import io
 import json
+import re
 import resource
 import statistics
 import sys
@@ -20,6 +21,15 @@ from pdfplumber.utils.text import extract_words
 # Characters that are this many times larger than the body text belong to a logo or watermark.
 MAX_RELATIVE_SIZE = 2.5
 MAX_SKEW = 0.05
+
+# Without a Unicode map, a glyph of the Symbol font comes out as the Latin-1 character with its
+# code, or in the private-use area. "µg" would be read as "mg" or "g".
+SYMBOL_FONT = re.compile(r"(?:^|\+)Symbol")
+SYMBOL_GLYPHS = {
+    offset + ord(code): glyph
+    for code, glyph in zip("mabg£³´<>", "µαβγ≤≥×<>", strict=True)
+    for offset in (0, 0xF000)
+}
 
 
 def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
@@ -41,11 +51,23 @@ def list_words(page: Page) -> list[list[str | float]]:
     if not page.chars:
         return []
     max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
-    chars = remove_overprints([char for char in page.chars if is_body_text(char, max_size)])
+    chars = remove_overprints(
+        [decode_glyph(char) for char in page.chars if is_body_text(char, max_size)]
+    )
     # Following the text flow keeps a long name apart from the value that it overlaps.
     words = extract_words(chars, use_text_flow=True, x_tolerance_ratio=0.17, extra_attrs=["size"])
     page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
+
+
+def decode_glyph(char: dict[str, Any]) -> dict[str, Any]:
+    """Correct the text of a glyph from the Symbol or ZapfDingbats font."""
+    font_name, text = str(char["fontname"]), char["text"]
+    if "Dingbats" in font_name and text.isascii() and text.isalpha():
+        return char | {"text": "\N{REPLACEMENT CHARACTER}"}
+    if SYMBOL_FONT.search(font_name):
+        return char | {"text": text.translate(SYMBOL_GLYPHS)}
+    return char
 
 
 def remove_overprints(chars: list[dict[str, Any]]) -> list[dict[str, Any]]:

@@ -94,6 +94,7 @@ def _get_fragment(line: Line, neighbour: Line | None) -> str:
     if not neighbour:
         return ""
     cell, fragment = line[0], neighbour[0]
-    is_in_name_column = fragment.left <= cell.left + 2 * cell.height
+    is_centered = abs(fragment.left + fragment.right - cell.left - cell.right) <= cell.height
+    is_in_name_column = is_centered or fragment.left <= cell.left + 2 * cell.height
     is_name = is_in_name_column and not _FIELD_LABEL.match(fragment.text)
     return fragment.text if is_name and _is_adjacent(cell, fragment) else ""

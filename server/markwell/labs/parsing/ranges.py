@@ -16,7 +16,8 @@ _UPPER_BOUND_WORDS = r"up\s?to|below|under|max\.?|bis|inf\.? [aà]|até|hasta|fi
 _LOWER_BOUND_WORDS = r"above|over|min\.?|ab|sup\.? [aà]|acima de"
 RANGE_CONNECTOR = r"(?i:[-‐‑–—−~_]{1,2}|to|[aà]|até|bis|\.\.+)"
 RANGE_PATTERN = re.compile(
-    rf"(?<![\w.,^*/])(?P<low>-?{NUMBER_PATTERN})\s?%?\s?{RANGE_CONNECTOR}\s?"
+    # "10-9/L" is a unit with a misprinted exponent.
+    rf"(?<![\w.,^*/])(?!10[-~_](?:3|6|9|12)/)(?P<low>-?{NUMBER_PATTERN})\s?%?\s?{RANGE_CONNECTOR}\s?"
     rf"(?P<high_comparator><=?)?\s?(?P<high>[-+]?{NUMBER_PATTERN})"
     # A third bound means two ranges, whose digits "146 134" would pass for one grouped number.
     r"(?![0-9.,]*[-–][0-9])"

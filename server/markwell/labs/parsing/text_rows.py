@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 
 from markwell.labs.parsing.dates import DateOrder, detect_date_order, parse_date, parse_timestamp
-from markwell.labs.parsing.flags import is_critical_flag, split_flags
+from markwell.labs.parsing.flags import LEADING_FLAG_PATTERN, is_critical_flag, split_flags
 from markwell.labs.parsing.limits import (
     MAX_NAME_LENGTH,
     MAX_UNIT_LENGTH,
@@ -104,7 +104,7 @@ def read_value(
 
 def split_numeric_value(text: str) -> Measurement | None:
     """Split a number with its optional flag and unit. Return None for "1+", "1:40" or "2-5"."""
-    measurement = split_measurement(re.sub(r"^(?:[HL] |[*↑↓▲▼] ?)", "", text))
+    measurement = split_measurement(re.sub(f"^{LEADING_FLAG_PATTERN}", "", text))
     if measurement is None:
         return None
     _, unit = split_flags(measurement.suffix)
