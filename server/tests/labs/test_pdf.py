@@ -118,6 +118,7 @@ def test_tables_side_by_side_are_both_read():
     ("lines", "expected_code"),
     [
         ([("Mean Corpuscular", "33", "g/dL", "32-36"), "Hemoglobin Concentration"], "mchc"),
+        ([("Mean Cell Hemoglobin", "33", "g/dL", "32-36"), "Concentration(MCHC)"], "mchc"),
         (["Mean Corpuscular", ("Hemoglobin", "33", "pg", "27-33")], "mch"),
         ([("Bilirubin", "33", "umol/L", "0-5"), "Direct"], "direct_bilirubin"),
         (["Thyroid Stimulating", ("", "33", "mIU/L", "0.4-4"), "Hormone"], "tsh"),

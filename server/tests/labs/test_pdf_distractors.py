@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.lab_files import build_pdf, parse_values
+from tests.support.lab_files import build_pdf, parse_observations, parse_values
 
 HEADER = ("Test", "Result", "Units", "Reference range")
 SODIUM = ("Sodium", "140", "mmol/L", "135-145")
@@ -73,3 +73,9 @@ def test_time_in_parentheses_is_part_of_the_name():
     content = build_pdf([("Cortisol (08:00)", "14.2", "ug/dL", "6-18")])
 
     assert [value for _, value in parse_values(content)] == [14.2]
+
+
+def test_risk_band_with_a_slash_is_not_a_unit():
+    content = build_pdf([HEADER, ("LDL/HDL Ratio", "2.1", "", "0.5-3.0 Desirable/Low")])
+
+    assert parse_observations(content)[0].raw_unit is None

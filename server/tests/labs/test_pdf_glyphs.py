@@ -1,11 +1,16 @@
-"""Glyphs that a PDF's fonts do not map to the right character."""
+"""Text layers that differ from what the page shows."""
 
 import io
 
 import pytest
+from PIL import Image
+from reportlab.lib.pagesizes import A4
+from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
 from markwell.biomarkers.units import normalize_unit
+from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
+from markwell.labs.parsing.pdf_worker import INVISIBLE_RENDER_MODE
 from tests.support.lab_files import build_pdf, parse_observations, parse_values
 
 HEADER = ("Test", "Result", "Units", "Reference range")
@@ -53,3 +58,26 @@ def test_misprinted_exponent_is_not_a_range(unit, expected):
     content = build_pdf([HEADER, ("Platelets", "210", unit, "150-410")])
 
     assert parse_observations(content)[0].raw_unit == expected
+
+
+def draw_over_image(render_mode):
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    canvas.drawImage(ImageReader(Image.new("L", (8, 8), "white")), 0, 0, *A4)
+    line = canvas.beginText(40, 700)
+    line.setTextRenderMode(render_mode)
+    line.textOut("Albumin 4.4 g/dL")
+    canvas.drawText(line)
+    canvas.save()
+    return output.getvalue()
+
+
+def test_invisible_text_over_an_image_is_a_scan():
+    with pytest.raises(UnreadableFileError) as failure:
+        parse_values(draw_over_image(INVISIBLE_RENDER_MODE))
+
+    assert failure.value.cause is FailureCause.SCANNED_PDF
+
+
+def test_visible_text_over_a_letterhead_is_read():
+    assert parse_values(draw_over_image(render_mode=0)) == [("albumin", 4.4)]

@@ -8,9 +8,9 @@ _WORDS_BY_ENGLISH = {
     "test": (
         "exam examen examens exámenes exame exames analyse analysen analisi análisis análise "
         "analito untersuchung bepaling onderzoek prueba pruebas estudio determinación esame esami "
-        "laborwert parámetro paramètre parametro parametre analyt analiza badanie badania vyšetření "
-        "tahlil tetkik pemeriksaan показатель исследование тест анализ показник дослідження "
-        "εξέταση 项目 检验项目 项目名称 検査項目 項目 검사명"
+        "laborwert parámetro paramètre parametro parametre analyt analiza badanie badania "
+        "vyšetření tahlil tetkik pemeriksaan показатель исследование тест анализ показник "
+        "дослідження εξέταση 项目 检验项目 项目名称 検査項目 項目 검사명"
     ),
     "name": "nombre nome nom naam nazwa název adı nama denumire наименование название",
     "result": (

@@ -90,4 +90,4 @@ def is_plausible_name(name: str) -> bool:
 
 def is_complete_name(name: str) -> bool:
     """Reject an empty name, and the end of a wrapped one: "CRP)" can be the end of "(hs-CRP)"."""
-    return bool(name) and not re.fullmatch(r"[^(]*\)", name)
+    return bool(name) and is_plausible_name(name) and not re.fullmatch(r"[^(]*\)", name)

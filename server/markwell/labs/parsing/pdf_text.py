@@ -32,7 +32,7 @@ _FAILURE_MESSAGES = {
     FailureCause.TOO_COMPLEX: "The PDF exceeds the time or memory limit for text extraction.",
     FailureCause.PASSWORD_PROTECTED: "The PDF is password-protected.",
     FailureCause.MALFORMED_FILE: "The PDF is damaged or incomplete.",
-    FailureCause.SCANNED_PDF: "The PDF is a scan or photo and has no text layer.",
+    FailureCause.SCANNED_PDF: "The PDF is a scan or photo and has no original text.",
 }
 
 

@@ -10,17 +10,21 @@ import re
 import resource
 import statistics
 import sys
+from collections import Counter
 from itertools import product
 from typing import Any
 
 import pdfplumber
+from pdfminer.pdfdevice import PDFDevice
 from pdfminer.pdfdocument import PDFEncryptionError
+from pdfminer.pdfinterp import PDFPageInterpreter, PDFResourceManager, PDFTextState
 from pdfplumber.page import Page
 from pdfplumber.utils.text import extract_words
 
 # Characters that are this many times larger than the body text belong to a logo or watermark.
 MAX_RELATIVE_SIZE = 2.5
 MAX_SKEW = 0.05
+INVISIBLE_RENDER_MODE = 3
 
 # Without a Unicode map, a glyph of the Symbol font comes out as the Latin-1 character with its
 # code, or in the private-use area. "µg" would be read as "mg" or "g".
@@ -30,6 +34,17 @@ SYMBOL_GLYPHS = {
     for code, glyph in zip("mabg£³´<>", "µαβγ≤≥×<>", strict=True)
     for offset in (0, 0xF000)
 }
+
+
+class RenderModeCounter(PDFDevice):
+    """Counts the strings that a page draws in each text rendering mode."""
+
+    def __init__(self, resource_manager: PDFResourceManager) -> None:
+        super().__init__(resource_manager)
+        self.counts: Counter[int] = Counter()
+
+    def render_string(self, textstate: PDFTextState, *_args: Any, **_kwargs: Any) -> None:
+        self.counts[textstate.render] += 1
 
 
 def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
@@ -48,7 +63,7 @@ def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
 
 def list_words(page: Page) -> list[list[str | float]]:
     """Return the text, left, right, top and bottom of each word of the body text."""
-    if not page.chars:
+    if not page.chars or is_scan(page):
         return []
     max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
     chars = remove_overprints(
@@ -58,6 +73,15 @@ def list_words(page: Page) -> list[list[str | float]]:
     words = extract_words(chars, use_text_flow=True, x_tolerance_ratio=0.17, extra_attrs=["size"])
     page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
+
+
+def is_scan(page: Page) -> bool:
+    """Tell whether the text is a scanner's invisible OCR layer, which misreads digits and rows."""
+    if not page.images:
+        return False
+    counter = RenderModeCounter(page.pdf.rsrcmgr)
+    PDFPageInterpreter(page.pdf.rsrcmgr, counter).process_page(page.page_obj)
+    return counter.counts[INVISIBLE_RENDER_MODE] > counter.counts.total() / 2
 
 
 def decode_glyph(char: dict[str, Any]) -> dict[str, Any]:

@@ -5,7 +5,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from markwell.biomarkers.matching import match_by_name
-from markwell.biomarkers.units import normalize_unit
+from markwell.biomarkers.units import can_convert, normalize_unit
 from markwell.labs.parsing.pdf_lines import Box, Line, join_text
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow
@@ -74,7 +74,7 @@ def _join_name(result: TextRow, prefix: str, suffix: str) -> str:
     if not name:
         return f"{prefix} {suffix}".strip()
     # A marker's name on the next line is the heading of the next result.
-    if is_marker(name) and is_marker(suffix) and not _OPEN_ENDING.search(name):
+    if _fits_unit(name, result.unit) and is_marker(suffix) and not _OPEN_ENDING.search(name):
         suffix = ""
 
     candidates = [f"{name} {suffix}"] if suffix else []
@@ -88,6 +88,11 @@ def _join_name(result: TextRow, prefix: str, suffix: str) -> str:
     if _QUALIFIER.fullmatch(suffix) or _OPEN_ENDING.search(name):
         return f"{name} {suffix}".strip()
     return name
+
+
+def _fits_unit(name: str, unit: str) -> bool:
+    marker = match_by_name(name, unit)
+    return marker is not None and (not normalize_unit(unit) or can_convert(marker, unit))
 
 
 def _get_fragment(line: Line, neighbour: Line | None) -> str:

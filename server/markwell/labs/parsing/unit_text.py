@@ -14,13 +14,15 @@ _UNIT = re.compile(
     r"(?: ?m[2²])?|(?i:f[lL]|pg|ratio|index|sec(?:onds)?|s|mmhg|bpm|[imk]{0,2}u|c[um]mm?|"
     r"femtolit(?:re|er)s?|picograms?|(?:m?gm?s?|vol) ?%|percent)"
 )
+# Text with a slash, such as the risk band "Desirable/Low".
+_NOT_A_UNIT = re.compile(r"^n/a$|\b(?:low|high|normal|moderate)\b", re.IGNORECASE)
 _TRAILING_UNIT = re.compile(r"(.+?)\s*(?:\(([^()]+)\)|\[([^\[\]]+)\]|[ ,_](\S+))")
 _UNIT_SUFFIX = re.compile(r"(.+?)_(?:([a-z]{1,4})_?(?:per_)?([dmu]?l)|(pct|percent))", re.I)
 
 
 def is_unit(text: str) -> bool:
     """Tell whether `text` has the form of a unit, whether or not a conversion is known."""
-    if not text or text.isdigit() or text.lower() == "n/a":
+    if not text or text.isdigit() or _NOT_A_UNIT.search(text):
         return False
     return _UNIT.fullmatch(text) is not None or normalize_unit(text) is not None
 
