@@ -167,3 +167,25 @@ def test_report_date_in_a_table_does_not_replace_the_collection_date(table):
     content = build_pdf([("Collected: 2025-04-23", "Reported: 2025-04-25"), *table])
 
     assert list_collection_dates(content) == [date(2025, 4, 23)]
+
+
+def test_date_before_a_name_is_its_collection_date():
+    content = build_pdf([("5 Jan 2024", *SODIUM), ("23 Apr 2025", *SODIUM)])
+
+    assert list_collection_dates(content) == [date(2024, 1, 5), date(2025, 4, 23)]
+
+
+def test_columns_headed_by_months_give_results_without_a_date():
+    lines = [
+        "Date: 2025-04-23",
+        ("Test", "Jan 2024", "Apr 2025", "Units"),
+        ("ALT", "21", "24", "U/L"),
+    ]
+
+    assert list_collection_dates(build_pdf(lines)) == [None, None]
+
+
+def test_range_after_the_value_in_a_second_unit_is_dropped():
+    content = build_pdf([("HbA1c", "5.2 %", "33 mmol/mol", "20-42")])
+
+    assert parse_observations(content)[0].lab_range is None

@@ -12,6 +12,7 @@ HEADER = ("Test", "Result", "Units", "Reference range")
     ("row", "percentage_range"),
     [
         (("Neutrophils", "55.0% 3.3", "x10^9/L", "2.0 - 7.5"), None),
+        (("Neutrophils", "55.0 %", "soit 3.3 G/L", "(2.0-7.5)"), None),
         (("Neutrophils", "55.0 %", "3.3 G/L", "(2.0-7.5)"), None),
         (("Neutrophils", "55.0 %", "(40-75)", "3.3 x10^9/L", "(2.0-7.5)"), LabRange(40, 75)),
     ],
@@ -25,8 +26,16 @@ def test_percentage_and_count_in_one_row_each_get_their_own_range(row, percentag
     ]
 
 
-def test_each_labelled_value_of_a_line_is_read():
-    content = build_pdf([("HDL : 41 mg/dL", "LDL : 92 mg/dL")])
+@pytest.mark.parametrize(
+    "line",
+    [
+        ("HDL : 41 mg/dL", "LDL : 92 mg/dL"),
+        "HDL: 41 mg/dL, LDL: 92 mg/dL",
+        ("HDL", "41 mg/dL", "LDL", "92 mg/dL"),
+    ],
+)
+def test_each_labelled_value_of_a_line_is_read(line):
+    content = build_pdf([line])
 
     assert parse_values(content) == [("hdl_cholesterol", 41), ("ldl_cholesterol", 92)]
 

@@ -13,8 +13,11 @@ from markwell.labs.parsing.unit_text import find_unit, split_trailing_unit
 
 MAX_FLAG_WORD_COUNT = 3
 
+# These also occur as a sign or in other text, so they count only after a marker's name.
+_WEAK_PREFIX_PATTERN = r"(?:[-+–=]{1,2}|(?i:high|low)) "
+VALUE_PREFIX_PATTERN = f"(?:{LEADING_FLAG_PATTERN}|{_WEAK_PREFIX_PATTERN})"
 NUMERIC_VALUE = re.compile(
-    rf"(?P<flag>{LEADING_FLAG_PATTERN})?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
+    rf"(?P<flag>{VALUE_PREFIX_PATTERN})?(?P<value>(?:{COMPARATOR_PATTERN} ?)?-?"
     rf"(?:[1-9][0-9]{{0,2}}(?: [0-9]{{3}})+(?![0-9.,]| ?[-–])|{NUMBER_PATTERN}))"
     # A plus sign after one digit is a grade ("2+"), and after a longer number a flag.
     rf"(?![0-9]|(?:[.,:/]| / )[0-9]|(?<![0-9.,][0-9])\+| ?{RANGE_CONNECTOR} ?[0-9]|-[A-Za-z])"
@@ -28,14 +31,16 @@ _FLAG_BEFORE_RANGE = re.compile(r"^\W*(?:high|low|borderline) (?!:)", re.IGNOREC
 _FLAG_CELL = re.compile(f"{LEADING_FLAG_PATTERN}|X ")
 
 
-def build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow:
-    """Build a result. `details` are the cells that can hold its unit, range and flag."""
+def build_result(name_parts: list[str], value_text: str, details: list[str]) -> TextRow | None:
+    """Build a result, if the cells form one. `details` can hold its unit, range and flag."""
     name, name_unit = split_trailing_unit(_clean_name(name_parts))
     match = NUMERIC_VALUE.match(value_text)
     if match is None:
         return TextRow(name=name, value=value_text)
     details = [DATE_PATTERN.sub("", detail).strip() for detail in (match["suffix"], *details)]
     unit = next(filter(None, map(find_unit, details)), name_unit)
+    if re.fullmatch(_WEAK_PREFIX_PATTERN, match["flag"] or "") and not match_by_name(name, unit):
+        return None
     details = [detail.replace(unit, " ") if unit else detail for detail in details]
     flags = [
         detail
@@ -54,18 +59,16 @@ def build_result(name_parts: list[str], value_text: str, details: list[str]) -> 
 def _join_range_cells(details: list[str]) -> str:
     """Join the cells that hold a range, each with a label that a colon attaches to it."""
     cells = re.sub(r"\t(?=:)|(?<=:)\t", " ", "\t".join(details)).split("\t")
-    first_index = next((i for i, cell in enumerate(cells) if RANGE_PATTERN.search(cell)), None)
-    if first_index is None:
-        return ""
     # A second value, which is the result in another unit, takes the ranges after it.
-    own_cells = takewhile(lambda cell: not _is_exact_value(cell), cells[first_index:])
+    own_cells = takewhile(lambda cell: not _is_measurement(cell), cells)
     text = "; ".join(filter(RANGE_PATTERN.search, own_cells))
     # A flag that shares the range's cell is not a label of the range.
     return _FLAG_BEFORE_RANGE.sub("", text)
 
 
-def _is_exact_value(text: str) -> bool:
-    return split_numeric_value(text) is not None and not RANGE_PATTERN.search(text)
+def _is_measurement(text: str) -> bool:
+    measurement = split_numeric_value(text)
+    return bool(measurement and not measurement.comparator and find_unit(measurement.suffix))
 
 
 def _clean_name(cells: list[str]) -> str:

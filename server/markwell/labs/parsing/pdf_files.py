@@ -21,10 +21,15 @@ from markwell.labs.parsing.pdf_repeats import remove_repeats, remove_thresholds
 from markwell.labs.parsing.pdf_rows import read_results
 from markwell.labs.parsing.pdf_side_by_side import stack_tables
 from markwell.labs.parsing.pdf_specimens import find_own_specimen, update_specimen
-from markwell.labs.parsing.pdf_splitting import split_differential_row, split_labelled_cells
+from markwell.labs.parsing.pdf_splitting import split_at_marker_names, split_differential_row
 from markwell.labs.parsing.pdf_text import extract_pages
 from markwell.labs.parsing.pdf_titles import MAX_TITLE_DISTANCE, name_by_title
-from markwell.labs.parsing.pdf_wrapping import complete_name, complete_range, join_wrapped_units
+from markwell.labs.parsing.pdf_wrapping import (
+    complete_name,
+    complete_range,
+    join_unit_fields,
+    join_wrapped_units,
+)
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
 from markwell.labs.parsing.specimens import infer_specimen
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
@@ -67,7 +72,8 @@ def read_report(pages: list[list[Line]]) -> ParsedReport:
 
 
 def _normalize_page(lines: list[Line]) -> list[Line]:
-    return join_band_lines(join_wrapped_units(remove_previous_results(remove_badges(lines))))
+    lines = remove_previous_results(remove_badges(lines))
+    return join_band_lines(join_unit_fields(join_wrapped_units(lines)))
 
 
 def _parse_lines(lines: list[Line]) -> Iterator[_ParsedLine]:
@@ -90,7 +96,9 @@ def _parse_lines(lines: list[Line]) -> Iterator[_ParsedLine]:
 def _read_line(line: Line, columns: list[Column]) -> list[TextRow]:
     if parts := split_differential_row(line):
         return [result for part in parts for result in read_results(part, [])]
-    return [result for part in split_labelled_cells(line) for result in read_results(part, columns)]
+    return [
+        result for part in split_at_marker_names(line) for result in read_results(part, columns)
+    ]
 
 
 def _complete_results(lines: list[_ParsedLine], index: int) -> list[TextRow]:

@@ -1,16 +1,20 @@
 """The header line of a PDF table, which locates the column of each cell beneath it."""
 
+import re
 from dataclasses import dataclass
 
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import DATE_PATTERN
 from markwell.labs.parsing.labelled_dates import DateKind, classify_date_label
+from markwell.labs.parsing.months import MONTH_PATTERN
 from markwell.labs.parsing.pdf_lines import Box, Line
 from markwell.labs.parsing.unit_text import split_trailing_unit
 
 _NAME_ROLES = {ColumnRole.NAME, ColumnRole.FALLBACK_NAME}
 _DETAIL_ROLES = {ColumnRole.UNIT, ColumnRole.RANGE}
 _DATE_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE}
+# Heads a value column like a date, and leaves the day for the member to enter.
+_MONTH_AND_YEAR = re.compile(rf"{MONTH_PATTERN}\.? [0-9]{{4}}", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -87,7 +91,7 @@ def _is_date_column(column: Column) -> bool:
 
 
 def _read_column(cell: Box) -> Column:
-    date = DATE_PATTERN.search(cell.text)
+    date = DATE_PATTERN.search(cell.text) or _MONTH_AND_YEAR.fullmatch(cell.text)
     role = classify_heading(DATE_PATTERN.sub("", cell.text))
     if date and role in (None, ColumnRole.VALUE):
         return Column(cell, ColumnRole.VALUE, date[0])

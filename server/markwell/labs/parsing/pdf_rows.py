@@ -7,7 +7,7 @@ from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import can_convert
 from markwell.labs.parsing.columns import ColumnRole
 from markwell.labs.parsing.dates import DATE_PATTERN
-from markwell.labs.parsing.flags import LEADING_FLAG_PATTERN, split_flags
+from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.numbers import NUMBER_PATTERN
 from markwell.labs.parsing.pdf_bands import remove_risk_bands
 from markwell.labs.parsing.pdf_evidence import (
@@ -16,7 +16,12 @@ from markwell.labs.parsing.pdf_evidence import (
     is_plausible_name,
     is_sentence_continuation,
 )
-from markwell.labs.parsing.pdf_fields import FOOTNOTE, NUMERIC_VALUE, build_result
+from markwell.labs.parsing.pdf_fields import (
+    FOOTNOTE,
+    NUMERIC_VALUE,
+    VALUE_PREFIX_PATTERN,
+    build_result,
+)
 from markwell.labs.parsing.pdf_headers import Column, find_column
 from markwell.labs.parsing.pdf_lines import Line
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
@@ -26,7 +31,7 @@ from markwell.labs.parsing.unit_text import is_unit
 _LOINC_LABEL = re.compile(rf" ?[(\[]?LOINC:? ?({LOINC_CODE.pattern})[)\]]?")
 _CELL_BREAK = " \t"
 _VALUE_START = re.compile(
-    rf"(?<=\S)(?: \t?|[:=] ?)(?={LEADING_FLAG_PATTERN}?(?:[<>≤≥0-9]|[-.][0-9]))"
+    rf"(?<=\S)(?: \t?|[:=] ?)(?={VALUE_PREFIX_PATTERN}?(?:[<>≤≥0-9]|[-.][0-9]))"
 )
 _PREVIOUS_RESULT = re.compile(
     r"(?P<current>\s[<>]?[0-9.]+(?:\s+(?:High|Low))?)\s+[<>]?[0-9.]+\*?(?:\s+(?:High|Low))?"
@@ -50,13 +55,14 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     A result has an empty name when its name is wrapped onto the adjacent lines.
     """
     line, loinc_codes = _remove_loinc_labels(line)
+    line, date = _remove_leading_date(line) if not columns else (line, "")
     is_cumulative = sum(bool(column.date) for column in columns) > 1
     line = remove_risk_bands(line, is_cumulative)
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
     if not results and not is_cumulative and not _starts_outside_value_column(line, columns):
         results = _read_by_order(line)
     return [
-        replace(result, loinc_codes=loinc_codes)
+        replace(result, loinc_codes=loinc_codes, collection_date=result.collection_date or date)
         for result in results
         if is_plausible_name(result.name)
     ]
@@ -67,6 +73,12 @@ def _remove_loinc_labels(line: Line) -> tuple[Line, tuple[str, ...]]:
     codes = tuple(code for cell in line for code in _LOINC_LABEL.findall(cell.text))
     cells = [replace(cell, text=_LOINC_LABEL.sub("", cell.text)) for cell in line]
     return [cell for cell in cells if cell.text], codes[:1]
+
+
+def _remove_leading_date(line: Line) -> tuple[Line, str]:
+    """Take out the date that a medical record prints before each test."""
+    has_date = len(line) > 1 and DATE_PATTERN.fullmatch(line[0].text)
+    return (line[1:], line[0].text) if has_date else (line, "")
 
 
 def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:
@@ -93,8 +105,8 @@ def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:
     is_dated = all(column.date for column, _ in values.values())
     results = []
     for column, text in list(values.values())[: None if is_dated else 1]:
-        result = build_result(name_parts, text, [*details, column.unit])
-        results.append(replace(result, collection_date=column.date))
+        if result := build_result(name_parts, text, [*details, column.unit]):
+            results.append(replace(result, collection_date=column.date))
     return [
         result
         for result in results
@@ -155,6 +167,8 @@ def _read_by_order(line: Line) -> list[TextRow]:
         if not NUMERIC_VALUE.match(value) or (not is_separated and is_sentence_continuation(value)):
             continue
         result = build_result(name.split(_CELL_BREAK), value, details)
+        if result is None:
+            continue
         if _is_one_of_several_numbers(result, details):
             break
         # In "Vitamin B 12 412", the first number is part of the name and not a digit group.

@@ -13,22 +13,35 @@ from markwell.labs.parsing.ranges import RANGE_PATTERN
 from markwell.labs.parsing.unit_text import find_unit
 
 _DIFFERENTIAL_ROW = re.compile(
-    rf"(?P<name>[^0-9%]+) (?P<percentage>{NUMBER_PATTERN} ?%) (?P<remainder>.+)"
+    rf"(?P<name>[^0-9%]+) (?P<percentage>{NUMBER_PATTERN} ?%) (?:soit ?:? )?(?P<remainder>.+)"
 )
+_LIST_SEPARATOR = re.compile(r"[,;] (?=[^,;:]+: ?[<>]?[0-9])")
+_NAME_AND_VALUE = re.compile(r"(?P<name>[^\W\d][^:]*?)(?: ?: ?| )(?P<value>[<>]?[0-9].*)")
 _RANGE_PUNCTUATION = "()[]%- "
 
 
-def split_labelled_cells(line: Line) -> list[Line]:
-    """Split "HDL: 40 mg/dL  LDL: 90 mg/dL" before each cell that holds a marker and its value."""
+def split_at_marker_names(line: Line) -> list[Line]:
+    """Split "HDL: 40 mg/dL, LDL: 90 mg/dL" before each further marker that has a value."""
+    cells = [replace(cell, text=text) for cell in line for text in _LIST_SEPARATOR.split(cell.text)]
     parts: list[Line] = []
-    for cell in line:
-        name, _, value = cell.text.partition(":")
-        if not parts or (
-            split_measurement(value.strip()) and match_by_name(name, find_unit(value))
-        ):
+    for index, cell in enumerate(cells):
+        can_start = bool(parts) and (":" in cell.text or _has_value(parts[-1]))
+        if not parts or (can_start and _starts_result(cells[index : index + 3])):
             parts.append([])
         parts[-1].append(cell)
-    return parts
+    return parts if len(parts) > 1 else [line]
+
+
+def _has_value(cells: Line) -> bool:
+    match = _NAME_AND_VALUE.match(join_text(cells))
+    return bool(match and (find_unit(match["value"]) or match_by_name(match["name"])))
+
+
+def _starts_result(cells: Line) -> bool:
+    match = _NAME_AND_VALUE.match(join_text(cells))
+    if match is None or len(match["name"]) > len(cells[0].text):
+        return False
+    return match_by_name(match["name"], find_unit(match["value"])) is not None
 
 
 def split_differential_row(line: Line) -> list[Line]:

@@ -9,6 +9,7 @@ from markwell.biomarkers.units import can_convert, normalize_unit
 from markwell.labs.parsing.pdf_lines import Box, Line, join_text
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow
+from markwell.labs.parsing.unit_text import is_unit
 
 # The distance between the middles of two lines of one cell, as a multiple of the text height.
 _MAX_LINE_PITCH = 1.6
@@ -16,6 +17,7 @@ _MAX_LINE_PITCH = 1.6
 _QUALIFIER = re.compile(r"\(?(?:ratio|index|urine|free|direct|indirect|ioni[sz]ed)\)?", re.I)
 _OPEN_ENDING = re.compile(r"(?:[,/&-]|\([^)]*)$")
 _OPEN_PREFIX = re.compile(r"non|free|mean (?:corpuscular|cell)|glyc\w+|.*\w ?[,/-]", re.I)
+_UNIT_FIELD = re.compile(r"\W*units? ?: ?(.+)", re.IGNORECASE)
 _FIELD_LABEL = re.compile(r"\(?(?:m[eé]th?od|sample|specimen)\w* ?:", re.IGNORECASE)
 
 
@@ -29,6 +31,18 @@ def join_wrapped_units(lines: list[Line]) -> list[Line]:
                 upper_line[index] = replace(cell, text=cell.text + fragment.text)
                 lower_line.remove(fragment)
     return [line for line in joined_lines if line]
+
+
+def join_unit_fields(lines: list[Line]) -> list[Line]:
+    """Move the unit of a line such as "Unit: g/dL" to the end of the line above."""
+    joined_lines: list[Line] = []
+    for line in lines:
+        field = _UNIT_FIELD.fullmatch(join_text(line))
+        if field and is_unit(field[1]) and joined_lines:
+            joined_lines[-1] = [*joined_lines[-1], replace(line[-1], text=field[1])]
+        else:
+            joined_lines.append(line)
+    return joined_lines
 
 
 def complete_range(result: TextRow, line: Line, below: Line | None) -> TextRow:
