@@ -1,5 +1,6 @@
 """The structure of the catalogue files in `data/`."""
 
+import math
 from typing import Literal
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -42,6 +43,13 @@ class CriticalLimit(Definition):
 
     operator: Literal["<", "<=", ">", ">="]
     limit: float
+
+
+class PossibleValues(Definition):
+    """Inclusive bounds in the canonical unit. A value beyond them shows a wrong unit."""
+
+    low: float = -math.inf
+    high: float = math.inf
 
 
 class Explanation(Definition):
@@ -88,6 +96,7 @@ class Biomarker(Definition):
     ranges: tuple[ReferenceRange, ...] = ()
     varies_in_pregnancy: bool = False
     critical_limits: tuple[CriticalLimit, ...] = ()
+    possible_values: PossibleValues = PossibleValues()
     within_person_cv_percent: float | None = None
     explanation: Explanation
 

@@ -29,8 +29,8 @@ def list_candidate_markers(
 
 
 def _select_sibling(marker: Biomarker, unit: str | None) -> Biomarker:
-    """Labs send the mass code of Lp(a) with molar values, which are a separate series."""
+    """Return the series that `unit` fits: labs send Lp(a) in nmol/L under its mass code."""
     if can_convert(marker, unit):
         return marker
-    sibling = match_by_name(marker.short_name, unit)
+    sibling = match_by_name(marker.short_name.removesuffix("%").removesuffix("(abs)"), unit)
     return sibling if sibling and can_convert(sibling, unit) else marker

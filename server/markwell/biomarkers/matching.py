@@ -25,9 +25,10 @@ _NON_BLOOD_SPECIMEN = re.compile(
 _NON_BLOOD_UNIT = re.compile(r"hpf|lpf|/\s*\(?(24|d\b|day)|creat|g/(g|mmol)\b", re.IGNORECASE)
 # Another language's abbreviation, such as "VS" or "OB" for ESR, needs the marker's unit.
 _SHORT_ABBREVIATION = re.compile(r"(?:[A-Za-z]\.?){1,3}")
+_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])|(?<=[A-Z]{2})(?=[A-Z][a-z])")
 
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
-_SYNONYM_SEPARATOR = re.compile(r"[/,;\s–-]+")
+_SYNONYM_SEPARATOR = re.compile(r"[/,;_\s–-]+")
 _EXPANDED_NAME = re.compile(r"(?P<words>[^()\[\]]+)[(\[](?P<abbreviation>[^()\[\]]+)[)\]]+\s*")
 # UK primary care prints a Read code after the name, such as (XE2q0) or (44P..).
 _LOCAL_CODE = re.compile(r"X[aE7][A-Za-z0-9]{3}|4[24][A-Za-z0-9][A-Za-z0-9.]{2}")
@@ -35,8 +36,9 @@ _LOCAL_CODE = re.compile(r"X[aE7][A-Za-z0-9]{3}|4[24][A-Za-z0-9][A-Za-z0-9.]{2}"
 _METHOD_TOKENS = frozenset(
     build_name_key(
         "hexokinase GOD POD PAP CHOD GPO oxidase urease uricase GLDH UV kinetic modified biuret "
-        "BCG diazo arsenazo III ferrozine PNPP AMP chemiluminescence immunoturbidimetric "
-        "electrical impedence flow cytometry photometric cyanmethemoglobin SLS"
+        "diazo arsenazo III ferrozine PNPP AMP chemiluminescence immunoturbidimetric "
+        "electrical impedence flow cytometry photometric cyanmethemoglobin SLS "
+        "PHO TURB ECL VIDAS fractionated"
     )
 )
 _MIN_PREFIX_LENGTH = 3
@@ -60,7 +62,11 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
     """
     if len(name) > MAX_NAME_LENGTH or _is_non_blood_unit(unit):
         return None
-    return _match_english_name(name, unit) or _match_translated_name(name, unit)
+    return (
+        _match_english_name(name, unit)
+        or _match_translated_name(name, unit)
+        or _match_camel_case_name(name, unit)
+    )
 
 
 def is_non_blood(text: str, unit: str | None = None) -> bool:
@@ -111,6 +117,12 @@ def _match_translated_name(name: str, unit: str | None) -> Biomarker | None:
     if biomarker and _SHORT_ABBREVIATION.fullmatch(name):
         return biomarker if unit and can_convert(biomarker, unit) else None
     return biomarker
+
+
+def _match_camel_case_name(name: str, unit: str | None) -> Biomarker | None:
+    """Match a column name such as "FastingGlucose" or "LDLCholesterol"."""
+    spaced_name = _CAMEL_CASE_BOUNDARY.sub(" ", name)
+    return None if spaced_name == name else _match_english_name(spaced_name, unit)
 
 
 def _names_other_specimen(text: str) -> bool:

@@ -13,7 +13,10 @@ _TEXT_REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
         # The property in a LOINC display name: [Mass/volume], [#/volume].
-        (r"\[[^\[\]]*/\s*vol(ume)?\]", " "),
+        (r"\[[^\[\]]*(/\s*(vol|volume|area)|fraction|entitic \w+|ratio)\]", " "),
+        (r"\bplatelet poor\b|\bby coagulation\b", " "),
+        # Only the specimen distinguishes total protein from the protein of a urine test.
+        (r"^(?=.*\b(serum|ser|serpl)\b)(?!.*total)(.*\bprotein)", r"total \2"),
         (r"\b(serum|ser|s)\s*/\s*(plasma|plas|p)\b", " "),
         (r"\b(lc\s*[-/]?\s*)?ms\s*/\s*ms\b|\blc\s*/\s*ms\b", " "),
         # Dotted abbreviations: S.G.P.T.
@@ -32,6 +35,9 @@ _TEXT_REPLACEMENTS = [
         (r"%", f" {PERCENT_TOKEN} "),
         (r"#", " absolute "),
         (r"\be-gfr", "egfr"),
+        # The equation and body surface area of eGFR.
+        (r"\bckd[- ]?epi\b(\W*20(09|21))?|\bmdrd\b", " "),
+        (r"(/|\bper)\s*1[.,]73\s*(sq\.? ?m|m[*^]?2|square met\w+)(\.predicted)?", " "),
         # ALT and AST assays with or without pyridoxal phosphate.
         (r"\bwith(out)? (plp|p-?5-?p)\b", " "),
         (r"haem", "hem"),
@@ -43,30 +49,52 @@ _TEXT_REPLACEMENTS = [
 ]
 
 _TOKEN = re.compile(r"[^\W\d_]+|\d+|[/:](?=\s*\w)")
+_RATIO_SEPARATORS = ("/", ":")
+_RATIO_EXPRESSION = re.compile(r"\w[/:]+\w")
 
 _TOKEN_SYNONYMS = {
-    "/": RATIO_TOKEN,
-    ":": RATIO_TOKEN,
     "ab": "antibody",
     "abs": "absolute",
+    "alk": "alkaline",
     "antibodies": "antibody",
     "avg": "average",
+    "bil": "bilirubin",
+    "bili": "bilirubin",
     "chol": "cholesterol",
     "cholestrol": "cholesterol",
     "cnt": "count",
     "conc": "concentration",
+    "conj": "conjugated",
     "corp": "corpuscular",
     "corpuscle": "corpuscular",
     "corpuscles": "corpuscular",
     "corr": "corrected",
     "ct": "count",
     "dist": "distribution",
+    "est": "estimated",
+    "gen": "generation",
+    "gran": "granulocyte",
+    "grans": "granulocyte",
+    "hb": "hemoglobin",
+    "hgb": "hemoglobin",
+    "imm": "immature",
+    "neutro": "neutrophil",
+    "neutros": "neutrophil",
     "pct": PERCENT_TOKEN,
     "percentage": PERCENT_TOKEN,
-    "neutro": "neutrophil",
+    "phosphotase": "phosphatase",
+    "prot": "protein",
+    "rbcs": "rbc",
     "relative": PERCENT_TOKEN,
+    "seg": "segmented",
+    "stim": "stimulating",
     "tot": "total",
+    "trop": "troponin",
+    "unconj": "unconjugated",
+    "unsat": "unsaturated",
     "vit": "vitamin",
+    "vol": "volume",
+    "wbcs": "wbc",
 }
 
 # Specimen, method and filler words that never distinguish two markers of the catalogue.
@@ -77,7 +105,8 @@ _QUALIFIERS = frozenset(
     fasting calc calculated calculation derived measured auto automated manual
     quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
     photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry
-    impedance jaffe ifcc ngsp dcct standardised standardized
+    impedance jaffe idms ifcc ngsp dcct standardised standardized aligned bcg bcp
+    westergren wintrobe poc poct equation formula
     """.split()  # noqa: SIM905
 )
 _MIN_PLURAL_LENGTH = 5
@@ -102,9 +131,11 @@ def build_name_key(name: str) -> NameKey:
         text = pattern.sub(replacement, text)
     tokens = [_normalize_token(token) for token in _TOKEN.findall(text)]
     tokens = [token for token in tokens if token not in _QUALIFIERS]
-    if RATIO_TOKEN in tokens:
-        return (RATIO_TOKEN, *(token for token in tokens if token != RATIO_TOKEN))
-    return tuple(sorted(tokens))
+    words = [token for token in tokens if token not in (*_RATIO_SEPARATORS, RATIO_TOKEN)]
+    # A separator needs a word on each side: "Cholesterol HDL (method: enzymatic)" is no ratio.
+    if RATIO_TOKEN in tokens or _RATIO_EXPRESSION.search("".join(tokens)):
+        return (RATIO_TOKEN, *words)
+    return tuple(sorted(words))
 
 
 def remove_plural_suffix(token: str) -> str:

@@ -36,6 +36,11 @@ def is_critical(biomarker: Biomarker, value: float, comparator: str | None = Non
     return any(_is_past_limit(limit, value, comparator) for limit in biomarker.critical_limits)
 
 
+def is_possible_value(biomarker: Biomarker, value: float) -> bool:
+    """Return whether blood can have `value`, in the canonical unit: not 135 g/dL of hemoglobin."""
+    return biomarker.possible_values.low <= value <= biomarker.possible_values.high
+
+
 def is_range_mismatch(
     biomarker: Biomarker, value: float, low: float | None, high: float | None
 ) -> bool:

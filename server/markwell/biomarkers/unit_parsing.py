@@ -73,6 +73,8 @@ _SPELLING_REPLACEMENTS = [
         (r"^([a-z]+?)([dm]?l)-1$", r"\1/\2"),
         # A lowercase L that stands for the I of IU in the lab's font.
         (r"^([mu])lu/", r"\1iu/"),
+        # A capital I that stands for the l of litre.
+        (r"^(i?u)/i$", r"\1/l"),
         (r"/(mcl|microl|cumm|cmm|mm[*^]?3)$", "/ul"),
         (r"/(liter|litre|ltr?)$", "/l"),
         (r"^([kmu]?)(ui|ie|intunits?)/", r"\1iu/"),
@@ -128,7 +130,7 @@ _CELL_COUNT_EXPONENTS = [
 _ANNOTATION_ONLY = re.compile(r"\{(ratio|inr|index|index_val|score|calc)\}")
 _IGNORED_TEXT = re.compile(r"\{(?!1[.,]73)[^}]*\}|[\s_\[\](){}]|(?<!\d)\.|\.(?!\d)")
 _CONCENTRATION = re.compile(r"([kmunp]??)(g|mol|eq|iu|u|kat)/([dm]?l)(?:feu)?")
-_CELL_COUNT = re.compile(r"[x*]?(.*?)(?:cells?)?/([munp]?l)")
+_CELL_COUNT = re.compile(r"[x*]?(.*?)(?:cells?|#)?/([munp]?l)")
 
 
 @lru_cache(maxsize=1024)

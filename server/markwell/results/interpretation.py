@@ -6,7 +6,7 @@ from datetime import date
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.identification import list_candidate_markers
-from markwell.biomarkers.ranges import find_reference_range, is_critical, is_range_mismatch
+from markwell.biomarkers.ranges import find_reference_range, is_critical, is_possible_value, is_range_mismatch
 from markwell.biomarkers.units import can_convert, convert_to_canonical, normalize_unit
 from markwell.clock import calculate_age
 from markwell.results.flags import Flag, compute_flag
@@ -71,7 +71,7 @@ def interpret_observation(
         return _interpret_as_reported(observation, biomarker)
     unit = _find_convertible_unit(biomarker, observation)
     value = _convert_value(biomarker, observation.value, unit)
-    if value is None:
+    if value is None or not is_possible_value(biomarker, value):
         return _interpret_as_reported(observation, biomarker)
 
     if lab_range := _get_valid_lab_range(observation):

@@ -4,8 +4,21 @@ biomarkers:
   - code: hemoglobin
     name: Hemoglobin
     short_name: Hemoglobin
-    loinc_codes: [718-7, 20509-6, 59260-0, 30350-3, 30313-1, 105274-5, 93846-4]
+    loinc_codes:
+      - 718-7
+      - 20509-6
+      - 59260-0
+      - 30350-3
+      - 30313-1
+      - 105274-5
+      - 93846-4
+      - 14775-1
+      - 30352-9
+      - 55782-7
+      - 35183-3
     aliases: [Hb, Hgb]
+    aliases_by_unit:
+      g/dL: [Hb%]
     excluded_specimens: [serum, plasma]
     excluded_units: [mg/dL, pg]
     us: { unit: g/dL, precision: 1 }
@@ -19,6 +32,7 @@ biomarkers:
     critical_limits:
       - { operator: <=, limit: 7 }
       - { operator: '>=', limit: 20 }
+    possible_values: { high: 35 }
     within_person_cv_percent: 2.7
     explanation:
       about: >-
@@ -35,7 +49,7 @@ biomarkers:
   - code: hematocrit
     name: Hematocrit
     short_name: Hematocrit
-    loinc_codes: [4544-3, 20570-8, 4545-0, 31100-1, 71833-8]
+    loinc_codes: [4544-3, 20570-8, 4545-0, 31100-1, 71833-8, 32354-3, 41654-5, 42908-4, 48703-3]
     aliases: [Hct, PCV, Packed cell volume]
     us: { unit: '%', precision: 1 }
     si: { unit: L/L, precision: 2 }
@@ -48,6 +62,7 @@ biomarkers:
     critical_limits:
       - { operator: <=, limit: 20 }
       - { operator: '>=', limit: 60 }
+    possible_values: { low: 1, high: 100 }
     within_person_cv_percent: 2.8
     explanation:
       about: Hematocrit is the share of your blood that is made of red cells.
@@ -63,7 +78,7 @@ biomarkers:
     name: Red blood cell count
     short_name: Red cells
     loinc_codes: [789-8, 26453-1, 790-6]
-    aliases: [RBC, RCC, Erythrocytes, Red blood corpuscles]
+    aliases: [RBC, RCC, Erythrocytes, Red blood corpuscles, Red blood count]
     excluded_units: [/mL]
     search_terms: [red blood cells]
     us: { unit: 10*6/uL, precision: 2 }
@@ -72,6 +87,7 @@ biomarkers:
       - { sex: female, low: 4.2, high: 5.4 }
       - { sex: male, low: 4.7, high: 6.1 }
     varies_in_pregnancy: true
+    possible_values: { high: 15 }
     within_person_cv_percent: 2.6
     explanation:
       about: This is the number of red blood cells, which carry oxygen around your body.
@@ -87,7 +103,7 @@ biomarkers:
     name: Mean corpuscular volume
     short_name: MCV
     loinc_codes: [787-2, 30428-7]
-    aliases: [Mean cell volume, Mean red cell volume]
+    aliases: [Mean cell volume, Mean red cell volume, Erythrocyte mean corpuscular volume]
     us: { unit: fL, precision: 1 }
     si: { unit: fL, precision: 1 }
     ranges:
@@ -107,7 +123,11 @@ biomarkers:
     name: Mean corpuscular hemoglobin
     short_name: MCH
     loinc_codes: [785-6, 28539-5]
-    aliases: [Mean cell hemoglobin, Mean cell Hb, Mean corpuscular Hb]
+    aliases:
+      - Mean cell hemoglobin
+      - Mean cell Hb
+      - Mean corpuscular Hb
+      - Erythrocyte mean corpuscular hemoglobin
     us: { unit: pg, precision: 1 }
     si: { unit: pg, precision: 1 }
     conversions:
@@ -130,6 +150,7 @@ biomarkers:
       - Mean cell Hb concentration
       - Mean corpuscular hemoglobin conc
       - MCH concentration (MCHC)
+      - Erythrocyte mean corpuscular hemoglobin concentration
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:
@@ -137,6 +158,7 @@ biomarkers:
       - { unit: '%', factor: 1 }
     ranges:
       - { low: 32, high: 36 }
+    possible_values: { high: 100 }
     explanation:
       about: MCHC shows how tightly hemoglobin is packed inside your red blood cells.
       low: Your red cells are paler than usual, most often from low iron.
@@ -187,7 +209,7 @@ biomarkers:
   - code: platelets
     name: Platelet count
     short_name: Platelets
-    loinc_codes: [777-3, 26515-7, 778-1]
+    loinc_codes: [777-3, 26515-7, 778-1, 49497-1, 13056-7]
     aliases: [Platelet, PLT, Plts, Thrombocytes]
     excluded_specimens: [serum, plasma]
     us: { unit: 10*3/uL, precision: 0 }
@@ -198,6 +220,7 @@ biomarkers:
     critical_limits:
       - { operator: <=, limit: 20 }
       - { operator: '>=', limit: 1000 }
+    possible_values: { high: 15000 }
     within_person_cv_percent: 7.6
     explanation:
       about: Platelets are tiny cells that plug leaks and help your blood clot.

@@ -68,7 +68,7 @@ biomarkers:
     name: Fibrinogen
     short_name: Fibrinogen
     loinc_codes: [3255-7]
-    aliases: [Fibrinogen activity, Fibrinogen Clauss]
+    aliases: [Fibrinogen activity, Fibrinogen Clauss, Functional fibrinogen]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 1 }
     ranges:

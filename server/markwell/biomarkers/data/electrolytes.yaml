@@ -4,7 +4,7 @@ biomarkers:
   - code: sodium
     name: Sodium
     short_name: Sodium
-    loinc_codes: [2951-2, 2947-0, 77139-4, 39791-9]
+    loinc_codes: [2951-2, 2947-0, 77139-4, 39791-9, 32717-1, 39792-7]
     aliases_by_unit:
       mmol/L: [Na]
       meq/L: [Na]
@@ -32,7 +32,7 @@ biomarkers:
   - code: potassium
     name: Potassium
     short_name: Potassium
-    loinc_codes: [2823-3, 6298-4, 77142-8, 39789-3]
+    loinc_codes: [2823-3, 6298-4, 77142-8, 39789-3, 32713-0, 39790-1]
     aliases_by_unit:
       mmol/L: [K]
       meq/L: [K]
@@ -59,7 +59,7 @@ biomarkers:
   - code: chloride
     name: Chloride
     short_name: Chloride
-    loinc_codes: [2075-0, 2069-3, 77138-6, 41649-5]
+    loinc_codes: [2075-0, 2069-3, 77138-6, 41649-5, 41650-3, 51590-8]
     aliases: [Cl]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
@@ -93,7 +93,11 @@ biomarkers:
       - 34728-6
       - 48391-7
       - 57922-7
-    aliases: [Carbon dioxide, CO2, TCO2, HCO3, Bicarb]
+      - 1960-4
+      - 1961-2
+      - 1962-0
+      - 2026-3
+    aliases: [Carbon dioxide, CO2, TCO2, HCO3, Bicarb, ECO2]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
     conversions:
@@ -121,7 +125,7 @@ biomarkers:
     name: Anion gap
     short_name: Anion gap
     loinc_codes: [33037-3, 10466-1, 1863-0, 41276-7]
-    aliases: [AGAP]
+    aliases: [AGAP, Anion gap 3]
     us: { unit: meq/L, precision: 0 }
     si: { unit: mmol/L, precision: 0 }
     conversions:
@@ -139,7 +143,7 @@ biomarkers:
   - code: calcium
     name: Calcium
     short_name: Calcium
-    loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8, 42857-3]
+    loinc_codes: [17861-6, 49765-1, 2000-8, 1996-8, 42857-3, 35246-8]
     aliases: [Calcium (Ca)]
     aliases_by_unit:
       mg/dL: [Ca]
@@ -205,7 +209,19 @@ biomarkers:
   - code: ionized_calcium
     name: Ionized calcium
     short_name: Ionized calcium
-    loinc_codes: [17864-0, 1995-0, 1994-3, 12180-6, 13959-2, 17863-2, 38230-9, 41645-3, 59471-3]
+    loinc_codes:
+      - 17864-0
+      - 1995-0
+      - 1994-3
+      - 12180-6
+      - 13959-2
+      - 17863-2
+      - 38230-9
+      - 41645-3
+      - 59471-3
+      - 34581-9
+      - 41644-6
+      - 47596-2
     aliases: [Free calcium, iCa, Ca ionized, Calcium ion]
     generic_names: [Calcium, Ca]
     us: { unit: mg/dL, precision: 2 }
@@ -229,10 +245,10 @@ biomarkers:
   - code: magnesium
     name: Magnesium
     short_name: Magnesium
-    loinc_codes: [19123-9, 2601-3, 21377-7]
+    loinc_codes: [19123-9, 2601-3, 21377-7, 35249-2]
     aliases: [Magnesium (Mg++)]
     aliases_by_unit:
-      mg/dL: [Mg]
+      mg/dL: [Mg, MAG]
       mmol/L: [Mg]
       meq/L: [Mg]
     us: { unit: mg/dL, precision: 1 }
@@ -264,7 +280,7 @@ biomarkers:
   - code: phosphate
     name: Phosphate
     short_name: Phosphate
-    loinc_codes: [2777-1, 14879-1]
+    loinc_codes: [2777-1, 14879-1, 35221-1, 2774-8]
     aliases:
       - Phosphorus
       - Phosphorous

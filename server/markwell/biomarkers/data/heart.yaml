@@ -29,7 +29,19 @@ biomarkers:
   - code: ldl_cholesterol
     name: LDL cholesterol
     short_name: LDL
-    loinc_codes: [13457-7, 18262-6, 2089-1, 22748-8, 39469-2, 69419-0, 96259-7, 96258-9, 49132-4]
+    loinc_codes:
+      - 13457-7
+      - 18262-6
+      - 2089-1
+      - 22748-8
+      - 39469-2
+      - 69419-0
+      - 96259-7
+      - 96258-9
+      - 49132-4
+      - 35198-1
+      - 18261-8
+      - 55440-2
     aliases:
       - LDL-C
       - LDL direct
@@ -41,6 +53,8 @@ biomarkers:
       - LDL cholesterol (Friedewald)
       - LDL cholesterol (Martin-Hopkins)
       - LDL (bad) cholesterol
+      - LDLC
+      - LDL Cholesterol Cal
     excluded_units: [nm]
     search_terms: [bad cholesterol]
     generic_names: [Cholesterol]
@@ -70,7 +84,7 @@ biomarkers:
   - code: hdl_cholesterol
     name: HDL cholesterol
     short_name: HDL
-    loinc_codes: [2085-9, 14646-4, 49130-8]
+    loinc_codes: [2085-9, 14646-4, 49130-8, 35197-3, 18263-4]
     aliases:
       - HDL-C
       - HDL direct
@@ -78,6 +92,7 @@ biomarkers:
       - High density lipoprotein
       - High density lipoprotein cholesterol
       - HDL (good) cholesterol
+      - HDLC
     excluded_units: [umol/L]
     search_terms: [good cholesterol]
     generic_names: [Cholesterol]
@@ -111,6 +126,7 @@ biomarkers:
       - NonHDL cholesterol
       - Non high density lipoprotein cholesterol
       - Se non HDL cholesterol
+      - Non-HDL cholesterol (LDL+VLDL)
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
     conversions:
@@ -133,7 +149,7 @@ biomarkers:
     name: Total cholesterol
     short_name: Cholesterol
     loinc_codes: [2093-3, 35200-5, 14647-2]
-    aliases: [TC, T. Cholesterol]
+    aliases: [TC, T. Cholesterol, TChol, TCHO, T-CHO]
     excluded_units: [/uL]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 2 }
@@ -236,7 +252,7 @@ biomarkers:
   - code: vldl_cholesterol
     name: VLDL cholesterol
     short_name: VLDL
-    loinc_codes: [13458-5, 2091-7, 25371-6, 66126-4]
+    loinc_codes: [13458-5, 2091-7, 25371-6, 66126-4, 35199-9]
     aliases:
       - VLDL-C
       - VLDL Cholesterol Cal
@@ -274,6 +290,8 @@ biomarkers:
       - T. Chol/HDL ratio
       - Cholesterol.total/Cholesterol in HDL
       - Cholesterol/HDL risk ratio
+      - Total/HDL cholesterol
+      - Total/HDL
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
     ranges:
@@ -337,7 +355,7 @@ biomarkers:
     name: Apolipoprotein A1
     short_name: ApoA1
     loinc_codes: [1869-7]
-    aliases: [Apolipoprotein A-I, Apo A-I]
+    aliases: [Apolipoprotein A-I, Apo A-I, Apo A1, Apolipoprotein (Apo A1)]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: g/L, precision: 2 }
     ranges:
@@ -359,6 +377,7 @@ biomarkers:
       - Apolipoprotein B/A1
       - Apolipoprotein B/Apolipoprotein A1
       - Apolipoprotein B/Apolipoprotein A-I
+      - Apo B/Apo A1
     us: { unit: '{ratio}', precision: 2 }
     si: { unit: '{ratio}', precision: 2 }
     ranges:
@@ -421,6 +440,9 @@ biomarkers:
       - N-terminal pro B-type natriuretic peptide
       - N-terminal pro-brain natriuretic peptide
       - N-terminal proBNP
+      - NTproBNP
+      - Pro-BNP
+      - Natriuretic peptide B prohormone N-terminal
     generic_names: [BNP]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: ng/L, precision: 0 }
@@ -471,6 +493,7 @@ biomarkers:
       - High-sensitivity troponin I
       - High-sensitivity cardiac troponin I
       - hs troponin I
+      - hsTnI
     us: { unit: ng/L, precision: 0 }
     si: { unit: ng/L, precision: 0 }
     other_entry_units: [ng/mL]
@@ -499,6 +522,7 @@ biomarkers:
       - High-sensitivity troponin T
       - High-sensitivity cardiac troponin T
       - hs troponin T
+      - hsTnT
     us: { unit: ng/L, precision: 0 }
     si: { unit: ng/L, precision: 0 }
     other_entry_units: [ng/mL]
@@ -518,7 +542,7 @@ biomarkers:
     name: Creatine kinase
     short_name: CK
     loinc_codes: [2157-6]
-    aliases: [CPK, Creatine phosphokinase]
+    aliases: [CPK, Creatine phosphokinase, Creatinine kinase]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

@@ -4,7 +4,7 @@ biomarkers:
   - code: lead
     name: Lead
     short_name: Lead
-    loinc_codes: [77307-7, 5671-3, 14807-2]
+    loinc_codes: [77307-7, 5671-3, 14807-2, 10368-9]
     aliases: [Pb]
     excluded_specimens: [serum, plasma]
     us: { unit: ug/dL, precision: 1 }

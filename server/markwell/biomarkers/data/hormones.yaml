@@ -4,7 +4,7 @@ biomarkers:
   - code: testosterone
     name: Total testosterone
     short_name: Testosterone
-    loinc_codes: [2986-8, 14913-8, 105121-8, 83115-6, 83116-4]
+    loinc_codes: [2986-8, 14913-8, 105121-8, 83115-6, 83116-4, 35224-5]
     aliases: ['Testosterone, total, males (adult)', Testosterone (T)]
     excluded_units: [pmol/L, pg/mL]
     us: { unit: ng/dL, precision: 0 }
@@ -77,7 +77,7 @@ biomarkers:
   - code: estradiol
     name: Estradiol
     short_name: Estradiol
-    loinc_codes: [2243-4, 14715-7, 83096-8, 83097-6]
+    loinc_codes: [2243-4, 14715-7, 83096-8, 83097-6, 35207-0]
     aliases: [E2, 17-beta estradiol, Estradiol sensitive, Estradiol ultrasensitive]
     search_terms: [estrogen, oestrogen]
     us: { unit: pg/mL, precision: 0 }
@@ -251,8 +251,8 @@ biomarkers:
   - code: cortisol
     name: Cortisol
     short_name: Cortisol
-    loinc_codes: [2143-6, 9813-7, 14675-3, 14679-5, 101586-6, 83088-5, 83090-1]
-    aliases: [Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM]
+    loinc_codes: [2143-6, 9813-7, 14675-3, 14679-5, 101586-6, 83088-5, 83090-1, 35202-1]
+    aliases: [Cortisol AM, Morning cortisol, Cortisol 8 AM, Cortisol 9 AM, Cortisol random]
     search_terms: [stress hormone]
     us: { unit: ug/dL, precision: 1 }
     si: { unit: nmol/L, precision: 0 }
@@ -332,6 +332,7 @@ biomarkers:
       - hCG beta subunit
       - Beta human chorionic gonadotropin
       - Human chorionic gonadotrophin
+      - Choriogonadotropin
     search_terms: [pregnancy hormone]
     us: { unit: 'm[IU]/mL', precision: 0 }
     si: { unit: '[IU]/L', precision: 0 }

@@ -4,7 +4,7 @@ biomarkers:
   - code: leukocytes
     name: White blood cell count
     short_name: White cells
-    loinc_codes: [6690-2, 26464-8, 804-5]
+    loinc_codes: [6690-2, 26464-8, 804-5, 49498-9]
     aliases: [WBC, WCC, TLC, Leukocytes, White blood count, Total white blood count]
     aliases_by_unit:
       10*3/uL: [TC]
@@ -19,6 +19,7 @@ biomarkers:
     critical_limits:
       - { operator: <=, limit: 1 }
       - { operator: '>=', limit: 25 }
+    possible_values: { high: 1500 }
     within_person_cv_percent: 10.8
     explanation:
       about: White blood cells fight infection. This is the count of all types together.
@@ -36,7 +37,14 @@ biomarkers:
     loinc_codes: [751-8, 26499-4, 753-4, 30451-9, 768-2]
     aliases: [ANC, 'Neut #', 'NEU #', 'NE #', Segmented neutrophils absolute]
     aliases_by_unit:
-      10*3/uL: [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils]
+      10*3/uL:
+        - Neutrophils
+        - Neut
+        - Neuts
+        - NEU
+        - Segmented neutrophils
+        - NE
+        - Polymorphonuclear neutrophils
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
     other_entry_units: [/uL]
@@ -45,6 +53,7 @@ biomarkers:
     varies_in_pregnancy: true
     critical_limits:
       - { operator: <, limit: 0.5 }
+    possible_values: { high: 1000 }
     explanation:
       about: Neutrophils are the white cells that arrive first to fight bacteria.
       low: >-
@@ -57,9 +66,25 @@ biomarkers:
     name: Neutrophils, percent
     short_name: Neutrophils %
     loinc_codes: [770-8, 26511-6, 23761-0]
-    aliases: [Neut %, NEU %, NE %, Neutrophils/100 leukocytes, Neutrophils/Leukocytes]
+    aliases:
+      - Neut %
+      - NEU %
+      - NE %
+      - Neutrophils/100 leukocytes
+      - Neutrophils/Leukocytes
+      - Neutrophils/100 WBC
     aliases_by_unit:
-      '%': [Neutrophils, Neut, Neuts, NEU, Segmented neutrophils, Segs, Polymorphs, Polys]
+      '%':
+        - Neutrophils
+        - Neut
+        - Neuts
+        - NEU
+        - Segmented neutrophils
+        - Segs
+        - Polymorphs
+        - Polys
+        - NE
+        - Polymorphonuclear neutrophils
     us: { unit: '%', precision: 1 }
     si: { unit: '%', precision: 1 }
     ranges:
@@ -78,7 +103,7 @@ biomarkers:
     loinc_codes: [731-0, 26474-7, 732-8]
     aliases: [ALC, 'Lymph #', 'LYM #', 'LY #']
     aliases_by_unit:
-      10*3/uL: [Lymphocytes, Lymphs, LYM]
+      10*3/uL: [Lymphocytes, Lymphs, LYM, LY]
     excluded_units: [mg/dL]
     us: { unit: 10*3/uL, precision: 2 }
     si: { unit: 10*9/L, precision: 2 }
@@ -99,7 +124,12 @@ biomarkers:
     name: Lymphocytes, percent
     short_name: Lymphocytes %
     loinc_codes: [736-9, 26478-8, 737-7]
-    aliases: [Lymph %, LYM %, Lymphocytes/100 leukocytes, Lymphocytes/Leukocytes]
+    aliases:
+      - Lymph %
+      - LYM %
+      - Lymphocytes/100 leukocytes
+      - Lymphocytes/Leukocytes
+      - Lymphocytes/100 WBC
     aliases_by_unit:
       '%': [Lymphocytes, Lymphs, LYM, LY]
     us: { unit: '%', precision: 1 }
@@ -143,7 +173,13 @@ biomarkers:
     name: Monocytes, percent
     short_name: Monocytes %
     loinc_codes: [5905-5, 26485-3, 744-3]
-    aliases: [Mono %, MON %, MO %, Monocytes/100 leukocytes, Monocytes/Leukocytes]
+    aliases:
+      - Mono %
+      - MON %
+      - MO %
+      - Monocytes/100 leukocytes
+      - Monocytes/Leukocytes
+      - Monocytes/100 WBC
     aliases_by_unit:
       '%': [Monocytes, Mono, MON]
     us: { unit: '%', precision: 1 }
@@ -181,7 +217,7 @@ biomarkers:
     name: Eosinophils, percent
     short_name: Eosinophils %
     loinc_codes: [713-8, 26450-7, 714-6]
-    aliases: [Eos %, EO %, Eosinophils/100 leukocytes, Eosinophils/Leukocytes]
+    aliases: [Eos %, EO %, Eosinophils/100 leukocytes, Eosinophils/Leukocytes, Eosinophils/100 WBC]
     aliases_by_unit:
       '%': [Eosinophils, Eos, EO]
     us: { unit: '%', precision: 1 }
@@ -219,7 +255,13 @@ biomarkers:
     name: Basophils, percent
     short_name: Basophils %
     loinc_codes: [706-2, 30180-4, 707-0]
-    aliases: [Baso %, BAS %, BA %, Basophils/100 leukocytes, Basophils/Leukocytes]
+    aliases:
+      - Baso %
+      - BAS %
+      - BA %
+      - Basophils/100 leukocytes
+      - Basophils/Leukocytes
+      - Basophils/100 WBC
     aliases_by_unit:
       '%': [Basophils, Baso, BAS]
     us: { unit: '%', precision: 1 }
@@ -258,7 +300,7 @@ biomarkers:
     name: Immature granulocytes, percent
     short_name: Immature grans %
     loinc_codes: [71695-1, 38518-7]
-    aliases: [IG %, Imm gran %]
+    aliases: [IG %, Imm gran %, Immature granulocytes/100 leukocytes]
     aliases_by_unit:
       '%': [Immature granulocytes, Immature grans]
     us: { unit: '%', precision: 1 }

@@ -46,7 +46,8 @@ biomarkers:
   - code: crp
     name: C-reactive protein
     short_name: CRP
-    loinc_codes: [1988-5, 76485-2, 105126-7, 112900-6]
+    loinc_codes: [1988-5, 76485-2, 105126-7, 112900-6, 48421-2]
+    aliases: [C-React Prot]
     us: { unit: mg/L, precision: 1 }
     si: { unit: mg/L, precision: 1 }
     conversions:
@@ -70,14 +71,8 @@ biomarkers:
   - code: esr
     name: Erythrocyte sedimentation rate
     short_name: ESR
-    loinc_codes: [30341-2, 4537-7, 82477-1]
-    aliases:
-      - Sed rate
-      - Sedimentation rate
-      - Sedimentation rate Westergren
-      - ESR Westergren
-      - Sed rate by modified Westergren
-      - ESR 1st hour
+    loinc_codes: [30341-2, 4537-7, 82477-1, 43402-7, 4538-5]
+    aliases: [Sed rate, Sedimentation rate, Sed rate by modified Westergren, ESR 1st hour]
     us: { unit: mm/h, precision: 0 }
     si: { unit: mm/h, precision: 0 }
     ranges:

@@ -4,7 +4,7 @@ biomarkers:
   - code: ferritin
     name: Ferritin
     short_name: Ferritin
-    loinc_codes: [2276-4, 20567-4, 14723-1]
+    loinc_codes: [2276-4, 20567-4, 14723-1, 35209-6, 24373-3]
     aliases: [FERR]
     search_terms: [iron stores]
     us: { unit: ng/mL, precision: 0 }
@@ -32,7 +32,7 @@ biomarkers:
   - code: iron
     name: Iron
     short_name: Iron
-    loinc_codes: [2498-4, 14798-3]
+    loinc_codes: [2498-4, 14798-3, 35214-6]
     aliases: [Fe]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 1 }
@@ -114,7 +114,7 @@ biomarkers:
     name: Unsaturated iron-binding capacity
     short_name: UIBC
     loinc_codes: [2501-5, 22753-8]
-    aliases: [Latent iron binding capacity]
+    aliases: [Latent iron binding capacity, Unbound iron binding capacity]
     us: { unit: ug/dL, precision: 0 }
     si: { unit: umol/L, precision: 0 }
     conversions:

@@ -4,11 +4,12 @@ biomarkers:
   - code: creatinine
     name: Creatinine
     short_name: Creatinine
-    loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8, 101475-2, 103616-9, 77140-2]
-    aliases: [Creat, CREA, SCr]
+    loinc_codes: [2160-0, 38483-4, 14682-9, 59826-8, 101475-2, 103616-9, 77140-2, 35203-9, 21232-4]
+    aliases: [Creat, CREA, SCr, CRE]
     aliases_by_unit:
+      umol/L: [Cr]
       mg/dL: [Cr]
-    excluded_units: [mL/min]
+    excluded_units: [mL/min, nmol/L]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -41,19 +42,19 @@ biomarkers:
       - Estimated GFR
       - GFR
       - Glomerular filtration rate
-      - eGFR CKD-EPI
-      - eGFR CKD-EPI 2021
-      - eGFR creat CKD-EPI
       - eGFR creatinine
       - eGFRcr
-      - GFR CKD-EPI
-      - eGFR MDRD
       - eGFR non-African American
       - eGFR non-Afr. American
       - eGFR If NonAfricn Am
       - GFR calculated abbreviated MDRD
       - eGFR using creatinine (CKD-EPI) per 1.73 square metres
       - Creatinine-based estimated glomerular filtration rate
+      - eGFR non-AA
+      - eGFR non-Black
+      - eGFRcreat
+      - eGFR creat
+      - Creatinine-based glomerular filtration rate
     search_terms: [kidney function]
     us: { unit: 'mL/min/{1.73_m2}', precision: 0 }
     si: { unit: 'mL/min/{1.73_m2}', precision: 0 }
@@ -75,7 +76,18 @@ biomarkers:
   - code: urea_nitrogen
     name: Blood urea nitrogen
     short_name: BUN
-    loinc_codes: [3094-0, 6299-2, 14937-7, 22664-7, 59570-2, 12962-7, 72903-8, 72926-9, 77136-0]
+    loinc_codes:
+      - 3094-0
+      - 6299-2
+      - 14937-7
+      - 22664-7
+      - 59570-2
+      - 12962-7
+      - 72903-8
+      - 72926-9
+      - 77136-0
+      - 35234-4
+      - 12961-9
     aliases: [Urea N]
     aliases_by_unit:
       mmol/L: [Urea]
@@ -130,7 +142,7 @@ biomarkers:
     name: BUN to creatinine ratio
     short_name: BUN/creatinine
     loinc_codes: [3097-3]
-    aliases: [BUN/Creat, BUN/Cr, Urea nitrogen/Creatinine, BUN/Sr. Creatinine]
+    aliases: [BUN/Creat, BUN/Cr, Urea nitrogen/Creatinine, BUN/Sr. Creatinine, BUN/CRT, B/C ratio]
     us: { unit: '{ratio}', precision: 0 }
     si: { unit: '{ratio}', precision: 0 }
     ranges:

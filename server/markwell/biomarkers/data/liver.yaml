@@ -5,7 +5,15 @@ biomarkers:
     name: Alanine aminotransferase
     short_name: ALT
     loinc_codes: [1742-6, 1743-4, 1744-2, 76625-3, 77144-4]
-    aliases: [SGPT, GPT, ALAT, Alanine transaminase, Alanine amino transferase, Alanine transferase]
+    aliases:
+      - SGPT
+      - GPT
+      - ALAT
+      - Alanine transaminase
+      - Alanine amino transferase
+      - Alanine transferase
+      - Glutamic pyruvic transaminase
+      - Alanine aminotrans
     search_terms: [liver enzyme]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
@@ -34,6 +42,8 @@ biomarkers:
       - Aspartate transaminase
       - Aspartate amino transferase
       - Aspartate transferase
+      - Glutamic oxaloacetic transaminase
+      - Aspartate aminotrans
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -62,6 +72,8 @@ biomarkers:
       - Gamma-glutamyl transpeptidase
       - Gamma-glutamyltranspeptidase
       - Y-Glutamyl transferase
+      - G-GT
+      - Gamma glutamyl trans
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -80,7 +92,7 @@ biomarkers:
     name: Alkaline phosphatase
     short_name: ALP
     loinc_codes: [6768-6, 1783-0, 77141-0]
-    aliases: [Alk phos, Alk phosphatase, ALKP, Alkaline phosphate]
+    aliases: [Alk phos, Alk phosphatase, ALKP, Alkaline phosphate, ALKPHOS]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]
@@ -99,8 +111,8 @@ biomarkers:
   - code: total_bilirubin
     name: Total bilirubin
     short_name: Bilirubin
-    loinc_codes: [1975-2, 14631-6, 42719-5, 54363-7, 59828-4, 77137-8, 89871-8]
-    aliases: [TBIL, T Bili, Total bili, T Bilirubin, Bili]
+    loinc_codes: [1975-2, 14631-6, 42719-5, 54363-7, 59828-4, 77137-8, 89871-8, 35194-0]
+    aliases: [TBIL, T Bili, Total bili, T Bilirubin, Bili, TBILI]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }
     conversions:
@@ -124,7 +136,7 @@ biomarkers:
     name: Direct bilirubin
     short_name: Direct bilirubin
     loinc_codes: [1968-7, 14629-0, 15152-2, 29760-6]
-    aliases: [Conjugated bilirubin, DBIL, D Bili, Direct bili, D. Bilirubin]
+    aliases: [Conjugated bilirubin, DBIL, D Bili, Direct bili, D. Bilirubin, DBILI]
     generic_names: [Bilirubin]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: umol/L, precision: 0 }
@@ -171,6 +183,7 @@ biomarkers:
     ranges:
       - { low: 3.5, high: 5.5 }
     varies_in_pregnancy: true
+    possible_values: { high: 12 }
     within_person_cv_percent: 2.5
     explanation:
       about: >-
@@ -195,6 +208,7 @@ biomarkers:
     ranges:
       - { low: 6, high: 8.3 }
     varies_in_pregnancy: true
+    possible_values: { high: 25 }
     within_person_cv_percent: 2.6
     explanation:
       about: This adds up the two main kinds of protein in your blood, albumin and globulin.
@@ -228,9 +242,7 @@ biomarkers:
     name: Albumin to globulin ratio
     short_name: A/G ratio
     loinc_codes: [1759-0]
-    aliases:
-      - Alb/Glob
-      - Alb/globulin ratio
+    aliases: [Alb/Glob, Alb/globulin ratio, AG ratio]
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
     ranges:

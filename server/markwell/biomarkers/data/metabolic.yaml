@@ -21,6 +21,14 @@ biomarkers:
       - 74774-1
       - 77135-2
       - 77145-1
+      - 14743-9
+      - 2340-8
+      - 41653-7
+      - 32016-8
+      - 41651-1
+      - 39481-7
+      - 51596-5
+      - 35211-2
     aliases: [Blood sugar, Glucose (hexokinase), FBS, FBG, FPG, GLU, Gluc, Glucose (F)]
     search_terms: [blood sugar]
     us: { unit: mg/dL, precision: 0 }
@@ -63,8 +71,11 @@ biomarkers:
       - Nonfasting glucose
       - Blood sugar (PP)
       - Glucose (R)
+      - Glucose 2 hr PP
+      - Postprandial glucose 2 hours
+      - Post lunch blood sugar
     generic_names: [Glucose, GLU, Blood sugar]
-    generic_loinc_codes: [2345-7, 2339-0, 14749-6, 15074-8, 74774-1, 77135-2]
+    generic_loinc_codes: [2345-7, 2339-0, 14749-6, 15074-8, 74774-1, 77135-2, 41653-7, 14743-9]
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -102,6 +113,9 @@ biomarkers:
       - Hemoglobin A1c/Hemoglobin.total
       - Hb A1c
       - Hemoglobin A1c/Total hemoglobin
+      - HGBA1C
+      - HbA1c (SI)
+      - GHb
     excluded_units: [mg/dL, mmol/L, g/dL]
     search_terms: [average blood sugar, long-term blood sugar]
     us: { unit: '%', precision: 1 }
@@ -111,6 +125,7 @@ biomarkers:
     ranges:
       - { low: 4, high: 5.6 }
     varies_in_pregnancy: true
+    possible_values: { low: 1, high: 30 }
     within_person_cv_percent: 1.2
     explanation:
       about: >-
@@ -134,6 +149,7 @@ biomarkers:
       - Estimated mean glucose
       - Estim. Avg Glu
       - Average blood glucose (ABG)
+      - 90 day average glucose
     us: { unit: mg/dL, precision: 0 }
     si: { unit: mmol/L, precision: 1 }
     conversions:
@@ -181,7 +197,7 @@ biomarkers:
     name: Insulin resistance score (HOMA-IR)
     short_name: HOMA-IR
     loinc_codes: [47214-2]
-    aliases: [HOMA index, HOMA-IR index, HOMA insulin resistance]
+    aliases: [HOMA index, HOMA-IR index, HOMA insulin resistance, HOMA]
     search_terms: [insulin resistance]
     us: { unit: '{ratio}', precision: 1 }
     si: { unit: '{ratio}', precision: 1 }
@@ -226,8 +242,10 @@ biomarkers:
   - code: uric_acid
     name: Uric acid
     short_name: Uric acid
-    loinc_codes: [3084-1, 14933-6, 98981-4]
+    loinc_codes: [3084-1, 14933-6, 98981-4, 35232-8]
     aliases: [Urate, UA (Uric acid)]
+    aliases_by_unit:
+      mg/dL: [URIC]
     search_terms: [gout marker]
     us: { unit: mg/dL, precision: 1 }
     si: { unit: umol/L, precision: 0 }

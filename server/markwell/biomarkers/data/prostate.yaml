@@ -5,7 +5,12 @@ biomarkers:
     name: Prostate-specific antigen
     short_name: PSA
     loinc_codes: [2857-1, 35741-8, 83112-3]
-    aliases: [Prostate specific Ag, Prostatic specific antigen, tPSA]
+    aliases:
+      - Prostate specific Ag
+      - Prostatic specific antigen
+      - tPSA
+      - PSA screen
+      - PSA ultrasensitive
     search_terms: [prostate test]
     us: { unit: ng/mL, precision: 2 }
     si: { unit: ug/L, precision: 2 }

@@ -4,7 +4,7 @@ biomarkers:
   - code: tsh
     name: Thyroid-stimulating hormone
     short_name: TSH
-    loinc_codes: [3016-3, 11579-0, 11580-8]
+    loinc_codes: [3016-3, 11579-0, 11580-8, 3015-5]
     aliases:
       - Thyrotropin
       - Thyrotrophin
@@ -21,6 +21,9 @@ biomarkers:
       - TSH ultra
       - uTSH
       - TSH ultrasensitive 4th Gen
+      - TSH w/reflex
+      - TSH3
+      - sTSH
     search_terms: [thyroid function]
     us: { unit: 'u[IU]/mL', precision: 2 }
     si: { unit: 'm[IU]/L', precision: 2 }
@@ -43,7 +46,7 @@ biomarkers:
   - code: free_t4
     name: Free thyroxine
     short_name: Free T4
-    loinc_codes: [3024-7, 14920-3, 6892-4, 83121-4, 83122-2]
+    loinc_codes: [3024-7, 14920-3, 6892-4, 83121-4, 83122-2, 35228-6]
     aliases: [FT4, T4 free direct, Thyroxine free direct, Free thyroxine T4]
     generic_names: [T4, Thyroxine]
     us: { unit: ng/dL, precision: 2 }
@@ -70,7 +73,7 @@ biomarkers:
   - code: free_t3
     name: Free triiodothyronine
     short_name: Free T3
-    loinc_codes: [3051-0, 14928-6]
+    loinc_codes: [3051-0, 14928-6, 35230-2]
     aliases: [FT3, Free triiodothyronine T3, Free tri-iodothyronine]
     generic_names: [T3, Triiodothyronine]
     us: { unit: pg/mL, precision: 1 }
@@ -136,7 +139,7 @@ biomarkers:
   - code: reverse_t3
     name: Reverse T3
     short_name: Reverse T3
-    loinc_codes: [3052-8]
+    loinc_codes: [3052-8, 14929-4]
     aliases: [rT3, Reverse triiodothyronine]
     us: { unit: ng/dL, precision: 1 }
     si: { unit: nmol/L, precision: 2 }

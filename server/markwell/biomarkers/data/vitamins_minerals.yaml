@@ -17,6 +17,7 @@ biomarkers:
       - Calcidiol
       - 25-hydroxycholecalciferol
       - Vitamin D (25-OH cholecalciferol)
+      - 25OHD
     excluded_units: [pmol/L, pg/mL]
     search_terms: [sunshine vitamin]
     us: { unit: ng/mL, precision: 0 }
@@ -42,7 +43,7 @@ biomarkers:
   - code: vitamin_b12
     name: Vitamin B12
     short_name: Vitamin B12
-    loinc_codes: [2132-9, 14685-2, 16695-9]
+    loinc_codes: [2132-9, 14685-2, 16695-9, 35201-3]
     aliases: [B12, Cobalamin, Cyanocobalamin]
     us: { unit: pg/mL, precision: 0 }
     si: { unit: pmol/L, precision: 0 }
@@ -85,7 +86,7 @@ biomarkers:
   - code: folate
     name: Folate
     short_name: Folate
-    loinc_codes: [2284-8, 14732-2]
+    loinc_codes: [2284-8, 14732-2, 35210-4]
     aliases: [Folic acid, Vitamin B9]
     excluded_specimens: [blood]
     us: { unit: ng/mL, precision: 1 }

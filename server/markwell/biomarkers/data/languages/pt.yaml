@@ -103,3 +103,4 @@ terms:
 units:
   million: [milhões, milh]
   thousand: [milhares]
+  cells: [céls, células]
