@@ -6,7 +6,12 @@ from datetime import date
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.identification import list_candidate_markers
-from markwell.biomarkers.ranges import find_reference_range, is_critical, is_possible_value, is_range_mismatch
+from markwell.biomarkers.ranges import (
+    find_reference_range,
+    is_critical,
+    is_possible_value,
+    is_range_mismatch,
+)
 from markwell.biomarkers.units import can_convert, convert_to_canonical, normalize_unit
 from markwell.clock import calculate_age
 from markwell.results.flags import Flag, compute_flag

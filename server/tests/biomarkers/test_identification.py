@@ -50,6 +50,7 @@ def test_specific_name_narrows_a_generic_code(loinc_code, name, unit, expected_c
     ("loinc_code", "name", "unit", "expected_code"),
     [
         ("770-8", "Neutrophils", "10*9/L", "neutrophil_count"),
+        ("736-9", "736-9", "/uL", "lymphocyte_count"),
         ("10835-7", "LPA01", "nmol/L", "lipoprotein_a_molar"),
     ],
 )

@@ -85,6 +85,12 @@ def test_urine_potassium_loinc_code_does_not_match():
         ("Kreatinin i.S.", "creatinine"),
         ("UA (Uric acid)", "uric_acid"),
         ("Cholesterol in LDL/Cholesterol in HDL", "ldl_hdl_ratio"),
+        ("Cholesterol - HDL (Method: Enzymatic)", "hdl_cholesterol"),
+        ("LDLCholesterol", "ldl_cholesterol"),
+        ("Protein [Mass/volume] in Serum or Plasma", "total_protein"),
+        ("MCV [Entitic volume] by Automated count", "mcv"),
+        ("INR in Platelet poor plasma by Coagulation assay", "inr"),
+        ("eGFR/1.73m2 (CKD-EPI 2021)", "egfr"),
     ],
 )
 def test_printed_name_matches_its_marker(name, expected_code):
@@ -189,6 +195,10 @@ def test_non_blood_result_does_not_match(name, unit):
         ("Cholesterol in HDL/Cholesterol.total", None),
         ("Ca++", "mg/dL"),
         ("Ferittin", "ng/mL"),
+        ("Protein", "g/L"),
+        ("Cr", "nmol/L"),
+        ("PTT-LA", "s"),
+        ("CKD-EPI", None),
     ],
 )
 def test_similar_analyte_does_not_match(name, unit):

@@ -7,6 +7,7 @@ from markwell.biomarkers.matching import is_non_blood, iterate_name_keys, match_
 from markwell.biomarkers.name_keys import build_name_key
 from markwell.biomarkers.translation import build_phrase_key, iterate_language_files, translate_text
 from markwell.biomarkers.units import convert_to_canonical, normalize_unit
+from markwell.labs.parsing.columns import classify_heading
 
 
 def match_code(name, unit):
@@ -32,7 +33,7 @@ def test_unit_word_has_one_translation_across_languages():
     assert find_ambiguous_phrases(file.units for file in iterate_language_files()) == {}
 
 
-def test_every_translation_is_a_specimen_or_uses_catalogue_words():
+def test_every_translation_is_a_specimen_or_a_heading_or_uses_catalogue_words():
     keys = (key for marker in list_biomarkers() for key, _ in iterate_name_keys(marker))
     vocabulary = {token for key in keys for token in key}
     translations = {english for file in iterate_language_files() for english in file.terms}
@@ -41,7 +42,8 @@ def test_every_translation_is_a_specimen_or_uses_catalogue_words():
         term for term in translations if not vocabulary.issuperset(build_name_key(term))
     }
 
-    assert {term for term in unknown_terms if not is_non_blood(term)} == {"diabetes"}
+    unused_terms = {t for t in unknown_terms if not is_non_blood(t) and not classify_heading(t)}
+    assert unused_terms == {"diabetes"}
 
 
 def test_catalogue_aliases_are_english():

@@ -5,7 +5,7 @@ import pytest
 from markwell.labs.parsing.csv_files import MAX_CELL_COUNT
 from markwell.labs.parsing.errors import UnreadableFileError
 from markwell.labs.parsing.files import parse_file
-from markwell.results.observations import LabRange
+from markwell.results.observations import LabRange, Specimen
 from tests.support.lab_files import parse_observations, parse_values
 
 LAYOUTS = {
@@ -20,6 +20,13 @@ LAYOUTS = {
     "column per date": "Marker,Unit,2024-01-05,2025-04-23\nGlucose,mmol/L,,4.9",
     "column per marker": "Date,Glucose (mmol/L),Notes\n2025-04-23,4.9,fasted",
     "snake case markers": "date,glucose_mmol_l\n2025-04-23,4.9",
+    "unit row": "Date,Glucose\n,(mmol/L)\n2025-04-23,4.9",
+    "unit column per marker": "Date,Glucose,Glucose unit\n2025-04-23,4.9,mmol/L",
+    "panel column": "Date,Test,Component,Value,Unit\n2025-04-23,BMP,Glucose,4.9,mmol/L",
+    "patient name column": "Name,Date,Test type,Value,Unit\nJo,2025-04-23,Glucose,4.9,mmol/L",
+    "unlabelled name column": "Date,Kind,Value,Unit\n2025-04-23,Glucose,4.9,mmol/L",
+    "title with a result word": "Jo,Results\nDate,Test,Value,Unit\n2025-04-23,Glucose,4.9,mmol/L",
+    "translated headings": "Дата;Показатель;Результат;Ед. изм.\n23.04.2025;Glucose;4,9;mmol/L",
 }
 
 
@@ -33,6 +40,18 @@ def test_each_layout_gives_the_same_result(content):
         "mmol/l",
         date(2025, 4, 23),
     )
+
+
+def test_a_section_heading_sets_the_specimen_until_the_next_heading():
+    content = "Test,Result\nUrinalysis,\nGlucose,15\nChemistry,\nGlucose,90"
+
+    assert [row.specimen for row in parse_observations(content)] == [Specimen.URINE, None]
+
+
+def test_a_panel_column_sets_the_specimen():
+    (observation,) = parse_observations("Test,Component,Result\nUrinalysis,Glucose,15")
+
+    assert (observation.name, observation.specimen) == ("Glucose", Specimen.URINE)
 
 
 def test_separate_bound_columns_form_the_range():

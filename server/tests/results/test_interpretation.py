@@ -111,6 +111,16 @@ def test_conflicting_result_is_critical_if_either_marker_would_be(
     assert (result.marker_code, result.is_critical) == (None, expected)
 
 
+@pytest.mark.parametrize(
+    ("name", "value", "unit"),
+    [("Platelets", 205000, "10^3/uL"), ("Hemoglobin", 135, "g/dL"), ("Hematocrit", 0.42, "%")],
+)
+def test_impossible_value_has_an_unknown_unit_and_is_not_critical(name, value, unit):
+    result = interpret_value(name, value, unit)
+
+    assert (result.has_unknown_unit, result.is_critical) == (True, False)
+
+
 def test_coded_unit_is_used_when_the_printed_unit_is_unknown():
     assert interpret_value("Sodium", 140, "millimol", ucum_unit="mmol/L").value == 140
 

@@ -5,18 +5,22 @@ import io
 import re
 from collections.abc import Iterator
 from dataclasses import replace
-from itertools import islice
+from itertools import chain, islice
 
 from markwell.labs.parsing.columns import ColumnRole
-from markwell.labs.parsing.csv_layouts import Header, RowReader, build_header, select_row_reader
+from markwell.labs.parsing.csv_header import Header, build_header
+from markwell.labs.parsing.csv_layouts import RowReader, select_row_reader
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
 from markwell.labs.parsing.limits import MAX_RESULT_COUNT, check_result_count, clean_text
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
+from markwell.labs.parsing.specimens import classify_specimen, is_blood_only_test
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
+from markwell.results.observations import Specimen
 
 DELIMITERS = ",;\t|"
 MAX_TITLE_ROW_COUNT = 40
+SAMPLE_ROW_COUNT = 40
 MAX_CELL_COUNT = 25 * MAX_RESULT_COUNT
 MAX_COLUMN_COUNT = 500
 
@@ -26,12 +30,12 @@ _MISSING_VALUE = re.compile(r"[-–—.?]*|#?n/?a|null|none|nan|pending|not done
 def parse_csv(text: str) -> ParsedReport:
     for delimiter in DELIMITERS:
         rows = _iterate_rows(text, delimiter)
-        title_rows: list[list[str]] = []
-        for row in islice(rows, MAX_TITLE_ROW_COUNT):
-            header = build_header(row)
+        first_rows = list(islice(rows, MAX_TITLE_ROW_COUNT + SAMPLE_ROW_COUNT))
+        for index, row in enumerate(first_rows[:MAX_TITLE_ROW_COUNT]):
+            body_rows = first_rows[index + 1 :]
+            header = build_header(row, body_rows[:SAMPLE_ROW_COUNT])
             if len(row) > 1 and (read_row := select_row_reader(header)):
-                return _read_table(header, read_row, title_rows, rows)
-            title_rows.append(row)
+                return _read_table(header, read_row, first_rows[:index], chain(body_rows, rows))
     raise UnreadableFileError(
         FailureCause.UNSUPPORTED_FORMAT,
         "The file is not PDF, FHIR JSON, HL7 v2, or UTF-8 CSV with a header row that names a "
@@ -70,14 +74,26 @@ def _read_table(
 
     results: list[TextRow] = []
     patients: dict[str, None] = {}
+    section_specimen: Specimen | None = None
     for row in rows:
         if row == header.cells or row[0].startswith("#"):
             continue
         _check_row_width(header, row)
+        # A row with one filled cell is a section heading, such as "Urinalysis".
+        if sum(map(bool, row)) == 1:
+            section_specimen = classify_specimen("".join(row))
         for result in read_row(row):
             if result.name and not _MISSING_VALUE.fullmatch(result.value):
-                date = result.collection_date or collection_date
-                results.append(replace(result, collection_date=date, issue_date=issue_date))
+                if section_specimen and is_blood_only_test(result.name, result.unit):
+                    section_specimen = None
+                results.append(
+                    replace(
+                        result,
+                        collection_date=result.collection_date or collection_date,
+                        issue_date=issue_date,
+                        specimen=result.specimen or section_specimen,
+                    )
+                )
                 patients[header.get_cell(row, ColumnRole.PATIENT)] = None
         check_result_count(len(results))
 

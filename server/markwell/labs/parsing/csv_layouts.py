@@ -2,74 +2,31 @@
 
 import re
 from collections.abc import Callable
-from dataclasses import dataclass, replace
-from functools import cached_property
+from dataclasses import replace
 
 from markwell.biomarkers.matching import match_by_name
-from markwell.labs.parsing.columns import ColumnRole, classify_heading
+from markwell.labs.parsing.columns import ColumnRole
+from markwell.labs.parsing.csv_header import Header
 from markwell.labs.parsing.dates import DATE_PATTERN, parse_date
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 from markwell.labs.parsing.specimens import classify_specimen
 from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
-from markwell.labs.parsing.unit_text import split_trailing_unit
+from markwell.labs.parsing.unit_text import is_unit, split_trailing_unit
 
 _KEY_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE, ColumnRole.PATIENT}
 _KEY_HEADING = re.compile(r"(?:^|[ _])id$", re.IGNORECASE)
-_LATER_DATE_HEADING = re.compile(r"report|result|rec[ei]+v|issue|print", re.IGNORECASE)
+_UNIT_HEADING = re.compile(r"(?:^|[ _])units?$", re.IGNORECASE)
 _NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
 
 
-@dataclass(frozen=True)
-class Header:
-    cells: list[str]
-    roles: list[ColumnRole | None]
-
-    def get_cell(self, row: list[str], *roles: ColumnRole) -> str:
-        """Return the first filled cell of `row` under the first of `roles` that has one."""
-        for role in roles:
-            for cell_role, cell in zip(self.roles, row, strict=False):
-                if cell_role is role and cell:
-                    return cell
-        return ""
-
-    def get_unit(self, row: list[str]) -> str:
-        """Return the cell of the first unit column. A later one belongs to another value."""
-        cells = (
-            cell for role, cell in zip(self.roles, row, strict=False) if role is ColumnRole.UNIT
-        )
-        return next(cells, "")
-
-    def get_date(self, row: list[str]) -> str:
-        """Return the collection date, skipping a column that holds only the time of day."""
-        cells = (row[index] for index in self.date_indexes if index < len(row))
-        return next(filter(parse_date, cells), "")
-
-    @cached_property
-    def date_indexes(self) -> list[int]:
-        """The date columns, best first. A report date never replaces a missing collection date."""
-        collection_indexes, fallback_indexes = (
-            [index for index, cell_role in enumerate(self.roles) if cell_role is role]
-            for role in (ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE)
-        )
-        return collection_indexes + [
-            index
-            for index in fallback_indexes
-            if not collection_indexes or not _LATER_DATE_HEADING.search(self.cells[index])
-        ]
-
-
 RowReader = Callable[[list[str]], list[TextRow]]
-
-
-def build_header(cells: list[str]) -> Header:
-    return Header(cells, [classify_heading(cell) for cell in cells])
 
 
 def select_row_reader(header: Header) -> RowReader | None:
     """Return the reader for the rows under `header`, or None if it is not a header."""
     roles = set(header.roles)
     name_roles = {ColumnRole.NAME, ColumnRole.FALLBACK_NAME, ColumnRole.CODE}
-    if ColumnRole.VALUE in roles and roles & name_roles:
+    if ColumnRole.VALUE in roles and (roles & name_roles or header.name_indexes):
         return lambda row: _read_result_row(header, row)
 
     # A column under an impossible date is read too, and the member is asked for its date.
@@ -84,7 +41,7 @@ def select_row_reader(header: Header) -> RowReader | None:
     if date_indexes and date_indexes[0] > 0 and has_name_column:
         return lambda row: _read_date_columns(header, date_indexes, row)
 
-    headings = [split_trailing_unit(cell) for cell in header.cells]
+    headings = _split_headings(header)
     # "Neutrophils" is a marker only with a unit, which the member is then asked for.
     marker_indexes = [
         index
@@ -100,6 +57,16 @@ def select_row_reader(header: Header) -> RowReader | None:
         }
         return lambda row: _read_marker_columns(header, tests, row)
     return None
+
+
+def _split_headings(header: Header) -> list[tuple[str, str]]:
+    """Return the name and unit of each column. The unit can be in a second header row."""
+    first_row = header.sample_rows[0] if header.sample_rows else []
+    second_headings = {index: cell.strip("()[]") for index, cell in enumerate(first_row)}
+    return [
+        (name, unit or (second_headings[index] if is_unit(second_headings.get(index, "")) else ""))
+        for index, (name, unit) in enumerate(map(split_trailing_unit, header.cells))
+    ]
 
 
 def _read_result_row(header: Header, row: list[str]) -> list[TextRow]:
@@ -138,16 +105,31 @@ def _read_marker_columns(
 ) -> list[TextRow]:
     collection_date = header.get_date(row)
     return [
-        replace(tests[index], value=cell, collection_date=collection_date)
+        replace(
+            tests[index],
+            value=cell,
+            unit=tests[index].unit or _get_adjacent_unit(header, row, index),
+            collection_date=collection_date,
+        )
         for index, cell in enumerate(row)
-        if index in tests
+        if index in tests and cell.strip("()[]") != tests[index].unit
     ]
+
+
+def _get_adjacent_unit(header: Header, row: list[str], index: int) -> str:
+    """Return the cell after the marker column at `index`, if it is under "Glucose unit"."""
+    unit_index = index + 1
+    is_unit_column = unit_index < min(len(row), len(header.cells)) and _UNIT_HEADING.search(
+        header.cells[unit_index]
+    )
+    return row[unit_index] if is_unit_column else ""
 
 
 def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow:
     """Read the cells of `row` that do not depend on the layout."""
     code = header.get_cell(row, ColumnRole.CODE)
-    name = header.get_cell(row, ColumnRole.NAME, ColumnRole.FALLBACK_NAME) or default_name or code
+    name, *other_names = header.list_names(row) or [default_name or code]
+    panel = " ".join([header.get_cell(row, ColumnRole.CATEGORY), *other_names])
     reference_range = _read_range(header, row)
     unit = header.get_unit(row)
     if not unit:
@@ -158,7 +140,7 @@ def _describe_test(header: Header, row: list[str], default_name: str) -> TextRow
         unit=unit,
         reference_range=reference_range,
         loinc_codes=(code,) if LOINC_CODE.fullmatch(code) else (),
-        specimen=classify_specimen(header.get_cell(row, ColumnRole.SPECIMEN, ColumnRole.CATEGORY)),
+        specimen=classify_specimen(header.get_cell(row, ColumnRole.SPECIMEN) or panel),
     )
 
 

@@ -35,3 +35,11 @@ terms:
   calcium: [vápník]
   magnesium: [hořčík]
   folate: [kyselina listová]
+  # Column headings
+  test: [vyšetření]
+  result: [výsledek, hodnota]
+  unit: [jednotka, jednotky]
+  reference range: [referenční meze, referenční interval]
+  collection: [odběru]
+  birth: [narození]
+  previous: [předchozí]

@@ -103,6 +103,12 @@ terms:
   PSA: [prostataspezifisches Antigen]
   lead: [Blei]
   mercury: [Quecksilber]
+  # Column headings
+  test: [Bezeichnung]
+  unit: [Maßeinheit]
+  reference range: [Normbereich, Normwert, Referenzbereich, Referenzwerte]
+  collection: [Entnahme, Abnahme, Entnahmedatum, Abnahmedatum]
+  previous: [Vorbefund]
 units:
   h: [Std]
   s: [Sekunden]

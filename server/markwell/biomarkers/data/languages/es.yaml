@@ -132,6 +132,13 @@ terms:
   PSA: [antígeno prostático específico, antígeno prostático]
   lead: [plomo]
   mercury: [mercurio]
+  # Column headings
+  test: [parámetro, estudio, magnitud]
+  reference range: [rango, rango de referencia, valores de referencia, valor de referencia, intervalo de referencia, valores normales]
+  collection: [toma, toma de muestra, extracción]
+  birth: [nacimiento]
+  previous: [previo]
+  patient: [paciente]
 units:
   thousand: [miles]
   million: [millones, millón]

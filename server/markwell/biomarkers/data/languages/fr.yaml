@@ -101,6 +101,11 @@ terms:
   PSA: [antigène prostatique spécifique, antigène spécifique de la prostate, APS]
   lead: [plomb, plombémie]
   mercury: [mercure]
+  # Column headings
+  test: [paramètre]
+  collection: [prélèvement]
+  birth: [naissance]
+  previous: [antériorité, antérieur, précédent]
 units:
   s: [secondes]
   hpf: [champ]

@@ -49,6 +49,16 @@ terms:
   chloride: [klorida, chlorida, clorida]
   calcium: [kalsium]
   folate: [asam folat]
+  # Column headings
+  test: [pemeriksaan, jenis pemeriksaan, nama pemeriksaan]
+  result: [hasil]
+  unit: [satuan]
+  reference range: [nilai rujukan, nilai normal]
+  date: [tanggal]
+  collection: [pengambilan]
+  birth: [lahir]
+  previous: [sebelumnya]
+  patient: [pasien]
 units:
   thousand: [ribu, rb]
   million: [juta, jt]

@@ -87,6 +87,15 @@ terms:
   lipase: [lipasi]
   amylase: [amilasi]
   PSA: [antigene prostatico specifico]
+  # Column headings
+  test: [analisi, parametro]
+  result: [valore, esito]
+  unit: [U.M., unità di misura]
+  reference range: [riferimento, valori di riferimento, intervallo di riferimento]
+  collection: [prelievo]
+  birth: [nascita]
+  previous: [precedente]
+  patient: [paziente]
 units:
   thousand: [mila, migliaia]
   million: [milioni]

@@ -31,5 +31,14 @@ terms:
   chloride: [クロール]
   calcium: [カルシウム]
   amylase: [アミラーゼ]
+  # Column headings
+  test: [検査項目, 項目名]
+  result: [検査値, 測定値]
+  unit: [単位]
+  reference range: [基準値, 基準範囲]
+  date: [日付, 検査日]
+  collection: [採血日]
+  birth: [生年月日]
+  previous: [前回]
 units:
   10*4: [万]

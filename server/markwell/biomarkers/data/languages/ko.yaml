@@ -34,3 +34,12 @@ terms:
   sodium: [나트륨]
   potassium: [칼륨]
   calcium: [칼슘]
+  # Column headings
+  test: [검사명, 검사항목, 항목]
+  result: [결과, 결과값, 검사결과]
+  unit: [단위]
+  reference range: [참고치, 참고범위]
+  date: [날짜, 검사일]
+  collection: [채혈일]
+  birth: [생년월일]
+  previous: [이전]

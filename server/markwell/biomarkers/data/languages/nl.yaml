@@ -51,5 +51,12 @@ terms:
   prothrombin time: [protrombinetijd]
   fibrinogen: [fibrinogeen]
   dimer: [dimeer, dimeren]
+  # Column headings
+  test: [onderzoek]
+  result: [uitslag, waarde]
+  reference range: [referentiewaarde, referentiewaarden]
+  collection: [afname, afnamedatum]
+  birth: [geboortedatum]
+  previous: [vorige]
 units:
   h: [uur]

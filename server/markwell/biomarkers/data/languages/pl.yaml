@@ -89,6 +89,16 @@ terms:
   dimer: [dimery]
   lipase: [lipaza]
   amylase: [amylaza]
+  # Column headings
+  test: [badanie, nazwa badania, parametr]
+  result: [wynik, wartość]
+  unit: [jednostka, jedn]
+  reference range: [zakres referencyjny, wartości referencyjne]
+  date: [data badania]
+  collection: [pobrania]
+  birth: [urodzenia]
+  previous: [poprzedni]
+  patient: [pacjent]
 units:
   thousand: [tys]
   million: [mln]

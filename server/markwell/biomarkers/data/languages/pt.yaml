@@ -100,6 +100,12 @@ terms:
   fibrinogen: [fibrinogênio]
   amylase: [amilase]
   lead: [chumbo]
+  # Column headings
+  test: [parâmetro]
+  reference range: [valores de referência, valor de referência]
+  collection: [coleta, colheita]
+  birth: [nascimento]
+  patient: [paciente]
 units:
   million: [milhões, milh]
   thousand: [milhares]

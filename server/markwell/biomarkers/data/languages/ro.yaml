@@ -32,5 +32,12 @@ terms:
   potassium: [potasiu]
   calcium: [calciu]
   magnesium: [magneziu]
+  # Column headings
+  test: [analiză]
+  result: [rezultat]
+  unit: [unitate]
+  reference range: [interval de referință]
+  collection: [recoltare, recoltării]
+  birth: [nașterii]
 units:
   thousand: [mii]

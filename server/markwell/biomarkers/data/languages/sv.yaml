@@ -52,3 +52,11 @@ terms:
   folate: [folat, folsyra]
   INR: [PK-INR]
   aPTT: [APT-tid]
+  # Column headings
+  test: [undersökning]
+  result: [värde, svar]
+  unit: [enhet]
+  reference range: [referensintervall]
+  collection: [provtagning, provtagningsdatum]
+  birth: [födelsedatum]
+  previous: [föregående]

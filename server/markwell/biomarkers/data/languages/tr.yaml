@@ -82,6 +82,16 @@ terms:
   fibrinogen: [fibrinojen]
   lipase: [lipaz]
   amylase: [amilaz]
+  # Column headings
+  test: [tetkik, tetkik adı, test adı, tahlil, işlem adı]
+  result: [sonuç, değer]
+  unit: [birim, birimi, sonuç birimi]
+  reference range: [referans, referans aralığı, referans değeri]
+  date: [tarih, tarihi]
+  collection: [numune alma]
+  birth: [doğum]
+  previous: [önceki]
+  patient: [hasta]
 units:
   thousand: [bin]
   million: [milyon]

@@ -28,3 +28,10 @@ terms:
   sodium: [natri]
   potassium: [kali]
   calcium: [canxi, calci]
+  # Column headings
+  test: [xét nghiệm, tên xét nghiệm]
+  result: [kết quả]
+  unit: [đơn vị]
+  reference range: [khoảng tham chiếu, trị số bình thường]
+  date: [ngày]
+  birth: [ngày sinh]

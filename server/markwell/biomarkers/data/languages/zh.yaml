@@ -116,6 +116,16 @@ terms:
   lipase: [脂肪酶]
   amylase: [淀粉酶]
   PSA: [前列腺特异性抗原, 前列腺特异抗原]
+  # Column headings
+  test: [项目, 项目名称, 检验项目, 检查项目, 检测项目, 指标, 指标名称, 項目, 檢驗項目]
+  result: [结果, 检验结果, 检测结果, 检查结果, 数值, 测定值, 結果]
+  unit: [单位, 單位]
+  reference range: [参考范围, 参考值, 参考区间, 正常范围, 參考值]
+  date: [日期, 时间, 检验日期, 检查日期]
+  collection: [采样, 采集]
+  birth: [出生]
+  previous: [上次]
+  patient: [患者]
 units:
   s: [秒]
   h: [小时]
