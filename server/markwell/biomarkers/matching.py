@@ -30,8 +30,11 @@ _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])|(?<=[A-Z]{2})(?=[A-Z][a-
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
 _SYNONYM_SEPARATOR = re.compile(r"[/,;_\s–-]+")
 _EXPANDED_NAME = re.compile(r"(?P<words>[^()\[\]]+)[(\[](?P<abbreviation>[^()\[\]]+)[)\]]+\s*")
-# UK primary care prints a Read code after the name, such as (XE2q0) or (44P..).
-_LOCAL_CODE = re.compile(r"X[aE7][A-Za-z0-9]{3}|4[24][A-Za-z0-9][A-Za-z0-9.]{2}")
+# UK primary care prints a Read code after the name, such as (XE2q0) or (44P..), and Polish
+# labs a procedure code, such as (ICD-9: L43).
+_LOCAL_CODE = re.compile(
+    r"X[aE7][A-Za-z0-9]{3}|4[24][A-Za-z0-9][A-Za-z0-9.]{2}|ICD-?9:? ?[A-Z]\d\d|[K-O]\d\d"
+)
 # Assay methods that are accepted only in parentheses, because some also name an analyte.
 _METHOD_TOKENS = frozenset(
     build_name_key(
@@ -71,11 +74,7 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
 
 def is_non_blood(text: str, unit: str | None = None) -> bool:
     """Return whether `text` (a test name, heading or specimen) or `unit` rules out blood."""
-    return (
-        _names_other_specimen(text)
-        or _names_other_specimen(translate_text(text))
-        or _is_non_blood_unit(unit)
-    )
+    return _names_other_specimen(translate_text(text)) or _is_non_blood_unit(unit)
 
 
 def is_generic_name(name: str, biomarker: Biomarker) -> bool:
@@ -111,7 +110,7 @@ def _match_english_name(name: str, unit: str | None) -> Biomarker | None:
 
 def _match_translated_name(name: str, unit: str | None) -> Biomarker | None:
     english_name = translate_text(name)
-    if english_name == name or _names_other_specimen(name):
+    if english_name == name:
         return None
     biomarker = _match_english_name(english_name, unit)
     if biomarker and _SHORT_ABBREVIATION.fullmatch(name):

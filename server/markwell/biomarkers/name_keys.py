@@ -22,7 +22,7 @@ _TEXT_REPLACEMENTS = [
         # Dotted abbreviations: S.G.P.T.
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
         # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine, S_25-OH vitamin D.
-        (r"^\s*(f?[spb]|sr)\s*[-._]\s*(?=[a-z]{2}|25\b|t[34])", ""),
+        (r"^\s*(f?[spb]|sr|s,p)\s*[-._/]\s*(?=[a-z]{2}|k$|25\b|t[34])", ""),
         (r"^s (?=[a-z]{3})", ""),
         # Blood specimen suffixes: "Ferritin, S". Hemoglobin S is a variant, not a specimen.
         (r"(?<!globin)(?<!hb),\s*[spb]\s*$", ""),
@@ -36,7 +36,7 @@ _TEXT_REPLACEMENTS = [
         (r"#", " absolute "),
         (r"\be-gfr", "egfr"),
         # The equation and body surface area of eGFR.
-        (r"\bckd[- ]?epi\b(\W*20(09|21))?|\bmdrd\b", " "),
+        (r"\bckd[- ]?epi\b(\W*20(09|21))?|\bmdrd\b(-4\b)?", " "),
         (r"(/|\bper)\s*1[.,]73\s*(sq\.? ?m|m[*^]?2|square met\w+)(\.predicted)?", " "),
         # ALT and AST assays with or without pyridoxal phosphate.
         (r"\bwith(out)? (plp|p-?5-?p)\b", " "),

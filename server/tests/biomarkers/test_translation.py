@@ -73,6 +73,9 @@ def test_catalogue_aliases_are_english():
         ("Transaminasi GPT (ALT)", "U/L", "alt"),
         ("Glucose niet nuchter", "mmol/l", "glucose_non_fasting"),
         ("Kwas moczowy w surowicy", "mg/dl", "uric_acid"),
+        ("Glukoza (ICD-9: L43)", "mg/dl", "glucose"),
+        ("S/Sodík", "mmol/l", "sodium"),
+        ("Ουρικό οξύ (UA)", "mg/dl", "uric_acid"),
         ("AÇLIK KAN ŞEKERİ", "mg/dL", "glucose"),
         ("ΑΙΜΑΤΟΚΡΙΤΗΣ (HCT)", "%", "hematocrit"),
         ("Холестерин-ЛПНП (по Фридвальду)", "ммоль/л", "ldl_cholesterol"),
@@ -122,6 +125,8 @@ def test_unit_decides_the_meaning_of_a_translated_name(name, unit, expected_code
     [
         ("Glucosa en orina", "mg/dL"),
         ("Креатинин в моче", "ммоль/л"),
+        ("dU_Kreatinin", "mmol/l"),
+        ("Saturación", "%"),
         ("尿肌酐", "umol/L"),
         ("Лейкоциты", "в п/зр"),
         ("Ερυθρά", "κ.ο.π."),

@@ -128,6 +128,7 @@ biomarkers:
       - Mean cell Hb
       - Mean corpuscular Hb
       - Erythrocyte mean corpuscular hemoglobin
+      - MCH (HbE)
     us: { unit: pg, precision: 1 }
     si: { unit: pg, precision: 1 }
     conversions:

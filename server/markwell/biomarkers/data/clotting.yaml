@@ -7,7 +7,7 @@ biomarkers:
     loinc_codes: [5902-2, 5964-2]
     aliases: [Protime, Pro time, Prothrombin time patient]
     aliases_by_unit:
-      s: [PT/INR]
+      s: [PT/INR, TP]
     us: { unit: s, precision: 1 }
     si: { unit: s, precision: 1 }
     ranges:

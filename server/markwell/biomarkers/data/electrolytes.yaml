@@ -222,7 +222,7 @@ biomarkers:
       - 34581-9
       - 41644-6
       - 47596-2
-    aliases: [Free calcium, iCa, Ca ionized, Calcium ion]
+    aliases: [Free calcium, iCa, Ca ionized, Calcium ion, Ionized calcium (Ca++)]
     generic_names: [Calcium, Ca]
     us: { unit: mg/dL, precision: 2 }
     si: { unit: mmol/L, precision: 2 }

@@ -72,7 +72,13 @@ biomarkers:
     name: Erythrocyte sedimentation rate
     short_name: ESR
     loinc_codes: [30341-2, 4537-7, 82477-1, 43402-7, 4538-5]
-    aliases: [Sed rate, Sedimentation rate, Sed rate by modified Westergren, ESR 1st hour]
+    aliases:
+      - Sed rate
+      - Sedimentation rate
+      - Sed rate by modified Westergren
+      - ESR 1st hour
+      - ESR 1 h
+      - ESR 1 hour
     us: { unit: mm/h, precision: 0 }
     si: { unit: mm/h, precision: 0 }
     ranges:

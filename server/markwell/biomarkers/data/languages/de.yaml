@@ -1,7 +1,31 @@
 # German
-ignored_words: [im, nach, i.S., i. S., i.P., i. P., berechnet, enzymatisch, basal, maschinell, Formel]
+ignored_words:
+  - im
+  - nach
+  - i.S.
+  - i. S.
+  - i.P.
+  - i. P.
+  - berechnet
+  - enzymatisch
+  - basal
+  - maschinell
+  - Formel
+  - enzym
+  - NaF
 terms:
-  urine: [Urin, Harn, Urinstatus, Harnstatus, Sammelurin, Spontanurin, Morgenurin, Urinsediment, Harnsediment, Urindiagnostik, Urinuntersuchung]
+  urine:
+    - Urin
+    - Harn
+    - Urinstatus
+    - Harnstatus
+    - Sammelurin
+    - Spontanurin
+    - Morgenurin
+    - Urinsediment
+    - Harnsediment
+    - Urindiagnostik
+    - Urinuntersuchung
   stool: [Stuhl, Stuhldiagnostik, Stuhluntersuchung]
   CSF: [Liquor]
   saliva: [Speichel]
@@ -39,13 +63,16 @@ terms:
   thyroglobulin: [Thyreoglobulin]
   thyroperoxidase: [Thyreoperoxidase]
   iron: [Eisen]
-  saturation: [Sättigung, Saettigung]
-  transferrin saturation: [Transferrinsättigung, Transferrinsaettigung]
+  transferrin saturation: [Transferrinsättigung, Transferrinsaettigung, Transferrin-Sättigung]
   TIBC: [Eisenbindungskapazität]
   hemoglobin: [Hämoglobin]
   hematocrit: [Hämatokrit, Haematokrit, Hkt, Hk]
   erythrocytes: [Erythrozyten, Ery, Erys]
-  MCV: [mittleres Zellvolumen, mittleres korpuskuläres Volumen, mittleres Erythrozytenvolumen]
+  MCV:
+    - mittleres Zellvolumen
+    - mittleres korpuskuläres Volumen
+    - mittleres Erythrozytenvolumen
+    - mittl. Zellvolumen
   MCH: [mittleres korpuskuläres Hämoglobin]
   MCHC: [mittlere korpuskuläre Hämoglobinkonzentration]
   RDW: [EVB, Erythrozytenverteilungsbreite, Ery Verteilungsbreite]
@@ -103,6 +130,8 @@ terms:
   PSA: [prostataspezifisches Antigen]
   lead: [Blei]
   mercury: [Quecksilber]
+  estimated: [geschätzte]
+  1st hour: [1 Std, 1 Stunde]
   # Column headings
   test: [Bezeichnung]
   unit: [Maßeinheit]

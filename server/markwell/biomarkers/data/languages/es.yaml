@@ -1,5 +1,29 @@
 # Spanish
-ignored_words: [de, del, de la, en, por, nivel, niveles, dosaje, determinación, método, enzimático, colorimétrico, cinético, calculado, calculada, cuantitativa, cuantitativo, automatizado, quimioluminiscencia, basal, Srm, Pla, San]
+ignored_words:
+  - de
+  - del
+  - de la
+  - en
+  - por
+  - nivel
+  - niveles
+  - dosaje
+  - determinación
+  - método
+  - enzimático
+  - colorimétrico
+  - cinético
+  - calculado
+  - calculada
+  - cuantitativa
+  - cuantitativo
+  - automatizado
+  - quimioluminiscencia
+  - basal
+  - Srm
+  - Pla
+  - San
+  - estimación
 terms:
   urine: [orina, urinario, urinaria, uroanálisis, urianálisis, sedimento, microalbuminuria, Uri]
   stool: [heces, materia fecal, coprológico]
@@ -42,13 +66,24 @@ terms:
   apolipoprotein: [apolipoproteína]
   homocysteine: [homocisteína]
   troponin: [troponina]
-  creatine kinase: [creatina quinasa, creatinquinasa, creatincinasa, creatinfosfoquinasa, creatinfosfocinasa, creatina cinasa]
+  creatine kinase:
+    - creatina quinasa
+    - creatinquinasa
+    - creatincinasa
+    - creatinfosfoquinasa
+    - creatinfosfocinasa
+    - creatina cinasa
   glucose: [glucosa, glucemia, glicemia]
   glycated: [glicosilada, glucosilada, glicada]
   insulin: [insulina, insulinemia]
   peptide: [péptido]
-  uric acid: [ácido úrico, urato, uricemia]
-  TSH: [tirotropina, tirotrofina, hormona estimulante de la tiroides, hormona estimulante de tiroides, hormona estimulante del tiroides]
+  uric acid: [ácido úrico, urato, uricemia, ác. úrico]
+  TSH:
+    - tirotropina
+    - tirotrofina
+    - hormona estimulante de la tiroides
+    - hormona estimulante de tiroides
+    - hormona estimulante del tiroides
   thyroxine: [tiroxina]
   triiodothyronine: [triyodotironina, triiodotironina]
   free T4: [T4L]
@@ -58,14 +93,28 @@ terms:
   ferritin: [ferritina]
   iron: [hierro, sideremia, ferremia]
   transferrin: [transferrina]
-  saturation: [saturación]
-  TIBC: [capacidad total de fijación de hierro, capacidad total de fijación del hierro, capacidad de fijación de hierro, capacidad de fijación del hierro]
+  transferrin saturation:
+    - saturación de transferrina
+    - saturación de la transferrina
+    - saturación transferrina
+    - saturación de hierro
+  TIBC:
+    - capacidad total de fijación de hierro
+    - capacidad total de fijación del hierro
+    - capacidad de fijación de hierro
+    - capacidad de fijación del hierro
   hemoglobin: [hemoglobina]
   hematocrit: [hematocrito, Hto]
   erythrocytes: [eritrocitos, hematíes, glóbulos rojos, eritrocitario, eritrocitaria]
   MCV: [VCM, VGM, volumen globular medio]
   MCH: [HCM]
-  MCHC: [CHCM, CCMH, CMHC, CMHG, concentración media de hemoglobina, concentración media de hemoglobina corpuscular]
+  MCHC:
+    - CHCM
+    - CCMH
+    - CMHC
+    - CMHG
+    - concentración media de hemoglobina
+    - concentración media de hemoglobina corpuscular
   RDW: [ADE, IDE, índice de anisocitosis]
   distribution width: [ancho de distribución, amplitud de distribución]
   platelets: [plaquetas, plaquetario, plaquetar]
@@ -81,12 +130,36 @@ terms:
   CRP: [PCR]
   hs-CRP: [PCR us, PCR as]
   reactive: [reactiva]
-  ESR: [VSG, VHS, eritrosedimentación, velocidad de sedimentación, velocidad de sedimentación globular, velocidad de eritrosedimentación]
+  ESR:
+    - VSG
+    - VHS
+    - eritrosedimentación
+    - velocidad de sedimentación
+    - velocidad de sedimentación globular
+    - velocidad de eritrosedimentación
   rheumatoid factor: [factor reumatoide, factor reumatoideo]
   immunoglobulin: [inmunoglobulina]
-  ALT: [TGP, alanina aminotransferasa, alanino aminotransferasa, alanina transaminasa, transaminasa glutámico pirúvica, transaminasa pirúvica, transaminasa GPT]
-  AST: [TGO, aspartato aminotransferasa, aspartato transaminasa, transaminasa glutámico oxalacética, transaminasa oxalacética, transaminasa GOT]
-  GGT: [gamma glutamil transferasa, gamma glutamiltransferasa, gamma glutamil transpeptidasa, gama glutamil transpeptidasa, gammaglutamiltransferasa]
+  ALT:
+    - TGP
+    - alanina aminotransferasa
+    - alanino aminotransferasa
+    - alanina transaminasa
+    - transaminasa glutámico pirúvica
+    - transaminasa pirúvica
+    - transaminasa GPT
+  AST:
+    - TGO
+    - aspartato aminotransferasa
+    - aspartato transaminasa
+    - transaminasa glutámico oxalacética
+    - transaminasa oxalacética
+    - transaminasa GOT
+  GGT:
+    - gamma glutamil transferasa
+    - gamma glutamiltransferasa
+    - gamma glutamil transpeptidasa
+    - gama glutamil transpeptidasa
+    - gammaglutamiltransferasa
   alkaline phosphatase: [fosfatasa alcalina, FAL, FA]
   bilirubin: [bilirrubina]
   albumin: [albúmina]
@@ -94,7 +167,13 @@ terms:
   globulin: [globulina]
   LDH: [DHL, lactato deshidrogenasa, deshidrogenasa láctica]
   creatinine: [creatinina, creatininemia]
-  GFR: [TFG, FG, filtrado glomerular, filtración glomerular, tasa de filtración glomerular, tasa de filtrado glomerular]
+  GFR:
+    - TFG
+    - FG
+    - filtrado glomerular
+    - filtración glomerular
+    - tasa de filtración glomerular
+    - tasa de filtrado glomerular
   eGFR: [TFGe, FGe]
   urea: [uremia]
   urea nitrogen: [nitrógeno ureico, nitrógeno de urea]
@@ -119,11 +198,19 @@ terms:
   hydroxy: [hidroxi]
   hydroxyvitamin: [hidroxivitamina]
   cobalamin: [cobalamina, cianocobalamina]
-  folate: [ácido fólico, folato]
+  folate: [ácido fólico, folato, ác. fólico]
   copper: [cobre]
   selenium: [selenio]
-  prothrombin time: [tiempo de protrombina, TP]
-  aPTT: [TTPa, TTP, TPT, KPTT, tiempo de tromboplastina parcial, tiempo de tromboplastina parcial activada, tiempo de tromboplastina parcial activado, tiempo parcial de tromboplastina]
+  prothrombin time: [tiempo de protrombina]
+  aPTT:
+    - TTPa
+    - TTP
+    - TPT
+    - KPTT
+    - tiempo de tromboplastina parcial
+    - tiempo de tromboplastina parcial activada
+    - tiempo de tromboplastina parcial activado
+    - tiempo parcial de tromboplastina
   INR: [RIN]
   fibrinogen: [fibrinógeno]
   dimer: [dímero]
@@ -132,9 +219,17 @@ terms:
   PSA: [antígeno prostático específico, antígeno prostático]
   lead: [plomo]
   mercury: [mercurio]
+  1st hour: [1a hora, primera hora]
+  fasting glucose: [glicemia pre]
   # Column headings
   test: [parámetro, estudio, magnitud]
-  reference range: [rango, rango de referencia, valores de referencia, valor de referencia, intervalo de referencia, valores normales]
+  reference range:
+    - rango
+    - rango de referencia
+    - valores de referencia
+    - valor de referencia
+    - intervalo de referencia
+    - valores normales
   collection: [toma, toma de muestra, extracción]
   birth: [nacimiento]
   previous: [previo]

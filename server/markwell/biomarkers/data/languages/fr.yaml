@@ -1,5 +1,18 @@
 # French
-ignored_words: [de, du, des, de la, en, par, dosage, calculé, calculée, selon, formule, polynucléaires]
+ignored_words:
+  - de
+  - dosage du
+  - estimation du
+  - des
+  - de la
+  - en
+  - par
+  - dosage
+  - calculé
+  - calculée
+  - selon
+  - formule
+  - polynucléaires
 terms:
   urine: [urines, urinaire, ECBU, glycosurie, protéinurie, créatininurie, microalbuminurie]
   stool: [selles]
@@ -42,15 +55,30 @@ terms:
   ferritin: [ferritine, ferritinémie]
   iron: [fer, sidérémie]
   transferrin: [transferrine]
-  transferrin saturation: [CST, coefficient de saturation, coefficient de saturation de la transferrine, coefficient de saturation en fer de la transferrine]
-  TIBC: [CTF, capacité totale de fixation, capacité totale de fixation du fer, capacité totale de fixation de la transferrine, capacité totale de fixation en fer de la transferrine]
+  transferrin saturation:
+    - CST
+    - coefficient de saturation
+    - coefficient de saturation de la transferrine
+    - coefficient de saturation en fer de la transferrine
+  TIBC:
+    - CTF
+    - capacité totale de fixation
+    - capacité totale de fixation du fer
+    - capacité totale de fixation de la transferrine
+    - capacité totale de fixation en fer de la transferrine
   hemoglobin: [hémoglobine]
   hematocrit: [hématocrite]
   erythrocytes: [hématies, globules rouges]
   MCV: [VGM, volume globulaire moyen]
   MCH: [TCMH, TGMH, teneur corpusculaire moyenne en hémoglobine, teneur globulaire moyenne]
   MCHC: [CCMH, CGMH, concentration corpusculaire moyenne en hémoglobine]
-  RDW: [IDR, IDE, DVE, indice de distribution des hématies, indice de distribution des globules rouges, indice d'anisocytose]
+  RDW:
+    - IDR
+    - IDE
+    - DVE
+    - indice de distribution des hématies
+    - indice de distribution des globules rouges
+    - indice d'anisocytose
   platelets: [plaquettes, plaquettaire]
   MPV: [VPM, VMP, volume plaquettaire moyen, volume moyen plaquettaire]
   leukocytes: [globules blancs]

@@ -26,7 +26,7 @@ terms:
   ferritin: [feritin]
   iron: [besi, zat besi]
   transferrin: [transferin]
-  saturation: [saturasi]
+  transferrin saturation: [saturasi transferin]
   hematocrit: [hematokrit, Ht]
   erythrocytes: [eritrosit, sel darah merah]
   MCV: [VER]

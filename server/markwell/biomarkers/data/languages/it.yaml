@@ -37,12 +37,23 @@ terms:
   iron: [ferro, sideremia]
   transferrin: [transferrina, transferrinemia]
   ferritin: [ferritina, ferritinemia]
-  saturation: [saturazione]
+  transferrin saturation:
+    - saturazione della transferrina
+    - saturazione transferrina
+    - saturazione transferrinica
   hemoglobin: [emoglobina, emoglobinica]
   hematocrit: [ematocrito]
   erythrocytes: [eritrociti, globuli rossi, emazie]
-  MCH: [contenuto emoglobinico medio, contenuto medio di emoglobina, contenuto medio Hb, contenuto medio di Hb]
-  MCHC: [concentrazione emoglobinica media, concentrazione media di emoglobina, concentrazione media di Hb, concentrazione media Hb]
+  MCH:
+    - contenuto emoglobinico medio
+    - contenuto medio di emoglobina
+    - contenuto medio Hb
+    - contenuto medio di Hb
+  MCHC:
+    - concentrazione emoglobinica media
+    - concentrazione media di emoglobina
+    - concentrazione media di Hb
+    - concentrazione media Hb
   RDW: [ampiezza di distribuzione eritrocitaria, indice di distribuzione eritrocitaria]
   platelets: [piastrine, piastrinico]
   reticulocytes: [reticolociti]
@@ -87,6 +98,7 @@ terms:
   lipase: [lipasi]
   amylase: [amilasi]
   PSA: [antigene prostatico specifico]
+  urea: [azotemia urea]
   # Column headings
   test: [analisi, parametro]
   result: [valore, esito]

@@ -19,7 +19,12 @@ terms:
   triglycerides: [triglyceriden]
   uric acid: [urinezuur]
   iron: [ijzer]
-  transferrin saturation: [transferrinesaturatie, transferrineverzadiging, ijzerverzadiging, transferrine saturatie, transferrine verzadiging]
+  transferrin saturation:
+    - transferrinesaturatie
+    - transferrineverzadiging
+    - ijzerverzadiging
+    - transferrine saturatie
+    - transferrine verzadiging
   TIBC: [TYBC, TIJBC, ijzerbindingscapaciteit]
   hemoglobin: [hemoglobine]
   hematocrit: [hematocriet, Ht]

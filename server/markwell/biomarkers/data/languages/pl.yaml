@@ -1,5 +1,15 @@
 # Polish
-ignored_words: [w, we, stężenie, wyliczany, wyliczony, wyliczana, ilościowo, metoda, frakcja]
+ignored_words:
+  - w
+  - we
+  - stężenie
+  - wyliczany
+  - wyliczony
+  - wyliczana
+  - ilościowo
+  - metoda
+  - frakcja
+  - frakcji
 terms:
   urine: [mocz, moczu, DZM]
   stool: [kał, kale, kału]
@@ -35,14 +45,24 @@ terms:
   ferritin: [ferrytyna]
   iron: [żelazo]
   transferrin: [transferyna, transferyny]
-  saturation: [wysycenie, saturacja]
+  transferrin saturation: [wysycenie transferyny, saturacja transferyny]
   TIBC: [całkowita zdolność wiązania żelaza]
   hemoglobin: [hemoglobina]
   hematocrit: [hematokryt]
   erythrocytes: [erytrocyty, erytrocytów, krwinki czerwone]
-  MCV: [średnia objętość erytrocyta, średnia objętość erytrocytu, średnia objętość krwinki, średnia objętość krwinki czerwonej]
-  MCH: [średnia masa hemoglobiny, średnia masa hemoglobiny w erytrocycie, średnia masa HGB w erytrocycie]
-  MCHC: [średnie stężenie hemoglobiny, średnie stężenie hemoglobiny w erytrocytach, średnie stężenie HGB w erytrocytach]
+  MCV:
+    - średnia objętość erytrocyta
+    - średnia objętość erytrocytu
+    - średnia objętość krwinki
+    - średnia objętość krwinki czerwonej
+  MCH:
+    - średnia masa hemoglobiny
+    - średnia masa hemoglobiny w erytrocycie
+    - średnia masa HGB w erytrocycie
+  MCHC:
+    - średnie stężenie hemoglobiny
+    - średnie stężenie hemoglobiny w erytrocytach
+    - średnie stężenie HGB w erytrocytach
   RDW: [wskaźnik anizocytozy erytrocytów]
   platelets: [płytki krwi, płytki, płytek krwi, trombocyty]
   MPV: [średnia objętość płytki, średnia objętość płytki krwi, średnia objętość płytek krwi]
@@ -89,6 +109,7 @@ terms:
   dimer: [dimery]
   lipase: [lipaza]
   amylase: [amylaza]
+  3rd generation: [3 generacji, III generacji]
   # Column headings
   test: [badanie, nazwa badania, parametr]
   result: [wynik, wartość]

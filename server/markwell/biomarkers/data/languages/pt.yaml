@@ -1,5 +1,22 @@
 # Portuguese
-ignored_words: [de, do, da, dos, das, em, dosagem, método, enzimático, colorimétrico, calculado, calculada, quantitativa, quantitativo, fração]
+ignored_words:
+  - de
+  - do
+  - da
+  - dos
+  - das
+  - em
+  - dosagem
+  - método
+  - enzimático
+  - colorimétrico
+  - calculado
+  - calculada
+  - quantitativa
+  - quantitativo
+  - fração
+  - estimativa
+  - global
 terms:
   urine: [urina, urinário, urinária, urinálise, EAS, EQU, sedimentoscopia]
   stool: [fezes]
@@ -29,21 +46,35 @@ terms:
   non: [não]
   triglycerides: [triglicerídeos, triglicérides, triglicéridos]
   homocysteine: [homocisteína]
-  creatine kinase: [creatinofosfoquinase, creatinoquinase, creatina quinase, creatina fosfoquinase, creatina cinase]
+  creatine kinase:
+    - creatinofosfoquinase
+    - creatinoquinase
+    - creatina quinase
+    - creatina fosfoquinase
+    - creatina cinase
   glucose: [glicose, glicemia]
   glycated: [glicada, glicosilada]
   insulin: [insulina]
   peptide: [peptídeo]
   uric acid: [ácido úrico]
-  TSH: [hormônio tireoestimulante, hormônio tireoestimulador, hormônio estimulante da tireoide, tireotrofina, tireotropina, hormona tireoestimulante]
+  TSH:
+    - hormônio tireoestimulante
+    - hormônio tireoestimulador
+    - hormônio estimulante da tireoide
+    - tireotrofina
+    - tireotropina
+    - hormona tireoestimulante
   thyroxine: [tiroxina]
   anti-TPO: [antitireoperoxidase, anti tireoperoxidase, antiperoxidase]
   anti-thyroglobulin: [antitireoglobulina, anti tireoglobulina]
   ferritin: [ferritina]
   iron: [ferro]
   transferrin: [transferrina]
-  saturation: [saturação]
-  TIBC: [capacidade total de ligação do ferro, capacidade total de fixação do ferro, capacidade total de combinação do ferro]
+  transferrin saturation: [saturação da transferrina, saturação de transferrina]
+  TIBC:
+    - capacidade total de ligação do ferro
+    - capacidade total de fixação do ferro
+    - capacidade total de combinação do ferro
   UIBC: [capacidade latente de ligação do ferro, capacidade latente de fixação do ferro]
   hemoglobin: [hemoglobina]
   hematocrit: [hematócrito]
@@ -64,9 +95,24 @@ terms:
   ESR: [VHS, hemossedimentação, velocidade de hemossedimentação, velocidade de sedimentação]
   rheumatoid factor: [fator reumatoide]
   immunoglobulin: [imunoglobulina]
-  ALT: [TGP, alanina aminotransferase, transaminase pirúvica, transaminase glutâmico pirúvica, transaminase glutâmica pirúvica]
-  AST: [TGO, aspartato aminotransferase, transaminase oxalacética, transaminase glutâmico oxalacética, transaminase glutâmica oxalacética]
-  GGT: [gama GT, gama glutamil transferase, gama glutamiltransferase, gamaglutamiltransferase, gama glutamil transpeptidase]
+  ALT:
+    - TGP
+    - alanina aminotransferase
+    - transaminase pirúvica
+    - transaminase glutâmico pirúvica
+    - transaminase glutâmica pirúvica
+  AST:
+    - TGO
+    - aspartato aminotransferase
+    - transaminase oxalacética
+    - transaminase glutâmico oxalacética
+    - transaminase glutâmica oxalacética
+  GGT:
+    - gama GT
+    - gama glutamil transferase
+    - gama glutamiltransferase
+    - gamaglutamiltransferase
+    - gama glutamil transpeptidase
   alkaline phosphatase: [fosfatase alcalina]
   bilirubin: [bilirrubina]
   albumin: [albumina]
@@ -95,11 +141,16 @@ terms:
   folate: [ácido fólico]
   zinc: [zinco]
   prothrombin time: [tempo de protrombina, TAP]
-  aPTT: [TTPa, tempo de tromboplastina parcial, tempo de tromboplastina parcial ativada, tempo de tromboplastina parcial ativado]
+  aPTT:
+    - TTPa
+    - tempo de tromboplastina parcial
+    - tempo de tromboplastina parcial ativada
+    - tempo de tromboplastina parcial ativado
   INR: [RNI]
   fibrinogen: [fibrinogênio]
   amylase: [amilase]
   lead: [chumbo]
+  average glucose: [GME]
   # Column headings
   test: [parâmetro]
   reference range: [valores de referência, valor de referência]

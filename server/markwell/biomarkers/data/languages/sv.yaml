@@ -40,7 +40,7 @@ terms:
   GGT: [P-GT, S-GT, glutamyltransferas]
   alkaline phosphatase: [alkaliskt fosfatas, alkaliska fosfataser]
   creatinine: [kreatinin]
-  eGFR: [Pt-eGFR, Pt-eGFR relativt, eGFR relativt]
+  eGFR: [Pt-eGFR, Pt-eGFR relativt, eGFR relativt, Pt-eGFR(Krea)relativ]
   sodium: [natrium]
   potassium: [kalium]
   chloride: [klorid]

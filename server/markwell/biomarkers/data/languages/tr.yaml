@@ -34,7 +34,7 @@ terms:
   free T4: [sT4]
   free T3: [sT3]
   iron: [demir]
-  saturation: [satürasyonu]
+  transferrin saturation: [transferrin satürasyonu]
   TIBC: [TDBK, total demir bağlama kapasitesi, toplam demir bağlama kapasitesi]
   UIBC: [doymamış demir bağlama kapasitesi, serbest demir bağlama kapasitesi]
   hematocrit: [hematokrit]
@@ -82,6 +82,7 @@ terms:
   fibrinogen: [fibrinojen]
   lipase: [lipaz]
   amylase: [amilaz]
+  1st hour: [1 saat]
   # Column headings
   test: [tetkik, tetkik adı, test adı, tahlil, işlem adı]
   result: [sonuç, değer]

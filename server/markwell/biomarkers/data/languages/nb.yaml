@@ -1,0 +1,22 @@
+# Norwegian and Danish
+terms:
+  urine: [urin]
+  free: [frit, fritt]
+  triglycerides: [triglyserider, triglycerid]
+  uric acid: [urinsyre]
+  iron: [jern]
+  transferrin saturation: [transferrinmetning, transferrinmætning]
+  erythrocytes: [erytrocytter]
+  platelets: [trombocytter]
+  leukocytes: [leukocytter]
+  neutrophils: [nøytrofile, nøytrofile granulocytter, neutrofilocytter]
+  lymphocytes: [lymfocytter]
+  monocytes: [monocytter]
+  eosinophils: [eosinofile, eosinofile granulocytter, eosinofilocytter]
+  basophils: [basofile, basofile granulocytter, basofilocytter]
+  ESR: [senkning]
+  alkaline phosphatase: [basisk fosfatase, alkalisk fosfatase]
+  urea: [karbamid, carbamid]
+  calcium: [kalsium]
+  # Column headings
+  unit: [enhed]

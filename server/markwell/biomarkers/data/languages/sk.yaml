@@ -1,0 +1,22 @@
+# Slovak
+terms:
+  urine: [moč, v moči]
+  blood: [v krvi]
+  serum: [v sére]
+  total: [celkový, celkové]
+  free: [voľný]
+  direct: [priamy]
+  indirect: [nepriamy]
+  ionized: [ionizovaný]
+  transferrin saturation: [saturácia transferínu]
+  transferrin: [transferín, transferínu]
+  MCV: [stredný objem erytrocytov]
+  MCH: [priemerná hmotnosť Hb v erytrocyte]
+  MCHC: [priemerná koncentrácia Hb v erytrocytoch]
+  neutrophils: [neutrofilné granulocyty]
+  eosinophils: [eozinofilné granulocyty]
+  basophils: [bazofilné granulocyty]
+  protein: [bielkoviny]
+  # Column headings
+  test: [vyšetrenie]
+  result: [výsledok]
