@@ -14,7 +14,7 @@ from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
 from markwell.labs.parsing.limits import MAX_RESULT_COUNT, check_result_count, clean_text
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
-from markwell.labs.parsing.specimens import classify_specimen, is_blood_only_test
+from markwell.labs.parsing.specimens import classify_specimen, infer_specimen
 from markwell.labs.parsing.text_rows import TextRow, convert_text_rows
 from markwell.results.observations import Specimen
 
@@ -84,8 +84,8 @@ def _read_table(
             section_specimen = classify_specimen("".join(row))
         for result in read_row(row):
             if result.name and not _MISSING_VALUE.fullmatch(result.value):
-                if section_specimen and is_blood_only_test(result.name, result.unit):
-                    section_specimen = None
+                if section_specimen:
+                    section_specimen = infer_specimen(result.name, result.unit) or section_specimen
                 results.append(
                     replace(
                         result,
