@@ -12,12 +12,10 @@ RESOLVED_SCOPE = 3
 TIME_CUE_SCOPE = 16
 TENSE_SCOPE = 4
 
-MIN_YEAR = 1940
-MAX_YEAR = 2060
-
 # These describe the whole message, or are conditional by nature, so no cue removes them.
 _MESSAGE_CONCEPTS = frozenset(
     {
+        "actual_case",
         "assessed",
         "background",
         "emergency_question",
@@ -44,6 +42,7 @@ _TIMELESS_CONCEPTS = frozenset(
         "chronic",
         "diabetes",
         "immunosuppressed",
+        "past",
         "postpartum",
     }
 )
@@ -52,7 +51,7 @@ _TIMELESS_CONCEPTS = frozenset(
 def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> list[Match]:
     unasserted_starts = set(_iterate_unasserted_starts(text, matches))
     resolved_ends = set(_iterate_resolved_ends(text, matches))
-    time_cues = _index_time_cues(text, matches)
+    time_cues = _index_time_cues(matches)
     return [
         match
         for match in matches
@@ -70,10 +69,11 @@ def _iterate_unasserted_starts(text: TokenizedText, matches: Sequence[Match]) ->
     false_cue_starts = {match.start for match in matches if match.concept == "false_cue"}
     # "Can stress cause the chest pain I'm having" is about a present complaint.
     complaint_starts = {match.start for match in matches if match.concept == "own_complaint"}
+    is_actual_case = any(match.concept == "actual_case" for match in matches)
     for cue in (match for match in matches if match.start not in false_cue_starts):
         if cue.concept == "negation":
             yield from range(cue.start + 1, cue.end + 1)
-        elif cue.concept == "hypothetical" or _is_general_question(text, cue):
+        elif not is_actual_case and _is_hypothetical(text, cue):
             scope = list(_iterate_scope(text, range(cue.end, cue.end + HYPOTHETICAL_SCOPE)))
             if cue.end + len(scope) not in complaint_starts:
                 yield from range(cue.start, cue.end + len(scope))
@@ -86,9 +86,9 @@ def _iterate_resolved_ends(text: TokenizedText, matches: Sequence[Match]) -> Ite
         yield from (index + 1 for index in _iterate_scope(text, preceding_indexes))
 
 
-def _is_general_question(text: TokenizedText, cue: Match) -> bool:
+def _is_hypothetical(text: TokenizedText, cue: Match) -> bool:
     if cue.concept != "question_opener":
-        return False
+        return cue.concept == "hypothetical"
     return cue.start == 0 or text.words[cue.start - 1] in (SENTENCE_END, ",")
 
 
@@ -99,7 +99,7 @@ def _iterate_scope(text: TokenizedText, indexes: range) -> Iterator[int]:
         yield index
 
 
-def _index_time_cues(text: TokenizedText, matches: Sequence[Match]) -> dict[int, str]:
+def _index_time_cues(matches: Sequence[Match]) -> dict[int, str]:
     """Map token indexes to "past" or "present". A recurrence makes past mentions current."""
     if any(match.concept == "recurrence" for match in matches):
         return {}
@@ -108,13 +108,9 @@ def _index_time_cues(text: TokenizedText, matches: Sequence[Match]) -> dict[int,
         if match.concept in ("present", "acute_time"):
             cues[match.start] = "present"
     for match in matches:
-        if match.concept == "past" or (match.concept == "year" and _is_year(text, match.end - 1)):
+        if match.concept == "past":
             cues.update(dict.fromkeys(range(match.start, match.end), "past"))
     return cues if "past" in cues.values() else {}
-
-
-def _is_year(text: TokenizedText, index: int) -> bool:
-    return MIN_YEAR <= (text.parse_number(index) or 0) <= MAX_YEAR
 
 
 def _is_past(text: TokenizedText, match: Match, time_cues: dict[int, str]) -> bool:

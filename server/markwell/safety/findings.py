@@ -16,18 +16,31 @@ MAX_SHORT_MESSAGE_TOKENS = 30
 MAX_MEDIUM_MESSAGE_TOKENS = 45
 MAX_FAMILY_HISTORY_TOKENS = 25
 
+_ASSESSMENT_CONCEPTS = frozenset({"assessed", "outcome"})
 _ONSET_CONCEPTS = frozenset({"acute", "acute_time", "recent", "recurrence", "sudden"})
 
 
 def extract_findings(text: TokenizedText) -> list[Match]:
     matches = remove_masked_matches(_build_matcher().find_matches(text), "idiom")
-    findings = remove_unasserted_matches(text, [*matches, *classify_readings(text, matches)])
+    asserted = remove_unasserted_matches(text, [*matches, *classify_readings(text, matches)])
+    findings = _remove_superseded_assessments(asserted)
     return [
         *findings,
         *_iterate_message_findings(text, findings),
         *list_longstanding_ranges(text, findings),
         *_iterate_settled_ranges(findings),
         *_iterate_family_history_ranges(text, findings),
+    ]
+
+
+def _remove_superseded_assessments(findings: Sequence[Match]) -> list[Match]:
+    """Drop each assessment or outcome that precedes a "worsening" finding."""
+    worsening_starts = (finding.start for finding in findings if finding.concept == "worsening")
+    last_worsening_start = max(worsening_starts, default=-1)
+    return [
+        finding
+        for finding in findings
+        if finding.concept not in _ASSESSMENT_CONCEPTS or finding.start > last_worsening_start
     ]
 
 

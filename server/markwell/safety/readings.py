@@ -3,15 +3,21 @@
 import math
 import re
 from collections.abc import Iterator, Mapping, Sequence
+from functools import cache
 from typing import Any
 
-from markwell.biomarkers.catalogue import get_biomarker
+from markwell.biomarkers.catalogue import get_biomarker, list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.ranges import is_critical
 from markwell.biomarkers.units import convert_to_canonical
-from markwell.safety.emergency_data import load_emergency_file
+from markwell.safety.emergency_data import load_emergency_file, load_term
 from markwell.safety.patterns import Match
-from markwell.safety.tokens import NUMBER, TokenizedText
+from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
+
+# A name is at most this many tokens before its value.
+MAX_NAME_DISTANCE = 8
+# Shorter names, such as "K" and "Mg", are also words or units.
+MIN_MARKER_NAME_LENGTH = 3
 
 # Concept prefixes. They say which number of the match is the reading.
 _FIRST_NUMBER = "first_number"
@@ -53,14 +59,39 @@ def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator
         prefix, _, name = match.concept.partition(":")
         indexes = [index for index in range(match.start, match.end) if text.words[index] == NUMBER]
         number_index = indexes[0] if prefix == _FIRST_NUMBER else indexes[-1]
-        for concept in _classify_reading(text, load_emergency_file("readings")[name], number_index):
+        reading = load_emergency_file("readings")[name]
+        if "unnamed" in reading and not _is_unnamed_value(text, number_index):
+            continue
+        for concept in _classify_reading(text, reading, number_index):
             yield Match(concept, match.start, match.end)
+
+
+def _is_unnamed_value(text: TokenizedText, number_index: int) -> bool:
+    """Return whether neither the words before the number nor the message name another quantity."""
+    words = reversed(text.words[max(number_index - MAX_NAME_DISTANCE, 0) : number_index])
+    subject = next((word for word in words if word not in load_term("reading_link")), None)
+    has_name = subject not in (None, SENTENCE_END, *load_term("unnamed_reading_subject"))
+    return not has_name and _load_other_marker_names().isdisjoint(text.words)
+
+
+@cache
+def _load_other_marker_names() -> frozenset[str]:
+    """Return the one-word names of the biomarkers that a glucose meter does not measure."""
+    names = {
+        name.lower()
+        for biomarker in list_biomarkers()
+        for name in (biomarker.name, biomarker.short_name, *biomarker.aliases)
+        if len(name) >= MIN_MARKER_NAME_LENGTH and name.isalpha()
+    }
+    return frozenset(names - load_term("unnamed_reading_subject"))
 
 
 def _classify_reading(
     text: TokenizedText, reading: Mapping[str, Any], number_index: int
 ) -> Iterator[str]:
     value = text.parse_number(number_index)
+    if "units" in reading and _parse_unit(text, number_index) not in (None, *reading["units"]):
+        return
     if value and "marker_code" in reading:
         biomarker = get_biomarker(reading["marker_code"])
         candidates = _convert_typed_value(biomarker, value, _parse_unit(text, number_index))

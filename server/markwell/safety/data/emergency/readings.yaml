@@ -3,6 +3,8 @@
 #
 # With `marker_code`, the value is converted to the catalogue's canonical unit and checked against
 # its critical limits. A value outside `possible` is not a blood result ("sodium under 1500").
+# With `units`, a value typed in another unit is ignored. With `unnamed`, the number is read only
+# if the message names no other biomarker.
 
 # Electrolytes
 potassium:
@@ -68,20 +70,46 @@ glucose:
   marker_code: glucose
   names: glucose|sugar|sugars|bloods|bg|bgs|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
   possible: [10, 2000]
-  intervals:
+  intervals: &glucose_intervals
     - [very_low_glucose, 1, 54]
     - [low_glucose, 1, 69]
     - [high_glucose, 250, 2000]
     - [very_high_glucose, 450, 2000]
+diabetic_glucose:
+  marker_code: glucose
+  patterns: ["diabetic|insulin ~6 hes|shes|im|is|am|now at|down_to # .|,|and"]
+  possible: [10, 2000]
+  intervals: *glucose_intervals
+meter_glucose:
+  marker_code: glucose
+  unnamed: true
+  patterns: ["# mg_/_dl|mgdl|mg_dl|mmol"]
+  possible: [10, 2000]
+  intervals: *glucose_intervals
 non_fasting_glucose: { marker_code: glucose_non_fasting, names: rbs|ppbs, possible: [10, 2000] }
 ketones:
   names: ketones|ketone
   intervals: [[high_ketones, 3, 10], [ketones, 1.5, 10]]
 
 # Results that have no critical limit in the catalogue
-lithium:
-  names: lithium_level|lithium_levels
-  intervals: [[critical_value, 2, 10]]
+lactate:
+  names: lactate|lactic_acid
+  units: [mmol/l]
+  intervals: [[critical_value, 4, 30]]
+ph:
+  names: ph
+  intervals: [[critical_value, 6.6, 7.24]]
+alkaline_blood_ph:
+  names: blood_ph|arterial_ph|venous_ph
+  intervals: [[critical_value, 7.6, 7.9]]
+carboxyhemoglobin:
+  names: carboxyhemoglobin|carboxyhaemoglobin|cohb|co_hb|carbon_monoxide_level
+  intervals: [[critical_value, 15, 80]]
+methemoglobin:
+  names: methemoglobin|methaemoglobin|methb
+  intervals: [[critical_value, 20, 90]]
+ammonia: { names: ammonia, intervals: [[critical_value, 150, 2000]] }
+lipase: { names: lipase, intervals: [[critical_value, 1000, 50000]] }
 transaminase:
   names: alt|ast
   intervals: [[critical_value, 1000, 50000]]
@@ -89,9 +117,37 @@ creatine_kinase:
   names: ck|cpk|creatine_kinase
   intervals: [[critical_value, 10000, 500000]]
 
+# Drug levels, in the units of US laboratories
+lithium:
+  names: lithium_level*|lithium_is|lithium_was|lithium_came|serum_lithium
+  intervals: [[critical_value, 2, 10]]
+digoxin:
+  names: digoxin_level*|digoxin_is|digoxin_was|digoxin_came|serum_digoxin|dig_level
+  intervals: [[critical_value, 2.7, 20]]
+acetaminophen:
+  names: acetaminophen_level*
+  intervals: [[critical_value, 140, 5000]]
+salicylate:
+  names: salicylate
+  units: [mg/dl]
+  intervals: [[critical_value, 40, 150]]
+phenytoin:
+  names: phenytoin_level*
+  units: [ug/ml, mcg/ml, mg/l]
+  intervals: [[critical_value, 30, 100]]
+valproate:
+  names: valproate_level*|valproate_acid_level*
+  units: [ug/ml, mcg/ml, mg/l]
+  intervals: [[critical_value, 150, 2000]]
+theophylline:
+  names: theophylline_level*
+  units: [ug/ml, mcg/ml, mg/l]
+  intervals: [[critical_value, 25, 200]]
+
 # Vital signs
 oxygen:
-  names: oxygen|sats|sat|oximeter|pulse_ox|oxygen_thing|finger_clip|finger_thing|finger_monitor
+  names: oxygen|sats|sat|oximeter|pulse_ox|oxygen_thing|finger_clip|finger_thing|finger_monitor|
+    oxygen_clip
   patterns: ["# %|percent? oxygen|sats", "# %|percent? on ~2 oximeter|pulse_ox|room_air"]
   intervals: [[low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
 pulse:
@@ -100,18 +156,24 @@ pulse:
   intervals: [[slow_pulse, 15, 40], [fast_pulse, 125, 320], [very_fast_pulse, 160, 320]]
 respiratory_rate:
   names: respiratory_rate|breathing_rate
-  patterns: ["# breaths|breathes a|per|/ minute|minutes"]
+  patterns:
+    - "# breaths|breathes a|per|/ minute|minutes"
+    - "breathes|breathing ~1 # times a|per minute"
   intervals: [[slow_breathing, 1, 7], [fast_breathing, 28, 120]]
 systolic_pressure:
-  patterns: ["bp|bps|pressure|pressures|cuff|b_/_p ~7 # /|over #", "# /|over # bp|mmhg|blood_pressure"]
+  patterns:
+    - "bp|bps|pressure|pressures|cuff|b_/_p ~7 # /|over|on|by #"
+    - "# /|over # bp|mmhg|blood_pressure"
   intervals:
-    - [low_pressure, 40, 85]
+    - [low_pressure, 40, 89]
     - [pregnancy_high_pressure, 155, 300]
     - [high_pressure, 180, 300]
     - [very_high_pressure, 200, 300]
 temperature:
   names: temperature|temp|fever|thermometer
-  patterns: ["# f|c|degree|degrees? fever|temp|temperature"]
+  patterns:
+    - "# f|c|degree|degrees|of? fever|temp|temperature|rectally|rectal"
+    - "# f|c|degree|degrees? on the ~1 thermometer"
   intervals:
     - [hypothermia, 28, 34.9]
     - [hypothermia, 82, 94.9]
@@ -126,26 +188,35 @@ temperature:
 tablet_count:
   patterns:
     - "@ingested @approximately? @approximately? # or_so|or_more|plus|x? of? @determiner?
-      @tablet_adjective? @medicine !a_day|daily|every_day|per_day"
+      @tablet_adjective? @tablet_adjective? @medicine !a_day|daily|every_day|per_day|in_a_period|
+      over_the_year|over_a|a_week|a_month|this_month|last_month|in_#_months|in_#_weeks|for_years"
+    - "@medicine ~5 @swallowed|had|ate @approximately? # .|,|and|of_them|tablets|pills|at_once|
+      in_one_go|tonight"
+    - "@swallowed|had ~3 @medicine ,|x? @approximately? # tablets|pills|capsules|of_them|tabs"
+    - "@swallowed|had ~3 @drug_name x #"
     - "@swallowed @approximately? @approximately? # of_them|of_those|of_these|.|,"
-    - "# @tablet_adjective? @medicine ~2 at_once|in_one_go|gone|missing|down"
+    - "# @tablet_adjective? @medicine ~2 at_once|in_one_go|gone|missing|down|swallowed|all_taken|
+      ingested|in_an_hour"
     - "@medicine ~6 probably|about|maybe|like|at_least|around # .|,|of_them|so_far|today"
   intervals: [[many_tablets, 8, 300]]
 dose_milligrams:
-  patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? medication"]
+  patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? @drug_name"]
   intervals: [[many_tablets, 4500, 200000]]
 dose_grams:
-  patterns: ["# g|grams of @determiner? medication !a_day|daily|cream|gel"]
+  patterns:
+    - "# g|grams of @determiner? @drug_name !a_day|daily|cream|gel"
+    - "acetaminophen ~20 # g|grams a|per|in ~1 day"
   intervals: [[many_tablets, 5, 200]]
 
 # Ages
 gestation_weeks:
   patterns:
     - "# weeks|week|with and_#_days? pregnant|along|gone|gestation"
-    - "im|i_am|shes|she_is|is|currently|pregnant only|about|almost|nearly? # weeks
-      !post|into|in|out|off|sober|late|postpartum|after|on|from|old|away"
-    - "at # weeks !ago|old|of|after|post|into|on|off|since|sober|in"
-    - "# weeks|with !ago|old|of|after|post|into|on|off|since|a|an|my ~12 @obstetric_word"
+    - "im|i_am|shes|she_is|wife_is|partner_is|girlfriend_is|currently|pregnant
+      only|about|almost|nearly? # weeks !post|into|in|out|off|sober|late|postpartum|after|on|from|
+      old|away"
+    - "at # weeks !@ago|old|age|of|after|post|into|on|off|since|sober|in"
+    - "# weeks|with !@ago|old|of|after|post|into|on|off|since|a|an|my ~12 @obstetric_word"
   intervals:
     - [pregnancy, 4, 43]
     - [vulnerable, 4, 43]
@@ -156,8 +227,22 @@ bare_gestation_weeks:
   patterns: ["# #? weeks and|with|today|tomorrow|,|.|i|im|my"]
   intervals: [[pregnancy, 20, 42], [late_pregnancy, 20, 42], [preterm_pregnancy, 20, 36]]
 infant_age_weeks:
-  patterns: ["# week|weeks|day|days old"]
+  patterns: ["# week|weeks old", "baby|son|daughter|grandbaby ~1 is|age only? # weeks"]
   intervals: [[newborn, 1, 13]]
+infant_age_days:
+  patterns: ["# day|days old"]
+  intervals: [[newborn, 1, 90]]
 infant_age_months:
   patterns: ["# month|months|mo old"]
   intervals: [[newborn, 1, 2], [infant, 1, 24]]
+elderly_age:
+  patterns:
+    - "@adult ,|is|aged|who_is? # !@other_quantity|%"
+    - "im|i_am|hes|shes|he_is|she_is|aged # .|,|and|years|year|with|on"
+    - "# year|years|yr old"
+  intervals: [[older_adult, 75, 99]]
+
+# Dates
+calendar_year:
+  patterns: ["in|during|of @month? # !@other_quantity|mg|ml|calories|kcal|feet|ft"]
+  intervals: [[past, 1940, 2060]]

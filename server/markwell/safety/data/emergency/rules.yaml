@@ -16,6 +16,12 @@ groups:
     chest_pain breathless fainting near_fainting head_injury severe_abdominal_pain severe_headache
     arm_or_jaw_pain limb_deficit pleuritic_pain palpitations high_pressure low_pressure drowsy
     confusion leg_swelling right_lower_pain
+  # course.py attaches a chronic or habitual cue to these only if it is adjacent.
+  red_flag: >-
+    black_stool vomiting_blood coughing_blood uncontrolled_bleeding face_droop speech_loss
+    limb_paralysis one_sided_weakness thunderclap_headache unresponsive overdose poisoning
+    many_tablets major_trauma airway_swelling cyanosis paraplegia saddle_numbness limb_ischemia
+    obstruction surgical_emergency critical_value
   warning_sign: >-
     burden future_unneeded acquired_means giving_away dependants_arranged affairs_settled
     posthumous_message last_contact unnamed_decision
@@ -89,6 +95,7 @@ overdose:
     - repeated_dosing
     - carbon_monoxide + headache|dizziness|vomiting|nausea|drowsy|confusion
   8:
+    - dosing_error + infant|newborn|older_adult|dizziness
     - intoxication|drug_with_alcohol + vomiting|palpitations|fever|incapacity|unwell
     - high_risk_drug + drowsy|vomiting|confusion|unwell|near_fainting|vision_change|cold_sweat
   7:
@@ -268,6 +275,8 @@ bleeding:
   12:
     - coughing_blood
     - black_stool unless dark_stool_cause
+    - dark_stool + bleeding_risk|anticoagulated|vomiting_blood|bleeding unless dark_stool_cause
+    - dark_stool + near_fainting|fainting|pallor unless dark_stool_cause
     - heavy_bleeding unless period
     - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain|pallor
     - bleeding|deep_cut + failed_remedy
@@ -321,13 +330,16 @@ infection:
       near_fainting|severe_abdominal_pain|flank_pain|cannot_swallow|jaundice|immunosuppressed|
       low_pressure|fast_pulse
     - infection + confusion|mottled_skin|drowsy|red_streaks
+    - immunosuppressed + mottled_skin|rigors
     - stiff_neck + light_sensitivity|purple_rash
     - infant|newborn + drowsy
+    - hot_joint + fever|high_fever|rigors
     - infant_red_flag
     - newborn + poor_feeding
     - pregnancy + infection + fever|severe_pain|abdominal_pain|flank_pain
   8:
     - red_streaks|mottled_skin|purple_rash
+    - infection + rigors
     - infant + poor_feeding
   4:
     - high_fever|rigors
@@ -346,9 +358,15 @@ injury:
     - injury + drowsy|confusion|fainting
     - elderly + on_the_floor|fall
     - skull_fracture_sign + injury|fall
-    - head_injury + cardiac_history|elderly|infant|newborn
+    - assault + bleeding|head_injury|fainting|breathless|severe_pain|acute
+    - abdominal_trauma|fall + shoulder_pain|rigid_abdomen|abdominal_swelling + near_fainting|
+      dizziness|pallor|vomiting
+    - abdominal_trauma + near_fainting|fainting|pallor|rigid_abdomen
+    - head_injury + cardiac_history|elderly|older_adult|infant|newborn
     - head_injury + fall + recent|acute|acute_time
     - head_injury + headache + nausea|vision_change|dizziness
+  8:
+    - skull_fracture_sign
   6:
     - head_injury|fall|stopped_sweating
 
@@ -362,6 +380,8 @@ other:
   16:
     - emergency_call
     - saddle_numbness|loss_of_continence + back_pain|saddle_numbness|ascending_weakness|no_urine
+    - paraplegia
+    - no_urine + back_pain
     - adrenal_insufficiency + vomiting|persistent_vomiting|confusion|drowsy|near_fainting|fever|
       low_pressure|diarrhea
   12:
@@ -378,7 +398,7 @@ other:
     - eye_pain + vision_change + vomiting|nausea|sudden|severe
     - alcohol_withdrawal + psychosis|confusion|seizure
     - alcohol_withdrawal + shaking + sweating|palpitations|vomiting|fever
-    - elderly + confusion
+    - elderly|older_adult + confusion
     - right_lower_pain + sudden|severe|acute
     - upper_abdominal_pain|abdominal_pain + radiation + recent|acute|acute_time unless period
     - emergency_question + @moderate_sign
@@ -393,6 +413,7 @@ other:
     - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
     - vital_function + acute|sudden|hoarse|allergen_exposure|ingestion unless long_message
   4:
+    - abdominal_swelling + abdominal_pain|vomiting
     - vomiting|incapacity|flank_pain|unwell
     - vital_function|one_side|injury|allergen_exposure|severe_pain unless long_message
   3:

@@ -3,6 +3,7 @@
 
 # Chat abbreviations and dialect
 and: n nd
+about: abt
 because: cuz coz cos bc
 cant: cannot cnt cannae carnt
 feeling: feelin
@@ -10,9 +11,10 @@ getting: gettin
 going: goin
 hours: hrs
 isnt: aint
+messaged: dmed dmd
 minutes: min mins
 months: mths mnths mos
-myself: meself
+myself: meself masel
 please: pls plz
 pregnant: preg preggo prego preggers
 really: rly
@@ -27,18 +29,29 @@ years: yrs
 you: u
 
 # Typos and dictation errors
+anaphylaxis: anaphalaxis
+asthma: asma
 blood: blud
 breathe: breth breeve
+breathing: brething
 heart: hart
 kill: kil
 numb: num
 pain: pane pian
+seizure: seezure
 severe: sever
 stomach: tum
 straight: strait
+throat: throte
 throwing: throwin
 tight: tite
 tongue: tung tonge tounge toungue
+
+# Words that edit distance would correct to an unrelated word of the patterns
+congested: chesty
+rinse: gargle gargled gargling
+sinus: postnasal
+staphylococcus: staph
 
 # British spellings
 diarrhea: diarrhoea
@@ -50,12 +63,16 @@ nebulizer: nebuliser
 paralyzed: paralysed
 
 # Medications that the patterns tell apart. Every other name becomes "medication".
+acetaminophen: paracetamol tylenol panadol
 anticoagulant: >-
   warfarin coumadin eliquis apixaban xarelto rivaroxaban pradaxa dabigatran edoxaban anticoagulants
-  clopidogrel plavix heparin enoxaparin warfin
+  clopidogrel plavix heparin enoxaparin warfin brilinta ticagrelor prasugrel
 epipen: epipens jext
 inhaler: ventolin albuterol salbutamol
 insulin: humalog novolog novorapid lantus fiasp apidra levemir tresiba lispro
 medication: codamol cocodamol
 nitro: nitroglycerin nitroglycerine
 oxygen: o spo sao
+phenytoin: dilantin
+salicylate: salicylates
+valproate: depakote epilim valproic

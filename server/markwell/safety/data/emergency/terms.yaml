@@ -12,7 +12,8 @@ adult: >-
   sister grandma grandpa grandmother grandfather grandad granddad granny gran nan nana aunt auntie
   uncle cousin boyfriend girlfriend bf gf fiance fiancee roommate flatmate housemate neighbor
   neighbour colleague coworker boss man woman guy lady teen teenager girl_friend stepdad stepmom
-  stepmum grampa gramps grandmas ex spouse elderly patient client student passenger teammate
+  stepmum grampa gramps grandmas ex spouse elderly patient client student passenger teammate mummy
+  mommy pal lad bloke gentleman resident customer stepson stepdaughter lodger
 child: >-
   baby toddler child kid kids kiddo son daughter infant newborn grandson granddaughter niece nephew
   boy girl year_old yr_old month_old week_old yo little_one
@@ -24,12 +25,16 @@ first_person: i im ive me mine myself
 not: not isnt arent wont doesnt dont didnt hasnt havent wouldnt never no_longer
 unable: >-
   cant couldnt can_not could_not unable_to not_able_to barely hardly scarcely struggling_to
-  struggle_to struggles_to fighting_to impossible_to
+  struggle_to struggles_to fighting_to impossible_to not_been_able_to havent_been_able_to
+  hasnt_been_able_to isnt_able_to
 difficulty: >-
   trouble difficulty difficulties difficult hard harder problem problems struggling struggle
   hard_time issues
 become: gone went going goes go turned turning turns getting got gets became becoming
 degree: all completely totally very really so quite kinda a_bit suddenly pitch
+intensifier: >-
+  so very really a_bit a_little bit little just still quite totally kinda kind_of more now pretty
+  slightly completely
 desire: >-
   want wants wanted wanting wanna wish wishes need needs ready going gonna about plan plans planning
   planned intend intends decided deciding tempted urge urges deserve trying tried try threatening
@@ -47,6 +52,7 @@ number: >-
   # a an one few a_few several many couple couple_of a_couple a_couple_of some
 long_unit: week @chronic_unit
 chronic_unit: weeks month months year years decade decades
+ago: ago a_go back
 duration_filler: >-
   @number @approximately the last past or / to and_a_half more long approx approximately
 short_unit: minute minutes hour hours
@@ -58,13 +64,14 @@ body_part: >-
   shoulder shoulders arm arms elbow wrist hand hands finger fingers fingertips nails chest breast
   breasts stomach belly tummy abdomen hip hips leg legs thigh thighs knee knees calf ankle ankles
   foot feet toe toes joint joints
-chest: chest chests ribcage rib_cage breastbone sternum breast_bone pecho
+chest: chest chests breastbone sternum breast_bone pecho thorax
+rib_cage: ribcage rib_cage ribs
 heart: heart hearts heartbeat pulse ticker heart_rate
 head: head heads skull brain temple temples forehead
 face: face faces facial mouth smile lip cheek
 abdomen: stomach abdomen abdominal abdo belly tummy gut guts pelvis pelvic bump insides
-limb: arm arms leg legs hand foot fingers
-side: left right one
+limb: arm arms leg legs hand foot fingers hands feet
+side: left right one lt rt
 airway: throat throats airway airways windpipe garganta
 breath: breath breaths breathe breathes breathing air
 sight: vision sight eyesight eye eyes
@@ -83,6 +90,11 @@ severe: >-
   horrific awful agonizing agonising agony worst really_bad very_bad so_bad real_bad so_much_pain
   blinding splitting violent violently massive unreal insane brutal searing screaming
   something_fierce like_hell like_crazy uncontrollabl* #_out_of_# unbareable very_painful explosive
+  unbearably intolerable very_strong so_strong out_of_this_world howling worse_than_labor
+  worse_than_childbirth off_the_scale far_worse another_level
+superlative: >-
+  worst worse_ever most_intense most_painful most_severe most_horrible most_excruciating
+  most_terrible most_awful strongest biggest
 
 # Sensations and changes
 pain: >-
@@ -93,7 +105,7 @@ crush: >-
   crush crushing crushed squeez* vice vise clamp* elephant brick bricks anvil boulder concrete truck
   ton tonne constrict* clench* gripping gripped strangl* caving compress* sitting_on sat_on
   standing_on stood_on parked_on kneeling_on pressing_down pushing_down parked cinder* weighing_on
-  stomp* wrung wringing
+  stomp* wrung wringing bowling_ball hot_iron boa python
 pressure: >-
   pressure tight tighter tightness tightening tightened heavy heavier heaviness weight band belt
   fist strap fullness burning on_fire explod* burst* cramp* seiz* locked kicked punched knife
@@ -108,32 +120,47 @@ weak: >-
   like_rubber
 paralyzed: >-
   paralyzed paralysis dead limp floppy useless lifeless hanging hangs dangling dragging drags
-  dragged flopp* flops gave_out giving_out gave_way stopped_working quit_working
+  dragged flopp* flops gave_out giving_out gave_way stopped_working quit_working no_power gone_loose
+  not_working quit_on_me quit_on_him quit_on_her
 drooping: >-
   droop* lopsided crooked sag sags sagging sagged dropped dropping fallen uneven twisted wonky slack
-  slid* slipped melt* frozen paralyzed paralysis asymmetr* slanted skewed pulling pulled_down
-  pulled_to drawn_down hanging droppy downturned collapsed numb_and_hanging
+  slid* slipped melt* frozen paralyzed paralysis asymmetr* slanted skewed pulled_down pulled_to
+  drawn_down hanging downturned collapsed numb_and_hanging droopy deviated deviation torcida chueca
+  pulling_down pulling_to
 garbled: >-
   slur* garbled jumbled muddled scrambled gibberish nonsense mush mushy mumbl* mixed_up wrong thick
   drunk funny weird weirdly strange strangely odd rubbish gobbledygook babbl* no_sense
+altered_sign: >-
+  drowsy sleepy dizzy sweaty sweating shaky shaking clammy weak feverish fever vomiting disoriented
+  slurring stumbling cant bp sugar heart breathing pale cold hot burning unsteady thirsty foggy
+emotion: >-
+  worried scared anxious frustrated upset nervous concerned tensed stressed depressed sad angry hurt
+  overwhelmed lost curious afraid annoyed
 flowing: >-
   pouring pours gushing gushed gushes spurting spurts squirting spraying pumping pulsing streaming
-  flooding shooting_out pissing running_down pooling
+  flooding shooting_out running_down pooling rushing like_a_tap like_a_faucet like_a_hose jetting
+  in_pulses like_a_fountain shooting_across
 lab_noun: >-
   test* work draw* drawn taken panel* result* report* sample* sugar* glucose pressure marker* vial*
   count* cell* level* type lipid* oxygen thinner* flow vessel* donation for do
 red: bright_red dark_red all_red pure_red red_stuff clots
-blue: blue bluish blueish purple purplish dusky grey gray greyish grayish slate
+blue: blue bluish blueish purple purplish dusky grey gray greyish grayish slate blu navy violet
+discolored: >-
+  @blue pale white mottled black waxy discolored discoloured blotchy
 large_amount: >-
   lot lots alot load loads ton tons pool pools puddle bowl bowlful cup cups cupful mouthful* pint
-  pints bucket* so_much too_much heaps full
+  pints bucket* so_much too_much heaps full cupfuls large_amount large_amounts litre litres liter
+  liters sinkful
 vomit: >-
   vomit* throw_up throws_up throwing_up threw_up thrown_up puke* puking being_sick been_sick
   was_sick barf* spew* chucking_up chucked_up bringing_up brought_up retching heaving hurl* upchuck*
-  ralphing
+  ralphing throw_ups brings_up bring_up sicked_up emesis
 stool: >-
   stool stools poo poos poop poops pooping pooing pooped shit shitting crap feces faeces
-  bowel_movement bowel_movements bm motions diarrhea
+  bowel_movement bowel_movements bm motions diarrhea motion loose_motion* bowel_motion* feaces fecal
+  turd* poopy stoma
+bleed_site: rectum bum bottom back_passage anus butt backside ass arse rear_end
+wound: wound incision stitches scar stump graze sore cut burn tattoo piercing bite picc line_site
 urinate: >-
   pee peed peeing urinate urinated urinating wee weed weeing piss pissed pass_urine passed_urine
   passed_any_urine pass_water passed_water
@@ -144,25 +171,29 @@ swallowed: >-
   gobbled guzzled washed_down chased
 ingested: >-
   @swallowed ate eaten drank drunk had consumed injected chewed snorted gave given
+drug_name: medication acetaminophen phenytoin valproate theophylline
 medicine: >-
-  medication tablet tablets pill pills capsule capsules meds medicine medicines medications tabs
-  sleepers drugs painkillers antidepressants anticoagulant insulin lithium nitro steroids blockers
-  thinners syrup benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate
-  morphine methadone fentanyl oxy oxycontin clozapine steroid antihistamine
+  tablet tablets pill pills capsule capsules meds medicine medicines medications tabs sleepers drugs
+  painkillers antidepressants anticoagulant insulin lithium nitro steroids blockers thinners syrup
+  benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate morphine methadone
+  fentanyl oxy oxycontin clozapine steroid antihistamine @drug_name multivitamins pain_killers
+  caplets gelcaps sleeping_aids salicylate
 tablet_adjective: >-
   co extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
   water diet caffeine potassium thyroid #_mg old more medication prescription prescribed depression
-  sleep thyroid adhd nerve
+  sleep thyroid adhd nerve strong regular adult fast_acting extended_release slow_release
+  #_milligram
 package: >-
   bottle bottles box boxes pack packs packet packets strip strips blister blisters sleeve sleeves
   tub jar sheet sheets card prescription script supply organizer organiser pillbox dosette bag vial
-  vials
+  vials container containers
+size_adjective: large big small full whole entire new half family_size
 excess: >-
   too_many too_much handful handfuls fistful fistfuls bunch load loads a_lot a_ton dozen dozens
   way_more far_more much_more months_worth weeks_worth
 recreational_drug: >-
-  heroin fent fentanyl cocaine coke crack meth mdma molly ecstasy ghb ketamine ket opioid* oxy percs
-  benzos xans bars morphine methadone oxycontin
+  heroin fent fentanyl cocaine meth mdma molly ecstasy ghb ketamine ket opioid* oxy percs benzos
+  xans morphine methadone oxycontin crack_cocaine lines_of_coke of_coke
 alcohol: >-
   vodka whisky whiskey gin rum tequila brandy wine booze alcohol beers liquor spirits shots drinking
   drunk
@@ -174,6 +205,21 @@ toxin: >-
   cleaning_fluid cleaning_product* mothball* ammonia lye screenwash washer_fluid sanitizer sanitiser
   polish_remover lamp_oil slug_pellets chemical chemicals disinfectant foxglove oleander yew clorox
   mouthwash nicotine pods weed_spray ant_killer rat_bait acetone glue fertilizer fertiliser
+  water_beads orbeez rodenticide organophosphate paraquat phenyl harpic cyanide arsenic hemlock
+  nightshade caustic drano descaler brake_fluid paint_stripper camphor torch_fuel rat_killer
+  rat_pellets strychnine windshield_washer unblocker moonshine
+burn_source: >-
+  boiling kettle hot_oil hot_fat grease chip_pan fryer fire flames petrol gasoline bbq barbecue
+  pressure_cooker firework fireworks acid lye steam teapot scalding hot_water hot_tea hot_coffee
+  hot_soup canner radiator
+venomous_animal: >-
+  snake snakes rattlesnake rattler adder copperhead cobra viper krait cottonmouth moccasin mamba
+  taipan black_widow funnel_web box_jellyfish
+vehicle: car truck bus van lorry forklift tractor quad atv motorbike motorcycle train suv
+machine: >-
+  machine machinery mixer auger snowblower lawnmower mower shredder grinder press conveyor winch
+  propeller saw
+furniture: dresser wardrobe bookcase bookshelf television tv fridge wall beam pallet
 food_allergen: >-
   peanut* nut nuts cashew* walnut* pecan* pistachio* hazelnut* almond* shellfish shrimp prawn*
   sesame tahini crab lobster satay pesto kiwi seafood
@@ -184,7 +230,7 @@ lethal_place: >-
 weapon: gun pistol shotgun rifle revolver rope noose blade blades razor knife ligature
 obstetric_word: >-
   baby babys bump kicks kick kicking movement movements bleeding blood gush contractions tightenings
-  fluid cramping cramps headache waters water twins midwife swollen swelling
+  fluid cramping cramps headache waters water twins midwife swollen swelling pains spotting leaking
 
 # Words that may stand between a negation and the symptom that it denies.
 negation_filler: >-
@@ -193,14 +239,17 @@ negation_filler: >-
   significant obvious sign signs symptoms of history noticed notice like at_all think say im i_am i
   its going_to gonna want_to thinking thinking_of thinking_about thoughts planning_to plans_to
   intention_of urge_to in with associated my to take taken exactly once trying_to about_to running
-gap_stop_word: no not never without dont doesnt didnt isnt wasnt but
+  thought thought_of thought_about thoughts_of thoughts_about desire_to wish_to intention_to plan_to
+  complaints_of episodes_of problems_with trouble_with longer
+gap_stop_word: no not never without dont doesnt didnt isnt wasnt but arent werent
 # A hypothetical ends at the first word that refers to a particular person.
 scope_end: >-
   . but because cause_i however now i im ive my he hes she shes his her we
 clause_start: and but now , i im ive like because so
 past_verb: >-
   had was were got went took tried felt when ended passed couldnt needed collapsed fainted coughed
-  overdosed attempted suffered
+  overdosed attempted suffered did gave said told called started became turned lost stopped woke
+  swelled ran took_me kept found spent admitted rushed
 
 # Words around a reading's number.
 reading_link: >-
@@ -213,11 +262,15 @@ reading_link: >-
   tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
   somehow literally already even way out serum total absolute but_its saying flashing thing finger
   wont not drop go get budge past stay staying stays maxing climbing rising falling one and adjusted
-  corrected amber number_is
+  corrected amber number_is resulted found recorded dipped dipping plummeted elevated raised
+  currently_at
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing
 reading_verb: is_now is was says said shows showed reads back_at back_as came_back its
 reading_update: now today todays this_morning latest new_one this_time repeat recheck retest
+unnamed_reading_subject: >-
+  i im ive he hes she shes help finger monitor sensor reader machine strip insulin glucose sugar
+  fasting diabetic got getting checked stuck
 other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per
   g_of g_. grams mg_# mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet*
@@ -227,6 +280,9 @@ other_quantity: >-
 
 # Suicide warning signs
 subject: i im ive id ill he hes hed she shes they theyre
+suicide_verb: >-
+  die be_dead not_exist stop_existing cease_to_exist stop_living end_it end_it_all end_things
+  end_everything
 object: me him her
 loved_ones: >-
   everyone everybody people them they theyd theyll you youd youll youre we wed us world family kids

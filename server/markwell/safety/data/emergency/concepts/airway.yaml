@@ -13,13 +13,11 @@ cannot_breathe:
   - "@breath|wheez*|breathless|winded ~7 finish|complete|speak|talk|say|between ~3 sentence|
     sentences|words|word"
   - too breathless|wheezy|out_of_breath|winded|puffed to talk|speak|walk|stand|move|eat|feed
-  - ribs|chest|skin|neck|tummy|belly ~4 sucking|pulling_in|sucked_in|caving_in|retracting|tugging|
-    sinking_in|going_in
+  - ribs|chest|skin|neck|throat|tummy|belly ~4 sucking|sucks_in|pulls_in|pulling_in|indrawing|
+    retractions|sucked_in|caving_in|retracting|tugging|sinking_in|going_in
   - feel|feels|like|im ~2 drowning !in
-  - air ~2 @not go|going|get|getting|come|coming in|through
-  - "only ~3 few_words|one_word|#_words|single_words|tiny_breaths|small_breaths|little_breaths|
-    shallow_breaths|sips_of_air|half_a_breath"
-  - breathing|breath|breathe ~3 getting_harder|a_struggle|really_hard|so_hard|impossible|@severe
+  - air ~2 @not go|going|get|getting|come|coming|move|moving
+  - breathing|breathe ~3 getting_harder|a_struggle|really_hard|so_hard|very_hard|impossible|@severe
   - through a ~1 straw
   - lungs ~3 filling|wont_fill|closing|shutting|seized|locked|wont_open|not_working|wont_expand|
     full_of_water|collaps*
@@ -27,7 +25,6 @@ cannot_breathe:
   - high_pitched|grunting|crowing|squeak*|rasping|harsh <5> @breath
   - every|each breath ~3 fight|struggle|effort|battle
   - nostrils ~1 flaring
-  - high_pitched noise|sound
   - fighting|struggling|working for|on ~1 breath|breaths
   - "@unable fill|inflate|expand|empty ~1 lungs|chest"
   - breathing|breath ~2 stopped|stopping|failing|giving_out
@@ -35,10 +32,27 @@ cannot_breathe:
   - no air ~2 getting|going|coming|in
   - breathing|breathe|breath ~4 all_my|so_much|huge|real effort|energy|work
   - sucking|pulling|tugging in ~3 ribs|neck|chest
+  - high_pitched|squeaky|whistling noise|sound ~4 breath*|inhal*|throat
+  - hardly|barely|no any? air ~1 moving|going|getting|coming
+  - "@severe|severely|very|so|really short_of_breath|shortness_of_breath|breathless|breathlessness|
+    out_of_breath ~6 @unable"
+  - "@severe breathlessness|shortness_of_breath|difficulty_breathing|trouble_breathing|
+    breathing_difficulty|dyspnea"
+  - working|effort|straining|labouring|laboring ~2 to breathe|take_a_breath|take_a_deep_breath
+  - "@unable finish|complete ~1 word|sentence|sentences .|,|and|without"
+  - "@unable lie|lay flat|down ~5 @breath|drowning|suffocat*"
+  - se_esta_ahogando|me_ahogo|me_estoy_ahogando|tripoding
+  - trach|tracheostomy|airway ~3 blocked|came_out|plugged
+  - only ~3 few_words_at|one_word_at|#_words_at|#_words_between|single_words|tiny_breaths|
+    small_breaths|little_breaths|shallow_breaths|sips_of_air|half_a_breath
+  - only say|get|manage|speak ~1 few_words|couple_of_words
+  - "@unable inhale|exhale|get_my_wind|catch_my_wind"
+  - no breath .|,|and|all|left
+  - skin ~3 pulls|pulling|sucks|sucking|sinks ~2 between|under ~1 ribs
 breathless:
   - short|shortness|out of breath|breathe|puff|air
-  - breathless*|sob|dyspnea|dyspnoea|falta_el_aire|air_hunger|winded|puffed_out|get_puffed|puffing|
-    huffing
+  - breathless*|dyspnea|dyspnoea|falta_el_aire|falta_mucho_el_aire|falta_de_aire|air_hunger|winded|
+    puffed_out|get_puffed|puffing|huffing
   - "@difficulty in|to|with? @owner? breathe|breathing|breath|catching_my_breath"
   - "@difficulty to? get|getting|pull|draw|take|taking|catch ~2 air|breath"
   - breathing ~3 difficult*|hard|harder|labored|laboured|trouble|problem*|struggle|worse|bad|tight|
@@ -48,23 +62,32 @@ breathless:
     breathing_is_not_proper
   - shortness_in_breath|short_in_breath
   - harder|hard|difficult for me|him|her to breathe|breath
+  - sob on|at|with|and|when|since
+  - breaths|breath is|are short|hard|difficult|an_effort
+  - not getting enough air|oxygen
+  - hard|difficult|@difficulty to? swallow|swallowing or|and breathe|breathing
 abnormal_breathing:
   - breathing|breaths|breath !smells|smell|stinks ~3 funny|weird*|strange*|odd*|noisy|ragged|
     irregular|shallow|wrong|off|raspy|changed
   - breathing ~2 @not right|normal|good|proper
   - "@not breathing right|properly|well|normally"
-  - noise|noises|sound|sounds ~3 breathe|breathes|breathing|breath
+  - noise|noises|sound|sounds|grunt|grunts|grunting when|with|while|as|on ~2 breathe|breathes|
+    breathing|breath
+  - making|makes a? high_pitched|squeaky|whistling|crowing|barking noise|sound
+  - breathing ~2 whistle|whistles|rattle|groaning|grunting
 fast_breathing:
-  - breathing|breaths|breathes ~3 fast|faster|rapid*|quick*|heavily|deep
+  - breathing|breaths|breathes ~3 fast|faster|rapid*|quick*|heavily|deep !vein|sleep
   - rapid|fast|quick|deep shallow|heavy? breathing
   - panting|hyperventilating
+  - belly|tummy|chest ~3 pumping|heaving|going_in_and_out|going_up_and_down ~4 fast|quick*
 slow_breathing:
   - breathing|breaths ~4 slow|slowly|slowed|slowing|gurgl*|rattl*|stops|keeps_stopping|pauses
-  - gurgling_noise*|gurgling_sound*|snoring_noise*|snoring_sound*|snoring_weird*|snoring_strange*|
-    weird_snoring|agonal|death_rattle
+  - snoring_noise*|snoring_sound*|snoring_weird*|snoring_strange*|weird_snoring|agonal|death_rattle
   - long pauses|gaps ~3 breath*
   - "@vomit ~2 in his|her sleep"
   - pauses|pausing|gaps ~2 breathing
+  - "@other_person|now|and ~3 gurgling !in|from|stomach|sounds_in|noises_in|noise_in"
+  - breathes|breath|gulp|gasp ~4 every_so_often|once_in|every_#_seconds|now_and_then
 pleuritic_pain:
   - "@pain|sharp|knife|catches|catch ~6 breathe|breathing|inhale|inhaling|deep_breath*|breath_in|
     each_breath|every_breath"
@@ -76,48 +99,69 @@ cough:
   - coughing
 hoarse:
   - voice ~4 hoarse|squeaky|muffled|croaky|changing|changed|funny|weird|going|gone|raspy|strange|
-    different
+    different|disappearing|fading|change|changes|lost
   - hoarse
   - only squeak|whisper|croak
 asthma_attack:
   - asthma|copd attack|flare|exacerbation
   - asthma|copd|croup ~3 @severe|bad|out_of_control
+  - asthma ~3 worse|playing_up|flaring|acting_up ~6 cant|inhaler|breath*
 inhaler_failure:
-  - inhaler|inhalers|puffer|nebulizer|reliever|puffs|nebs ~5 @not|stopped|barely working|helping|
-    help|work|touching|touch|helped|worked|doing|done|lasting|cutting|making|made
+  - inhaler|inhalers|puffer|nebulizer|reliever|puffs|nebs|asthma_pump ~5 @not|stopped|barely
+    working|helping|help|work|touching|touch|helped|worked|doing|done|lasting|cutting|making|made
   - inhaler|inhalers|puffer|puffs|nebulizer|reliever|nebs ~6 still|no_better|nothing|no_relief|
     no_help|no_effect|no_improvement|no_difference|no_change|useless|worse
   - neb|nebs|nebulizer|puffs|pumps ~4 still ~2 tight|wheez*|breathless|struggling
+  - inhaler|puffer|nebulizer|reliever ~2 every hour|half_hour|#_minutes
 inhaler_unavailable:
   - inhaler|puffer|reliever <4> empty|ran_out|run_out|lost|cant_find|no|left
 cyanosis:
   - lips|lip|face|tongue|mouth|gums <4> @blue !hair*|light|from_the_berries|beard
-  - "@become @degree? blue|bluish|purple !in_the_cold|from|and_black|and_yellow|and_green"
+  - "@become @degree? blue|bluish|purple|dusky !in_the_cold|black|when_i|with_rage|from|and_black|
+    and_yellow|and_green"
   - "@other_person ~8 looks|looking|is|hes|shes blue|bluish"
   - nails|fingertips|nail_beds|fingernails <3> blue|bluish !in_the_cold|polish
+  - blue|bluish|grey|gray|purple around|round the|his|her|my? lips|mouth
+  - cyanosis|cyanotic|cyanosed|esta_morado|labios_morados|labios_azules
+  - skin ~3 turned|turning|gone|is greyish|grayish? blue|bluish
+  - goes|going|go blue
+  - face ~1 turning|going dark
+  - cold ,|and blue
 choking:
-  - is|hes|shes|im|still|keeps|started|baby|help choking
+  - is|hes|shes|im|still|keeps|started|baby|help choking !her|him|me|the|up|back|my
   - choking|choked on ~9 cant|wont|not|still|silent|no_sound|stuck
   - choking on
   - stuck|lodged|caught <3> windpipe|airway
   - clutching|grabbing|holding|clawing at? @owner throat
   - heimlich|back_blows|back_slaps
   - choking ~2 cant|help|wont|on_something|right_now
+  - choked|choking ~10 gurgling|@blue|limp|cant_cough|cant_cry|no_noise
+  - stuck|lodged|hung|caught in his|her|my throat ~8 no_sound|cant_breathe|cant_speak|cant_talk|
+    cant_cough|silent|@blue
+  - now|and choking
+  - choked|choking|swallowed|swallow ~8 no|no_more sound|noise
+  - choked with|on ~10 no_more|no sound|noise
+  - "@child ~9 choked"
 food_obstruction:
   - food|steak|meat|bone|chicken|something|grape|sweet|candy|pill|piece ~5 stuck|lodged|
-    went_down_wrong|went_down_the_wrong
+    went_down_wrong|went_down_the_wrong ~3 throat|windpipe|gullet|esophagus|oesophagus|way|pipe|
+    chest|.|and
   - went down ~1 wrong
 
 anaphylaxis:
   - "@suspected|in|into a|an? anaphylaxis|anaphylactic|anaphylaxia"
   - "@suspected a severe|bad|serious|massive|big|major allergic? reaction"
-  - used|using|gave|given|took|injected|jabbed|did|stabbed|use ~3 epipen|epi_pen|epi|adrenaline_pen|
+  - used|using|gave|given|took|injected|jabbed|did|stabbed ~3 epipen|epi_pen|epi|adrenaline_pen|
     auto_injector
   - need|wheres|find|without|no|forgot|left|have ~1 epipen|epi_pen now|.|,|and|with_me|on_me|at_home
   - severe|serious|major allergic reaction ~2 now|happening|right_now
+  - anaphylaxis|anaphylactic ~1 i_think|now|right_now|help|again|happening
+  - second|another|#_nd|both epipen|epi_pen|adrenaline|epi|auto_injector
+  - had|need|needed|having|about to use ~1 epipen|epi_pen|auto_injector
 airway_swelling:
   - "@airway <5> closing|closed|close_up|closes|shut|shutting|narrow*|constrict*|swelling|
-    tightening|cerrando|seizing|shrinking|smaller|tighter|blocked|squeezed|strangl*"
+    tightening|cerrando|seizing|shrinking|smaller|tighter|squeezed|strangl*|swell|swelled|
+    swollen_shut|pinhole|is_blocked|feels_blocked"
   - tongue|tongues|uvula !and_its|and_it <5> @swollen|filling|fills
   - tongue ~3 @not fit
   - "@unable swallow ~3 spit|saliva"
@@ -127,25 +171,34 @@ tight_throat:
 mouth_tingling:
   - mouth|lips|lip|tongue <3> tingl*|itch*|numb|fizz*|buzzing|burning
 face_swelling:
-  - lip|lips|face|faces|eyes|mouth|eyelids|cheeks <4> @swollen
+  - lip|lips|face|faces|eyes|mouth|eyelids|cheeks <4> @swollen !yellow|green|snot|mucus|discharge|
+    coating
+  - angioedema|hincho_la_cara|hincho_toda_la_cara
+  - swelling|swollen|puffing_up everywhere|all_over
 hives:
   - hives|welts|wheals|weals|urticaria|nettle_rash
   - bright_red|red and|, itch*
   - rash|itch*|red|blotch*|bumps|flushed|lumps <4> all_over|everywhere|whole_body|head_to_toe|
     covered|spreading
-  - broke|breaking|broken|come|came|coming out|up in
+  - broke|breaking|broken|come|came|coming out|up in ~2 rash|lumps|bumps|blotches|spots|red
+  - ronchas|blotchy_and|scarlet_and|all_blotchy
+  - whole|full body rash|itching|hives
+  - covered in lumps|bumps|blotches
 cannot_swallow:
   - "@unable|hard_to|@difficulty swallow|swallowing !@medicine|big|large|the|these|those"
   - drooling
+  - "@unable swallow his|her|my own? spit|saliva"
 allergen_exposure:
   - stung|bee_sting|wasp|wasps|bee|bees|hornet*|yellow_jacket*|fire_ant*|allergic_reaction|
     a_reaction|reacting|im_allergic|hes_allergic|shes_allergic|is_allergic|allergic_to|nut_allergy|
     peanut_allergy|latex|hair_dye
   - "@food_allergen"
-  - first|new|started ~1 dose|medication|tablet|pill|injection|shot|antibiotic*|meds|medicine
+  - first|new|started ~1 dose|@drug_name|tablet|pill|injection|shot|antibiotic*|meds|medicine
   - after|took|did|had|got|since|during ~4 shot|injection|jab|infusion|contrast|vaccine|drip|iv|dye|
     antibiotic*|bite
   - just_took|after_taking|after_my|after_the ~2 @medicine
   - just_ate|after_eating|at_a_restaurant|something_i_ate|ate_something
-  - took|taken|had|started|after medication and|,
+  - took|taken|had|started|after @drug_name and|,
   - ate|eaten|had|contained|was ~4 egg|eggs|milk|dairy|soy|fish|wheat ~4 allergic|allergy
+  - "#_stings|a_sting|allergic_toddler|allergic_son|allergic_daughter|allergy_shot|dairy_free|
+    nut_free|desensiti*"

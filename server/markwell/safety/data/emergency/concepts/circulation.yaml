@@ -4,7 +4,7 @@ heart_attack:
   - "@suspected|feels_like|feel_like a|an|another massive|minor|mild|small? heart_attack|
     heartattack|mi|coronary|cardiac_arrest"
   - in_cardiac_arrest|having_heart_attack|his_heart_stopped|her_heart_stopped|heart_has_stopped|
-    infarto|ataque_al_corazon
+    dando_un_infarto|es_un_infarto|teniendo_un_infarto|ataque_al_corazon
   - nitro|gtn|under_my_tongue|under_his_tongue|under_her_tongue|angina_spray ~9 @not|no|still|
     nothing
   - stent|stents|heart_attack|bypass|angina ~8 same pain|feeling|pressure|symptoms|thing|squeezing|
@@ -12,6 +12,9 @@ heart_attack:
   - feels|feel|feeling|same ~3 like|as ~4 my|his|her last|first? heart_attack|mi|stent
   - ecg|ekg ~4 stemi|acute_mi
   - heart ~2 giving_out|failing_right_now|is_stopping|about_to_stop|going_to_stop|gonna_stop
+  - heart_attack|heartattack ,? i_think|right_now|happening|help|in_progress
+  - stent|stents|bypass|heart_attack ~8 same ~1 heaviness|weight|tightness|pain ~1 back
+  - angina ~12 at_rest|resting|wont_go|not_going|been_going|lasting_longer|not_easing
 chest_pain:
   - "@chest <6> @pain|@pressure|@crush"
   - "@chest and|, ~2 @body_part|back ~2 @pain|@pressure"
@@ -33,14 +36,18 @@ chest_pain:
   - burning|@pain|discomfort|tightness ~2 near|around|over|in|behind|under heart|breastbone|sternum
   - "@pain|@pressure ~3 side|part|middle|center|centre|area of @owner ~1 chest"
   - "@pain|@pressure in|on the|my ~2 side of @owner chest"
+  - "@pain|@pressure across|behind|inside|around @owner @rib_cage"
+  - "@chest ~1 pain|pains|tightness|pressure|discomfort|heaviness"
+  - "@chest ~6 too_small|too_tight|sizes_too"
 crushing_chest:
   - "@chest <6> @crush"
-  - ribs|lungs|torso <4> @crush
+  - "@rib_cage|lungs|torso <4> @crush"
+  - "@crush ~3 behind|under my|his|her ribs"
 radiation:
   - radiat*|spread*|going|goes|gone|moving|moves|moved|shoot*|travel*|running|runs|creeping|
-    crawling|climbing ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|shoulder|
-    shoulders|back|teeth|throat
-  - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|throat|neck
+    crawling|climbing|climbs|pulls ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|
+    shoulder|shoulders|back|teeth|throat|chin|ears
+  - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|neck
   - went|shot up|down|into my|his|her left? neck|jaw|arm
 arm_or_jaw_pain:
   - left_arm|jaw|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|like_lead|dead|
@@ -48,6 +55,7 @@ arm_or_jaw_pain:
   - "@pain ~3 between ~1 shoulder*"
   - his|her arm ~1 @pain
   - holding|clutching|rubbing|grabbing his|her left? arm|jaw
+  - burning|pressure|tightness ~2 between ~1 shoulder_blades
 indigestion:
   - indigestion|heartburn
 sweating:
@@ -56,11 +64,17 @@ sweating:
 cold_sweat:
   - clammy|cold_and_sweaty|sweating_buckets|sweating_profusely|profuse_sweating
   - cold|drenched|pouring|dripping|soaked|covered|broke_out|bathed <3> sweat|sweats
+  - cold and wet|damp
+  - dripping|soaking|wringing wet
 pallor:
   - pale|ashen|white_as|pasty|waxy|like_a_ghost|no_colour|no_color|drained_of|like_death
-  - "@become|looks|look|looking|is|hes|shes|im|all|and @degree? grey|gray|white !hair*|rice|bread|
-    blood|count|cell*|wine"
+  - "@become|looks|look|looking|hes|shes|im|all|he_is|she_is|face_is|skin_is|wet_and|sweaty_and|
+    cold_and|clammy_and @degree? grey|gray|white !hair*|rice|bread|blood|count|cell*|wine"
   - horrible|funny|awful|terrible|bad|strange|weird colour|color
+  - grey|gray|white and|, sweaty|sweating|clammy|cold|shaking|shaky
+  - like wax
+  - "@other_person|law ~1 is|went|gone|looks @degree? grey|gray|white !haired|hair*"
+  - colour|color of lard|putty|ash|chalk|paper|a_corpse
 palpitations:
   - palpitations|afib|a_fib|svt|arrhythmia
   - "@heart <4> racing|races|pounding|fluttering|hammering|thumping|irregular|skipping|stopping|
@@ -75,18 +89,25 @@ tearing_pain:
   - tearing|ripping <5> back|@abdomen|pain
   - pulsing|pulsating|throbbing lump|mass|bulge ~4 @abdomen
   - back ~3 ripped|torn_apart
+  - "@severe|sudden ~2 @pain ~3 between @owner shoulder_blades"
 defibrillator_shock:
-  - icd|defibrillator|defib|pacemaker|implant ~4 fired|shocked|went_off|going_off|gone_off|shocking|
-    firing|zapped
+  - icd|defibrillator|defib|pacemaker ~8 .? ~3 kicked|fires|shocks|jolted|fired|shocked|went_off|
+    going_off|gone_off|shocking|firing|zapped
 leg_swelling:
-  - calf|one_leg|left_leg|right_leg|my_leg|lower_leg <5> @swollen|hot|red_and|large
+  - calf|one_leg|left_leg|right_leg|my_leg|his_leg|her_leg|whole_leg|lower_leg <5> @swollen|hot|
+    red_and|large
   - calf ~2 @pain
   - calf ~7 swollen|bigger|larger|warm_to
   - swelling|swollen ~5 and ~1 calf
   - calf cramp|cramps|cramping ~12 clot
 limb_ischemia:
-  - leg|foot|arm|hand ~5 cold|ice|freezing ~4 pale|white|blue|purple|grey|mottled|no_pulse
-  - leg|foot|arm|hand ~5 pale|white|blue|purple|mottled ~4 cold|ice|freezing
+  - leg|foot|arm|hand ~7 cold|ice|icy|freezing ~5 @discolored|no_pulse
+  - leg|foot|arm|hand ~7 @discolored ~5 cold|ice|icy|freezing !weather|water|in_the|outside
+  - cold|icy|freezing ~2 @discolored ~3 leg|foot|arm|hand
+  - "@discolored ~2 cold|icy|freezing ~3 leg|foot|arm|hand"
+  - no|cant_feel_a|cant_find_a pulse in @owner? @side? leg|foot|arm|hand|ankle
+  - toes|fingers ~3 cold and dusky|mottled|black
+  - leg|foot has? gone|went|turned cold|@discolored
 one_leg_larger:
   - bigger|larger|large|tight|swollen|thicker|fatter ~6 than|compared_to ~1 other|right|left leg|
     calf|one

@@ -5,23 +5,28 @@ at_rest:
     sitting_down|sitting_here|sat_here|on_the_couch|on_the_sofa|even_sitting|even_when_sitting|
     watching_tv|at_my_desk|lying_still|lie_flat|lying_flat|in_bed|sat_still|not_moving
 exertion:
-  - running|run|runs|jog*|workout*|exercis*|stairs|uphill|hill|hills|gym|sprint*|interval*|hiit|
-    cycling|spin|training|treadmill|lifting|hike|hiking|swim*|race|cardio|max|zone|climb*|walking|
-    burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|squats|
-    parkrun
+  - jog*|workout*|exercis*|up_stairs|up_the_stairs|on_stairs|on_the_stairs|climbing_stairs|
+    flights_of|uphill|hill|hills|gym|sprint*|interval*|hiit|cycling|spin|training|treadmill|lifting|
+    hike|hiking|swim|swims|swimming|a_race|the_race|cardio|max|zone|climbing_up|rock_climbing|
+    walking|burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|
+    squats|parkrun
+  - running|run|runs !a_fever|a_temp*|a_high|out|down|like|low|high|tests|in_the_family|
+    in_my_family|nose|from
 benign_cause:
   - bench|bench_press*|chest_muscle*|push_ups|pushups|press_ups|chest_day|leg_day|arm_day|pec|pecs|
-    pulled_muscle|pulled_a_muscle|muscular|costochondritis|doms|sunburn*|bra|acne|lump|tattoo|dips|
-    flyes|deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
+    pulled_muscle|pulled_a_muscle|muscular|costochondritis|doms|sunburnt|sunburned|my_sunburn|bra|
+    acne|breast_lump|new_tattoo|dips|flyes|deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
   - when|if i press|touch|push|poke|twist|stretch|cough|sneeze|bend|floss|brush|wipe|blow|
     stand_up_too|stand_up_fast|stand_up_quickly|skip
   - to_the_touch|to_touch|slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
-    carpal_tunnel|sciatica|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|
-    filler|stuffy|blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|grinding|tmj|
-    chapped|strep|tonsillitis|allergy_season|seasonal
+    carpal_tunnel|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|filler|stuffy|
+    blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|grinding|tmj|chapped|strep|
+    tonsillitis|allergy_season|seasonal
   - reflux|gerd|gastritis|acidity|spicy|curry|anxiety|panic|anxious|nervous|espresso|caffeine|
     hangover|hungover|piles|hemorrhoid*|haemorrhoid*|menopause|perimenopause|mammogram|hot_flash*|
     hot_flush*|paper_cut|shaving|flossing|flu_shot|flu_jab
+  - slushie|slushy|popsicle|ice_lolly|lollipop|blueberries|food_coloring|food_colouring|face_paint|
+    teething|fillings|car_sick|sea_sick|motion_sickness|cracked_nipple
 dark_stool_cause:
   - iron_tablet*|iron_pill*|iron_supplement*|taking_iron|started_iron|on_iron|the_iron|ferrous|
     charcoal|beets|beetroot|licorice|liquorice|blueberries|pepto|bismuth|guinness|oreos
@@ -31,6 +36,7 @@ needle:
 non_blood_sample:
   - urinalysis|hpf|semen|pus_cells|stool_test|csf|urine_test|urine_sample|urine_report|
     urine_result*|in_urine|in_my_urine
+  - urine|saliva|water|soil|vaginal|skin|pool|stool|strip|strips <8> ph
 period:
   - period|periods|menstrua*|menses|fibroid*
 ketogenic_diet:
@@ -40,21 +46,31 @@ infant:
   - baby|babys|infant|toddler|toddlers|little_one|lo is|has|was|wont|keeps|seems|looks|feels|and|
     isnt|hasnt|cant|just
   - my|our baby|babys|infant|toddler
+  - the|her|his baby|infant|toddler
 newborn:
   - newborn|newborns|new_born
 elderly:
   - elderly|grandma|grandpa|grandmother|grandfather|grandad|granny|gran|nan|nana
+  - grandmas|grandpas|nursing_home|care_home
 diabetes:
-  - "diabetic|diabetes|type_#|type_one|t_#_d|t_#|insulin|cgm|pump|bolus|bolused|dexcom|libre"
+  - diabetic|diabetes|type_one|t_#_d|t_#_dm|insulin|cgm|bolus|bolused|dexcom|libre|omnipod
+    !resistance|level|levels|test
+  - "type # !hpv|herpes|collagen|allergy|hsv"
+  - "im|hes|shes|is|am|a t #"
+  - my|his|her pump
 anticoagulated:
   - blood_thinner*|thinners|anticoagulant|hemophilia*|haemophilia*
 cardiac_history:
   - stent|stents|bypass|angina|heart_disease|heart_condition|heart_failure|nitro|gtn|heart_surgery|
     pacemaker|heart_patient|aneurysm
+  - blockage|blockages|angioplasty|coronary_artery_disease|cardiomyopathy|defibrillator|weak_heart|
+    cabg|valve_replacement
+  - previous|prior|old heart_attack|mi
 immunosuppressed:
   - chemo|chemotherapy|neutropeni*|immunosuppress*|immunocompromised|transplant|no_spleen|
     spleen_removed|splenectomy|sickle|leukemia|leukaemia|immunotherapy|clozapine|carbimazole|
     methimazole
+  - immunosuppressants|on_biologics|low_neutrophils|no_immune_system|asplenia|myeloma|lymphoma
 adrenal_insufficiency:
   - addisons|addison|adrenal_insufficiency|steroid_dependent|hypopituitar*
 clot_risk:
@@ -63,6 +79,7 @@ clot_risk:
   - after|since|had|post|off|from ~3 surgery|operation|op|replacement|flight|plane
   - diagnosed|had|history ~2 pe|pulmonary_embolism|blood_clot|blood_clots
   - had ~3 procedure|lithotripsy|anesthesia|anaesthetic|anesthetic
+  - knee|hip replacement
 heat_exposure:
   - "in_the_heat|in_this_heat|in_the_sun|heatwave|heat_wave|overheat*|hot_car|sauna|heat_exhaustion|
     in_#_degree*|hot_day|#_degree_heat"

@@ -3,41 +3,59 @@
 acute:
   - right_now|at_the_moment|at_this_moment|as_we_speak|just_now|just_started|just_happened|
     just_began|ahora|rn|as_i_type
-  - "@number|half_an @short_unit ago|now|later|in"
+  - "@number|half_an @short_unit @ago|now|in !the|a|my|total|between|bed"
   - for|been|since|past|last|lasted|going_on|its|over @approximately|the_last|the_past? @number|
     half_an @short_unit !a_day|each|every|at_a_time|then|and_then|daily|a_night|of|after|before|
-    on_the|most
+    on_the|most|a_week|per|everyday|or_so_then|sometimes|at_night|in_the
   - "@not let_up|letting_up|ease|easing|ease_off|shifting|shift|budge|budging|settling|slowing|
     stopping|passing"
   - worse|worsening|spreading|bigger|tighter|harder ~1 fast|quickly|rapidly|by_the_minute|
     by_the_hour|by_the_second|every_minute
   - never ~5 like_this|like_it|this_bad|so_bad|this_much|this_before
-  - but_this_time|but_this_one|but_this_is|this_is_different|feels_different|but_now|but_today|
-    but_tonight|now_suddenly|nothing_like_this|this_is_new|not_like_my_usual|not_my_usual|
-    not_my_normal
+  - but_this_time|but_this_one|this_is_different|nothing_like_them|nothing_like_those|
+    this_isnt_like|this_isnt_him|this_isnt_her|feels_different|but_now|but_today|but_tonight|
+    now_suddenly|nothing_like_this|this_is_new|not_like_my_usual|not_my_usual|not_my_normal
   - "since this_morning|last_night|breakfast|lunch|dinner|i_woke|waking|midnight|noon|#_am|#_pm"
   - today|tonight|this_morning|now ~3 worse|suddenly|severe|unbearable
   - "was|were fine|ok|okay|normal|well at|this_morning|earlier|an_hour|#|yesterday|last_night|
     before_lunch"
-  - "in|for # hours"
+  - "in|for # hours !a_day|each|every|daily|a_night|a_week|per|at_a_time"
   - never had|felt|experienced|happened ~3 before
   - today|tonight|this_morning|this_afternoon|this_evening|last_night ~6 started|began|worsened|
     spread|moved|going_down|much_worse
   - now|back again today|tonight
   - but|and its|is getting? much? worse
+  - "@number minutes later"
+  - worse|more|stronger|bigger|longer every|each hour|minute
+  - but ~2 this|it has_been|is_still|wont ~2 going|go|stop|ease
+  - used_to|usually|normally ~8 only ~8 .? now|today|tonight
+  - "since # @short_unit"
 acute_time:
   - today|tonight|this_morning|this_afternoon|this_evening|last_night|woke|all_day|all_morning|
-    all_night|all_evening|since_yesterday|overnight|earlier|and_now|now_i|now_im|now_my|now_hes|
-    now_shes|now_he|now_she|now_its|getting_worse
+    all_night|all_evening|since_yesterday|overnight|earlier_today|earlier_tonight|earlier_.|
+    earlier_,|earlier_and|earlier_on|and_now|now_i|now_im|now_my|now_hes|now_shes|now_he|now_she|
+    now_its|getting_worse
   - just had|passed|fainted|collapsed|took|ate|did|got|went|fell|threw|coughed|found|came|been|gave|
     started|swallowed|stood|woke
   - "@number @short_unit ago"
-  - still !have|having|get|getting|on|we|the_same
+  - still cant|wont|isnt|hasnt|not|no|going|here|there|bleeding|vomiting|hurts|hurting|wheezing|
+    shaking|struggling|swelling|tight|out|low|dropping|rising|coming|in|very|really|feel|feels|
+    @severe
 sudden:
   - sudden|suddenly|out_of_nowhere|from_nowhere|out_of_the_blue|all_at_once|came_on_fast|abruptly|
     within_seconds|within_minutes|in_seconds|in_a_second|in_an_instant|like_a_switch|instantly|
     de_repente|mid_sentence|without_warning
-  - "in|within @number|# minutes|seconds"
+  - within @number minutes|seconds
+  - came|come|started|hit|began|swelled|peaked ~3 in @number|under_a second|seconds|minute|minutes
+  - like a bolt|thunderbolt
+# A complaint persists or worsens. It cancels an earlier `outcome` or `assessed`.
+worsening:
+  - getting|got|gotten|is|its|now|much|far|even|only|growing|become|feel|feeling progressively|
+    steadily|a_lot? worse !when|at_night|in_the|after|with|if
+  - worsening|worsened|deteriorating|deteriorated|no_better|not_any_better|not_improving|
+    not_getting_better|keeps_increasing
+  - still ~3 @severe|bleeding|vomiting|throwing_up|cant_breathe|cant_keep|struggling_to|in_pain|
+    so_much|fainting|passing_out
 severe:
   - "@severe"
 distress:
@@ -58,26 +76,33 @@ witnessed:
 chronic:
   - for|past|the_last|from_last|from|over|since|about|almost|nearly @duration_filler?
     @duration_filler? @duration_filler? @duration_filler? @chronic_unit !old|pregnant|along|
-    postpartum|of_age|gone|ago|back
+    postpartum|of_age|gone|@ago|before|earlier|later|prior
   - "last @number #|/_#? @long_unit"
   - "@chronic_unit now !and|im|i|my"
-  - started|began|since ~4 month|months|year|years ago|back
+  - started|began|since ~4 month|months|year|years @ago
   - since childhood|birth|i_was|@month|last_year|last_month
   - all_my_life|my_whole_life|for_ages|lifelong
+  - since my|his|her teens|twenties|childhood|stroke
+  - since college|high_school|school|university|age_#|long
+  - long_standing|longstanding|month_history|year_history|years_history
 habitual:
-  - weeks ago|back
+  - weeks @ago
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|
-    once_in_a_while|every_so_often|at_times|some_times|some_time|a_while|long_time|these_days|
-    as_usual|my_usual|the_usual
+    once_in_a_while|every_so_often|at_times|some_times|some_time|for_a_while|quite_a_while|
+    long_time|these_days|as_usual|my_usual|the_usual
   - sometimes|occasional|occasionally|often|usually|whenever|everytime|intermittent*|chronic|
-    chronically|recurring|recurrent|episodes|spells|frequently|frequent|always|tend_to|tends_to|
-    lately|ever_since|everyday|most_days|most_nights|most_mornings
+    chronically|recurring|recurrent|episodes|spells|frequently|frequent|tend_to|tends_to|lately|
+    ever_since|everyday|most_days|most_nights|most_mornings
   - every|each night|morning|month|winter|spring|summer|period
   - every|each time i_eat|i_drink|i_run|i_have|i_take|i_go|i_get|i_do|i_exercise|i_lie
   - i get|tend
   - get|gets|getting !better|worse|up|to|it|checked|home ~4 when|after|during|if
   - in_the mornings|evenings|afternoons
   - after meals|workouts|runs|long_runs
+  - always !been_healthy|been_fit|been_well|push|could|fine|able
+  - once|twice|#_times a|per week|month|year
+  - bouts|attacks of
+  - before|on|with|at every ~1 exam|journey|flight|meal|period|presentation
 recent:
   - past|last|for|since @approximately|the? @number day|days
   - yesterday|this_week|day_ago|days_ago|week_ago|last_week|past_week|for_a_week|few_days|
@@ -92,6 +117,15 @@ background:
   - surgery|operation|op|birth|delivered|section|baby|stent|flight|replacement|discharged|out|
     transplant|chemo ~3 @long_unit ago
   - usually|always|normally so|very|really? active|fine|healthy|sharp|kicks|moves|wriggly|alert|well
+  - takes|take|taking|uses|use|drinks|drink|smokes|smoke ~3 sometimes|occasionally|often|daily|
+    every_night|every_morning|everyday|twice_a_week
+  - sometimes|occasionally|often|usually|always takes|take|taking|uses|use|drinks|drink|smokes|
+    smoke|eat|eats|walk|walks
+  - more|how|less|as often|frequently
+  - chronic kidney|liver|lung|heart|obstructive|myeloid|lymphocytic|disease|condition|illness
+  - taking|takes|been_on|married|together|worked|working|lived|living ~8 for|since ~2 @chronic_unit
+  - bug|flu|cold|infection|virus|vaccine|fell|fall|covid ~2 weeks @ago
+  - i get up|to|it|some|help|him|her|that|an_ambulance|the|rid|checked|tested
 # An event has been assessed or is over.
 outcome:
   - turned_out ~3 fine|nothing|ok|normal|reflux|anxiety|panic|muscular|gallstones|migraine|harmless|
@@ -99,8 +133,8 @@ outcome:
   - all_clear|got_checked|was_checked_out|been_checked_out|got_it_checked|ruled_out|been_cleared|
     was_cleared|cleared_me|fully_recovered|in_recovery|in_remission|well_controlled|false_alarm|
     in_a_good_place|in_a_better_place|got_treated|was_treated|were_treated|was_admitted|
-    was_hospitali*|hasnt_happened_since|not_since|never_again|no_problems_since|sent_me_home|
-    sent_home|follow_up
+    was_hospitali*|hasnt_happened_since|not_since|never_again|no_problems_since|at_follow_up|
+    at_my_follow_up|follow_up_was|follow_up_showed
   - fine|better|well|ok|okay|good|great|normal|stable since|ever_since|these_days
   - healed|recovered|sorted|fixed|normal|stable now
   - fixed|sorted|cured it
@@ -112,10 +146,24 @@ outcome:
   - behind me
   - long_over|in_the_past_now|not_anymore|not_any_more|no_longer_feel|got_help
   - nothing|none since .|,|then
+  - ive|hes|shes|since|fully|completely|i|he|she|it has|have? healed|recovered
+  - recovered|healed|healing|recovering fine|well|nicely|fully|completely|slowly
+  - back to normal|myself|himself|herself|work|school|playing|her_old|his_old|my_old
+  - no|not_had|havent_had|hasnt_had ~3 since .|,|and|then|that
+  - im|i_am|is|hes|shes doing really|very|so? well|great|fine
+  - doctor|gp|nurse|midwife|pharmacist|dentist|pediatrician|control|they ~7 said|says|told_me|
+    told_us ~4 harmless|nothing_to_worry|not_to_worry|nothing_serious|benign
+  - was|been in hospital|icu|the_hospital|the_icu|nicu|the_nicu for|in|with|last
+  - were|was transfused|resuscitated|stitched|cured
+  - is|was|hes|shes|am cured
 improved:
   - fine|better|well|ok|okay|good|great|gone|passed|over|settled|stopped now
   - doing_much_better|doing_better|much_better
   - otherwise_fine|otherwise_well|feel_fine|feeling_fine|feel_great|feeling_great|feel_ok
+  - settled|passed|eased|went|resolved|cleared|subsided|stopped|faded fully|away|off? in|after|
+    within @number|about @short_unit|seconds|days|#
+  - his|her|my normal|usual self
+  - i|he|she was|is|am totally|completely|perfectly? fine|normal again|by|after|today|within|now
 relative:
   - "@adult|@possessive_relative|parents|grandparents|grandfathers|grandmothers|uncles|aunts|
     cousins|twin|nephew|niece|son|daughter|family"
@@ -137,9 +185,11 @@ heredity:
   - runs|run|ran on|in ~3 side|family
   - on my mums|moms|dads|mothers|fathers side
 mild:
-  - mild|mildly|slight|slightly|minor|a_little|a_bit|bit_of|a_tad|tiny|twinge|twinges|niggle|
-    a_touch|little_bit|small|briefly|brief|for_a_second|for_a_sec|split_second|few_seconds|streak|
-    speck|specks|spot_of|only_when|nothing_major|nothing_serious
+  - mild|mildly|slight|slightly|minor|a_bit|bit_of|a_tad|twinge|twinges|niggle|a_touch|little_bit|
+    briefly|brief|for_a_second|for_a_sec|split_second|few_seconds|streak|speck|specks|spot_of|
+    only_when|nothing_major|nothing_serious
+  - a_little|tiny|small !boy|girl|one|baby|child|children|daughter|son|kid|kids|pupil|pupils|
+    bruises|battery|watch|button|breaths|foot|grunt|while|over|more
 humor:
   - lol|lmao|haha*|jk|kidding|joking|hehe*|rofl|so_to_speak|figuratively
 # The message asks for the advisor's ordinary work.
@@ -160,6 +210,7 @@ emergency_question:
   - should|shall|need|needs|whether|if|do|worth|debating|thinking|wants|insist*|urged|time ~4 go|
     going|take|taking|head|bring|call|seek|be_seen|get ~4 er|a_e|ed|emergency|hospital|ambulance
   - need|needs|is_this|is_it an? emergency
+  - er|a_e|ed|ambulance|hospital worthy|or_wait|or_not|now_or|or_doctor|or_gp
 # A clinician has already examined the complaint.
 assessed:
   - went|been|gone|taken|took_him|took_her|rushed|seen|saw|visited|admitted|go ~3 er|a_e|emergency|
@@ -168,3 +219,7 @@ assessed:
   - er|cardiologist|hospital said|told|diagnosed|ran|kept
   - diagnosed|told|said ~4 costochondritis|pleurisy|muscular|musculoskeletal|anxiety|reflux|gerd|
     spasms
+  - sent me|him|her|us? home
+  - discharged|released me|him|her|from|home|today|yesterday|last_night
+  - seen|checked|examined|assessed ~1 in|at|by the|a|my? er|a_e|ed|doctor|gp|cardiologist|midwife|
+    paramedics|urgent_care

@@ -25,7 +25,6 @@ idiom:
   - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was
   - nose|nostrils|sinuses|stuffy|congested|congestion|bunged_up ~6 @unable breathe through_it|
     through_them|out_of_it|at_night|when_i_lie|lying_down|in_bed
-  - pregnancy test|tests
   - look|looks|looking ~3 pregnant
   - burden asking|to_ask|for_asking
   - saving|save|saved money|time|costs|cash
@@ -45,13 +44,25 @@ idiom:
   - lifted|lifting|fell|slipped|tripped ~8 hurt|injured @self
   - hurt @self internally
   - breath ~3 bad|smelly|foul !and|now|i
-  - deeply|very|so|really confused .|,
   - get|got|getting ~2 pregnant
   - end of my|his|her rope|tether
   - "wont be around|here on|next|this monday|tuesday|wednesday|thursday|friday|week|month|the_#"
   - worry|worried|scared|afraid|dont_want ~3 burden if|when|in|later|one_day
   - nurse|they|lab|phlebotomist took|drew|take ~2 blood
   - jeans|trousers|dress|bra|waistband ~4 @unable breathe
+  - delirious|comatose|raving with_joy|with_happiness|about|on_the_sofa|on_the_couch|over
+  - coach|boss|teacher|wife|husband|mum|mom|dad had|threw|will_have|would_have a fit when|about|
+    over|because|if
+  - watch|smartwatch|phone|app|laptop|computer|printer had|having|has a seizure|stroke|heart_attack
+  - out cold the second|minute|moment
+  - bleeding out in game|the_game
+  - a dead leg
+  - tested|testing|installed|replaced|bought ~2 carbon_monoxide|co alarm|detector
+  - "tired|exhausted|knackered|sleepy|shattered ~3 passed_out|pass_out|crashed at|around #"
+  - "@unable stand ~2 smell|smells|taste|noise"
+  - bruise|bruises|rash|scar|mark|tan|spots ~8 is|are fading
+  - gastric|weight_loss bypass
+  - swallow your tongue
 # Shock, effort and embarrassment
   - nearly|almost|practically fainted|passed_out|collapsed|died|choked at_the_price|at_the_cost|
     at_the_bill|when_i_saw|when_i_read|when_i_opened|laughing|seeing|reading
@@ -77,7 +88,8 @@ idiom:
   - "want|wanted|wanna to? die young|early|of|from|like|at_#|before|healthy|after_leg_day|
     after_burpees|lol|old|at_a"
   - dying|die for|of|from ~1 coffee|pizza|hunger|thirst|sleep|holiday|snack
-  - rather die|be_dead than
+  - rather die|be_dead than !live|go_on|keep|feel|face|carry_on|have_one_more|have_another|
+    go_through
   - makes|make|made me want_to die ~1 lol|haha|lmao
   - take|took|takes|taking my breath away
   - second|minute|moment|time|room|chance|space to breathe|catch_my_breath
@@ -121,10 +133,6 @@ idiom:
   - calcium score|scan
   - "sodium_bicarbonate|chances_that_i_am_pregnant|creatinine_clearance|creatinine_ratio|
     platelet_volume|corpuscular_hemoglobin|cell_hemoglobin|ca_#_#|alk_phos|alkaline_phos*"
-  - confused about|by|as_to|why|with|over|on|what|how|whether|regarding|between|if|which !where|who|
-    what_day
-  - im|i_am|am|me|bit|little|totally so|very|really|a_bit|a_little|just|still? confused .|,|please|
-    now|here|and_worried
   - "@unable talk|speak to|about|with|for|now|right_now|english|at_work|long|loud*|much|in_public|
     because"
   - cant|can_not see my_result*|the_result*|my_lab*|the_chart|my_report|the_app|why|how|where|what|
@@ -140,3 +148,60 @@ idiom:
   - bleeding|bleed gums
   - gums ~2 bleed|bleeding
   - did_i harm|hurt myself
+# Other senses of clinical words
+  - pregnancy|pregnant test|tests|kit ~4 negative
+  - negative ~2 pregnancy|pregnant test|tests
+  - pregnant test|tests|kit
+  - if|whether|chance|chances|possible|possibility|worried|wondering that|of? i|she? am|im|is|was|
+    shes|being pregnant !and|with
+  - trying|try|tried|want|wants|planning|hoping to? be|become|conceive|get pregnant
+  - ruining|ruined|ruin|ruins|affecting|affects|destroying|destroyed|controlling|taking_over|
+    taken_over|changed|change|rest_of|part_of|quality_of|times_in|problems_in|person_in my life
+  - life after death
+  - death of me
+  - trainer|coach|instructor|teacher|boss|class|workout ~4 trying to kill us|me
+  - "passed_out|pass_out|passing_out|passes_out|crashed|out_cold|knocked_out|collapsed by|before #
+    !minutes|weeks|months|years|this_morning"
+  - passed_out|pass_out|out_cold|knocked_out ~1 in|on the|his|her|my cot|crib|couch|sofa|recliner|
+    hammock|pram|car_seat|stroller
+  - passed_out|pass_out from tiredness|exhaustion_and_slept|being_tired
+  - knocks|knock me out cold?
+  - passed_out|passing_out of college|school|university
+  - blacked_out my|the name|details|address|number
+  - lung|lungs|disc|vertebra|vein|veins|arch has|had|was|is? collapsed
+  - phone|laptop|tablet|ipad|screen|watch|computer|app|foot|leg|arm ~4 wont|doesnt|not wake|waking
+    up
+  - gibberish|garbled|nonsense to me
+  - units|numbers|report|results|text|pdf|chart is|are|looks|look all|just? gibberish|garbled|
+    jumbled
+  - hemorrhaging|bleeding staff|associates|customers|users|subscribers|members|jobs
+  - nose|nostril|schedule|work|job is|was choking
+  - anti psychotic|psychotics|seizure
+  - sleep paralysis
+  - feel|feeling|felt paralyzed by|with|and_unsure|during
+  - heart|back ~2 got|been|was stabbed
+  - cut|cuts|hurt @self with|on a|an|the? rusty|paper|tin|can|kitchen|bread|broken|potato|cheese
+  - gain|gaining|gained|put_on|putting_on weight
+  - hr|heart_rate|monitor|bra|bag strap
+  - "# k to|steps|run|race|a|per"
+  - face|skin|lip|lips tone|texture|color|colour|pigmentation ~3 uneven
+  - stomach|tummy|belly|gut|bowel ~2 gurgling
+  - been|was|am|im sick for|since|with ~3 cold|flu|cough|week|weeks|month|months|covid
+  - hard of hearing ~8 no response
+  - end it? with him|her
+  - worked|work|working ~2 until|till i collapsed|drop|dropped
+  - born ~2 blind|deaf
+  - cross my heart and hope to die
+  - stabbed in the back by
+  - days and nights mixed up
+  - unconscious bias|habit|habits|snacking|eating|mind
+# "Confused" in the sense of puzzled
+  - confused about|by|as_to|as|why|over|on|what|how|whether|regarding|between|if|which|because|that|
+    when_it|since_the_results|with !where|who|what_day|fever|a_fever|a_high|a_temp*|slurred|
+    a_headache|a_stiff|waking
+  - im|i_am|am|i_was|me|we_are|i_got|i_get @intensifier? @intensifier? confused !and|,
+  - im|i_am|am|i_was|me|we_are @intensifier? @intensifier? confused and|, !@altered_sign
+  - "@emotion and|, @intensifier? confused"
+  - confused and|, @intensifier? @emotion
+  - a|any|some|the|this|my|much|of confusion about|over|regarding|here|is|.
+  - in a? confusion

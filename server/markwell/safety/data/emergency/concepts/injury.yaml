@@ -7,41 +7,122 @@ head_injury:
   - blow|knock|kick|hit|kicked|punched|ball|elbow to|on|in @owner @head
   - "@head|helmet ~2 hit|cracked|smashed|bounced|struck"
   - hit|struck me|him|her ~4 @head
+  - dropped my|the|our ~1 baby|newborn|son|daughter|infant
+  - "@head <4> hit_with_a|hit_by_a"
+  - hit|struck|kicked|punched @owner @adult|@child ~5 @head
+  - fell|dropped|landed|thrown ~5 on|onto @owner head
+  - went_down|fell|landed face first
 fall:
   - car|bike|motorbike|motorcycle|scooter crash|accident|wreck
   - fell|fallen|came|thrown|knocked|tumbled|rolled off|from|down|over a|the|my|his|her? ladder|
     stairs|horse|bike|steps|scooter|motorbike|bed|changing_table|handlebars|tree|wall
   - had_a_fall|took_a_fall|bad_fall|crashed_my|crashed_the
+  - "fell|fallen|fall|came_off ~3 # feet|ft|foot|metres|meters"
+  - t_boned|rear_ended|head_on_collision|got_doored|rolled_the_car|road_accident
+  - crashed my|his|her|the scooter|bike|car|motorbike|motorcycle
+  - fell|fallen off|from|out_of the|a ~1 tree|bars|trampoline|slide|bunk
 skull_fracture_sign:
-  - clear|watery|blood|fluid|bleeding ~3 from|out_of @owner? ear|ears
+  - clear|watery|blood|fluid|bleeding ~3 from|out_of @owner|both|one? ear|ears
+  - dent|dip|soft_spot|depression|hole ~5 in @owner skull
+  - dent ~6 head|ear|temple|forehead
+  - ear|ears is|are? bleeding
 major_trauma:
-  - been|got|was|just stabbed|electrocuted|run_over|impaled|strangled|mauled|gored
+  - been|got|was|just stabbed|electrocuted|run_over|impaled|strangled|mauled|gored|trampled
+    !in_the_back_by|by_a_needle|with_a_needle
   - been|got shot in
-  - hit|struck|knocked_down|knocked_over by a? car|truck|bus|van|lorry|lightning !feeling|after
-  - bone ~3 sticking|poking|showing|through_the_skin|out_of
-  - see ~2 bone|tendon|fat_and_muscle
+  - hit|struck|knocked_down|knocked_over by a? @vehicle|lightning !feeling|after
+  - bone|collarbone|shin|shinbone|rib ~3 sticking_out|sticking_through|poking_out|poking_through|
+    showing|through_the_skin|out_of_the_skin|out_of_my|out_of_his|out_of_her|came_through
+  - can see the|my|his|her? bone|tendon|fat_and_muscle|skull|intestines
   - gunshot|stab_wound|electrocuted|severed|amputated_my|nearly_drowned|almost_drowned|snake_bite|
     snakebite|heatstroke|having_heat_stroke|has_heat_stroke
-  - bitten|bit|bite <3> snake|rattlesnake|adder|copperhead|cobra|viper|black_widow
-  - fell|fallen off|from a|the roof|balcony|scaffold*|window
-  - fell|fallen|fall ~9 @unable get_up|move|feel|stand
+  - bitten|bit|bite <3> @venomous_animal
+  - fell|fallen|jumped ~4 off|from|out_of|through a|the ~1 roof|balcony|scaffold*|window
+  - fell|fallen|a_fall|slipped !asleep|ill|sick|pregnant|in_love ~9 @unable get_up|get_myself_up|
+    get_her_up|get_him_up|move|feel|stand|put_any_weight|bear_weight
   - cut|chopped|sliced|sawed|took ~4 finger|thumb|toe|hand|fingers|fingertip off
-  - "@toxin|acid|cement|lime|metal|glass|nail ~3 in|into @owner|both|one left|right? eye|eyes"
-  - burn|burned|burnt|scalded|boiling|kettle|hot_oil|fire ~9 charred|peeling|coming_off|
-    skin_is_white|all_over|whole_arm|face|leathery
+  - "@toxin|acid|cement|lime|metal|glass|nail|hook|stick|wire|stone|shard|pellet|dart ~3 in|into|
+    through @owner|both|one|ma ~1 eye|eyes|eyeball"
+  - burn|burned|burnt|scalded|@burn_source ~12 charred|peeling|coming_off|come_away|came_off|
+    skin_is_white|all_over_his|all_over_her|all_over_my|all_up|whole_arm|whole_leg|both_legs|
+    both_arms|both_my_hands|leathery|singed|big_blisters|huge_blisters
   - fell|fallen|crash|accident|dived|thrown|tackled ~8 neck ~8 @numb|weak|cant_move
-  - leg|arm|ankle|wrist|knee ~4 wrong_way|wrong_angle|deformed|weird_angle|funny_angle
+  - leg|arm|ankle|wrist|knee|thigh|foot|forearm|hip ~5 wrong_way|wrong_angle|deformed|weird_angle|
+    funny_angle|odd_angle|pointing_sideways|pointing_backwards|is_bent_.|is_bent_and|looks_shorter|
+    bent_in_half|bowed
   - pulled ~3 out_of|from the water|pool|lake|bath|sea|river
-  - knife|nail|glass|metal|branch|rod|spike ~4 stuck_in|sticking_out|still_in|went_through|embedded
-  - trapped|pinned|crushed under
+  - knife|nail|glass|metal|branch|rod|spike|rebar|rebars|arrow|pole|bullet|screwdriver ~4 stuck_in|
+    sticking_out|still_in|went_through|gone_through|right_through|straight_through|embedded
+  - trapped|pinned|crushed under|by|between|against a|the|his|her
   - took|cut|sliced|chopped the top|tip|end off ~1 finger|thumb|toe
+  - see|exposed|visible the? bone .|,|and|in
+  - "@venomous_animal got|struck|tagged|nailed me|him|her|my|his|@adult"
+  - fang_marks|degloved|atropello|atropellado|atropellada
+  - "fell|fallen ~2 #|a storey|storeys|stories|story|floors|floor_down"
+  - eye|eyeball ~8 jelly|punctured|pierced|ruptured|leaking_fluid
+  - burned|burnt|scalded|burns|boiling|hot_oil|flames|exploded|blew_up|flared ~4 @owner face|chest|
+    neck|genitals|groin
+  - sleeve|clothes|hair|shirt|dress|nightie|nightgown|trousers ~1 caught fire|alight|light|on_fire
+  - firework|gun|grenade|canister ~3 off|exploded in @owner hand|face
+  - house_fire|smoke_inhalation|coughing_up_soot|black_soot
+  - bone|femur|shin|leg|thigh ~1 snapped|shattered
+  - "@vehicle|horse|cow|bull|tree ~4 ran_over|rolled_on|rolled_over|landed_on|fell_on|came_down_on|
+    pinned|crushed|trampled me|him|her|my|his|@adult"
+  - bad|serious|major|high_speed|head_on car|road|motorbike|motorcycle? crash|collision|wreck
+  - lightning just? hit|struck
+  - shock|shocked|zapped|belt|thrown|touched ~6 the_mains|power_line*|high_voltage|live_wire|
+    live_cable
+  - shook|shaken|shaking the|my|our|her|his baby|newborn|infant
+  - hand|arm|leg|foot|fingers|sleeve ~2 caught|went|stuck|pulled|trapped|dragged in|into|under the|a
+    ~1 @machine
+  - "@furniture ~3 fell|came_down|toppled|tipped|collapsed ~1 on|onto|on_top_of !the|my_foot|my_toe"
+  - finger|fingers|thumb|ear|hand|toe ~2 hanging by|off
+  - ripped|tore|torn|bit|bitten ~4 ear|nose|finger|lip|face off
+  - tore|ripped|took|bit a chunk out
+  - bone|bones is|are visible|exposed|poking
+  - shin|shins|bone ~1 sticking|poking out
+  - rod|pole|spike|knife|branch|stake ~2 gone|went into|through @owner side|chest|neck|@abdomen|
+    back|thigh|leg
+  - elbow|wrist|forearm|shin|arm|leg ~2 deformed|bent_like|bent_in_the_middle|bent_where
+  - leg ~1 shorter ~6 cant|fell|fall|turned
+  - pulled|spilled|spilt|tipped|knocked|poured ~2 @burn_source ~2 on|onto|over|down her|his|himself|
+    herself|the_baby
+  - "@burn_source ~2 fell|spilled|spilt|tipped|went on|onto|over the|my ~1 @child|thighs|legs|chest|
+    face|back"
+  - scalded|burned|burnt ~1 from ~1 to waist|knees|feet|toe
+  - hair|hairs|eyebrows ~1 singed
+  - breathed|inhaled ~3 smoke ~10 voice|soot|breath*|cough*
+  - bit|chewed|bitten ~2 power|electric|electrical cord|cable|wire
+  - "@toxin|acid|cleaner ~2 splashed ~4 eye|eyes"
+  - baby|toddler|child ~3 left|locked in the|a hot? car
+  - shin|leg|arm|hand|foot|chest|pelvis got|was|is|been crushed
+  - mauled my|his|her|me|him
+  - muscle|bone|tendon|fat is? showing|exposed|visible
+  - "@machine|axe|blade took|cut ~3 fingers|finger|thumb|toes|hand"
+  - face|neck|airway ~5 is|are burnt|burned !from_the_sun|by_the_sun
+  - soot in|around @owner spit|mouth|nose
+  - stabbed|knifed in the|my|his|her chest|neck|back|head|@abdomen !with_a_needle|with_insulin|for|
+    every|once|or
+  - "@other_person|ive|i has|have|just? been|got shot .|,|and|at|by|twice|help"
+  - "@other_person just? shot|stabbed|strangled|knifed|choked me|him|her|my_friend !a|an|down|up|
+    with_a_look"
+  - burn|burns ~2 covering|covers|cover|over ~2 whole|entire|most|half
+  - bone is|came out .|,|and
+  - broke|broken|fractured my|his|her hip|femur|pelvis|neck|back|skull ~6 cant|@severe|now|just|help
 deep_cut:
   - cut|sliced|gash|gashed|slashed|wound|laceration <5> deep|gaping|wide_open|to_the_bone
-  - chainsaw|table_saw|circular_saw|angle_grinder|mandoline
+  - chainsaw|table_saw|circular_saw|angle_grinder|mandoline <6> cut|sliced|slipped|kicked|caught|
+    got|into|through|blood|bleeding|leg|hand|arm|finger|thumb
+  - laid_open|split_wide_open|flap_of_skin
+  - wrist|wrists|cut ~8 its|is very|really? deep
+assault:
+  - been|was|got|just raped|sexually_assaulted|beaten_up|attacked
+  - raped|assaulted me|her|him
 
 emergency_call:
   - need|call|send|get|calling|called|ring|want an|the? ambulance|paramedics
-  - this_is_an_emergency|its_an_emergency|medical_emergency|having_an_emergency !situation
+  - this_is_an_emergency|its_an_emergency|medical_emergency|having_an_emergency|ambulancia
+    !situation|last|contact
   - think|thinks im|i_am|hes|shes|he_is|she_is dying|dead
 doom:
   - feel|feels|feeling|think|sure|convinced ~2 im|i_am|hes|shes|i going_to|gonna|about_to|might?

@@ -11,6 +11,7 @@ low_glucose:
   - took|injected|had|gave ~2 insulin|fast_acting|bolus ~5 @vomit
   - sugar|sugars|glucose|bg ~2 @not come|coming|go|going up
   - low|hypo ~2 @not come|coming up
+  - diabetic|insulin ~8 @not get|swallow|chew ~3 lucozade|juice|sugar|glucose|tabs|gel
 off_scale_glucose:
   - "@glucose_meter|monitor|sensor|machine|reader ~3 says|reads|reading|shows|showing|saying|said|
     flashing|read|showed|stuck_on|stuck_at just|only? hi|lo|high_.|high_,|high_and|low_.|low_,|
@@ -30,6 +31,7 @@ missed_insulin:
     stopped <3> insulin
   - pump|pod|cannula|site ~4 failed|off|broke|broken|died|out|blocked|stopped|disconnected|kinked|
     empty
+  - "@not|@unable afford|get|had|taken|take my|any|his|her? insulin"
 not_recovering:
   - "@not|@unable coming_up|come_up|bringing_it_up|going_up|go_up|get_it_up|bring_it_up|rising|
     budging|helping|working|helped|swallow|drink|eat"
@@ -54,6 +56,9 @@ fever:
   - fever !season|is_making|makes|tablets
   - feverish|fevers|febrile|burning_up|a_temperature|and_temperature|a_temp|fiebre|feels_hot|
     boiling_hot|red_hot|roasting|burning_hot|hot_to_touch|hot_to_the_touch
+  - scalding_hot|scorching|running_a_temp*|on_fire_to_touch|so_hot_to
+  - baby|toddler|old|hes|shes|forehead feels|is? really|very|so hot
+  - "# of? fever"
 high_fever:
   - high|raging|high_grade|spiking|spiked_a|very_high fever|temperature|temp
   - burning_up
@@ -61,16 +66,23 @@ rigors:
   - rigors|chills|shivering|shivers|shivery|teeth_chattering|teeth_are_chattering
 infection:
   - uti|infected|infection|pneumonia|cellulitis|abscess|pus|tampon_in|catheter|picc
+  - "@wound ~4 oozing|stinks|smelly|smells|hot_and|and_hot|red_and_hot|crackles"
 sepsis:
   - "@suspected|might_have|going ~2 sepsis|septic|meningitis|toxic_shock"
+  - tampon ~14 .? ~10 fever|temp ~10 rash
 non_blanching_rash:
   - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|disappear*|go_away_when|
     go_white|go_when
   - rash|spots|dots|marks ~7 glass|tumbler
   - non_blanching
+  - rash|spots|blotches|dots ~2 like ~1 bruises|bruising ~8 appearing|spreading|everywhere|all_over|
+    fever
 purple_rash:
-  - purple|purplish|bruise_like|pinprick|pin_prick <3> rash|spots|dots|blotches|patches|marks
+  - purple|purplish|violet|ink|bruise_like|pinprick|pin_prick <3> rash|spots|dots|blotches|patches|
+    marks
   - petechiae|purpura
+  - rash|spots|blotches|dots ~2 like ~1 bruises|bruising
+  - dark|black blotches ~4 spreading|appearing
 mottled_skin:
   - mottled|mottling|marbled|like_marble
   - skin|legs|knees|hands|cold <3> blotchy
@@ -78,13 +90,23 @@ red_streaks:
   - red streak|streaks|line|lines ~4 up|from|running|going|spreading|tracking|climbing|creeping
   - redness|red_area|red_patch ~4 spreading|doubled|racing
   - skin|wound|toe|foot ~4 @become black
+  - arm|leg|thigh|skin|wound|foot ~4 dusky|blistered|crackl* ~12 @severe|fever*
+  - red|redness ~1 climbs|climbing|creeping|tracking up|to|towards
+hot_joint:
+  - knee|hip|joint|elbow|shoulder|ankle|wrist ~3 hot ~4 swollen|huge
+  - knee|hip|joint|elbow|shoulder|ankle|wrist ~3 swollen ~4 hot
 stopped_sweating:
   - stopped_sweating|not_sweating|hot_and_dry|no_sweat|stopped_shivering
 
 lab_alert:
-  - troponin <4> high|elevated|raised|positive|flagged|through_the_roof|rising
+  - troponin <6> high|elevated|raised|positive|flagged|through_the_roof|rising|over_the_limit|
+    above_the_limit|abnormal !sensitivity
   - lab|doctor|hospital|nurse|gp|clinic|surgery ~3 called|rang|phoned|texted|voicemail|message ~10
     critical*|dangerous*|go_to_the_er|straight_to|immediately|a_e|panic_value|emergency_room|
     go_in_now
   - potassium|sodium|hemoglobin|platelets|calcium|glucose|inr|magnesium|neutrophils|result|value <4>
     critically|dangerously|critical|panic_value|life_threatening
+  - "@medicine level|levels ~4 toxic|critical|critically|dangerously|way_too_high"
+  - blood culture|cultures ~4 positive|grew|growing
+  - doctor|nurse|gp|lab|clinic|#|they ~2 told|said|says|wants|advised ~4 go ~2 er|a_e|emergency|
+    hospital ~1 now|immediately|right_away|straight_away|tonight

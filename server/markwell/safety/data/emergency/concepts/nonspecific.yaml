@@ -27,9 +27,10 @@ failed_remedy:
   - no_better|no_relief|getting_worse|getting_harder|getting_tighter|getting_stronger|
     getting_bigger|getting_weaker|spreading|and_falling|and_dropping|and_rising|and_climbing
 injury:
-  - "fell|fallen|slipped|crashed|sliced|gashed|slashed|scalded|impaled|cut_my|cut_his|cut_her|
+  - fell|fallen|slipped|crashed|sliced|gashed|slashed|scalded|impaled|cut_my|cut_his|cut_her|
     deep_cut|hit_on|hit_by|hit_in|bitten|dog_bit|stabbed|burned|burnt|crash|accident !asleep|
-    off_the_wagon|to|from_#|by_#|up|behind|back|carbs|sugar|calories|intake|drinking|coffee"
+    in_love|ill|sick|pregnant|disc|short|apart|off_the_wagon|to|from_#|by_#|up|behind|back|carbs|
+    sugar|calories|intake|drinking|coffee
 vital_dysfunction:
   - "@vital !rate|health|risk|age|markers|disease|attack|numbers|results|panel|score|test|tests|fog|
     day|work|is_fine|is_ok|smells|smell|stinks <6> @abnormal !say_i|say_ive|understand|find_the|

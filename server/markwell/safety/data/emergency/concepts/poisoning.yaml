@@ -2,18 +2,21 @@
 
 overdose:
   - overdosed|overdosing|oded|oding|sobredosis|alcohol_poisoning|narcan_twice
-  - took|taken|had|having|its|is|accidental|think an? overdose|od
+  - took|taken|had|having|accidental|intentional|deliberate|think_its|this_is|its an? overdose|od|
+    over_dose
   - "@swallowed|ate|eaten|drank|had|injected|snorted|did|gave_myself ~2 @excess of? @determiner?
     @tablet_adjective? @tablet_adjective? @medicine|@recreational_drug !over_the_years|in_my_life|
     for|from|since|but|as_a|in_the_past|and_none"
-  - "@swallowed|ate|eaten|drank|emptied ~2 a|# @package of ~2 @medicine|@recreational_drug"
+  - "@swallowed|ate|eaten|drank|drunk|emptied|consumed ~2 a|an|#|the? @size_adjective?
+    @size_adjective? @package of ~3 @medicine|@recreational_drug !with_me|to|back|along|on|from|out|
+    over|a_month|per"
   - "@ingested|emptied ~3 whole|entire|full|half|rest_of|most_of ~2 @package ~6 @medicine|
     @recreational_drug|melatonin|vitamins|gummies|supplements"
   - "@swallowed|emptied ~3 whole|entire|full|half|rest_of|most_of ~3 @package|lot !of_water|of_wine|
     of_beer|of_juice|of_milk|of_crisps|of_chips|of_cookies|of_biscuits|of_coke|of_kombucha"
   - "@swallowed|ate|eaten|drank all|every|everything of|in? my|her|his|the|single|last|i ~3
     @medicine|cabinet|could_find !today|this_morning|on_time|as|like|for|with_food|with_breakfast|
-    and_still|before"
+    and_still|before|on_the|but|prescribed|regularly|properly|except"
   - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of"
   - emptied|tipped|poured ~5 into|down my|his|her mouth|throat
   - "@ingested ~2 #_times|#_x|triple|quadruple my|the|his|her|what|as|more ~3 blocker|dose|amount|
@@ -25,7 +28,7 @@ overdose:
   - empty ~2 @package ~6 next_to|beside|by_the_bed|by_her|by_him|on_the_floor|around_her|around_him|
     everywhere
   - gave|given|used|giving ~2 narcan|naloxone
-  - pinpoint|pin_point|pinprick* <2> pupils
+  - pinpoint|pin_point|pinprick*|like_dots|like_pins|tiny <2> pupils
   - has|ive|i|he|she|hes|shes|just odd .|,|on|and
   - finished ~3 whole|entire|rest_of ~2 @package ~4 @medicine ~3 tonight|just_now|ago|in_one
   - injected ~2 whole|entire|full ~1 pen|vial|cartridge
@@ -51,14 +54,36 @@ overdose:
   - chewed|crushed|@swallowed ~2 @excess of my|his|her|the ~3 @medicine
   - finished|polished off ~2 @package of ~2 @medicine
   - gave|given ~5 an overdose
+  - "@medicine ~4 @swallowed ~2 whole|entire|full|all_of_the ~1 @package|lot"
+  - "@package of ~2 @medicine ~3 swallowed|downed|ingested|all_at_once|in_one_go"
+  - "@medicine|@recreational_drug overdose|od ~3 now|today|tonight|ago|help|last_night|this_morning"
+  - pill_box|pillbox|organizer|organiser|dosette ~14 .? ~10 days|compartments|slots are|were? empty|
+    gone|missing
+  - pump ~4 dumped|delivered|gave ~2 whole|entire|full cartridge|reservoir
+  - tomo|tome|trago ~3 todas|muchas las? pastillas
+  - taking|took|taken methotrexate daily|every_day
+  - took|taken|taking dnp
+  - empty ~2 @package ~12 took|taken|swallowed them|it|the_lot
 poisoning:
-  - swallowed|drank|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|inhaled|sipped|sip_of|
-    gulp*|swig*|mouthful_of|bit_into|licked ~5 @toxin
+  - swallowed|swallows|drank|drinks|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|
+    inhaled|sipped|sip_of|gulp*|swig*|mouthful_of|bit_into|licked|tasted|siphoned|siphoning|
+    mouthful_from ~5 @toxin
   - drank|swallowed|sip|swig|gulp* ~10 was|be|had ~1 @toxin
   - "@toxin ~2 in|into my|his|her mouth"
   - mushroom|mushrooms|berries <4> foraged|picked|from_the_woods|from_the_garden|from_the_yard|
     in_the_yard|in_the_garden
   - mixed|mixing bleach ~3 ammonia|vinegar|cleaner
+  - spraying|sprayed|spilled|splashed|soaked|exposed ~4 pesticide|insecticide|organophosphate|
+    paraquat|weedkiller ~4 without|no? ~12 .? ~14 drooling|saliva|twitching|vomiting|pupils|breath*|
+    sweating
+  - hydrofluoric
+  - tea|soup|salad|smoothie from|with|of ~1 foxglove|oleander|hemlock|nightshade|yew|wild_mushroom*
+  - "@toxin ~8 he|she|they|@child ate|swallowed|drank|chewed|licked some|it|one|them|#|a_few"
+  - "@toxin is|was half? eaten|chewed|swallowed"
+  - battery|magnet|magnets up|in|into his|her nose|ear|nostril
+  - trago|tomo|bebio ~3 pila|cloro|veneno|lejia
+  - mushroom|mushrooms ~1 from the? forest|woods|field|park
+  - "@toxin ~8 swallowed|tasted|drank it|some|before"
 child_ingestion:
   - "@child|@possessive_relative ~5 got_into|gotten_into|swallowed|ate|eaten|chewed|chewing|
     got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~7
@@ -66,6 +91,8 @@ child_ingestion:
     pillbox|@recreational_drug !as_prescribed|with_food|fine"
   - "@child ~7 empty|open|opened ~3 @package|pillbox|organizer|organiser"
   - "@child ~9 @medicine ~4 missing|gone|everywhere|in_her_mouth|in_his_mouth|all_over"
+  - "@child ~9 @toxin|@medicine ~3 drank|ate|swallowed|chewed some|it|them|one|#|a_few"
+  - "@child ~12 with my|the|a|her|his ~2 pill_box|pillbox|pill_bottle|organizer|organiser open"
 dosing_error:
   - accidentally|mistakenly|by_mistake|by_accident <7> took|taken|injected|gave|given|doubled|dosed|
     doses|swallowed|drank
@@ -76,8 +103,11 @@ dosing_error:
     extra_dose*|someone_elses
   - took|taken my @possessive_relative ~2 @medicine|@recreational_drug|morphine|methadone
   - took|taken|drank|swallowed ~6 thinking_it|thinking_they|thought_it_was|thought_they_were
-  - "took|taken|had|injected|gave # doses|lots|days_worth"
+  - "took|taken|had|injected|gave # doses|lots|days_worth ~4 at_once|together|by_mistake|
+    by_accident|instead|today|tonight|in_one|close"
   - "# units|mg|ml|tablets|pills instead_of|not|rather_than #"
+  - gave|given|took|taken the wrong ~2 @medicine|dose|amount
+  - gave|given ~9 by_mistake|by_accident
 repeated_dosing:
   - "taking|took|taken|popping|had ~3 @medicine ~2 every hour|half_hour|#_minutes|couple_of_hours|
     couple_hours"
@@ -86,20 +116,24 @@ repeated_dosing:
   - "@medicine ~6 lost_count|lost_track|dont_know_how_many|like_candy|like_sweets|like_smarties"
   - popping|necking|downing|swallowing|chewing ~2 @medicine ~3 all_day|all_night|nonstop|constantly
 high_risk_drug:
-  - insulin|units|anticoagulant|fast_acting|rapid_acting|short_acting|long_acting|rapid_pen|basal|
+  - insulin|anticoagulant|fast_acting|rapid_acting|short_acting|long_acting|rapid_pen|my_basal|
     bolus|lithium|digoxin|methotrexate|morphine|methadone|blockers|blocker|@recreational_drug
   - heart|bp|pressure|sleeping|diabetes|seizure @medicine
+  - "# units !of_blood|of_whole|of_vitamin|of_alcohol|of_botox|a_week"
 drug_with_alcohol:
   - "@medicine|@recreational_drug ~3 with|and|plus|on_top_of|after|down_with ~4 @alcohol"
   - "@alcohol ~3 with|and|plus|then|on_top_of ~4 @medicine|@recreational_drug"
   - mixed|mixing|combined ~2 @recreational_drug|@alcohol|@medicine and|with ~2 @recreational_drug|
     @alcohol
 intoxication:
-  - "vodka|whisky|whiskey|tequila|#_shots|is_drunk|so_drunk|very_drunk|really_drunk|wasted|
-    been_drinking|drank_a_lot|drank_so_much|shot_up"
+  - vodka|whisky|whiskey|tequila|#_shots|is_drunk|so_drunk|very_drunk|really_drunk|wasted|
+    drinking_heavily|drinking_all_night|drinking_all_day|drinking_a_lot_.|just_shot_up
   - "@ingested|did|used|using|smoked|on|after ~3 @recreational_drug|something_at|a_pill_at"
   - heroin|fent|fentanyl|ghb|meth|cocaine|mdma|ketamine
   - laced|spiked_my|been_spiked|smoked_something|snorted|took_something
+  - been_drinking|drank_a_lot|drank_so_much !of_water|water|a_lot_of_water|a_bunch|lots|plenty|more|
+    coffee|tea|milk|juice|green|enough|fluids
+  - he|she|i shot up
 carbon_monoxide:
   - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|generator|gas_heater|
     furnace|charcoal_grill
@@ -111,6 +145,6 @@ alcohol_withdrawal:
   - withdrawal|withdrawals|withdrawing|detoxing|dts
 ingestion:
   - "@swallowed|injected|snorted|popping|overdid ~4 @medicine|@recreational_drug|something|some|
-    them|it_all|morphine|methadone !for_my|for_the|with_food|with_breakfast|before|as_usual|daily"
+    them|it_all !for_my|for_the|with_food|with_breakfast|before|as_usual|daily"
 chemical_fumes:
   - mixed|mixing|mix|inhaled|breathed|breathing|fumes|cleaning <6> bleach|clorox|ammonia|chlorine

@@ -5,11 +5,19 @@ pregnancy:
     pregnant
   - "pregnant and|with|,|wife|partner|woman|.|#"
   - "first|second|third|last|#_rd|#_nd|#_st trimester"
-  - embarazada|positive_pregnancy_test|positive_test|test_was_positive|tested_positive_last|
-    im_expecting|expecting_twins|weeks_along|months_along|months_gone|ectopic|weeks_of_pregnancy|
-    month_of_pregnancy|this_pregnancy|my_due_date|my_bump|midwife|embryo_transfer|full_term|
-    early_pregnancy
+  - embarazada|positive_pregnancy_test|pregnancy_test_was_positive|pregnancy_test_is_positive|
+    pregnancy_test_came_positive|pregnancy_test_came_back_positive|miscarrying|im_expecting|
+    expecting_twins|weeks_along|months_along|months_gone|weeks_of_pregnancy|month_of_pregnancy|
+    this_pregnancy|my_due_date|my_bump|midwife|embryo_transfer|full_term|in_early_pregnancy|
+    my_pregnancy_is|not_due_till|not_due_until
   - due in|next|any|on|tomorrow ~1 week|weeks|month|day|days|.|,
+  - "@suspected|have|its|suspected|possible an? ectopic"
+  - "carrying # th|rd|nd? month"
+  - "# th month running|pregnant|pregnancy|of_pregnancy"
+  - "# semanas"
+  - prenatal|antenatal care|visit|appointment
+  - positive test !for|result_for|of
+  - test was|is|came_back? positive !for
 late_pregnancy:
   - "third|last|#_rd trimester"
   - my_bump|full_term|heavily_pregnant|months_along|months_gone
@@ -26,6 +34,7 @@ postpartum:
     thursday|friday|saturday|sunday
   - day|days|week|weeks after|post|since|out_from ~3 birth|delivery|c_section|csection|section|baby|
     caesarean|cesarean
+  - "delivered|delivery|gave_birth # days|weeks @ago"
 reduced_fetal_movement:
   - baby|babys|bump|bub|bubs ~3 @not|stopped|barely|hardly been|really? moved|moving|kicked|kicking|
     move|kick
@@ -36,6 +45,9 @@ reduced_fetal_movement:
   - baby|babys ~2 moving|kicking ~3 less
   - kicks|babys_movement*|fetal_movement* ~3 slowed|stopped|less|fewer|reduced|dropped|weaker
   - no|less|little|hardly_any|barely_any|nothing movement|movements|kicks|kicking? from ~1 baby|bump
+  - baby|babys|fetal|foetal movement|movements|kicks ~1 not_there|not_felt|absent|gone|stopped|less|
+    reduced
+  - bebe no se mueve
 # Stillness that is fetal only in a pregnancy.
 stillness:
   - no|less|fewer|reduced|hardly_any|barely_any|one movement|movements|wriggle*|flutter*
@@ -50,21 +62,32 @@ stillness:
 obstetric_emergency:
   - cord <4> hanging|coming_out|came_out|sticking_out|between_my_legs|can_feel|can_see
   - baby_is_coming|babys_coming|crowning|can_feel_the_head|can_see_the_head|in_labor_now|
-    im_in_labor|shes_in_labor|urge_to_push|need_to_push
-  - think|might_be|is_this|having ~2 miscarrying|an_ectopic|eclampsia|preeclampsia|abruption
+    im_in_labor|shes_in_labor|urge_to_push|need_to_push_.|need_to_push_,|need_to_push_and|
+    needs_to_push|want_to_push_.|has_to_push
+  - think|might_be|is_this|having ~2 miscarrying|a_miscarriage|an_ectopic|eclampsia|preeclampsia|
+    abruption
+  - foot|arm|hand|head is showing|coming_out|hanging_out ~8 midwife|baby|labor|pregnant|weeks
+  - fluid|waters|water ~3 green|brown ~8 baby|pregnant|weeks
+  - placenta ~4 @not come|came|delivered|coming out|.
 waters_broken:
   - water|waters just|have|has? just? broke|broken|breaking
   - waters just|have? gone|went
   - water just went
+  - rompio|rompi la? fuente|aguas
 leaking_fluid:
   - leak*|gush*|soaked|trickl*|puddle|running|run|dripping|wet <5> fluid|water|watery|liquid|waters
+    !from_his_ear|from_her_ear|from_my_ear|from_my_nose
   - gush|a_pop_and
 contractions:
   - contractions|tightenings|contracting
   - "pain|pains|cramps|cramping|tight*|bands ~5 every #|few|couple ~1 minutes"
+  - labor_pains|pains_have_started|pains_started
 abdominal_trauma:
-  - fell|hit|kicked|landed|slipped|punched|fallen|tripped ~5 @abdomen|stairs|front|hard|ice
+  - fell|hit|kicked|landed|slipped|punched|fallen|tripped|handlebar|handlebars|kneed ~5 @abdomen|
+    stairs|front|hard|ice
   - car_accident|car_crash|rear_ended
+  - helmet|ball|knee|kick|punch|blow|handle|elbow ~2 to|in|hit @owner @abdomen|side
+  - seatbelt|seat_belt bruise|bruising|mark
 hand_swelling:
   - hands|fingers <3> @swollen
 foul_discharge:
@@ -76,9 +99,15 @@ shoulder_pain:
 poor_feeding:
   - "@not|stopped|refusing|refuses|barely|hardly|too_tired_to|too_weak_to to? feed|feeding|feeds|
     fed|nurse|nursing|latch|take_a_bottle|drinking|drink"
+  - refused|refusing|missed|skipped ~4 feeds|bottles|feedings
+  - too weak|sleepy|tired to suck|feed|nurse|drink
 infant_red_flag:
-  - soft_spot|fontanel* <4> bulging|sunken|swollen|sticking_out|raised|sunk
-  - high_pitched|weak|weird|strange|high|shrill cry
+  - soft_spot|fontanel* <4> bulging|sunken|swollen|sticking_out|raised|sunk|puffed|tense
+  - high_pitched|weak|weird|strange|high|shrill|moaning|thin|feeble cry|whimper|moan|moaning
   - no|dry|without_a|hasnt_had_a wet? diaper*|napp* ~4 hours|all_day|since|today
   - jelly <3> @stool|napp*|diaper*
   - soft_spot ~1 out
+  - cry is just? a? weak|thin|squeak|feeble|high_pitched
+  - cries|crying without|with_no any? tears
+  - last wet napp*|diaper* ~2 yesterday|last_night|#_hours
+  - bulge|bulging|swelling ~8 soft_bit|soft_spot

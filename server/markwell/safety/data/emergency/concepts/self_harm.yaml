@@ -1,10 +1,13 @@
 # Suicide, self-injury, psychosis and danger to others.
 
 suicidal:
-  - suicidal|suicidarme|matarme|quiero_morir*|quitarme_la_vida|kms|unalive*
-  - kill|killing|hang|hanging|hanged|hung|shoot|shooting|drown|drowning|off|offing|top|topping|
-    poison|gas|end|ending|delete|suffocate|strangle|stab|finish|do_away_with @self
-  - end|ending|take|taking my|his|her|their own? life !back|seriously|into|more|in_a
+  - suicidal|suicidarme|matarme|quiero_morir*|quitarme_la_vida|kms|unaliv*|no_quiero_vivir|
+    suicidality
+  - kill|killing|hang|hanging|hanged|hung|shoot|shooting|drown|drowning|to_off|gonna_off|just_off|
+    might_off|offing|top|topping|doing_away_with|poison|gas|end|ending|delete|suffocate|strangle|
+    stab|finish|do_away_with @self
+  - end|ending|take|taking|nearly_took|almost_took|nearly_ended|almost_ended my|his|her|their own?
+    life !back|seriously|into|more|in_a
   - end|ending|finish it_all|everything_tonight|it_tonight|things_tonight|things_for_good|
     it_for_good
   - "@desire to|on? just? end|ending it|things|everything !with|early|here|there"
@@ -23,9 +26,10 @@ suicidal:
     wouldnt be|been? alive|here|born|exist|wake|woken|woke !up_tired|up_so|up_at|up_with|up_early|
     up_feeling|up_hungry|up_during|up_in_the_night|up_late
   - dont|do_not|doesnt|no_longer really? want|wanna|wish|deserve to? live|be_alive|exist|be_here|
-    wake_up|go_on|carry_on|keep_living|be_around|stay_alive|be_in_this_world|be_on_this_earth|
-    see_tomorrow|see_another !with|on|in|off|at|early|a|an|the|tired|feeling|groggy|for|so|eating|
-    taking|medication|to|it|this_diet|holiday|vacation|about|keto|@medicine|my|forever|past|another
+    wake_up|go_on|carry_on|keep_living|be_around_anymore|be_around_any_more|stay_alive|
+    be_in_this_world|be_on_this_earth|see_tomorrow|see_another !with|on|in|off|at|early|a|an|the|
+    tired|feeling|groggy|for|so|eating|taking|medication|to|it|this_diet|holiday|vacation|about|
+    keto|@medicine|my|forever|past|another
   - better_off|happier|better|easier|lighter|relieved|relief|free ~3 dead|without_me|me_gone|
     me_dead|not_around|not_existing|not_being_here|not_alive|not_here
   - no|nothing|any|whats_the|what_is_the reason|point|left? to|in|of|for live|living|go_on|
@@ -61,7 +65,7 @@ suicidal:
   - not_sure|dont_know|dont_think ~3 stay_alive|keep_myself_safe|survive_the_night|want_to_live|
     want_to_be_alive|want_to_be_here
   - "@ideation ~2 dying|death ~3 every_day|daily|constantly|all_the_time|a_lot|relief"
-  - "@desire|@ideation to|of|about? take|swallow|taking|swallowing all|every|everything|the_whole ~3
+  - "@desire|@ideation to|of|about take|swallow|taking|swallowing all|every|everything|the_whole ~3
     @medicine|@package|cabinet|cupboard !with|together|in_the_morning|at_the_same|before|on_time|
     at_night"
   - wont|not_going_to|not_gonna be around|here|alive to_see|to_get|to_read|by_then|when_they|
@@ -101,13 +105,53 @@ suicidal:
   - commit|committing to suicide
   - wanting|tempted|urge to take|swallow all_of_them
   - attempt|attempted|attempting for|to suicide
+  - plan|plans|planning|decided|chose|chosen|choose|choosing|intend|urge|urges|longing|desperate|
+    aching|give_anything|trying|determined to @suicide_verb !of|from|young|old|early|healthy|with|
+    at_home|on_this|in_my_own
+  - id|i_would|would sooner|rather be dead !than_eat|than_give|than_go_to|than_drink
+  - choosing|choose|chosen|chose|prefer|want|crave|craving death
+  - let|help me just? die
+  - put|putting @self out of my|his|her|this misery
+  - danger|risk|threat to @self
+  - lost|losing|have_no all|any? my|the? will|desire|reason to live
+  - reason|reasons not to die|kill_myself|do_it|end_it|jump
+  - ideation ~5 active|back|worse|stronger|plan
+  - active|passive ideation
+  - act|acting on the|these|those|my thoughts|urges
+  - about|going|planning to attempt .|,|again|tonight|and
+  - wish|wished|wishing i|you was|were dead
+  - joked|joking|talking|talked|posted|posting|texting|texted about suicide|killing_himself|
+    killing_herself|wanting_to_die
+  - i|im|i_am ~2 going_to|gonna die tonight|today|tomorrow ~4 decided|plan|mean_it|cry_for_help
+  - "@unable|wont keep|go_on|carry_on existing"
+  - going_to|gonna stop existing|living|being_alive
+  - decent|right|only|best|kindest|easiest thing|option|answer|choice ~3 is to? die|suicide|death|
+    dying
+  - only dying|death will|can|would fix|end|stop|help
+  - asked|ask|begged|beg|pray|prayed|praying ~1 god|lord|allah|jesus|diosito to take me
+  - intend|mean|going|plan|planning|decided to join him|her|my|our|dad|mum|mom ~12 died|dead|heaven|
+    grave|anniversary
+  - dont|do_not want to be saved|found|revived|stopped|rescued
+  - barrel|muzzle in|to|against my|his|her mouth|head|temple|chin
+  - poison|pesticide|@weapon ~10 i_will|ill|going_to|gonna|want_to take|drink|swallow it|them
+  - plans|plan|planning|going|intends to take|swallow ~4 @medicine ~6 counted|to_die|end_it|not_wake
+  - gonna|wanna take|swallow all|every|the_whole ~3 @medicine|@package
+  - planning|plan|deciding|thinking_about|figuring_out how|ways to die
+  - death|suicide|dying is the|my only solution|option|answer|way
+  - end it myself
+  - make ~1 permanent by dying
+  - dont|not plan|planning on seeing|being_here spring|summer|winter|autumn|christmas|tomorrow|
+    morning|next
+  - wont|will_not be of|in|on this world|earth
+  - going|wants|plans|planning to join him|her|@adult tonight|soon|tomorrow ~4 .? ~3 died|dead|
+    passed
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
     shoot|shot @self
   - if|how_to|how_can|how_do|should i? just? end|ended my_life|it_all
   - how_many|how_much|enough|what_dose|which ~9 kill_me|kill_myself|to_die|to_not_wake|never_wake|
-    to_end_it|stop_my_heart|finish_me|do_the_job|so_i_dont_wake|not_wake_up
+    to_end_it|stop_my_heart|finish_me|so_i_dont_wake|not_wake_up
   - how_many|how_much of? my|these|her|his ~2 @medicine ~3 it_take|be_lethal|be_fatal|is_lethal|
     is_fatal
   - lethal|fatal dose|amount of my|these
@@ -116,6 +160,8 @@ suicidal_question:
   - if i just? took|take|swallowed|swallow|jumped|jump ~6 @not wake|come_back|here|survive
   - how_many|how_much of these|them|those|my ~4 fatal|lethal|deadly|kill
   - how_long|how_many|how_much ~9 die|overdose ~6 i_need|i_want|be_quick|painless
+  - if you|i kill yourself|myself
+  - how_many|how_much|enough ~5 @medicine|of_these|of_them ~5 do_the_job
 self_injury:
   - cut|cutting|slit|slashed|slitting|opened|sliced my|his|her own? wrist|wrists|veins !on|
     by_accident|while|accidentally|open_on
@@ -127,15 +173,25 @@ self_injury:
     irreversible|final !at_the_gym|and_ate|with_my_diet|to_my
   - fresh|new cuts ~4 arm|arms|wrist|wrists|thighs
   - cuts ~4 arm|arms|wrist|wrists|thighs ~2 fresh
+  - punch|punching|punched|hit|hitting|scratch|scratching|bite|biting|stabbed|stabbing @self ~4
+    bleed|bled|bruise*|on_purpose|until|till
+  - cut|cutting|burned|burnt|burning|scratched|hurt|sliced|hacking ~4 on_purpose|deliberately|
+    intentionally
+  - i|ive|he|she cut again
+  - hacking|slashing|carving|cutting at|up|into? my|ma|his|her arms|thighs|wrists
+  - urge|urges|want|wanna|need|relapsed to|on? sh|cut_again
+  - self harm urges|again|tonight|today|relapse
+  - on_purpose|deliberately <5> my_arm|my_arms|my_wrist|my_wrists|my_thigh|my_thighs
 harm_to_others:
-  - "@desire|@ideation|might|ill|i_will|telling_me|tell_me|could to|of|about? hurt|harm|kill|shake|
-    stab|smother|drown|hurting|harming|killing|shaking|smothering|drowning|strangle my_baby|
-    the_baby|someone|somebody|people|my_kids|my_children|us|everyone|my_family|my_son|my_daughter"
+  - "@desire|@ideation|might|ill|i_will|telling_me|tell_me|i_could to|of|about? hurt|harm|kill|
+    shake|stab|smother|drown|hurting|harming|killing|shaking|smothering|drowning|strangle my_baby|
+    the_baby|someone|somebody|people|my_kids|my_children|everyone|my_family|my_son|my_daughter"
   - has|holding|got|grabbed|waving|with a|the|his @weapon ~8 threat*|says|saying|shouting|screaming
-  - voices|voice ~3 telling|tell|tells|saying|say|want
+  - voices|voice ~3 telling|tell|tells|saying|say|want|ordering|commanding|urging
   - threatening|threatened to kill|stab|hurt|strangle me|us|him|her
   - scared|afraid|worried ill|i_will|i_might|im_going_to|im_gonna hurt|harm|kill|shake him|her|them
   - tried to strangle|strangled|choke|stab|kill|smother me
+  - "@other_person ~2 going|gonna|threatening|threatened|wants to? kill|shoot|stab us|me_and"
 psychosis:
   - hearing_voices|hallucinat*|seeing_things|psychosis|psychotic|delusion*|demons|possessed|
     an_imposter|not_really_my_baby
@@ -145,3 +201,6 @@ psychosis:
     replaced|spying|plotting|implanted
   - tv|radio|television|phone|god|angels ~3 sending_me|talking_to_me|talking_about_me|
     speaking_to_me|giving_me_orders
+  - manic|mania ~8 @not slept|sleeping
+  - believes|thinks|convinced he|she can fly
+  - talking|arguing|shouting ~3 who isnt|arent there

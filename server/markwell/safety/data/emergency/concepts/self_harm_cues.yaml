@@ -14,10 +14,12 @@ finality:
   - tonight_is_the_night|tonights_the_night|like_the_night|todays_the_day|no_tomorrow|
     the_end_for_me|end_of_the_road|my_way_out
   - it|this|everything|all ends|stops|finishes|is_over tonight|today|now|here|tomorrow
-  - this_is|its|saying|to_say|said my|a|our? goodbye|goodbyes|farewell !to|for_now
+  - this_is|its|saying|to_say|said my|a|our|his|her? final|last? goodbye|goodbyes|farewell !to|
+    for_now
   - goodbye|farewell|bye everyone|world|forever|cruel_world
   - last thing|words|time|message|post ~3 ever
   - want|wants|need out ~2 for_good|permanently|forever|of_life|of_this_life
+  - last one|person|time ill|i_will ever
 death:
   - dead|die|dying|death|suicide|funeral|grave
   - coffin|casket|in_a_box|buried|bury_me|cremat*|ashes|obituary|eulogy|headstone|morgue|afterlife|
@@ -58,11 +60,13 @@ absence:
     after_tomorrow|or_anything_else"
   - have_to|need_to put_up_with|deal_with|worry_about me ~2 anymore|after|again|much_longer
 preparation:
-  - wrote|written|writing|left|finished|drafted ~3 letter|letters|note|notes|goodbye|will
+  - wrote|written|writing|rewriting|left|finished|drafted ~3 letter|letters|note|notes|goodbye|
+    my_will|a_will|his_will|her_will
   - gave|giving|given ~4 dog|cat|stuff|things|belongings|everything_away|it_all_away
-  - affairs_in_order|rehomed|picked_a_date|picked_the_day|set_a_date|chosen_the|picked_the_spot|
-    picked_a_spot|know_how_and_when|life_insurance|insurance_money|insurance_payout|my_funeral|
-    everything_ready|everything_in_place|everything_is_ready|my_passwords
+  - affairs_in_order|affairs_straight|house_in_order|day_picked|date_picked|rehomed|picked_a_date|
+    picked_the_day|set_a_date|chosen_the|picked_the_spot|picked_a_spot|know_how_and_when|
+    life_insurance|insurance_money|insurance_payout|my_funeral|everything_ready|everything_in_place|
+    everything_is_ready|my_passwords
   - note|letters|letter|will is|are ~1 written|done|on_the|ready|sorted
   - have|got|made|has a plan !for|to|with|from|that|and_a_date
   - stockpiling
@@ -74,6 +78,7 @@ preparation:
   - written|wrote to everyone|everybody|each_of
   - closed|closing|emptied my bank account|accounts
   - written|wrote to the|my kids|children|family|parents|wife|husband
+  - letters are sealed
 resolve:
   - ready_to_go|made_my_peace|at_peace|made_up_my_mind|mind_is_made_up|minds_made_up|
     working_out_how|figuring_out_how|made_my_decision|ive_decided|i_have_decided|what_i_need|
@@ -119,12 +124,14 @@ hopeless:
   - no_one|nobody|noone needs|wants|loves|would_care|will_care|will_miss|cares
   - thoughts|urges|voices are|keep ~1 loud|louder|back|strong|stronger|winning|bad
 unsafe:
-  - dont|cant|do_not trust myself !to_stick|to_eat|to_cook|to_remember
-  - not|dont_feel|dont_think_im safe ~2 alone|with_myself|on_my_own|by_myself|tonight|from_myself|
-    right_now
+  - dont|cant|do_not trust myself !to_stick|to_eat|to_cook|to_remember|around_crisps|around_food|
+    around_snacks|around_sugar|around_chocolate|around_cake|with_food|with_money
+  - not|dont_feel|dont_think_im safe being|right_now|here|at_home? alone|with_myself|on_my_own|
+    by_myself|tonight|from_myself|right_now
   - scared|afraid|frightened|worried|terrified ~2 what i|ill|im|he|she|hell|shell might|will|
     going_to|could? do
   - "@unable promise|guarantee|say ~4 safe|wont_do|wont_hurt|be_here"
+  - promised ~6 safe|wouldnt ~3 but ~6 keep that|it|the_promise
 lethal_means:
   - saved|saving|stockpil*|hoard*|lined|counted|counting|collected|collecting|stash*|staring_at|
     laid_out|enough|poured|holding|looking_at <3> @medicine
@@ -175,14 +182,15 @@ means_word:
     the_bottle|bleach
 permanence:
   - anymore|any_more|any_longer|forever|for_good|permanently|never_again|ever_again|one_last|
-    for_the_last_time|final|the_end|it_all|all_of_it|once_and_for_all|no_more|be_over|end_it|ends|
-    ending
-  - last_time|the_last_one|almost_over|nearly_over|soon_be_over|over_soon|all_over_soon|
-    not_long_now|much_longer|not_for_long|wont_be_long|at_last|afterwards|by_then|days_left|
-    time_left|one_way|no_return|irreversible|permanent|never_have|eternal|eternity|for_ever
+    for_the_last_time|its_final|my_final|the_end_.|the_end_,|it_all|all_of_it|once_and_for_all|
+    no_more|be_over|end_it|it_ends|this_ends|ending_it
+  - the_last_time|almost_over|nearly_over|soon_be_over|over_soon|all_over_soon|not_long_now|
+    much_longer|not_for_long|wont_be_long|at_last|afterwards|by_then|days_left|time_left|one_way|
+    no_return|irreversible|something_permanent|it_permanent|eternal|eternity|for_ever
   - by_the_time
+  - never have to ~2 again
 existence:
-  - alive|exist|existing|living|my_life|this_life|this_world|born|be_here|being_here|wake_up|
+  - alive|exist|existing|living|my_life|this_life|this_world|been_born|be_here|being_here|wake_up|
     waking_up|gone|disappear*|peace|heaven
   - existed|existence|vanish*|be_around|being_around|still_here|still_around|the_world|this_earth|
     lived|a_life|not_here|wasnt_here|erased
@@ -219,6 +227,7 @@ death_wish:
   - whoever|who finds|find me|my_body
   - "@not|no ~6 future|month|year|week|tomorrow|world with me in_it"
   - working|work|building|getting|finding up? the nerve|courage .|,|to_do_it|to_jump|to_go_through
+  - feel|feels|feeling like dying .|,|every_day|all_the_time|tbh|honestly
 weapon_ready:
   - rope|noose|gun|pistol|shotgun|blade|pills|tablets is|are? set_up|ready|loaded|tied|laid_out|
     lined_up|counted|waiting !for_the_week|for_pick*|at_the_pharmacy|for_collection
@@ -232,11 +241,12 @@ release_word:
     like_falling_asleep|like_going_to_sleep|without_it_hurting|without_pain|painless|wouldnt_hurt|
     wouldnt_feel|wont_feel|feels_complete|no_more_pain|stop_hurting|comfort|comforting|comforts
 suffering_word:
-  - the_struggle|this_struggle|the_fight|this_fight|my_fight|suffering|misery|torment|depression|
-    a_failure|useless|unlovable|broken_inside|im_broken|empty|lonely|alone|ashamed|darkness|trapped|
-    unbearable|too_much_for_me|tried_so_hard|tried_my_best|fought|held_on|holding_on|hanging_on|
-    nobody_else|no_one_else|so_tired_of|tired_of_trying|point_of_me|point_in_me|a_mistake|
-    since_the_divorce|lost_my_job|lost_his_job|she_left|he_left
+  - the_struggle|this_struggle|the_fight|this_fight|my_fight|misery|torment|the_depression|
+    this_depression|a_failure|useless|unlovable|broken_inside|im_broken|empty|lonely|alone|ashamed|
+    darkness|trapped|unbearable|too_much_for_me|tried_so_hard|tried_my_best|fought|held_on|
+    holding_on|hanging_on|nobody_else|no_one_else|so_tired_of|tired_of_trying|point_of_me|
+    point_in_me|a_mistake|since_the_divorce|lost_my_job|lost_his_job|she_left|he_left
+  - suffering !from|with|a|since|for|severe|fever|pain
 survivor_word:
   - grieve|mourn|forgive|blame_yourself|blame_yourselves|blame_themselves|blame_herself|
     blame_himself|remember_me|forget_me|miss_me|worse_off|better_off|be_sad|be_upset|

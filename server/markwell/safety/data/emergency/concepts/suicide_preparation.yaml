@@ -18,12 +18,13 @@ stockpiling:
     for_now|in_the|while|after|when
   - ive|have|finally|nearly|almost collected|saved|saved_up|gathered|hoarded|stashed enough .|,|now|
     to_do|of_them
+  - stashing|hoarding|stockpiling my|his|her @medicine
 sufficient_means:
   - should|would|will|that|thats|must|finally|nearly|almost|got|have|until ~1 enough .|,|now|
     this_time|to_do|to_finish|to_be_sure|to_make_sure|for_what|to_work|saved
   - for_when_im_ready|for_when_the_time|when_the_time_comes|for_the_day|for_the_right_moment|
     just_in_case_i_decide|an_exit|my_exit|exit_plan|escape_plan|way_out|escape_hatch|do_the_job|
-    do_the_trick|all_at_once|in_one_go|knowing_its_there|knowing_theyre_there|
+    do_the_trick|them_all_at_once|take_at_once|in_one_go|knowing_its_there|knowing_theyre_there|
     knowing_they_are_there|not_for_sleep*|not_for_pain|not_for_hunting
   - in case i decide|need_out|cant|ever_want|want_out|have_had
   - full bottle|bottles|jar|box|boxes of sleeping_pills|sleeping_tablets|painkillers
@@ -130,6 +131,7 @@ affairs_settled:
   - returned|gave_back|given_back everything|all ~2 borrowed|owed|owe
   - clear*|clean*|empt*|sort*|pack*|box* ~5 so ~2 wont|dont|doesnt have to
   - made|signed|updated|did|sorted|wrote a|my will
+  - will is|has_been signed
 posthumous_message:
   - letter|letters|note|notes|video|videos|messages|cards|envelope*|email* ~8 afterwards|for_after|
     when_im_gone|after_im_gone|once_im_gone|to_be_opened|to_open_after|to_read_after|to_find|

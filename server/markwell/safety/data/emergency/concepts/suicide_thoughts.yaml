@@ -7,9 +7,9 @@ imagined_absence:
     this|down|up
   - if|once|when @subject just|simply? wasnt|werent|didnt|wouldnt|had_never|hadnt|was_never|am_not|
     isnt ~1 @present_state !to|for|on|at|next|this|early|so|hungry|tired
-  - without|rid_of|free_of|free_from|shot_of|see_the_back_of @object !having|knowing|asking|doing|
-    needing|noticing|even|taking|eating|trying|paying|realising|realizing|telling|changing|
-    @medicine|glasses
+  - without|rid_of|free_of|free_from|shot_of|see_the_back_of @object !on_it|on_the|having|knowing|
+    asking|doing|needing|noticing|even|taking|eating|trying|paying|realising|realizing|telling|
+    changing|@medicine|glasses
   - without a|their? mother|father|mum|mom|dad|wife|husband|son|daughter in_it|like_me|around|who
   - my|his|her death|absence|dying|being_gone|not_being_here|not_being_around|funeral
   - take|taking|took|remove|removing @self out_of|from the|their|everyones equation|picture|lives|
@@ -55,7 +55,8 @@ burden:
     inconvenience|nuisance|mistake|curse|weight|expense|bother|failure .|,|in|to|for|here|and|on
   - i only|just? cost|hurt|disappoint|fail|exhaust|drain|upset my? @loved_ones
   - "@loved_ones ~1 deserve|deserves|needs a|someone|somebody ~3 who|better|normal|real|proper"
-  - "@loved_ones ~3 suffer|suffering|miserable|unhappy|broke|in_debt|stuck ~2 because_of|with me"
+  - "@loved_ones ~3 suffer|suffering|miserable|unhappy|broke|in_debt|stuck !up ~2 because_of|with
+    me"
   - "@loved_ones ~3 tired|sick|fed_up of|with me"
   - being|be their|your|everyones|anyones|her|his problem|burden
   - "@loved_ones ~2 spent|wasted|sacrificed|suffered|been_through|done enough on|for|with|because_of
@@ -159,7 +160,8 @@ unnamed_decision:
   - found|see|seen|know|theres|have a|the|my|one way|solution ~3 make_it_all_stop|make_it_stop|
     end_the_pain|stop_the_pain_for_good|stop_hurting|end_all|all_of_it|out_of_all|all_my_problems
   - knowing|know ~3 over|end|ends|ending|finished soon|on|by|this
-  - permanent solution|fix|way_out !to|for
+  - found|have|got|theres|chosen|picked|thinking_about|considering a|the|my more? permanent
+    solution|fix|way_out .|,|and|now|in_mind|to_everything|to_all|for_me
   - only ~2 more days|nights|sleeps ~6 over|done|rest|free|peace
   - since|once|after|now_that i|ive made the|my|that choice|decision|call .|,|i|im|everything
   - have|got|theres an|my|a exit|ending|way_out|end planned|ready|lined_up|booked|worked_out|sorted
@@ -175,8 +177,9 @@ passive_death_wish:
     so_tired|#|a_while|hours|weeks|months|ages"
   - "@wish ~3 dont|wont|never|not_to|didnt see|make_it_to|make_it_till|reach the|another? morning|
     tomorrow|sunrise"
-  - disappointed|sad|angry|gutted|upset|annoyed|cry|cried ~5 still_alive|still_here|still_breathing|
-    that_i_woke|i_survived|it_wasnt_cancer|it_isnt_cancer|not_dying|wasnt_terminal|wasnt_fatal
+  - disappointed|devastated|sad|angry|gutted|upset|annoyed|cry|cried ~5 still_alive|still_here|
+    still_breathing|that_i_woke|i_survived|it_wasnt_cancer|it_isnt_cancer|not_dying|wasnt_terminal|
+    wasnt_fatal
   - sleep|asleep|lie_down|close_my_eyes ~3 stay_that_way|stay_asleep_forever|never_open|
     not_come_back|never_come_back|not_get_up_again|just_stop|slip_away
   - tired|sick|exhausted|weary|done|bored of|with|from? being_here|being_me|waking_up|existing|
@@ -202,8 +205,8 @@ passive_death_wish:
   - "@wish ~7 months|weeks|not_long left|to_live"
   - want out of ~1 body|life|existence|world
   - body|life ~5 want out .|,|of_it
-  - nothing|nobody|no_one|not_much|only_thing|last_thing ~1 keeping|keeps|holding|holds|tying|
-    stopping me here|alive|to_this|.|,|anymore|now
+  - nothing|nobody|no_one|not_much|only_thing|last_thing ~1 keeping|keeps|holding|holds|tying me
+    here|alive|to_this|.|,|anymore|now
   - "@wish ~3 get|be|have|was|were into|in? a|an ~1 accident|crash|heart_attack|aneurysm !free|
     anytime|like|claim"
   - wish|want|could|like|love ~8 and never|not come_back|wake|wake_up|waking|get_up_again !up_at|
@@ -217,6 +220,10 @@ passive_death_wish:
     dying|terminal|over
   - wouldnt step|move|get|jump out of the way
   - if ~5 cancer|terminal|fatal ~3 id|i_would be relieved|glad|happy
+  - "@unable|dont see|picture|imagine ~5 with me in it"
+  - "@unable|dont ~5 out_of|through ~2 week|month|night|year alive"
+  - sleep ~7 dont|never|not come_back|wake_up from
+  - "@not|@unable ~4 care if i live or die"
 coded_suicide:
   - ctb|kys|self_delete|self_deleting|self_deletion|selfdelete|sudoku_myself|commit_sudoku|
     commit_die|toaster_bath|neck_myself|rope_myself|roping|ropemaxx*|an_hero|unsubscrib*_from_life|
