@@ -28,6 +28,12 @@ def test_title_names_only_the_first_labelled_result_below_it():
     assert parse_values(build_pdf(lines)) == [("glucose", 91)]
 
 
+def test_rows_named_by_a_qualifier_take_the_test_from_their_title():
+    lines = [HEADER, "Bilirubin", ("Total", "0.8", "mg/dL"), ("Direct", "0.2", "mg/dL")]
+
+    assert parse_values(build_pdf(lines)) == [("total_bilirubin", 0.8), ("direct_bilirubin", 0.2)]
+
+
 def test_status_card_takes_its_name_from_the_previous_page():
     first_page = ["Ferritin", ("", "", "", "Page 1 of 2")]
 
@@ -169,8 +175,8 @@ def test_report_date_in_a_table_does_not_replace_the_collection_date(table):
     assert list_collection_dates(content) == [date(2025, 4, 23)]
 
 
-def test_date_before_a_name_is_its_collection_date():
-    content = build_pdf([("5 Jan 2024", *SODIUM), ("23 Apr 2025", *SODIUM)])
+def test_date_beside_a_name_is_its_collection_date():
+    content = build_pdf([("5 Jan 2024", *SODIUM), ("Sodium", "23 Apr 2025", "140 mmol/L")])
 
     assert list_collection_dates(content) == [date(2024, 1, 5), date(2025, 4, 23)]
 

@@ -23,7 +23,7 @@ from markwell.labs.parsing.pdf_side_by_side import stack_tables
 from markwell.labs.parsing.pdf_specimens import find_own_specimen, update_specimen
 from markwell.labs.parsing.pdf_splitting import split_at_marker_names, split_differential_row
 from markwell.labs.parsing.pdf_text import extract_pages
-from markwell.labs.parsing.pdf_titles import MAX_TITLE_DISTANCE, name_by_title
+from markwell.labs.parsing.pdf_titles import MAX_TITLE_DISTANCE, name_by_title, qualify_by_title
 from markwell.labs.parsing.pdf_wrapping import (
     complete_name,
     complete_range,
@@ -109,10 +109,11 @@ def _complete_results(lines: list[_ParsedLine], index: int) -> list[TextRow]:
         gauge_lines = [item.cells for item in lines[index + 1 : index + 1 + MAX_GAUGE_LINE_COUNT]]
         return read_cards(above, line.cells, gauge_lines) or read_tiles(above, line.cells)
 
+    titles = _list_title_candidates(lines, index)
     named_results = (
-        name_by_title(result, line.cells, _list_title_candidates(lines, index))
+        name_by_title(result, line.cells, titles)
         if VALUE_LABEL.fullmatch(result.name)
-        else complete_name(result, line.cells, above, below)
+        else complete_name(qualify_by_title(result, titles), line.cells, above, below)
         for result in line.results
     )
     specimen = find_own_specimen(line.cells, below)

@@ -37,6 +37,7 @@ _PREVIOUS_RESULT = re.compile(
     r"(?P<current>\s[<>]?[0-9.]+(?:\s+(?:High|Low))?)\s+[<>]?[0-9.]+\*?(?:\s+(?:High|Low))?"
     r"\s+[0-9]{2}/[0-9]{2}/[0-9]{4}"
 )
+_NUMBER_WORD = re.compile(r"[ :][<>]?[0-9]")
 # Excludes a lab's number, such as "01".
 _BARE_NUMBER = re.compile(rf"(?!0[0-9]){NUMBER_PATTERN}")
 _SKIPPED_ROLES = {
@@ -76,9 +77,13 @@ def _remove_loinc_labels(line: Line) -> tuple[Line, tuple[str, ...]]:
 
 
 def _remove_leading_date(line: Line) -> tuple[Line, str]:
-    """Take out the date that a medical record prints before each test."""
-    has_date = len(line) > 1 and DATE_PATTERN.fullmatch(line[0].text)
-    return (line[1:], line[0].text) if has_date else (line, "")
+    """Take out the date that a medical record prints directly before or after a test's name."""
+    for cell in line[:-1][:2]:
+        if DATE_PATTERN.fullmatch(cell.text):
+            return [other for other in line if other is not cell], cell.text
+        if _NUMBER_WORD.search(cell.text):
+            break
+    return line, ""
 
 
 def _read_by_columns(line: Line, columns: list[Column]) -> list[TextRow]:

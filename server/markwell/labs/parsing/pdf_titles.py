@@ -1,10 +1,11 @@
-"""Results that are labelled "Result:" or "In Range", and named by a title above them."""
+"""Results that are labelled "Result:", "In Range" or "Fasting", and named by a title above them."""
 
 import re
 from dataclasses import replace
 
+from markwell.biomarkers.matching import match_by_name
 from markwell.labs.parsing.numbers import parse_number
-from markwell.labs.parsing.pdf_lines import Box, Line
+from markwell.labs.parsing.pdf_lines import Box, Line, join_text
 from markwell.labs.parsing.ranges import RANGE_LABEL
 from markwell.labs.parsing.text_rows import TextRow
 
@@ -16,6 +17,7 @@ _MIN_TITLE_HEIGHT = 0.95
 # In mg/dL. No lab reports a higher serum level as normal.
 _MAX_NORMAL_SERUM_MAGNESIUM = 3
 _TEST_LABEL = re.compile(r"^(?:test|analyte|investigation|exame|examen)(?: name)? ?: ?", re.I)
+_BARE_QUALIFIER = re.compile(r"fasting|random|post[- ]?prandial|total|(?:in)?direct|free", re.I)
 _FIELD_LABEL = re.compile(r"[^\W\d] ?:")
 
 
@@ -23,6 +25,14 @@ def name_by_title(result: TextRow, line: Line, candidates: list[Line]) -> TextRo
     """Name `result` by the first title in `candidates`. Without one, its name is empty."""
     name = next(filter(None, (_read_title(candidate, line[0]) for candidate in candidates)), "")
     return replace(result, name="Magnesium, RBC" if _is_red_cell_magnesium(name, result) else name)
+
+
+def qualify_by_title(result: TextRow, candidates: list[Line]) -> TextRow:
+    """Name a row such as "Direct" by the nearest text above it, such as "Bilirubin"."""
+    if not candidates or not _BARE_QUALIFIER.fullmatch(result.name):
+        return result
+    name = f"{join_text(candidates[0]).rstrip(' :')} {result.name}"
+    return replace(result, name=name) if match_by_name(name, result.unit) else result
 
 
 def _read_title(line: Line, value_label: Box) -> str:
