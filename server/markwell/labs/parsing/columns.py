@@ -32,7 +32,7 @@ class ColumnRole(Enum):
 
 _TEST = (
     r"tests?|analytes?|(?:bio)?markers?|components?|parameters?|investigations?|observations?|"
-    r"assay|examination|analys[ei]s|metric|measure|determination|particulars"
+    r"assay|exam(?:ination)?|analys[ei]s|metric|measure|determination|particulars"
 )
 _VALUE = r"results?|values?"
 _REFERENCE = r"ref\w*|normal|norm\w*|range|interval|limit|bound|standard"
@@ -40,7 +40,7 @@ _DATE = r"date\w*|data|time\w*|dt|dtc|day"
 
 # The first pattern that matches the whole normalized heading wins.
 _ROLE_PATTERNS = [
-    (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt|naissance|nasci|nacimiento).*"),
+    (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt).*"),
     (ColumnRole.IGNORED, r".*\b(?:prev\w*|prior|past|last|optimal|target|change|delta|method\w*|"
                          r"technology|converted|canonical)\b.*|lab|site|comments?|notes?"),
     (ColumnRole.PATIENT, r"(?:patient|subject|person|member|pt)(?: ?(?:id|name|no|number))?|"

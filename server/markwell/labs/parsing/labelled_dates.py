@@ -3,6 +3,7 @@
 import re
 from enum import IntEnum
 
+from markwell.biomarkers.translation import translate_text
 from markwell.labs.parsing.dates import DATE_PATTERN
 
 MAX_LABEL_LENGTH = 45
@@ -18,16 +19,12 @@ class DateKind(IntEnum):
     COLLECTION = 4
 
 
+# English, and the words of other languages that `translate_text` leaves as they are.
 _KEYWORDS = {
-    DateKind.BIRTH: (
-        r"birth|\bd\.?o\.?b|\bborn|\bgeb\b|geb(?:oren|oorte|urt)|naissance|\bnée? le|nacimiento|"
-        r"\bnasc|naro[zd]en|urodzenia|doğum|lahir|рождения|γέννησης|出生"
-    ),
+    DateKind.BIRTH: r"birth|\bd\.?o\.?b|\bborn|\bgeb(?:\b|oren|urt)|\bnée? le|\bnasc|naro[zd]en",
     DateKind.COLLECTION: (
         r"collect|\bcoll\b|drawn?\b|sampl(?:ed|ing)|taken|(?:sample|specimen) date|\bsct\b|"
-        r"pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|coleta|colheita|prelievo|\btoma\b|"
-        r"extracci[oó]n|odb[ěe]r|pobrania|recolt|provtagning|(?:numune|örnek) al[ıi]?m|"
-        r"pengambilan|взят|забор|ληψίας|λήψης|采样|採血|采集"
+        r"pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|odběr|\balım"
     ),
     DateKind.RECEIPT: (
         r"rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang|recep[cç]|réception|"
@@ -39,7 +36,7 @@ _KEYWORDS = {
     ),
     # Other words after "Date", as in "Date of expiry", make it the date of something else.
     DateKind.GENERIC: (
-        r"(?:^|test |exam |visit |lab |service )(?:date|datum|fecha|data|tarih|tanggal|дата)"
+        r"(?:^|test |exam |visit |lab |service )(?:date|datum|fecha|data)"
         r"(?=(?:\W*time)?(?: ?\([^)]*\))?[\W\d]*(?:[ap]m\W*)?$)|tested|"
         r"date of (?:test|service|visit|exam|analysis)"
     ),
@@ -51,8 +48,9 @@ _LABELS = re.compile(
 
 def classify_date_label(label: str) -> DateKind | None:
     """Return the kind of date that follows `label`, judged by the last keyword in it."""
-    matches = list(_LABELS.finditer(label.strip()[-MAX_LABEL_LENGTH:]))
-    if not matches or re.search(r"previous|prior|\blast\b", label[-MAX_LABEL_LENGTH:], re.I):
+    english_label = translate_text(label.strip()[-MAX_LABEL_LENGTH:])
+    matches = list(_LABELS.finditer(english_label))
+    if not matches or re.search(r"previous|prior|\blast\b", english_label, re.IGNORECASE):
         return None
     return DateKind[str(matches[-1].lastgroup)]
 

@@ -7,7 +7,7 @@ from markwell.labs.parsing.flags import split_flags
 from markwell.labs.parsing.limits import MAX_NAME_LENGTH
 from markwell.labs.parsing.ranges import RANGE_PATTERN
 
-MAX_UNIT_WORD_COUNT = 5
+MAX_UNIT_WORD_COUNT = 4
 
 _UNIT = re.compile(
     r"%|(?:[x×*] ?)?(?:10[\^*eE]?[0-9⁰-⁹¹²³]{1,2} ?)?[^\s0-9/:+\-–]{0,10}(?: ?/ ?[\w.^²³{}*]+){1,3}"
@@ -16,8 +16,12 @@ _UNIT = re.compile(
 )
 # Text with a slash, such as the risk band "Desirable/Low".
 _NOT_A_UNIT = re.compile(r"^n/a$|\b(?:low|high|normal|moderate)\b", re.IGNORECASE)
+# In "10 ^ 3 /uL" and "10 3 /uL", the last word alone would pass for the unit.
+_SPACED_POWER = re.compile(r"(?<![0-9.,])10(?: ?\^ ?| )(3|6|9|12)(?= ?/)")
 _TRAILING_UNIT = re.compile(r"(.+?)\s*(?:\(([^()]+)\)|\[([^\[\]]+)\]|[ ,_](\S+))")
-_UNIT_SUFFIX = re.compile(r"(.+?)_(?:([a-z]{1,4})_?(?:per_)?([dmu]?l)|(pct|percent))", re.I)
+_UNIT_SUFFIX = re.compile(
+    r"(.+?)_(?:([a-z]{1,4}|10[e_][0-9]{1,2})_?(?:per_)?([dmu]?l|mol)|(pct|percent))", re.IGNORECASE
+)
 
 
 def is_unit(text: str) -> bool:
@@ -29,7 +33,8 @@ def is_unit(text: str) -> bool:
 
 def find_unit(text: str) -> str:
     """Return the first run of words in `text` that is a unit, preferring a known one."""
-    words = re.sub(r"[\[\]]|\((?=\D)|\)(?!\S)|\($", " ", RANGE_PATTERN.sub(" ", text)).split()
+    text = _SPACED_POWER.sub(r"10^\1", RANGE_PATTERN.sub(" ", text))
+    words = re.sub(r"[\[\]]|\((?=\D)|\)(?!\S)|\($", " ", text).split()
     for start in range(len(words)):
         for end in range(min(len(words), start + MAX_UNIT_WORD_COUNT), start, -1):
             candidate = " ".join(words[start:end]).strip("(,;")
@@ -46,7 +51,7 @@ def split_trailing_unit(text: str) -> tuple[str, str]:
     if len(text) > MAX_NAME_LENGTH:
         return text, ""
     if match := _UNIT_SUFFIX.fullmatch(text):
-        unit = "%" if match[4] else f"{match[2]}/{match[3]}"
+        unit = "%" if match[4] else f"{match[2].replace('_', '^')}/{match[3]}"
         if normalize_unit(unit):
             return match[1], unit
     if match := _TRAILING_UNIT.fullmatch(text):
