@@ -41,7 +41,7 @@ _METHOD_TOKENS = frozenset(
         "hexokinase GOD POD PAP CHOD GPO oxidase urease uricase GLDH UV kinetic modified biuret "
         "diazo arsenazo III ferrozine PNPP AMP chemiluminescence immunoturbidimetric "
         "electrical impedence flow cytometry photometric cyanmethemoglobin SLS "
-        "PHO TURB ECL VIDAS fractionated"
+        "PHO TURB ECL VIDAS fractionated compensated comp sample type"
     )
 )
 _MIN_PREFIX_LENGTH = 3

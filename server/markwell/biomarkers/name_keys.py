@@ -21,6 +21,8 @@ _TEXT_REPLACEMENTS = [
         (r"\b(lc\s*[-/]?\s*)?ms\s*/\s*ms\b|\blc\s*/\s*ms\b", " "),
         # Dotted abbreviations: S.G.P.T.
         (r"(?<=\b[a-z])\.(?=[a-z]\b)", ""),
+        # Spaced abbreviations: M C H C.
+        (r"(?<=\b[a-z]) (?=[a-z]( [a-z])*$)", ""),
         # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine, S_25-OH vitamin D.
         (r"^\s*(f?[spb]|sr|s,p)\s*[-._/]\s*(?=[a-z]{2}|k$|25\b|t[34])", ""),
         (r"^s (?=[a-z]{3})", ""),
@@ -78,6 +80,7 @@ _TOKEN_SYNONYMS = {
     "hb": "hemoglobin",
     "hgb": "hemoglobin",
     "imm": "immature",
+    "inorg": "inorganic",
     "neutro": "neutrophil",
     "neutros": "neutrophil",
     "pct": PERCENT_TOKEN,
@@ -101,7 +104,7 @@ _TOKEN_SYNONYMS = {
 _QUALIFIERS = frozenset(
     """
     serum plasma blood whole venous ser plas serpl bld edta
-    in or by of to the level lvl observation test assay method measurement result estimation
+    in or by of to the level lvl observation test assay method measurement result value estimation
     fasting calc calculated calculation derived measured auto automated manual
     quant quantitative enzymatic immunoassay ia clia eclia cmia elisa hplc ise lc ms lcms
     photometry spectrophotometry colorimetric turbidimetry immunoturbidimetry nephelometry

@@ -75,6 +75,8 @@ _SPELLING_REPLACEMENTS = [
         (r"^([mu])lu/", r"\1iu/"),
         # A capital I that stands for the l of litre.
         (r"^(i?u)/i$", r"\1/l"),
+        # A cell count without the slash: 10^6 uL.
+        (r"^(x?10[*^e]\d+)(u?l|cumm|mm3)$", r"\1/\2"),
         (r"/(mcl|microl|cumm|cmm|mm[*^]?3)$", "/ul"),
         (r"/(liter|litre|ltr?)$", "/l"),
         (r"^([kmu]?)(ui|ie|intunits?)/", r"\1iu/"),

@@ -43,7 +43,7 @@ def test_every_translation_is_a_specimen_or_a_heading_or_uses_catalogue_words():
     }
 
     unused_terms = {t for t in unknown_terms if not is_non_blood(t) and not classify_heading(t)}
-    assert unused_terms == {"diabetes"}
+    assert unused_terms == {"diabetes", "P-LCR"}
 
 
 def test_catalogue_aliases_are_english():
@@ -148,6 +148,7 @@ def test_translated_name_of_another_test_does_not_match(name, unit):
         ("尿常规", True),
         ("尿酸", False),
         ("糖尿病", False),
+        ("P-LCR", False),
         ("Мочевая кислота", False),
     ],
 )

@@ -16,7 +16,7 @@ SPELLINGS_BY_UCUM_CODE = {
     "10*9/L": ["x10*9/L", "10^9/l", "×10⁹/L", "x 10E9/L", "10**9/L", "x109/L", "Gpt/l"],
     "10*3/uL": ["10^3/µL", "K/uL", "x10E3/uL", "thou/cmm", "Thousand/uL", "10³/mm³", "Tsd/μl"],
     "10*5/uL": ["lakhs/cumm", "Lakh/cu.mm"],
-    "10*6/uL": ["M/uL", "mill/cumm", "Million/uL", "Mio/µl", "x10(6)/mcL"],
+    "10*6/uL": ["M/uL", "mill/cumm", "Million/uL", "Mio/µl", "x10(6)/mcL", "10^6 uL"],
     "10*12/L": ["x10^12/L", "T/L", "×10¹²/L"],
     "/uL": ["{cells}/uL", "cells/cumm", "/mm3", "cells/µL", "#/uL"],
     "mmol/L": ["MMOLL", "mmol/l", " mmol / L ", "mmol/\u200bL"],

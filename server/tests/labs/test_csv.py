@@ -22,6 +22,7 @@ LAYOUTS = {
     "snake case markers": "date,glucose_mmol_l\n2025-04-23,4.9",
     "unit row": "Date,Glucose\n,(mmol/L)\n2025-04-23,4.9",
     "unit column per marker": "Date,Glucose,Glucose unit\n2025-04-23,4.9,mmol/L",
+    "summary rows": "Date,Glucose (mmol/L)\nUpper limit,5.5\n2025-04-23,4.9\nAverage,4.9",
     "panel column": "Date,Test,Component,Value,Unit\n2025-04-23,BMP,Glucose,4.9,mmol/L",
     "patient name column": "Name,Date,Test type,Value,Unit\nJo,2025-04-23,Glucose,4.9,mmol/L",
     "unlabelled name column": "Date,Kind,Value,Unit\n2025-04-23,Glucose,4.9,mmol/L",

@@ -152,6 +152,7 @@ biomarkers:
       - Mean corpuscular hemoglobin conc
       - MCH concentration (MCHC)
       - Erythrocyte mean corpuscular hemoglobin concentration
+      - Mean cell hemoglobin con
     us: { unit: g/dL, precision: 1 }
     si: { unit: g/L, precision: 0 }
     conversions:

@@ -289,6 +289,8 @@ biomarkers:
       - Phosphate (as phosphorus)
       - PHOS
       - PO4
+      - Phosphate (P)
+      - Phosphorus (P)
     us: { unit: mg/dL, precision: 1 }
     si: { unit: mmol/L, precision: 2 }
     conversions:

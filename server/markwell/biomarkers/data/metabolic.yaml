@@ -74,6 +74,7 @@ biomarkers:
       - Glucose 2 hr PP
       - Postprandial glucose 2 hours
       - Post lunch blood sugar
+      - Glucose 2 hr post prandial
     generic_names: [Glucose, GLU, Blood sugar]
     generic_loinc_codes: [2345-7, 2339-0, 14749-6, 15074-8, 74774-1, 77135-2, 41653-7, 14743-9]
     us: { unit: mg/dL, precision: 0 }
@@ -218,7 +219,7 @@ biomarkers:
     name: C-peptide
     short_name: C-peptide
     loinc_codes: [1986-9, 14633-2, 13037-7, 42180-0]
-    aliases: [Connecting peptide]
+    aliases: [Connecting peptide, C-peptide (CPS)]
     us: { unit: ng/mL, precision: 1 }
     si: { unit: nmol/L, precision: 2 }
     conversions:

@@ -47,7 +47,7 @@ biomarkers:
     name: Free thyroxine
     short_name: Free T4
     loinc_codes: [3024-7, 14920-3, 6892-4, 83121-4, 83122-2, 35228-6]
-    aliases: [FT4, T4 free direct, Thyroxine free direct, Free thyroxine T4]
+    aliases: [FT4, T4 free direct, Thyroxine free direct, Free thyroxine T4, Free T4 (f-T4)]
     generic_names: [T4, Thyroxine]
     us: { unit: ng/dL, precision: 2 }
     si: { unit: pmol/L, precision: 1 }
@@ -74,7 +74,7 @@ biomarkers:
     name: Free triiodothyronine
     short_name: Free T3
     loinc_codes: [3051-0, 14928-6, 35230-2]
-    aliases: [FT3, Free triiodothyronine T3, Free tri-iodothyronine]
+    aliases: [FT3, Free triiodothyronine T3, Free tri-iodothyronine, Free T3 (f-T3)]
     generic_names: [T3, Triiodothyronine]
     us: { unit: pg/mL, precision: 1 }
     si: { unit: pmol/L, precision: 1 }

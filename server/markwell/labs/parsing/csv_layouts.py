@@ -16,6 +16,12 @@ from markwell.labs.parsing.unit_text import is_unit, split_trailing_unit
 _KEY_ROLES = {ColumnRole.COLLECTION_DATE, ColumnRole.FALLBACK_DATE, ColumnRole.PATIENT}
 _KEY_HEADING = re.compile(r"(?:^|[ _])id$", re.IGNORECASE)
 _UNIT_HEADING = re.compile(r"(?:^|[ _])units?$", re.IGNORECASE)
+# The first cell of a spreadsheet row that holds statistics or limits in place of results.
+_SUMMARY_LABEL = re.compile(
+    r"(?:(?:total|sum|average|avg|mean|median|min|minimum|max|maximum|low|high|lower|upper|ref|"
+    r"reference|normal|optimal|range|limit|target|goal|change)\b[ .:]*)+",
+    re.IGNORECASE,
+)
 _NON_LABORATORY_CATEGORY = re.compile(r"vital.?signs?|survey|social.?history|imaging", re.I)
 
 
@@ -103,6 +109,8 @@ def _read_date_columns(header: Header, date_indexes: list[int], row: list[str]) 
 def _read_marker_columns(
     header: Header, tests: dict[int, TextRow], row: list[str]
 ) -> list[TextRow]:
+    if _SUMMARY_LABEL.fullmatch(row[0]):
+        return []
     collection_date = header.get_date(row)
     return [
         replace(

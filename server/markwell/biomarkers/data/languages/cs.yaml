@@ -51,10 +51,11 @@ terms:
   amylase: [amylasa]
   active B12: [aktivní B12, aktivní vitamin B12, holotranskobalamin]
   # Column headings
-  test: [vyšetření]
+  name: [název]
+  test: [vyšetření, název vyšetření]
   result: [výsledek, hodnota]
   unit: [jednotka, jednotky]
-  reference range: [referenční meze, referenční interval]
+  reference range: [referenční meze, referenční interval, meze, rozmezí]
   collection: [odběru]
   birth: [narození]
   previous: [předchozí]

@@ -133,11 +133,13 @@ terms:
   estimated: [geschätzte]
   1st hour: [1 Std, 1 Stunde]
   # Column headings
-  test: [Bezeichnung]
-  unit: [Maßeinheit]
+  date: [Datum]
+  result: [Ergebnis, Messwert, Wert]
+  test: [Bezeichnung, Analysen, Analyt, Untersuchung, Laborwert]
+  unit: [Maßeinheit, Einheit]
   reference range: [Normbereich, Normwert, Referenzbereich, Referenzwerte]
   collection: [Entnahme, Abnahme, Entnahmedatum, Abnahmedatum]
-  previous: [Vorbefund]
+  previous: [Vorbefund, Vorwert, Vorwerte]
 units:
   h: [Std]
   s: [Sekunden]

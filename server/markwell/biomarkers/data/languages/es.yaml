@@ -8,8 +8,6 @@ ignored_words:
   - nivel
   - niveles
   - dosaje
-  - determinación
-  - método
   - enzimático
   - colorimétrico
   - cinético
@@ -27,6 +25,8 @@ ignored_words:
 terms:
   urine: [orina, urinario, urinaria, uroanálisis, urianálisis, sedimento, microalbuminuria, Uri]
   stool: [heces, materia fecal, coprológico]
+  # The platelet large cell ratio, which would otherwise name cerebrospinal fluid.
+  P-LCR: [P-LCR]
   CSF: [LCR, líquido cefalorraquídeo]
   fluid: [líquido]
   semen: [espermograma, seminograma, espermatobioscopia]
@@ -222,7 +222,24 @@ terms:
   1st hour: [1a hora, primera hora]
   fasting glucose: [glicemia pre]
   # Column headings
-  test: [parámetro, estudio, magnitud]
+  method: [método]
+  date: [fecha]
+  unit: [unidad, unidades, unidad de medida]
+  result: [resultado, valor, valores]
+  name: [nombre]
+  test:
+    - parámetro
+    - estudio
+    - magnitud
+    - examen
+    - exámenes
+    - prueba
+    - pruebas
+    - análisis
+    - analito
+    - determinación
+    - nombre del examen
+    - nombre de la prueba
   reference range:
     - rango
     - rango de referencia
@@ -230,9 +247,10 @@ terms:
     - valor de referencia
     - intervalo de referencia
     - valores normales
+    - intervalo
   collection: [toma, toma de muestra, extracción]
   birth: [nacimiento]
-  previous: [previo]
+  previous: [previo, anterior, anteriores]
   patient: [paciente]
 units:
   thousand: [miles]

@@ -130,7 +130,10 @@ terms:
   lead: [plomb, plombémie]
   mercury: [mercure]
   # Column headings
-  test: [paramètre]
+  unit: [unité, unité de mesure]
+  result: [résultat, valeur]
+  name: [nom]
+  test: [paramètre, analyse]
   collection: [prélèvement]
   birth: [naissance]
   previous: [antériorité, antérieur, précédent]

@@ -1,5 +1,5 @@
 # Italian. "Azotemia" is absent, because labs use it for both urea and urea nitrogen.
-ignored_words: [di, del, della, dei, degli, nel, dosaggio, metodo, calcolato, calcolata, Sg]
+ignored_words: [di, del, della, dei, degli, nel, dosaggio, calcolato, calcolata, Sg]
 terms:
   urine: [urina, urinario, urinaria, urinari, glicosuria, creatininuria]
   stool: [feci, fecale]
@@ -100,13 +100,14 @@ terms:
   PSA: [antigene prostatico specifico]
   urea: [azotemia urea]
   # Column headings
-  test: [analisi, parametro]
-  result: [valore, esito]
-  unit: [U.M., unità di misura]
-  reference range: [riferimento, valori di riferimento, intervallo di riferimento]
+  method: [metodica]
+  test: [analisi, parametro, esame, esami]
+  result: [valore, esito, risultato, risultati, valori]
+  unit: [U.M., unità di misura, unità]
+  reference range: [riferimento, valori di riferimento, intervallo di riferimento, intervallo]
   collection: [prelievo]
   birth: [nascita]
-  previous: [precedente]
+  previous: [precedente, precedenti]
   patient: [paziente]
 units:
   thousand: [mila, migliaia]

@@ -57,8 +57,10 @@ terms:
   fibrinogen: [fibrinogeen]
   dimer: [dimeer, dimeren]
   # Column headings
-  test: [onderzoek]
-  result: [uitslag, waarde]
+  unit: [eenheid]
+  name: [naam]
+  test: [onderzoek, bepaling]
+  result: [uitslag, waarde, resultaat]
   reference range: [referentiewaarde, referentiewaarden]
   collection: [afname, afnamedatum]
   birth: [geboortedatum]

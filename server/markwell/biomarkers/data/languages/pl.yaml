@@ -7,7 +7,6 @@ ignored_words:
   - wyliczony
   - wyliczana
   - ilościowo
-  - metoda
   - frakcja
   - frakcji
 terms:
@@ -111,10 +110,12 @@ terms:
   amylase: [amylaza]
   3rd generation: [3 generacji, III generacji]
   # Column headings
-  test: [badanie, nazwa badania, parametr]
+  method: [metoda]
+  name: [nazwa]
+  test: [badanie, nazwa badania, parametr, badania]
   result: [wynik, wartość]
   unit: [jednostka, jedn]
-  reference range: [zakres referencyjny, wartości referencyjne]
+  reference range: [zakres referencyjny, wartości referencyjne, zakres]
   date: [data badania]
   collection: [pobrania]
   birth: [urodzenia]

@@ -7,7 +7,6 @@ ignored_words:
   - das
   - em
   - dosagem
-  - método
   - enzimático
   - colorimétrico
   - calculado
@@ -152,7 +151,9 @@ terms:
   lead: [chumbo]
   average glucose: [GME]
   # Column headings
-  test: [parâmetro]
+  unit: [unidade, unidade de medida]
+  name: [nome]
+  test: [parâmetro, exame, análise, nome do exame]
   reference range: [valores de referência, valor de referência]
   collection: [coleta, colheita]
   birth: [nascimento]

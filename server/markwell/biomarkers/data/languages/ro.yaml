@@ -33,6 +33,7 @@ terms:
   calcium: [calciu]
   magnesium: [magneziu]
   # Column headings
+  name: [denumire]
   test: [analiză]
   result: [rezultat]
   unit: [unitate]
