@@ -14,7 +14,7 @@ _TEXT_REPLACEMENTS = [
     for pattern, replacement in [
         # The property in a LOINC display name: [Mass/volume], [#/volume].
         (r"\[[^\[\]]*(/\s*(vol|volume|area)|fraction|entitic \w+|ratio)\]", " "),
-        (r"\bplatelet poor\b|\bby coagulation\b", " "),
+        (r"\bplatelet poor\b|\bby (coagulation|automated count|manual count)\b", " "),
         # Only the specimen distinguishes total protein from the protein of a urine test.
         (r"^(?=.*\b(serum|ser|serpl)\b)(?!.*total)(.*\bprotein)", r"total \2"),
         (r"\b(serum|ser|s)\s*/\s*(plasma|plas|p)\b", " "),

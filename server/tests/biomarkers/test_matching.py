@@ -86,6 +86,7 @@ def test_urine_potassium_loinc_code_does_not_match():
         ("UA (Uric acid)", "uric_acid"),
         ("Cholesterol in LDL/Cholesterol in HDL", "ldl_hdl_ratio"),
         ("Cholesterol - HDL (Method: Enzymatic)", "hdl_cholesterol"),
+        ("Mean corpuscular hemoglobin concentration by Automated count", "mchc"),
         ("M C H C", "mchc"),
         ("LDLCholesterol", "ldl_cholesterol"),
         ("Protein [Mass/volume] in Serum or Plasma", "total_protein"),

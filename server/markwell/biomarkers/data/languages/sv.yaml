@@ -54,7 +54,7 @@ terms:
   aPTT: [APT-tid]
   # Column headings
   test: [undersökning]
-  result: [värde, svar]
+  result: [värde, svar, resultat]
   unit: [enhet]
   reference range: [referensintervall]
   collection: [provtagning, provtagningsdatum]
