@@ -39,9 +39,9 @@ def _find_dates(lines: list[Line], index: int) -> dict[DateKind, str]:
     if dates or index == 0:
         return dates
     for cell, label in product(lines[index], lines[index - 1]):
-        date = DATE_PATTERN.search(cell.text)
-        has_own_label = date is not None and ":" in cell.text[: date.start()]
         is_label = label.overlaps(cell) and not re.search(r"[0-9]", label.text)
-        if date and is_label and not has_own_label:
+        date = DATE_PATTERN.search(cell.text) if is_label else None
+        # A colon before the date ends a label of its own.
+        if date and ":" not in cell.text[: date.start()]:
             dates = find_labelled_dates([label.text, date[0]]) | dates
     return dates

@@ -9,6 +9,7 @@ from markwell.labs.parsing.ranges import RANGE_CONNECTOR
 
 # A longer line is not a row of a table, and is skipped.
 MAX_LINE_LENGTH = 400
+MAX_CELL_COUNT = 24
 
 # Distances are multiples of the text height.
 _LINE_TOLERANCE = 0.45
@@ -54,7 +55,7 @@ Line = list[Box]
 
 def build_lines(words: list[Box]) -> list[Line]:
     lines = (_merge_cells(_remove_small_print(line)) for line in _group_lines(words))
-    return [_join_split_numbers(line) for line in lines if line]
+    return [_join_split_numbers(line) for line in lines if 0 < len(line) <= MAX_CELL_COUNT]
 
 
 def join_text(boxes: list[Box]) -> str:

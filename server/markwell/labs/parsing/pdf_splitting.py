@@ -25,8 +25,8 @@ def split_at_marker_names(line: Line) -> list[Line]:
     cells = [replace(cell, text=text) for cell in line for text in _LIST_SEPARATOR.split(cell.text)]
     parts: list[Line] = []
     for index, cell in enumerate(cells):
-        can_start = bool(parts) and (":" in cell.text or _has_value(parts[-1]))
-        if not parts or (can_start and _starts_result(cells[index : index + 3])):
+        is_result = bool(parts) and _starts_result(cells[index : index + 3])
+        if not parts or (is_result and (":" in cell.text or _has_value(parts[-1]))):
             parts.append([])
         parts[-1].append(cell)
     return parts if len(parts) > 1 else [line]
