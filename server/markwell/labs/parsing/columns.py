@@ -3,7 +3,8 @@
 import re
 from enum import Enum, auto
 
-from markwell.labs.parsing.heading_words import translate_heading
+from markwell.biomarkers.name_keys import normalize_text
+from markwell.biomarkers.translation import translate_text
 
 MAX_HEADING_LENGTH = 80
 
@@ -52,7 +53,7 @@ _ROLE_PATTERNS = [
     (ColumnRole.FALLBACK_DATE, rf"(?!data\b.)(?:.* )?(?:{_DATE})(?: .*)?|"
                                r"(?:observed|measured|tested|recorded|reported|resulted)(?: ..)?"),
     (ColumnRole.RANGE, r".*\b(?:low high|min max)\b.*"),
-    (ColumnRole.UNIT, r"(?:(?!ref|range)\w+ )?(?:units?|uom)(?:(?: of)? measure\w*| name)?|"
+    (ColumnRole.UNIT, r"(?:(?!ref|range)\w+ )?(?:units?|uom)(?: of measure\w*| name)?|"
                       r"u ?m|valueuom|lborresu"),
     (ColumnRole.RANGE_LOW, rf"(?:(?:{_REFERENCE}|lab) )*(?:low(?:er)?|min(?:imum)?|lo|lln)"
                            rf"(?: (?:{_REFERENCE}|of|value))*|lbornrlo"),
@@ -83,5 +84,5 @@ def classify_heading(heading: str) -> ColumnRole | None:
         return None
     without_remarks = re.sub(r"\([^)]*\)|\[[^\]]*\]", " ", heading)
     with_word_breaks = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", without_remarks)
-    words = translate_heading(with_word_breaks)
+    words = " ".join(re.findall(r"[^\W_]+", normalize_text(translate_text(with_word_breaks))))
     return next((role for role, pattern in _COMPILED_PATTERNS if pattern.fullmatch(words)), None)

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from markwell.biomarkers.matching import match_by_name
-from markwell.biomarkers.translation import translate_text
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import parse_date
 
@@ -92,4 +91,4 @@ class Header:
 
 
 def build_header(cells: list[str], sample_rows: list[list[str]]) -> Header:
-    return Header(cells, [classify_heading(translate_text(cell)) for cell in cells], sample_rows)
+    return Header(cells, [classify_heading(cell) for cell in cells], sample_rows)

@@ -36,7 +36,7 @@ _KEYWORDS = {
     ),
     # Other words after "Date", as in "Date of expiry", make it the date of something else.
     DateKind.GENERIC: (
-        r"(?:^|test |exam |visit |lab |service )(?:date|datum|fecha|data)"
+        r"(?:^|test |exam |visit |lab |service )(?:date|data)"
         r"(?=(?:\W*time)?(?: ?\([^)]*\))?[\W\d]*(?:[ap]m\W*)?$)|tested|"
         r"date of (?:test|service|visit|exam|analysis)"
     ),
