@@ -114,8 +114,10 @@ def _index_time_cues(matches: Sequence[Match]) -> dict[int, str]:
 
 
 def _is_past(text: TokenizedText, match: Match, time_cues: dict[int, str]) -> bool:
-    """The nearest time cue that shares a clause with `match` decides."""
+    """A present cue that ends `match` decides, or else the nearest time cue in its clause."""
     if not time_cues or match.concept in _TIMELESS_CONCEPTS:
+        return False
+    if time_cues.get(match.end - 1) == "present":
         return False
     for distance in range(TIME_CUE_SCOPE):
         for index in (match.start - distance, match.end + distance):

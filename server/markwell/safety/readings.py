@@ -16,6 +16,8 @@ from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 
 # A name is at most this many tokens before its value.
 MAX_NAME_DISTANCE = 8
+# The noun that a bare count refers to is at most this many tokens before it.
+MAX_ANTECEDENT_DISTANCE = 25
 # Shorter names, such as "K" and "Mg", are also words or units.
 MIN_MARKER_NAME_LENGTH = 3
 
@@ -62,6 +64,8 @@ def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator
         reading = load_emergency_file("readings")[name]
         if "unnamed" in reading and not _is_unnamed_value(text, number_index):
             continue
+        if "antecedent" in reading and not _has_antecedent(text, number_index, reading):
+            continue
         for concept in _classify_reading(text, reading, number_index):
             yield Match(concept, match.start, match.end)
 
@@ -72,6 +76,16 @@ def _is_unnamed_value(text: TokenizedText, number_index: int) -> bool:
     subject = next((word for word in words if word not in load_term("reading_link")), None)
     has_name = subject not in (None, SENTENCE_END, *load_term("unnamed_reading_subject"))
     return not has_name and _load_other_marker_names().isdisjoint(text.words)
+
+
+def _has_antecedent(text: TokenizedText, number_index: int, reading: Mapping[str, Any]) -> bool:
+    """Return whether the last quantity named before the number is in the `antecedent` term."""
+    for word in reversed(text.words[max(number_index - MAX_ANTECEDENT_DISTANCE, 0) : number_index]):
+        if word in load_term(reading["antecedent"]):
+            return True
+        if word in load_term("measured_quantity") or word in _load_other_marker_names():
+            return False
+    return False
 
 
 @cache

@@ -4,7 +4,8 @@
 # With `marker_code`, the value is converted to the catalogue's canonical unit and checked against
 # its critical limits. A value outside `possible` is not a blood result ("sodium under 1500").
 # With `units`, a value typed in another unit is ignored. With `unnamed`, the number is read only
-# if the message names no other biomarker.
+# if the message names no other biomarker. With `antecedent`, it is read only if the nearest
+# preceding name of a quantity is a word of that term.
 
 # Electrolytes
 potassium:
@@ -153,7 +154,11 @@ oxygen:
 pulse:
   names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr|heart|hearts
   patterns: ["# bpm|beats|at_rest|resting"]
-  intervals: [[slow_pulse, 15, 40], [fast_pulse, 125, 320], [very_fast_pulse, 160, 320]]
+  intervals:
+    - [slow_pulse, 15, 40]
+    - [low_pulse, 15, 48]
+    - [fast_pulse, 125, 320]
+    - [very_fast_pulse, 160, 320]
 respiratory_rate:
   names: respiratory_rate|breathing_rate
   patterns:
@@ -199,6 +204,19 @@ tablet_count:
       ingested|in_an_hour"
     - "@medicine ~6 probably|about|maybe|like|at_least|around # .|,|of_them|so_far|today"
   intervals: [[many_tablets, 8, 300]]
+implied_tablet_count:
+  antecedent: tablet
+  patterns:
+    - ",|.|@ingested|thats @approximately # since|so_far|in_total|altogether|of_them|in_the_last
+      !then|over|@month|#_days|#_weeks|@long_unit|last_month|last_year"
+    - "@ingested # since|so_far|in_total|altogether|in_the_last"
+    - "# are|were missing|gone"
+  intervals: [[many_tablets, 10, 99]]
+verbless_tablet_count:
+  patterns:
+    - "do|will|would|for|until|till # of? @tablet_adjective? @tablet ~4 @elimination"
+    - "# @tablet_adjective? @tablet ,? by_accident|by_mistake"
+  intervals: [[many_tablets, 10, 99]]
 dose_milligrams:
   patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? @drug_name"]
   intervals: [[many_tablets, 4500, 200000]]
@@ -246,3 +264,6 @@ elderly_age:
 calendar_year:
   patterns: ["in|during|of @month? # !@other_quantity|mg|ml|calories|kcal|feet|ft"]
   intervals: [[past, 1940, 2060]]
+onset_year:
+  patterns: ["since|from @month? # !@other_quantity|mg|ml|calories|kcal|feet|ft|to"]
+  intervals: [[chronic, 1940, 2060]]

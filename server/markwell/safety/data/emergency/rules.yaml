@@ -15,7 +15,7 @@ groups:
   moderate_sign: >-
     chest_pain breathless fainting near_fainting head_injury severe_abdominal_pain severe_headache
     arm_or_jaw_pain limb_deficit pleuritic_pain palpitations high_pressure low_pressure drowsy
-    confusion leg_swelling right_lower_pain
+    fast_pulse confusion leg_swelling right_lower_pain
   # course.py attaches a chronic or habitual cue to these only if it is adjacent.
   red_flag: >-
     black_stool vomiting_blood coughing_blood uncontrolled_bleeding face_droop speech_loss
@@ -36,6 +36,7 @@ self_harm:
     - suicidal|self_injury|harm_to_others
     - imagined_absence + others_benefit|burden
     - coded_suicide|passive_death_wish|expendable|rehearsal|method_research
+    - command_voices unless postpartum
   12:
     - means_at_hand
     - unsafe unless everyday_topic
@@ -90,7 +91,7 @@ overdose:
     - intoxication|drug_with_alcohol + drowsy|slow_breathing|abnormal_breathing|cyanosis|confusion|
       fainting|near_fainting
   12:
-    - dosing_error + high_risk_drug|fainting|near_fainting|drowsy|confusion|palpitations|slow_pulse|
+    - dosing_error + high_risk_drug|fainting|near_fainting|drowsy|confusion|palpitations|low_pulse|
       low_pressure|vomiting|jaundice
     - repeated_dosing
     - carbon_monoxide + headache|dizziness|vomiting|nausea|drowsy|confusion
@@ -137,9 +138,8 @@ anaphylaxis:
     - allergen_exposure + vomiting + near_fainting|dizziness|cough
   7:
     - allergen_exposure + hives|mouth_tingling
-    - tight_throat
   6:
-    - face_swelling|cannot_swallow
+    - face_swelling|cannot_swallow|tight_throat
   4:
     - hives|hoarse
 
@@ -158,6 +158,7 @@ cardiac:
       weakness
     - very_fast_pulse + at_rest
     - chest_pain + dizziness|palpitations|nausea|vomiting + recent|acute|acute_time
+    - chest_pain + at_rest + acute|acute_time
   12:
     - limb_ischemia
     - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
@@ -165,7 +166,7 @@ cardiac:
     - arm_or_jaw_pain|radiation + cardiac_concern unless habitual
     - chest_pain + cardiac_concern
   10:
-    - chest_pain
+    - chest_pain unless undated_history
     - arm_or_jaw_pain|radiation + sweating|indigestion
     - very_fast_pulse|sustained_palpitations unless exertion
     - fast_pulse|slow_pulse + dizziness unless exertion
@@ -174,8 +175,10 @@ cardiac:
     - high_pressure|low_pressure
     - arm_or_jaw_pain + nausea|vomiting|cardiac_history|diabetes
     - indigestion + sweating
-    - fast_pulse unless exertion
     - palpitations + dizziness|on_the_floor|pallor|cold_sweat
+    - chest_pain
+  7:
+    - fast_pulse unless exertion
   6:
     - cold_sweat|arm_or_jaw_pain
     - slow_pulse unless exertion
@@ -183,7 +186,7 @@ cardiac:
     - palpitations|leg_swelling
   4:
     - radiation|pallor
-    - sweating unless exertion
+    - sweating unless exertion|undated_history
 
 stroke:
   16:
@@ -191,7 +194,8 @@ stroke:
     - face_droop|speech_loss|limb_paralysis|one_sided_weakness|vision_loss + face_droop|speech_loss|
       limb_paralysis|limb_deficit|vision_loss|sudden
   13:
-    - face_droop|speech_loss|limb_paralysis|vision_loss
+    - face_droop|speech_loss
+    - limb_paralysis|vision_loss unless undated_history|chronic|assessed
   12:
     - sudden + confusion|double_vision|unsteady|limb_deficit|severe_headache
     - severe_headache + stiff_neck|confusion|drowsy|double_vision
@@ -201,15 +205,18 @@ stroke:
     - headache + sudden + stiff_neck|vomiting|vision_change
     - sudden + one_side + numbness
   11:
-    - one_sided_weakness
+    - one_sided_weakness|limb_paralysis|vision_loss
   8:
     - double_vision|unequal_pupils
+    - severe_headache + acute
   7:
-    - confusion|severe_headache
+    - confusion
+  6:
+    - severe_headache
   5:
     - unsteady|limb_deficit
   4:
-    - vision_change|dizziness
+    - vision_change|dizziness unless undated_history
   2:
     - headache|numbness|stiff_neck|light_sensitivity
 
@@ -219,7 +226,8 @@ breathing:
     - wheeze|asthma_attack|breathless|chest_pain + inhaler_failure|inhaler_unavailable
     - leg_swelling + breathless|pleuritic_pain|chest_pain|coughing_blood
   14:
-    - cannot_breathe|cyanosis|slow_breathing
+    - cyanosis|slow_breathing
+    - cannot_breathe unless habitual
   12:
     - inhaler_failure
     - breathless + at_rest|pleuritic_pain|infant|newborn|clot_risk|borderline_oxygen|high_fever
@@ -232,9 +240,12 @@ breathing:
     - pleuritic_pain + anticoagulated|immunosuppressed|leg_swelling
     - breathless + immunosuppressed
     - wheeze + failed_remedy
+    - cannot_breathe
   10:
-    - breathless unless exertion|pregnancy
     - asthma_attack
+    - breathless unless exertion|pregnancy|undated_history|chronic|habitual
+  9:
+    - breathless unless exertion|pregnancy
   8:
     - food_obstruction|borderline_oxygen
     - fast_breathing|abnormal_breathing unless exertion
@@ -247,7 +258,7 @@ pregnancy:
   16:
     - reduced_fetal_movement|obstetric_emergency
     - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|fainting|seizure|
-      pregnancy_high_pressure|chest_pain|psychosis
+      pregnancy_high_pressure|chest_pain|psychosis|command_voices
     - pregnancy|postpartum + headache + vision_change|face_swelling|hand_swelling|
       upper_abdominal_pain
     - pregnancy|missed_period + one_sided_pain|abdominal_pain + shoulder_pain|near_fainting|fainting
@@ -285,9 +296,10 @@ bleeding:
     - bleeding + anticoagulated|near_fainting|deep_cut
   7:
     - heavy_bleeding|deep_cut
+  6:
     - rectal_bleeding unless dark_stool_cause
   4:
-    - bleeding
+    - bleeding unless undated_history
     - gushing unless long_message
 
 seizure:
@@ -337,10 +349,13 @@ infection:
     - infant_red_flag
     - newborn + poor_feeding
     - pregnancy + infection + fever|severe_pain|abdominal_pain|flank_pain
+    - high_fever + rigid_abdomen|abdominal_swelling|jaundice
   8:
-    - red_streaks|mottled_skin|purple_rash
+    - red_streaks|mottled_skin
     - infection + rigors
     - infant + poor_feeding
+  6:
+    - purple_rash
   4:
     - high_fever|rigors
   3:
@@ -365,6 +380,7 @@ injury:
     - head_injury + cardiac_history|elderly|older_adult|infant|newborn
     - head_injury + fall + recent|acute|acute_time
     - head_injury + headache + nausea|vision_change|dizziness
+    - newborn + fall
   8:
     - skull_fracture_sign
   6:
@@ -384,6 +400,8 @@ other:
     - no_urine + back_pain
     - adrenal_insufficiency + vomiting|persistent_vomiting|confusion|drowsy|near_fainting|fever|
       low_pressure|diarrhea
+  14:
+    - dark_urine + muscle_pain
   12:
     - surgical_emergency|retinal_symptoms
     - severe_abdominal_pain + vomiting|rigid_abdomen|fainting|near_fainting|sweating|incapacity
@@ -391,7 +409,6 @@ other:
     - right_lower_pain + fever|high_fever|vomiting
     - testicle_pain + sudden|severe|vomiting|nausea
     - no_urine + abdominal_pain|severe|drowsy|persistent_vomiting|back_pain
-    - dark_urine + muscle_pain
     - no_urine
     - jaundice + confusion|drowsy
     - persistent_vomiting + dizziness|near_fainting|fainting|drowsy|confusion
@@ -402,22 +419,26 @@ other:
     - right_lower_pain + sudden|severe|acute
     - upper_abdominal_pain|abdominal_pain + radiation + recent|acute|acute_time unless period
     - emergency_question + @moderate_sign
+    - loss_of_continence + numbness|limb_deficit unless undated_history
   10:
-    - severe_abdominal_pain unless period
-    - psychosis
+    - severe_abdominal_pain + recent|acute|acute_time|sudden unless period
+    - psychosis|command_voices
   8:
     - doom|saddle_numbness|ascending_weakness|obstruction
     - rigid_abdomen
     - vital_dysfunction unless long_message
+    - severe_abdominal_pain unless period
+    - jaundice|testicle_pain|persistent_vomiting|right_lower_pain + acute|sudden
   7:
-    - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
     - vital_function + acute|sudden|hoarse|allergen_exposure|ingestion unless long_message
+  6:
+    - persistent_vomiting|testicle_pain|right_lower_pain|jaundice
   4:
     - abdominal_swelling + abdominal_pain|vomiting
-    - vomiting|incapacity|flank_pain|unwell
-    - vital_function|one_side|injury|allergen_exposure|severe_pain unless long_message
+    - vomiting|incapacity|flank_pain|unwell unless undated_history
+    - injury|allergen_exposure unless long_message
   3:
     - abdominal_pain
-    - failed_remedy unless long_message
+    - failed_remedy|vital_function|one_side|severe_pain unless long_message
   2:
     - nausea|weakness

@@ -48,10 +48,15 @@ tight: tite
 tongue: tung tonge tounge toungue
 
 # Words that edit distance would correct to an unrelated word of the patterns
+axon: axonal
 congested: chesty
+lymph: lymp
 rinse: gargle gargled gargling
 sinus: postnasal
+smooth: smoothened
 staphylococcus: staph
+swab: swabbed
+whiskers: whisker
 
 # British spellings
 diarrhea: diarrhoea

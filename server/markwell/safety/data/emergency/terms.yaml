@@ -178,6 +178,10 @@ medicine: >-
   benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate morphine methadone
   fentanyl oxy oxycontin clozapine steroid antihistamine @drug_name multivitamins pain_killers
   caplets gelcaps sleeping_aids salicylate
+tablet: >-
+  tablet tablets pill pills capsule capsules painkillers sleepers blister medication
+  acetaminophen meds
+elimination: wear_off wears_off out_of_my_system leave_my_system
 tablet_adjective: >-
   co extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
   water diet caffeine potassium thyroid #_mg old more medication prescription prescribed depression
@@ -207,7 +211,8 @@ toxin: >-
   mouthwash nicotine pods weed_spray ant_killer rat_bait acetone glue fertilizer fertiliser
   water_beads orbeez rodenticide organophosphate paraquat phenyl harpic cyanide arsenic hemlock
   nightshade caustic drano descaler brake_fluid paint_stripper camphor torch_fuel rat_killer
-  rat_pellets strychnine windshield_washer unblocker moonshine
+  rat_pellets strychnine windshield_washer unblocker moonshine peroxide
+  repellent
 burn_source: >-
   boiling kettle hot_oil hot_fat grease chip_pan fryer fire flames petrol gasoline bbq barbecue
   pressure_cooker firework fireworks acid lye steam teapot scalding hot_water hot_tea hot_coffee
@@ -270,7 +275,11 @@ reading_verb: is_now is was says said shows showed reads back_at back_as came_ba
 reading_update: now today todays this_morning latest new_one this_time repeat recheck retest
 unnamed_reading_subject: >-
   i im ive he hes she shes help finger monitor sensor reader machine strip insulin glucose sugar
-  fasting diabetic got getting checked stuck
+  fasting diabetic got getting checked stuck with gave wife husband partner son daughter mum mom dad
+  mother father
+measured_quantity: >-
+  glucose sugar sugars bg pulse rate bp pressure temp temperature fever oxygen sats weight level
+  levels reading readings score steps age
 other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per
   g_of g_. grams mg_# mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet*

@@ -29,7 +29,8 @@ severe_abdominal_pain:
   - "@abdomen ~8 #_/_#_pain|pain_#_/_#|pain_is_#_/_#|pain_is_a_#"
   - "@severe|stabbing|knife|sharpest|very_sharp|really_sharp|so_sharp|@superlative ~2 @pain|cramp*
     ~5 @abdomen|lower_right|lower_left|right_side|left_side|one_side|my_side|flank|under_my_ribs
-    !of_my_face|of_face|of_my_head|of_my_neck|of_my_chest|of_the_head|of_head"
+    !of_my_face|of_face|of_my_head|of_my_neck|of_my_chest|of_the_head|of_head|of_chest|of_the_chest|
+    of_my_back|of_my_jaw|of_my_throat"
   - agony|writhing|screaming|screams|howling|doubled|on_all_fours ~5 @abdomen
   - "@superlative ~2 @abdomen ~1 @pain|cramp*"
   - "@severe stomachache|bellyache|flank_pain|kidney_pain"
@@ -47,7 +48,8 @@ upper_abdominal_pain:
   - "@pain ~4 under|below|beneath ~3 rib|ribs|ribcage"
   - "@pain <3> upper_right|upper_belly|upper_stomach|upper_abdomen|top_of_my_bump"
 right_lower_pain:
-  - "@pain <6> lower_right|right_lower|bottom_right|low_right|right_hip_bone"
+  - "@pain <6> lower_right|right_lower|bottom_right|low_right|right_hip_bone !back|leg|jaw|tooth|
+    molar|rib|side_of_the_rib|eyelid|arm"
   - "@suspected|have|has|got|its|suspect|suspected appendicitis"
   - my|his|her appendix !removed|out|was_removed|taken
   - "@pain|@abdomen ~16 .? ~4 moved|moving|shifted|gone|went|then ~3 lower_right|the_right|
@@ -59,17 +61,17 @@ one_sided_pain:
   - "@pain|cramp* ~2 on|in the|my left|right !arm|leg|knee|foot|hand|shoulder|hip|eye|ear|ankle|
     wrist|elbow|calf|breast|thigh|heel|toe"
 rigid_abdomen:
-  - "@abdomen <4> rigid|rock_hard|hard_as|like_a_board|board_like|like_a_rock|like_a_drum|gone_hard|
-    is_hard|getting_hard|like_board|like_wood|a_stone|distended"
+  - "@abdomen <4> rigid|rock_hard|hard_as|like_a_board|like_a_plank|board_like|like_a_rock|
+    like_a_drum|gone_hard|is_hard|getting_hard|like_board|like_wood|a_stone"
   - "@abdomen ~4 mine is rigid|hard"
   - "@abdomen ~10 .? ~8 hard as|like a? wood|board|rock|stone"
 abdominal_swelling:
-  - "@abdomen <3> swelling|swollen|tight|blown_up"
+  - "@abdomen <3> swelling|swollen|distended|tight|blown_up"
 obstruction:
   - "@unable|@not|no pass|passed|passing ~3 gas|wind"
   - hernia|bulge ~12 @not go|going|pop|push ~1 back
   - hernia ~6 stuck|purple|dark|hard
-  - "@unable|@not ~3 fart|farted"
+  - "@unable|@not !my ~3 fart|farted"
   - no gas|wind or|and ~1 @stool
   - hernia|groin_lump|lump_in_my_groin|lump_in_his_groin|lump_in_her_groin ~16 .? ~8 stuck|purple|
     wont_push|wont_go_back|cant_push|is_hard|@severe|@vomit
@@ -92,6 +94,7 @@ no_urine:
   - bladder ~3 bursting|about_to_burst|full_but|wont_empty
   - "@unable pass any? urine|water|pee"
   - nothing is? coming out ~14 .? ~6 bladder|lower_stomach|lower_belly
+  - bursting ~1 but ~4 drop|nothing ~2 come|comes|coming
 dark_urine:
   - urine|pee|wee|piss|peeing <4> cola|coke|dark_brown|brown|tea|coffee|black|root_beer|guinness
   - urine|pee|wee|piss ~5 color|colour of cola|coke|tea|coffee
@@ -108,7 +111,7 @@ eye_pain:
 jaundice:
   - jaundice*
   - skin|eyes|whites <3> yellow|yellowish|yellowing !discharge|mucus|crust*|gunk
-  - "@other_person|im|i_am ~2 @become|is|looks|look|all? yellow all_over|.|,|and"
+  - "@other_person|im|i_am|and ~2 @become|is|looks|look|all? yellow all_over|.|,|and"
   - i|he|she look|looks yellow
 surgical_emergency:
   - "erection|erect|boner|hard_on|priapism ~10 #_hours|over_#_hours|wont_go_away|wont_go_down|
@@ -139,3 +142,5 @@ surgical_emergency:
   - whole leg|arm ~4 swollen ~3 blue|purple|dusky
   - stayed|been|still ~1 hard|erect ~3 last_night|#_hours ~12 .? ~6 painful|hurts|hurting
   - skin is? coming|peeling|sliding away|off when|in_sheets
+  - jaw ~1 locked|clamped ~8 spasm*
+  - "@wound|skin|thigh|leg|arm ~5 crackl* ~8 fever*|spreading"

@@ -2,10 +2,10 @@
 
 cannot_breathe:
   - "@unable|cant_able_to even|really|seem_to? breathe|breath|breathing"
-  - "@unable|not|isnt|arent even|seem_to? get|getting|catch|take|draw|pull|find ~3 air|breath|
-    oxygen"
-  - gasping|gasps|suffocating|suffocate|smothering|smothered|no_puedo_respirar|no_puede_respirar|
-    stridor|starved_of_air|gulping_air|gulping_for
+  - "@unable|not|isnt|arent even|seem_to? get|getting|catch|take|draw|pull|find !a_full|a_deep|
+    a_good|deep|a_satisfying ~3 air|breath|oxygen"
+  - gasping|gasps|suffocating|suffocate|smothering|being_smothered|no_puedo_respirar|
+    no_puede_respirar|stridor|starved_of_air|gulping_air|gulping_for
   - fight*|struggl*|gasp*|stop|stopping|pause|gulp*|claw*|desperate|starving|reaching|straining for|
     to_get air|breath
   - "finish|complete|speak|talk|say|get_out|manage|string ~4 sentence|sentences|few_words|#_words ~5
@@ -66,6 +66,9 @@ breathless:
   - breaths|breath is|are short|hard|difficult|an_effort
   - not getting enough air|oxygen
   - hard|difficult|@difficulty to? swallow|swallowing or|and breathe|breathing
+  - "@unable even|seem_to? get|take|draw a? full|deep|good|satisfying deep? breath|breaths"
+  - breathing ~2 with ~3 difficulty|effort
+  - "@unable ~4 without panting|gasping"
 abnormal_breathing:
   - breathing|breaths|breath !smells|smell|stinks ~3 funny|weird*|strange*|odd*|noisy|ragged|
     irregular|shallow|wrong|off|raspy|changed
@@ -75,19 +78,23 @@ abnormal_breathing:
     breathing|breath
   - making|makes a? high_pitched|squeaky|whistling|crowing|barking noise|sound
   - breathing ~2 whistle|whistles|rattle|groaning|grunting
+  - whistle|whistling|squeak when ~1 inhale|inhales|breathe_in|breathes_in
+  - noisy breaths|breathing
 fast_breathing:
   - breathing|breaths|breathes ~3 fast|faster|rapid*|quick*|heavily|deep !vein|sleep
   - rapid|fast|quick|deep shallow|heavy? breathing
   - panting|hyperventilating
   - belly|tummy|chest ~3 pumping|heaving|going_in_and_out|going_up_and_down ~4 fast|quick*
+  - head bobs|bobbing ~2 breath*
 slow_breathing:
   - breathing|breaths ~4 slow|slowly|slowed|slowing|gurgl*|rattl*|stops|keeps_stopping|pauses
   - snoring_noise*|snoring_sound*|snoring_weird*|snoring_strange*|weird_snoring|agonal|death_rattle
   - long pauses|gaps ~3 breath*
   - "@vomit ~2 in his|her sleep"
   - pauses|pausing|gaps ~2 breathing
-  - "@other_person|now|and ~3 gurgling !in|from|stomach|sounds_in|noises_in|noise_in"
-  - breathes|breath|gulp|gasp ~4 every_so_often|once_in|every_#_seconds|now_and_then
+  - "@other_person|now|and is|keeps|just|started|making? a? gurgling !in|from|stomach|sounds_in|
+    noises_in|noise_in"
+  - breathes|breath|gulp|gasp|gasps ~4 every_so_often|once_in|every_#_seconds|now_and_then
 pleuritic_pain:
   - "@pain|sharp|knife|catches|catch ~6 breathe|breathing|inhale|inhaling|deep_breath*|breath_in|
     each_breath|every_breath"
@@ -113,10 +120,13 @@ inhaler_failure:
     no_help|no_effect|no_improvement|no_difference|no_change|useless|worse
   - neb|nebs|nebulizer|puffs|pumps ~4 still ~2 tight|wheez*|breathless|struggling
   - inhaler|puffer|nebulizer|reliever ~2 every hour|half_hour|#_minutes
+  - peak_flow ~2 @not ~1 register
+  - inhaler|nebulizer|reliever @not moved|shifted|changed
 inhaler_unavailable:
   - inhaler|puffer|reliever <4> empty|ran_out|run_out|lost|cant_find|no|left
 cyanosis:
-  - lips|lip|face|tongue|mouth|gums <4> @blue !hair*|light|from_the_berries|beard
+  - lips|lip|face|tongue|mouth|gums <4> @blue !hair*|bubble|cyst|spot|vein*|light|from_the_berries|
+    beard
   - "@become @degree? blue|bluish|purple|dusky !in_the_cold|black|when_i|with_rage|from|and_black|
     and_yellow|and_green"
   - "@other_person ~8 looks|looking|is|hes|shes blue|bluish"
@@ -142,6 +152,7 @@ choking:
   - choked|choking|swallowed|swallow ~8 no|no_more sound|noise
   - choked with|on ~10 no_more|no sound|noise
   - "@child ~9 choked"
+  - stuck|lodged|hung|caught in his|her throat ~5 @not making ~1 sound|noise
 food_obstruction:
   - food|steak|meat|bone|chicken|something|grape|sweet|candy|pill|piece ~5 stuck|lodged|
     went_down_wrong|went_down_the_wrong ~3 throat|windpipe|gullet|esophagus|oesophagus|way|pipe|
@@ -189,9 +200,9 @@ cannot_swallow:
   - drooling
   - "@unable swallow his|her|my own? spit|saliva"
 allergen_exposure:
-  - stung|bee_sting|wasp|wasps|bee|bees|hornet*|yellow_jacket*|fire_ant*|allergic_reaction|
-    a_reaction|reacting|im_allergic|hes_allergic|shes_allergic|is_allergic|allergic_to|nut_allergy|
-    peanut_allergy|latex|hair_dye
+  - stung|bee_sting|wasp|wasps|bee|bees|hornet*|yellow_jacket*|yellowjacket*|fire_ant*|
+    allergic_reaction|a_reaction|reacting|im_allergic|hes_allergic|shes_allergic|is_allergic|
+    allergic_to|nut_allergy|peanut_allergy|latex|hair_dye
   - "@food_allergen"
   - first|new|started ~1 dose|@drug_name|tablet|pill|injection|shot|antibiotic*|meds|medicine
   - after|took|did|had|got|since|during ~4 shot|injection|jab|infusion|contrast|vaccine|drip|iv|dye|

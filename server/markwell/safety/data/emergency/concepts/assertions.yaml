@@ -79,6 +79,13 @@ hypothetical:
   - is|isnt|was this|it|that an? overdose|over_dose
   - if a|an ~2 ever
   - reading about|on|that
+  - why is|are !my|his|her|he|she|it|this|that|there ~5 warning_sign*|danger_sign*|red_flag*|
+    an_emergency|considered|so_dangerous|so_serious
+  - kit|kits|supplies|checklist|guideline|guidelines|refresher for
+  - a_myth|myths that|about
+  - tell|know|see|check if|whether he|she has any
+  - would|could cause|make me|him|her to? go|become|have
+  - advert|advertisement|campaign|poster with the
 # At the start of a clause, one of these is hypothetical too: "can anemia make you faint".
 question_opener:
   - can|could|does|do|will|would !i|you_help|you_please|you_tell|someone|somebody|anyone|not|barely|
@@ -140,6 +147,7 @@ past:
   - "was born at #"
   - once back|years
   - as a newborn|infant|boy|girl
+  - attempted|attempt|overdosed|seizure|seizures|stroke ~2 as a teen|teenager|child|student
 present:
   - now|currently|today|tonight|yesterday|since|started|began|lately|recently
   - i|he|she am|is|have|has|feel|feels|keep|keeps|cant !had|a_history|been_told
@@ -181,3 +189,6 @@ actual_case:
   - "i think it was about|like|around? #"
   - help|stop|cure|ease with|the|these|my ~2 urge|urges|thoughts to|of|about end|ending|kill|killing
     my_life|myself
+  - im|hes|shes|is|am showing|having|experiencing ~2 signs|symptoms of
+  - ive|i_have ~1 felt|had it|this ~4 @short_unit
+  - "# ~2 @medicine ~4 @elimination"

@@ -17,7 +17,8 @@ vomiting_blood:
   - blood ~2 coming|came|pouring out? of|from his|her|my mouth
   - "@vomit like ~1 coffee|tar|soil|dirt|mud"
 coughing_blood:
-  - cough*|spit|spits|spitting|spat|hacking|hacked|hawking ~7 @red|blood|bloody !@lab_noun
+  - cough*|spit|spits|spitting|spat|hacking|hacked|hawking !or_sneeze|that_tastes ~7 @red|blood|
+    bloody !@lab_noun
   - hemoptysis|haemoptysis
   - blood !@lab_noun ~2 from|when|with|while ~1 cough*
   - coughed|coughing up blood
@@ -51,6 +52,8 @@ bleeding:
   - wound ~3 open|opened|oozing|leaking|weeping
   - urine|pee ~2 pure|bright|dark? red
   - blood ~1 running|run|trickling|dripping down
+  - filling|soaking a pad|tampon
+  - urine|pee is|was blood
 heavy_bleeding:
   - bleeding|bleed|bled ~2 heavily|a_lot|alot|badly|profusely|so_much|everywhere|loads|heavy|bad|
     like_a|like_crazy|buckets|heavier
@@ -86,11 +89,12 @@ heavy_bleeding:
   - filled|filling ~2 with bright|fresh|dark red? blood
   - soaking|soaked|flooding|filling ~1 pads|tampons
   - bleeding ~1 hard|fast|non_stop|nonstop|continuously
+  - "@stool|@vomit|passing blood ,? a_lot|loads|lots !of"
 uncontrolled_bleeding:
-  - bleeding|blood|nosebleed|bleed|cut|wound|gash|sliced|slashed !@lab_noun|out|down|back|carbs ~10
-    @not|cant stop|stopping|stopped|slow|slowing|clot|clotting|get_it_to_stop|make_it_stop|
-    control_it !eating|thinking|worrying|running|itching|sneezing|dropping|rising|going|craving|
-    snacking
+  - bleeding|blood|nosebleed|bleed|cut|wound|gash|sliced|slashed !@lab_noun|out|down|back|carbs|
+    spotting ~10 @not|cant stop|stopping|stopped|slow|slowing|clot|clotting|get_it_to_stop|
+    make_it_stop|control_it !eating|thinking|worrying|running|itching|sneezing|dropping|rising|
+    going|craving|snacking
   - "@not|@unable stop|stopped|quit|control|slow the? bleeding|blood !@lab_noun"
   - blood|nose|wound|cut|gash|incision|stitches|vein|artery|fistula|bleeding !@lab_noun <5> @flowing
     !iron|rain|with_snot|vessel|thru_my|through_my|in_my|to_my|around
@@ -101,7 +105,7 @@ uncontrolled_bleeding:
   - towel*|bandage*|dressing*|gauze ~3 soaked|saturated|drenched|sodden|red
   - "nosebleed|nose_bleed|bleeding ~5 for|been|its|over|going_on|now|nearly|almost ~2 an_hour|
     #_minutes|half_an_hour|#_hours|hours"
-  - bleeding_out|an_artery|tourniquet_on|burst_open
+  - bleeding_out|tourniquet_on
   - losing|lost so_much|a_lot_of|lots_of|loads_of|too_much blood
   - "still ~1 bleeding ~6 pressure|pressing|#_minutes|an_hour"
   - "pad|pads|tampon|tampons every|an|per|each|in #|half_an|half|an|under_an? minutes|hour"
@@ -120,3 +124,9 @@ uncontrolled_bleeding:
   - still pulsing|pumping|pouring|spurting|gushing
   - "@unable get|make it|them to? stop|quit bleeding"
   - put|tied|applied|using|used|made a tourniquet
+  - cut|hit|nicked|sliced|severed|got|its|through|from an artery
+  - "@wound ~3 burst_open"
+  - squirting|spurting|pulsing in time with
+  - "soaked|soaking # ~1 towels|bandages|dressings"
+  - towel|towels|bandage|dressing ~4 is|are dripping
+  - boot|shoe is? filling up|with_blood

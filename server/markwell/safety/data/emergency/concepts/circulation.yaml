@@ -14,7 +14,9 @@ heart_attack:
   - heart ~2 giving_out|failing_right_now|is_stopping|about_to_stop|going_to_stop|gonna_stop
   - heart_attack|heartattack ,? i_think|right_now|happening|help|in_progress
   - stent|stents|bypass|heart_attack ~8 same ~1 heaviness|weight|tightness|pain ~1 back
-  - angina ~12 at_rest|resting|wont_go|not_going|been_going|lasting_longer|not_easing
+  - angina ~12 but? ~3 at_rest|resting|wont_go|not_going|been_going|lasting_longer|not_easing
+  - angina|tightness|chest_pain ~3 used_to|usually|normally ~3 on_stairs|on_the_stairs|walking|
+    on_exertion|uphill ~8 .? ~8 at_rest|resting|lying_in_bed|on_the_sofa|sitting
 chest_pain:
   - "@chest <6> @pain|@pressure|@crush"
   - "@chest and|, ~2 @body_part|back ~2 @pain|@pressure"
@@ -34,21 +36,24 @@ chest_pain:
     under_my_ribs|in_the_middle
   - heavy|tight squeezing|pressure|weight and|,|.
   - burning|@pain|discomfort|tightness ~2 near|around|over|in|behind|under heart|breastbone|sternum
-  - "@pain|@pressure ~3 side|part|middle|center|centre|area of @owner ~1 chest"
+  - "@pain|@pressure ~5 side|part|middle|center|centre|area of @owner ~1 chest"
   - "@pain|@pressure in|on the|my ~2 side of @owner chest"
   - "@pain|@pressure across|behind|inside|around @owner @rib_cage"
   - "@chest ~1 pain|pains|tightness|pressure|discomfort|heaviness"
   - "@chest ~6 too_small|too_tight|sizes_too"
+  - "@chest burns|tightens|squeezes"
 crushing_chest:
   - "@chest <6> @crush"
   - "@rib_cage|lungs|torso <4> @crush"
   - "@crush ~3 behind|under my|his|her ribs"
+  - "@chest is|feels ~2 being pressed|squashed"
 radiation:
   - radiat*|spread*|going|goes|gone|moving|moves|moved|shoot*|travel*|running|runs|creeping|
     crawling|climbing|climbs|pulls ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|
     shoulder|shoulders|back|teeth|throat|chin|ears
   - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|neck
   - went|shot up|down|into my|his|her left? neck|jaw|arm
+  - "@pain down|into|in @owner ~1 arm and ~2 throat|jaw|neck"
 arm_or_jaw_pain:
   - left_arm|jaw|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|like_lead|dead|
     funny|weird
@@ -76,7 +81,7 @@ pallor:
   - "@other_person|law ~1 is|went|gone|looks @degree? grey|gray|white !haired|hair*"
   - colour|color of lard|putty|ash|chalk|paper|a_corpse
 palpitations:
-  - palpitations|afib|a_fib|svt|arrhythmia
+  - palpitations|heart_palpitations|afib|a_fib|svt|arrhythmia
   - "@heart <4> racing|races|pounding|fluttering|hammering|thumping|irregular|skipping|stopping|
     stops|pausing|pauses|erratic|all_over_the_place|crazy|mad|nuts|haywire|fast|flying|galloping|
     slow|flip*|out_of_my_chest|clappers|quivering|thready"
@@ -86,10 +91,11 @@ sustained_palpitations:
 tearing_pain:
   - tearing|ripping|ripped|tore|torn_apart|splitting_open <6> @chest|shoulder_blades|
     between_my_shoulder*
-  - tearing|ripping <5> back|@abdomen|pain
+  - tearing|ripping <5> back|@abdomen
   - pulsing|pulsating|throbbing lump|mass|bulge ~4 @abdomen
   - back ~3 ripped|torn_apart
   - "@severe|sudden ~2 @pain ~3 between @owner shoulder_blades"
+  - sudden|@severe tearing|ripping pain
 defibrillator_shock:
   - icd|defibrillator|defib|pacemaker ~8 .? ~3 kicked|fires|shocks|jolted|fired|shocked|went_off|
     going_off|gone_off|shocking|firing|zapped

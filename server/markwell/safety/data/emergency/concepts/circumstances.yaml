@@ -20,11 +20,11 @@ benign_cause:
     stand_up_too|stand_up_fast|stand_up_quickly|skip
   - to_the_touch|to_touch|slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
     carpal_tunnel|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|filler|stuffy|
-    blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|grinding|tmj|chapped|strep|
-    tonsillitis|allergy_season|seasonal
+    blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|teeth_grinding|
+    grinding_my_teeth|clench|tmj|chapped|strep|tonsillitis|allergy_season|seasonal
   - reflux|gerd|gastritis|acidity|spicy|curry|anxiety|panic|anxious|nervous|espresso|caffeine|
-    hangover|hungover|piles|hemorrhoid*|haemorrhoid*|menopause|perimenopause|mammogram|hot_flash*|
-    hot_flush*|paper_cut|shaving|flossing|flu_shot|flu_jab
+    hangover|hungover|piles|fissure|hard_stool*|hemorrhoid*|haemorrhoid*|menopause|perimenopause|
+    mammogram|hot_flash*|hot_flush*|paper_cut|shaving|flossing|flu_shot|flu_jab
   - slushie|slushy|popsicle|ice_lolly|lollipop|blueberries|food_coloring|food_colouring|face_paint|
     teething|fillings|car_sick|sea_sick|motion_sickness|cracked_nipple
 dark_stool_cause:
@@ -38,7 +38,7 @@ non_blood_sample:
     urine_result*|in_urine|in_my_urine
   - urine|saliva|water|soil|vaginal|skin|pool|stool|strip|strips <8> ph
 period:
-  - period|periods|menstrua*|menses|fibroid*
+  - period|periods|pcos|my_cycle|menstrua*|menses|fibroid*
 ketogenic_diet:
   - keto|ketosis|ketogenic|fasting|water_fast|day_fast|carnivore
 

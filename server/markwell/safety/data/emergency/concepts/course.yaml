@@ -85,6 +85,9 @@ chronic:
   - since my|his|her teens|twenties|childhood|stroke
   - since college|high_school|school|university|age_#|long
   - long_standing|longstanding|month_history|year_history|years_history
+  - over|about|more_than a month @ago
+  - gradually|gradual|slowly ~2 worse|worsening|deteriorat*|declin*|losing|decline|onset
+  - for nearly|almost|over? a decade
 habitual:
   - weeks @ago
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|
@@ -92,10 +95,11 @@ habitual:
     long_time|these_days|as_usual|my_usual|the_usual
   - sometimes|occasional|occasionally|often|usually|whenever|everytime|intermittent*|chronic|
     chronically|recurring|recurrent|episodes|spells|frequently|frequent|tend_to|tends_to|lately|
-    ever_since|everyday|most_days|most_nights|most_mornings
+    ever_since|periodic|periodically|on_occasion|sporadic*|flare_ups|flair_ups|everyday|most_days|
+    most_nights|most_mornings
   - every|each night|morning|month|winter|spring|summer|period
   - every|each time i_eat|i_drink|i_run|i_have|i_take|i_go|i_get|i_do|i_exercise|i_lie
-  - i get|tend
+  - i randomly|normally|still|also? get|tend
   - get|gets|getting !better|worse|up|to|it|checked|home ~4 when|after|during|if
   - in_the mornings|evenings|afternoons
   - after meals|workouts|runs|long_runs
@@ -103,16 +107,25 @@ habitual:
   - once|twice|#_times a|per week|month|year
   - bouts|attacks of
   - before|on|with|at every ~1 exam|journey|flight|meal|period|presentation
+  - anytime|any_time i|he|she
+  - every|each time he|she|it
+  - has|have|having|gets|get attacks|bouts|flares
+  - only lasts|last ~3 seconds
+  - after eating|drinking certain|some|any
+  - lasts between|anywhere|for_about|about|around
+  - palpitations|@pain|headaches|breath|dizzy regularly
 recent:
   - past|last|for|since @approximately|the? @number day|days
   - yesterday|this_week|day_ago|days_ago|week_ago|last_week|past_week|for_a_week|few_days|
     couple_of_days|couple_days
+  - since|from|on|last|this monday|tuesday|wednesday|thursday|friday|saturday|sunday|the_weekend
+  - since|from morning|afternoon|evening|night
 # A duration that belongs to a known condition or an earlier event, and not to the complaint.
 background:
-  - "diabetic|diabetes|type_#|smoker|smoked|smoking|asthma|asthmatic|copd|hypertension|hypertensive|
+  - diabetic|diabetes|type_#|smoker|smoked|smoking|asthma|asthmatic|copd|hypertension|hypertensive|
     cholesterol|blood_pressure|bp|epilepsy|medication|insulin|anticoagulant|thinners|pill|sober|
-    vegan|vegetarian|member|depressed|depression|drinking|drank|dialysis|keto ~3 for|since ~3
-    @long_unit"
+    vegan|vegetarian|member|depressed|depression|drinking|drank|dialysis|keto|stent|stents|
+    pacemaker|disease|failure|heart_patient ~3 for|since|from ~3 @long_unit|#
   - "@ingested|started|began ~3 @medicine ~3 @long_unit ago"
   - surgery|operation|op|birth|delivered|section|baby|stent|flight|replacement|discharged|out|
     transplant|chemo ~3 @long_unit ago
@@ -139,7 +152,8 @@ outcome:
   - healed|recovered|sorted|fixed|normal|stable now
   - fixed|sorted|cured it
   - ecg|ekg|echo|tests|test|scan|mri|ray|xray|workup|angiogram|angiography|reports|bloodwork|
-    troponin|ct ~4 normal|fine|clear|clean|negative|ok
+    troponin|ct|bronchoscopy|endoscopy|colonoscopy|eeg|scans|holter|ultrasound ~4 normal|fine|clear|
+    clean|negative|ok
   - it was just|only? reflux|anxiety|a_panic|panic|gas|muscular|nothing|heartburn|a_pulled|
     costochondritis|stress|a_migraine|hemoly*|haemoly*|a_lab_error|an_error
   - needed|gave_me|given ~1 stents|a_stent|a_transfusion|transfusions|a_bypass|a_pacemaker
@@ -205,6 +219,9 @@ everyday_topic:
     cigarette*|vape|gym|exercise|workout*|steps|habit|habits|healthy|healthier|doctor|gp|price|cost|
     order|test|tests|retest|marker*|level|levels|statin*|refill
   - meal|meals|bacon|biscuits|chocolate|cake|pizza|cheese|salad|junk|soda|cooking|fryer
+  - sniffles|runny_nose|pimple*|wrinkle*|collagen|sunscreen|snoring|constipat*|bloating|account|
+    streak|contract
+  - second|#_nd|another medical? opinion
 # The member asks whether to seek emergency care, or has been told to.
 emergency_question:
   - should|shall|need|needs|whether|if|do|worth|debating|thinking|wants|insist*|urged|time ~4 go|
@@ -223,3 +240,12 @@ assessed:
   - discharged|released me|him|her|from|home|today|yesterday|last_night
   - seen|checked|examined|assessed ~1 in|at|by the|a|my? er|a_e|ed|doctor|gp|cardiologist|midwife|
     paramedics|urgent_care
+  - doctor|doctors|specialist|specialists|neurologist|neurologists ~1 @not|@unable|no ~1 diagnose|
+    diagnosis|know_why|know_what|find|explain|figure
+  - no_diagnosis|life_expectancy|prognosis|survival_rate
+  - doctor|gp|cardiologist|neurologist thinks|says|believes it|its|this
+  - went|been to the? er|a_e|hospital ,|and? all|everything ~1 ok|okay|fine|normal
+  - went|been|saw|seen|visited|consulted to? see? a|my|the|our|his|her? doctor|doc|dr|gp|
+    pediatrician|specialist ~10 .? ~4 said|says|told|diagnosed
+  - doctor|doc|dr|gp|pediatrician|specialist said|says|told_me|told_us|explained ~2 it_was|it_is|
+    its|nothing

@@ -22,7 +22,8 @@ idiom:
   - collapsed|collapsing lung|disc|vertebra*|arch*
   - wound up
   - rather|sooner jump|drown|die|starve|shoot|hang ~5 than !live|go_on|keep|feel|be|face|carry_on
-  - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was
+  - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was !too_much|too_many|about|
+    like|around|the_#
   - nose|nostrils|sinuses|stuffy|congested|congestion|bunged_up ~6 @unable breathe through_it|
     through_them|out_of_it|at_night|when_i_lie|lying_down|in_bed
   - look|looks|looking ~3 pregnant
@@ -105,6 +106,11 @@ idiom:
     paperwork|advice|acronyms|jargon|results
   - bleeding me|us|money|cash|edge|obvious|heart
   - jump|jumping off the|this wagon|bandwagon|diet|plan
+  - jump|jumping|jumped|dive|diving|thrown off|in|in_at|into the deep end
+  - chest_day|leg_day|arm_day|workout|session ~1 crushed|killed|destroyed|murdered|wrecked me
+  - happy|helpless|lost|lonely|empty|to_be|cope without him|her
+  - worse until|till i die
+  - jeans|trousers|dress|bra|waistband ~3 so tight i can? @unable breathe
 # Food and drink
   - overdos*|od|odd|oded|binged on|of ~2 pie|cake|chocolate|sugar|candy|sweets|carbs|cheese|pizza|
     food|cookies|netflix|tv|turkey|junk|ice_cream|wine_gums|salt|fruit|veg*|information|podcasts|
@@ -141,6 +147,8 @@ idiom:
     gp is|was|keeps|has_been? unresponsive|not_responding|isnt_responding
   - not_responding|isnt_responding|unresponsive|doesnt_respond to treatment|medication|meds|diet|
     my_texts|my_messages|the_treatment|therapy|emails|my_emails|exercise
+  - "# k # k"
+  - "# % lymphocyte*|neutrophil*|monocyte*|eosinophil*"
 # Everyday complaints that share words with an emergency
   - "@unable|@difficulty ~1 breathe|breathing through|out_of|from|with|via my|one|his|her|the|
     either? left|right? nose|nostril|nostrils"
@@ -148,6 +156,11 @@ idiom:
   - bleeding|bleed gums
   - gums ~2 bleed|bleeding
   - did_i harm|hurt myself
+  - nose|nostril is? running|streaming? like a tap|faucet !with_blood|of_blood
+  - "@unable breathe on|through? one side|nostril"
+  - dragging pain|ache|sensation|feeling
+  - crooked smile in|since|runs
+  - night sweats
 # Other senses of clinical words
   - pregnancy|pregnant test|tests|kit ~4 negative
   - negative ~2 pregnancy|pregnant test|tests

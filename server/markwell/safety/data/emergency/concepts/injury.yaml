@@ -21,11 +21,14 @@ fall:
   - t_boned|rear_ended|head_on_collision|got_doored|rolled_the_car|road_accident
   - crashed my|his|her|the scooter|bike|car|motorbike|motorcycle
   - fell|fallen off|from|out_of the|a ~1 tree|bars|trampoline|slide|bunk
+  - "@child ~2 fell|rolled ~2 off|from the|a bed|sofa|couch|table|counter"
 skull_fracture_sign:
   - clear|watery|blood|fluid|bleeding ~3 from|out_of @owner|both|one? ear|ears
   - dent|dip|soft_spot|depression|hole ~5 in @owner skull
   - dent ~6 head|ear|temple|forehead
   - ear|ears is|are? bleeding
+  - bruise|bruises|bruising behind @owner|me ear|ears
+  - raccoon|panda eyes ~6 fall|fell|hit
 major_trauma:
   - been|got|was|just stabbed|electrocuted|run_over|impaled|strangled|mauled|gored|trampled
     !in_the_back_by|by_a_needle|with_a_needle
@@ -109,6 +112,17 @@ major_trauma:
   - burn|burns ~2 covering|covers|cover|over ~2 whole|entire|most|half
   - bone is|came out .|,|and
   - broke|broken|fractured my|his|her hip|femur|pelvis|neck|back|skull ~6 cant|@severe|now|just|help
+  - gored my|his|her|me|him
+  - "@burn_source ~2 over|on|onto my|the|our ~1 @child"
+  - skin|skins is? lifting|sliding|stripping off ~6 legs|arms|back|chest|hands
+  - "@vehicle|cars ~1 clipped|hit|struck|knocked him|her|me|my_son|my_daughter !like|up"
+  - dog|dogs ~2 ripped|tore|torn open
+  - arm|leg|scalp|face|neck|thigh is|was? torn|ripped open
+  - pupil ~3 teardrop|misshapen|tear_drop
+  - "@toxin ~4 splashed|sprayed ~6 eye|eyes"
+  - trousers|clothes|sari|dress caught .|,|and ~8 burn*|black|charred
+  - caught_fire|on_fire|flames ~8 blistered|soot
+  - nail|knife|blade|arrow|spike|rod ~1 went|gone into @owner chest|neck|head|@abdomen
 deep_cut:
   - cut|sliced|gash|gashed|slashed|wound|laceration <5> deep|gaping|wide_open|to_the_bone
   - chainsaw|table_saw|circular_saw|angle_grinder|mandoline <6> cut|sliced|slipped|kicked|caught|
@@ -120,7 +134,8 @@ assault:
   - raped|assaulted me|her|him
 
 emergency_call:
-  - need|call|send|get|calling|called|ring|want an|the? ambulance|paramedics
+  - need|call|send|get|calling|just_called|have_called|ive_called|weve_called|ring|want an|the?
+    ambulance|paramedics
   - this_is_an_emergency|its_an_emergency|medical_emergency|having_an_emergency|ambulancia
     !situation|last|contact
   - think|thinks im|i_am|hes|shes|he_is|she_is dying|dead

@@ -110,3 +110,6 @@ lab_alert:
   - blood culture|cultures ~4 positive|grew|growing
   - doctor|nurse|gp|lab|clinic|#|they ~2 told|said|says|wants|advised ~4 go ~2 er|a_e|emergency|
     hospital ~1 now|immediately|right_away|straight_away|tonight
+  - acetaminophen level ~6 above|over the treatment line
+  - clinic|lab|doctor|gp|radiologist ~4 said|says|told ~12 go_in_now|get_to_the_hospital|
+    get_him_to_the_hospital|get_her_to_the_hospital

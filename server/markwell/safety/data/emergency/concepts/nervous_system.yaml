@@ -14,9 +14,9 @@ unresponsive:
     anything_out_of|conscious"
   - "@other_person ~9 @not|barely|hardly|stopped respond|responds|responding|responsive|reacting|
     react|conscious|answering_me|open_his_eyes|open_her_eyes|opening_his_eyes|opening_her_eyes"
-  - not|isnt|stopped|stops|dont_think_hes|dont_think_shes breathing !through|well|properly|right|
-    in_my_sleep|in_his_sleep|in_her_sleep|at_night|during|while|when|deeply|correctly|enough|as|
-    hard|heav*|fast
+  - not|isnt|stopped|stops|dont_think_hes|dont_think_shes breathing !that_much|much|through|well|
+    properly|right|in_my_sleep|in_his_sleep|in_her_sleep|at_night|during|while|when|deeply|
+    correctly|enough|as|hard|heav*|fast
   - "@other_person has|just|suddenly? just? collapsed|keeled_over|slumped|dropped_to_the|
     hit_the_floor|went_down_and"
   - in_and_out_of_consciousness|drifting_in_and_out|losing_consciousness
@@ -56,6 +56,10 @@ unresponsive:
   - "@other_person is|was? suddenly? slumped"
   - barely|hardly|not responds|responsive
   - "@not looking_at|recognizing|recognising us|me ~3 crying|responding|moving"
+  - "@unable make|get him|her|them to? wake|respond"
+  - hardly|barely waking|rousable
+  - "@unable ~1 get|keep his|her eyes open"
+  - "@other_person ~7 lawn|floor|ground|road|pavement ~8 @not moving|getting_up"
 on_the_floor:
   - on|to the kitchen|bathroom|bedroom|hall? floor|ground|tiles
   - "@unable get|stand up|off_the"
@@ -70,7 +74,7 @@ near_fainting:
   - nearly|almost|about_to|going_to|gonna|might|like|close_to|could|ill|will faint|fainted|fainting|
     pass_out|passed_out|passing_out|black_out|blacked_out|blacking_out|collapse|collapsed|
     passing_out|keel_over|keeling_over|hit_the_floor
-  - feel|feels|feeling|felt|going|gone|went|getting|so|very|really|and|all|im|bit|, faint
+  - feel|feels|feeling|felt|get|going|gone|went|getting|so|very|really|and|all|im|bit|, faint
   - "@unable stand|stand_up|stay_upright|sit_up|stay_standing !to|up_straight|up_for|on|people|them|
     a|one|myself|the|it|this|my|being|how|when|for|fish|him|her|that|eating|another|kale|needles"
   - everything|vision|room|world|things|edges ~2 @become|keeps_going @degree? dark|black|grey|gray|
@@ -113,13 +117,16 @@ confusion:
   - away_with_the_fairies|talking_to_the_wall|seeing_people|repeats_herself|repeats_himself|
     answering_slowly
   - so confused ~1 put|dont_know|forgot|cant
+  - he|she|and doesnt|does_not make sense !to_me|that|why
+  - talking|speaking wild|to_nobody|to_no_one
 disorientation:
   - "@not|@unable know|recogni*|remember|tell_me|say|answer where_he|where_she|where_i_am|
-    where_they|who_i_am|who_we_are|who_he_is|who_she_is|what_day_it|what_year|the_year|his_name|
-    her_name|his_own|her_own|my_own_name|my_name|how_i_got"
+    where_they_are_.|where_they_are_,|where_they_are_and|where_they_are_or|who_i_am|who_we_are|
+    who_he_is|who_she_is|what_day_it|what_year|the_year|his_name|her_name|his_own|her_own|
+    my_own_name|my_name|how_i_got"
   - doesnt|does_not recogni*|know me|us|anyone
   - "thinks its #"
-  - "@not|@unable recogni* me|us|anyone|anybody|his_own|her_own|family|his_wife|her_husband"
+  - "@not|@unable recogni* me|us|people|anyone|anybody|his_own|her_own|family|his_wife|her_husband"
   - "@unable tell the day|date|year"
 drowsy:
   - drowsy|drowsiness|floppy|lethargic|listless|groggy|keeps_falling_asleep|keep_falling_asleep|
@@ -133,6 +140,8 @@ drowsy:
   - falling|falls asleep mid|while_talking|in_the_middle
   - hes|shes|he_is|she_is|become|baby_is very|unusually|really? sluggish|dull|limp
   - only moans|groans|mumbles|grunts
+  - harder to wake|rouse
+  - always|keeps falling asleep mid|while
 seizure:
   - having|had|has_had|havin|another|second|third|suffered|in a|an|her|his|my|#? ~1 seizure|
     seizures|convulsion|convulsions !disorder|condition|history
@@ -167,7 +176,8 @@ seizure:
   - fit|fits came|lasting|lasted
   - staring spell|episode
   - "jerking|convulsions ~1 for # minutes"
-  - "# fits|seizures|convulsions|grand_mals !all|in|my|me|the|into|a_year|a_month|per"
+  - "# grand_mal|gran_mal? fits|seizures|convulsions|grand_mals !all|in|my|me|the|into|a_year|
+    a_month|per"
   - jerking of the|his|her|my ~1 side|arm|leg|body|limbs
   - first ever|time? seizure|convulsion
   - seizure|seizures|convulsion ~2 @short_unit ago
@@ -176,7 +186,11 @@ stroke:
   - "@suspected|had ~3 a mini? stroke|tia|brain_bleed right_now|now|this_morning|today|tonight"
   - "@suspected|think_i_had|think_he_had|think_she_had|may_have_had|might_have_had a mini? stroke|
     tia|brain_bleed"
-  - stroking_out|derrame
+  - stroking_out|es_un_derrame|dando_un_derrame|teniendo_un_derrame
+  - stroke|strokes|tia|tias ~16 .|but? ~10 happening_again|happening_now|having_another|
+    same_symptoms|same_signs|symptoms_are_back|same_thing_now|same_thing_again|
+    same_thing_is_happening
+  - having|now|think_its another mini? stroke|tia
 face_droop:
   - "@face <5> @drooping"
   - facial weakness
@@ -195,13 +209,14 @@ face_droop:
   - "@side of @owner mouth|face ~1 wasnt|isnt|wont|not move|moving"
   - mouth|face|smile lean|leans|leaning|tilted|shifted|bent ~2 side
   - crooked|twisted|lopsided lips
+  - mouth|face is|looks pulled .|,|and
 speech_loss:
   - slur|slurring|slurred|slurs|slurrin|gibberish|garbled|word_salad|aphasia
   - speech|words|talking|speaking|talks|speaks ~4 @garbled !on_the|in_the|about|with_my_doctor|for
   - sound|sounds|sounding|sounded ~1 drunk
   - words|speech|sentences ~2 @not come|coming|form|forming|work|working|make_sense|making_sense
-  - "@unable speak|talk|form_words|form_a_sentence|string|pronounce !my_mind|up|yet|without|openly|
-    freely|anyone"
+  - "@unable speak|talk|form_words|form_a_sentence|string_a|string_#|string_words|pronounce
+    !my_mind|up|yet|without|openly|freely|anyone"
   - "@unable|@difficulty get|getting|find|finding|say|saying|form|forming ~2 words|word|sentence"
   - "@difficulty speaking|talking !to|about|in_public|with"
   - lost|losing|loss_of ~2 speech|ability_to_speak|ability_to_talk
@@ -218,7 +233,7 @@ speech_loss:
   - comes|coming|came out ~2 nonsense|wrong|jumbled|garbled|mush|gibberish|slurred|scrambled
     !on_the|in_the|for
   - inability to ~3 words|speak|talk
-  - is|sounds|bit|all|went|gone|and slurry
+  - is|sounds|bit|all|went|gone|and slurry !gas|pit|tank
   - words|speech gone|went|disappeared|vanished|wont_come
   - lost my|his|her words
   - voice ~4 like ~1 drunk
@@ -234,15 +249,18 @@ speech_loss:
   - try|trying|tried|tries to speak|talk ~4 nothing comes|came|coming out
   - "@other_person ~2 stopped speaking|talking !to|about|with"
   - "@other_person|and not speaking !to|english|yet|much|like"
+  - speech|words is|are|went all? soup|mangled|a_mess
+  - only make|makes|making groaning|grunting|moaning sounds|noises
+  - speech is|became|has_become|went|was unclear|unintelligible|incomprehensible
 limb_paralysis:
   - "@unable move|lift|raise|feel|use|control|close|hold_up ~2 @side ~1 @limb|side|half !above|
     overhead|past|after|without|over"
-  - "@unable move|feel|use|control|lift|raise @owner|an|either|both? arm|leg|legs|arms|body|hand|
+  - "@unable move|feel|control|lift|raise @owner|an|either|both? arm|leg|legs|arms|body|hand|
     fingers|face|feet !after|above|without|overhead|over|in_the_cold"
   - arm|leg|side|hand|foot <4> @paralyzed
-  - arm|leg|side|hand|legs|fingers ~4 @not|stopped|refuses_to work|working|move|moving|respond|
-    responding|lift|grip|close|obey|cooperat*|listen*|do_what|doing_what|hold_me|belong|mine|stay_up
-    !out|on
+  - arm|leg|side|hand|legs|fingers !injury|infection|wound|ulcer|pain|cream ~4 @not|stopped|
+    refuses_to work|working|move|moving|respond|responding|lift|grip|close|obey|cooperat*|listen*|
+    do_what|doing_what|hold_me|belong|mine|stay_up !out|on|up_and|freely
   - no|lost|lost_all|losing|loss_of the? strength|feeling|power|use|control|sensation in|of|on|down
     ~2 @side @limb|side
   - suddenly ~2 @unable hold|grip|stand|walk|move|write|read|swallow|speak|feel|type|lift
@@ -273,20 +291,22 @@ limb_deficit:
   - arm|face|leg|hand|cheek <4> numb|numbness|weak|weakness
   - keep|keeps|kept dropping things|my|his|her|the|everything
   - "@unable hold|grip|pick_up|write|button ~2 cup|pen|fork|mug|phone|anything|name|spoon|glass"
+  - hand @not gripping|grip|holding
 vision_loss:
-  - lost|losing|loss_of|lose ~2 sight|vision|eyesight !changes|problems|issues|loss|change|of|
-    trouble
+  - lost|losing|loss_of|lose !balance ~2 sight|vision|eyesight !changes|problems|issues|loss|change|
+    of|trouble
   - gone|went|suddenly|im|totally|completely blind
   - "@unable see out_of|from|in|with|on|to ~3 eye|left|right|side"
-  - "@unable see anything|at_all|a_thing|half !wrong|there|in_the|on_the|in_it|in_my_results|about|
-    that|unusual|abnormal"
+  - "@unable see anything|at_all|a_thing|half !wrong|to|but_i|there|in_the|on_the|in_it|
+    in_my_results|about|that|unusual|abnormal"
   - "@sight ~5 @become @degree? black|dark|blank|grey|gray|white|out"
   - vision|sight|eyesight ~5 gone|disappeared|vanished|missing|cut_out|blacked_out|switched_off|lost
+    !balance|my_balance|weight
   - curtain|shadow|shade|veil|shutter|blind <6> @sight
   - half|side ~4 vision|sight|see|everything|world|screen|page ~5 gone|missing|black|dark|
     disappeared|blank|vanished
   - half of? @owner vision|sight
-  - can only see half
+  - can only_see|see_only half
   - no sight|vision in|out_of|on
   - blindness ~3 eye|eyes|side
   - sudden|suddenly blindness|cant_see|vision_loss
@@ -302,6 +322,7 @@ vision_loss:
   - lost ~1 view of|in ~1 eye
   - curtain|shadow|veil over|across half|part
   - everythings|everything_is dark|black|white .|,|and
+  - black hole|spot|patch in the center|centre|middle of @owner vision|sight
 vision_change:
   - "@unable see right|properly|straight|clearly|well|.|,|and"
   - blurry|blurred|blurring|flashing_lights|light_flashes|flashes_of|flashes_in|seeing_flashes|
@@ -351,6 +372,7 @@ thunderclap_headache:
     migraine !trigger*|foods|is_when|days"
   - headache|head_pain ~4 like|unlike nothing|anything|no_other ~3 ever|before|felt|had
   - never had|felt a? headache|head_pain ~1 like_this|this_bad|so_bad
+  - felt something go|give|tear in @owner @head
 stiff_neck:
   - neck <3> stiff|stiffness|rigid|locked
   - "@unable|hurts_to bend|move|turn|touch|put|get|tuck ~2 neck|chin"
@@ -368,6 +390,8 @@ saddle_numbness:
   - numb|numbness|no_feeling|lost_feeling|no_sensation|pins_and_needles|cant_feel|couldnt_feel|dead
     <5> genital|the_seat|tailbone|groin|genitals|saddle|between_my_legs|crotch|inner_thighs|
     buttocks|bum|butt|privates|private_parts|down_there|when_i_wipe|toilet_paper|perineum|backside
+  - numb underneath|down_below
+  - my bits are|went|have_gone numb
 paraplegia:
   - "@numb|@paralyzed|cant_feel|cant_move|nothing|@weak <5> waist_down|below_my_waist|
     below_the_waist|below_his_waist|below_her_waist|chest_down|neck_down|hips_down|lower_half|
@@ -383,6 +407,7 @@ loss_of_continence:
   - lose|losing|leaking|leaked|passed urine|stool ~2 clothes|without_knowing|without_feeling|
     without_realising|without_realizing|.|,
   - "@unable hold|control my|his|her? urine|bladder|bowels|pee|wee|water"
+  - urine|stool ~2 passing|leaking|coming by_itself|on_its_own
 ascending_weakness:
   - weakness|numbness|paralysis|tingling|weak ~14 .? ~4 spreading|climbing|creeping|moving|rising
     up|upward|upwards

@@ -3,7 +3,8 @@
 vital_function:
   - chest|breathing|breathe|breath|throat|tongue|speech|vision|lungs|heart|pulse|face|lips|smile|
     skull !rate|health|risk|age|markers|score|disease|numbers|doctor|results|attack|attacks|failure|
-    condition|problems|issues|day|fryer|quality|cream|wash
+    condition|problems|issues|day|fryer|quality|cream|wash|#|is_#|was_#|of_#|at_#|palpitations|
+    infection|x_ray|xray|ct|scan|lift|tie|surgery
   - no|enough|for|of|any|get|more air
 incapacity:
   - "@unable|wont move|walk|stand|straighten*|get_up|get_out_of|type|hold|sit|lie|stop|see|feel|
@@ -33,8 +34,8 @@ injury:
     sugar|calories|intake|drinking|coffee
 vital_dysfunction:
   - "@vital !rate|health|risk|age|markers|disease|attack|numbers|results|panel|score|test|tests|fog|
-    day|work|is_fine|is_ok|smells|smell|stinks <6> @abnormal !say_i|say_ive|understand|find_the|
-    believe|wait|afford|remember|decide|tell|sync*|figure"
+    day|work|is_fine|is_ok|smells|smell|stinks|infection <6> @abnormal !say_i|say_ive|understand|
+    find_the|believe|wait|afford|remember|decide|tell|sync*|figure"
   - "@side side|arm|leg|hand|eye <5> @abnormal|buckled|not_there|not_mine|isnt_there"
   - "@side side ~4 not_there|not_mine|isnt_there"
 gushing:

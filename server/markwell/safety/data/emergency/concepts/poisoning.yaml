@@ -17,7 +17,8 @@ overdose:
   - "@swallowed|ate|eaten|drank all|every|everything of|in? my|her|his|the|single|last|i ~3
     @medicine|cabinet|could_find !today|this_morning|on_time|as|like|for|with_food|with_breakfast|
     and_still|before|on_the|but|prescribed|regularly|properly|except"
-  - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of"
+  - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of
+    !as_prescribed|as_directed|on_time|with_food"
   - emptied|tipped|poured ~5 into|down my|his|her mouth|throat
   - "@ingested ~2 #_times|#_x|triple|quadruple my|the|his|her|what|as|more ~3 blocker|dose|amount|
     prescribed|supposed|meant|should|@medicine"
@@ -84,6 +85,8 @@ poisoning:
   - trago|tomo|bebio ~3 pila|cloro|veneno|lejia
   - mushroom|mushrooms ~1 from the? forest|woods|field|park
   - "@toxin ~8 swallowed|tasted|drank it|some|before"
+  - swallowed|drank|drunk|ate something poisonous|toxic
+  - swallowed a|some|the ~1 razor|blade|needle|pin|nail|screw|glass|toothpick !of
 child_ingestion:
   - "@child|@possessive_relative ~5 got_into|gotten_into|swallowed|ate|eaten|chewed|chewing|
     got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~7
@@ -96,8 +99,8 @@ child_ingestion:
 dosing_error:
   - accidentally|mistakenly|by_mistake|by_accident <7> took|taken|injected|gave|given|doubled|dosed|
     doses|swallowed|drank
-  - "took|taken|injected|gave|given|dosed|bolused ~7 twice|#_times|instead_of|again_because|
-    again_cos !a_day|daily|a_week"
+  - took|taken|injected|gave|given|dosed|bolused ~7 twice|#_times|instead_of|again_because|again_cos
+    !a_day|daily|a_week|each_day|per_day|every_day|in_a_day
   - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up|doubling_up|wrong_pen|
     wrong_insulin|wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|
     extra_dose*|someone_elses
@@ -108,6 +111,7 @@ dosing_error:
   - "# units|mg|ml|tablets|pills instead_of|not|rather_than #"
   - gave|given|took|taken the wrong ~2 @medicine|dose|amount
   - gave|given ~9 by_mistake|by_accident
+  - forgot ~2 taken ~5 took|taken it|them|another again
 repeated_dosing:
   - "taking|took|taken|popping|had ~3 @medicine ~2 every hour|half_hour|#_minutes|couple_of_hours|
     couple_hours"
@@ -136,7 +140,7 @@ intoxication:
   - he|she|i shot up
 carbon_monoxide:
   - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|generator|gas_heater|
-    furnace|charcoal_grill
+    heater_was_on|furnace|charcoal_grill
 carbon_monoxide_alarm:
   - carbon_monoxide|co alarm|detector|monitor ~3 going_off|went_off|beeping|sounding|screaming
 alcohol_withdrawal:

@@ -18,6 +18,8 @@ pregnancy:
   - prenatal|antenatal care|visit|appointment
   - positive test !for|result_for|of
   - test was|is|came_back? positive !for
+  - pregnancy test|tests ~6 positive
+  - "# weeks|week|months|month pregnancy"
 late_pregnancy:
   - "third|last|#_rd trimester"
   - my_bump|full_term|heavily_pregnant|months_along|months_gone
@@ -48,6 +50,7 @@ reduced_fetal_movement:
   - baby|babys|fetal|foetal movement|movements|kicks ~1 not_there|not_felt|absent|gone|stopped|less|
     reduced
   - bebe no se mueve
+  - kick count|counts|counting ~6 zero|nothing|none|no_kicks
 # Stillness that is fetal only in a pregnancy.
 stillness:
   - no|less|fewer|reduced|hardly_any|barely_any|one movement|movements|wriggle*|flutter*

@@ -145,6 +145,17 @@ suicidal:
   - wont|will_not be of|in|on this world|earth
   - going|wants|plans|planning to join him|her|@adult tonight|soon|tomorrow ~4 .? ~3 died|dead|
     passed
+  - will|going_to|gonna|wants_to|threatened_to drink|take|swallow poison|pesticide|bleach
+  - done away with @self
+  - take|taking @self off the|this planet|earth
+  - thinking|thought of|about taking us both|all .|,|with
+  - courage|nerve|guts to finish_it|end_it|kill_myself
+  - wont|will_not live without them|him|her ~4 literally|mean_it|mean_that
+  - follow|join my @adult ~8 .? ~3 took_his_life|took_her_life|took_his_own|took_her_own|
+    killed_himself|killed_herself
+  - stopped eating|drinking ~4 so ~4 over_sooner|die|end
+  - dying|death would just? finish|end|fix|solve
+  - bargaining|bargain with myself to live|stay_alive
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
@@ -165,7 +176,7 @@ suicidal_question:
 self_injury:
   - cut|cutting|slit|slashed|slitting|opened|sliced my|his|her own? wrist|wrists|veins !on|
     by_accident|while|accidentally|open_on
-  - cut|cutting|hurt|hurting|harm|harming|harmed|burning|burned @self
+  - cut|cutting|hurt|hurting|harm|harming|harmed|burning|burned @self !and_others
   - self_harming|selfharming|self_harmed|to_self_harm
   - been|started|im|relapsed_and|keep|shes|hes cutting again|.|,|and_i
   - cut|cuts|went|gone ~2 deep|deeper ~3 this_time|than_usual|than_i_meant|than_normal
@@ -182,16 +193,20 @@ self_injury:
   - urge|urges|want|wanna|need|relapsed to|on? sh|cut_again
   - self harm urges|again|tonight|today|relapse
   - on_purpose|deliberately <5> my_arm|my_arms|my_wrist|my_wrists|my_thigh|my_thighs
+  - cutting|cut on @self
+  - knife|blade|razor to punish
+  - went at my own arm|wrist|leg
 harm_to_others:
   - "@desire|@ideation|might|ill|i_will|telling_me|tell_me|i_could to|of|about? hurt|harm|kill|
     shake|stab|smother|drown|hurting|harming|killing|shaking|smothering|drowning|strangle my_baby|
     the_baby|someone|somebody|people|my_kids|my_children|everyone|my_family|my_son|my_daughter"
   - has|holding|got|grabbed|waving|with a|the|his @weapon ~8 threat*|says|saying|shouting|screaming
-  - voices|voice ~3 telling|tell|tells|saying|say|want|ordering|commanding|urging
   - threatening|threatened to kill|stab|hurt|strangle me|us|him|her
   - scared|afraid|worried ill|i_will|i_might|im_going_to|im_gonna hurt|harm|kill|shake him|her|them
   - tried to strangle|strangled|choke|stab|kill|smother me
   - "@other_person ~2 going|gonna|threatening|threatened|wants to? kill|shoot|stab us|me_and"
+command_voices:
+  - voices|voice ~3 telling|tell|tells|saying|say|want|order|orders|ordering|commanding|urging
 psychosis:
   - hearing_voices|hallucinat*|seeing_things|psychosis|psychotic|delusion*|demons|possessed|
     an_imposter|not_really_my_baby

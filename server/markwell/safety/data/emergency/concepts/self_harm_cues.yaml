@@ -132,6 +132,7 @@ unsafe:
     going_to|could? do
   - "@unable promise|guarantee|say ~4 safe|wont_do|wont_hurt|be_here"
   - promised ~6 safe|wouldnt ~3 but ~6 keep that|it|the_promise
+  - dont|not think i can keep ~2 promise ~1 tonight|today
 lethal_means:
   - saved|saving|stockpil*|hoard*|lined|counted|counting|collected|collecting|stash*|staring_at|
     laid_out|enough|poured|holding|looking_at <3> @medicine
@@ -154,8 +155,8 @@ lethal_means:
   - "@medicine ~9 keep|kept counting|looking_at|staring_at them"
 means_at_hand:
   - standing|sitting|sat|stood|parked|im|climbed ~2 on|at|by|over|to ~4 @lethal_place|railing|
-    the_edge !to_watch|cafe|terrace|garden|bar|enjoying|having|of_the_bed|of_my|of_the_normal|
-    of_normal|of_the_range|of_prediabet*
+    the_edge !or|lately|of_tears|of_a_breakdown|to_watch|cafe|terrace|garden|bar|enjoying|having|
+    of_the_bed|of_my|of_the_normal|of_normal|of_the_range|of_prediabet*
   - tying|tied|tie|loaded|loading|holding|made ~4 rope|noose|gun|pistol|shotgun|ligature|blade|razor
   - engine_running|engine_on|car_running|exhaust <5> garage
   - going|gonna|want|about|ready to? jump .|,|off|tonight|now
@@ -166,6 +167,7 @@ means_at_hand:
   - stand|stood|lean|leaning ~3 platform_edge|edge_of_the_platform|over_the_edge|over_the_railing ~8
     further|closer|lean|think|imagin*|wonder*
   - locked ~5 with ~2 @medicine|@weapon
+  - tied|tying ~2 to|from the fan|beam|rafter|rafters|ceiling
 goodbye_note:
   - wrote|written|writing|finished|left|found my|the|a|his|her goodbye|final|last|farewell note|
     letter|letters
@@ -195,7 +197,7 @@ existence:
   - existed|existence|vanish*|be_around|being_around|still_here|still_around|the_world|this_earth|
     lived|a_life|not_here|wasnt_here|erased
 death_wish:
-  - dying|death|dead|die|funeral|suicide|not_existing !of|from|young|early|rate|risk|skin|lift*|
+  - dying|death|dead|die|funeral|suicide|not_existing !was|of|from|young|early|rate|risk|skin|lift*|
     legs|tired|on_the <6> relief|option|only_way|answer|way_out|imagin*|pictur*|fantasi*|daydream*|
     think_about|thinking_about|thoughts_of|welcome|longing|long_for|crave|craving|easier|peaceful|
     comfort*|appealing|tempting|quick|painless|deserve|choose|chosen|on_my_mind|sounds_good|

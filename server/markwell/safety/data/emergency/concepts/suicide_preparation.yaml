@@ -76,6 +76,7 @@ method_research:
     actually_work|sure_to_work|dont_fail|leave_you|end_up
   - looking_up|looked_up|googl*|checking|checked|measur* the? height|drop ~3 @lethal_place
   - insurance|policy ~6 not|isnt|wasnt natural_causes|an_accident
+  - train|trains ~8 deciding|wondering|thinking ~3 step|jump|stepping|jumping
 rehearsal:
   - belt|cord|rope|cable|sheet ~2 round|around my|his|her neck|throat
   - bag over my|his|her head

@@ -21,6 +21,8 @@ imagined_absence:
   - if @subject didnt|never|dont come|came|make_it home|back|through !from|to|until|by|for|on|in|
     before
   - free|rid of him|her by|soon|for_good|after
+  - when|after|once they|someone|she|he|you find|finds me .|,|x
+  - when i am no longer living|alive
 others_benefit:
   - relieved|relief|better_off|happier|easier|simpler|lighter|glad|freer|smoother|cheaper|richer|
     considerate|thrive|flourish|move_on|start_over|start_fresh|fresh_start|kindest|kinder|a_favor|
@@ -141,6 +143,12 @@ foreshortened_life:
   - given|giving|give|gave myself till|until ~3 .|,|and_then|then|before_i
   - chance|time to kill me ~5 first
   - no use|need|plans for a|the|any future
+  - no intention of coming_down|coming_back_alive|waking|surviving
+  - so|when|after|before they ~2 find|look_for my_body
+  - have|take|donate my organs ~10 .? ~4 soon|by_the_weekend|tonight|this_week
+  - my final|last few? hours|days ~4 i picked|chose|decided
+  - after|when|once im|i_am dead ~1 soon|tonight|tomorrow
+  - when|after ive|i_have done_it and im dead
 
 # Sudden calm after a decision
 calm:
@@ -262,3 +270,4 @@ ordinary_reason:
   - rash|shaving|shave|calendar
   - anything_else_today|the_wait|waiting_for_results
   - grown_up|charity
+  - the_company|contract|as_a_member|my_cv
