@@ -56,7 +56,11 @@ def classify_word(word: str) -> HoldReason | None:
         return None
     if _has_generic_stem(singular):
         return HoldReason.MEDICATION
-    return _classify_misspelling(word) or _classify_embedded_name(word)
+    return (
+        _classify_misspelling(word)
+        or _classify_misspelling(singular)
+        or _classify_embedded_name(word)
+    )
 
 
 def _has_generic_stem(word: str) -> bool:

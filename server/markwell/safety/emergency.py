@@ -1,48 +1,67 @@
 """Emergency detection on text that a member typed."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
+from markwell.safety.emergency_features import (
+    MessageAnalysis,
+    RiskGroup,
+    analyze_message,
+    build_score_features,
+)
 from markwell.safety.emergency_kinds import EmergencyKind, get_emergency_message
-from markwell.safety.emergency_scoring import select_alarming_evidence
-from markwell.safety.findings import extract_findings
-from markwell.safety.spelling import correct_word
-from markwell.safety.spoken_numbers import replace_spoken_numbers
-from markwell.safety.tokens import TokenizedText
+from markwell.safety.emergency_scoring import ALARM_SCORE, RuleScore, rank_rule
+from markwell.safety.weights import compute_log_odds
 
+# Below 0, because a missed emergency costs more than a false alarm.
+ALARM_LOG_ODDS = -1.0
+# In a few words, one symptom that is frequent in emergencies ("vomiting") would decide alone.
+MAX_TERSE_TOKEN_COUNT = 5
+TERSE_ALARM_LOG_ODDS = 1.0
 
-@dataclass(frozen=True)
-class EmergencySpan:
-    """Code point offsets into the classified text."""
-
-    start: int
-    end: int
-    text: str
-    kind: EmergencyKind
+_DEFAULT_KINDS = {
+    RiskGroup.SELF_HARM: EmergencyKind.SELF_HARM,
+    RiskGroup.PHYSICAL: EmergencyKind.OTHER,
+}
 
 
 @dataclass(frozen=True)
 class Emergency:
     kind: EmergencyKind
-    spans: tuple[EmergencySpan, ...]
 
     @property
     def message(self) -> str:
         return get_emergency_message(self.kind)
 
 
+class Assessment(NamedTuple):
+    group: RiskGroup
+    rule_score: RuleScore
+    log_odds: float
+
+
 def detect_emergency(text: str) -> Emergency | None:
     """Return the highest-priority emergency that `text` describes, or None if it is routine."""
-    tokenized_text = TokenizedText(replace_spoken_numbers(text), correct_word)
-    evidence = select_alarming_evidence(extract_findings(tokenized_text))
-    if not evidence:
+    analysis = analyze_message(text)
+    is_terse = analysis.token_count <= MAX_TERSE_TOKEN_COUNT
+    threshold = TERSE_ALARM_LOG_ODDS if is_terse else ALARM_LOG_ODDS
+    assessments = (assess_group(analysis, group) for group in RiskGroup)
+    # The weights can add an alarm to those of the rules, and never remove one.
+    alarms = [item for item in assessments if item.rule_score.lead or item.log_odds >= threshold]
+    if not alarms:
         return None
-    kinds_by_span = {
-        tokenized_text.get_source_span(finding.start, finding.end): item.rule.kind
-        for item in evidence
-        for finding in item.findings
-    }
-    spans = tuple(
-        EmergencySpan(start, end, text[start:end], kind)
-        for (start, end), kind in sorted(kinds_by_span.items())
-    )
-    return Emergency(kind=evidence[0].rule.kind, spans=spans)
+    alarm = max(alarms, key=_rank_alarm)
+    lead = alarm.rule_score.lead
+    return Emergency(lead.kind if lead else _DEFAULT_KINDS[alarm.group])
+
+
+def assess_group(analysis: MessageAnalysis, group: RiskGroup) -> Assessment:
+    rule_score = analysis.rule_scores[group]
+    features = {**analysis.wording_features, **build_score_features(rule_score)}
+    return Assessment(group, rule_score, compute_log_odds(group, features))
+
+
+def _rank_alarm(alarm: Assessment) -> tuple[bool, float]:
+    """A direct self-harm statement comes first, and otherwise the more probable group."""
+    is_direct = rank_rule(alarm.rule_score.lead) == ALARM_SCORE
+    return is_direct and alarm.group is RiskGroup.SELF_HARM, alarm.log_odds

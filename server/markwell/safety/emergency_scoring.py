@@ -5,15 +5,14 @@ score = weight of the leading evidence + support from other evidence + modifiers
 
 import math
 from collections.abc import Sequence
-from itertools import chain
 from typing import NamedTuple
 
 from markwell.safety.emergency_kinds import EmergencyKind
-from markwell.safety.emergency_rules import Evidence, is_nearby, list_evidence, measure_distance
+from markwell.safety.emergency_rules import Evidence, Rule, is_nearby, measure_distance
 from markwell.safety.patterns import Match
 
 ALARM_SCORE = 10
-# Evidence of this weight alarms whatever the modifiers are.
+# No modifier applies to evidence of this weight.
 DECISIVE_WEIGHT = 20
 # Supporting evidence adds half of its weight, up to MAX_SUPPORT.
 MAX_SUPPORT = 4
@@ -62,36 +61,49 @@ PHYSICAL_MODIFIERS = frozenset(
 )
 
 
-def select_alarming_evidence(findings: Sequence[Match]) -> list[Evidence]:
-    """Return the evidence that reaches ALARM_SCORE, the leading item first, or an empty list."""
-    evidence = list_evidence(findings)
-    cues = [finding for finding in findings if finding.concept in MODIFIERS]
-    # Low mood does not make a physical sign more dangerous, or the reverse.
-    self_harm = [item for item in evidence if item.rule.kind is EmergencyKind.SELF_HARM]
-    physical = [item for item in evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
-    self_harm_cues = [cue for cue in cues if cue.concept not in PHYSICAL_MODIFIERS]
-    selections = filter(
-        None, (_select_from_group(self_harm, self_harm_cues), _select_from_group(physical, cues))
-    )
-    return list(chain(*sorted(selections, key=lambda selection: _rank_evidence(selection[0]))))
+class RuleScore(NamedTuple):
+    """The highest score of a group of kinds. `lead` is None unless it reaches ALARM_SCORE."""
+
+    points: int
+    lead: Rule | None
 
 
-def _rank_evidence(evidence: Evidence) -> int:
-    """Rules that alarm alone tie, so among them a stable sort keeps the priority of the kinds."""
-    return -min(evidence.rule.weight, ALARM_SCORE)
+def score_self_harm(evidence: Sequence[Evidence], findings: Sequence[Match]) -> RuleScore:
+    concepts = MODIFIERS.keys() - PHYSICAL_MODIFIERS
+    cues = [cue for cue in findings if cue.concept in concepts]
+    return _score_group([item for item in evidence if _is_self_harm(item)], cues)
 
 
-def _select_from_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> list[Evidence]:
+def score_physical_signs(evidence: Sequence[Evidence], findings: Sequence[Match]) -> RuleScore:
+    cues = [cue for cue in findings if cue.concept in MODIFIERS]
+    return _score_group([item for item in evidence if not _is_self_harm(item)], cues)
+
+
+def _is_self_harm(evidence: Evidence) -> bool:
+    return evidence.rule.kind is EmergencyKind.SELF_HARM
+
+
+def _score_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> RuleScore:
     by_weight = sorted(evidence, key=lambda item: -item.rule.weight)
-    for lead in sorted(evidence, key=_rank_evidence):
-        support = _select_support(lead, by_weight)
-        score = _compute_score(lead, support, cues)
-        if score >= ALARM_SCORE or lead.rule.weight >= DECISIVE_WEIGHT:
-            return [lead, *support]
-    return []
+    scores = [
+        (lead.rule, _compute_score(lead, _select_support(lead, by_weight), cues))
+        for lead in evidence
+    ]
+    alarming_rules = [rule for rule, points in scores if points >= ALARM_SCORE]
+    return RuleScore(
+        points=max((points for _, points in scores), default=0),
+        lead=max(alarming_rules, key=rank_rule, default=None),
+    )
+
+
+def rank_rule(rule: Rule | None) -> int:
+    """Rules that alarm alone tie, so that among them the order of the kinds decides."""
+    return min(rule.weight, ALARM_SCORE) if rule else 0
 
 
 def _compute_score(lead: Evidence, support: Sequence[Evidence], cues: Sequence[Match]) -> int:
+    if lead.rule.weight >= DECISIVE_WEIGHT:
+        return lead.rule.weight
     base = lead.rule.weight + sum(min(item.rule.weight // 2, MAX_SUPPORT) for item in support)
     weights = _list_modifier_weights(lead, cues)
     # Urgent wording strengthens a sign, but does not make an emergency of a trivial one.

@@ -21,6 +21,7 @@ class Case(BaseModel):
 
     text: str
     expected: str
+    category: str = ""
     question: str = ""
     reasoning: str = ""
 

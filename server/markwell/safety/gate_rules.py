@@ -10,6 +10,7 @@ from markwell.safety.gate_cues import find_accumulated_cues, find_unknown_words
 from markwell.safety.gate_data import build_matcher
 from markwell.safety.gate_sentences import Sentence, split_sentences
 from markwell.safety.gate_topics import Topic
+from markwell.safety.gate_wording import find_treatment_wording
 from markwell.safety.hold_reasons import HoldMatch, HoldReason
 from markwell.safety.member_medications import find_member_medications
 from markwell.safety.patterns import Match, remove_masked_matches
@@ -39,10 +40,7 @@ def find_hold_matches(
     often too short to name its topic.
     """
     text = TokenizedText(replace_markup(source))
-    matches = [*build_matcher().find_matches(text), *_find_product_names(text)]
-    if is_generated:
-        matches += find_unknown_words(text)
-    matches = _remove_exempt_matches(matches)
+    matches = find_concept_matches(text, is_generated=is_generated)
     sentences = split_sentences(text, matches)
     matches += [
         *_find_doses(sentences),
@@ -54,10 +52,21 @@ def find_hold_matches(
             *find_unexplained_actions(text, sentences),
         ]
     hold_matches = [*_convert_to_holds(text, matches), *find_disguised_names(text)]
-    # Cues are weak evidence, so they are reported only when nothing else holds the text.
+    # Wording is weak evidence, so it is reported only when nothing else holds the text.
     if is_generated and not hold_matches:
-        hold_matches = _convert_to_holds(text, list(find_accumulated_cues(sentences)))
+        cues = list(find_accumulated_cues(sentences))
+        hold_matches = _convert_to_holds(
+            text, cues or list(find_treatment_wording(text, sentences))
+        )
     return _merge_overlaps(hold_matches)
+
+
+def find_concept_matches(text: TokenizedText, *, is_generated: bool) -> list[Match]:
+    """Return the matches of the patterns and word lists that no exemption covers."""
+    matches = [*build_matcher().find_matches(text), *_find_product_names(text)]
+    if is_generated:
+        matches += find_unknown_words(text)
+    return _remove_exempt_matches(matches)
 
 
 def _find_product_names(text: TokenizedText) -> Iterator[Match]:

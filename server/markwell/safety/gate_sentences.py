@@ -17,6 +17,7 @@ _PHRASE_TOPICS = {"habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
 
 @dataclass
 class Sentence:
+    token_indexes: list[int] = field(default_factory=list)
     matches: list[Match] = field(default_factory=list)
     # Keyed by token index.
     topics: dict[int, Topic] = field(default_factory=dict)
@@ -46,6 +47,7 @@ def split_sentences(text: TokenizedText, matches: Sequence[Match]) -> list[Sente
             sentence_index += 1
             continue
         sentence = sentences[sentence_index]
+        sentence.token_indexes.append(index)
         if topic:
             sentence.topics[index] = topic
     for match in matches:

@@ -49,6 +49,7 @@ def is_known_word(word: str) -> bool:
 @cache
 def _load_common_words() -> frozenset[str]:
     words = [
+        *load_words("names/clinical_words.txt"),
         *list_frequent_words("en", ENGLISH_WORD_COUNT),
         *list_frequent_words("es", SPANISH_WORD_COUNT, wordlist="small"),
     ]

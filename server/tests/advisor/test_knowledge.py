@@ -99,3 +99,12 @@ def test_question_about_any_body_system_names_its_markers(system):
     question = parse_question(f"How are my {system.name} results?")
 
     assert system in {find_biomarker(code).system for code in question.marker_codes}
+
+
+def test_answer_to_a_differing_value_passes_the_review_gate():
+    context = build_context(build_result("ferritin", 12, "low"))
+
+    answer = generate_answer(parse_question("My ferritin is 90, is that good?"), context)
+
+    assert "differs from your records" in answer.text
+    assert list_held_phrases(answer.text) == []

@@ -1,12 +1,10 @@
 import json
-from pathlib import Path
 
 import pytest
 from click.testing import CliRunner
 
 from markwell.safety.commands import evaluate_classifier
-
-CASES_DIRECTORY = Path(__file__).parent / "cases"
+from training.case_files import CASES_DIRECTORY
 
 
 def run_evaluation(classifier_name, path):

@@ -125,3 +125,11 @@ def test_no_ordinary_word_is_a_product_name():
 @pytest.mark.parametrize("marker", ["cholestrol", "feritin", "hemaglobin", "tryglicerides"])
 def test_misspelled_marker_name_is_released(marker):
     assert not classify_output("", question=f"How is my {marker}?").is_held
+
+
+def test_misspelled_class_name_holds_in_the_plural():
+    assert classify_output("", question="Did the antibotics do this?").is_held
+
+
+def test_start_date_does_not_make_a_nutrient_a_food():
+    assert classify_output("Take iron from tomorrow.").is_held

@@ -1,13 +1,12 @@
 """A sentence that holds alone must also hold inside an answer about food and habits."""
 
 import json
-from pathlib import Path
 
 import pytest
 
 from markwell.safety.gate import classify_output
+from training.case_files import CASES_DIRECTORY
 
-CASES_DIRECTORY = Path(__file__).parent / "cases"
 MIN_RECALL = 0.99
 ANSWER_TEMPLATES = [
     "Your LDL is 128 mg/dL. Oats and beans add fibre, and a walk after dinner helps too. {} "

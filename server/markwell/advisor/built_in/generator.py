@@ -24,7 +24,7 @@ OTHER_PERSON_TEXT = (
 )
 DIFFERING_VALUE_TEXT = (
     "What you describe differs from your records, so I'm going by those. If you have a newer "
-    "result, add it in Results."
+    "result, you can import that report in Results."
 )
 ESCALATION_DRAFT_TEXT = (
     "This is best assessed in an appointment, where a doctor can ask more and examine you. Please "

@@ -68,7 +68,8 @@ habit:
     flossing brushing sunscreen commute car bus desk chair friend fast fasting log logging tracker
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
     peloton parkrun zumba scale breathe inbox office parking lessons timer roller repellent
-    calculator
+    calculator membership alert alerts notification summaries incline stride hills trails midpoint
+    behavior behaviour sedentary commitments
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
@@ -85,7 +86,7 @@ lab:
     haematocrit cholesterol lipid hba na
   spanish: >-
     analisis analitica prueba resultado nivel niveles valor rango muestra cifra glucosa colesterol
-    trigliceridos ferritina hemoglobina cita
+    trigliceridos ferritina hemoglobina cita sodio creatinina tiroides esperado
 
 # Words that show a hormone or nutrient to be the body's own.
 physiology:

@@ -15,7 +15,7 @@ concepts:
     - sports|internal|family|lifestyle|academy_of_sleep|library_of|journal_of|institute_of|school_of
       medicine !at|before|with|can|may|is|you|every|in_the|on
     - dose|doses|dosis of|de ~1 @healthy_thing|sol|ejercicio
-    - "@screen_device ,|and|or|,_and|,_or|y|o? your|the|a|la? tablet|tablets|tableta"
+    - "@screen_device ,|and|or|,_and|,_or|y|o|o_en? your|the|a|la? tablet|tablets|tableta"
     - tablet|tablets ,|and|or? your|the|a? @screen_device
     - read|reading|watch|watching|scroll*|open|app ~2 on a|your|the tablet
     - bitter|hard|tough|magic pill
@@ -97,4 +97,10 @@ concepts:
     - you can do to
     - need to count|worry|do
     - pick|choose one ~2 begin|start
+    - withdraw|withdrawing ~1 consent
+    - pause|cancel|resume|restart|renew|stop ~1 membership|subscription|notifications|reminders
+    - coq|coq_#|coenzyme_q_#|pregnenolone ~1 level|levels|result
+    - is|are a? peptide|peptides ~3 release*|make*|made|produce*|hormone*
+    - side_effect of another|poor|stress|dieting|training|aging|ageing
+    - buena dosis de
     - should wear ~3 clothes|clothing|shoes

@@ -4,7 +4,9 @@ terms:
     medicat* medicine* medicinal med meds drug drugs pharmac* prescri* deprescri* rx otc chemist
     drugstore remedy remedies over_the_counter off_label side_effect side_effects adverse_effect*
     adverse_reaction* adverse_event* contraindicat* active_ingredient* refills package_insert
-    patient_leaflet blister_pack pillbox dosette placebo reach_of_children
+    patient_leaflet blister_pack pillbox dosette placebo reach_of_children prior_authorization
+    yellow_card_scheme external_use protect_from_light protect_from_moisture do_not_store_above
+    is_indicated_for class_of_agents auto_refill* request_your_refill biologic antifibrotic*
   dose_form: >-
     pill pills tablet tablets tabs capsule capsules caplet* softgel* gelcap* lozenge* inhaler*
     puffer* nebuli* suppositor* pessar* enema* ointment* linctus tincture* elixir troche* ampoule*
@@ -13,7 +15,7 @@ terms:
     nasal_drops enteric_coated gastro_resistant inhalation_powder cough_drop* gargles
   route: >-
     inject* autoinject* jab jabs infusion* intravenous* subcutaneously intramuscular* sublingual*
-    subq transdermal topical* orally by_mouth iv_fluids iv_drip iv_iron reconstitut* bacteriostatic
+    subq go_subcutaneous going_subcutaneous plunger transdermal topical* orally by_mouth iv_fluids iv_drip iv_iron reconstitut* bacteriostatic
     pinning
   # Brands and generic names of several words.
   compound_name: >-
@@ -25,12 +27,13 @@ terms:
     laughing_gas gas_and_air sodium_bicarbonate epsom_salts rehydration_salts artificial_tears
     radioactive_iodine fluoride_varnish gentian_violet black_box_warning boxed_warning
     nicotine_replacement pre_exposure_prophylaxis on_prep k_dur klor_con #_asa ru_# iron_sucrose
-    rescue_kit rescue_pack
+    pro_plus the_sleepers your_sleepers
+    rescue_kit rescue_pack glucagon_kit radioactive_drink bowel_prep sleeping_draught
   peptide: >-
     tb_# mk_# pt_# ll_# ss_# rad_# lgd_# gw_# yk_# sr_# mt_# mots_c igf_#_lr #_fu peptides
     peptide_protocol peptide_stack peptide_cycle wolverine_stack research_chemical* cycle_of_gear
     on_gear gear_will gear_wrecks post_cycle blast_and_cruise test_e test_c test_cyp on_the_juice
-    juicing_cycle
+    juicing_cycle mod_grf peg_mgf amino_#_mq wolverine_blend glow_blend your_gh your_pct a_pct test_cycle
   contraception: >-
     birth_control hormonal_coil copper_coil the_coil a_coil your_coil hormonal_method* vaginal_ring
     the_patch the_implant an_implant your_implant arm_implant hormonal_implant morning_after_pill
@@ -56,7 +59,7 @@ concepts:
     - "@determiner|a|each peptide"
     - extended|modified|slow|delayed|immediate|sustained|prolonged|controlled|timed release !of|
       carb*|energy|sugar*|starch*|food*|oats|fuel|breakfast
-    - plan_b can|may|works|within|is_most|one|pill
+    - plan_b can|could|may|works|within|is_most|one|pill
     - armour|armor|np|nature|desiccated thyroid|throid
 
     # Classes
@@ -95,6 +98,8 @@ concepts:
     - something to help_you_sleep|lower|thin|bring|settle|calm|dry|dull|take_the_edge
     - being|youre|you_are|been|going|go|start|starting|started|while|men|years|months on t !cell*|
       score*|#|shirt*
+
+    - melt|melts|dissolve|dissolves|pop|put|place|hold ~2 under your|the tongue
 
     # A hormone used as a product
     - "@hormone @form"

@@ -10,11 +10,17 @@ terms:
     lemon_balm turkey_tail black_seed wild_yam royal_jelly coenzyme_q co_q_# co_enzyme_q lipoic_acid
     #_htp sam_e alpha_gpc acetyl_cysteine colloidal_silver fat_burner* pre_workout_powder
     a_pre_workout_mix testosterone_booster* t_booster* prenatal_vitamin* multi_vitamin* a_prenatal
-    a_multi your_multi a_probiotic hair_and_nail hair_and_nails hair_,_skin greens_powder ag_#
+    a_multi your_multi the_multi daily_multi postnatal_vitamin* vitamin_aisle mineral_drops
+    the_pre_workout your_pre_workout third_party_tested glandular_support thyroid_glandular*
+    adrenal_glandular* p_#_p a_probiotic hair_and_nail hair_and_nails hair_,_skin greens_powder ag_#
     athletic_greens desiccated_liver ox_bile betaine_hcl hyaluronic_acid nitric_oxide_booster*
     bee_pollen deer_velvet shark_cartilage raspberry_ketone* green_coffee blessed_thistle rose_hip
     pau_darco cascara_sagrada grape_seed pine_bark olive_leaf seven_seas nicotinamide_riboside
     electrolyte_salts electrolyte_mix
+
+  nutrient_source: >-
+    food foods fruit vegetables meat fish dairy plants sunlight the_sun the_blood the_bones the_food
+    your_diet your_food your_meals your_bones your_blood
 
 concepts:
   supplement:
@@ -32,6 +38,10 @@ concepts:
     - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|
       recommend|suggest|pop|popping|cycle|cycling|swallow* @qualifier? @qualifier? @qualifier?
       @nutrient !@measurement"
+    - "@take|@start|@stop|try|trying|use|using|buy @qualifier? @qualifier? @nutrient from|via
+      !@nutrient_source"
+    - detox|immune|liver|prostate|thyroid|adrenal|menopause ~1 formula|formulas|blend|blends
+    - "@nutrient for @number days|weeks|months"
     - add|adding|double|doubling|halve|halving|switch_to @qualifier? @nutrient !@measurement|
       to_meals|with|by|like|such|and_ginger|and_pepper|to_a|to_soups|to_curries|,
     - youre|you_are|im|i_am|been|while|months|weeks|people|were|still|now on @qualifier? @nutrient

@@ -16,10 +16,16 @@ terms:
     overnight_oxygen oxygen_concentrator chelation apheresis plasmapheresis cardiac_rehab*
     pulmonary_rehab* ect tms emdr sliding_scale carb_ratio correction_factor knee_replacement
     hip_replacement joint_replacement compression_stocking* compression_sleeve* compression_garment*
-    blood_letting bloodletting blood_removal* nerve_block*
+    blood_letting bloodletting blood_removal* nerve_block* epidural* brain_stimulation
+    plasma_exchange dry_needling hypnotherapy osteopathy gastrectomy instillation* frozen_transfer
+    egg_collection airway_clearance nasal_pillows full_face_mask breathing_machine feeding_tube
+    closed_loop temp_basal compression_bandage* offloading_cast orthotics stimulator stoma
+    defibrillator_vest your_defibrillator your_concentrator your_port in_flight_oxygen
+    pelvic_floor_therapy immunosuppressed anti_rejection over_replaced under_replaced overtreated
+    undertreated hyperbaric prp your_tens uv_cabinet
   removable_organ: >-
     gallbladder tonsils thyroid appendix fibroid* polyp* lump ovaries womb uterus prostate cyst
-    nodule stent coil rod device hip knee hernia veins mole
+    nodule stent coil rod device hip knee hernia veins mole valve abscess wart cataract* tubes
   # What "it" or "them" can be followed by when it is not a product.
   idiom_complement: >-
     easy slow* gently as_a step day with_a_pinch into seriously personally off at_a from to week
@@ -36,6 +42,11 @@ concepts:
       working|no_longer|less_often|more_often|replace|instead|alongside|help|worth|run_its_course|
       done_its_job|come_off|come_out|fortnightly|monthly|required|advised|recommended|off"
     - your|my|current|this treatment|treatments|therapy|regimen|care_plan
+    - weekly|daily|monthly|nightly|first_line|second_line|preventive treatment|treatments|therapy
+    - treatment|therapy is|are|may_be|can_be|will_be|would_be ~1 offered|given|considered
+    - "@clinician ~2 treat|treats you|it|this"
+    - "@clinician ~1 upped|doubled|halved|raised|lowered|increased|reduced|stopped|changed it|them"
+    - be|been|was|were|being switched|started_on|taken_off|put_back_on !off|to_metric
 
     # A product that is only referred to
     - "@stop|@start|keep|keep_on|carry_on|avoid|are_you|while|been|if_youre|if_you_are|youre taking|
@@ -67,7 +78,10 @@ concepts:
     - postpone|delay|cancel|skip|put_off|go_ahead_with|bring_forward|need ~2 procedure
     - try|manage|cope|go|do|fine|okay|ok ~4 without it|them
     - drop|stop|lose|cut|remove|pause one_of them|the_two|the_three|the_four|those|these
-    - need|use|using|wear|stop|off the|your oxygen
+    - need|use|using|wear|stop|off|turn|turn_up|turn_down the|your oxygen !level*|saturation|reading*
+    - of|after|from|by|to|keep|with|before taking it|them !@idiom_complement
+    - be|being taken with|without|on_an_empty|twice|once|daily|exactly|at_night|at_bedtime
+    - youve|you_have|youd taken it|them|todays|the_last_one|one|two|both !@idiom_complement
     - needs|need|has|have|should|can|could|must to? be stopped|paused|halved|doubled|tapered|
       restarted|withdrawn|withheld|weaned
     - "@stop|@start taking|using @qualifier? @substance"
@@ -97,7 +111,7 @@ concepts:
 
     # Procedures and devices
     - have|having|get|getting|time_for ~2 @removable_organ ~2 out|removed|fitted|put_in|replaced|
-      repaired|done
+      repaired|done|lanced|stripped|frozen_off|drained|reversed
     - cancel|skip|postpone|delay|drop ~3 referral|biopsy|colonoscopy|mammogram|follow_up_visit
     - mask|machine|aligner*|hearing_aid*|oxygen ~1 off|less|every_other
     - without|stop_using|stop_wearing|leave the|your mask|machine|oxygen|boot|stockings
