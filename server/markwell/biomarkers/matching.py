@@ -7,7 +7,13 @@ from functools import cache, lru_cache
 
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.biomarkers.definitions import Biomarker
-from markwell.biomarkers.name_keys import PERCENT_TOKEN, NameKey, build_name_key, normalize_text
+from markwell.biomarkers.name_keys import (
+    PERCENT_TOKEN,
+    NameKey,
+    build_name_key,
+    is_cognate,
+    normalize_text,
+)
 from markwell.biomarkers.translation import translate_text, translate_unit
 from markwell.biomarkers.unit_parsing import Dimension, Unit, parse_unit
 from markwell.biomarkers.units import GIGA_PER_LITER_SPELLINGS, can_convert
@@ -30,6 +36,9 @@ _CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])|(?<=[A-Z]{2})(?=[A-Z][a-
 _PARENTHESIZED_TEXT = re.compile(r"\(([^()]*)\)|\[([^\[\]]*)\]")
 _SYNONYM_SEPARATOR = re.compile(r"[/,;_\s–-]+")
 _EXPANDED_NAME = re.compile(r"(?P<words>[^()\[\]]+)[(\[](?P<abbreviation>[^()\[\]]+)[)\]]+\s*")
+_NAME_AND_ABBREVIATION = re.compile(
+    r"(?P<words>[^()/]+?)(?: ?[(/] ?| (?=[A-Z]{3}))(?P<abbreviation>[A-Z][A-Za-z0-9]{1,5})\)?"
+)
 # UK primary care prints a Read code after the name, such as (XE2q0) or (44P..), and Polish
 # labs a procedure code, such as (ICD-9: L43).
 _LOCAL_CODE = re.compile(
@@ -69,6 +78,7 @@ def match_by_name(name: str, unit: str | None = None) -> Biomarker | None:
         _match_english_name(name, unit)
         or _match_translated_name(name, unit)
         or _match_camel_case_name(name, unit)
+        or _match_abbreviation(name, unit)
     )
 
 
@@ -103,9 +113,7 @@ def _match_english_name(name: str, unit: str | None) -> Biomarker | None:
         biomarker = _match_name(name, Dimension.CELL_CONCENTRATION)
     if biomarker is None or _implies_another_test(biomarker, unit):
         return None
-    if any(specimen in normalize_text(name) for specimen in biomarker.excluded_specimens):
-        return None
-    return biomarker
+    return None if _names_excluded_specimen(biomarker, name) else biomarker
 
 
 def _match_translated_name(name: str, unit: str | None) -> Biomarker | None:
@@ -122,6 +130,31 @@ def _match_camel_case_name(name: str, unit: str | None) -> Biomarker | None:
     """Match a column name such as "FastingGlucose" or "LDLCholesterol"."""
     spaced_name = _CAMEL_CASE_BOUNDARY.sub(" ", name)
     return None if spaced_name == name else _match_english_name(spaced_name, unit)
+
+
+def _match_abbreviation(name: str, unit: str | None) -> Biomarker | None:
+    """Match "Leukocitet (WBC)": `unit` must fit, and each word must be a cognate of the marker's.
+
+    Any other unknown word could mean "urine" or "free", so the abbreviation alone is not enough.
+    """
+    match = _NAME_AND_ABBREVIATION.fullmatch(name)
+    if match is None or not unit or is_non_blood(name):
+        return None
+    biomarker = _match_english_name(match["abbreviation"], unit)
+    if biomarker is None or not can_convert(biomarker, unit):
+        return None
+    words = translate_text(match["words"])
+    names_other_marker = _match_name(words, _find_dimension(unit)) not in (None, biomarker)
+    if names_other_marker or _names_excluded_specimen(biomarker, words):
+        return None
+    vocabulary = _collect_vocabulary(biomarker)
+    tokens = build_name_key(words)
+    is_consistent = all(any(is_cognate(token, word) for word in vocabulary) for token in tokens)
+    return biomarker if tokens and is_consistent else None
+
+
+def _names_excluded_specimen(biomarker: Biomarker, name: str) -> bool:
+    return any(specimen in normalize_text(name) for specimen in biomarker.excluded_specimens)
 
 
 def _names_other_specimen(text: str) -> bool:

@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+from rapidfuzz.distance import Levenshtein
+
 NameKey = tuple[str, ...]
 
 RATIO_TOKEN = "ratio"
@@ -24,7 +26,9 @@ _TEXT_REPLACEMENTS = [
         # Spaced abbreviations: M C H C.
         (r"(?<=\b[a-z]) (?=[a-z]( [a-z])*$)", ""),
         # Blood specimen prefixes: S-Ferritin, fP-Glucose, S. Creatinine, S_25-OH vitamin D.
-        (r"^\s*(f?[spb]|sr|s,p)\s*[-._/]\s*(?=[a-z]{2}|k$|25\b|t[34])", ""),
+        (r"^\s*(f?[spb]|sr|s,p)\s*[-._/]\s*(?=[a-z]{2}|[cd]\s?-|k$|25\b|t[34])", ""),
+        # EDTA or venous blood (K is "krv" in South Slavic languages), and citrate plasma.
+        (r"^\s*([ev]k|vb|cp)\s*-\s*(?=[a-z])", ""),
         (r"^s (?=[a-z]{3})", ""),
         # Blood specimen suffixes: "Ferritin, S". Hemoglobin S is a variant, not a specimen.
         (r"(?<!globin)(?<!hb),\s*[spb]\s*$", ""),
@@ -113,6 +117,10 @@ _QUALIFIERS = frozenset(
     """.split()  # noqa: SIM905
 )
 _MIN_PLURAL_LENGTH = 5
+_MIN_COGNATE_LENGTH = 6
+_MAX_COGNATE_EDIT_COUNT = 2
+# Spellings that differ between languages: "thrombocyte" and "trombocit", "calcium" and "kalcium".
+_COGNATE_LETTERS = str.maketrans("kyz", "cis", "h")
 # Letters that Unicode does not decompose into a base letter and an accent.
 _BASE_LETTERS = str.maketrans({"ı": "i", "ł": "l", "đ": "d", "ø": "o", "œ": "oe", "æ": "ae"})
 
@@ -139,6 +147,20 @@ def build_name_key(name: str) -> NameKey:
     if RATIO_TOKEN in tokens or _RATIO_EXPRESSION.search("".join(tokens)):
         return (RATIO_TOKEN, *words)
     return tuple(sorted(words))
+
+
+def is_cognate(token: str, word: str) -> bool:
+    """Return whether `token` is `word`, or another language's spelling of it.
+
+    The first letters must agree, because a prefix names another analyte, as in "methemoglobin".
+    """
+    if min(len(token), len(word)) < _MIN_COGNATE_LENGTH:
+        return token == word
+    # Creatine is another analyte than creatinine, with the same stem.
+    if re.fullmatch(r"[ck]reatin[aeo]?", token):
+        return token == word
+    token, word = token.translate(_COGNATE_LETTERS), word.translate(_COGNATE_LETTERS)
+    return token[:3] == word[:3] and Levenshtein.distance(token, word) <= _MAX_COGNATE_EDIT_COUNT
 
 
 def remove_plural_suffix(token: str) -> str:

@@ -37,6 +37,7 @@ class PrintedResult(ApiModel):
 class PrintedReport(ApiModel):
     results: list[PrintedResult]
     unmatched_results: list[PrintedResult]
+    scanned_page_numbers: tuple[int, ...]
 
 
 @click.command("parse", short_help="Print the results in a lab file as JSON.")
@@ -44,12 +45,14 @@ class PrintedReport(ApiModel):
 def print_parsed_file(file: BinaryIO) -> None:
     """Print the results in FILE (PDF, CSV, FHIR or HL7 v2) as JSON."""
     try:
-        rows = parse_file(file.read(MAX_FILE_BYTES + 1)).rows
+        parsed_report = parse_file(file.read(MAX_FILE_BYTES + 1))
     except UnreadableFileError as error:
         raise click.ClickException(str(error)) from error
 
-    report = PrintedReport(results=[], unmatched_results=[])
-    for row in rows:
+    report = PrintedReport(
+        results=[], unmatched_results=[], scanned_page_numbers=parsed_report.scanned_page_numbers
+    )
+    for row in parsed_report.rows:
         if row.observation.status is not ResultStatus.CANCELLED:
             result = _describe_row(row)
             is_matched = result.marker_code is not None and result.value is not None

@@ -45,6 +45,7 @@ def build_file_draft(principal: Principal, content: bytes, file_name: str | None
         has_other_date_of_birth=any(
             patient.date_of_birth not in (None, principal.dob) for patient in report.patients
         ),
+        scanned_page_numbers=report.scanned_page_numbers,
         rows=[
             build_draft_row(_remove_impossible_dates(row, principal), traits)
             for row in report.rows

@@ -121,3 +121,15 @@ def test_the_report_date_does_not_replace_an_unreadable_collection_date(collecti
     (observation,) = parse_observations(f"{header}\nSodium,141,mmol/L,{collection_date},2025-04-24")
 
     assert observation.collected_on is None
+
+
+def test_decimal_comma_of_the_values_outranks_the_points_of_the_ranges():
+    text = "Test;Result;Range\nPotassium;4,3;3.5-5.1\nTSH;1,458;0.4-4.0"
+
+    assert parse_observations(text)[1].value == 1.458
+
+
+def test_value_stays_ambiguous_if_its_range_is_written_like_it():
+    text = "Test;Result;Range\nPotassium;4,3;3.5-5.1\nWBC;7,200;4,000-11,000"
+
+    assert parse_observations(text)[1].value is None

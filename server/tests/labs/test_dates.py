@@ -58,21 +58,25 @@ def test_the_written_day_is_always_among_the_readings(day, pattern):
     assert day in parse_date(day.strftime(pattern))
 
 
+def select_line_dates(cells):
+    return select_dates(find_labelled_dates(cells), earliest_other_date=date.max, order=None)
+
+
 def test_the_collection_date_is_told_apart_from_the_other_dates():
     cells = ["DOB: 1985-03-12", "Collected", ": 2025-04-23 08:15 Reported: 2025-04-25"]
 
-    assert select_dates(find_labelled_dates(cells)) == ("2025-04-23", "2025-04-25")
+    assert select_line_dates(cells) == ("2025-04-23", "2025-04-25")
 
 
 @pytest.mark.parametrize(
     "label", ["Data da coleta:", "Prélevé le", "Datum odběru:", "Data:", "Date & Time:"]
 )
 def test_collection_and_bare_date_labels_give_the_collection_date(label):
-    assert select_dates(find_labelled_dates([label, "2025-04-23"]))[0] == "2025-04-23"
+    assert select_line_dates([label, "2025-04-23"])[0] == "2025-04-23"
 
 
 @pytest.mark.parametrize(
     "label", ["Date of expiry:", "Date Entered:", "Datum narození:", "Fecha de impresión:"]
 )
 def test_date_of_another_event_is_not_the_collection_date(label):
-    assert select_dates(find_labelled_dates([label, "2025-04-23"]))[0] == ""
+    assert select_line_dates([label, "2025-04-23"])[0] == ""

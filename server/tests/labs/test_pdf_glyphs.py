@@ -10,8 +10,9 @@ from reportlab.pdfgen.canvas import Canvas
 
 from markwell.biomarkers.units import normalize_unit
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
+from markwell.labs.parsing.files import parse_file
 from markwell.labs.parsing.pdf_worker import INVISIBLE_RENDER_MODE
-from tests.support.lab_files import build_pdf, parse_observations, parse_values
+from tests.support.lab_files import build_pdf, draw_pdf, parse_observations, parse_values
 
 HEADER = ("Test", "Result", "Units", "Reference range")
 
@@ -77,6 +78,27 @@ def test_invisible_text_over_an_image_is_a_scan():
         parse_values(draw_over_image(INVISIBLE_RENDER_MODE))
 
     assert failure.value.cause is FailureCause.SCANNED_PDF
+
+
+@pytest.mark.parametrize("text", ["Sodium 140 mmol/L", ""], ids=["OCR layer", "no text"])
+def test_scanned_page_after_a_text_page_is_reported(text):
+    output = io.BytesIO()
+    canvas = Canvas(output)
+    canvas.drawString(40, 700, "Albumin 4.4 g/dL")
+    canvas.showPage()
+    canvas.drawImage(ImageReader(Image.new("L", (8, 8), "white")), 0, 0, *A4)
+    canvas.drawString(40, 700, text, mode=INVISIBLE_RENDER_MODE)
+    canvas.save()
+
+    assert parse_file(output.getvalue()).scanned_page_numbers == (2,)
+
+
+def test_characters_that_draw_a_code_do_not_hide_the_body_text():
+    code_lines = [(400, 600 - index, 1, "01" * 20) for index in range(5)]
+
+    content = draw_pdf((40, 700, 9, "Albumin 4.4 g/dL"), *code_lines)
+
+    assert parse_values(content) == [("albumin", 4.4)]
 
 
 def test_visible_text_over_a_letterhead_is_read():

@@ -195,3 +195,35 @@ def test_range_after_the_value_in_a_second_unit_is_dropped():
     content = build_pdf([("HbA1c", "5.2 %", "33 mmol/mol", "20-42")])
 
     assert parse_observations(content)[0].lab_range is None
+
+
+def test_marker_with_a_garbled_unit_is_kept_without_a_unit():
+    content = build_pdf([("WBC count:", "7,200.5 /;ÄÂ xq 4,500-11,000]")])
+
+    (observation,) = parse_observations(content)
+
+    assert (observation.value, observation.raw_unit) == (7200.5, None)
+
+
+def test_remark_above_a_wrapped_name_is_not_part_of_it():
+    content = build_pdf([HEADER, SODIUM, "(Serum)", ("Lactate", "150", "U/L"), "dehydrogenase"])
+
+    assert parse_observations(content)[1].name == "Lactate dehydrogenase"
+
+
+def test_number_after_a_long_run_of_numbers_is_not_a_value():
+    content = build_pdf([SODIUM, "Lot 1a 2b 3c 4d 5e 6f 7g 140 mmol/L 135-145"])
+
+    assert parse_values(content) == [("sodium", 140)]
+
+
+def test_first_hour_row_takes_the_test_from_its_title():
+    content = build_pdf(["ESR", "=====", HEADER, ("After 1 hour", "9", "mm/h")])
+
+    assert parse_values(content) == [("esr", 9)]
+
+
+def test_sensitivity_of_an_assay_is_not_a_result():
+    content = build_pdf([SODIUM, ("Sensibilidad:", "0.03 g/L")])
+
+    assert parse_values(content) == [("sodium", 140)]

@@ -79,6 +79,8 @@ biomarkers:
       - ESR 1st hour
       - ESR 1 h
       - ESR 1 hour
+      - ESR after 1 hour
+      - Erythrocyte sedimentation rate after 1 hour
     us: { unit: mm/h, precision: 0 }
     si: { unit: mm/h, precision: 0 }
     ranges:

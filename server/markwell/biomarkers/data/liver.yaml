@@ -92,7 +92,7 @@ biomarkers:
     name: Alkaline phosphatase
     short_name: ALP
     loinc_codes: [6768-6, 1783-0, 77141-0]
-    aliases: [Alk phos, Alk phosphatase, ALKP, Alkaline phosphate, ALKPHOS]
+    aliases: [Alk phos, Alk phosphatase, ALKP, Alkaline phosphate, ALKPHOS, AFOS]
     us: { unit: U/L, precision: 0 }
     si: { unit: U/L, precision: 0 }
     other_entry_units: [ukat/L]

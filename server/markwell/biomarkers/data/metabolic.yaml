@@ -63,6 +63,7 @@ biomarkers:
       - Random blood sugar
       - RBS
       - PPBS
+      - PPBG
       - Postprandial glucose
       - Post prandial glucose
       - Postprandial blood sugar

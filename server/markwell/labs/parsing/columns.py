@@ -36,14 +36,16 @@ _TEST = (
     r"assay|exam(?:ination)?|analys[ei]s|metric|measure|determination|particulars"
 )
 _VALUE = r"results?|values?"
-_REFERENCE = r"ref\w*|normal|norm\w*|range|interval|limit|bound|standard"
+_REFERENCE = r"ref\w*|norm\w*|range|interval|limit|bound|standard"
 _DATE = r"date\w*|data|time\w*|dt|dtc|day"
 
-# The first pattern that matches the whole normalized heading wins.
+# The first pattern that matches the whole normalized heading wins. No two alternatives of a
+# repeated group may match the same word, or backtracking takes exponential time.
 _ROLE_PATTERNS = [
     (ColumnRole.BIRTH_DATE, r".*(?:birth|\bdob\b|geburt).*"),
     (ColumnRole.IGNORED, r".*\b(?:prev\w*|prior|past|last|optimal|target|change|delta|method\w*|"
                          r"technology|converted|canonical)\b.*|lab|site|comments?|notes?"),
+    (ColumnRole.IGNORED, rf"(?=.*\b(?:{_DATE})\b).*\b(?:print|export|download|expir).*"),
     (ColumnRole.PATIENT, r"(?:patient|subject|person|member|pt)(?: ?(?:id|name|no|number))?|"
                          r"mrn|usubjid|nhs number"),
     (ColumnRole.CODE, r".*loinc(?: code| num\w*| id)?|(?:(?:test|lab|observation) )?code"),
@@ -61,10 +63,10 @@ _ROLE_PATTERNS = [
                             rf"(?: (?:{_REFERENCE}|of|value))*|lbornrhi"),
     (ColumnRole.VALUE, r"(?:in|out of|outside) range(?: results?)?|.*result and flag"),
     (ColumnRole.FLAG, r".*\b(?:flags?|status|interpretation|abnormal\w*|indicator)\b.*"),
-    (ColumnRole.RANGE, r".*\b(?:ref|refer\w+|ranges?|intervals?|normal\w*|norm\w*|limits|"
+    (ColumnRole.RANGE, r".*\b(?:ref|refer\w+|ranges?|intervals?|norm\w*|limits|"
                        r"expected)\b.*"),
     (ColumnRole.COMPARATOR, r"(?:\w+ )?(?:comparator|operator|qualifier)"),
-    (ColumnRole.VALUE, r"(?:(?:test|lab|your|current|observed|observation|measured|numeric|result|"
+    (ColumnRole.VALUE, r"(?:(?:lab|your|current|observed|measured|numeric|result|"
                        r"patient|latest|obs|actual|reported|raw|original|final|quantitative|"
                        rf"measurement|{_TEST}) )*(?:{_VALUE})"
                        r"(?: (?:s|num\w*|text|quantity|observed|as number))?|"

@@ -10,8 +10,14 @@ from itertools import chain, islice
 from markwell.labs.parsing.columns import ColumnRole
 from markwell.labs.parsing.csv_header import Header, build_header
 from markwell.labs.parsing.csv_layouts import RowReader, select_row_reader
+from markwell.labs.parsing.dates import detect_date_order
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
-from markwell.labs.parsing.labelled_dates import DateKind, find_labelled_dates, select_dates
+from markwell.labs.parsing.labelled_dates import (
+    DateKind,
+    find_earliest_date,
+    find_labelled_dates,
+    select_dates,
+)
 from markwell.labs.parsing.limits import MAX_RESULT_COUNT, check_result_count, clean_text
 from markwell.labs.parsing.report import ParsedReport, ReportedPatient
 from markwell.labs.parsing.specimens import classify_specimen, infer_specimen
@@ -70,7 +76,6 @@ def _read_table(
     title_dates: dict[DateKind, str] = {}
     for row in title_rows:
         title_dates = find_labelled_dates(row) | title_dates
-    collection_date, issue_date = select_dates(title_dates)
 
     results: list[TextRow] = []
     patients: dict[str, None] = {}
@@ -86,21 +91,27 @@ def _read_table(
             if result.name and not _MISSING_VALUE.fullmatch(result.value):
                 if section_specimen:
                     section_specimen = infer_specimen(result.name, result.unit) or section_specimen
-                results.append(
-                    replace(
-                        result,
-                        collection_date=result.collection_date or collection_date,
-                        issue_date=issue_date,
-                        specimen=result.specimen or section_specimen,
-                    )
-                )
+                results.append(replace(result, specimen=result.specimen or section_specimen))
                 patients[header.get_cell(row, ColumnRole.PATIENT)] = None
         check_result_count(len(results))
 
     return ParsedReport(
-        rows=convert_text_rows(results, [*header.cells, *title_dates.values()]),
+        rows=convert_text_rows(
+            _apply_title_dates(results, title_dates), [*header.cells, *title_dates.values()]
+        ),
         patients=[ReportedPatient((patient,)) for patient in patients if patient],
     )
+
+
+def _apply_title_dates(results: list[TextRow], title_dates: dict[DateKind, str]) -> list[TextRow]:
+    row_dates = {result.collection_date for result in results}
+    order = detect_date_order([*row_dates, *title_dates.values()])
+    earliest_date = find_earliest_date([*row_dates, title_dates.get(DateKind.RECEIPT, "")], order)
+    title_date, issue_date = select_dates(title_dates, earliest_date, order)
+    return [
+        replace(result, collection_date=result.collection_date or title_date, issue_date=issue_date)
+        for result in results
+    ]
 
 
 def _check_row_width(header: Header, row: list[str]) -> None:

@@ -1,16 +1,15 @@
 """The header row of a CSV file, which locates the cells of the rows under it."""
 
-import re
 from dataclasses import dataclass
 from functools import cached_property
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import parse_date
+from markwell.labs.parsing.labelled_dates import is_later_date_label
 
 MAX_NAME_COLUMN_COUNT = 12
 
-_LATER_DATE_HEADING = re.compile(r"report|result|rec[ei]+v|issue|print", re.IGNORECASE)
 _UNLABELLED_NAME_ROLES = (None, ColumnRole.IGNORED, ColumnRole.FLAG, ColumnRole.CATEGORY)
 
 
@@ -51,7 +50,7 @@ class Header:
         return collection_indexes + [
             index
             for index in fallback_indexes
-            if not collection_indexes or not _LATER_DATE_HEADING.search(self.cells[index])
+            if not collection_indexes or not is_later_date_label(self.cells[index])
         ]
 
     def list_names(self, row: list[str]) -> list[str]:

@@ -1,24 +1,28 @@
 """The collection date in a report's heading, told apart from its other dates by its label."""
 
 import re
-from enum import IntEnum
+from collections.abc import Iterable
+from datetime import date
+from enum import Enum, auto
 
 from markwell.biomarkers.translation import translate_text
-from markwell.labs.parsing.dates import DATE_PATTERN
+from markwell.labs.parsing.dates import DATE_PATTERN, DateOrder, parse_date
 
 MAX_LABEL_LENGTH = 45
 
 
-class DateKind(IntEnum):
-    """Higher values are better evidence of the day of the draw."""
+class DateKind(Enum):
+    BIRTH = auto()
+    ISSUE = auto()
+    RECEIPT = auto()
+    # A bare "Date:", which can also be the day of printing.
+    UNSPECIFIED = auto()
+    TEST = auto()
+    COLLECTION = auto()
 
-    BIRTH = 0
-    ISSUE = 1
-    RECEIPT = 2
-    GENERIC = 3
-    COLLECTION = 4
 
-
+# Other words after "Date", as in "Date of expiry", make it the date of something else.
+_FINAL_DATE_WORD = r"(?:date|data)(?=(?:\W*time)?(?: ?\([^)]*\))?[\W\d]*(?:[ap]m\W*)?$)"
 # English, and the words of other languages that `translate_text` leaves as they are.
 _KEYWORDS = {
     DateKind.BIRTH: r"birth|\bd\.?o\.?b|\bborn|\bgeb(?:\b|oren|urt)|\bnée? le|\bnasc|naro[zd]en",
@@ -27,19 +31,18 @@ _KEYWORDS = {
         r"pr[ée]l[èe]v|abnahme|entnahme|afname|staalname|odběr|\balım"
     ),
     DateKind.RECEIPT: (
-        r"rec[ie]+ved|regist|\breg\b|ordered|request|ontvangst|eingang|recep[cç]|réception|"
+        r"rec[ie]+v|regist|\breg\b|ordered|request|ontvangst|eingang|recep[cç]|réception|"
         r"entrada|\batend|accettazione"
     ),
     DateKind.ISSUE: (
-        r"report|print|releas|approv|issued|result(?:ed)?\b|authori[sz]|generated|libera[cç]|"
+        r"report|print|releas|approv|issue|result(?!s)|authori[sz]|generated|libera[cç]|"
         r"emiss|emisi[oó]n|impres|édit|referto|befund|报告"
     ),
-    # Other words after "Date", as in "Date of expiry", make it the date of something else.
-    DateKind.GENERIC: (
-        r"(?:^|test |exam |visit |lab |service )(?:date|data)"
-        r"(?=(?:\W*time)?(?: ?\([^)]*\))?[\W\d]*(?:[ap]m\W*)?$)|tested|"
+    DateKind.TEST: (
+        rf"(?:test|exam|visit|lab|service) {_FINAL_DATE_WORD}|tested|"
         r"date of (?:test|service|visit|exam|analysis)"
     ),
+    DateKind.UNSPECIFIED: f"^{_FINAL_DATE_WORD}",
 }
 _LABELS = re.compile(
     "|".join(f"(?P<{kind.name}>{keywords})" for kind, keywords in _KEYWORDS.items()), re.IGNORECASE
@@ -73,9 +76,29 @@ def find_labelled_dates(cells: list[str]) -> dict[DateKind, str]:
     return dates
 
 
-def select_dates(dates: dict[DateKind, str]) -> tuple[str, str]:
-    """Return the collection date, and the date to offer in its absence. Either can be ""."""
+def is_later_date_label(label: str) -> bool:
+    """Tell whether `label` names the receipt of the sample or the issue of the report."""
+    return classify_date_label(label) in (DateKind.ISSUE, DateKind.RECEIPT)
+
+
+def find_earliest_date(texts: Iterable[str], order: DateOrder | None) -> date:
+    """Return the earliest date that `texts` certainly reach, or `date.max` if they have none."""
+    readings = (parse_date(text, order) for text in texts)
+    return min(map(max, filter(None, readings)), default=date.max)
+
+
+def select_dates(
+    dates: dict[DateKind, str], earliest_other_date: date, order: DateOrder | None
+) -> tuple[str, str]:
+    """Return the collection date, and the date to offer in its absence. Either can be "".
+
+    An unspecified date after `earliest_other_date` may be the day of printing, so it is offered.
+    """
+    unspecified_date = dates.get(DateKind.UNSPECIFIED, "")
+    is_contradicted = any(day > earliest_other_date for day in parse_date(unspecified_date, order))
     return (
-        dates.get(DateKind.COLLECTION) or dates.get(DateKind.GENERIC, ""),
-        dates.get(DateKind.RECEIPT) or dates.get(DateKind.ISSUE, ""),
+        dates.get(DateKind.COLLECTION)
+        or dates.get(DateKind.TEST)
+        or ("" if is_contradicted else unspecified_date),
+        dates.get(DateKind.RECEIPT) or dates.get(DateKind.ISSUE) or unspecified_date,
     )

@@ -85,6 +85,10 @@ def detect_decimal_separator(texts: Iterable[str]) -> DecimalSeparator | None:
     return separators.pop() if len(separators) == 1 else None
 
 
+def has_ambiguous_number(text: str) -> bool:
+    return any(len(parse_number(number, None)) > 1 for number in _NUMBER.findall(text))
+
+
 def get_message_separator(text: str) -> DecimalSeparator | None:
     """FHIR and HL7 v2 prescribe a decimal point, so only a comma in their text is in doubt."""
     return None if "," in text else "."

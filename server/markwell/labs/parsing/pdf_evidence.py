@@ -26,7 +26,7 @@ _NOT_A_TEST = re.compile(
     r"(?:very |near |above |borderline )?(?:normal|optimal|desirable|borderline|high|low|"
     r"(?:in)?sufficien\w+|deficien\w+|toxic\w*|(?:non|pre)?[- ]?diabet\w+|(?:fe)?males?|adults?|"
     r"(?:wo)?men|child\w*|newborns?|risco|homens|homem|mulher\w*|crianças|adultos|"
-    r"accession|barcode|patient|below|above|less|more|previous|current|"
+    r"sensibilidade?|accession|barcode|patient|below|above|less|more|previous|current|"
     r"age|page|phone|tel|fax|ref\w*|range|stage|goal|target|note|comments?)\b"
     r"(?![- ](?:density|sensitiv))|"
     r".*\b(?:is|are|was|were|should|if|than|between|may|years|anos|anterior\w*|sensitivity$)\b"

@@ -2,9 +2,10 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from markwell.labs.parsing.dates import DateOrder, detect_date_order, parse_date
-from markwell.labs.parsing.labelled_dates import DateKind, select_dates
+from markwell.labs.parsing.labelled_dates import DateKind
 from markwell.labs.parsing.pdf_bands import join_band_lines
 from markwell.labs.parsing.pdf_cards import (
     MAX_GAUGE_LINE_COUNT,
@@ -12,11 +13,18 @@ from markwell.labs.parsing.pdf_cards import (
     read_tiles,
     remove_badges,
 )
-from markwell.labs.parsing.pdf_dates import assign_dates
+from markwell.labs.parsing.pdf_date_columns import extract_row_date
+from markwell.labs.parsing.pdf_dates import apply_dates, assign_dates, find_earliest_other_date
 from markwell.labs.parsing.pdf_evidence import VALUE_LABEL, is_complete_name
-from markwell.labs.parsing.pdf_headers import Column, find_row_date, merge_headers, read_header
+from markwell.labs.parsing.pdf_headers import (
+    Column,
+    join_wrapped_headers,
+    merge_headers,
+    read_header,
+)
 from markwell.labs.parsing.pdf_history import remove_previous_results
 from markwell.labs.parsing.pdf_lines import Line, join_text
+from markwell.labs.parsing.pdf_ranges import MAX_RANGE_LINE_COUNT, complete_range
 from markwell.labs.parsing.pdf_repeats import remove_repeats, remove_thresholds
 from markwell.labs.parsing.pdf_rows import read_results
 from markwell.labs.parsing.pdf_side_by_side import stack_tables
@@ -26,7 +34,6 @@ from markwell.labs.parsing.pdf_text import extract_pages
 from markwell.labs.parsing.pdf_titles import MAX_TITLE_DISTANCE, name_by_title, qualify_by_title
 from markwell.labs.parsing.pdf_wrapping import (
     complete_name,
-    complete_range,
     join_unit_fields,
     join_wrapped_units,
 )
@@ -50,7 +57,8 @@ class _ParsedLine:
 
 
 def parse_pdf(content: bytes) -> ParsedReport:
-    return read_report(extract_pages(content))
+    pages, scanned_page_numbers = extract_pages(content)
+    return replace(read_report(pages), scanned_page_numbers=scanned_page_numbers)
 
 
 def read_report(pages: list[list[Line]]) -> ParsedReport:
@@ -59,20 +67,21 @@ def read_report(pages: list[list[Line]]) -> ParsedReport:
     results_by_line = [_complete_results(parsed_lines, index) for index in range(len(lines))]
     result_indexes = {index for index, results in enumerate(results_by_line) if results}
     dates_by_line = assign_dates(lines, result_indexes)
+    texts = [join_text(line) for page in pages for line in page]
+    order = detect_date_order(texts)
+    earliest_other_date = find_earliest_other_date(lines, dates_by_line, order)
     results = [
-        _apply_dates(result, dates_by_line[index])
+        apply_dates(result, dates_by_line[index], earliest_other_date, order)
         for index, result in _apply_specimens(parsed_lines, results_by_line)
     ]
-
-    texts = [join_text(line) for page in pages for line in page]
     return ParsedReport(
         rows=convert_text_rows(remove_repeats(remove_thresholds(results)), texts),
-        patients=_list_patients(dates_by_line, detect_date_order(texts)),
+        patients=_list_patients(dates_by_line, order),
     )
 
 
 def _normalize_page(lines: list[Line]) -> list[Line]:
-    lines = remove_previous_results(remove_badges(lines))
+    lines = remove_previous_results(join_wrapped_headers(remove_badges(lines)))
     return join_band_lines(join_unit_fields(join_wrapped_units(lines)))
 
 
@@ -81,16 +90,24 @@ def _parse_lines(lines: list[Line]) -> Iterator[_ParsedLine]:
     row_date = ""
     for line in lines:
         if (header := read_header(line)) is not None:
-            columns, row_date = merge_headers(columns, header), ""
+            # A table that continues on the next page repeats its header.
+            if _list_headings(header) != _list_headings(columns):
+                row_date = ""
+            columns = merge_headers(columns, header)
             yield _ParsedLine(line, [], is_header=True)
             continue
         # A date column can be filled only in the first row of each draw.
-        row_date = find_row_date(columns, line) or row_date
+        cells, own_date = extract_row_date(line, columns)
+        row_date = own_date or row_date
         results = [
             replace(result, collection_date=result.collection_date or row_date)
-            for result in _read_line(line, columns)
+            for result in _read_line(cells, columns)
         ]
-        yield _ParsedLine(line, results)
+        yield _ParsedLine(cells, results)
+
+
+def _list_headings(columns: list[Column]) -> list[str]:
+    return [column.heading.text for column in columns]
 
 
 def _read_line(line: Line, columns: list[Column]) -> list[TextRow]:
@@ -117,8 +134,10 @@ def _complete_results(lines: list[_ParsedLine], index: int) -> list[TextRow]:
         for result in line.results
     )
     specimen = find_own_specimen(line.cells, below)
+    next_lines = lines[index + 1 : index + 1 + MAX_RANGE_LINE_COUNT]
+    following_lines = [item.cells for item in takewhile(lambda item: item.is_text, next_lines)]
     return [
-        replace(complete_range(result, line.cells, below), specimen=specimen)
+        replace(complete_range(result, line.cells, above, following_lines), specimen=specimen)
         for result in named_results
         if is_complete_name(result.name)
     ]
@@ -134,7 +153,7 @@ def _list_title_candidates(lines: list[_ParsedLine], index: int) -> list[Line]:
     for line in reversed(lines[max(index - MAX_TITLE_DISTANCE, 0) : index]):
         if any(VALUE_LABEL.fullmatch(result.name) for result in line.results):
             break
-        if line.is_text:
+        if line.is_text and any(map(str.isalpha, join_text(line.cells))):
             candidates.append(line.cells)
     return candidates
 
@@ -150,16 +169,6 @@ def _apply_specimens(
         for result in results:
             specimen = infer_specimen(result.name, result.unit) or specimen
             yield index, replace(result, specimen=result.specimen or specimen)
-
-
-def _apply_dates(result: TextRow, dates: dict[DateKind, str]) -> TextRow:
-    collection_date, issue_date = select_dates(dates)
-    # A trend table can head its latest column with the date of the report.
-    is_issue_date = DateKind.COLLECTION in dates and result.collection_date == dates.get(
-        DateKind.ISSUE
-    )
-    own_date = "" if is_issue_date else result.collection_date
-    return replace(result, collection_date=own_date or collection_date, issue_date=issue_date)
 
 
 def _list_patients(

@@ -1,13 +1,13 @@
 """The header line of a PDF table, which locates the column of each cell beneath it."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from markwell.labs.parsing.columns import ColumnRole, classify_heading
 from markwell.labs.parsing.dates import DATE_PATTERN
-from markwell.labs.parsing.labelled_dates import DateKind, classify_date_label
+from markwell.labs.parsing.labelled_dates import is_later_date_label
 from markwell.labs.parsing.months import MONTH_PATTERN
-from markwell.labs.parsing.pdf_lines import Box, Line
+from markwell.labs.parsing.pdf_lines import Box, Line, join_text
 from markwell.labs.parsing.unit_text import split_trailing_unit
 
 _NAME_ROLES = {ColumnRole.NAME, ColumnRole.FALLBACK_NAME}
@@ -30,6 +30,11 @@ class Column:
         _, unit = split_trailing_unit(self.heading.text)
         return "" if unit.isalpha() else unit
 
+    @property
+    def is_date_column(self) -> bool:
+        """Whether the cells of this column are the collection dates of their rows."""
+        return self.role in _DATE_ROLES and not is_later_date_label(self.heading.text)
+
 
 def read_header(line: Line) -> list[Column] | None:
     """Return the columns that `line` heads, or None if it is not a header."""
@@ -43,7 +48,7 @@ def read_header(line: Line) -> list[Column] | None:
     )
     if has_label or has_number or not roles & (_NAME_ROLES | _DETAIL_ROLES):
         return None
-    if ColumnRole.VALUE in roles:
+    if ColumnRole.VALUE in roles or _is_reference_table(columns):
         return columns
     # Without a value heading the positions say nothing, but the previous table has ended.
     return [] if roles & _NAME_ROLES and roles & {*_DETAIL_ROLES, ColumnRole.IGNORED} else None
@@ -52,15 +57,48 @@ def read_header(line: Line) -> list[Column] | None:
 def merge_headers(previous: list[Column], current: list[Column]) -> list[Column]:
     """Keep the dates of a cumulative report, whose header is often below its line of dates."""
     has_values = any(column.role is ColumnRole.VALUE for column in current)
-    is_cumulative = sum(bool(column.date) for column in previous) > 1
-    return previous if is_cumulative and not has_values else current
+    return previous if is_cumulative(previous) and not has_values else current
+
+
+def is_cumulative(columns: list[Column]) -> bool:
+    return sum(bool(column.date) for column in columns) > 1
+
+
+def join_wrapped_headers(lines: list[Line]) -> list[Line]:
+    """Join the two lines of a header whose second line would pass for a header of its own."""
+    joined_lines: list[Line] = []
+    for line in lines:
+        if joined_lines and _continues_header(joined_lines[-1], line):
+            joined_lines[-1] = [_extend_heading(cell, line) for cell in joined_lines[-1]]
+        else:
+            joined_lines.append(line)
+    return joined_lines
+
+
+def _continues_header(upper_line: Line, lower_line: Line) -> bool:
+    is_under_headings = len(lower_line) < len(upper_line) and all(
+        any(heading.overlaps(cell) and heading.is_adjacent(cell) for heading in upper_line[1:])
+        for cell in lower_line
+    )
+    return is_under_headings and bool(read_header(lower_line) and read_header(upper_line))
+
+
+def _extend_heading(heading: Box, lower_line: Line) -> Box:
+    return replace(heading, text=join_text([heading, *filter(heading.overlaps, lower_line)]))
+
+
+def _is_reference_table(columns: list[Column]) -> bool:
+    """Tell whether `columns` head a list of reference values, which has no result column."""
+    roles = {column.role for column in columns}
+    has_only_ranges = roles <= {*_NAME_ROLES, *_DETAIL_ROLES} and ColumnRole.RANGE in roles
+    return len(columns) > 1 and has_only_ranges
 
 
 def _is_date_line(columns: list[Column]) -> bool:
     """Tell whether a line such as "Date  23/04/24  23/04/25" starts a cumulative report."""
     dates = [column.date for column in columns[1:] if column.date]
     has_only_dates = all(column.date or column.role in _DETAIL_ROLES for column in columns[1:])
-    return _is_date_column(columns[0]) and len(dates) > 1 and has_only_dates
+    return columns[0].is_date_column and len(dates) > 1 and has_only_dates
 
 
 def find_column(columns: list[Column], cell: Box) -> Column:
@@ -73,21 +111,8 @@ def find_column(columns: list[Column], cell: Box) -> Column:
     )
 
 
-def find_row_date(columns: list[Column], line: Line) -> str:
-    """Return the cell of `line` that is in a column of collection dates, or ""."""
-    for cell in line if columns else []:
-        if DATE_PATTERN.match(cell.text) and _is_date_column(find_column(columns, cell)):
-            return cell.text
-    return ""
-
-
 def is_name_heading(cell: Box) -> bool:
     return classify_heading(cell.text) in _NAME_ROLES
-
-
-def _is_date_column(column: Column) -> bool:
-    is_later_date = classify_date_label(column.heading.text) in (DateKind.ISSUE, DateKind.RECEIPT)
-    return column.role in _DATE_ROLES and not is_later_date
 
 
 def _read_column(cell: Box) -> Column:

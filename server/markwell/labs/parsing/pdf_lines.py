@@ -13,6 +13,7 @@ MAX_CELL_COUNT = 24
 
 # Distances are multiples of the text height.
 _LINE_TOLERANCE = 0.45
+_MAX_WRAPPED_LINE_PITCH = 1.6
 _CELL_GAP = 0.75
 _MAX_OVERLAP = 0.3
 _WORD_GAP = 0.12
@@ -48,6 +49,13 @@ class Box:
     def overlaps(self, other: "Box") -> bool:
         """Tell whether the two boxes share some of their horizontal extent."""
         return self.left < other.right and other.left < self.right
+
+    def is_centered_with(self, other: "Box") -> bool:
+        return abs(other.left + other.right - self.left - self.right) <= self.height
+
+    def is_adjacent(self, other: "Box") -> bool:
+        """Tell whether the two boxes are vertically as close as two lines of one cell."""
+        return abs(other.middle - self.middle) <= _MAX_WRAPPED_LINE_PITCH * self.height
 
 
 Line = list[Box]

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from itertools import islice
 
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import can_convert
@@ -22,11 +23,14 @@ from markwell.labs.parsing.pdf_fields import (
     VALUE_PREFIX_PATTERN,
     build_result,
 )
-from markwell.labs.parsing.pdf_headers import Column, find_column
-from markwell.labs.parsing.pdf_lines import Line
+from markwell.labs.parsing.pdf_headers import Column, find_column, is_cumulative
+from markwell.labs.parsing.pdf_lines import Box, Line
 from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import LOINC_CODE, TextRow
 from markwell.labs.parsing.unit_text import is_unit
+
+# Each candidate scans the rest of its line, so a line of numbers would take quadratic time.
+MAX_VALUE_CANDIDATE_COUNT = 6
 
 _LOINC_LABEL = re.compile(rf" ?[(\[]?LOINC:? ?({LOINC_CODE.pattern})[)\]]?")
 _CELL_BREAK = " \t"
@@ -57,10 +61,13 @@ def read_results(line: Line, columns: list[Column]) -> list[TextRow]:
     """
     line, loinc_codes = _remove_loinc_labels(line)
     line, date = _remove_leading_date(line) if not columns else (line, "")
-    is_cumulative = sum(bool(column.date) for column in columns) > 1
-    line = remove_risk_bands(line, is_cumulative)
+    line = remove_risk_bands(line, is_cumulative(columns))
     results = _read_by_columns(line, columns) if columns and len(line) > 1 else []
-    if not results and not is_cumulative and not _starts_outside_value_column(line, columns):
+    if (
+        not results
+        and not is_cumulative(columns)
+        and not _starts_outside_value_column(line, columns)
+    ):
         results = _read_by_order(line)
     return [
         replace(result, loinc_codes=loinc_codes, collection_date=result.collection_date or date)
@@ -146,21 +153,29 @@ def _is_one_of_several_numbers(result: TextRow, details: list[str]) -> bool:
 
 def _starts_outside_value_column(line: Line, columns: list[Column]) -> bool:
     """Tell whether the first number in `line` is in a column that is never the result."""
-    first_number = next((cell for cell in line[1:] if NUMERIC_VALUE.match(cell.text)), None)
-    if not columns or first_number is None:
+    if not columns or not line:
         return False
-    column = find_column(columns, first_number)
-    is_under_heading = first_number.right > column.heading.left
-    return column.role is ColumnRole.IGNORED or (
-        column.role is ColumnRole.RANGE and is_under_heading
-    )
+    # A line that starts within the range column continues a range, as in "8 pm: <50%".
+    heading = find_column(columns, line[0]).heading
+    if line[0].left >= heading.left - heading.height and _is_under_range_heading(line[0], columns):
+        return True
+    first_number = next((cell for cell in line[1:] if NUMERIC_VALUE.match(cell.text)), None)
+    if first_number is None:
+        return False
+    is_ignored = find_column(columns, first_number).role is ColumnRole.IGNORED
+    return is_ignored or _is_under_range_heading(first_number, columns)
+
+
+def _is_under_range_heading(cell: Box, columns: list[Column]) -> bool:
+    column = find_column(columns, cell)
+    return column.role is ColumnRole.RANGE and cell.right > column.heading.left
 
 
 def _read_by_order(line: Line) -> list[TextRow]:
     """Read "name, value, then unit and range in any order", at the first number that fits."""
     text = _CELL_BREAK.join(cell.text for cell in line)
     text = _PREVIOUS_RESULT.sub(r"\g<current>", FOOTNOTE.sub("", text))
-    for boundary in _VALUE_START.finditer(text):
+    for boundary in islice(_VALUE_START.finditer(text), MAX_VALUE_CANDIDATE_COUNT):
         name, remainder = text[: boundary.start()], text[boundary.end() :]
         if re.search(r"(?:\t|: )[0-9<>]|[-–<>=]$", name):
             break
@@ -179,7 +194,11 @@ def _read_by_order(line: Line) -> list[TextRow]:
         # In "Vitamin B 12 412", the first number is part of the name and not a digit group.
         if " " in result.value and not is_separated and not match_by_name(result.name):
             continue
-        is_tabular = (is_separated and len(line) > 2) or _has_only_result_parts(result, remainder)
+        is_tabular = (
+            (is_separated and len(line) > 2)
+            or _has_only_result_parts(result, remainder)
+            or (name.endswith(":") and _has_unreadable_unit(result))
+        )
         # A colon after the name marks the value as surely as a column does.
         is_labelled = boundary[0].startswith(":") and not result.unit and result.value[0].isdigit()
         if _is_capped_egfr(result, remainder) or (
@@ -188,6 +207,12 @@ def _read_by_order(line: Line) -> list[TextRow]:
         ):
             return [result]
     return []
+
+
+def _has_unreadable_unit(result: TextRow) -> bool:
+    """Tell whether a marker has an exact value and a range, with a garbled "/µL" between them."""
+    is_garbled = not result.unit and result.reference_range.startswith("/")
+    return is_garbled and result.value[0].isdigit() and match_by_name(result.name) is not None
 
 
 def _is_capped_egfr(result: TextRow, remainder: str) -> bool:

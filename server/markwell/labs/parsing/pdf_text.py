@@ -5,6 +5,7 @@ import re
 import subprocess
 import sys
 from pathlib import Path
+from typing import Any
 
 from markwell.labs.parsing.errors import FailureCause, UnreadableFileError
 from markwell.labs.parsing.limits import clean_text
@@ -36,21 +37,26 @@ _FAILURE_MESSAGES = {
 }
 
 
-def extract_pages(content: bytes) -> list[list[Line]]:
-    pages = _run_worker(content)
+def extract_pages(content: bytes) -> tuple[list[list[Line]], tuple[int, ...]]:
+    """Return the lines of each page, and the numbers of the pages that are scans."""
+    raw_pages = _run_worker(content)
+    scanned_page_numbers = tuple(
+        number for number, words in enumerate(raw_pages, start=1) if words is None
+    )
+    pages = [_build_boxes(words or []) for words in raw_pages]
     word_count = sum(len(words) for words in pages)
     if word_count == 0:
         raise _build_error(FailureCause.SCANNED_PDF)
     if word_count > MAX_WORD_COUNT:
         raise _build_error(FailureCause.TOO_COMPLEX)
-    return [build_lines(words) for words in pages]
+    return [build_lines(words) for words in pages], scanned_page_numbers
 
 
 def _build_error(cause: FailureCause) -> UnreadableFileError:
     return UnreadableFileError(cause, _FAILURE_MESSAGES[cause])
 
 
-def _run_worker(content: bytes) -> list[list[Box]]:
+def _run_worker(content: bytes) -> list[list[Any] | None]:
     # -P keeps this directory off sys.path, where numbers.py would shadow the standard library.
     command = [sys.executable, "-P", str(_WORKER_PATH), str(MAX_PAGE_COUNT), str(MAX_MEMORY_BYTES)]
     try:
@@ -62,10 +68,11 @@ def _run_worker(content: bytes) -> list[list[Box]]:
     document = json.loads(process.stdout)
     if "failure" in document:
         raise _build_error(FailureCause(document["failure"]))
-    return [
-        [Box(text, *edges) for raw_text, *edges in page if (text := _clean_word(raw_text))]
-        for page in document["pages"]
-    ]
+    return list(document["pages"])
+
+
+def _build_boxes(words: list[Any]) -> list[Box]:
+    return [Box(text, *edges) for raw_text, *edges in words if (text := _clean_word(raw_text))]
 
 
 def _clean_word(text: str) -> str:

@@ -17,7 +17,9 @@ _MIN_TITLE_HEIGHT = 0.95
 # In mg/dL. No lab reports a higher serum level as normal.
 _MAX_NORMAL_SERUM_MAGNESIUM = 3
 _TEST_LABEL = re.compile(r"^(?:test|analyte|investigation|exame|examen)(?: name)? ?: ?", re.I)
-_BARE_QUALIFIER = re.compile(r"fasting|random|post[- ]?prandial|total|(?:in)?direct|free", re.I)
+_BARE_QUALIFIER = re.compile(
+    r"fasting|random|post[- ]?prandial|total|(?:in)?direct|free|(?:after )?1(?:st)? hour", re.I
+)
 _FIELD_LABEL = re.compile(r"[^\W\d] ?:")
 
 

@@ -23,6 +23,8 @@ from pdfplumber.utils.text import extract_words
 
 # Characters that are this many times larger than the body text belong to a logo or watermark.
 MAX_RELATIVE_SIZE = 2.5
+# In points. Smaller characters, such as those that draw a QR code, can outnumber the body text.
+MIN_BODY_SIZE = 2
 MAX_SKEW = 0.05
 INVISIBLE_RENDER_MODE = 3
 
@@ -52,7 +54,7 @@ def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
         with pdfplumber.open(io.BytesIO(content)) as pdf:
             if len(pdf.pages) > max_page_count:
                 return {"failure": "too_many_pages"}
-            return {"pages": [list_words(page) for page in pdf.pages]}
+            return {"pages": [extract_page(page) for page in pdf.pages]}
     except MemoryError:
         return {"failure": "too_complex"}
     # pdfminer raises many built-in exception types on a damaged file.
@@ -61,27 +63,34 @@ def extract_document(content: bytes, max_page_count: int) -> dict[str, Any]:
         return {"failure": "password_protected" if is_encrypted else "malformed_file"}
 
 
+def extract_page(page: Page) -> list[list[str | float]] | None:
+    """Return the words of `page`, or None if it is a scan."""
+    words = None if is_scan(page) else list_words(page)
+    page.close()
+    return words
+
+
 def list_words(page: Page) -> list[list[str | float]]:
     """Return the text, left, right, top and bottom of each word of the body text."""
-    if not page.chars or is_scan(page):
+    sizes = [char["size"] for char in page.chars if char["size"] >= MIN_BODY_SIZE]
+    if not sizes:
         return []
-    max_size = MAX_RELATIVE_SIZE * statistics.median(char["size"] for char in page.chars)
+    max_size = MAX_RELATIVE_SIZE * statistics.median(sizes)
     chars = remove_overprints(
         [decode_glyph(char) for char in page.chars if is_body_text(char, max_size)]
     )
     # Following the text flow keeps a long name apart from the value that it overlaps.
     words = extract_words(chars, use_text_flow=True, x_tolerance_ratio=0.17, extra_attrs=["size"])
-    page.close()
     return [[word["text"], word["x0"], word["x1"], word["top"], word["bottom"]] for word in words]
 
 
 def is_scan(page: Page) -> bool:
-    """Tell whether the text is a scanner's invisible OCR layer, which misreads digits and rows."""
+    """Tell whether `page` is an image without text, or with an OCR layer, which misreads digits."""
     if not page.images:
         return False
     counter = RenderModeCounter(page.pdf.rsrcmgr)
     PDFPageInterpreter(page.pdf.rsrcmgr, counter).process_page(page.page_obj)
-    return counter.counts[INVISIBLE_RENDER_MODE] > counter.counts.total() / 2
+    return not page.chars or counter.counts[INVISIBLE_RENDER_MODE] > counter.counts.total() / 2
 
 
 def decode_glyph(char: dict[str, Any]) -> dict[str, Any]:

@@ -1,4 +1,4 @@
-"""Completion of a result whose name, unit or range continues on the adjacent lines."""
+"""Completion of a result whose name or unit continues on the adjacent lines."""
 
 import re
 from dataclasses import replace
@@ -7,12 +7,9 @@ from itertools import pairwise
 from markwell.biomarkers.matching import match_by_name
 from markwell.biomarkers.units import can_convert, normalize_unit
 from markwell.labs.parsing.pdf_lines import Box, Line, join_text
-from markwell.labs.parsing.ranges import RANGE_LABEL, RANGE_PATTERN
 from markwell.labs.parsing.text_rows import TextRow
 from markwell.labs.parsing.unit_text import is_unit
 
-# The distance between the middles of two lines of one cell, as a multiple of the text height.
-_MAX_LINE_PITCH = 1.6
 # A second line that changes what was measured, whether or not the whole name is known.
 _QUALIFIER = re.compile(r"\(?(?:ratio|index|urine|free|direct|indirect|ioni[sz]ed)\)?", re.I)
 _OPEN_ENDING = re.compile(r"(?:[,/&-]|\([^)]*)$")
@@ -45,32 +42,20 @@ def join_unit_fields(lines: list[Line]) -> list[Line]:
     return joined_lines
 
 
-def complete_range(result: TextRow, line: Line, below: Line | None) -> TextRow:
-    """Give `result` the range on the line `below`, if it has none."""
-    if result.reference_range or not below:
-        return result
-    text = join_text(below).lstrip("•·- ")
-    is_wrapped = _is_adjacent(line[-1], below[0]) and below[0].left > line[-1].right
-    if RANGE_LABEL.match(text) or (is_wrapped and result.unit and RANGE_PATTERN.fullmatch(text)):
-        return replace(result, reference_range=RANGE_LABEL.sub("", text))
-    return result
-
-
 def complete_name(result: TextRow, line: Line, above: Line | None, below: Line | None) -> TextRow:
     """Extend the name of `result`. `above` and `below` are adjacent lines that hold no result."""
     prefix, suffix = _get_fragment(line, above), _get_fragment(line, below)
+    # A remark in parentheses, such as "(Serum)", ends the name of the previous result.
+    if re.fullmatch(r"\([^()]*\)", prefix):
+        prefix = ""
     # Without a first half above, a name a whole line lower belongs to the next result.
     if not result.name and not prefix and below and below[0].top >= line[0].bottom:
         return result
     return replace(result, name=_join_name(result, prefix, suffix))
 
 
-def _is_adjacent(cell: Box, other: Box) -> bool:
-    return abs(other.middle - cell.middle) <= _MAX_LINE_PITCH * cell.height
-
-
 def _continues_unit(cell: Box, fragment: Box) -> bool:
-    if not _is_adjacent(cell, fragment) or not cell.overlaps(fragment):
+    if not cell.is_adjacent(fragment) or not cell.overlaps(fragment):
         return False
     last_word = cell.text.split()[-1]
     return (
@@ -113,7 +98,8 @@ def _get_fragment(line: Line, neighbour: Line | None) -> str:
     if not neighbour:
         return ""
     cell, fragment = line[0], neighbour[0]
-    is_centered = abs(fragment.left + fragment.right - cell.left - cell.right) <= cell.height
-    is_in_name_column = is_centered or fragment.left <= cell.left + 2 * cell.height
+    is_in_name_column = (
+        cell.is_centered_with(fragment) or fragment.left <= cell.left + 2 * cell.height
+    )
     is_name = is_in_name_column and not _FIELD_LABEL.match(fragment.text)
-    return fragment.text if is_name and _is_adjacent(cell, fragment) else ""
+    return fragment.text if is_name and cell.is_adjacent(fragment) else ""

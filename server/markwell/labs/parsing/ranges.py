@@ -32,11 +32,10 @@ RANGE_LABEL = re.compile(
 )
 # The ":1" of a ratio's bounds, as in "9:1-23:1".
 _RATIO_DENOMINATOR = re.compile(r"(?<=[0-9]) ?: ?1(?![0-9.,])")
-_HEALTHY_LABEL = re.compile(
-    r"(?<![a-z] )\b(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)"
-    r"(?: level)?\W*$",
-    re.IGNORECASE,
-)
+_HEALTHY_WORDS = r"(?:normal|desirable|optimal|optimum|sufficien\w+|non-? ?diabetic)(?: level)?"
+_HEALTHY_LABEL = re.compile(rf"(?<![a-z] )\b{_HEALTHY_WORDS}\W*$", re.IGNORECASE)
+# The semicolon ends the line, so the label cannot belong to the next interval.
+_TRAILING_HEALTHY_LABEL = re.compile(rf"[ %:(-]*{_HEALTHY_WORDS}\)?;", re.IGNORECASE)
 # Words before a range that do not restrict whom it applies to, and units.
 _NEUTRAL_LABEL = re.compile(
     r"\b(?:r[eéi]f\w*|range|interval|val(?:ue|or|eur)\w*|bio\w*|adult(?:o?s)?|fasting|expected|nr|"
@@ -70,9 +69,10 @@ def parse_range(text: str, separator: DecimalSeparator | None) -> LabRange | Non
         healthy = (match for match in matches if _HEALTHY_LABEL.search(text[: match.start()]))
         match = next(healthy, None)
         return _build_range(match, separator) if match else None
-    if len(matches) > 1 or _TRAILING_RISK_LABEL.search(text[matches[0].end() :]):
-        return None
-    return _build_range(matches[0], separator)
+    remainder = text[matches[0].end() :]
+    is_only_range = len(matches) == 1 and not _TRAILING_RISK_LABEL.search(remainder)
+    is_applicable = is_only_range or _TRAILING_HEALTHY_LABEL.match(remainder)
+    return _build_range(matches[0], separator) if is_applicable else None
 
 
 def _build_range(match: re.Match[str], separator: DecimalSeparator | None) -> LabRange | None:

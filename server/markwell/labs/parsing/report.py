@@ -34,3 +34,5 @@ class ParsedReport:
     patients: list[ReportedPatient] = field(default_factory=list)
     order_references: tuple[str, ...] = ()
     pdf: bytes | None = None
+    # The pages of a PDF that are images, and so were not read. The first page is 1.
+    scanned_page_numbers: tuple[int, ...] = ()

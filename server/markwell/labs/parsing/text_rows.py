@@ -16,6 +16,7 @@ from markwell.labs.parsing.numbers import (
     DecimalSeparator,
     Measurement,
     detect_decimal_separator,
+    has_ambiguous_number,
     parse_number,
     split_measurement,
 )
@@ -47,13 +48,20 @@ class TextRow:
 def convert_text_rows(rows: Sequence[TextRow], context: Iterable[str] = ()) -> list[ParsedRow]:
     """Convert `rows`. Other dates of the file, given in `context`, help to settle date order."""
     check_result_count(len(rows))
-    separator = detect_decimal_separator(
-        text
-        for row in rows
-        for text in (_get_number(row.value), _get_range_numbers(row.reference_range))
+    values = [_get_number(row.value) for row in rows]
+    ranges = [_get_range_numbers(row.reference_range) for row in rows]
+    file_separator = detect_decimal_separator([*values, *ranges])
+    # A lab can print values with a decimal comma beside ranges that were typed with a point.
+    value_separator = detect_decimal_separator(values)
+    separators = (
+        file_separator or (None if has_ambiguous_number(text) else value_separator)
+        for text in ranges
     )
     order = detect_date_order({*context, *(row.collection_date for row in rows)})
-    return [convert_text_row(row, separator, order) for row in rows]
+    return [
+        convert_text_row(row, separator, order)
+        for row, separator in zip(rows, separators, strict=True)
+    ]
 
 
 def convert_text_row(
