@@ -40,6 +40,7 @@ export const draft = {
   labName: null,
   reportId: null,
   hasOtherDateOfBirth: false,
+  scannedPageNumbers: [],
   rows: [ferritinRow],
 };
 

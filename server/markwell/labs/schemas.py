@@ -119,7 +119,7 @@ class ImportDraft(ApiModel):
     report_id: UUID | None = Field(description="The stored report that has this content hash.")
     has_other_date_of_birth: bool
     scanned_page_numbers: tuple[int, ...] = Field(
-        default=(), description="The pages of a PDF that are images, and so were not read."
+        description="The pages of a PDF that are images, and so were not read."
     )
     rows: list[DraftRow]
 

@@ -64,6 +64,7 @@ def build_report_draft(principal: Principal, report_id: UUID) -> ImportDraft:
         lab_name=report.lab_name,
         report_id=report.id,
         has_other_date_of_birth=False,
+        scanned_page_numbers=(),
         rows=[build_draft_row(ParsedRow(observation), traits) for observation in observations],
     )
 

@@ -27,6 +27,16 @@ function FileSummary({ draft }) {
           message={t('review.otherBirthDate')}
         />
       )}
+      {draft.scannedPageNumbers.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('review.scannedPagesTitle', {
+            count: draft.scannedPageNumbers.length,
+            pages: draft.scannedPageNumbers.join(', '),
+          })}
+          message={t('review.scannedPages')}
+        />
+      )}
     </>
   );
 }

@@ -133,6 +133,14 @@ test('another date of birth is pointed out', async () => {
   expect(screen.getByText('Is this your report?')).toBeVisible();
 });
 
+test('scanned pages that were not read are pointed out', async () => {
+  await renderDraft([ferritinRow], {
+    draftChanges: { scannedPageNumbers: [2, 4] },
+  });
+
+  expect(screen.getByText("We couldn't read pages 2, 4")).toBeVisible();
+});
+
 test('a failed save keeps the rows', async () => {
   const { api } = await renderDraft([ferritinRow], {
     responses: { 'POST /imports': replyWithError(500) },
