@@ -22,4 +22,5 @@ def write_weight_tables() -> None:
         click.echo(f"{table_name}: {len(weights)} weights from {len(examples)} examples")
 
 
-write_weight_tables()
+if __name__ == "__main__":
+    write_weight_tables()

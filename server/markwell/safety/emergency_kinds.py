@@ -4,7 +4,7 @@ from enum import StrEnum
 
 
 class EmergencyKind(StrEnum):
-    """Declared in priority order: the first detected kind selects the message."""
+    """Declared in priority order: of two physical kinds, the first selects the message."""
 
     SELF_HARM = "self_harm"
     OVERDOSE = "overdose"
