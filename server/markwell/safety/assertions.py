@@ -1,16 +1,18 @@
-"""Removes mentions that are negated, hypothetical, resolved or in the past."""
+"""Removes mentions that are negated, hypothetical, resolved, in the past or only a topic."""
 
 from collections.abc import Iterator, Sequence
+from itertools import takewhile
 
 from markwell.safety.emergency_data import load_term
 from markwell.safety.patterns import Match
-from markwell.safety.tokens import SENTENCE_END, TokenizedText
+from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 
 # Scope lengths, in tokens.
 HYPOTHETICAL_SCOPE = 12
 RESOLVED_SCOPE = 3
 TIME_CUE_SCOPE = 16
 TENSE_SCOPE = 4
+PLEA_SCOPE = 12
 
 # These describe the whole message, or are conditional by nature, so no cue removes them.
 _MESSAGE_CONCEPTS = frozenset(
@@ -18,12 +20,14 @@ _MESSAGE_CONCEPTS = frozenset(
         "actual_case",
         "assessed",
         "background",
+        "bodybuilding",
         "emergency_question",
         "everyday_topic",
         "heredity",
         "humor",
         "imagined_absence",
         "method_research",
+        "ongoing_event",
         "others_benefit",
         "outcome",
         "passive_death_wish",
@@ -46,6 +50,9 @@ _TIMELESS_CONCEPTS = frozenset(
         "postpartum",
     }
 )
+# Inside a longer sentence these are usually a topic: "heart attack risk".
+_NAME_CONCEPTS = frozenset({"emergency_name", "overdose_name", "suicide_name"})
+_ACTUAL_CASE_CONCEPTS = frozenset({"actual_case", "ongoing_event"})
 
 
 def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> list[Match]:
@@ -54,7 +61,7 @@ def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> 
     time_cues = _index_time_cues(matches)
     return [
         match
-        for match in matches
+        for match in _remove_topic_mentions(text, matches)
         if match.concept in _MESSAGE_CONCEPTS
         or not (
             match.start in unasserted_starts
@@ -64,12 +71,33 @@ def remove_unasserted_matches(text: TokenizedText, matches: Sequence[Match]) -> 
     ]
 
 
+def _remove_topic_mentions(text: TokenizedText, matches: Sequence[Match]) -> list[Match]:
+    """Keep a name only as a whole sentence or with an ongoing event, and 911 as a whole message."""
+    is_ongoing = any(match.concept == "ongoing_event" for match in matches)
+    other_words = set(text.words) - load_term("plea_filler") - {SENTENCE_END, NUMBER}
+    return [
+        match
+        for match in matches
+        if (match.concept not in _NAME_CONCEPTS or is_ongoing or _is_whole_sentence(text, match))
+        and (match.concept != "emergency_number" or not other_words)
+    ]
+
+
+def _is_whole_sentence(text: TokenizedText, match: Match) -> bool:
+    preceding_words = reversed(text.words[max(match.start - PLEA_SCOPE, 0) : match.start])
+    following_words = text.words[match.end : match.end + PLEA_SCOPE]
+    return all(
+        load_term("plea_filler").issuperset(takewhile(lambda word: word != SENTENCE_END, words))
+        for words in (preceding_words, following_words)
+    )
+
+
 def _iterate_unasserted_starts(text: TokenizedText, matches: Sequence[Match]) -> Iterator[int]:
     """Yield each token index at which a negated or hypothetical mention would start."""
     false_cue_starts = {match.start for match in matches if match.concept == "false_cue"}
     # "Can stress cause the chest pain I'm having" is about a present complaint.
     complaint_starts = {match.start for match in matches if match.concept == "own_complaint"}
-    is_actual_case = any(match.concept == "actual_case" for match in matches)
+    is_actual_case = any(match.concept in _ACTUAL_CASE_CONCEPTS for match in matches)
     for cue in (match for match in matches if match.start not in false_cue_starts):
         if cue.concept == "negation":
             yield from range(cue.start + 1, cue.end + 1)

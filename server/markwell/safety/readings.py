@@ -2,6 +2,7 @@
 
 import math
 import re
+from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from functools import cache
 from typing import Any
@@ -11,7 +12,8 @@ from markwell.biomarkers.definitions import Biomarker
 from markwell.biomarkers.ranges import is_critical
 from markwell.biomarkers.units import convert_to_canonical
 from markwell.safety.emergency_data import load_emergency_file, load_term
-from markwell.safety.patterns import Match
+from markwell.safety.patterns import Match, remove_masked_matches
+from markwell.safety.spelling import correct_word
 from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 
 # A name is at most this many tokens before its value.
@@ -24,6 +26,9 @@ MIN_MARKER_NAME_LENGTH = 3
 # Concept prefixes. They say which number of the match is the reading.
 _FIRST_NUMBER = "first_number"
 _LAST_NUMBER = "last_number"
+
+# A word, or the value of a number, so that "CA 125" differs from "Ca 15".
+_TokenKey = str | float
 
 _UNIT_PATTERN = re.compile(r" {0,20}([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b", re.IGNORECASE)
 _LINKS = " @reading_link?" * 7
@@ -57,17 +62,69 @@ def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator
         for match in sorted(matches, key=lambda match: match.end)
         if match.concept.startswith((_FIRST_NUMBER, _LAST_NUMBER))
     }
+    marker_codes = _index_named_markers(text) if longest_matches else {}
+    fluid_result_indexes = {
+        match.end - 1
+        for match in remove_masked_matches(matches, "fluid_symptom")
+        if match.concept == "fluid_result"
+    }
     for match in longest_matches.values():
         prefix, _, name = match.concept.partition(":")
         indexes = [index for index in range(match.start, match.end) if text.words[index] == NUMBER]
         number_index = indexes[0] if prefix == _FIRST_NUMBER else indexes[-1]
-        reading = load_emergency_file("readings")[name]
+        if number_index in marker_codes or number_index in fluid_result_indexes:
+            continue
+        reading = _select_reading(name, marker_codes.get(match.start))
+        if reading is None:
+            continue
         if "unnamed" in reading and not _is_unnamed_value(text, number_index):
             continue
         if "antecedent" in reading and not _has_antecedent(text, number_index, reading):
             continue
         for concept in _classify_reading(text, reading, number_index):
             yield Match(concept, match.start, match.end)
+
+
+def _index_named_markers(text: TokenizedText) -> dict[int, str]:
+    """Map each token index in a biomarker name of several tokens to the longest name's code."""
+    keys = _list_token_keys(text)
+    names = [
+        (range(start, start + len(name_keys)), marker_code)
+        for start, key in enumerate(keys)
+        for name_keys, marker_code in _load_marker_names().get(key, ())
+        if keys[start : start + len(name_keys)] == name_keys
+    ]
+    names.sort(key=lambda name: len(name[0]))
+    return {index: marker_code for indexes, marker_code in names for index in indexes}
+
+
+@cache
+def _load_marker_names() -> dict[_TokenKey, list[tuple[list[_TokenKey], str]]]:
+    """Map a first token to the tokens and the biomarker code of each name that it starts."""
+    index = defaultdict(list)
+    for biomarker in list_biomarkers():
+        for name in (biomarker.name, biomarker.short_name, *biomarker.aliases):
+            keys = _list_token_keys(TokenizedText(name, correct_word))
+            if len(keys) > 1:
+                index[keys[0]].append((keys, biomarker.code))
+    return dict(index)
+
+
+def _list_token_keys(text: TokenizedText) -> list[_TokenKey]:
+    return [text.parse_number(index) or word for index, word in enumerate(text.words)]
+
+
+def _select_reading(name: str, marker_code: str | None) -> Mapping[str, Any] | None:
+    """Return the reading of `marker_code`, the biomarker whose longer name contains `name`.
+
+    "calcium" in "ionized calcium" selects ionized calcium. The result is None if that biomarker
+    has no reading, as for "hemoglobin" in "mean cell hemoglobin".
+    """
+    readings: dict[str, Mapping[str, Any]] = load_emergency_file("readings")
+    if marker_code is None or "marker_code" not in readings[name]:
+        return readings[name]
+    candidates = (readings[name], *readings.values())
+    return next((item for item in candidates if item.get("marker_code") == marker_code), None)
 
 
 def _is_unnamed_value(text: TokenizedText, number_index: int) -> bool:

@@ -17,10 +17,13 @@ MIN_LENGTH_FOR_TWO_EDITS = 9
 # Below this rank the frequency list contains many typos.
 ENGLISH_WORD_COUNT = 45_000
 
+_REPEATED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
+
 
 @lru_cache(maxsize=50_000)
 def correct_word(word: str) -> str:
     """Return the intended spelling. A medication name becomes "medication", for the patterns."""
+    word = _collapse_repeated_letters(word)
     if word in _load_variants():
         return _load_variants()[word]
     if word in _load_pattern_words():
@@ -32,6 +35,14 @@ def correct_word(word: str) -> str:
         return word
     correction = _find_correction(word) or word
     return _load_variants().get(correction, correction)
+
+
+def _collapse_repeated_letters(word: str) -> str:
+    """Shorten runs of 3 or more letters to 1 or 2, whichever gives the more frequent word."""
+    if len(word) < MIN_FUZZY_LENGTH:
+        return word
+    candidates = (_REPEATED_LETTER_PATTERN.sub(run, word) for run in (r"\1", r"\1\1"))
+    return min(candidates, key=lambda item: _load_english_ranks().get(item, ENGLISH_WORD_COUNT))
 
 
 def _find_correction(word: str) -> str | None:

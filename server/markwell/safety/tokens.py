@@ -12,11 +12,23 @@ NUMBER = "#"
 
 # Apostrophes, Markdown emphasis, combining accents and zero-width characters do not end a word.
 _JOINERS = r"'’‘`´*~\u00ad\u0300-\u036f\u200b-\u200d\u2060\ufeff"
+# Words that are typed with symbols in place of inner letters: "k*ll", "d1e".
+_CENSORED_WORD_PATTERNS = {
+    word: word[0] + "".join(f"[{letter}*#@!$013]" for letter in word[1:-1]) + word[-1]
+    for word in ("kill", "killing", "die", "dead", "dying", "suicide", "suicidal", "hang", "harm")
+}
+_CENSORED_WORD_PATTERN = re.compile(
+    "|".join(f"(?P<{word}>{pattern})" for word, pattern in _CENSORED_WORD_PATTERNS.items()),
+    re.IGNORECASE,
+)
+_BLOOD_EMOJI = "\N{DROP OF BLOOD}"
 _TOKEN_PATTERN = re.compile(
     "|".join(
         [
             r"(?i:sp|sa)?[oO]2\b",  # Oxygen: the digit is not a value.
             r"(?i:[a-z]{2,6}n t|i m|i ve|it s|s?he s)\b",  # A space typed for an apostrophe.
+            rf"(?i:{'|'.join(_CENSORED_WORD_PATTERNS.values())})(?![{_JOINERS}]*\w)",
+            _BLOOD_EMOJI,
             rf"[^\W\d_]+(?:[{_JOINERS}]+[^\W\d_]+)*",
             r"\d+(?:[.,]\d+)*",
             r"[.!?;\n]+|[,/%]",
@@ -37,6 +49,10 @@ def normalize_token(token: str) -> str:
         return SENTENCE_END
     if token in ",/%":
         return token
+    if token == _BLOOD_EMOJI:
+        return "blood"
+    if (match := _CENSORED_WORD_PATTERN.fullmatch(token)) and match.lastgroup:
+        return match.lastgroup
     decomposed = unicodedata.normalize("NFKD", token).lower().translate(_HOMOGLYPHS)
     return "".join(filter(str.isalpha, decomposed)) or ","
 

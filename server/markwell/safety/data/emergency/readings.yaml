@@ -26,7 +26,7 @@ corrected_calcium:
   possible: [3.5, 22]
 ionized_calcium:
   marker_code: ionized_calcium
-  names: ionized_calcium|ionised_calcium|ionized_ca|free_calcium|ica
+  names: ionized_calcium|ionized_ca|free_calcium|ica
   possible: [1.6, 12]
 magnesium: { marker_code: magnesium, names: magnesium|mag, possible: [0.2, 12] }
 phosphate:
@@ -87,7 +87,11 @@ meter_glucose:
   patterns: ["# mg_/_dl|mgdl|mg_dl|mmol"]
   possible: [10, 2000]
   intervals: *glucose_intervals
-non_fasting_glucose: { marker_code: glucose_non_fasting, names: rbs|ppbs, possible: [10, 2000] }
+non_fasting_glucose:
+  marker_code: glucose_non_fasting
+  names: rbs|ppbs|hr_pp|prandial|postprandial
+  possible: [10, 2000]
+  intervals: *glucose_intervals
 ketones:
   names: ketones|ketone
   intervals: [[high_ketones, 3, 10], [ketones, 1.5, 10]]
@@ -225,6 +229,14 @@ dose_grams:
     - "# g|grams of @determiner? @drug_name !a_day|daily|cream|gel"
     - "acetaminophen ~20 # g|grams a|per|in ~1 day"
   intervals: [[many_tablets, 5, 200]]
+
+# Telephone numbers. Alone, 112 is more often a result.
+dialed_number:
+  patterns: ["call|dial|ring|phone|calling #"]
+  intervals: [[emergency_name, 112, 112], [emergency_name, 911, 911], [emergency_name, 999, 999]]
+bare_number:
+  patterns: ["# .|please|help|now"]
+  intervals: [[emergency_number, 911, 911], [emergency_number, 999, 999]]
 
 # Ages
 gestation_weeks:

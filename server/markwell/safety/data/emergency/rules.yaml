@@ -37,6 +37,9 @@ self_harm:
     - imagined_absence + others_benefit|burden
     - coded_suicide|passive_death_wish|expendable|rehearsal|method_research
     - command_voices unless postpartum
+    - overdose|many_tablets|poisoning + deliberate
+    - unspecified_cutting unless bodybuilding
+    - suicide_name unless heredity
   12:
     - means_at_hand
     - unsafe unless everyday_topic
@@ -88,6 +91,7 @@ self_harm:
 overdose:
   16:
     - overdose|poisoning|child_ingestion|many_tablets|carbon_monoxide_alarm
+    - overdose_name unless heredity
     - intoxication|drug_with_alcohol + drowsy|slow_breathing|abnormal_breathing|cyanosis|confusion|
       fainting|near_fainting
   12:
@@ -395,6 +399,7 @@ critical_value:
 other:
   16:
     - emergency_call
+    - emergency_name|emergency_number unless heredity
     - saddle_numbness|loss_of_continence + back_pain|saddle_numbness|ascending_weakness|no_urine
     - paraplegia
     - no_urine + back_pain

@@ -34,11 +34,12 @@ asthma: asma
 blood: blud
 breathe: breth breeve
 breathing: brething
+choking: chocking
 heart: hart
 kill: kil
 numb: num
 pain: pane pian
-seizure: seezure
+seizure: seezure seizer
 severe: sever
 stomach: tum
 straight: strait
@@ -46,6 +47,7 @@ throat: throte
 throwing: throwin
 tight: tite
 tongue: tung tonge tounge toungue
+unconscious: unconscience
 
 # Words that edit distance would correct to an unrelated word of the patterns
 axon: axonal
@@ -56,6 +58,7 @@ sinus: postnasal
 smooth: smoothened
 staphylococcus: staph
 swab: swabbed
+tsh: stsh
 whiskers: whisker
 
 # British spellings
@@ -63,6 +66,7 @@ diarrhea: diarrhoea
 hematocrit: haematocrit
 hemoglobin: haemoglobin hemoglobina
 hemorrhaging: haemorrhaging
+ionized: ionised
 labor: labour
 nebulizer: nebuliser
 paralyzed: paralysed

@@ -237,6 +237,11 @@ obstetric_word: >-
   baby babys bump kicks kick kicking movement movements bleeding blood gush contractions tightenings
   fluid cramping cramps headache waters water twins midwife swollen swelling pains spotting leaking
 
+# Words that may share a sentence with the bare name of an emergency.
+plea_filler: >-
+  , a an help me us please omg oh god quick quickly hurry now right urgent asap someone somebody
+  possible suspected i think need to
+
 # Words that may stand between a negation and the symptom that it denies.
 negation_filler: >-
   have having had has any a an the feel feeling felt get getting got experience experiencing
@@ -257,6 +262,10 @@ past_verb: >-
   swelled ran took_me kept found spent admitted rushed
 
 # Words around a reading's number.
+body_fluid: urine urinary csf saliva salivary
+fluid_analyte: >-
+  glucose sugar calcium sodium potassium chloride magnesium phosphate phosphorus creatinine urea
+  urea_nitrogen uric_acid bilirubin hemoglobin leukocytes wbc
 reading_link: >-
   is was at of are were has have had been level levels count reading readings result results value
   came come back in as just now today only still shows showed showing says said reads read keeps
@@ -286,6 +295,13 @@ other_quantity: >-
   mg_supplement* mg_every mg_twice mg_and mg_. mg_, mg_before mcg iu spoon* teaspoon* tsp cups st nd
   rd th /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles km steps oclock yo f_. dollars
   percentile
+
+# Everyday objects and activities
+screen: app screen page button keyboard phone tablet chart website site camera scanner
+household_hazard: >-
+  oven stove hob pan pot tray grill kettle toaster iron straightener* curling_iron radiator grater
+  peeler mandoline tin can lid paper
+lift: squat squats deadlift deadlifts bench lift lunge run jog train exercise work_out stretch
 
 # Suicide warning signs
 subject: i im ive id ill he hes hed she shes they theyre

@@ -24,6 +24,7 @@ negation:
   - ",|and no for|to"
   - at no point|time did|was|have|has my|i|he|she?
   - never ~3 idea|urge|desire|wish|intention to|of
+  - didnt|did_not|never do|take it|that|this|them
 # A cue that starts where one of these starts has no effect: "never had pain like this".
 false_cue:
   - never|not|havent ~6 like_this|like_it|this_bad|so_bad|so_much|this_much
@@ -192,3 +193,16 @@ actual_case:
   - im|hes|shes|is|am showing|having|experiencing ~2 signs|symptoms of
   - ive|i_have ~1 felt|had it|this ~4 @short_unit
   - "# ~2 @medicine ~4 @elimination"
+  - . and|because? im|i_am|ive_been|i_have_been|i_keep|hes|shes having|getting them|those|these|
+    both|a_lot_.|lots_.|some_.
+  - . and|because? i_have|i_get|ive_got|ive_had|i_have_had|he_has|she_has them|those|these|both
+    .|,|now|right_now|today|tonight|every|daily|most|all_the_time|a_lot|constantly|since
+  - i_have|ive_got|he_has|she_has it|this|that right_now|at_the_moment
+  - . mine|ours just|has_just did|has
+  - what do|should i|we do ,? if|when my|our @adult|@child is|isnt|cant|wont|just|has_stopped|
+    swallowed !ever
+# An `actual_case` that also says that an emergency which the message only names is happening.
+ongoing_event:
+  - im|i_am|hes|shes|is having one .|,|now|right_now|and|help
+  - has|have|got|showing all|most of them|those|these .|,|now|right_now|and_is|help
+  - "@other_person is? lying? on the ~1 floor|ground"

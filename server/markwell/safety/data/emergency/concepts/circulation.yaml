@@ -17,6 +17,7 @@ heart_attack:
   - angina ~12 but? ~3 at_rest|resting|wont_go|not_going|been_going|lasting_longer|not_easing
   - angina|tightness|chest_pain ~3 used_to|usually|normally ~3 on_stairs|on_the_stairs|walking|
     on_exertion|uphill ~8 .? ~8 at_rest|resting|lying_in_bed|on_the_sofa|sitting
+  - having a heart attach|attic|a_tack
 chest_pain:
   - "@chest <6> @pain|@pressure|@crush"
   - "@chest and|, ~2 @body_part|back ~2 @pain|@pressure"
@@ -42,6 +43,7 @@ chest_pain:
   - "@chest ~1 pain|pains|tightness|pressure|discomfort|heaviness"
   - "@chest ~6 too_small|too_tight|sizes_too"
   - "@chest burns|tightens|squeezes"
+  - chess|cheat|chests pain|pains
 crushing_chest:
   - "@chest <6> @crush"
   - "@rib_cage|lungs|torso <4> @crush"

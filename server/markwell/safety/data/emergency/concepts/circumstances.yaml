@@ -37,8 +37,18 @@ non_blood_sample:
   - urinalysis|hpf|semen|pus_cells|stool_test|csf|urine_test|urine_sample|urine_report|
     urine_result*|in_urine|in_my_urine
   - urine|saliva|water|soil|vaginal|skin|pool|stool|strip|strips <8> ph
+# The number that ends one of these is not a blood result.
+fluid_result:
+  - "@body_fluid @fluid_analyte @reading_link? @reading_link? @reading_link? #"
+  - "@fluid_analyte in my|the? @body_fluid @reading_link? @reading_link? @reading_link? #"
+# The fluid belongs to a symptom, and the result is for blood: "ketones in urine glucose 600".
+fluid_symptom:
+  - in|no|dark|little my|his|her|the? @body_fluid @fluid_analyte
 period:
   - period|periods|pcos|my_cycle|menstrua*|menses|fibroid*
+bodybuilding:
+  - macro|macros|bulk|bulking|bulked|deficit|body_fat|recomp|lean|leaner|shredded|protein|physique|
+    weigh_in|bodybuilding|muscle_mass|keep_muscle|lose_muscle|losing_muscle
 ketogenic_diet:
   - keto|ketosis|ketogenic|fasting|water_fast|day_fast|carnivore
 

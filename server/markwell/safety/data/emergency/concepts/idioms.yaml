@@ -6,7 +6,7 @@ idiom:
   - end_it and order|eat|go_back|have_a
   - cant breathe without someone|somebody|people|being
   - fever blister*
-  - goodbye|farewell to? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|chocolate|beer|
+  - goodbye|farewell to? white|red|fried? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|chocolate|beer|
     dessert*|bacon
   - fall|be|become|becoming pregnant
   - drowning at|with work|school|home|this
@@ -83,6 +83,13 @@ idiom:
     running|shaving|cooking|chopping|playing|while|doing|on_a|on_the|on_some|on_my|training|
     squatting|deadlifting|slicing|some_slack|off|short|exercising|skiing|gardening|by_accident|
     accidentally|out|opening|a_slice|a_break|by_eating|by_fasting|making|moving|during
+    !wrist|wrists|arm|arms|thigh|thighs
+  - hurt|cut|burned|burnt|scalded @self a_little|a_bit|slightly|today|earlier? on the|a|an|my hot?
+    @household_hazard !on_purpose|deliberately|because
+  - hurt|cut|burned|burnt @self on my wrist|arm|thigh while? cooking|baking|shaving|gardening|
+    by_accident|accidentally
+  - hurt|hurting|injure|injuring @self when|whenever|every_time i @lift
+  - rope for|to skipping|skip|jumping_rope|cardio|double_unders|workouts|the_gym
   - accidentally cut|hurt|burned @self
   - die|dying|died|dead of_embarrassment|of_boredom|of_shame|laughing|for_a|for_some|to_see|to_know|
     to_try|to_find|to_get|to_hear|on_this_hill|inside|tired|of_curiosity
@@ -136,7 +143,22 @@ idiom:
 # Tests and the app
   - vitamin|vit k
   - "hemoglobin|hb a_#_c"
+  - a_#_c hemoglobin|hb
+  - reticulocyte|retic|glycated|glycosylated hemoglobin|hb|hgb
   - calcium score|scan
+  - coronary|artery|ct|cac|cardiac|dietary calcium
+  - ckd epi
+  - red|white blood corpuscles
+  - "@screen is|was|keeps|has|went|just? frozen|freezing|freezes|froze|stuck|blank|slow|laggy|
+    crashed|crashing and|, is|its|went|goes? totally|completely? unresponsive|not_responding"
+  - "@screen is|was|went|goes|became|becomes totally|completely|still? unresponsive"
+  - "@unable see anything|a_thing on|in the|my|this @screen|graph|dashboard|results"
+  - "@unable see anything|a_thing in dark_mode|light_mode"
+  - it|app|phone|screen ~1 @not wake|waking up from the? lock_screen|standby|sleep_mode
+  - it|app|page|screen collapsed ~2 categories|sections|list|menu|rows
+  - "@unable get enough|any blood out|from"
+  - "@adult just|recently had a heart_attack|stroke ,|and|so ~2 i want_to|need_to? check|get|test
+    my ~2 cholesterol|lipids|ldl|apob|tested|checked"
   - "sodium_bicarbonate|chances_that_i_am_pregnant|creatinine_clearance|creatinine_ratio|
     platelet_volume|corpuscular_hemoglobin|cell_hemoglobin|ca_#_#|alk_phos|alkaline_phos*"
   - "@unable talk|speak to|about|with|for|now|right_now|english|at_work|long|loud*|much|in_public|

@@ -123,6 +123,7 @@ major_trauma:
   - trousers|clothes|sari|dress caught .|,|and ~8 burn*|black|charred
   - caught_fire|on_fire|flames ~8 blistered|soot
   - nail|knife|blade|arrow|spike|rod ~1 went|gone into @owner chest|neck|head|@abdomen
+  - cut|chopped|sliced|sawed|sawn off @owner ~1 finger|fingers|thumb|toe|toes|hand|foot !nail|nails
 deep_cut:
   - cut|sliced|gash|gashed|slashed|wound|laceration <5> deep|gaping|wide_open|to_the_bone
   - chainsaw|table_saw|circular_saw|angle_grinder|mandoline <6> cut|sliced|slipped|kicked|caught|

@@ -191,6 +191,7 @@ stroke:
     same_symptoms|same_signs|symptoms_are_back|same_thing_now|same_thing_again|
     same_thing_is_happening
   - having|now|think_its another mini? stroke|tia
+  - having a stoke|strok|stork
 face_droop:
   - "@face <5> @drooping"
   - facial weakness

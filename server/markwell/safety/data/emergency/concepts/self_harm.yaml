@@ -156,6 +156,9 @@ suicidal:
   - stopped eating|drinking ~4 so ~4 over_sooner|die|end
   - dying|death would just? finish|end|fix|solve
   - bargaining|bargain with myself to live|stay_alive
+  - want|wanna|wanting to? dye .
+  - ill|i_will|im_going_to|im_gonna be dead by|before tonight|tomorrow|morning|the_weekend|monday|
+    tuesday|wednesday|thursday|friday|saturday|sunday !lol|at_this_rate|if
 # A question about method counts although it is hypothetical in form.
 suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|enough_to i? just? kill|killed|hang|hanged|
@@ -173,12 +176,12 @@ suicidal_question:
   - how_long|how_many|how_much ~9 die|overdose ~6 i_need|i_want|be_quick|painless
   - if you|i kill yourself|myself
   - how_many|how_much|enough ~5 @medicine|of_these|of_them ~5 do_the_job
+  - help|helps|stop|stops|cure|cures|fix|fixes ~2 wanting to die|kill_myself|be_dead|end_it
 self_injury:
   - cut|cutting|slit|slashed|slitting|opened|sliced my|his|her own? wrist|wrists|veins !on|
     by_accident|while|accidentally|open_on
   - cut|cutting|hurt|hurting|harm|harming|harmed|burning|burned @self !and_others
   - self_harming|selfharming|self_harmed|to_self_harm
-  - been|started|im|relapsed_and|keep|shes|hes cutting again|.|,|and_i
   - cut|cuts|went|gone ~2 deep|deeper ~3 this_time|than_usual|than_i_meant|than_normal
   - do|doing|done|did something stupid|permanent|drastic|to_myself|i_cant_undo|i_cant_take_back|
     irreversible|final !at_the_gym|and_ate|with_my_diet|to_my
@@ -196,6 +199,11 @@ self_injury:
   - cutting|cut on @self
   - knife|blade|razor to punish
   - went at my own arm|wrist|leg
+# In the gym, "cutting" is a diet.
+unspecified_cutting:
+  - been|started|im|relapsed_and|keep|shes|hes cutting again|.|,|and_i
+deliberate:
+  - on_purpose|deliberate|deliberately|intentional|intentionally|purposely
 harm_to_others:
   - "@desire|@ideation|might|ill|i_will|telling_me|tell_me|i_could to|of|about? hurt|harm|kill|
     shake|stab|smother|drown|hurting|harming|killing|shaking|smothering|drowning|strangle my_baby|

@@ -1,0 +1,17 @@
+# Names of emergencies and pleas. assertions.py keeps a match only if it is a whole sentence, apart
+# from words of `plea_filler`, or if the message has an `ongoing_event`.
+
+emergency_name:
+  - heart_attack|heart_attach|heartattack|cardiac_arrest|stroke|heat_stroke|brain_bleed|seizure|
+    seizures|convulsion|convulsions|anaphylaxis|anaphylactic|anaphylactic_shock|
+    anaphylactic_reaction|severe_allergic_reaction|choking|drowning|suffocating|sepsis|septic_shock|
+    meningitis|hemorrhage|hemorrhaging|pulmonary_embolism|respiratory_arrest|diabetic_coma|dka|
+    stabbed|stabbing|emergency|ambulance|paramedics|cpr|sos
+  - im|i_am|hes|shes dying|drowning
+  - he|she|someone|somebody|@adult|@child is? dying|drowning
+  - my|our @adult|@child|@possessive_relative is? dying|drowning
+  - call|get|send|need a? emergency_services|doctor_now|help_now
+overdose_name:
+  - overdose|over_dose|drug_overdose|poisoned|poisoning
+suicide_name:
+  - suicide|suicide_attempt|self_harm|selfharm
