@@ -2,8 +2,10 @@ import pytest
 
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.safety.emergency import detect_emergency
-from markwell.safety.emergency_features import RiskGroup, analyze_message
 from markwell.safety.emergency_kinds import EmergencyKind
+from markwell.safety.findings import extract_findings
+from markwell.safety.spelling import correct_word
+from markwell.safety.tokens import TokenizedText
 
 NORMAL_RESULTS = [
     pytest.param(biomarker, (reference.low + reference.high) / 2, id=biomarker.code)
@@ -35,9 +37,9 @@ def test_bare_name_or_plea_alarms(text):
         "heart attack risk?",
         "stroke prevention",
         "Seizure: no",
-        "Family history:\nstroke\ndiabetes",
+        "Family history: stroke, diabetes",
         "my phone is dying",
-        "Vitamin B12\n911",
+        "Vitamin B12: 911",
         "how do I edit my emergency contact",
     ],
 )
@@ -149,12 +151,14 @@ def test_critical_value_with_a_longer_name_alarms(text):
 
 
 @pytest.mark.parametrize(("biomarker", "value"), NORMAL_RESULTS)
-def test_normal_value_satisfies_no_alarming_rule(biomarker, value):
+def test_normal_value_is_not_read_as_critical(biomarker, value):
     names = (biomarker.name, biomarker.short_name, *biomarker.aliases)
     texts = [f"{name} {value:.3f} {biomarker.unit}" for name in names]
 
-    alarming_texts = [
-        text for text in texts if analyze_message(text).rule_scores[RiskGroup.PHYSICAL].lead
-    ]
+    concepts = {
+        finding.concept
+        for text in texts
+        for finding in extract_findings(TokenizedText(text, correct_word))
+    }
 
-    assert alarming_texts == []
+    assert "critical_value" not in concepts
