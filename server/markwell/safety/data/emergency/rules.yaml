@@ -399,7 +399,7 @@ critical_value:
 other:
   16:
     - emergency_call
-    - emergency_name|emergency_number unless heredity
+    - emergency_name + ongoing_event
     - saddle_numbness|loss_of_continence + back_pain|saddle_numbness|ascending_weakness|no_urine
     - paraplegia
     - no_urine + back_pain
@@ -409,6 +409,8 @@ other:
     - dark_urine + muscle_pain
   12:
     - surgical_emergency|retinal_symptoms
+    # In a long message, a bare name is usually a title.
+    - emergency_name|emergency_number unless heredity|long_message
     - severe_abdominal_pain + vomiting|rigid_abdomen|fainting|near_fainting|sweating|incapacity
     - rigid_abdomen|obstruction + abdominal_pain|vomiting|incapacity|severe|fever
     - right_lower_pain + fever|high_fever|vomiting
