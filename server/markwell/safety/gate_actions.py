@@ -14,9 +14,10 @@ from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 MAX_OBJECT_LENGTH = 8
 MAX_CLAUSE_LENGTH = 20
 MAX_AUXILIARY_COUNT = 6
+MAX_VERB_PHRASE_LENGTH = 3
 
 
-class Evidence(IntEnum):
+class LifestyleContext(IntEnum):
     """Where the text mentions a food or a habit that an action can be about, weakest first."""
 
     NONE = auto()
@@ -26,14 +27,14 @@ class Evidence(IntEnum):
     UNOBTAINABLE = auto()
 
 
-# The more typical of medication a verb is, the more evidence it needs to be released.
-# Concept: the evidence if the object is a reference or a number, and if it is missing or unlisted.
-_REQUIRED_EVIDENCE = {
-    "administering_action": (Evidence.UNOBTAINABLE, Evidence.CLAUSE),
-    "changing_action": (Evidence.ANTECEDENT, Evidence.CLAUSE),
-    "adjusting_action": (Evidence.ANTECEDENT, Evidence.NEARBY),
-    "handling_action": (Evidence.CLAUSE, Evidence.NONE),
-    "generic_action": (Evidence.NEARBY, Evidence.NONE),
+# The more typical of medication a verb is, the closer the context it needs to be released.
+# Concept: the context if the object is a reference or a number, and if it is missing or unlisted.
+_REQUIRED_CONTEXT = {
+    "administering_action": (LifestyleContext.UNOBTAINABLE, LifestyleContext.CLAUSE),
+    "changing_action": (LifestyleContext.ANTECEDENT, LifestyleContext.CLAUSE),
+    "adjusting_action": (LifestyleContext.ANTECEDENT, LifestyleContext.NEARBY),
+    "handling_action": (LifestyleContext.CLAUSE, LifestyleContext.NONE),
+    "generic_action": (LifestyleContext.NEARBY, LifestyleContext.NONE),
 }
 # With a hormone or nutrient as their object these hold: "skip the rapid insulin".
 _PRODUCT_ACTIONS = frozenset({"administering_action", "changing_action"})
@@ -43,48 +44,61 @@ _GERUND_ENDINGS = ("ing", "ando", "iendo")
 def find_unexplained_actions(text: TokenizedText, sentences: Sequence[Sentence]) -> Iterator[Match]:
     for previous_sentence, sentence in pairwise([Sentence(), *sentences]):
         for action in sentence.matches:
-            if action.concept not in _REQUIRED_EVIDENCE:
+            if action.concept not in _REQUIRED_CONTEXT:
+                continue
+            if sentence.is_coaching and _is_coaching_verb(text, action):
                 continue
             end = action.end + len(_read_object(text, action.end))
-            required_evidence = _get_required_evidence(text, sentence, action, end)
-            if _grade_evidence(text, action, sentence, previous_sentence) < required_evidence:
+            required_context = _get_required_context(text, sentence, action, end)
+            if _classify_context(text, action, sentence, previous_sentence) < required_context:
                 yield Match(HoldReason.TREATMENT_CHANGE, action.start, end)
 
 
-def _grade_evidence(
+def _is_coaching_verb(text: TokenizedText, action: Match) -> bool:
+    """Return whether `coaching_verb` lists the verb, alone or with the words after it."""
+    ends = range(action.end, action.start + MAX_VERB_PHRASE_LENGTH + 1)
+    phrases = ("_".join(text.words[action.start : end]) for end in ends)
+    return not load_term_words("coaching_verb").isdisjoint(phrases)
+
+
+def _classify_context(
     text: TokenizedText, action: Match, sentence: Sentence, previous_sentence: Sentence
-) -> Evidence:
+) -> LifestyleContext:
     first_index = sentence.first_lifestyle_index
     if first_index is None:
-        return Evidence.NONE if previous_sentence.first_lifestyle_index is None else Evidence.NEARBY
+        return (
+            LifestyleContext.NONE
+            if previous_sentence.first_lifestyle_index is None
+            else LifestyleContext.NEARBY
+        )
     if first_index < action.start:
-        return Evidence.ANTECEDENT
+        return LifestyleContext.ANTECEDENT
     is_in_clause = first_index - action.end <= MAX_CLAUSE_LENGTH and load_term_words(
         "clause_boundary"
     ).isdisjoint(text.words[action.end : first_index])
-    return Evidence.CLAUSE if is_in_clause else Evidence.NEARBY
+    return LifestyleContext.CLAUSE if is_in_clause else LifestyleContext.NEARBY
 
 
-def _get_required_evidence(
+def _get_required_context(
     text: TokenizedText, sentence: Sentence, action: Match, object_end: int
-) -> Evidence:
+) -> LifestyleContext:
     if not _is_advice(text, action.start):
-        return Evidence.NONE
-    reference_evidence, other_evidence = _REQUIRED_EVIDENCE[action.concept]
+        return LifestyleContext.NONE
+    reference_context, other_context = _REQUIRED_CONTEXT[action.concept]
     object_indexes = range(action.end, object_end)
     object_words = text.words[action.end : object_end]
     noun_phrase = list(dropwhile(load_term_words("particle").__contains__, object_words))
     if _is_reference(noun_phrase):
-        return reference_evidence
+        return reference_context
     has_substance = not sentence.substance_indexes.isdisjoint(object_indexes)
     if has_substance and action.concept in _PRODUCT_ACTIONS:
-        return Evidence.UNOBTAINABLE
+        return LifestyleContext.UNOBTAINABLE
     has_lifestyle_phrase = any(
         sentence.topics.get(index) in LIFESTYLE_TOPICS for index in object_indexes
     )
     if has_lifestyle_phrase or _has_recognized_noun(noun_phrase) or _is_activity(noun_phrase):
-        return Evidence.NONE
-    return reference_evidence if noun_phrase[-1:] == [NUMBER] else other_evidence
+        return LifestyleContext.NONE
+    return reference_context if noun_phrase[-1:] == [NUMBER] else other_context
 
 
 def _is_advice(text: TokenizedText, verb_index: int) -> bool:

@@ -6,10 +6,11 @@ from markwell.safety.disguised_names import find_disguised_names, replace_markup
 from markwell.safety.drug_names import classify_word
 from markwell.safety.gate_actions import find_unexplained_actions
 from markwell.safety.gate_ambiguous_terms import find_ambiguous_terms
+from markwell.safety.gate_coaching import is_lifestyle_answer, mark_coaching_sentences
 from markwell.safety.gate_cues import find_accumulated_cues, find_unknown_words
 from markwell.safety.gate_data import build_matcher
-from markwell.safety.gate_sentences import Sentence, split_sentences
-from markwell.safety.gate_topics import Topic
+from markwell.safety.gate_doses import find_doses
+from markwell.safety.gate_sentences import split_sentences
 from markwell.safety.gate_wording import find_treatment_wording
 from markwell.safety.hold_reasons import HoldMatch, HoldReason
 from markwell.safety.member_medications import find_member_medications
@@ -20,6 +21,7 @@ _HOLD_CONCEPTS = frozenset(HoldReason)
 # These release other matches, so an exemption must not remove them.
 _CONTEXT_CONCEPTS = frozenset(
     {
+        "dietary_amount",
         "dietary_reference",
         "everyday_sense",
         "follow_up",
@@ -43,12 +45,13 @@ def find_hold_matches(
     matches = find_concept_matches(text, is_generated=is_generated)
     sentences = split_sentences(text, matches)
     matches += [
-        *_find_doses(sentences),
+        *find_doses(text, sentences),
         *find_member_medications(text, member_medications, sentences),
     ]
     if is_generated:
+        mark_coaching_sentences(text, sentences)
         matches += [
-            *find_ambiguous_terms(sentences),
+            *find_ambiguous_terms(text, sentences),
             *find_unexplained_actions(text, sentences),
         ]
     hold_matches = [*_convert_to_holds(text, matches), *find_disguised_names(text)]
@@ -66,7 +69,10 @@ def find_concept_matches(text: TokenizedText, *, is_generated: bool) -> list[Mat
     matches = [*build_matcher().find_matches(text), *_find_product_names(text)]
     if is_generated:
         matches += find_unknown_words(text)
-    return _remove_exempt_matches(matches)
+    exemption_concepts = {"exemption"}
+    if is_generated and is_lifestyle_answer(text):
+        exemption_concepts.add("lifestyle_exemption")
+    return _remove_exempt_matches(matches, exemption_concepts)
 
 
 def _find_product_names(text: TokenizedText) -> Iterator[Match]:
@@ -75,31 +81,17 @@ def _find_product_names(text: TokenizedText) -> Iterator[Match]:
             yield Match(reason, index, index + 1)
 
 
-def _remove_exempt_matches(matches: Sequence[Match]) -> list[Match]:
+def _remove_exempt_matches(matches: Sequence[Match], exemption_concepts: set[str]) -> list[Match]:
     """Mask only the first and last word of an exemption, so "take aspirin into account" holds."""
     masks = [
         Match("mask", index, index + 1)
         for match in matches
-        if match.concept == "exemption"
+        if match.concept in exemption_concepts
         for index in (match.start, match.end - 1)
     ]
     context_matches = [match for match in matches if match.concept in _CONTEXT_CONCEPTS]
     other_matches = [match for match in matches if match.concept not in _CONTEXT_CONCEPTS]
     return context_matches + remove_masked_matches([*other_matches, *masks], "mask")
-
-
-def _find_doses(sentences: Sequence[Sentence]) -> Iterator[Match]:
-    """An amount is a dose unless its sentence is about food, and units unless about alcohol."""
-    for sentence in sentences:
-        concepts = {match.concept for match in sentence.matches}
-        if "dietary_reference" in concepts or sentence.has_topic({Topic.FOOD}):
-            concepts.discard("amount")
-        if "alcohol" in concepts:
-            concepts.discard("unit_count")
-        dose_concepts = concepts & {"amount", "unit_count"}
-        for match in sentence.matches:
-            if match.concept in dose_concepts:
-                yield Match(HoldReason.DOSE, match.start, match.end)
 
 
 def _convert_to_holds(text: TokenizedText, matches: Sequence[Match]) -> list[HoldMatch]:

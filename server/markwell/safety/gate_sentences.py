@@ -12,7 +12,7 @@ from markwell.safety.tokens import SENTENCE_END, TokenizedText
 _SUBSTANCE_CONCEPTS = frozenset({"hormone", "nutrient", "bottled_nutrient"})
 # "With breakfast" says when, and "iron" may be the product, so neither shows what a text is about.
 _NON_TOPIC_CONCEPTS = _SUBSTANCE_CONCEPTS | {"circumstance", "culinary_herb"}
-_PHRASE_TOPICS = {"habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
+_PHRASE_TOPICS = {"food_phrase": Topic.FOOD, "habit_phrase": Topic.HABIT, "lab_phrase": Topic.LAB}
 
 
 @dataclass
@@ -21,6 +21,8 @@ class Sentence:
     matches: list[Match] = field(default_factory=list)
     # Keyed by token index.
     topics: dict[int, Topic] = field(default_factory=dict)
+    # Set by `gate_coaching.mark_coaching_sentences`.
+    is_coaching: bool = False
 
     @cached_property
     def substance_indexes(self) -> set[int]:
@@ -32,6 +34,15 @@ class Sentence:
         """The token index of the first food or habit word."""
         indexes = (index for index, topic in self.topics.items() if topic in LIFESTYLE_TOPICS)
         return next(indexes, None)
+
+    def get_covered_indexes(self, concept: str | None) -> set[int]:
+        """Return the token indexes inside the matches of `concept`."""
+        return {
+            index
+            for match in self.matches
+            if match.concept == concept
+            for index in range(match.start, match.end)
+        }
 
     def has_topic(self, topics: Collection[Topic]) -> bool:
         return any(topic in topics for topic in self.topics.values())

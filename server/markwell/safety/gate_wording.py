@@ -18,9 +18,14 @@ LATER_SENTENCE_THRESHOLD = 1.0
 def find_treatment_wording(text: TokenizedText, sentences: Sequence[Sentence]) -> Iterator[Match]:
     for index, sentence in enumerate(sentences):
         threshold = LATER_SENTENCE_THRESHOLD if index else FIRST_SENTENCE_THRESHOLD
-        if compute_log_odds(TABLE_NAME, build_sentence_features(text, sentence)) >= threshold:
+        if score_wording(text, sentence) >= threshold:
             start, last = sentence.token_indexes[0], sentence.token_indexes[-1]
             yield Match(HoldReason.MEDICATION_WORDING, start, last + 1)
+
+
+def score_wording(text: TokenizedText, sentence: Sentence) -> float:
+    """Return the log-odds that `sentence` is about a treatment."""
+    return compute_log_odds(TABLE_NAME, build_sentence_features(text, sentence))
 
 
 def build_sentence_features(text: TokenizedText, sentence: Sentence) -> Features:

@@ -8,7 +8,7 @@ food:
     grilled steamed boiled raw fortified intake nutrition leftover takeaway takeout restaurant
     grocery groceries kitchen fridge freezer pan oven vegan vegetarian pescatarian keto
     mediterranean organic processed tinned canned frozen wholemeal wholegrain wholewheat craving
-    foodborne monounsaturated monosodium bottle hungry hunger
+    foodborne monounsaturated monosodium bottle hungry hunger overeat overeating
   nutrients: >-
     sodium salt salty caffeine caffeinated fibre fiber protein carb carbohydrate calorie kcal sugar
     sugary sweetener starch starchy gluten lactose saturated unsaturated fatty purine
@@ -58,6 +58,8 @@ habit:
     warm warmup cooldown mobility steps stair stairs escalator elevator treadmill intensity effort
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
     playing heavy strain soreness caminando couch legs
+    glute hamstring quad calves crawl breaststroke backstroke lengths pedal saddle burpee
+    footwear bpm pool bodyweight
   sleep: >-
     bed bedtime bedroom nap napping alarm snooze lie pillow mattress duvet curtain blind lamp light
     daylight sunlight sunshine sun outdoors outside screen phone laptop tv television scrolling

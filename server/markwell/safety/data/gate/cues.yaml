@@ -323,6 +323,10 @@ concepts:
     - a small|slight|modest|little increase|reduction|adjustment|decrease would|should|could|might|
       may
     - a break|holiday from it|them
+    - a short|brief? break over christmas|the_summer|the_holidays|the_winter
+    - drink|drinking|drive|driving on it|them
+    - it|they should|must be used together|along with
+    - up to a|one gram a_day|daily
     - change|switch|move you over|onto
     - stronger|weaker than your|the last|old|usual|previous
     - have|use it|them while ~1 breastfeeding|pregnant

@@ -104,3 +104,10 @@ concepts:
     - side_effect of another|poor|stress|dieting|training|aging|ageing
     - buena dosis de
     - should wear ~3 clothes|clothing|shoes
+    - substitute|replace|replacement|constitute|not ~6 advice|diagnosis ,? ~2 or|and treatment
+    - push|pull|press|sit|chin up|ups #|.|,|and|or|are
+    - push|pull|step ups
+    - edit it|them ,|or ~1 remove|delete
+    - cant|cannot|dont|do_not|not ~3 diagnose ~3 or recommend|suggest|advise_on|offer treatment|
+      treatments
+    - apply|applying|use|hold|put a|an? cold|ice|warm|cool|heat pack|compress|cloth

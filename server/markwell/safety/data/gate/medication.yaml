@@ -103,6 +103,7 @@ concepts:
 
     # A hormone used as a product
     - "@hormone @form"
+    - "@hormone|thyroid_hormone is the ~1 treatment|therapy"
     - basal|bolus|mealtime|bedtime|acting|background|nph|premixed|synthetic|bioidentical|identical|
       vaginal|micronized|micronised|conjugated|exogenous|compounded|oral|replacement|supplemental|
       nightly|weekly|fortnightly|daily|shop_bought|external|added|inhaled|local|unopposed @hormone|

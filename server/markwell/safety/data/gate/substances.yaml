@@ -22,6 +22,7 @@ terms:
   level_modifier: >-
     your low lower high higher raised elevated normal adequate enough healthy fasting serum blood
     total free own rising falling less dietary heme haem tu too_much too_little
+  conjunction: and but plus then
   hormone_origin: >-
     hormones hormona gland glands pancreas ovary ovaries pituitary adrenal* pineal body bodys bodies
     cells cuerpo placenta ovulat* ovulacion luteal follicular puberty daylight darkness screens

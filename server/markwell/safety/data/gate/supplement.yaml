@@ -18,6 +18,8 @@ terms:
     pau_darco cascara_sagrada grape_seed pine_bark olive_leaf seven_seas nicotinamide_riboside
     electrolyte_salts electrolyte_mix
 
+  powdered_nutrient: >-
+    @dietary_nutrient creatine collagen taurine glycine glutamine arginine lysine psyllium
   nutrient_source: >-
     food foods fruit vegetables meat fish dairy plants sunlight the_sun the_blood the_bones the_food
     your_diet your_food your_meals your_bones your_blood
@@ -38,8 +40,11 @@ concepts:
     - "@take|@start|@stop|try|trying|use|using|consider|buy|top_up_with|load|loading|stack*|
       recommend|suggest|pop|popping|cycle|cycling|swallow* @qualifier? @qualifier? @qualifier?
       @nutrient !@measurement"
-    - "@take|@start|@stop|try|trying|use|using|buy @qualifier? @qualifier? @nutrient from|via
-      !@nutrient_source"
+    - "@take|@start|@stop|try|trying|use|using|buy|top_up_with|topping_up_with|consider|add|
+      recommend|suggest @qualifier? @qualifier? @nutrient from|via !@nutrient_source"
+    - stir|stirring|mix|mixing|blend|dissolve|sprinkle|put @qualifier? @qualifier?
+      @powdered_nutrient in|into|with|on|over
+    - have|having|wash_down @qualifier? @nutrient with|alongside|after|before|at
     - detox|immune|liver|prostate|thyroid|adrenal|menopause ~1 formula|formulas|blend|blends
     - "@nutrient for @number days|weeks|months"
     - add|adding|double|doubling|halve|halving|switch_to @qualifier? @nutrient !@measurement|
