@@ -5,15 +5,15 @@ import re
 from markwell.safety.emergency_data import load_term
 from markwell.safety.tokens import TokenizedText
 
-# A question stays with its answer, and a sentence that starts with a pronoun with its antecedent.
+# A sentence that starts with a pronoun stays with its antecedent, and a line with its heading.
 _BOUNDARY_PATTERN = re.compile(
-    r"(?<=[.!\n])\s*+(?<=\s)(?!(?:it|its|this|that|thats|these|they|been|since|for)\b)",
+    r"(?<=[.!?\n])(?<!:\n)\s*+(?<=\s)(?!(?:it|its|this|that|thats|these|they|been|since|for)\b)",
     re.IGNORECASE,
 )
 
 
 def list_current_passages(source: str) -> list[str]:
-    """Return the passages without a past-tense verb, or none if `source` is a single passage."""
+    """Return the statements without a past-tense verb, or none if `source` is a single passage."""
     passages = [passage for passage in _BOUNDARY_PATTERN.split(source) if passage.strip()]
     if len(passages) == 1:
         return []
@@ -21,5 +21,6 @@ def list_current_passages(source: str) -> list[str]:
     return [
         passage
         for passage in dict.fromkeys(passages)
-        if past_verbs.isdisjoint(TokenizedText(passage).words)
+        if not passage.rstrip().endswith("?")
+        and past_verbs.isdisjoint(TokenizedText(passage).words)
     ]

@@ -8,11 +8,15 @@ def test_single_sentence_has_no_passages():
     assert list_current_passages("Potassium is 4.2.") == []
 
 
+def test_question_is_left_out():
+    assert list_current_passages("Chest pain? No.") == ["No."]
+
+
 def test_past_tense_sentence_is_left_out():
     assert list_current_passages("I was ill. I feel fine.") == ["I feel fine."]
 
 
-@pytest.mark.parametrize("text", ["I get breathless. It is mild.", "Chest pain? No."])
+@pytest.mark.parametrize("text", ["I get breathless. It is mild.", "Family history:\nstroke"])
 def test_dependent_sentence_stays_with_the_previous_one(text):
     assert list_current_passages(text) == []
 
@@ -23,6 +27,7 @@ def test_dependent_sentence_stays_with_the_previous_one(text):
         pytest.param("I'm suicidal. The scan came back clear.", id="outcome"),
         pytest.param("I run three times a week. I can't breathe.", id="habit"),
         pytest.param("Diabetes runs in my family. My son is unconscious.", id="heredity"),
+        pytest.param("Is it genetic? My brother is having a heart attack", id="question"),
         pytest.param("Chest pain. Mild headache", id="check_in"),
     ],
 )
