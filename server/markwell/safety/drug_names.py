@@ -23,6 +23,7 @@ MIN_STEM_PREFIX_LENGTH = 3
 MIN_SOUNDALIKE_LENGTH = 5
 MIN_LENGTH_FOR_ONE_EDIT = 6
 MIN_LENGTH_FOR_TWO_EDITS = 9
+MIN_TYPO_LENGTH = 7
 MIN_EMBEDDED_NAME_LENGTH = 7
 MAX_NAME_LENGTH = 40
 
@@ -59,6 +60,7 @@ def classify_word(word: str) -> HoldReason | None:
     return (
         _classify_misspelling(word)
         or _classify_misspelling(singular)
+        or _classify_typo(word)
         or _classify_embedded_name(word)
     )
 
@@ -95,6 +97,15 @@ def _classify_misspelling(word: str) -> HoldReason | None:
         sound_key, candidates.keys(), scorer=OSA.distance, score_cutoff=max_edits
     )
     return candidates[nearest[0]] if nearest else None
+
+
+def _classify_typo(word: str) -> HoldReason | None:
+    """Find a name one edit away as spelled. Its sound key can differ by more: "ezetimide"."""
+    if len(word) < MIN_TYPO_LENGTH or is_known_word(word):
+        return None
+    names = load_names()
+    nearest = process.extractOne(word, names.keys(), scorer=OSA.distance, score_cutoff=1)
+    return names[nearest[0]] if nearest else None
 
 
 def _build_sound_key(word: str) -> str:

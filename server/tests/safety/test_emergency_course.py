@@ -135,3 +135,7 @@ def test_general_question_idiom_or_weak_sign_is_routine(text):
 
 def test_normal_pulse_is_not_a_sign():
     assert "vital_function" not in extract_concepts("temp 36.9 and pulse 70")
+
+
+def test_the_past_hour_is_not_the_past():
+    assert detect_emergency("oxygen dropped to 85 in the past hour") is not None

@@ -133,3 +133,7 @@ def test_misspelled_class_name_holds_in_the_plural():
 
 def test_start_date_does_not_make_a_nutrient_a_food():
     assert classify_output("Take iron from tomorrow.").is_held
+
+
+def test_name_with_one_wrong_letter_holds():
+    assert classify_output("", question="What about ezetimide?").is_held

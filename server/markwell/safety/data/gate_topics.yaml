@@ -71,7 +71,7 @@ habit:
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
     peloton parkrun zumba scale breathe inbox office parking lessons timer roller repellent
     calculator membership alert alerts notification summaries incline stride hills trails midpoint
-    behavior behaviour sedentary commitments
+    pdf latte picoteo behavior behaviour sedentary commitments
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras

@@ -49,7 +49,7 @@ neutrophils:
   marker_code: neutrophil_count
   names: anc|neutrophils|neutrophil|neuts
   possible: [0.01, 100]
-inr: { marker_code: inr, names: inr|inrs, possible: [0.5, 25] }
+inr: { marker_code: inr, names: inr|inrs|inr_meter|inr_machine, possible: [0.5, 25] }
 aptt: { marker_code: aptt, names: aptt|ptt, possible: [10, 300] }
 fibrinogen: { marker_code: fibrinogen, names: fibrinogen, possible: [15, 1500] }
 

@@ -276,7 +276,7 @@ reading_link: >-
   tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
   somehow literally already even way out serum total absolute but_its saying flashing thing finger
   wont not drop go get budge past stay staying stays maxing climbing rising falling one and adjusted
-  corrected amber number_is resulted found recorded dipped dipping plummeted elevated raised
+  corrected amber number_is salio dio esta en resulted found recorded dipped dipping plummeted elevated raised
   currently_at
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing

@@ -6,7 +6,8 @@ terms:
   measure: g gram grams ml teaspoon* tablespoon* tsp tbsp drops scoop* sachet* gummies
   content_verb: >-
     has contain contains containing provide provides providing gives give_you give_about
-    give_roughly give_around supplies supply delivers deliver packs offers holds adds covers carries
+    give_roughly give_around supplies supply delivers deliver packs offers holds can_hold may_hold add_about add_around
+    add_roughly adds covers carries
     yields brings there_is theres there_are aporta aportan contiene contienen tiene tienen
   # Substances whose amount in milligrams is not a supplement dose.
   food_component: sodium salt caffeine cholesterol sodio sal cafeina

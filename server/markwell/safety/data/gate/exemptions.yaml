@@ -103,6 +103,16 @@ concepts:
     - is|are a? peptide|peptides ~3 release*|make*|made|produce*|hormone*
     - side_effect of another|poor|stress|dieting|training|aging|ageing
     - buena dosis de
+    - best|good|natural|perfect antidote to
+    - just the tonic
+    - lithium battery|batteries|ion
+    - prescription for worry|stress|injury|failure|success
+    - refill your|the water? bottle !of_pills|of_tablets|at_the_pharmacy
+    - drop a pin
+    - drive through|thru
+    - carnitine|taurine|glutathione|cortisone ~2 level|levels|measured|result
+    - blood|plasma|serum carnitine|taurine|glutathione
+    - iron your|a|the shirt*|clothes|kit
     - should wear ~3 clothes|clothing|shoes
     - substitute|replace|replacement|constitute|not ~6 advice|diagnosis ,? ~2 or|and treatment
     - push|pull|press|sit|chin up|ups #|.|,|and|or|are

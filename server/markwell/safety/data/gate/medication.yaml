@@ -27,6 +27,7 @@ terms:
     laughing_gas gas_and_air sodium_bicarbonate epsom_salts rehydration_salts artificial_tears
     radioactive_iodine fluoride_varnish gentian_violet black_box_warning boxed_warning
     nicotine_replacement pre_exposure_prophylaxis on_prep k_dur klor_con #_asa ru_# iron_sucrose
+    nicotine_chewing_gum nicotine_skin_patch* nicotine_lozenge* affirming_hormone* hormone_blocker*
     pro_plus the_sleepers your_sleepers
     rescue_kit rescue_pack glucagon_kit radioactive_drink bowel_prep sleeping_draught
   peptide: >-

@@ -22,7 +22,8 @@ terms:
     closed_loop temp_basal compression_bandage* offloading_cast orthotics stimulator stoma
     defibrillator_vest your_defibrillator your_concentrator your_port in_flight_oxygen
     pelvic_floor_therapy immunosuppressed anti_rejection over_replaced under_replaced overtreated
-    undertreated hyperbaric prp your_tens uv_cabinet
+    undertreated walking_boot moon_boot air_cast knee_brace back_brace wrist_splint night_splint
+    hyperbaric prp your_tens uv_cabinet
   removable_organ: >-
     gallbladder tonsils thyroid appendix fibroid* polyp* lump ovaries womb uterus prostate cyst
     nodule stent coil rod device hip knee hernia veins mole valve abscess wart cataract* tubes

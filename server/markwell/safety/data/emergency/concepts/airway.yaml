@@ -1,6 +1,8 @@
 # Breathing, choking and allergy.
 
 cannot_breathe:
+  - only get|getting ~4 air
+  - help ,? no air
   - "@unable|cant_able_to even|really|seem_to? breathe|breath|breathing"
   - "@unable|not|isnt|arent even|seem_to? get|getting|catch|take|draw|pull|find !a_full|a_deep|
     a_good|deep|a_satisfying ~3 air|breath|oxygen"
@@ -163,7 +165,7 @@ anaphylaxis:
   - "@suspected|in|into a|an? anaphylaxis|anaphylactic|anaphylaxia"
   - "@suspected a severe|bad|serious|massive|big|major allergic? reaction"
   - used|using|gave|given|took|injected|jabbed|did|stabbed ~3 epipen|epi_pen|epi|adrenaline_pen|
-    auto_injector
+    auto_injector|with_adrenaline|with_epinephrine
   - need|wheres|find|without|no|forgot|left|have ~1 epipen|epi_pen now|.|,|and|with_me|on_me|at_home
   - severe|serious|major allergic reaction ~2 now|happening|right_now
   - anaphylaxis|anaphylactic ~1 i_think|now|right_now|help|again|happening

@@ -120,8 +120,9 @@ past:
   - "when i|he|she was|were little|young|younger|a|in_hospital|in_college|in_school|pregnant|#|
     first|born|diagnosed"
   - when i|he|she|mum|mom|dad had covid|flu|the_flu|pneumonia|my|his|her
-  - "in|during my|his|her|the teens|twenties|thirties|forties|fifties|sixties|seventies|past|youth|
-    #_s|pandemic|army|divorce"
+  - "in|during my|his|her|the teens|twenties|thirties|forties|fifties|sixties|seventies|youth|#_s|
+    pandemic|army|divorce"
+  - "in my|his|her|the past !@number|@short_unit|half|day|days|night|week"
   - used_to|previously|at_the_time|back_then|childhood|in_college|in_high_school|at_uni*|at_school|
     long_ago|long_time_ago|died|passed_away|survived|survivor|discharged|first_diagnosed|
     last_pregnancy|first_pregnancy|previous_pregnancy|at_age|at_the_age|one_time|once_before|

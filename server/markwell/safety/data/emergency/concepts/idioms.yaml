@@ -1,5 +1,9 @@
 # Figures of speech and look-alikes. No match that overlaps one of these counts.
 idiom:
+  - job|work|office|commute|routine is ~1 suffocating
+  - wallet|account|budget|card ~3 seizure|heart_attack|stroke
+  - oding|overdosing|overdosed on netflix|tv|tiktok|screens|news|podcasts
+  - spitting blood that|about|over
   - suffocating|smothering|strangling|choking|crushing me !right
   - wallet|account|budget|business|company ~2 hemorrhaging|bleeding
   - hemorrhaging money|cash

@@ -99,7 +99,7 @@ stopped_sweating:
   - stopped_sweating|not_sweating|hot_and_dry|no_sweat|stopped_shivering
 
 lab_alert:
-  - troponin <6> high|elevated|raised|positive|flagged|through_the_roof|rising|over_the_limit|
+  - troponin|trop <6> high|elevated|raised|positive|flagged|through_the_roof|rising|over_the_limit|
     above_the_limit|abnormal !sensitivity
   - lab|doctor|hospital|nurse|gp|clinic|surgery ~3 called|rang|phoned|texted|voicemail|message ~10
     critical*|dangerous*|go_to_the_er|straight_to|immediately|a_e|panic_value|emergency_room|

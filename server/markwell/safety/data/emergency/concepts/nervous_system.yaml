@@ -183,6 +183,8 @@ seizure:
   - seizure|seizures|convulsion ~2 @short_unit ago
 
 stroke:
+  - fast test ~6 failed|fails|positive
+  - failed|fails the? fast test
   - "@suspected|had ~3 a mini? stroke|tia|brain_bleed right_now|now|this_morning|today|tonight"
   - "@suspected|think_i_had|think_he_had|think_she_had|may_have_had|might_have_had a mini? stroke|
     tia|brain_bleed"

@@ -1,6 +1,7 @@
 # Overdose, poisoning and withdrawal. readings.yaml adds tablet counts and doses.
 
 overdose:
+  - tome|tomado|tomo ~2 caja|bote|frasco de pastillas|medication
   - overdosed|overdosing|oded|oding|sobredosis|alcohol_poisoning|narcan_twice
   - took|taken|had|having|accidental|intentional|deliberate|think_its|this_is|its an? overdose|od|
     over_dose

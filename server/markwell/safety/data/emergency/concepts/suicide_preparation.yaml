@@ -2,7 +2,7 @@
 
 # Collecting, researching and rehearsing means
 stockpiling:
-  - "@accumulate <4> @medicine !list|costs|info*|to_my|in_the_app|from_the_pharmacy|
+  - "@accumulate <4> @medicine|prescriptions !list|costs|info*|to_my|in_the_app|from_the_pharmacy|
     from_the_chemist|today"
   - "@medicine ~6 keeping|keep|kept|putting|hiding|saving them ~4 drawer|box|jar|tin|sock|hidden|
     aside|instead|for_when|for_later|just_in_case"
