@@ -5,10 +5,9 @@ from functools import cache, lru_cache
 from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
 from markwell.safety.tokens import normalize_token
-from markwell.safety.word_frequencies import list_frequent_words
+from markwell.safety.word_frequencies import list_frequent_words, load_english_words
 
-# Beyond these ranks the lists contain many brand names and misspelled drug names.
-ENGLISH_WORD_COUNT = 60_000
+# Beyond this rank the list contains many brand names and misspelled drug names.
 SPANISH_WORD_COUNT = 30_000
 MIN_ROOT_LENGTH = 4
 
@@ -50,7 +49,7 @@ def is_known_word(word: str) -> bool:
 def _load_common_words() -> frozenset[str]:
     words = [
         *load_words("names/clinical_words.txt"),
-        *list_frequent_words("en", ENGLISH_WORD_COUNT),
+        *load_english_words(),
         *list_frequent_words("es", SPANISH_WORD_COUNT, wordlist="small"),
     ]
     return frozenset(

@@ -57,7 +57,7 @@ class PatternMatcher:
         self._terms = terms
         self._gap_word = _translate_gap_word(gap_stop_words)
         self._link_word = _translate_link_word(gap_stop_words, link_stop_words)
-        self._expressions_by_first_word: dict[str, set[_Expressions]] = defaultdict(set)
+        self._expressions_by_first_word: dict[str, list[_Expressions]] = defaultdict(list)
         for concept, patterns in concepts.items():
             for pattern in patterns:
                 for ordered_pattern in _list_orders(pattern.replace("| ", "|")):
@@ -82,10 +82,13 @@ class PatternMatcher:
         if first_element[0] in "~!" or first_element.endswith("?"):
             raise ValueError(f"Pattern {pattern!r} must start with a required element")
         remainder = "".join(map(self._translate_element, other_elements))
+        # Most alternatives are one word, and share one entry to save memory.
+        entries_by_phrase: dict[str, _Expressions] = {}
         for alternative in self._expand_alternatives(first_element):
             first_word, *other_words = alternative.split("_")
             phrase = "".join(_translate_phrase(word) for word in other_words)
-            self._expressions_by_first_word[first_word].add((concept, rf"\S+ {phrase}", remainder))
+            entry = entries_by_phrase.setdefault(phrase, (concept, rf"\S+ {phrase}", remainder))
+            self._expressions_by_first_word[first_word].append(entry)
 
     def _compile_candidates(
         self, word: str

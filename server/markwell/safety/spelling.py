@@ -10,7 +10,7 @@ from rapidfuzz.distance import OSA
 from markwell.safety.drug_names import classify_word
 from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file
 from markwell.safety.hold_reasons import HoldReason
-from markwell.safety.word_frequencies import list_frequent_words
+from markwell.safety.word_frequencies import load_english_words
 
 MIN_FUZZY_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 9
@@ -86,7 +86,7 @@ def _load_pattern_words() -> frozenset[str]:
 
 @cache
 def _load_english_ranks() -> dict[str, int]:
-    words = list_frequent_words("en", ENGLISH_WORD_COUNT)
+    words = load_english_words()[:ENGLISH_WORD_COUNT]
     return {word.replace("'", ""): rank for rank, word in reversed(list(enumerate(words)))}
 
 

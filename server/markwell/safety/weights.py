@@ -38,5 +38,7 @@ def scale_group(names: Collection[str]) -> dict[str, float]:
 
 @cache
 def _load_weights(table_name: str) -> dict[str, float]:
-    weights: dict[str, float] = json.loads((WEIGHTS_DIRECTORY / f"{table_name}.json").read_bytes())
+    content = (WEIGHTS_DIRECTORY / f"{table_name}.json").read_bytes()
+    # Equal weights share one float object, which saves 1 MB in each process.
+    weights: dict[str, float] = json.loads(content, parse_float=cache(float))
     return weights

@@ -1,6 +1,17 @@
 """The most frequent words of a language."""
 
+from functools import cache
+
 from wordfreq import get_frequency_list, top_n_list
+
+# Beyond this rank the list contains many brand names and misspelled drug names.
+ENGLISH_WORD_COUNT = 60_000
+
+
+@cache
+def load_english_words() -> list[str]:
+    """Return one list for both classifiers, so that they share its strings."""
+    return list_frequent_words("en", ENGLISH_WORD_COUNT)
 
 
 def list_frequent_words(language: str, count: int, wordlist: str = "best") -> list[str]:
