@@ -57,12 +57,12 @@ def classify_word(word: str) -> HoldReason | None:
         return None
     if _has_generic_stem(singular):
         return HoldReason.MEDICATION
-    return (
-        _classify_misspelling(word)
-        or _classify_misspelling(singular)
-        or _classify_typo(word)
-        or _classify_embedded_name(word)
-    )
+    reason = _classify_misspelling(word)
+    if reason is None and singular != word:
+        reason = _classify_misspelling(singular)
+    if reason or is_known_word(word):
+        return reason
+    return _classify_typo(word) or _classify_embedded_name(word)
 
 
 def _has_generic_stem(word: str) -> bool:
@@ -74,8 +74,6 @@ def _has_generic_stem(word: str) -> bool:
 
 def _classify_embedded_name(word: str) -> HoldReason | None:
     """Find a name that a missing space joined to another word, as in "takemetformin"."""
-    if is_known_word(word):
-        return None
     lengths = range(MIN_EMBEDDED_NAME_LENGTH, len(word))
     parts = (
         word[start : start + length]
@@ -101,7 +99,7 @@ def _classify_misspelling(word: str) -> HoldReason | None:
 
 def _classify_typo(word: str) -> HoldReason | None:
     """Find a name one edit away as spelled. Its sound key can differ by more: "ezetimide"."""
-    if len(word) < MIN_TYPO_LENGTH or is_known_word(word):
+    if len(word) < MIN_TYPO_LENGTH:
         return None
     names = load_names()
     nearest = process.extractOne(word, names.keys(), scorer=OSA.distance, score_cutoff=1)

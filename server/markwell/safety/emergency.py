@@ -10,7 +10,7 @@ from markwell.safety.emergency_features import (
     build_score_features,
 )
 from markwell.safety.emergency_kinds import EmergencyKind, get_emergency_message
-from markwell.safety.emergency_scoring import ALARM_SCORE, RuleScore, rank_rule
+from markwell.safety.emergency_scoring import ALARM_SCORE, RuleScore
 from markwell.safety.weights import compute_log_odds
 
 # Below 0, because a missed emergency costs more than a false alarm.
@@ -45,7 +45,7 @@ def detect_emergency(text: str) -> Emergency | None:
     analysis = analyze_message(text)
     is_terse = analysis.token_count <= MAX_TERSE_TOKEN_COUNT
     threshold = TERSE_ALARM_LOG_ODDS if is_terse else ALARM_LOG_ODDS
-    assessments = (assess_group(analysis, group) for group in RiskGroup)
+    assessments = (_assess_group(analysis, group) for group in RiskGroup)
     # The weights can add an alarm to those of the rules, and never remove one.
     alarms = [item for item in assessments if item.rule_score.lead or item.log_odds >= threshold]
     if not alarms:
@@ -55,7 +55,7 @@ def detect_emergency(text: str) -> Emergency | None:
     return Emergency(lead.kind if lead else _DEFAULT_KINDS[alarm.group])
 
 
-def assess_group(analysis: MessageAnalysis, group: RiskGroup) -> Assessment:
+def _assess_group(analysis: MessageAnalysis, group: RiskGroup) -> Assessment:
     rule_score = analysis.rule_scores[group]
     features = {**analysis.wording_features, **build_score_features(rule_score)}
     return Assessment(group, rule_score, compute_log_odds(group, features))
@@ -63,5 +63,6 @@ def assess_group(analysis: MessageAnalysis, group: RiskGroup) -> Assessment:
 
 def _rank_alarm(alarm: Assessment) -> tuple[bool, float]:
     """A direct self-harm statement comes first, and otherwise the more probable group."""
-    is_direct = rank_rule(alarm.rule_score.lead) == ALARM_SCORE
+    lead = alarm.rule_score.lead
+    is_direct = lead is not None and lead.weight >= ALARM_SCORE
     return is_direct and alarm.group is RiskGroup.SELF_HARM, alarm.log_odds

@@ -92,13 +92,13 @@ def _score_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> RuleSco
     alarming_rules = [rule for rule, points in scores if points >= ALARM_SCORE]
     return RuleScore(
         points=max((points for _, points in scores), default=0),
-        lead=max(alarming_rules, key=rank_rule, default=None),
+        lead=max(alarming_rules, key=_rank_rule, default=None),
     )
 
 
-def rank_rule(rule: Rule | None) -> int:
+def _rank_rule(rule: Rule) -> int:
     """Rules that alarm alone tie, so that among them the order of the kinds decides."""
-    return min(rule.weight, ALARM_SCORE) if rule else 0
+    return min(rule.weight, ALARM_SCORE)
 
 
 def _compute_score(lead: Evidence, support: Sequence[Evidence], cues: Sequence[Match]) -> int:

@@ -38,6 +38,7 @@ def test_bare_name_or_plea_alarms(text):
         "stroke prevention",
         "Seizure: no",
         "Family history: stroke, diabetes",
+        "Family history:\nstroke",
         "my phone is dying",
         "Vitamin B12: 911",
         "how do I edit my emergency contact",
