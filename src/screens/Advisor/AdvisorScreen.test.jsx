@@ -145,6 +145,30 @@ test('images, links and HTML in an answer stay plain text', async () => {
   expect(await screen.findByText(text)).toBeVisible();
 });
 
+test('asterisks in a dose are not read as emphasis', async () => {
+  const text = 'Take 2*25 mg in the morning and 1*25 mg at night.';
+
+  await renderStoredChat({ ...answer, text });
+
+  expect(await screen.findByText(text)).toBeVisible();
+});
+
+test('a numbered list keeps its numbers after a paragraph', async () => {
+  const text = '1. Book a visit.\n\nThen:\n\n2. Retest.';
+
+  await renderStoredChat({ ...answer, text });
+
+  expect(await screen.findByText('2.')).toBeVisible();
+});
+
+test("a clinician's reply is shown exactly as written", async () => {
+  const text = '# of tablets: *two*';
+
+  await renderStoredChat({ ...answer, generator: 'clinician', text });
+
+  expect(await screen.findByText(text)).toBeVisible();
+});
+
 test('a suggested question is sent when pressed', async () => {
   const { socket } = await renderStoredChat();
 

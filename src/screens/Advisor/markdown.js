@@ -1,6 +1,7 @@
 import { MarkdownIt } from 'react-native-markdown-display';
 
 const HEADING_MARKER = /^#{1,6} +/;
+const INTRAWORD_ASTERISK = /([\w)])\*(?=\w)/g;
 
 // The `zero` preset parses nothing else, so an answer cannot load an image, a link or HTML.
 export const answerParser = MarkdownIt('zero').enable([
@@ -11,6 +12,11 @@ export const answerParser = MarkdownIt('zero').enable([
   'newline',
   'table',
 ]);
+
+// CommonMark reads the asterisks of "2*25 mg, then 1*25 mg" as emphasis, which shows "225 mg".
+answerParser.core.ruler.before('block', 'escape_asterisks', state => {
+  state.src = state.src.replace(INTRAWORD_ASTERISK, '$1\\*');
+});
 
 function removeLineMarkup(line) {
   const [{ children }] = answerParser.parseInline(

@@ -70,6 +70,7 @@ test.each([
   ['Your **ferritin** is _low_.', 'Your ferritin is low.'],
   ['## Options\n\n- *Iron*\n1. Retest', 'Options\n\n- Iron\n1. Retest'],
   ['Take 2 * 65 mg\n\nor 1 * 130 mg', 'Take 2 * 65 mg\n\nor 1 * 130 mg'],
+  ['Take 2*65 mg or 1*130 mg', 'Take 2*65 mg or 1*130 mg'],
 ])('the answer %j is edited as %j', async (text, expectedText) => {
   await renderDraft(text);
 

@@ -6,13 +6,17 @@ import { useAppTheme } from '../../../context/AppThemeContext';
 import { fonts, textVariants } from '../../../theme/tokens';
 import { answerParser } from '../markdown';
 
+function formatListMarker(list, itemIndex) {
+  return list.type === 'ordered_list'
+    ? `${(list.attributes.start ?? 1) + itemIndex}.`
+    : '•';
+}
+
 const rules = {
   // The default bullet on iOS is a middle dot, which is too faint beside body text.
   list_item: (node, children, [list], styles) => (
     <View key={node.key} style={styles.list_item}>
-      <Text color="muted">
-        {list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
-      </Text>
+      <Text color="muted">{formatListMarker(list, node.index)}</Text>
       <View style={styles.bullet_list_content}>{children}</View>
     </View>
   ),

@@ -24,7 +24,11 @@ export function CompleteAnswer({ message }) {
           style={tw`self-start`}
         />
       )}
-      <AnswerMarkdown text={message.text} />
+      {isByClinician ? (
+        <Text selectable>{message.text}</Text>
+      ) : (
+        <AnswerMarkdown text={message.text} />
+      )}
       <ClinicianNote note={message.clinicianNote} />
       {message.citations.length > 0 && (
         <Citations citations={message.citations} />
