@@ -1,6 +1,11 @@
 import { baseApi } from './baseApi';
 import { paginateByCursor } from './pagination';
 
+/** Whether the review item was decided, withdrawn or deleted. */
+export function isUnavailableError(error) {
+  return ['already_decided', 'not_found'].includes(error?.code);
+}
+
 const reviewsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** @see {import('./schema').components['schemas']['QueuePage']} */

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { useGetReviewQuery } from '../../api/reviews';
+import { isUnavailableError, useGetReviewQuery } from '../../api/reviews';
 import {
   EmptyView,
   Notice,
@@ -14,8 +14,6 @@ import { MemberContact } from './components/MemberContact';
 import { MemberRecord } from './components/MemberRecord';
 import { ReviewActions } from './components/ReviewActions';
 import { ReviewHeading } from './components/ReviewHeading';
-
-const UNAVAILABLE_CODES = ['already_decided', 'not_found'];
 
 function ReviewContent({ review }) {
   const { t } = useTranslation('reviews');
@@ -45,7 +43,7 @@ function ReviewPage({ reviewId, onLeave }) {
   const reviewQuery = useGetReviewQuery(reviewId);
   const review = reviewQuery.currentData;
 
-  if (UNAVAILABLE_CODES.includes(reviewQuery.error?.code)) {
+  if (isUnavailableError(reviewQuery.error)) {
     return (
       <Screen title={t('detail.title')}>
         <EmptyView
@@ -68,7 +66,11 @@ function ReviewPage({ reviewId, onLeave }) {
           : t('detail.title')
       }
       offlineMessage={t('offline')}
-      footer={review && <ReviewActions review={review} />}
+      footer={
+        review && (
+          <ReviewActions review={review} onOutdated={reviewQuery.refetch} />
+        )
+      }
     >
       <QueryState
         query={reviewQuery}

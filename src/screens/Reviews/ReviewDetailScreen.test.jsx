@@ -29,12 +29,32 @@ async function fillField(label, text) {
   await userEvent.paste(screen.getByLabelText(label), text);
 }
 
+async function approveDraft() {
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Approve', disabled: false }),
+  );
+}
+
+/** Renders an item that another clinician decides after it has loaded. */
+async function renderOutdatedDetail() {
+  const conflict = replyWithError(409, 'already_decided');
+  const { api } = await renderDetail({ [DECISION_ROUTE]: conflict });
+  await screen.findByText('Member asked');
+  api.responses[DETAIL_ROUTE] = conflict;
+}
+
+test('a draft cannot be approved at the moment that it appears', async () => {
+  await renderDetail();
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
 test('approval opens the next item', async () => {
   const { onNavigate } = await renderDetail({
     [DECISION_ROUTE]: { nextReviewId: 'next' },
   });
 
-  await pressButton('Approve');
+  await approveDraft();
 
   await waitFor(() =>
     expect(onNavigate).toHaveBeenCalledWith('ReviewDetail', {
@@ -46,7 +66,7 @@ test('approval opens the next item', async () => {
 test('deciding the last item returns to the queue', async () => {
   const { onGoBack } = await renderDetail();
 
-  await pressButton('Approve');
+  await approveDraft();
 
   await waitFor(() => expect(onGoBack).toHaveBeenCalled());
 });
@@ -153,6 +173,26 @@ test('a failed decision shows the reason and keeps the note', async () => {
   expect(screen.getByDisplayValue('Call me.')).toBeOnTheScreen();
 });
 
+test("an approval after another clinician's decision closes the item", async () => {
+  await renderOutdatedDetail();
+
+  await approveDraft();
+
+  expect(await screen.findByText('This item has left the queue')).toBeVisible();
+});
+
+test("a rejection after another clinician's decision closes the item with its sheet", async () => {
+  await renderOutdatedDetail();
+  await pressButton('Reject');
+  await fillField('Note', 'Call me.');
+  await pressButton('Reject draft');
+  await screen.findByText(/already left the queue/);
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('This item has left the queue')).toBeVisible();
+});
+
 test('a follow-up takes a reply', async () => {
   const { api } = await renderDetail({
     [DETAIL_ROUTE]: { ...review, section: 'follow_up', note: 'Needs a call.' },
@@ -214,7 +254,10 @@ test('an item that another clinician decided says so', async () => {
 
 test('decisions are disabled offline', async () => {
   const { setOnline } = await renderDetail();
-  const approveButton = await screen.findByRole('button', { name: 'Approve' });
+  const approveButton = await screen.findByRole('button', {
+    name: 'Approve',
+    disabled: false,
+  });
 
   await setOnline(false);
 

@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useResolveReviewMutation } from '../../../api/reviews';
+import {
+  isUnavailableError,
+  useResolveReviewMutation,
+} from '../../../api/reviews';
 import { Button, DiscardGuard } from '../../../components';
 import { useAppTheme } from '../../../context/AppThemeContext';
 import { useFlashMessage } from '../../../context/FlashMessageContext';
@@ -11,6 +14,18 @@ import { useIsOnline } from '../../../store/connection';
 import { ACTION_NAMES_BY_SECTION, REVIEW_ACTIONS } from '../reviewActions';
 import { getEditableText } from '../reviewText';
 import { ActionSheet } from './ActionSheet';
+
+const APPROVAL_DELAY_MS = 1000;
+
+/** Approval takes one tap, so the second tap of a double tap would release an unread draft. */
+function useIsApprovalEnabled() {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), APPROVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isEnabled;
+}
 
 /** Navigates in an effect, so that the discard guard is off by then. */
 function useOpenNextItem(receipt) {
@@ -24,11 +39,13 @@ function useOpenNextItem(receipt) {
   }, [navigation, receipt]);
 }
 
-export function ReviewActions({ review }) {
+/** Calls `onOutdated` after a decision that was refused because the item is no longer open. */
+export function ReviewActions({ review, onOutdated }) {
   const { t } = useTranslation('reviews');
   const { tw } = useAppTheme();
   const { showMessage, showError } = useFlashMessage();
   const isOnline = useIsOnline();
+  const isApprovalEnabled = useIsApprovalEnabled();
   const [sheetAction, setSheetAction] = useState(null);
   const [resolveReview, resolution] = useResolveReviewMutation();
   // The form outlives the sheets, so closing one loses nothing that was typed.
@@ -56,6 +73,16 @@ export function ReviewActions({ review }) {
       showMessage(t(`reviewActions.${name}.success`));
     } else if (!fields) {
       showError(error);
+      if (isUnavailableError(error)) {
+        onOutdated();
+      }
+    }
+  }
+
+  function closeSheet() {
+    setSheetAction(null);
+    if (isUnavailableError(resolution.error)) {
+      onOutdated();
     }
   }
 
@@ -81,7 +108,9 @@ export function ReviewActions({ review }) {
         <Button
           key={name}
           label={t(`reviewActions.${name}.label`)}
-          disabled={!isOnline || isBusy}
+          disabled={
+            !isOnline || isBusy || (name === 'approve' && !isApprovalEnabled)
+          }
           isLoading={isBusy && !REVIEW_ACTIONS[name].fields && !sheetAction}
           style={name === actionNames.at(-1) ? tw`grow-2 px-3` : tw`grow px-3`}
           onPress={() => startAction(name)}
@@ -96,7 +125,7 @@ export function ReviewActions({ review }) {
           error={resolution.error}
           isLoading={isBusy}
           onSubmit={submitSheet}
-          onClose={() => setSheetAction(null)}
+          onClose={closeSheet}
         />
       )}
       <DiscardGuard isActive={formState.isDirty && !resolution.isSuccess} />
