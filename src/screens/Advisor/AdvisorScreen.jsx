@@ -1,13 +1,16 @@
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useIsDisconnected, useSocket } from '../../api/socket';
 import { IconButton, LapsedState, QueryState, Screen } from '../../components';
+import { useAppTheme } from '../../context/AppThemeContext';
 import { useIsOnline } from '../../store/connection';
 import { ChatSkeleton } from './components/ChatSkeleton';
 import { ChatWelcome } from './components/ChatWelcome';
 import { Composer } from './components/Composer';
+import { FalseAlarmNote } from './components/FalseAlarmNote';
 import { LapsedNotice } from './components/LapsedNotice';
 import { MessageList } from './components/MessageList';
 import { UrgentHelpLink } from './components/UrgentHelpLink';
@@ -15,6 +18,7 @@ import { useConversation } from './useConversation';
 
 function Chat({ navigation, conversationId, initialMarkerCode }) {
   const { t } = useTranslation('advisor');
+  const { tw } = useAppTheme();
   const { hasAccess } = useAccount().membership;
   const socket = useSocket();
   const isOnline = useIsOnline();
@@ -29,6 +33,13 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
     setMarkerCode(undefined);
   }
 
+  function renderListFooter() {
+    if (messages[0].status === 'urgent') {
+      return hasAccess && <FalseAlarmNote />;
+    }
+    return !hasAccess && <LapsedNotice />;
+  }
+
   function renderBody() {
     if (messages.length > 0) {
       return (
@@ -36,6 +47,7 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
           conversation={conversation}
           socket={socket}
           canSend={isConnected && hasAccess}
+          footer={renderListFooter()}
         />
       );
     }
@@ -47,7 +59,11 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
       );
     }
     if (!hasAccess) {
-      return <LapsedState message={t('composer.lapsed')} />;
+      return (
+        <ScrollView contentContainerStyle={tw`grow`}>
+          <LapsedState message={t('composer.lapsed')} />
+        </ScrollView>
+      );
     }
     return (
       <ChatWelcome
@@ -73,15 +89,15 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
       }
       footer={
         <>
-          {hasAccess && (
-            <Composer
-              isEnabled={isConnected}
-              markerCode={markerCode}
-              onDetachMarker={() => setMarkerCode(undefined)}
-              onSend={askQuestion}
-            />
-          )}
-          {!hasAccess && messages.length > 0 && <LapsedNotice />}
+          <Composer
+            isEnabled={isConnected}
+            placeholder={t(
+              hasAccess ? 'composer.label' : 'composer.urgentOnly',
+            )}
+            markerCode={markerCode}
+            onDetachMarker={() => setMarkerCode(undefined)}
+            onSend={askQuestion}
+          />
           <UrgentHelpLink />
         </>
       }

@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   answer,
   conversationId,
@@ -21,6 +22,7 @@ import * as answerMarkdown from './components/AnswerMarkdown';
 
 const MESSAGES_ROUTE = `GET /advisor/conversations/${conversationId}/messages`;
 const HELD_TEXT = 'Sent to a clinician, usually within 24 h';
+const URGENT_ANSWER = { ...answer, status: 'urgent', text: 'Call 911.' };
 const LAPSED_ACCOUNT = {
   membership: { status: 'expired', periodEnd: '2026-12-01', hasAccess: false },
 };
@@ -218,17 +220,30 @@ test('a rejected answer shows the follow-up promise and the note for the member'
 });
 
 test('an urgent answer leads to urgent help', async () => {
-  const { onNavigate } = await renderStoredChat({
-    ...answer,
-    status: 'urgent',
-    text: 'Call 911.',
-  });
+  const { onNavigate } = await renderStoredChat(URGENT_ANSWER);
 
   await userEvent.press(
     await screen.findByRole('button', { name: 'Call for help' }),
   );
 
   expect(onNavigate).toHaveBeenCalledWith('UrgentHelp', undefined);
+});
+
+test('an urgent answer closes the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderStoredChat(URGENT_ANSWER);
+
+  await screen.findByText('Call 911.');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('after a false alarm, the member can start a new conversation', async () => {
+  await renderStoredChat(URGENT_ANSWER);
+
+  await userEvent.press(await screen.findByText('Start a new conversation'));
+
+  expect(screen.getByText('What would you like to know?')).toBeVisible();
 });
 
 test('a failed answer is retried with the same client id', async () => {
@@ -295,11 +310,38 @@ test('a dropped socket disables the input under a banner', async () => {
   expect(getInput()).toBeDisabled();
 });
 
-test("a lapsed member's conversation is read-only", async () => {
+test('an answer interrupted by a disconnection says that it will resume', async () => {
+  const { socket } = await renderNewChat();
+  const { acknowledge } = await sendQuestion(socket, 'What is ApoB?');
+
+  await receiveEvent(socket, 'disconnect');
+  await acknowledge(new Error('socket has been disconnected'));
+
+  expect(screen.getByText(/once you're connected again/)).toBeVisible();
+});
+
+test("a lapsed member's conversation is readable and takes urgent messages only", async () => {
   await renderStoredChat(answer, { account: LAPSED_ACCOUNT });
 
   expect(await screen.findByText(question.text)).toBeVisible();
-  expect(screen.queryByLabelText('Ask about your health')).toBeNull();
+  expect(screen.getByPlaceholderText('Urgent messages only')).toBeEnabled();
+});
+
+test("a lapsed member's refused question says that nobody received it", async () => {
+  const { socket } = await renderNewChat({ account: LAPSED_ACCOUNT });
+  const { acknowledge } = await sendQuestion(socket, 'What is ApoB?');
+
+  await acknowledge(null, { error: { code: 'membership_lapsed' } });
+
+  expect(screen.getByText(/wasn't sent to anyone/)).toBeVisible();
+});
+
+test("a lapsed member's urgent answer has no membership offer", async () => {
+  await renderStoredChat(URGENT_ANSWER, { account: LAPSED_ACCOUNT });
+
+  await screen.findByText('Call 911.');
+
+  expect(screen.queryByText('See membership')).toBeNull();
 });
 
 test('a lapsed member can reach urgent help', async () => {

@@ -12,6 +12,16 @@ import { ClinicianNote } from './ClinicianNote';
 import { CompleteAnswer } from './CompleteAnswer';
 import { Suggestions } from './Suggestions';
 
+function getFailureMessage(t, error, canRetry) {
+  if (error?.code === 'membership_lapsed') {
+    return t('answer.lapsedMessage');
+  }
+  if (error?.code === 'network_error' && !canRetry) {
+    return t('answer.waitingMessage');
+  }
+  return error ? getErrorMessage(error) : t('answer.failedMessage');
+}
+
 function FailedAnswer({ error, onRetry }) {
   const { t } = useTranslation('advisor');
   return (
@@ -19,7 +29,7 @@ function FailedAnswer({ error, onRetry }) {
       icon={CloudAlert}
       tone="warning"
       title={t('answer.failed')}
-      message={error ? getErrorMessage(error) : t('answer.failedMessage')}
+      message={getFailureMessage(t, error, Boolean(onRetry))}
     >
       {onRetry && (
         <Button

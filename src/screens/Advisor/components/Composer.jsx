@@ -26,7 +26,13 @@ function AttachedMarker({ markerCode, onDetach }) {
   ) : null;
 }
 
-export function Composer({ isEnabled, markerCode, onDetachMarker, onSend }) {
+export function Composer({
+  isEnabled,
+  placeholder,
+  markerCode,
+  onDetachMarker,
+  onSend,
+}) {
   const { t } = useTranslation('advisor');
   const { tw, colors, scheme } = useAppTheme();
   const [text, setText] = useState('');
@@ -50,7 +56,7 @@ export function Composer({ isEnabled, markerCode, onDetachMarker, onSend }) {
           value={text}
           editable={isEnabled}
           aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
+          placeholder={placeholder}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}

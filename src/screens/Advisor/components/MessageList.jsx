@@ -6,11 +6,12 @@ import { useAnswerAnchor } from '../useAnswerAnchor';
 import { AnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
-export function MessageList({ conversation, socket, canSend }) {
+/** `footer` follows the latest answer. */
+export function MessageList({ conversation, socket, canSend, footer }) {
   const { tw } = useAppTheme();
   const { messages, messagesQuery, findQuestion, sendQuestion } = conversation;
   const { listRef, containerProps, handleAnswerLayout } = useAnswerAnchor(
-    getMessageKey(messages[0]),
+    messages[0],
   );
 
   function renderMessage({ item, index }) {
@@ -26,6 +27,7 @@ export function MessageList({ conversation, socket, canSend }) {
           isLatest={index === 0}
           onSend={canSend ? sendQuestion : undefined}
         />
+        {index === 0 && footer && <View style={tw`mt-3`}>{footer}</View>}
       </View>
     );
   }
