@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useAccount } from '../../api/account';
 import { useIsDisconnected, useSocket } from '../../api/socket';
-import { IconButton, LapsedState, QueryState, Screen } from '../../components';
+import {
+  DiscardGuard,
+  IconButton,
+  LapsedState,
+  QueryState,
+  Screen,
+} from '../../components';
 import { useAppTheme } from '../../context/AppThemeContext';
 import { useIsOnline } from '../../store/connection';
 import { ChatSkeleton } from './components/ChatSkeleton';
@@ -14,9 +20,16 @@ import { FalseAlarmNote } from './components/FalseAlarmNote';
 import { LapsedNotice } from './components/LapsedNotice';
 import { MessageList } from './components/MessageList';
 import { UrgentHelpLink } from './components/UrgentHelpLink';
+import { isTooLongError, isUndelivered } from './messages';
 import { useConversation } from './useConversation';
 
-function Chat({ navigation, conversationId, initialMarkerCode }) {
+function Chat({
+  navigation,
+  conversationId,
+  initialMarkerCode,
+  draft,
+  setDraft,
+}) {
   const { t } = useTranslation('advisor');
   const { tw } = useAppTheme();
   const { hasAccess } = useAccount().membership;
@@ -29,8 +42,17 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
   const isConnected = Boolean(socket) && isOnline && !isDisconnected;
 
   function askQuestion(text) {
-    sendQuestion({ text, markerCode });
     setMarkerCode(undefined);
+    return sendQuestion({ text, markerCode });
+  }
+
+  async function sendDraft() {
+    setDraft('');
+    const error = await askQuestion(draft.trim());
+    if (isTooLongError(error)) {
+      setDraft(currentDraft => currentDraft || draft);
+      setMarkerCode(markerCode);
+    }
   }
 
   function renderListFooter() {
@@ -90,19 +112,24 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
       footer={
         <>
           <Composer
+            text={draft}
             isEnabled={isConnected}
             placeholder={t(
               hasAccess ? 'composer.label' : 'composer.urgentOnly',
             )}
             markerCode={markerCode}
             onDetachMarker={() => setMarkerCode(undefined)}
-            onSend={askQuestion}
+            onChangeText={setDraft}
+            onSend={sendDraft}
           />
           <UrgentHelpLink />
         </>
       }
     >
       {renderBody()}
+      <DiscardGuard
+        isActive={draft.trim() !== '' || messages.some(isUndelivered)}
+      />
     </Screen>
   );
 }
@@ -110,12 +137,16 @@ function Chat({ navigation, conversationId, initialMarkerCode }) {
 /** Params: `conversationId` or `markerCode`. A new `resetKey` starts an empty conversation. */
 export function AdvisorScreen({ navigation, route }) {
   const { conversationId, markerCode, resetKey } = route.params ?? {};
+  // Opening another conversation remounts the chat, and typed text must outlast that.
+  const [draft, setDraft] = useState('');
   return (
     <Chat
       key={conversationId ?? markerCode ?? resetKey}
       navigation={navigation}
       conversationId={conversationId}
       initialMarkerCode={markerCode}
+      draft={draft}
+      setDraft={setDraft}
     />
   );
 }

@@ -283,13 +283,41 @@ test('an unacknowledged question is resent on reconnection', async () => {
   ]);
 });
 
-test('an overlong question is kept and cannot be sent', async () => {
+test('an overlong question shows its excess length', async () => {
   await renderNewChat();
 
   fireEvent.changeText(getInput(), 'a'.repeat(2003));
 
   expect(screen.getByText(/3 characters too long/)).toBeVisible();
+});
+
+test('a question that is refused as too long returns to the input', async () => {
+  const { socket } = await renderNewChat();
+  const text = 'a'.repeat(2003);
+  const { acknowledge } = await sendQuestion(socket, text);
+
+  await acknowledge(null, {
+    error: { code: 'message_too_long', details: { maxLength: 2000 } },
+  });
+
+  expect(getInput()).toHaveDisplayValue(text);
+});
+
+test('a message that is too long to screen cannot be sent', async () => {
+  await renderNewChat();
+
+  fireEvent.changeText(getInput(), 'a'.repeat(10_001));
+
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('typed text is kept when another conversation opens', async () => {
+  await renderNewChat();
+  fireEvent.changeText(getInput(), 'And my iron?');
+
+  await userEvent.press(await screen.findByText(question.text));
+
+  expect(getInput()).toHaveDisplayValue('And my iron?');
 });
 
 test('offline, the input is disabled under a banner', async () => {

@@ -40,3 +40,12 @@ export function createUnsentAnswer(clientId, error) {
     ? { clientId, role: 'assistant', status: 'urgent', text: urgentText }
     : { clientId, role: 'assistant', status: 'unsent', error };
 }
+
+/** Whether the server never acknowledged the question of this answer. */
+export function isUndelivered(answer) {
+  return answer.error?.code === 'network_error';
+}
+
+export function isTooLongError(error) {
+  return error?.code === 'message_too_long';
+}

@@ -7,7 +7,12 @@ import { baseApi } from '../../api/baseApi';
 import { getPageItems } from '../../api/pagination';
 import { emitWithAck, useSocketEvent } from '../../api/socket';
 import { SESSION_ERROR_CODES } from '../../store/session';
-import { createUnsentAnswer, getMessageKey, mergeMessages } from './messages';
+import {
+  createUnsentAnswer,
+  getMessageKey,
+  isUndelivered,
+  mergeMessages,
+} from './messages';
 
 const ACCOUNT_ERROR_CODES = ['membership_lapsed', ...SESSION_ERROR_CODES];
 
@@ -39,7 +44,7 @@ export function useConversation(socket, storedConversationId) {
     setLiveMessages(current => new Map([...current, ...entries]));
   }, []);
 
-  /** Sends a new question, or resends the one with `clientId`. */
+  /** Sends a new question, or resends the one with `clientId`. Resolves to the error, if any. */
   const sendQuestion = useCallback(
     async ({ clientId = createId(), text, markerCode, asksClinician }) => {
       const payload = {
@@ -61,12 +66,13 @@ export function useConversation(socket, storedConversationId) {
       if (!error) {
         putMessages(question, answer);
         setIsStored(true);
-        return;
+        return undefined;
       }
       putMessages(createUnsentAnswer(clientId, error));
       if (ACCOUNT_ERROR_CODES.includes(error.code)) {
         dispatch(baseApi.util.invalidateTags(['Account']));
       }
+      return error;
     },
     [conversationId, dispatch, putMessages, socket],
   );
@@ -89,7 +95,7 @@ export function useConversation(socket, storedConversationId) {
   useSocketEvent(socket, 'message:held', receiveAnswer);
   useSocketEvent(socket, 'connect', () =>
     messages
-      .filter(message => message.error?.code === 'network_error')
+      .filter(isUndelivered)
       .forEach(answer => sendQuestion(findQuestion(answer))),
   );
 

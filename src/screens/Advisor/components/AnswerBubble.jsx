@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/errors';
 import { Button, UrgentCard } from '../../../components';
+import { isTooLongError } from '../messages';
 import { useStreamedText } from '../useStreamedText';
 import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble, StatusBubble } from './Bubble';
@@ -76,7 +77,11 @@ export const AnswerBubble = memo(function AnswerBubble({
     return (
       <FailedAnswer
         error={message.error}
-        onRetry={canResend && (() => onSend(question))}
+        onRetry={
+          canResend &&
+          !isTooLongError(message.error) &&
+          (() => onSend(question))
+        }
       />
     );
   }

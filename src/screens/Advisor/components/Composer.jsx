@@ -1,14 +1,15 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useGetStartersQuery } from '../../../api/advisor';
-import { Chip, DiscardGuard, IconButton, Text } from '../../../components';
+import { Chip, IconButton, Text } from '../../../components';
 import { useAppTheme } from '../../../context/AppThemeContext';
 import { fonts } from '../../../theme/tokens';
 
 const MAX_QUESTION_LENGTH = 2000;
+// Up to this length the server checks a message for an emergency before it refuses it.
+const MAX_SCREENED_LENGTH = 10_000;
 
 function AttachedMarker({ markerCode, onDetach }) {
   const { t } = useTranslation('advisor');
@@ -27,26 +28,23 @@ function AttachedMarker({ markerCode, onDetach }) {
 }
 
 export function Composer({
+  text,
   isEnabled,
   placeholder,
   markerCode,
   onDetachMarker,
+  onChangeText,
   onSend,
 }) {
   const { t } = useTranslation('advisor');
   const { tw, colors, scheme } = useAppTheme();
-  const [text, setText] = useState('');
   const question = text.trim();
   const excessLength = question.length - MAX_QUESTION_LENGTH;
-
-  function sendText() {
-    onSend(question);
-    setText('');
-  }
+  const canSend =
+    isEnabled && question !== '' && question.length <= MAX_SCREENED_LENGTH;
 
   return (
     <>
-      <DiscardGuard isActive={question !== ''} />
       {markerCode && (
         <AttachedMarker markerCode={markerCode} onDetach={onDetachMarker} />
       )}
@@ -60,7 +58,7 @@ export function Composer({
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
-          onChangeText={setText}
+          onChangeText={onChangeText}
           style={[
             tw`max-h-32 min-h-11 flex-1 rounded-[22px] bg-background px-4 py-3 text-[16px] leading-5 text-text`,
             { fontFamily: fonts.regular },
@@ -70,8 +68,8 @@ export function Composer({
           icon={ArrowUp}
           variant="primary"
           label={t('composer.send')}
-          disabled={!isEnabled || question === '' || excessLength > 0}
-          onPress={sendText}
+          disabled={!canSend}
+          onPress={onSend}
         />
       </View>
       {excessLength > 0 && (
