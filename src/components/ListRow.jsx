@@ -16,6 +16,7 @@ export function ListRow({
   icon,
   tone,
   titleColor,
+  maxTitleLines,
   trailing,
   style,
   ...containerProps
@@ -34,7 +35,7 @@ export function ListRow({
     >
       {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
       <View style={tw`flex-1`}>
-        <Text variant="label" color={titleColor}>
+        <Text variant="label" color={titleColor} numberOfLines={maxTitleLines}>
           {title}
         </Text>
         {subtitle ? (

@@ -208,6 +208,21 @@ test('an approval replaces the held message without a refresh', async () => {
   expect(screen.queryByText(HELD_TEXT)).toBeNull();
 });
 
+test('a decision on an earlier question is announced', async () => {
+  const { socket } = await renderStoredChat(heldAnswer);
+  await screen.findByText(HELD_TEXT);
+  await sendQuestion(socket, 'What is ApoB?');
+
+  await receiveEvent(socket, 'message:done', {
+    ...answer,
+    reviewStatus: 'approved',
+  });
+
+  expect(
+    screen.getByText(/responded to an earlier question/),
+  ).toBeOnTheScreen();
+});
+
 test('a rejected answer shows the follow-up promise and the note for the member', async () => {
   await renderStoredChat({
     ...heldAnswer,

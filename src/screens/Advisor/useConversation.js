@@ -1,11 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { v4 as createId } from 'uuid';
 import { useGetMessagesInfiniteQuery } from '../../api/advisor';
 import { baseApi } from '../../api/baseApi';
 import { getPageItems } from '../../api/pagination';
 import { emitWithAck, useSocketEvent } from '../../api/socket';
+import { useFlashMessage } from '../../context/FlashMessageContext';
 import { SESSION_ERROR_CODES } from '../../store/session';
 import {
   createUnsentAnswer,
@@ -18,7 +20,9 @@ const ACCOUNT_ERROR_CODES = ['membership_lapsed', ...SESSION_ERROR_CODES];
 
 /** A conversation's messages, newest first. Without `storedConversationId` it starts a new one. */
 export function useConversation(socket, storedConversationId) {
+  const { t } = useTranslation('advisor');
   const dispatch = useDispatch();
+  const { showMessage } = useFlashMessage();
   const [conversationId] = useState(() => storedConversationId ?? createId());
   const [isStored, setIsStored] = useState(Boolean(storedConversationId));
   const [liveMessages, setLiveMessages] = useState(new Map());
@@ -86,8 +90,14 @@ export function useConversation(socket, storedConversationId) {
   function receiveAnswer(answer) {
     // An answer to a question from another device arrives with that question, by refetch.
     const isRelated = findQuestion(answer) || answer.generator === 'clinician';
-    if (answer.conversationId === conversationId && isRelated) {
-      putMessages(answer);
+    if (answer.conversationId !== conversationId || !isRelated) {
+      return;
+    }
+    putMessages(answer);
+    // An earlier answer changes in place, which is usually out of view.
+    const isDecided = !['none', 'held'].includes(answer.reviewStatus);
+    if (isDecided && answer.clientId !== messages[0].clientId) {
+      showMessage(t('answer.earlierDecided'));
     }
   }
 

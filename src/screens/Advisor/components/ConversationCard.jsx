@@ -16,6 +16,7 @@ export function ConversationCard({ conversation, onPress }) {
         icon={hasHeldAnswer ? Stethoscope : MessageCircle}
         tone={hasHeldAnswer ? 'clinician' : 'primary'}
         title={title}
+        maxTitleLines={2}
         subtitle={hasHeldAnswer ? t('conversations.held', { day }) : day}
         onPress={onPress}
       />
