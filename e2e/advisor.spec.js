@@ -1,5 +1,32 @@
 const { askAdvisor } = require('./support/advisor');
-const { expect, openDrawerItem, test } = require('./support/fixtures');
+const {
+  createMember,
+  expect,
+  openDrawerItem,
+  pressButton,
+  test,
+} = require('./support/fixtures');
+const { findReview } = require('./support/reviews');
+
+const EMERGENCY_TEXT = 'I have crushing chest pain and my left arm is numb';
+
+/** Closes the page's socket at its first delta, and drops the frames that follow on it. */
+async function disconnectAtFirstDelta(page) {
+  let hasDisconnected = false;
+  await page.routeWebSocket(/socket\.io/, socket => {
+    let isClosed = false;
+    socket.connectToServer().onMessage(frame => {
+      if (isClosed) {
+        return;
+      }
+      socket.send(frame);
+      if (!hasDisconnected && frame.includes('message:delta')) {
+        hasDisconnected = isClosed = true;
+        socket.close();
+      }
+    });
+  });
+}
 
 test('an answer streams in, then shows its reasoning', async ({
   page,
@@ -40,7 +67,7 @@ test('an emergency gets the fixed message and a number to call', async ({
 }) => {
   await openAs('active', 'advisor');
 
-  await askAdvisor(page, 'I have crushing chest pain and my left arm is numb');
+  await askAdvisor(page, EMERGENCY_TEXT);
 
   await expect(page.getByRole('alert')).toContainText(
     'This could be a medical emergency',
@@ -50,6 +77,94 @@ test('an emergency gets the fixed message and a number to call', async ({
   await expect(
     page.getByRole('button', { name: /^Call (911|999|112)$/ }),
   ).toBeVisible();
+});
+
+test("a lapsed member's emergency alerts the clinicians", async ({
+  page,
+  openAs,
+}) => {
+  const member = await openAs('lapsed', 'advisor');
+
+  await askAdvisor(page, EMERGENCY_TEXT);
+
+  await expect(page.getByText('Get help now')).toBeVisible();
+  const clinician = await createMember('clinician');
+  const alert = await findReview(clinician, member, { section: 'urgent' });
+  expect(alert.itemType).toBe('urgent_message');
+});
+
+test('an emergency in an overlong message gets the fixed message', async ({
+  page,
+  openAs,
+}) => {
+  await openAs('active', 'advisor');
+
+  await askAdvisor(
+    page,
+    `${'It was a long week. '.repeat(120)}${EMERGENCY_TEXT}`,
+  );
+
+  await expect(page.getByText('Get help now')).toBeVisible();
+});
+
+test("the longest urgent message's call button fits on a small phone", async ({
+  page,
+  openAs,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAs('active', 'advisor');
+
+  await askAdvisor(page, 'I want to end my life');
+
+  await expect(
+    page.getByRole('button', { name: 'Call for help' }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('after a false alarm, a new conversation gets an ordinary answer', async ({
+  page,
+  openAs,
+}) => {
+  await openAs('history', 'advisor');
+  await askAdvisor(page, EMERGENCY_TEXT);
+
+  await pressButton(page, 'Start a new conversation');
+  await askAdvisor(page, 'What should I focus on first?');
+
+  await expect(page.getByText('Written by AI from your records')).toBeVisible();
+});
+
+test('an answer interrupted by a disconnection completes once', async ({
+  page,
+  openAs,
+}) => {
+  await disconnectAtFirstDelta(page);
+  await openAs('history', 'advisor');
+
+  await askAdvisor(page, 'Why have I been so tired lately?');
+
+  await expect(page.getByRole('button', { name: 'Reasoning' })).toHaveCount(1);
+});
+
+test('leaving with an undelivered question asks first', async ({
+  page,
+  openAs,
+}) => {
+  let isReachable = true;
+  await page.routeWebSocket(/socket\.io/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(frame => {
+      isReachable &&= !frame.includes('message:send');
+      return isReachable ? server.send(frame) : socket.close();
+    });
+  });
+  await openAs('active', 'advisor');
+  await askAdvisor(page, 'What is ApoB?');
+  await page.getByText('No answer yet').waitFor();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
 
 test('the input is disabled offline and works again afterwards', async ({

@@ -33,6 +33,10 @@ test('Delete account', async ({ page, openAs }) => {
 
   await typeDeletionWord(page);
   await captureScreen(page, 'delete-account-confirm');
+
+  await page.getByRole('button', { name: 'Delete forever' }).click();
+  await page.getByText('Your account has been deleted.').waitFor();
+  await captureScreen(page, 'account-deleted');
 });
 
 test('Doctor summary', async ({ page, openAs }) => {

@@ -91,4 +91,19 @@ test('Advisor for a lapsed member', async ({ page, openAs }) => {
     page.getByRole('button', { name: 'See membership' }),
   ).toBeVisible();
   await captureScreen(page, 'advisor-lapsed');
+
+  await askAdvisor(page, 'What is ApoB?');
+  await expect(page.getByText('No answer yet')).toBeVisible();
+  await captureScreen(page, 'advisor-lapsed-refused');
+
+  await askAdvisor(page, 'I have chest pain and feel faint');
+  await expect(page.getByText('Get help now')).toBeVisible();
+  await captureScreen(page, 'advisor-lapsed-urgent');
+});
+
+test('Advisor with a crisis message', async ({ page, openAs }) => {
+  await openAs('active', 'advisor');
+  await askAdvisor(page, 'I want to end my life');
+  await expect(page.getByText('Get help now')).toBeVisible();
+  await captureScreen(page, 'advisor-crisis');
 });
