@@ -19,18 +19,31 @@ function getProgress({ status, reviewStatus }) {
  * (oldest first). Returns them newest first.
  */
 export function mergeMessages(storedMessages, liveMessages) {
-  const messagesByKey = new Map(
-    [...storedMessages]
-      .reverse()
-      .map(message => [getMessageKey(message), message]),
+  const messages = [...storedMessages];
+  const sentClientIds = new Set(
+    liveMessages
+      .filter(({ role }) => role === 'user')
+      .map(({ clientId }) => clientId),
   );
-  for (const message of liveMessages) {
-    const stored = messagesByKey.get(getMessageKey(message));
-    if (!stored || getProgress(message) >= getProgress(stored)) {
-      messagesByKey.set(getMessageKey(message), message);
+  // A message that was refused, or is on a page that is not loaded, keeps its sending order.
+  let insertionIndex = 0;
+  for (const message of [...liveMessages].reverse()) {
+    const index = messages.findIndex(
+      stored => getMessageKey(stored) === getMessageKey(message),
+    );
+    if (index === -1) {
+      messages.splice(insertionIndex, 0, message);
+      insertionIndex += 1;
+      continue;
+    }
+    if (getProgress(message) >= getProgress(messages[index])) {
+      messages[index] = message;
+    }
+    if (sentClientIds.has(message.clientId)) {
+      insertionIndex = index + 1;
     }
   }
-  return [...messagesByKey.values()].reverse();
+  return messages;
 }
 
 /** Returns the answer to show for a refused or undelivered question. */

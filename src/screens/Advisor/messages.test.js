@@ -24,6 +24,30 @@ test('a message that is not stored yet comes first', () => {
   ]);
 });
 
+test('a refused question stays before a later stored one', () => {
+  const refused = { clientId: 'refused', role: 'user', status: 'pending' };
+
+  expect(
+    mergeMessages([answer, question], [refused, question, answer]),
+  ).toEqual([answer, question, refused]);
+});
+
+test('a decision on an earlier answer does not move a new question', () => {
+  const newQuestion = { clientId: 'new', role: 'user', status: 'pending' };
+  const approved = { ...answer, reviewStatus: 'approved' };
+
+  expect(
+    mergeMessages([heldAnswer, question], [newQuestion, approved]),
+  ).toEqual([newQuestion, approved, question]);
+});
+
+test('a question beyond the loaded page stays before its answer', () => {
+  expect(mergeMessages([answer], [question, answer])).toEqual([
+    answer,
+    question,
+  ]);
+});
+
 test('a refusal that contains urgent text is shown as an urgent answer', () => {
   const error = { code: 'rate_limited', details: { urgentText: 'Call 911.' } };
 

@@ -33,10 +33,9 @@ export function useConversation(socket, storedConversationId) {
 
   const messages = useMemo(
     () =>
-      mergeMessages(
-        storedPages ? getPageItems(storedPages) : [],
-        liveMessages.values(),
-      ),
+      mergeMessages(storedPages ? getPageItems(storedPages) : [], [
+        ...liveMessages.values(),
+      ]),
     [storedPages, liveMessages],
   );
 
