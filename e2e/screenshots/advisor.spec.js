@@ -93,7 +93,7 @@ test('Advisor for a lapsed member', async ({ page, openAs }) => {
   await captureScreen(page, 'advisor-lapsed');
 
   await askAdvisor(page, 'What is ApoB?');
-  await expect(page.getByText('No answer yet')).toBeVisible();
+  await expect(page.getByText('Not sent')).toBeVisible();
   await captureScreen(page, 'advisor-lapsed-refused');
 
   await askAdvisor(page, 'I have chest pain and feel faint');

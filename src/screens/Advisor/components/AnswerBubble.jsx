@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/errors';
 import { Button, UrgentCard } from '../../../components';
-import { isTooLongError } from '../messages';
+import { isTooLongError, isUndelivered } from '../messages';
 import { useStreamedText } from '../useStreamedText';
 import { AnswerMarkdown } from './AnswerMarkdown';
 import { Bubble, StatusBubble } from './Bubble';
@@ -23,14 +23,15 @@ function getFailureMessage(t, error, canRetry) {
   return error ? getErrorMessage(error) : t('answer.failedMessage');
 }
 
-function FailedAnswer({ error, onRetry }) {
+function FailedAnswer({ answer, onRetry }) {
   const { t } = useTranslation('advisor');
+  const isRefused = answer.status === 'unsent' && !isUndelivered(answer);
   return (
     <StatusBubble
       icon={CloudAlert}
       tone="warning"
-      title={t('answer.failed')}
-      message={getFailureMessage(t, error, Boolean(onRetry))}
+      title={t(isRefused ? 'answer.refused' : 'answer.failed')}
+      message={getFailureMessage(t, answer.error, Boolean(onRetry))}
     >
       {onRetry && (
         <Button
@@ -76,7 +77,7 @@ export const AnswerBubble = memo(function AnswerBubble({
   if (status === 'failed' || status === 'unsent') {
     return (
       <FailedAnswer
-        error={message.error}
+        answer={message}
         onRetry={
           canResend &&
           !isTooLongError(message.error) &&
