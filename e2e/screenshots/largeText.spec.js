@@ -109,6 +109,8 @@ test('Advisor and review at 200% text', async ({ page, openAs }) => {
 
   const review = await findReview(clinician, member);
   await openApp(page, clinician, `reviews/${review.id}`);
-  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Approve', disabled: false }),
+  ).toBeVisible();
   await captureLongScreen(page, 'large-review');
 });

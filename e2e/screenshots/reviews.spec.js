@@ -22,6 +22,7 @@ test('Review queue and detail', async ({ page, openAs }) => {
   const review = await findReview(clinician, member);
   await openApp(page, clinician, `reviews/${review.id}`);
   await expect(page.getByText('Member asked')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
   await captureScreen(page, 'review-detail');
   await page
     .getByRole('button', { name: /^Show all/ })

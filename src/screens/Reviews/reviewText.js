@@ -39,6 +39,18 @@ export function getEditableText({ itemType, draft }) {
   return itemType === 'message' ? convertToPlainText(text) : text;
 }
 
+/** Wraps the first line in Markdown's `**` markers. A step's first line is its title. */
+export function markFirstLineBold(segments) {
+  const lastTitleIndex = segments.findIndex(({ text }) => text.includes('\n'));
+  return segments.map((segment, index) => {
+    const text =
+      index === lastTitleIndex
+        ? segment.text.replace('\n', '**\n')
+        : segment.text;
+    return { ...segment, text: index === 0 ? `**${text}` : text };
+  });
+}
+
 /** Splits `segments` at Markdown's `**` markers, which it replaces with `isBold`. */
 export function applyBoldMarkers(segments) {
   let isBold = false;

@@ -3,6 +3,7 @@ import {
   applyListMarkers,
   formatWaitingTime,
   joinSegments,
+  markFirstLineBold,
 } from './reviewText';
 
 function formatSegments(...texts) {
@@ -36,4 +37,16 @@ test.each([
   [48 * 60, '2 days'],
 ])('a wait of %i minutes reads "%s"', (minutes, expectedText) => {
   expect(formatWaitingTime(minutes)).toBe(expectedText);
+});
+
+test('a first line that spans segments is marked bold as a whole', () => {
+  const segments = [
+    { text: 'Start iron' },
+    { text: ' now\nTake it\nwith water' },
+  ];
+
+  expect(markFirstLineBold(segments)).toEqual([
+    { text: '**Start iron' },
+    { text: ' now**\nTake it\nwith water' },
+  ]);
 });

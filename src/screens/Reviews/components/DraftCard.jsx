@@ -5,7 +5,11 @@ import { useAppTheme } from '../../../context/AppThemeContext';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatMeasurement } from '../../Results/resultText';
-import { applyBoldMarkers, applyListMarkers } from '../reviewText';
+import {
+  applyBoldMarkers,
+  applyListMarkers,
+  markFirstLineBold,
+} from '../reviewText';
 import { HoldReasons } from './HoldReasons';
 
 function Part({ title, children }) {
@@ -90,7 +94,11 @@ export function DraftCard({ review }) {
         </Part>
       )}
       <Part title={textTitle}>
-        <HighlightedText segments={text} />
+        <HighlightedText
+          segments={
+            review.itemType === 'nextstep' ? markFirstLineBold(text) : text
+          }
+        />
       </Part>
       <HoldReasons reasons={review.holdReasons} />
       {sections.map(({ title, lines }) => (
