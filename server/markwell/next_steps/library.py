@@ -35,6 +35,7 @@ class Trait(StrEnum):
     KIDNEY_DISEASE = "kidney_disease"
     HEART_DISEASE = "heart_disease"
     TREATED_THYROID = "treated_thyroid"
+    AMPLE_IRON_STORES = "ample_iron_stores"
 
 
 class _Definition(BaseModel):
@@ -61,6 +62,7 @@ class Topic(_Definition):
     triggers: dict[Finding, list[str]]
     areas: frozenset[Area] = frozenset()
     requires_focus: bool = False
+    not_for: frozenset[Trait] = frozenset()
     retest_months: int = 3
     steps: list[StepTemplate]
 

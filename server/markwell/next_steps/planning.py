@@ -7,6 +7,7 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
+from markwell.advisor.built_in.wording import format_marker_name
 from markwell.next_steps.foods import format_food_list
 from markwell.next_steps.library import ANY_MARKER, StepTemplate, Topic, Trait, list_topics
 from markwell.next_steps.models import StepCategory
@@ -63,6 +64,8 @@ def plan_steps(inputs: PlanningInputs) -> list[PlannedStep]:
     for topic in list_topics():
         if topic.requires_focus and topic.areas.isdisjoint(inputs.focus_depths):
             continue
+        if not topic.not_for.isdisjoint(inputs.traits):
+            continue
         marker_codes = _match_markers(topic, unclaimed_results)
         if not marker_codes:
             continue
@@ -88,7 +91,7 @@ def _build_topic_steps(
 ) -> Iterator[PlannedStep]:
     priority = _score_topic(topic, result, inputs.focus_depths)
     values = {
-        "marker": result.name,
+        "marker": format_marker_name(result.marker_code) if result.marker_code else result.name,
         "retest_time": _format_retest_time(result.collected_on, topic.retest_months, inputs.today),
     }
     for template in topic.steps:

@@ -10,6 +10,10 @@ from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 from markwell.results.schemas import ResultItem
 from markwell.results.trends import ChangeSignificance
 
+# In ng/mL, which equals µg/L. From this level, iron deficiency is unlikely to explain small red
+# cells or a low serum iron.
+MIN_AMPLE_FERRITIN = 100
+
 _HISTORY_PATTERNS = {
     Trait.KIDNEY_DISEASE: r"kidney|renal|\bckd\b|dialysis",
     Trait.HEART_DISEASE: r"heart|cardi|angina|coronary|atrial",
@@ -32,6 +36,8 @@ def collect_traits(profile: Profile, results: Mapping[str, ResultItem]) -> froze
         traits.add(Trait.DRINKER)
     if "egfr" in results and results["egfr"].flag is Flag.LOW:
         traits.add(Trait.KIDNEY_DISEASE)
+    if "ferritin" in results and (results["ferritin"].value or 0) >= MIN_AMPLE_FERRITIN:
+        traits.add(Trait.AMPLE_IRON_STORES)
     return frozenset(traits)
 
 

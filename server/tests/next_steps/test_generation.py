@@ -105,7 +105,7 @@ def test_a_large_drop_within_the_range_gives_a_step(member, run_jobs):
     store_draw(member, ferritin=45)
     run_jobs()
 
-    assert get_titles(member)[0] == "Keep an eye on Ferritin"
+    assert get_titles(member)[0] == "Keep an eye on ferritin"
 
 
 def test_a_result_older_than_a_year_gives_no_step(member, run_jobs):
@@ -276,3 +276,25 @@ def test_a_profile_change_during_a_delivery_does_not_deadlock(app, member):
         db.session.commit()
 
     assert profile_change.exception() is None
+
+
+def test_marker_name_is_lowercase_inside_a_title(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    assert any(title.startswith("Retest ferritin ") for title in get_titles(member))
+
+
+def test_low_iron_advises_a_doctor_without_a_clinicians_approval(member, run_jobs):
+    store_draw(member, ferritin=12)
+    run_jobs()
+
+    assert "ask a doctor" in get_steps(member)["items"][0]["text"]
+
+
+def test_small_red_cells_with_ample_ferritin_get_no_iron_step(member, run_jobs):
+    store_draw(member, mcv=70, ferritin=120)
+    run_jobs()
+
+    assert IRON_FOOD_TITLE not in get_titles(member)
+    assert any("MCV" in title for title in get_titles(member))

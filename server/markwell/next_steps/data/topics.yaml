@@ -98,12 +98,13 @@
   priority: 76
   areas: [energy, fitness, fertility, sleep]
   triggers: {low: [ferritin, transferrin_saturation, iron, mcv, mch], high: [tibc, uibc]}
+  not_for: [ample_iron_stores]
   steps:
     - &iron_rich_food
       key: food
       category: nutrition
       title: Add iron-rich food four days a week
-      text: Try {sources}, with {sides} to help you absorb it. Keep tea and coffee an hour away from those meals.
+      text: Try {sources}, with {sides} to help you absorb it. Keep tea and coffee an hour away from those meals, and ask a doctor what is behind this result.
       foods:
         sources: [lentils, lean beef, sardines, tofu, chickpeas, pumpkin seeds, spinach]
         sides: [peppers, citrus, broccoli]
@@ -187,7 +188,7 @@
       category: lifestyle
       only_for: [drinker]
       title: Halve your drinking for four weeks
-      text: "{marker} often responds within a month. If cutting back makes you shaky or sweaty, call your doctor the same day."
+      text: Your {marker} can respond within a month. If cutting back makes you shaky or sweaty, call your doctor the same day.
     - key: retest
       category: test
       title: Repeat your liver panel {retest_time}
@@ -483,4 +484,4 @@
     - key: retest
       category: test
       title: Repeat your panel {retest_time}
-      text: "{marker} is in range. Testing each year builds your personal range, which shows a drift long before the lab's does."
+      text: Your {marker} is in range. Testing each year builds your personal range, which shows a drift long before the lab's does.
