@@ -22,7 +22,7 @@ def save_check_in(user_id: UUID, today: date, write: CheckInWrite) -> CheckInIte
         raise InvalidFieldsError({"date": ["Must be between the year 2000 and tomorrow."]})
     # One sentence per symptom keeps a negation in one from applying to the next.
     symptom_text = ". ".join(write.symptoms)
-    emergency = detect_emergency(symptom_text)
+    emergency = detect_emergency(symptom_text) if write.symptoms else None
 
     acquire_lock(f"check_ins:{user_id}")
     stored = db.session.scalar(select(CheckIn).filter_by(user_id=user_id, date=write.date))

@@ -139,3 +139,12 @@ def test_outdated_write_with_an_emergency_still_alerts(member, clinician):
     member.post("/checkins", json=delayed_write)
 
     assert count_notifications(clinician) == 1
+
+
+def test_check_in_without_symptoms_skips_emergency_detection(member, monkeypatch):
+    screened_texts = []
+    monkeypatch.setattr("markwell.check_ins.service.detect_emergency", screened_texts.append)
+
+    save_check_in(member)
+
+    assert screened_texts == []
