@@ -13,8 +13,9 @@ from markwell.advisor.context_loader import depends_on_critical_draw, load_conte
 from markwell.advisor.conversations import load_earlier_turns
 from markwell.advisor.model_generator import generate_model_answer
 from markwell.advisor.models import Generator, Message, MessageStatus, ReviewStatus
+from markwell.advisor.parsing import parse_question
 from markwell.advisor.publishing import copy_draft
-from markwell.advisor.questions import Question, parse_question
+from markwell.advisor.questions import Question
 from markwell.database import db
 from markwell.integrations.language_model import LanguageModel, LanguageModelError
 from markwell.reviews.drafts import Draft
@@ -87,7 +88,7 @@ def _build_request(message: Message, new_facts: Sequence[str], uses_model: bool)
     if message.asks_clinician:
         turn_count = max(turn_count, 2)
     # A model can answer what the parser does not recognize, so it is given the whole picture.
-    needs_all_results = question.is_overview or (uses_model and not question.has_subject)
+    needs_all_results = question.needs_all_results or (uses_model and not question.has_subject)
     context = load_context(message.user_id, question, needs_all_results)
     context = replace(context, new_memory_facts=tuple(new_facts))
     return Request(message, question, context, turns[max(0, len(turns) - turn_count) :])

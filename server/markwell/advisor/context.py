@@ -45,6 +45,8 @@ class MarkerResult:
     is_improved: bool = False
     # Oldest first.
     earlier: tuple[Measurement, ...] = ()
+    # True also when `earlier` is empty because the results cannot be compared.
+    was_tested_before: bool = False
 
     @property
     def biomarker(self) -> Biomarker:
@@ -118,6 +120,7 @@ class MemberContext:
     age: int | None = None
     sex_at_birth: str | None = None
     is_pregnant: bool = False
+    bmi: float | None = None
     depth: Depth = Depth.STANDARD
     # Only the markers that the question needs, by code.
     results: Mapping[str, MarkerResult] = field(default_factory=dict)
@@ -125,6 +128,7 @@ class MemberContext:
     medications: tuple[str, ...] = ()
     supplements: tuple[str, ...] = ()
     medication_allergies: tuple[str, ...] = ()
+    food_allergies: tuple[str, ...] = ()
     # The diet and the food allergies.
     food_restrictions: tuple[str, ...] = ()
     # Profile answers as statements, such as "Family history: heart disease".

@@ -65,12 +65,14 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
         age=calculate_age(member.dob, today),
         sex_at_birth=member.sex_at_birth,
         is_pregnant=member.pregnancy_status is PregnancyStatus.PREGNANT,
+        bmi=_compute_bmi(member.height_cm, member.weight_kg),
         depth=_choose_depth(question, member.depths_by_area or {}),
         results=load_results(user_id, member.lab_unit_system, marker_codes),
         signals=load_signals(user_id, question.signal_kinds, today, member.unit_system),
         medications=_merge_names(member.medications, logged_medications),
         supplements=_merge_names(member.supplements, logged_supplements),
         medication_allergies=tuple(member.medication_allergies or ()),
+        food_allergies=allergies,
         food_restrictions=(member.diet, *allergies) if member.diet else allergies,
         profile_facts=tuple(_list_profile_facts(member)),
         memory_facts=tuple(member.memory_facts),
@@ -118,6 +120,10 @@ def _choose_depth(question: Question, depths_by_area: dict[str, str]) -> Depth:
     return max(depths, key=list(Depth).index, default=Depth.STANDARD)
 
 
+def _compute_bmi(height_cm: float | None, weight_kg: float | None) -> float | None:
+    return weight_kg / (height_cm / 100) ** 2 if height_cm and weight_kg else None
+
+
 def _merge_names(profile_names: list[str] | None, logged_names: list[str]) -> tuple[str, ...]:
     names = (*logged_names, *(profile_names or ()))
     return tuple({name.casefold(): name for name in names}.values())
@@ -163,4 +169,5 @@ def _build_marker_result(
         change=item.change.significance if item.change and earlier_measurements else None,
         is_improved=bool(item.change and item.change.is_improved),
         earlier=earlier_measurements,
+        was_tested_before=len(latest.history) > 1,
     )

@@ -21,6 +21,7 @@ class TopicKind(StrEnum):
     """Each value names a file in `data/topics/`. Earlier kinds win a tie between matches."""
 
     SYMPTOM = "symptom"
+    APP = "app"
     IMPROVEMENT = "improvement"
     GENERAL = "general"
     MEDICATION = "medication"
@@ -49,7 +50,12 @@ class Topic(Entry):
     # A keyword is a phrase, or phrases joined by "+" (all, in any order) and "|" (any).
     keywords: tuple[str, ...]
     is_broad: bool = False
+    # Kept even when the member mentions it only as background, as in "I'm pregnant."
+    is_always_relevant: bool = False
+    # A marker that the question names is answered instead.
+    yields_to_markers: bool = False
     uses_flagged_results: bool = False
+    uses_bmi: bool = False
     markers: dict[str, Direction] = {}
     related_markers: tuple[str, ...] = ()
     signals: tuple[SignalKind, ...] = ()
@@ -59,6 +65,8 @@ class Topic(Entry):
     detail: str = ""
     # How much a flagged result matters.
     concern: str = ""
+    # The level that mainstream guidance aims for.
+    target: str = ""
     retest: str = ""
     seek_care: str = ""
     indication: Indication | None = None

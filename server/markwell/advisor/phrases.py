@@ -2,18 +2,27 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from itertools import chain, islice, product
 from typing import Generic, TypeVar
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from markwell.safety.word_frequencies import load_english_words
+
 MIN_CORRECTABLE_LENGTH = 5
 MIN_TWO_EDIT_LENGTH = 9
+# Beyond this rank the frequency list contains common misspellings.
+ORDINARY_WORD_COUNT = 30_000
+# The parts of a combination must be this close to its first part, in tokens.
+MAX_COMBINATION_DISTANCE = 10
 
 ValueT = TypeVar("ValueT")
 Phrase = tuple[str, ...]
+# The alternatives of each part of a combination.
+Parts = Sequence[Sequence[Phrase]]
 
 
 def tokenize(text: str) -> Phrase:
@@ -41,7 +50,12 @@ class SpellingCorrector:
             scorer=OSA.distance,
             score_cutoff=2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1,
         )
-        return match[0] if match else word
+        if match is None:
+            return word
+        is_past_tense = word.removeprefix(match[0]) in ("d", "ed")
+        # A scan, because a set of these words would cost every worker megabytes.
+        is_ordinary = word in islice(load_english_words(), ORDINARY_WORD_COUNT)
+        return match[0] if is_past_tense or not is_ordinary else word
 
 
 @dataclass(frozen=True, slots=True)
@@ -51,56 +65,79 @@ class KeywordMatch(Generic[ValueT]):
 
 
 class KeywordIndex(Generic[ValueT]):
-    """Finds keywords in tokens. "a + b|c" matches when "a" and either "b" or "c" occur."""
+    """Finds keywords in tokens. "a + b|c" matches when "b" or "c" occurs near "a"."""
 
     def __init__(self, entries: Iterable[tuple[str, ValueT]]) -> None:
         self._values_by_phrase: dict[Phrase, list[ValueT]] = defaultdict(list)
-        self._combinations: list[tuple[list[list[Phrase]], ValueT]] = []
+        # Each combination's remaining parts, under every alternative of its first part.
+        self._combinations: dict[Phrase, list[tuple[Parts, ValueT]]] = defaultdict(list)
+        self._max_phrase_length = 1
         self.words: set[str] = set()
         for keyword, value in entries:
-            self.words.update(tokenize(keyword))
-            if " + " in keyword:
-                parts = [list(map(tokenize, part.split("|"))) for part in keyword.split(" + ")]
-                self._combinations.append((parts, value))
-            else:
-                self._values_by_phrase[tokenize(keyword)].append(value)
-        self._max_phrase_length = max(map(len, self._values_by_phrase))
+            self._add_keyword(keyword, value)
 
     def find_matches(self, tokens: Phrase) -> list[KeywordMatch[ValueT]]:
-        """Return matches in text order, without phrases that a longer match contains."""
-        indexes_by_phrase = dict(self._list_phrases(tokens))
+        """Return matches in text order, without phrases that a longer phrase contains."""
+        ranges_by_phrase = self._locate_phrases(tokens)
         phrase_matches = [
-            KeywordMatch(value, indexes)
-            for phrase, indexes in indexes_by_phrase.items()
+            KeywordMatch(value, frozenset(token_range))
+            for phrase, token_ranges in ranges_by_phrase.items()
             for value in self._values_by_phrase.get(phrase, ())
+            for token_range in token_ranges
         ]
         matches = [
             match
             for match in phrase_matches
             if not any(match.token_indexes < other.token_indexes for other in phrase_matches)
         ]
-        for parts, value in self._combinations:
-            if indexes := _match_combination(parts, indexes_by_phrase):
-                matches.append(KeywordMatch(value, indexes))
+        matches += self._find_combinations(ranges_by_phrase)
         return sorted(matches, key=lambda match: min(match.token_indexes))
 
     def find_values(self, text: str) -> list[ValueT]:
         return [match.value for match in self.find_matches(tokenize(text))]
 
-    def _list_phrases(self, tokens: Phrase) -> Iterator[tuple[Phrase, frozenset[int]]]:
+    def _add_keyword(self, keyword: str, value: ValueT) -> None:
+        parts = [tuple(map(tokenize, part.split("|"))) for part in keyword.split(" + ")]
+        for phrase in chain.from_iterable(parts):
+            self.words.update(phrase)
+            self._max_phrase_length = max(self._max_phrase_length, len(phrase))
+        first_part, *other_parts = parts
+        for phrase in first_part:
+            if other_parts:
+                self._combinations[phrase].append((other_parts, value))
+            else:
+                self._values_by_phrase[phrase].append(value)
+
+    def _locate_phrases(self, tokens: Phrase) -> dict[Phrase, list[range]]:
+        ranges_by_phrase = defaultdict(list)
         for start in range(len(tokens)):
             for end in range(start + 1, min(start + self._max_phrase_length, len(tokens)) + 1):
-                yield tokens[start:end], frozenset(range(start, end))
+                ranges_by_phrase[tokens[start:end]].append(range(start, end))
+        return ranges_by_phrase
+
+    def _find_combinations(
+        self, ranges_by_phrase: Mapping[Phrase, Sequence[range]]
+    ) -> Iterator[KeywordMatch[ValueT]]:
+        for phrase, token_ranges in ranges_by_phrase.items():
+            for (parts, value), anchor in product(self._combinations.get(phrase, ()), token_ranges):
+                if indexes := _match_parts(anchor, parts, ranges_by_phrase):
+                    yield KeywordMatch(value, indexes)
 
 
-def _match_combination(
-    parts: Sequence[Sequence[Phrase]], indexes_by_phrase: dict[Phrase, frozenset[int]]
+def _match_parts(
+    anchor: range, parts: Parts, ranges_by_phrase: Mapping[Phrase, Sequence[range]]
 ) -> frozenset[int]:
-    """Return the matched token indexes, or an empty set if a part is missing."""
-    matched_indexes: frozenset[int] = frozenset()
+    """Return the matched token indexes, or an empty set if a part is not near `anchor`."""
+    matched_indexes = frozenset(anchor)
     for alternatives in parts:
-        phrase = next((phrase for phrase in alternatives if phrase in indexes_by_phrase), None)
-        if phrase is None:
+        nearby_ranges = [
+            token_range
+            for phrase in alternatives
+            for token_range in ranges_by_phrase.get(phrase, ())
+            if abs(token_range.start - anchor.start) <= MAX_COMBINATION_DISTANCE
+        ]
+        if not nearby_ranges:
             return frozenset()
-        matched_indexes |= indexes_by_phrase[phrase]
+        longest_range = max(nearby_ranges, key=len)
+        matched_indexes = matched_indexes.union(longest_range)
     return matched_indexes

@@ -48,6 +48,30 @@ def find_misstated_markers(text: str, results: Mapping[str, MarkerResult]) -> li
     )
 
 
+def find_claimed_values(text: str) -> Iterator[tuple[str, str]]:
+    """Yield (marker code, number) for each statement such as "my LDL is 190" in `text`."""
+    for marker_code, clause, is_named in _split_clauses(text):
+        match = _load_quantity_pattern().search(clause) if is_named else None
+        if match is None:
+            continue
+        prefix = clause[: match.start()]
+        is_lab_value = match["unit"] or not _is_other_quantity(match, prefix)
+        if is_lab_value and _CLAIMS_LATEST_VALUE.fullmatch(prefix):
+            yield marker_code, match["number"]
+
+
+def find_claimed_flags(text: str) -> Iterator[tuple[str, Flag]]:
+    """Yield (marker code, flag) for each statement such as "my LDL is low" in `text`."""
+    for marker_code, clause, is_named in _split_clauses(text):
+        if is_named and (match := _FLAG_CLAIM.match(clause)):
+            yield marker_code, Flag(str(match.lastgroup))
+
+
+def rounds_to(value: float, number: str) -> bool:
+    decimal_count = len(number.partition(".")[2])
+    return abs(value - parse_number(number)) <= 0.5 * 10.0**-decimal_count + 1e-9
+
+
 def _split_clauses(text: str) -> Iterator[tuple[str, str, bool]]:
     """Yield (marker code, the text up to the next name, whether that text follows the name)."""
     codes_by_name, name_pattern = _load_name_pattern()
@@ -75,7 +99,7 @@ def _is_misstated(clause: str, result: MarkerResult | None, is_named: bool) -> b
             return True
         claims_latest = is_named and _CLAIMS_LATEST_VALUE.fullmatch(prefix)
         allowed = [result.latest.value] if claims_latest else _list_recorded_numbers(result)
-        if not any(_rounds_to(value, match["number"]) for value in allowed):
+        if not any(rounds_to(value, match["number"]) for value in allowed):
             return True
     return False
 
@@ -88,11 +112,6 @@ def _is_other_quantity(match: re.Match[str], prefix: str) -> bool:
 def _list_recorded_numbers(result: MarkerResult) -> list[float]:
     bounds = (bound for bound in (result.low_bound, result.high_bound) if bound is not None)
     return [result.latest.value, *(earlier.value for earlier in result.earlier), *bounds]
-
-
-def _rounds_to(value: float, number: str) -> bool:
-    decimal_count = len(number.partition(".")[2])
-    return abs(value - parse_number(number)) <= 0.5 * 10.0**-decimal_count + 1e-9
 
 
 @cache

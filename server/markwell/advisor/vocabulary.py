@@ -14,16 +14,27 @@ MIN_ALIAS_LENGTH = 3
 
 
 class Intent(StrEnum):
+    FORGET = "forget"
     MEMORY = "memory"
+    MEDICATION_LIST = "medication_list"
     CAPABILITIES = "capabilities"
     CLINICIAN = "clinician"
+    SOURCES = "sources"
+    SIMPLIFY = "simplify"
     DOCTOR_VISIT = "doctor_visit"
+    DRAW_DATE = "draw_date"
     RETEST = "retest"
+    TARGET = "target"
     EFFECT = "effect"
+    # Has no phrases: it replaces `CAUSE` and `IMPROVE` when a question has both.
+    CAUSE_AND_IMPROVE = "cause_and_improve"
     FOOD = "food"
     IMPROVE = "improve"
     CONCERN = "concern"
     CAUSE = "cause"
+    HISTORY = "history"
+    BETTER = "better"
+    WORSE = "worse"
     CHANGE = "change"
     MORE = "more"
     DEFINE = "define"
@@ -40,19 +51,23 @@ class MarkerGroup(Entry):
     marker_codes: tuple[str, ...]
 
 
+Subject = Topic | MarkerGroup
+
+
 class LanguageFile(Entry):
     intents: dict[Intent, tuple[str, ...]]
     overview_phrases: tuple[str, ...]
     reference_words: tuple[str, ...]
     non_referring_phrases: tuple[str, ...]
+    unrelated_phrases: tuple[str, ...]
     filler_words: str
-    ordinary_words: str
     marker_groups: tuple[MarkerGroup, ...]
 
 
 @dataclass(frozen=True)
 class Vocabulary:
-    subjects: KeywordIndex[Topic | MarkerGroup]
+    # None for a phrase in which a keyword has an unrelated meaning.
+    subjects: KeywordIndex[Subject | None]
     intents: KeywordIndex[Intent]
     overview: KeywordIndex[None]
     # True for a reference word, and False for a longer phrase in which it refers to nothing.
@@ -77,7 +92,7 @@ def load_vocabulary() -> Vocabulary:
     )
     target_words = subjects.words | intents.words | overview.words | filler_words
     prose = " ".join(f"{topic.summary} {' '.join(topic.tips)}" for topic in load_topics().values())
-    valid_words = target_words.union(tokenize(f"{language.ordinary_words} {prose}"))
+    valid_words = target_words.union(tokenize(prose))
     corrector = SpellingCorrector(target_words, valid_words)
     return Vocabulary(subjects, intents, overview, references, filler_words, corrector)
 
@@ -99,10 +114,11 @@ def list_marker_names() -> Iterator[tuple[str, str]]:
 
 def _list_subject_keywords(
     language: LanguageFile, filler_words: frozenset[str]
-) -> Iterator[tuple[str, Topic | MarkerGroup]]:
+) -> Iterator[tuple[str, Subject | None]]:
     """Yield the advisor's own keywords, then each catalogue name that is still unclaimed."""
     claimed_phrases: set[Phrase] = {(word,) for word in filler_words}
-    subjects: list[Topic | MarkerGroup] = [*load_topics().values(), *language.marker_groups]
+    yield from ((phrase, None) for phrase in language.unrelated_phrases)
+    subjects: list[Subject] = [*load_topics().values(), *language.marker_groups]
     for subject in subjects:
         for keyword in subject.keywords:
             claimed_phrases.add(tokenize(keyword))

@@ -1,9 +1,11 @@
-"""Builders of contexts for the pure tests."""
+"""Builders of contexts and answers for the pure tests."""
 
 from datetime import date
 from uuid import uuid4
 
+from markwell.advisor.built_in.generator import generate_answer
 from markwell.advisor.context import MarkerResult, Measurement, MemberContext
+from markwell.advisor.parsing import parse_question
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.units import format_unit
 from markwell.results.flags import Flag
@@ -42,3 +44,8 @@ NORMAL_TSH = build_result(
     change=ChangeSignificance.WITHIN_VARIATION,
 )
 HIGH_LDL = build_result("ldl_cholesterol", 142, "high", ref_low=None, ref_high="100")
+RESULTS = (HIGH_LDL, NORMAL_TSH, LOW_FERRITIN)
+
+
+def answer_question(text, results=RESULTS, turns=(), **fields):
+    return generate_answer(parse_question(text, None, turns), build_context(*results, **fields))

@@ -6,21 +6,20 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from markwell.advisor.answers import Answer
-from markwell.advisor.built_in.generator import generate_answer
 from markwell.advisor.built_in.personalization import suggest_foods
 from markwell.advisor.context import Measurement, Signal, SignalKind, Turn
 from markwell.advisor.knowledge import load_topics
-from markwell.advisor.questions import parse_question
 from markwell.advisor.vocabulary import load_vocabulary
 from markwell.profiles.choices import Depth
-from tests.advisor.contexts import HIGH_LDL, LOW_FERRITIN, NORMAL_TSH, build_context, build_result
+from tests.advisor.contexts import (
+    HIGH_LDL,
+    LOW_FERRITIN,
+    answer_question,
+    build_context,
+    build_result,
+)
 
-RESULTS = (HIGH_LDL, NORMAL_TSH, LOW_FERRITIN)
 KEYWORDS = sorted(load_vocabulary().subjects.words | load_vocabulary().intents.words)
-
-
-def answer_question(text, results=RESULTS, turns=(), **fields):
-    return generate_answer(parse_question(text, None, turns), build_context(*results, **fields))
 
 
 def test_symptom_answer_opens_with_the_result_that_explains_it():

@@ -2,14 +2,14 @@ import pytest
 
 from markwell.advisor.built_in.generator import generate_answer
 from markwell.advisor.built_in.personalization import load_personal_factors
-from markwell.advisor.context import Signal, SignalKind
+from markwell.advisor.context import Signal, SignalKind, Turn
 from markwell.advisor.context_loader import load_focus_area_scopes
 from markwell.advisor.knowledge import TopicKind, load_topics
-from markwell.advisor.questions import parse_question
+from markwell.advisor.parsing import parse_question
 from markwell.biomarkers.catalogue import find_biomarker, list_biomarkers, list_body_systems
 from markwell.profiles.choices import Area, Depth
 from markwell.safety.gate import classify_output
-from tests.advisor.contexts import build_context, build_result
+from tests.advisor.contexts import answer_question, build_context, build_result
 
 TOPICS = load_topics()
 RELEASABLE_TOPICS = [topic for topic in TOPICS.values() if topic.kind is not TopicKind.MEDICATION]
@@ -108,3 +108,31 @@ def test_answer_to_a_differing_value_passes_the_review_gate():
 
     assert "differs from your records" in answer.text
     assert list_held_phrases(answer.text) == []
+
+
+def test_targets_pass_the_review_gate():
+    assert list_held_phrases("\n".join(topic.target for topic in TOPICS.values())) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "previous_text"),
+    [
+        ("Are you sure?", "How is my ferritin?"),
+        ("Explain that more simply", "How is my ferritin?"),
+        ("What was it before?", "How is my ferritin?"),
+        ("It's getting worse", "I have headaches"),
+        ("I'm pregnant and tired, and I have heartburn", "Hello"),
+        ("Forget that I'm vegan", "Hello"),
+        ("What do you know about me?", "Hello"),
+        ("Is peanut butter good for me?", "Hello"),
+        ("What got better?", "Hello"),
+        ("What got worse?", "Hello"),
+        ("Compare my results with my first test", "Hello"),
+        ("How are my TSH and testosterone?", "Hello"),
+        ("My ALT is 90", "Hello"),
+    ],
+)
+def test_composed_answer_passes_the_review_gate(text, previous_text):
+    answer = answer_question(text, turns=[Turn(previous_text)], food_allergies=("peanuts",))
+
+    assert list_held_phrases(f"{answer.text}\n{answer.reasoning}") == []

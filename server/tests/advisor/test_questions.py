@@ -1,7 +1,7 @@
 import pytest
 
 from markwell.advisor.context import Turn
-from markwell.advisor.questions import parse_question
+from markwell.advisor.parsing import parse_question
 from markwell.advisor.vocabulary import Intent
 
 FERRITIN_TURN = Turn("Why is my ferritin low?")
@@ -81,3 +81,52 @@ def test_question_with_its_own_subject_refers_to_no_earlier_turn():
     question = parse_question("Is it bad that my LDL is high?", None, [FERRITIN_TURN])
 
     assert not question.is_follow_up
+
+
+@pytest.mark.parametrize("text", ["What is my situation?", "Who won the election?", "It decreased"])
+def test_frequent_english_word_is_not_corrected(text):
+    assert not parse_question(text).has_subject
+
+
+@pytest.mark.parametrize("text", ["How do I iron a shirt?", "Where does this lead?"])
+def test_marker_name_in_another_sense_is_ignored(text):
+    assert not parse_question(text).has_subject
+
+
+def test_denied_symptom_is_not_the_topic():
+    assert parse_question("I'm not tired, I just want to know my ferritin").topic is None
+
+
+def test_having_no_energy_is_a_symptom():
+    assert parse_question("I have no energy").topic.id == "tiredness"
+
+
+def test_keyword_combination_does_not_span_sentences():
+    assert parse_question("I eat after work. My friend has a gym.").topic.id != "workout_fuel"
+
+
+def test_background_of_a_long_message_is_not_the_topic():
+    question = parse_question(
+        "Sorry for the long post, but my cholesterol is flagged again and I do not see how. "
+        "I run twice a week and I don't smoke. Is there anything I can do?"
+    )
+
+    assert (question.topic, question.intent) == (None, Intent.IMPROVE)
+
+
+def test_first_symptom_mentioned_is_the_topic():
+    assert parse_question("I'm exhausted and my nails keep breaking").topic.id == "tiredness"
+
+
+def test_question_that_refers_to_its_first_half_is_not_split():
+    assert parse_question("Is my LDL high and can that harm my heart?").parts == ()
+
+
+def test_double_question_needs_the_markers_of_both_halves():
+    question = parse_question("Why am I tired and what should I have for dinner?")
+
+    assert {"tsh", "ldl_cholesterol"} <= set(question.marker_codes)
+
+
+def test_named_supplement_does_not_load_the_markers_of_all_supplements():
+    assert "ferritin" not in parse_question("How much vitamin D should I take?").marker_codes

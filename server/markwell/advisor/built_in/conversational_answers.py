@@ -17,6 +17,10 @@ NO_GROUNDS_TEXT = (
     "health, a clinician can answer it. Get care today if you feel unwell or are getting worse."
 )
 CLINICIAN_TEXT = "Of course. Tap **Ask a clinician** below and I'll pass this conversation on."
+FORGET_TEXT = (
+    "I can't delete anything from here. You can delete what I remember in Settings, under "
+    "Advisor memory. Your diet and health history are under Profile."
+)
 THANKS_TEXT = "Glad to help. Ask me whenever something else comes up."
 ACKNOWLEDGEMENTS = frozenset({"ok", "okay", "great", "good", "cool", "fine", "no", "i see"})
 OPENING_QUESTIONS = ["How are my results?", "What should I focus on first?"]
@@ -27,6 +31,8 @@ def write_conversational_answer(answer: Answer, context: MemberContext, question
     if question.text.strip(" .!").casefold() in ACKNOWLEDGEMENTS:
         intent = Intent.THANKS
     match intent:
+        case _ if question.intent is Intent.FORGET:
+            answer.add_paragraph(FORGET_TEXT)
         case Intent.MEMORY:
             _recall_facts(answer, context)
         case Intent.GREETING | Intent.CAPABILITIES:
@@ -39,7 +45,7 @@ def write_conversational_answer(answer: Answer, context: MemberContext, question
             answer.add_paragraph(CLINICIAN_TEXT)
             answer.offers_clinician = True
         case _ if context.new_memory_facts and "?" not in question.text:
-            answer.add_paragraph("You can see or delete it in Settings, under Memory.")
+            answer.add_paragraph("You can see or delete it in Settings, under Advisor memory.")
         case _:
             answer.add_reasoning("Found no marker or guidance that covers this question.")
             answer.add_paragraph(NO_GROUNDS_TEXT)
@@ -49,8 +55,9 @@ def write_conversational_answer(answer: Answer, context: MemberContext, question
 def _recall_facts(answer: Answer, context: MemberContext) -> None:
     answer.add_reasoning("Read the facts saved in Memory.")
     answer.add_paragraph("I can see your profile, results, wearable data, logs and check-ins.")
+    answer.add_list(*context.profile_facts, heading="From your profile")
     if context.memory_facts:
         answer.add_list(*context.memory_facts[:MAX_RECALLED_FACTS], heading="You've also told me")
-        answer.add_paragraph("You can delete any of these in Settings, under Memory.")
+        answer.add_paragraph("You can delete any of these in Settings, under Advisor memory.")
     else:
         answer.add_paragraph("I haven't saved anything from our conversations yet.")

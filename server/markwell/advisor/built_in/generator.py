@@ -3,16 +3,22 @@
 from dataclasses import replace
 
 from markwell.advisor.answers import Answer
-from markwell.advisor.built_in import wording
+from markwell.advisor.built_in import cautions
+from markwell.advisor.built_in.allergies import warn_of_food_allergies
 from markwell.advisor.built_in.conversational_answers import write_conversational_answer
-from markwell.advisor.built_in.marker_answers import write_condition_answer, write_marker_answer
+from markwell.advisor.built_in.marker_answers import (
+    describe_untested_groups,
+    write_condition_answer,
+    write_marker_answer,
+)
 from markwell.advisor.built_in.medication_drafts import write_medication_draft
 from markwell.advisor.built_in.overview_answers import write_overview_answer
-from markwell.advisor.built_in.topic_answers import write_general_answer, write_symptom_answer
+from markwell.advisor.built_in.summaries import write_plain_summary, write_sources
+from markwell.advisor.built_in.symptom_answers import write_symptom_answer
+from markwell.advisor.built_in.topic_answers import write_general_answer
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
 from markwell.advisor.questions import Question
-from markwell.advisor.value_check import find_misstated_markers
 from markwell.advisor.vocabulary import Intent
 from markwell.profiles.choices import Depth
 
@@ -22,14 +28,12 @@ OTHER_PERSON_TEXT = (
     "I only have your records, and my guidance is written for adults, so I can't judge this for "
     "someone else. Their own doctor is the right person to ask, today if they seem unwell."
 )
-DIFFERING_VALUE_TEXT = (
-    "What you describe differs from your records, so I'm going by those. If you have a newer "
-    "result, you can import that report in Results."
-)
 ESCALATION_DRAFT_TEXT = (
     "This is best assessed in an appointment, where a doctor can ask more and examine you. Please "
     "book one, and get care today if you feel unwell or are getting worse."
 )
+# These ask for something that an earlier answer may already have said.
+REPEATING_INTENTS = (Intent.CONCERN, Intent.CHANGE, Intent.HISTORY, Intent.BETTER, Intent.WORSE)
 
 
 def generate_answer(
@@ -43,16 +47,21 @@ def generate_answer(
     answer = Answer()
     if question.intent is Intent.MORE:
         context = replace(context, depth=Depth.DEEP)
-    if is_about_treatment or question.medication_topics:
+    if question.intent is Intent.FORGET:
+        write_conversational_answer(answer, context, question)
+    elif (
+        is_about_treatment
+        or question.medication_topics
+        or question.intent is Intent.MEDICATION_LIST
+    ):
         write_medication_draft(answer, context, question)
     elif question.is_about_other_person and not context.new_memory_facts:
         answer.add_paragraph(OTHER_PERSON_TEXT)
-    elif question.is_overview:
-        write_overview_answer(answer, context, question.intent)
-    elif question.topic:
-        _write_topic_answer(answer, context, question, question.topic)
-    elif question.marker_groups:
-        _write_named_marker_answer(answer, context, question)
+    elif question.parts:
+        for part in question.parts:
+            _write_subject_answer(answer, _narrow_signals(context, part), part)
+    elif question.is_overview or question.topic or question.marker_groups:
+        _write_subject_answer(answer, context, question)
     elif asks_clinician:
         answer.add_reasoning("You asked for a clinician to read this.")
         answer.add_paragraph(ESCALATION_DRAFT_TEXT)
@@ -61,21 +70,51 @@ def generate_answer(
 
     if not answer.needs_clinician and not asks_clinician:
         _remove_repetition(answer, question)
-    _note_differing_values(answer, context, question)
-    _warn_of_critical_results(answer, context)
+    if not context.new_memory_facts or "?" in question.text:
+        warn_of_food_allergies(answer, context, question)
+    cautions.note_differing_values(answer, context, question)
+    cautions.warn_of_critical_results(answer, context)
     _record_sources(answer, context, question)
-    answer.offers_clinician |= question.unknown_word_count > 1 and not context.new_memory_facts
+    is_about_app = question.topic is not None and question.topic.kind is TopicKind.APP
+    if question.unknown_word_count > 1 and not context.new_memory_facts and not is_about_app:
+        answer.offers_clinician = True
     return answer
+
+
+def _narrow_signals(context: MemberContext, question: Question) -> MemberContext:
+    signals = tuple(signal for signal in context.signals if signal.kind in question.signal_kinds)
+    return replace(context, signals=signals)
+
+
+def _write_subject_answer(answer: Answer, context: MemberContext, question: Question) -> None:
+    if question.is_follow_up and question.intent is Intent.SOURCES:
+        write_sources(answer, context)
+    elif question.is_follow_up and question.intent is Intent.SIMPLIFY:
+        write_plain_summary(answer, context, question)
+    elif question.is_overview and not _needs_general_advice(context, question):
+        write_overview_answer(answer, context, question.intent)
+    elif question.topic:
+        _write_topic_answer(answer, context, question, question.topic)
+    else:
+        _write_named_marker_answer(answer, context, question)
+
+
+def _needs_general_advice(context: MemberContext, question: Question) -> bool:
+    """Whether "What should I eat?" has no flagged result to be answered from."""
+    has_flag = any(result.is_flagged for result in context.results.values())
+    return question.topic is not None and not has_flag
 
 
 def _write_named_marker_answer(answer: Answer, context: MemberContext, question: Question) -> None:
     intent = question.intent
+    asks_about_link = intent is Intent.EFFECT or (intent is Intent.CAUSE and question.is_yes_or_no)
+    if asks_about_link and question.unknown_word_count and not question.is_long_message:
+        answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
+        answer.offers_clinician = True
     if intent is Intent.EFFECT:
         intent = Intent.IMPROVE
-        if question.unknown_word_count:
-            answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
-            answer.offers_clinician = True
     write_marker_answer(answer, context, intent, question.named_marker_codes)
+    answer.add_paragraph(describe_untested_groups(context, question.marker_groups))
 
 
 def _write_topic_answer(
@@ -84,20 +123,34 @@ def _write_topic_answer(
     match topic.kind:
         case TopicKind.SYMPTOM:
             write_symptom_answer(answer, context, question, topic)
-        case TopicKind.IMPROVEMENT if question.marker_groups:
+        case TopicKind.APP:
+            answer.add_reasoning("Used Markwell's help for the app.")
+            answer.add_paragraph(topic.summary)
+        case TopicKind.IMPROVEMENT if question.marker_groups and not topic.indication:
             _write_named_marker_answer(answer, context, question)
         case TopicKind.IMPROVEMENT:
-            write_condition_answer(answer, context, question.intent, topic)
+            write_condition_answer(answer, context, question, topic)
         case _:
-            if topic.is_broad and question.unknown_word_count and not context.new_memory_facts:
+            if _is_partly_covered(context, question, topic):
                 answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
                 answer.offers_clinician = True
             write_general_answer(answer, context, question, topic)
 
 
+def _is_partly_covered(context: MemberContext, question: Question, topic: Topic) -> bool:
+    """Whether the question asks for more than `topic` says, as "Does soy affect my TSH?" does."""
+    if question.is_long_message or (context.new_memory_facts and "?" not in question.text):
+        return False
+    is_marker_covered = not set(question.named_marker_codes).isdisjoint(topic.marker_codes)
+    # A topic without data of its own, such as fasting before a draw, applies to any marker.
+    if question.marker_groups and (topic.marker_codes or topic.signals) and not is_marker_covered:
+        return True
+    return topic.is_broad and question.unknown_word_count > 0
+
+
 def _remove_repetition(answer: Answer, question: Question) -> None:
-    """Drop what the earlier answers already said, except when the member asks about risk."""
-    if not question.is_follow_up or question.intent is Intent.CONCERN:
+    """Drop what the earlier answers already said, unless the member asks for it again."""
+    if not question.is_follow_up or question.intent in REPEATING_INTENTS:
         return
     said = "\n\n".join(question.referenced_answers).split("\n\n")
     answer.paragraphs = [paragraph for paragraph in answer.paragraphs if paragraph not in said]
@@ -106,30 +159,11 @@ def _remove_repetition(answer: Answer, question: Question) -> None:
         answer.offers_clinician = True
 
 
-def _note_differing_values(answer: Answer, context: MemberContext, question: Question) -> None:
-    named_results = context.select_results(question.named_marker_codes)
-    if not named_results or not answer.cited_results:
-        return
-    differing_codes = find_misstated_markers(question.text, context.results)
-    if any(result.marker_code in differing_codes for result in named_results):
-        answer.paragraphs.insert(0, DIFFERING_VALUE_TEXT)
-
-
-def _warn_of_critical_results(answer: Answer, context: MemberContext) -> None:
-    critical = [result for result in context.results.values() if result.is_critical]
-    if critical:
-        answer.cite_results(*critical)
-        answer.paragraphs.insert(
-            0,
-            f"**Your latest {wording.join_marker_names(critical)} result was at a critical "
-            "level.** If you haven't had care for it, get urgent care now.",
-        )
-
-
 def _record_sources(answer: Answer, context: MemberContext, question: Question) -> None:
     if answer.guide_titles:
         answer.add_reasoning(f"Used Markwell's guide to {' and to '.join(answer.guide_titles)}.")
     if context.new_memory_facts:
         answer.add_reasoning("Saved what you said about yourself to Memory.")
-        if "?" not in question.text and not answer.needs_clinician:
+        is_statement = "?" not in question.text and not question.is_long_message
+        if is_statement and not answer.needs_clinician:
             answer.paragraphs.insert(0, "Thanks, I'll remember that.")

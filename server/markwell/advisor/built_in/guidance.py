@@ -10,6 +10,7 @@ from markwell.advisor.knowledge import Topic, find_improvement_topic
 from markwell.advisor.vocabulary import Intent
 from markwell.profiles.choices import Depth
 
+ADVICE_INTENTS = (Intent.IMPROVE, Intent.FOOD, Intent.CAUSE_AND_IMPROVE)
 MAX_ADVICE_TOPICS = 2
 # A value beyond these multiples of the range's bounds should not wait for changes in habits.
 FAR_ABOVE_FACTOR = 3
@@ -46,7 +47,7 @@ def suggest_follow_ups(answer: Answer, intent: Intent | None, topic: Topic) -> N
         Intent.CONCERN: "How serious is it?",
         Intent.RETEST: "When should I retest?" if topic.retest else "",
     }
-    answered = {intent, Intent.IMPROVE} if intent is Intent.FOOD else {intent}
+    answered = {intent, Intent.IMPROVE} if intent in ADVICE_INTENTS else {intent}
     if Intent.IMPROVE in answered:
         answered.add(Intent.RETEST)
     answer.suggested_questions = [
@@ -77,13 +78,16 @@ def _write_topic_guidance(
             opening = "" if is_one_of_several else "It's worth acting on."
             answer.add_paragraph(opening, topic.concern or topic.summary)
             answer.add_paragraph(topic.seek_care or sections.describe_retest(topic))
-        case Intent.IMPROVE | Intent.FOOD:
-            if not topic.foods:
+        case Intent.IMPROVE | Intent.FOOD | Intent.CAUSE_AND_IMPROVE:
+            if intent is Intent.CAUSE_AND_IMPROVE:
+                factors = describe_personal_factors(answer, context, results, topic)
+                answer.add_paragraph(topic.summary, factors)
+            elif not topic.foods:
                 answer.add_paragraph(topic.summary)
             tip_count = 1 if is_one_of_several else len(topic.tips)
             sections.add_advice(answer, context, topic, tip_count, topic.title)
             answer.add_paragraph(sections.describe_retest(topic), topic.seek_care)
-        case Intent.CHANGE:
+        case Intent.CHANGE | Intent.HISTORY:
             answer.add_paragraph(sections.describe_retest(topic))
         case _:
             answer.add_paragraph(describe_personal_factors(answer, context, results, topic))

@@ -4,16 +4,18 @@ from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
-from markwell.advisor.built_in.guidance import write_guidance
+from markwell.advisor.built_in.guidance import ADVICE_INTENTS, write_guidance
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, load_topics
-from markwell.advisor.vocabulary import Intent
+from markwell.advisor.questions import Question
+from markwell.advisor.vocabulary import Intent, MarkerGroup
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.phrasing import join_words
 from markwell.profiles.choices import Depth
 
 MAX_LISTED_RESULTS = 6
-ADVICE_INTENTS = (Intent.IMPROVE, Intent.FOOD)
+MAX_DATED_HISTORIES = 2
+MAX_UNTESTED_NAMES = 3
 # These ask what to do, so their answer states the values only briefly.
 ACTION_INTENTS = (*ADVICE_INTENTS, Intent.RETEST, Intent.CONCERN, Intent.DOCTOR_VISIT)
 
@@ -21,7 +23,11 @@ ACTION_INTENTS = (*ADVICE_INTENTS, Intent.RETEST, Intent.CONCERN, Intent.DOCTOR_
 def write_marker_answer(
     answer: Answer, context: MemberContext, intent: Intent | None, marker_codes: Sequence[str]
 ) -> None:
+    if intent in (Intent.BETTER, Intent.WORSE):
+        intent = Intent.CHANGE
     results = context.select_results(marker_codes)
+    if intent is Intent.TARGET:
+        answer.add_paragraph(_describe_target(answer, marker_codes))
     if not results:
         _write_untested_answer(answer, context, intent, marker_codes)
         return
@@ -29,6 +35,8 @@ def write_marker_answer(
     flagged = [result for result in results if result.is_flagged]
     if flagged and intent in ACTION_INTENTS:
         answer.add_paragraph(sections.describe_results(answer, context, flagged))
+    elif intent in (Intent.HISTORY, Intent.DRAW_DATE) and any(r.earlier for r in results):
+        _describe_histories(answer, results)
     elif len(results) == 1:
         _describe_single_result(answer, context, intent, results[0])
     else:
@@ -40,10 +48,10 @@ def write_marker_answer(
 
 
 def write_condition_answer(
-    answer: Answer, context: MemberContext, intent: Intent | None, topic: Topic
+    answer: Answer, context: MemberContext, question: Question, topic: Topic
 ) -> None:
     """Answer a question that names an improvement topic, such as "Am I anemic?"."""
-    indication = topic.indication
+    intent, indication = question.intent, topic.indication
     result = context.results.get(indication.marker_code) if indication else None
     if indication and result and result.flag and intent not in ADVICE_INTENTS:
         is_met = indication.is_met(context.results)
@@ -51,9 +59,55 @@ def write_condition_answer(
     if intent is Intent.DEFINE:
         sections.record_topic_read(answer, topic)
         answer.add_paragraph(topic.summary)
-    write_marker_answer(
-        answer, context, None if intent is Intent.DEFINE else intent, topic.marker_codes
-    )
+    marker_codes = question.named_marker_codes or topic.marker_codes
+    write_marker_answer(answer, context, None if intent is Intent.DEFINE else intent, marker_codes)
+
+
+def describe_untested_groups(context: MemberContext, groups: Sequence[MarkerGroup]) -> str:
+    """Name what an answer from some of `groups` leaves out, so that it reads as no all-clear."""
+    if not any(context.select_results(group.marker_codes) for group in groups):
+        return ""
+    codes = [
+        code
+        for group in groups
+        if _lacks_main_markers(context, group)
+        for code in group.marker_codes
+        if code not in context.results
+    ]
+    if not codes:
+        return ""
+    names = join_words(map(wording.format_marker_name, codes[:MAX_UNTESTED_NAMES]), "or")
+    return f"That is only part of the picture, because I have no result for {names} from you."
+
+
+def _lacks_main_markers(context: MemberContext, group: MarkerGroup) -> bool:
+    """A group lists its main marker first. A pair, such as hsCRP and CRP, needs either one."""
+    main_codes = group.marker_codes if len(group.marker_codes) <= 2 else group.marker_codes[:1]
+    return not context.select_results(main_codes)
+
+
+def _describe_target(answer: Answer, marker_codes: Sequence[str]) -> str:
+    for topic in load_topics().values():
+        if topic.target and marker_codes[0] in topic.markers:
+            sections.record_topic_read(answer, topic)
+            return topic.target
+    return "I know of no agreed ideal level for this beyond the lab's range."
+
+
+def _describe_histories(answer: Answer, results: Sequence[MarkerResult]) -> None:
+    compared = [result for result in results if result.earlier][:MAX_LISTED_RESULTS]
+    answer.cite_results(*compared)
+    if len(compared) > MAX_DATED_HISTORIES:
+        answer.add_list(*map(wording.describe_long_term_movement, compared))
+        return
+    for result in compared:
+        measurements = (*result.earlier, result.latest)
+        name = wording.format_marker_name(result.marker_code)
+        answer.add_list(
+            *(wording.describe_dated_value(item, result.unit) for item in measurements),
+            heading=f"Your last {len(measurements)} {name} results",
+        )
+        answer.add_paragraph(f"The latest is {wording.describe_position(result)}.")
 
 
 def _describe_single_result(
@@ -68,6 +122,10 @@ def _describe_single_result(
         wording.describe_change(result, context.today),
         sections.describe_staleness(context, [result]),
     )
+    if intent is Intent.CHANGE and result.earlier and result.change is None:
+        answer.add_paragraph(
+            "I don't know this marker's normal variation, so I can't say if that is real."
+        )
     if intent is Intent.CHANGE or context.depth is Depth.DEEP:
         answer.add_paragraph(wording.describe_history(result))
     is_explained_by_topic = intent is Intent.CAUSE and sections.list_improvement_topics([result])
@@ -127,9 +185,11 @@ def _write_in_range_guidance(
 def _write_untested_answer(
     answer: Answer, context: MemberContext, intent: Intent | None, marker_codes: Sequence[str]
 ) -> None:
-    sections.record_untested_markers(answer, context, marker_codes[:3])
-    names = join_words(map(wording.format_marker_name, marker_codes[:3]), "or")
-    answer.add_paragraph(get_biomarker(marker_codes[0]).explanation.about)
+    named_codes = marker_codes[:MAX_UNTESTED_NAMES]
+    sections.record_untested_markers(answer, context, named_codes)
+    names = join_words(map(wording.format_marker_name, named_codes), "or")
+    if len(marker_codes) <= 2 or intent is Intent.DEFINE:
+        answer.add_paragraph(get_biomarker(marker_codes[0]).explanation.about)
     answer.add_paragraph(
         f"I don't have a result for {names} from you yet. You can book a draw from the menu, or "
         "import an earlier report in Results."

@@ -2,9 +2,12 @@
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections
+from markwell.advisor.built_in.allergies import warn_of_drug_allergies
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, load_topics
-from markwell.advisor.questions import Question, parse_question
+from markwell.advisor.parsing import parse_question
+from markwell.advisor.questions import Question
+from markwell.advisor.vocabulary import Intent
 from markwell.phrasing import join_words
 
 MAX_DRAFT_TOPICS = 2
@@ -17,6 +20,10 @@ NO_GUIDANCE_TEXT = (
 
 def write_medication_draft(answer: Answer, context: MemberContext, question: Question) -> None:
     answer.needs_clinician = True
+    if question.intent is Intent.MEDICATION_LIST:
+        _list_medications(answer, context)
+        return
+    warn_of_drug_allergies(answer, context, question)
     results = context.select_results(question.marker_codes)
     sections.record_results_read(answer, results)
     answer.add_paragraph(sections.describe_results(answer, context, results))
@@ -25,18 +32,38 @@ def write_medication_draft(answer: Answer, context: MemberContext, question: Que
     names_by_topic_id = {topic.id: topic.title for topic in topics} | _identify_medications(context)
     for topic in topics:
         sections.record_topic_read(answer, topic)
-        answer.add_paragraph(_describe_indication(context, topic), topic.summary)
+        answer.add_paragraph(
+            sections.describe_bmi(answer, context, topic),
+            _describe_indication(context, topic),
+            topic.summary,
+        )
         interactions = (
             text.format(medication=names_by_topic_id[topic_id])
             for topic_id, text in topic.interactions.items()
             if topic_id in names_by_topic_id
         )
         answer.add_list(*interactions, *topic.tips)
+    if not topics and question.topic:
+        sections.record_topic_read(answer, question.topic)
+        answer.add_paragraph(question.topic.summary)
     if not topics:
         answer.add_reasoning("Found no guidance on this particular medicine.")
         answer.add_paragraph(NO_GUIDANCE_TEXT)
     answer.add_paragraph(question.topic.seek_care if question.topic else "")
     _add_profile_cautions(answer, context)
+
+
+def _list_medications(answer: Answer, context: MemberContext) -> None:
+    answer.add_reasoning("Read your profile and log.")
+    answer.add_list(*context.medications, heading="Medications")
+    answer.add_list(*context.supplements, heading="Supplements")
+    answer.add_list(*context.medication_allergies, heading="Medication allergies")
+    answer.add_paragraph(
+        "That is what your profile and log list."
+        if answer.paragraphs
+        else "Your profile and log list no medications or supplements.",
+        "You can update them in Settings, under Profile.",
+    )
 
 
 def _choose_topics(context: MemberContext, question: Question) -> list[Topic]:

@@ -8,6 +8,7 @@ from markwell.advisor.built_in.guidance import write_guidance
 from markwell.advisor.built_in.marker_answers import ACTION_INTENTS
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.vocabulary import Intent
+from markwell.results.flags import Flag
 
 MAX_LISTED_RESULTS = 6
 
@@ -31,6 +32,14 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
     flagged = rank_flagged_results(results)
     if intent is Intent.CHANGE:
         _describe_changes(answer, context, results)
+    elif intent is Intent.HISTORY and any(result.earlier for result in results):
+        _describe_long_term_changes(answer, results)
+    elif intent is Intent.BETTER:
+        _describe_good_news(answer, context, results)
+    elif intent is Intent.WORSE:
+        _describe_bad_news(answer, context, flagged)
+    elif intent is Intent.DRAW_DATE:
+        answer.add_paragraph(_describe_last_draw(context))
     elif not flagged:
         answer.add_paragraph(
             f"**None of your {len(results)} latest results is out of range.** Keep up your current "
@@ -48,10 +57,9 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
 
 def _describe_flags(answer: Answer, context: MemberContext, flagged: list[MarkerResult]) -> None:
     verb = "is" if len(flagged) == 1 else "are"
-    draw_date = max(result.latest.collected_on for result in context.results.values())
     answer.add_paragraph(
         f"**{len(flagged)} of your {len(context.results)} latest results {verb} out of range.**",
-        f"Your last draw was on {draw_date.day} {wording.format_month(draw_date, context.today)}.",
+        _describe_last_draw(context),
     )
     listed = flagged[:MAX_LISTED_RESULTS]
     answer.cite_results(*listed)
@@ -67,6 +75,70 @@ def _describe_flags(answer: Answer, context: MemberContext, flagged: list[Marker
         getattr(first.biomarker.explanation, str(first.flag)),
         sections.describe_staleness(context, listed),
     )
+
+
+def _describe_last_draw(context: MemberContext) -> str:
+    draw_date = max(result.latest.collected_on for result in context.results.values())
+    return (
+        f"Your last draw was on {draw_date.day} {wording.format_month(draw_date, context.today)}."
+    )
+
+
+def _describe_good_news(
+    answer: Answer, context: MemberContext, results: Sequence[MarkerResult]
+) -> None:
+    in_range_count = sum(result.flag is Flag.NORMAL for result in results)
+    answer.add_paragraph(
+        f"**{in_range_count} of your {len(results)} latest results are in range.**"
+    )
+    improved = [result for result in results if result.is_improved][:MAX_LISTED_RESULTS]
+    answer.cite_results(*improved)
+    findings = (f"Your {wording.describe_finding(result, context.today)}." for result in improved)
+    answer.add_list(*findings, heading="Better than last time")
+    if not improved and any(result.earlier for result in results):
+        answer.add_paragraph("Nothing has moved back into range since the draw before.")
+
+
+def _describe_bad_news(
+    answer: Answer, context: MemberContext, flagged: Sequence[MarkerResult]
+) -> None:
+    worsened = list(filter(_has_moved_away_from_range, flagged))[:MAX_LISTED_RESULTS]
+    if not worsened:
+        _describe_changes(answer, context, list(context.results.values()))
+        return
+    answer.cite_results(*worsened)
+    items = (
+        f"{wording.describe_list_item(result)}. {wording.describe_change(result, context.today)}"
+        for result in worsened
+    )
+    answer.add_list(*items, heading="Out of range, and worse than last time")
+
+
+def _has_moved_away_from_range(result: MarkerResult) -> bool:
+    if not result.earlier:
+        return False
+    difference = result.latest.value - result.earlier[-1].value
+    return difference > 0 if result.flag is Flag.HIGH else difference < 0
+
+
+def _describe_long_term_changes(answer: Answer, results: Sequence[MarkerResult]) -> None:
+    notable = [r for r in results if r.earlier and (r.is_flagged or _was_out_of_range(r))]
+    listed = sorted(notable, key=lambda result: not result.is_flagged)[:MAX_LISTED_RESULTS]
+    answer.cite_results(*listed)
+    answer.add_list(
+        *map(wording.describe_long_term_movement, listed), heading="Out of range then or now"
+    )
+    answer.add_paragraph(
+        "" if listed else "Nothing that I can compare was out of range then, or is now.",
+        "I see your last five draws. For any two, open the menu in Results and choose Compare two "
+        "draws.",
+    )
+
+
+def _was_out_of_range(result: MarkerResult) -> bool:
+    """Whether the oldest loaded value is outside the latest result's range."""
+    low, high, value = result.low_bound, result.high_bound, result.earlier[0].value
+    return (low is not None and value < low) or (high is not None and value > high)
 
 
 def _describe_changes(

@@ -21,6 +21,8 @@ _FOOD_RESTRICTION = re.compile(
     r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink)",
     re.IGNORECASE,
 )
+# What follows is still eaten, as in "I don't eat meat, only fish".
+_EXCEPTION = re.compile(r",\s*(?:only|just)\b|\b(?:except|apart from|other than)\b", re.IGNORECASE)
 
 
 class FoodFile(Entry):
@@ -60,7 +62,8 @@ def _load_factor_index() -> KeywordIndex[tuple[PersonalFactor, bool]]:
 def suggest_foods(answer: Answer, topic: Topic, context: MemberContext) -> str:
     """Return a sentence with the topic's foods that the member can eat, or ""."""
     facts = filter(_FOOD_RESTRICTION.search, (*context.memory_facts, *context.profile_facts))
-    words = set(tokenize(" ".join((*context.food_restrictions, *facts))))
+    avoided_foods = (_EXCEPTION.split(fact)[0] for fact in facts)
+    words = set(tokenize(" ".join((*context.food_restrictions, *avoided_foods))))
     food_file = _load_food_file()
     excluded_tags = {tag for word in words for tag in food_file.excluded_tags.get(word, ())}
     foods = [

@@ -101,6 +101,21 @@ def add_advice(
         answer.add_list(*items, heading=wording.capitalize_first(heading))
 
 
+def add_topic_outline(answer: Answer, topic: Topic) -> None:
+    """Cover, in one paragraph, a topic that is not the question's main one."""
+    record_topic_read(answer, topic)
+    answer.add_paragraph(
+        f"**{wording.capitalize_first(topic.title)}.**", topic.summary, topic.seek_care
+    )
+
+
+def describe_bmi(answer: Answer, context: MemberContext, topic: Topic) -> str:
+    if not topic.uses_bmi or context.bmi is None or context.is_pregnant:
+        return ""
+    answer.add_reasoning("Read the height and weight in your profile.")
+    return f"Your **BMI is {context.bmi:.1f}**."
+
+
 def describe_retest(topic: Topic) -> str:
     return f"Retest in {topic.retest} to see where it stands." if topic.retest else ""
 

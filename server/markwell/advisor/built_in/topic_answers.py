@@ -1,63 +1,36 @@
-"""Answers about a symptom or a general topic, set against the member's own data."""
-
-from collections.abc import Sequence
+"""Answers about a general topic, set against the member's own data."""
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
-from markwell.advisor.built_in.guidance import suggest_follow_ups, write_guidance
-from markwell.advisor.built_in.marker_answers import ACTION_INTENTS, write_marker_answer
 from markwell.advisor.built_in.personalization import describe_personal_factors
-from markwell.advisor.context import MarkerResult, MemberContext
-from markwell.advisor.knowledge import Topic, matches_direction
-from markwell.advisor.questions import Question
-from markwell.advisor.vocabulary import Intent
+from markwell.advisor.context import SIGNAL_WINDOW_DAYS, MemberContext
+from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.questions import PREGNANCY_TOPIC_ID, Question
 from markwell.phrasing import join_words
 from markwell.profiles.choices import Depth
-from markwell.results.flags import Flag
 
-MAX_CITED_IN_RANGE = 2
-
-
-def write_symptom_answer(
-    answer: Answer, context: MemberContext, question: Question, topic: Topic
-) -> None:
-    candidates = context.select_results(topic.markers)
-    causes = [result for result in candidates if matches_direction(result, topic.markers)]
-    if causes and question.is_follow_up and question.intent in (Intent.CHANGE, Intent.CAUSE):
-        write_marker_answer(answer, context, question.intent, [r.marker_code for r in causes])
-        return
-    sections.record_results_read(answer, context.select_results(question.marker_codes))
-    sections.record_untested_markers(answer, context, topic.markers)
-    sections.record_topic_read(answer, topic)
-    answer.offers_clinician = True
-    if question.marker_groups:
-        _judge_named_markers(answer, context, question, topic, causes)
-    elif causes and question.intent in ACTION_INTENTS:
-        if not question.is_follow_up:
-            answer.add_paragraph(_describe_causes(answer, context, topic, causes))
-        answer.cite_results(*causes)
-        write_guidance(answer, context, question.intent, causes)
-    elif causes:
-        _write_explained_symptom(answer, context, topic, causes)
-    else:
-        _write_unexplained_symptom(answer, context, question.intent, topic)
-    if not (question.is_follow_up and causes):
-        answer.add_paragraph(topic.seek_care)
+PREGNANCY_TEXT = "Advice can differ in pregnancy, so check with your maternity team."
+AVERAGES_TEXT = (
+    f"I only see {SIGNAL_WINDOW_DAYS}-day averages. Single days are on Home and in the Log tab."
+)
 
 
 def write_general_answer(
     answer: Answer, context: MemberContext, question: Question, topic: Topic
 ) -> None:
-    results = context.select_results(question.marker_codes)
+    results = context.select_results((*question.named_marker_codes, *topic.marker_codes))
     sections.record_results_read(answer, results)
     sections.record_untested_markers(answer, context, topic.related_markers)
     own_data = (
+        sections.describe_bmi(answer, context, topic),
         sections.describe_signals(answer, context),
         sections.describe_results(answer, context, results),
         describe_personal_factors(answer, context, [], topic),
     )
     if question.asks_about_own_data:
         answer.add_paragraph(*own_data if any(own_data) else [_describe_missing_data(topic)])
+        has_averages = any(signal.source != "vitality" for signal in context.signals)
+        answer.add_paragraph(AVERAGES_TEXT if has_averages and question.names_recent_period else "")
     answer.add_paragraph(topic.summary)
     answer.add_paragraph(*own_data)
     if context.depth is Depth.DEEP:
@@ -65,6 +38,12 @@ def write_general_answer(
     tip_count = 1 if context.depth is Depth.LIGHT else len(topic.tips)
     sections.add_advice(answer, context, topic, tip_count)
     answer.add_paragraph(topic.seek_care)
+    for other_topic in question.other_topics:
+        is_asked_for = question.has_conjunction or other_topic.is_always_relevant
+        if other_topic.kind is TopicKind.GENERAL and is_asked_for:
+            sections.add_topic_outline(answer, other_topic)
+    if question.mentions_pregnancy and topic.id != PREGNANCY_TOPIC_ID:
+        answer.add_paragraph(PREGNANCY_TEXT)
 
 
 def _describe_missing_data(topic: Topic) -> str:
@@ -74,91 +53,3 @@ def _describe_missing_data(topic: Topic) -> str:
         names = join_words(map(wording.format_marker_name, topic.related_markers), "or")
         return f"I don't have a result for {names} from you yet."
     return ""
-
-
-def _write_explained_symptom(
-    answer: Answer, context: MemberContext, topic: Topic, causes: Sequence[MarkerResult]
-) -> None:
-    in_range = [r for r in context.select_results(topic.markers) if r.flag is Flag.NORMAL]
-    subject = "those are" if len(in_range) > 1 else "that is"
-    answer.add_paragraph(
-        _describe_causes(answer, context, topic, causes),
-        f"Your {wording.describe_in_range(in_range)}, so {subject} less likely."
-        if in_range
-        else "",
-        sections.describe_signals(answer, context),
-        describe_personal_factors(answer, context, causes, topic),
-    )
-    answer.cite_results(*in_range[:MAX_CITED_IN_RANGE])
-    if context.depth is not Depth.LIGHT:
-        answer.add_paragraph(topic.summary, topic.detail if context.depth is Depth.DEEP else "")
-    if context.depth is Depth.DEEP:
-        sections.add_advice(answer, context, topic, len(topic.tips), "Worth trying")
-    for improvement in sections.list_improvement_topics(causes)[:1]:
-        suggest_follow_ups(answer, None, improvement)
-
-
-def _write_unexplained_symptom(
-    answer: Answer, context: MemberContext, intent: Intent | None, topic: Topic
-) -> None:
-    candidates = context.select_results(topic.markers)
-    related = context.select_results(topic.related_markers)
-    in_range = [result for result in candidates if result.flag is Flag.NORMAL]
-    answer.add_paragraph(sections.describe_results(answer, context, related))
-    if in_range and not related:
-        answer.cite_results(*in_range)
-        answer.add_paragraph(
-            f"**I don't see a cause of {topic.title} in your results.**",
-            f"Your {wording.describe_in_range(in_range)}.",
-            sections.describe_staleness(context, in_range),
-        )
-    elif topic.markers and not candidates:
-        names = join_words(map(wording.format_marker_name, list(topic.markers)[:4]))
-        answer.add_paragraph(f"For {topic.title} I would check {names}, which you haven't tested.")
-    answer.add_paragraph(
-        topic.summary,
-        sections.describe_signals(answer, context),
-        describe_personal_factors(answer, context, [], topic),
-    )
-    if context.depth is Depth.DEEP or intent is Intent.CONCERN:
-        answer.add_paragraph(topic.detail)
-    tip_count = len(topic.tips) if intent is Intent.IMPROVE else sections.TIP_COUNTS[context.depth]
-    sections.add_advice(answer, context, topic, tip_count)
-
-
-def _describe_causes(
-    answer: Answer, context: MemberContext, topic: Topic, causes: Sequence[MarkerResult]
-) -> str:
-    answer.cite_results(*causes)
-    findings = join_words(
-        f"your {wording.describe_finding(result, context.today)}" for result in causes
-    )
-    sentence = f"{wording.capitalize_first(findings)}, which can cause {topic.title}."
-    return f"{sentence} {sections.describe_staleness(context, causes)}".strip()
-
-
-def _judge_named_markers(
-    answer: Answer,
-    context: MemberContext,
-    question: Question,
-    topic: Topic,
-    causes: Sequence[MarkerResult],
-) -> None:
-    """Answer a question such as "Is my thyroid making me tired?"."""
-    named = context.select_results(question.named_marker_codes)
-    if named_causes := [result for result in named if result in causes]:
-        answer.add_paragraph("Possibly.", _describe_causes(answer, context, topic, named_causes))
-    elif not named:
-        label = question.marker_groups[0].label
-        answer.add_paragraph(f"I can't tell, because I don't have a {label} result from you yet.")
-    elif all(result.flag is Flag.NORMAL for result in named):
-        answer.cite_results(named[0])
-        answer.add_paragraph("Probably not.", wording.describe_status(named[0]))
-    else:
-        answer.add_paragraph(
-            sections.describe_results(answer, context, named),
-            f"I don't know of a direct link to {topic.title}.",
-        )
-    if causes and not named_causes:
-        answer.add_paragraph(_describe_causes(answer, context, topic, causes))
-    answer.add_paragraph(topic.summary if not question.is_follow_up else "")

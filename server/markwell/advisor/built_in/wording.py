@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from itertools import pairwise
 
-from markwell.advisor.context import MarkerResult
+from markwell.advisor.context import MarkerResult, Measurement
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.phrasing import join_words
 from markwell.results.flags import Flag
@@ -94,6 +94,8 @@ def describe_finding(result: MarkerResult, today: date) -> str:
 
 def describe_change(result: MarkerResult, today: date) -> str:
     """Say how the result moved, and whether that exceeds the reference change value."""
+    if not result.earlier and result.was_tested_before:
+        return "I can't compare it exactly with your earlier results, which are in the Results tab."
     if not result.earlier:
         return "I have no earlier result that I can compare it with."
     previous = result.earlier[-1]
@@ -105,8 +107,10 @@ def describe_change(result: MarkerResult, today: date) -> str:
     if result.has_large_change:
         return f"{movement}. It's a real change, bigger than normal variation explains."
     variation = ", which is within normal variation" if result.change else ""
-    drift = find_drift(result)
-    drift_clause = f", but it has {drift} at each of your last {len(result.earlier)} draws"
+    drift, conjunction = find_drift(result), "but" if variation else "and"
+    drift_clause = (
+        f", {conjunction} it has {drift} at each of your last {len(result.earlier)} draws"
+    )
     return f"{movement}{variation}{drift_clause if drift else ''}."
 
 
@@ -133,6 +137,19 @@ def describe_history(result: MarkerResult) -> str:
     values = join_words(measurement.display_value for measurement in history)
     name = format_marker_name(result.marker_code)
     return f"Since {history[0].collected_on:%B %Y}, your {name} results have been {values}."
+
+
+def describe_dated_value(measurement: Measurement, unit: str) -> str:
+    return f"{measurement.collected_on:%B %Y}: {format_quantity(measurement.display_value, unit)}"
+
+
+def describe_long_term_movement(result: MarkerResult) -> str:
+    """Return a sentence on the oldest loaded result and the latest. Needs an earlier result."""
+    oldest = result.earlier[0]
+    return (
+        f"**{result.biomarker.short_name}** went from {oldest.display_value} in "
+        f"{oldest.collected_on:%B %Y} to {format_value(result)}, {describe_position(result)}."
+    )
 
 
 def describe_in_range(results: Sequence[MarkerResult]) -> str:

@@ -20,4 +20,4 @@ hormones:
   topic_ids: [menopause, pcos, low_libido, thyroid, testosterone, acne, heavy_periods, irregular_periods]
   system_codes: [hormones, thyroid]
 fitness:
-  topic_ids: [exercise, strength_training, endurance, aerobic_fitness, recovery, heart_rate, walking, protein]
+  topic_ids: [exercise, strength_training, endurance, aerobic_fitness, recovery, heart_rate, heart_rate_variability, walking, protein]

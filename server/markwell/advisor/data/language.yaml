@@ -1,18 +1,27 @@
 # Phrases that say what a question wants to know. The first intent that matches is used.
 intents:
+  forget: [forget that, forget what i, please forget, delete that fact, delete what i, stop remembering, "delete|clear|erase|wipe + your memory"]
   memory: [remember about me, know about me, do you remember, have i told you, did i tell you]
+  medication_list: ["what|which + medication am i|meds am i|medicine am i|supplements am i|medication do i take|meds do i take|supplements do i take", list my medication, my medication list, what am i taking]
   capabilities: [what can you do, who are you, what are you, are you a doctor, are you a real, are you human, are you an ai, how do you work, what can i ask]
   clinician: [talk to a clinician, talk to a doctor, speak to a clinician, speak to a doctor, ask a clinician, talk to a human, real person]
-  doctor_visit: [ask my doctor, tell my doctor, ask my gp, tell my gp, my appointment, discuss with my doctor]
-  retest: [get tested, be tested, retest, re test, recheck, test again, tested again, check again, check it again, checked again, next test, next draw, how long will, how long until, how long does, how long to]
-  effect: [good for, bad for, affect, good idea]
+  sources: [are you sure, you sure, are you certain, how do you know, where did you get, your source, is that right, is that true]
+  simplify: [simply, simpler, simple terms, plain english, plain language, dont understand, dont get it, in short, tldr, shorter, like im five, confused]
+  doctor_visit: [ask my doctor, tell my doctor, ask my gp, tell my gp, my appointment, discuss with my doctor, ask the doctor, bring up with, questions for my doctor]
+  draw_date: [when was my last, when was my latest, when did i last, when was it, when was that, date of my last]
+  retest: [get tested, be tested, retest, re test, recheck, test again, tested again, check again, check it again, checked again, next test, next draw, how long will, how long until, how long does, how long to, how fast can, how fast will, how quickly, how soon]
+  target: [optimal, ideal, target, aim for, aiming for, should it be, should really be, "what should my + be", good level, healthy level]
+  effect: [good for, bad for, affect, good idea, lead to, linked, related to, connected to]
   food: [eat, eating, food, diet, meal, recipe]
-  improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities]
-  concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared]
-  cause: [why, cause, caused, causing, reason, how come]
-  change: [change, changed, changing, trend, trending, over time, since last, compare, compared, history, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, improved, got better, getting better, got worse, getting worse, real, noise, previous, last time, progress]
+  improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities, anything i can, i can do, deal with, get rid of, turn it around, reverse it]
+  concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared, most important, biggest problem, freaking out, ignore, do nothing, need to do anything, big deal]
+  cause: [why, cause, caused, causing, reason, how come, genetic, hereditary, explain it]
+  history: [ago, history, last year, last summer, last winter, last spring, last fall, last autumn, what was it, what were they, was it before, used to be, always been, ever been, first test, first draw, first one, first results, earliest, highest, lowest, over the years, since i started, since i joined, past results, previous results, old results]
+  better: [improved, got better, gotten better, getting better, good news, anything good, doing well, doing right]
+  worse: [got worse, gotten worse, getting worse, is worse, its worse, worsened, worsening, bad news]
+  change: [change, changed, changing, trend, trending, over time, since last, compare, compared, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, lab error, mistake, fluke, real, noise, previous, last time, progress]
   more: [tell me more, more detail, explain more, go on, elaborate, go deeper, what else, anything else]
-  define: [what is, what are, what does, explain, meaning, mean, measure]
+  define: [why should i care, why does it matter, what is, what are, what does, explain, meaning, mean, measure]
   status: [what is my, what are my]
   thanks: [thanks, thank you, thx, cheers, got it, bye, goodbye]
   greeting: [hi, hello, hey, good morning, good evening]
@@ -40,18 +49,11 @@ filler_words: >-
   than the their there thing think though through time to today try trying understand until up us use
   usual usually value very want was way we week well went were what when where whether which while
   who will with without work worse worst would wrong year yet you your avoid affect
-  yes no also hows wondering curious rundown
+  yes no also lead earlier hows wondering curious rundown
   too else either then same one
 
-# Everyday words within one edit of a keyword, which must not be corrected to it.
-ordinary_words: >-
-  alone black block bloom board boned chest child clear could dance dancer diving driving fried
-  fries glass heard hearing hired later lifted light lived lives lover lower moved older parent
-  pause plague price purse sheep short shore sight skiing slide small smell snake sneak speak
-  spend spent stars state steak steal steep stems stops store story street string strong sweat sweet
-  swimming third thirty tiered timed tires trail trains treat tried trust waiting watch weigh wired
-  white wring write eight height fight tight canker cancel camps champs clamps crams couch
-  dough rough tough never fewer lever river diver giver filter fiver grout pain paint panel
+# Phrases in which a keyword has an unrelated meaning.
+unrelated_phrases: [i iron, iron a shirt, cast iron, pumping iron, by heart, energy bill, train ticket, running late, running out, long run]
 
 # Lay names for several markers at once. Each body system of the catalogue is a group as well.
 marker_groups:
@@ -66,3 +68,10 @@ marker_groups:
   - {label: Lp(a), keywords: [lpa, lp a, lipoprotein a], marker_codes: [lipoprotein_a, lipoprotein_a_molar]}
   - {label: blood count, keywords: [cbc, fbc], marker_codes: [hemoglobin, hematocrit, mcv, leukocytes, platelets]}
   - {label: vitamin, keywords: [vitamins, vitamin levels, nutrients], marker_codes: [vitamin_d, vitamin_b12, folate]}
+  - {label: lead, keywords: [my lead, blood lead, lead level, lead result, lead test, lead exposure, lead poisoning, is lead], marker_codes: [lead]}
+  - {label: cholesterol ratio, keywords: [cholesterol ratio, cholesterol to hdl, cholesterol hdl ratio], marker_codes: [cholesterol_hdl_ratio, total_cholesterol, hdl_cholesterol]}
+  - {label: triglyceride ratio, keywords: [triglyceride to hdl, triglyceride hdl ratio, trig hdl], marker_codes: [triglyceride_hdl_ratio, triglycerides, hdl_cholesterol]}
+  - {label: triglycerides, keywords: [trigs], marker_codes: [triglycerides]}
+  - {label: hormone, keywords: [hormones, hormonal], marker_codes: [estradiol, testosterone, progesterone, fsh, lh, prolactin, free_testosterone, shbg, amh, dhea_sulfate, cortisol, igf_1, parathyroid_hormone, hcg]}
+  - {label: thyroid, keywords: [thyroid hormones], marker_codes: [tsh, free_t4, free_t3]}
+  - {label: immune, keywords: [immune system], marker_codes: [leukocytes, neutrophil_count, lymphocyte_count, hs_crp]}

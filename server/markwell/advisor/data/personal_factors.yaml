@@ -26,7 +26,7 @@
   text: You've mentioned diabetes in your family, which raises your own risk.
 - keywords: [night shift, work nights, shift work, work shifts]
   topic_ids: [tiredness, sleep, insomnia, brain_fog, night_waking, cravings]
-  text: You've told me that you work shifts, which works against your body clock.
+  text: You've told me that you work shifts, which works against your body clock. Time light and caffeine from when you wake, not from the morning.
 - keywords: [postpartum, newborn, had a baby, gave birth, breastfeeding]
   markers: {ferritin: low, tsh: any}
   topic_ids: [tiredness, hair_loss, low_mood, sleep]

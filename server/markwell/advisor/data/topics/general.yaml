@@ -15,7 +15,8 @@
   detail: A week of short nights measurably raises blood sugar and appetite, so sleep often shows up in your bloodwork.
 - id: insomnia
   title: trouble falling asleep
-  keywords: [insomnia, cant sleep, fall asleep, falling asleep, trouble sleeping, lie awake]
+  is_always_relevant: true
+  keywords: [insomnia, cant sleep, fall asleep, falling asleep, trouble sleeping, lie awake, "sleep|sleeping + badly|poorly|terribly|struggling"]
   related_markers: [tsh, ferritin]
   signals: [sleep, sleep_quality]
   summary: Lying awake teaches your brain that bed is a place to be alert. Breaking that link works better than trying harder.
@@ -26,7 +27,8 @@
   seek_care: See a doctor if it happens three nights a week for three months.
 - id: night_waking
   title: waking at night
-  keywords: ["wake|waking|woke + night|early|3am|4am|2am|3 am", stay asleep, staying asleep]
+  is_always_relevant: true
+  keywords: ["wake|waking|woke + night|early|3am|4am|2am|3 am", stay asleep, staying asleep, keep waking]
   signals: [sleep, sleep_quality]
   summary: Brief waking is normal in the lighter second half of the night. Alcohol, a warm room, stress and a full bladder turn it into long waking.
   tips:
@@ -35,6 +37,7 @@
   seek_care: See a doctor if you wake gasping, drenched in sweat or persistently low.
 - id: sleep_apnea
   title: snoring and sleep apnea
+  is_always_relevant: true
   keywords: [snore, snoring, sleep apnea, apnea, apnoea]
   signals: [sleep]
   summary: Loud snoring with pauses in breathing, morning headaches or daytime sleepiness suggests sleep apnea. It takes an overnight study to tell, since blood tests and wearables cannot.
@@ -66,7 +69,8 @@
   title: healthy eating
   is_broad: true
   uses_flagged_results: true
-  keywords: [diet, nutrition, eat, food, lunch, dinner, snack, meal]
+  yields_to_markers: true
+  keywords: [diet, nutrition, eat, food, meal]
   summary: The best-supported pattern is mostly vegetables, legumes, whole grains and unsaturated fats, with few sweet drinks and little processed meat.
   foods: [leafy greens, beans, oats, berries, olive oil, salmon]
   tips:
@@ -80,6 +84,33 @@
   foods: [oats, berries, plain yogurt, eggs, pumpkin seeds, tofu]
   tips:
     - If your iron stores are low, have coffee or tea an hour later.
+- id: meal_ideas
+  title: meal ideas
+  keywords: [lunch, dinner, supper, snack]
+  related_markers: [ldl_cholesterol, ferritin, hba1c]
+  summary: A good meal is half vegetables, a quarter protein and a quarter whole grains. For a snack, pair fruit with some protein.
+  foods: [salmon, lentils, tofu, chickpeas, leafy greens, barley]
+  tips:
+    - Open Meal plan in the menu for recipes that fit your diet and results.
+- id: red_meat
+  title: red meat
+  keywords: [red meat, steak, beef, burger, lamb]
+  related_markers: [ferritin, ldl_cholesterol]
+  summary: Red meat is an iron-rich food, but fatty cuts raise LDL, and large amounts are linked with bowel cancer. Lean cuts up to three times a week are a sensible limit, and a good diet does not need meat at all.
+- id: chocolate
+  title: chocolate
+  keywords: [chocolate, cocoa]
+  summary: A square or two of dark chocolate fits a healthy diet. It has not been shown to improve health, and it does carry sugar, saturated fat and some caffeine.
+- id: starches
+  title: bread, pasta and rice
+  keywords: [bread, pasta, white rice, eat rice, is rice, potatoes]
+  related_markers: [hba1c, triglycerides]
+  summary: Starchy food is fine for most people at about a quarter of the plate. Whole-grain versions, eaten with protein and vegetables, raise blood sugar more gently.
+- id: detox
+  title: detoxes and cleanses
+  keywords: [detox, cleanse, juice cleanse, toxins]
+  related_markers: [alt, egfr]
+  summary: Your liver and kidneys already clear waste, and no cleanse has been shown to help them. Drinking less alcohol does.
 - id: mediterranean_diet
   title: the Mediterranean diet
   keywords: [mediterranean, dash diet]
@@ -166,6 +197,7 @@
   seek_care: Avoid it in pregnancy or after an eating disorder, and ask a clinician first if you have diabetes.
 - id: weight_loss
   title: losing weight
+  uses_bmi: true
   keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, calories, overweight]
   related_markers: [hba1c, tsh, triglycerides]
   signals: [weight, steps]
@@ -176,7 +208,8 @@
   seek_care: Don't aim to lose weight while pregnant or underweight.
 - id: body_weight
   title: body weight
-  keywords: [bmi, my weight, healthy weight, ideal weight, underweight]
+  uses_bmi: true
+  keywords: [bmi, my weight, healthy weight, ideal weight, underweight, have i lost weight, have i gained weight, did i lose weight, how much do i weigh]
   signals: [weight]
   summary: A BMI of 18.5 to 25 is the usual healthy band, and a waist under half your height is an even better guide. Daily swings of a kilo or two are water, so judge by the monthly trend.
   seek_care: See a doctor if your weight changes by 5% in six months without a reason.
@@ -187,7 +220,7 @@
   summary: An egg a day has little effect on most people's LDL, and saturated fat matters more. If your LDL is high, three or four yolks a week is a sensible limit.
 - id: dietary_fats
   title: fats and oils
-  keywords: [butter, coconut oil, seed oils, olive oil, cheese, red meat, healthy fats]
+  keywords: [butter, coconut oil, seed oils, olive oil, cheese, healthy fats]
   related_markers: [ldl_cholesterol, apolipoprotein_b]
   summary: Butter, coconut oil, cheese and fatty meat raise LDL. Olive oil and seed oils lower it when they replace them, and trials do not show that seed oils cause inflammation.
 - id: gluten
@@ -203,7 +236,7 @@
   summary: The soluble fiber in oats and barley lowers LDL by about 5% at a large bowl a day. Whole grains also raise blood sugar more gently than refined ones.
 - id: nuts_and_seeds
   title: nuts, seeds and avocado
-  keywords: [nuts, almonds, walnuts, seeds, flaxseed, chia, avocado]
+  keywords: [nuts, peanuts, peanut butter, nut butter, almond butter, cashews, almonds, walnuts, seeds, flaxseed, chia, avocado]
   related_markers: [ldl_cholesterol]
   summary: Unless you are allergic, a daily handful of nuts or seeds lowers LDL a little, most of all when it replaces cheese or baked snacks. Avocado works the same way.
 - id: legumes_and_greens
@@ -228,9 +261,9 @@
   summary: Heavily processed food makes it easy to overeat, and processed meat and sweet drinks show the clearest harm. What you eat on most days matters far more than an occasional meal.
 - id: oily_fish
   title: oily fish
-  keywords: [oily fish, salmon, sardines, tuna, seafood, sushi]
+  keywords: [oily fish, fish, salmon, sardines, tuna, seafood, sushi, shrimp, prawns, shellfish]
   related_markers: [triglycerides]
-  summary: Unless you are allergic, two servings of fish a week, one of them oily, support heart health. Swordfish, shark and bigeye tuna are high in mercury, and raw fish is best avoided in pregnancy.
+  summary: Unless you are allergic, two servings of fish a week, one of them oily, support heart health. Swordfish, shark and bigeye tuna are high in mercury. Other tuna has some, so keep it to two or three servings a week. Raw fish is best avoided in pregnancy.
 
 # Training
 - id: exercise
@@ -279,14 +312,19 @@
   tips:
     - Keep at least one full rest day a week, and a lighter week every month.
 - id: heart_rate
-  title: resting heart rate and HRV
-  keywords: [resting heart rate, heart rate, hrv, pulse, rhr]
+  title: resting heart rate
+  keywords: [resting heart rate, heart rate, pulse, rhr]
   related_markers: [tsh, hemoglobin]
   signals: [resting_heart_rate, recovery]
-  summary: A resting rate of 60 to 100 is normal, and fit people often sit lower. Heart rate variability differs widely between people, so compare both only with your own baseline.
+  summary: A resting rate of 60 to 100 is normal, and fit people often sit lower. A change from your own baseline says more than the number.
   tips:
-    - Expect alcohol, illness and short sleep to worsen both for a day or two.
+    - Expect alcohol, illness and short sleep to raise it for a day or two.
   seek_care: See a doctor if your resting rate stays above 100, or is low and you feel dizzy.
+- id: heart_rate_variability
+  title: heart rate variability
+  keywords: [hrv, heart rate variability]
+  signals: [recovery, resting_heart_rate]
+  summary: Markwell doesn't import HRV, so I can't see yours. It differs widely between people, so compare it only with your own baseline in your wearable's app.
 - id: walking
   title: daily steps
   keywords: [steps, walking, step count, sedentary, how active]
@@ -311,6 +349,7 @@
 # Fertility and life stages
 - id: conception
   title: trying to conceive
+  is_always_relevant: true
   keywords: [conceive, conceiving, get pregnant, getting pregnant, fertility, fertile, "trying|try + baby", ttc, infertility, ivf]
   related_markers: [tsh, ferritin, vitamin_d, hba1c, amh]
   summary: Thyroid, iron stores and blood sugar are the results worth getting in range before pregnancy. No blood test can say whether you will conceive.
@@ -323,6 +362,9 @@
   keywords: [ovarian reserve, egg count, egg freezing, "freeze + eggs", egg quality, eggs left]
   related_markers: [amh, fsh]
   summary: AMH estimates how many eggs remain and how the ovaries would respond in IVF. It does not measure egg quality or your chance of conceiving naturally, which age predicts better.
+  tips:
+    - Egg freezing works best before about 35, and success falls steeply after 40.
+  seek_care: A fertility clinic can give you the odds for your age, and it is worth asking soon if you are over 35.
 - id: cycle_timing
   title: ovulation and cycle timing
   keywords: [ovulation, ovulating, cycle day, day of my cycle, menstrual cycle, luteal, "period|cycle + test|draw|results"]
@@ -338,20 +380,34 @@
   seek_care: See a doctor if your cycles are longer than 35 days.
 - id: pregnancy
   title: blood results in pregnancy
+  is_broad: true
+  is_always_relevant: true
   keywords: [pregnant, pregnancy, trimester]
   related_markers: [hemoglobin, ferritin, tsh, glucose]
   summary: Pregnancy shifts many results. Hemoglobin, ferritin and creatinine fall while cholesterol and white cells rise, so ordinary lab ranges often do not apply.
   tips:
     - Share your results with your midwife or obstetrician.
   seek_care: Bleeding, a severe headache, vision changes or fewer movements from the baby need care now.
+- id: food_in_pregnancy
+  title: food in pregnancy
+  keywords: ["pregnant|pregnancy + eat|food|diet|drink|sushi|cheese|fish|coffee|alcohol|wine"]
+  summary: In pregnancy, avoid alcohol, raw or undercooked meat, fish and eggs, unpasteurized milk and soft cheese, cold deli meat, liver, and high-mercury fish such as swordfish. Keep coffee to one or two cups a day.
+  seek_care: Ask your maternity team about anything that you are unsure of.
+- id: exercise_in_pregnancy
+  title: exercise in pregnancy
+  keywords: ["pregnant|pregnancy + exercise|exercising|workout|work out|run|running|lift|gym|yoga"]
+  summary: In an uncomplicated pregnancy, about 150 minutes of moderate activity a week is encouraged. Avoid contact sports, risks of falling, diving and overheating.
+  seek_care: Bleeding, leaking fluid, painful tightenings, chest pain or dizziness needs care now.
 - id: postpartum
   title: recovery after birth
+  is_always_relevant: true
   keywords: [postpartum, post partum, after birth, giving birth, breastfeeding, had a baby]
   related_markers: [ferritin, hemoglobin, tsh]
   summary: Low iron stores and thyroid swings are both common in the year after a birth, and easy to mistake for ordinary tiredness.
   seek_care: Heavy bleeding, fever or a severe headache needs care now. Tell a doctor if low mood lasts two weeks.
 - id: menopause
   title: perimenopause and menopause
+  is_always_relevant: true
   keywords: [menopause, perimenopause, perimenopausal, menopausal, hot flashes, hot flushes]
   related_markers: [fsh, estradiol, tsh]
   summary: Perimenopause usually begins in the 40s with changing cycles, hot flashes and broken sleep. Hormones swing so much that one blood test can neither confirm nor exclude it.
@@ -370,8 +426,8 @@
 # Test preparation
 - id: draw_preparation
   title: preparing for a blood draw
-  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs", "time of day|best time + test|draw|tested|bloodwork"]
-  summary: The aim is to make each draw comparable with the last one.
+  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs", "time of day|best time + test|draw|tested|bloodwork", what to expect at the draw]
+  summary: Food, alcohol, hard exercise and illness all shift results, so the aim is to arrive in the same state each time.
   tips:
     - Book a morning slot, and have only water for 8 to 12 hours before it.
     - Avoid alcohol and hard exercise for two days.
@@ -381,6 +437,10 @@
   keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs"]
   summary: Fast for 8 to 12 hours, with plain water only, so leave coffee and tea until afterwards. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, ApoB or ferritin.
   seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
+- id: alcohol_before_a_draw
+  title: alcohol before a draw
+  keywords: ["alcohol|wine|beer|drink alcohol|drink wine|drink beer + before + test|draw|bloodwork|blood work|labs"]
+  summary: Alcohol can raise triglycerides and liver enzymes, so keep the two days before a draw alcohol-free.
 - id: exercise_before_a_draw
   title: exercise before a draw
   keywords: ["exercise|workout|work out|run|gym|lift|train|training + before + test|draw|bloodwork|blood work|labs", "exercise|workout|training + affect + results|test"]
@@ -389,6 +449,7 @@
   title: when to retest
   is_broad: true
   uses_flagged_results: true
+  yields_to_markers: true
   keywords: [retest, re test, recheck, test again, tested again, next test, next draw, "how often + test|tested|bloodwork|draw"]
   summary: Once a year is enough for results that are in range. After a change in habits, most markers need about three months to show it.
 - id: needle_fear
@@ -401,7 +462,8 @@
     - Book an at-home visit if that would feel calmer.
 - id: reference_ranges
   title: lab ranges
-  keywords: [reference range, lab range, optimal range, "optimal + normal", out of range mean]
+  yields_to_markers: true
+  keywords: [reference range, lab range, optimal range, "optimal + normal", out of range mean, normal range mean]
   summary: A lab range usually covers the middle 95% of healthy people, so on a large panel a few slightly flagged results are expected by chance. How far out a result is, and whether it repeats, matter more than the flag.
 - id: personal_range
   title: your personal range
@@ -409,17 +471,78 @@
   summary: Your personal range is the average of your own recent results, plus or minus two standard deviations. It appears after three tests and shows what is usual for you, which is not always the same as healthy.
 - id: result_variation
   title: why results vary
-  keywords: [lab error, normal variation, "results|labs + vary|fluctuate|accurate|reliable"]
+  yields_to_markers: true
+  keywords: [lab error, normal variation, "results|labs + vary|fluctuate|accurate|reliable", "test + accurate|reliable|trust"]
   summary: Every marker drifts from day to day with sleep, meals, hydration and the measurement itself. Markwell calls a change bigger than usual only when it exceeds that marker's known variation.
 - id: blood_donation
   title: donating blood
   keywords: [donate blood, donating blood, blood donation, give blood, giving blood, blood donor]
   related_markers: [ferritin, hemoglobin]
   summary: One donation uses iron stores that take months to rebuild, and the donor center checks only hemoglobin. If your ferritin is low, wait until it has recovered.
-- id: booking_a_draw
-  title: booking a draw
-  keywords: ["book|schedule|order + draw|test|panel|appointment", add on, home visit, "what|which + other test|more test|extra test"]
-  summary: Choose Book a draw in the menu, then a lab visit or an at-home visit. Your membership includes one baseline panel a year, and Membership lists the add-ons that fit your focus areas.
+- id: peer_comparison
+  title: comparing with other people
+  keywords: ["compare|compared|comparison|stack up + other people|others|other women|other men|average person|my age|most people", percentile]
+  summary: I have no data on other people, so I can't rank you. The lab's range is the nearest guide, and your own trend usually says more than an average does.
+- id: test_timing
+  title: timing a draw
+  keywords: ["morning|afternoon|evening + matter|better + test|draw|bloodwork"]
+  summary: Morning is best. Cortisol, testosterone, serum iron and TSH all change through the day, so a similar time makes your draws comparable.
+- id: after_a_draw
+  title: care after a draw
+  keywords: ["after|from + draw|blood test|needle + bruise|bruising|sore|arm|exercise|lift|drive"]
+  summary: A small bruise or a tender arm is common after a draw and fades within about ten days. Press on the spot for a few minutes, and leave heavy lifting until the next day.
+  seek_care: Get care today for spreading redness, a growing swelling or numbness in the hand.
+
+# How markers relate
+- id: ldl_and_apob
+  title: LDL and ApoB
+  keywords: ["ldl + apob|apo b + difference|versus|vs|matters|better|important|same"]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  summary: LDL measures the cholesterol inside the particles that build plaque, and ApoB counts the particles themselves. They usually agree, and when they don't, ApoB is the better guide to risk.
+- id: ldl_and_hdl
+  title: LDL and HDL
+  keywords: ["hdl + ldl + difference|versus|vs|matters|offset|cancel|make up for|protect|balance"]
+  related_markers: [ldl_cholesterol, hdl_cholesterol]
+  summary: LDL carries cholesterol into artery walls, and HDL carries some of it away. A good HDL does not cancel a high LDL, so LDL is the one to act on.
+- id: ferritin_and_iron
+  title: ferritin and serum iron
+  keywords: ["ferritin + iron + difference|versus|vs|same|but", "ferritin + hemoglobin + difference|versus|vs|but"]
+  related_markers: [ferritin, iron, hemoglobin]
+  summary: Ferritin is your iron reserve, and serum iron is the small amount in transit that day. The body drains the reserve first, so ferritin can be low for months while serum iron and hemoglobin still look normal.
+  seek_care: A low ferritin deserves a clinician's look at the cause, even when the others are in range.
+- id: glucose_and_hba1c
+  title: glucose and HbA1c
+  keywords: ["glucose + a1c|hba1c + difference|versus|vs|matters|but|same"]
+  related_markers: [glucose, hba1c]
+  summary: Glucose is your blood sugar at the moment of the draw, and HbA1c is its average over about three months. One poor night can move glucose, so HbA1c is the steadier guide.
+- id: exercise_and_lipids
+  title: exercise and cholesterol
+  keywords: ["exercise|exercising|cardio|running|workout|working out|walking + cholesterol|ldl|apob|hdl|triglycerides"]
+  related_markers: [ldl_cholesterol, hdl_cholesterol, triglycerides, apolipoprotein_b]
+  summary: Regular aerobic exercise lowers triglycerides and lifts HDL a little, but moves LDL and ApoB by only a few percent. Food and genes matter more for those two, so fit people can still have high levels.
+- id: food_and_thyroid
+  title: food and the thyroid
+  keywords: ["soy|tofu|kale|broccoli|seaweed|kelp|gluten + thyroid|tsh|hashimotos|hypothyroidism"]
+  related_markers: [tsh, free_t4]
+  summary: Ordinary amounts of soy, kale and broccoli do not harm the thyroid, and avoiding gluten helps only in celiac disease. Large amounts of seaweed can upset it.
+  seek_care: If you have a thyroid condition, tell your doctor before a big change in diet.
+- id: sleep_and_blood_sugar
+  title: sleep and blood sugar
+  keywords: ["sleep|sleeping + blood sugar|glucose|a1c|hba1c|insulin"]
+  related_markers: [hba1c, glucose]
+  signals: [sleep]
+  summary: A few short nights make the body less sensitive to its own insulin, and months of sleeping under six hours go with higher blood sugar.
+- id: dietary_iron
+  title: how much iron food should supply
+  keywords: ["how much iron + need|day|daily|eat"]
+  related_markers: [ferritin]
+  summary: Women who have periods need a little over twice as much iron from their food as men do. Two or three iron-rich foods a day usually cover it, though food alone rebuilds low stores slowly.
+  foods: [lean beef, mussels, sardines, lentils, tofu, chickpeas, pumpkin seeds]
+- id: glucose_monitors
+  title: glucose monitors
+  keywords: [cgm, glucose monitor]
+  related_markers: [hba1c, glucose]
+  summary: A glucose monitor is valuable in diabetes. Without diabetes, rises after meals are normal, and tracking them has not been shown to improve health.
 
 # Long-term health
 - id: heart_risk
@@ -485,6 +608,15 @@
   keywords: [screening, mammogram, colonoscopy, pap smear, smear test]
   summary: At average risk, US guidance begins cervical screening at 21, mammograms at 40 and bowel screening at 45. A family history can bring each of those forward.
   seek_care: Ask your doctor which checks are due for you.
+- id: sexual_health
+  title: sexual health tests
+  keywords: [std, sti, hiv, chlamydia, syphilis, herpes, gonorrhea, hepatitis]
+  summary: Markwell's panels don't test for infections, so your results can't rule one out. A doctor or a sexual health clinic can test you, and many infections cause no symptoms.
+  seek_care: Get tested soon if you have symptoms or a new partner, and today if you may have been exposed to HIV in the last three days.
+- id: blood_type
+  title: blood type
+  keywords: [blood type, blood group]
+  summary: Markwell's panels don't include your blood type. Your doctor's records or a blood donor center may have it.
 - id: cancer_worry
   title: blood tests and cancer
   keywords: [cancer, tumor, tumour, leukemia, leukaemia, lymphoma]

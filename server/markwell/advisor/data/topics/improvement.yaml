@@ -2,7 +2,7 @@
 - id: iron_stores
   title: rebuilding iron stores
   keywords: [iron rich, iron deficiency, iron deficient, iron stores, iron absorption]
-  markers: {ferritin: low, transferrin_saturation: low, iron: low, mcv: low}
+  markers: {ferritin: low, transferrin_saturation: low, iron: low}
   related_markers: [hemoglobin]
   summary: Iron stores fall when losses outpace what you absorb. Periods, blood donation, endurance training and a low-meat diet are the common reasons.
   foods: [lean beef, mussels, sardines, lentils, tofu, chickpeas, pumpkin seeds, spinach]
@@ -12,6 +12,7 @@
     - Hold off on donating blood until your stores recover.
   concern: Low iron stores are common and very fixable, but left alone they can progress to anemia, and the reason for the loss needs finding.
   detail: Ferritin falls months before hemoglobin does, so you can feel the effects without being anemic. Food rebuilds stores slowly, and the reason for the loss matters as much as the number.
+  target: Many guidelines treat a ferritin under 30 ng/mL (30 µg/L) as low iron stores, even where the lab's range starts lower. Around 50 or more is a common goal for someone with symptoms.
   retest: 8 to 12 weeks
   seek_care: Low iron stores deserve a clinician's look at the cause. Get care today for black stools, faintness or breathlessness.
 - id: anemia
@@ -45,6 +46,7 @@
     - Brew coffee through a paper filter, since French press coffee raises LDL.
   concern: High LDL and ApoB do their harm over years, not weeks, so there is time to act, and lowering them lowers the risk of heart attack and stroke.
   detail: ApoB counts the particles and LDL measures the cholesterol inside them. When the two disagree, ApoB is the better guide to risk. An underactive thyroid raises both.
+  target: For most adults the goal is an LDL under 100 mg/dL (2.6 mmol/L) and an ApoB under 90 mg/dL (0.9 g/L). Doctors set lower goals for people with heart disease or a high risk of it.
   retest: 3 months
   seek_care: Ask a clinician to work out your overall heart risk, sooner if a close relative had heart disease before 60.
 - id: triglycerides
@@ -56,6 +58,7 @@
   tips:
     - Cut alcohol and sweet drinks for a month.
     - Aim for 150 minutes of brisk activity a week.
+  target: Fasting triglycerides under 150 mg/dL (1.7 mmol/L) count as normal, and under 100 mg/dL (1.1 mmol/L) as ideal.
   retest: 6 to 12 weeks
   seek_care: Very high levels can inflame the pancreas, so severe upper belly pain is an emergency.
 - id: hdl
@@ -66,6 +69,7 @@
   foods: [olive oil, salmon, almonds, avocado]
   tips:
     - Do regular aerobic exercise, and avoid tobacco.
+  target: An HDL above 40 mg/dL (1.0 mmol/L) in men and 50 mg/dL (1.3 mmol/L) in women is desirable. Very high levels add no protection.
   retest: 3 to 6 months
 - id: lipoprotein_a
   title: high lipoprotein(a)
@@ -89,6 +93,7 @@
     - Do strength training twice a week.
   concern: Over years, raised blood sugar harms the heart, kidneys, eyes and nerves. Caught early, it can often be brought back into range.
   detail: HbA1c reflects about three months, while glucose is a snapshot. Low iron stores can nudge HbA1c upward without any change in blood sugar.
+  target: Without diabetes, the goal is an HbA1c under 5.7% (39 mmol/mol) and a fasting glucose under 100 mg/dL (5.6 mmol/L). With diabetes, your doctor sets your own goal.
   retest: 3 months
   seek_care: See a doctor this week if you are very thirsty, urinating often or losing weight.
 - id: inflammation
@@ -100,6 +105,7 @@
   tips:
     - Repeat the test when you are well and rested before reading much into it.
     - Keep up regular exercise, sleep and dental care.
+  target: An hs-CRP under 1 mg/L goes with the lowest heart risk, and it cannot be too low.
   retest: 2 to 4 weeks
   seek_care: See a doctor if it stays high on a repeat, or you have fever or swollen joints.
 - id: vitamin_d
@@ -110,6 +116,7 @@
   foods: [salmon, trout, sardines, eggs, fortified milk, UV-grown mushrooms]
   tips:
     - Spend short spells outdoors around midday, without burning.
+  target: Experts put the level that bones need at 20 to 30 ng/mL (50 to 75 nmol/L). Trials have found no benefit from going much higher.
   retest: 3 months
   seek_care: See a doctor if you have bone pain or muscle weakness.
 - id: vitamin_b12
@@ -171,6 +178,7 @@
   tips:
     - Test at the same time of day, since TSH is higher in the early morning.
     - Avoid eating large amounts of seaweed.
+  target: Some websites promote a narrower TSH range, but trials have not shown that people feel better at its low end. The lab's range is the guide, except in and just before pregnancy.
   retest: 6 to 8 weeks
   seek_care: An out-of-range thyroid result needs a clinician's look, promptly if you are pregnant or your heart races.
 - id: testosterone

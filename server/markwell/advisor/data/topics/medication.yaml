@@ -65,6 +65,7 @@
     - Call your prescriber the same day if you have vomiting or diarrhea.
 - id: glp1
   title: GLP-1 medicines
+  uses_bmi: true
   keywords: [ozempic, wegovy, semaglutide, mounjaro, zepbound, tirzepatide, glp 1, glp1, "weight loss + drug|injection|jab|shot|medication"]
   related_markers: [hba1c, glucose, triglycerides]
   summary: These medicines are prescribed for type 2 diabetes, or for a BMI of 30 or more (27 with a related condition). Starting, stopping and dose steps need a prescriber.
@@ -202,7 +203,7 @@
     - Record whatever you use in your log, so that a clinician can read your results in that light.
 - id: antibiotics
   title: antibiotics
-  keywords: [antibiotic, amoxicillin, doxycycline, azithromycin, ciprofloxacin]
+  keywords: [antibiotic, amoxicillin, doxycycline, azithromycin, ciprofloxacin, penicillin, augmentin, cephalexin, nitrofurantoin]
   related_markers: [egfr]
   summary: Take antibiotics exactly as prescribed, and ask the prescriber before you stop early. They do not help colds or flu.
   tips:

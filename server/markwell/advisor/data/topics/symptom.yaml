@@ -1,7 +1,7 @@
 # Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
 - id: tiredness
   title: tiredness
-  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout]
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
   signals: [sleep, energy]
   summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
@@ -10,7 +10,7 @@
     - Swap one hard workout for a walk until your energy returns.
     - Use the daily check-in, so that a pattern has a chance to show.
   detail: Tiredness that lifts after a few good nights usually comes from sleep or workload. Tiredness that rest does not touch, for more than a month, is more likely to have a physical cause.
-  seek_care: Get care today if you feel faint or breathless.
+  seek_care: See a doctor if it lasts over a month. Get care today if you feel faint or breathless.
 - id: hair_loss
   title: hair shedding
   keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose", bald, balding, alopecia]
@@ -23,7 +23,7 @@
   seek_care: See a doctor if you have bald patches, or a sore or scaly scalp.
 - id: brain_fog
   title: brain fog
-  keywords: [brain fog, foggy, concentrate, concentration, cant focus, forgetful, memory problems, cant think]
+  keywords: [brain fog, foggy, concentrate, concentration, cant focus, forgetful, memory problems, cant think, forgetting things, keep forgetting, "my memory + worse|bad|terrible|poor"]
   markers: {ferritin: low, vitamin_b12: low, tsh: any, hemoglobin: low, hba1c: high}
   signals: [sleep, mood]
   summary: Poor sleep, stress, alcohol and the years around menopause are common causes that blood tests miss.
@@ -41,16 +41,16 @@
     - Keep sleep, meals and caffeine at steady times, weekends included.
     - Note the day, length and likely trigger of each one for a month.
     - Check your blood pressure if you have not this year.
-  seek_care: A sudden severe headache, or one with fever, a stiff neck, weakness or vision loss, is an emergency.
+  seek_care: A sudden severe headache, or one with fever, a stiff neck, weakness or vision loss, is an emergency. See a doctor if they are new, frequent or getting worse.
 - id: dizziness
   title: lightheadedness
-  keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush]
+  keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush, feel faint, feeling faint]
   markers: {hemoglobin: low, ferritin: low, glucose: low, sodium: low, vitamin_b12: low}
   summary: Feeling light-headed on standing usually comes from too little fluid, a missed meal or low blood pressure. A spinning feeling more often comes from the inner ear.
   tips:
     - Stand up in stages, and drink regularly through the day.
     - Avoid driving and ladders while it is happening.
-  seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness.
+  seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness. See a doctor this week if it keeps happening.
 - id: feeling_cold
   title: sensitivity to cold
   keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing]
@@ -62,7 +62,7 @@
   seek_care: See a doctor if your fingers turn white or blue, or develop sores.
 - id: sweating
   title: sweating and feeling hot
-  keywords: [night sweats, sweating, sweaty, always hot, heat intolerance, overheating]
+  keywords: [night sweats, sweating, sweaty, always hot, heat intolerance, overheating, "sweat|sweating|drenched + night", "sweat|sweating|drenched + wake|waking|woke + night"]
   markers: {tsh: low, free_t4: high, glucose: low, leukocytes: high, hs_crp: high}
   summary: A warm bedroom, alcohol, anxiety and the hormone swings around menopause are the most common causes.
   tips:
@@ -91,7 +91,7 @@
   seek_care: New breathlessness needs a doctor this week. At rest, or with chest pain or a swollen calf, it is an emergency.
 - id: weight_gain
   title: weight gain
-  keywords: [weight gain, "gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier]
+  keywords: [weight gain, "gain|gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier]
   markers: {tsh: high, hba1c: high, insulin: high, glucose: high}
   signals: [weight, sleep, steps]
   summary: Gradual gain mostly comes from small shifts in food, movement and sleep. Hormones explain only a small share of cases.
@@ -130,16 +130,16 @@
   seek_care: See a doctor if worry gets in the way of work, sleep or relationships.
 - id: muscle_cramps
   title: muscle cramps
-  keywords: [muscle cramps, leg cramps, cramps, cramping, twitching, spasms, charley horse]
+  keywords: [muscle cramps, leg cramps, cramps, cramping, "muscle|calf + twitch|twitching", spasms, charley horse]
   markers: {magnesium: low, potassium: any, calcium: low, sodium: low, tsh: high}
   summary: Most cramps come from tired muscles, heavy sweating or long spells in one position.
   tips:
     - Stretch your calves for a minute before bed.
     - Build up training gradually, and replace fluid and salt after long, hot sessions.
-  seek_care: Get care today if one calf is swollen, warm or red.
+  seek_care: Get care today if one calf is swollen, warm or red. See a doctor if cramps keep disturbing your sleep.
 - id: muscle_aches
   title: muscle aches and weakness
-  keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness]
+  keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness, "sore|aching + workout|training|gym|lifting|ran|hike|muscles"]
   markers: {vitamin_d: low, tsh: any, potassium: any, hs_crp: high, ferritin: low}
   signals: [workout]
   summary: New or harder exercise and viral infections cause most aches, and both clear within a week or so.
@@ -183,12 +183,12 @@
   seek_care: See a doctor if it disturbs your sleep on two or more nights a week.
 - id: thirst
   title: thirst and frequent urination
-  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth]
+  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth, "pee|peeing + all the time|constantly"]
   markers: {hba1c: high, glucose: high, calcium: high, sodium: high, egfr: low}
   summary: Salty food, heat, caffeine and evening drinks are the harmless causes. Constant thirst is a classic sign of high blood sugar.
   tips:
     - Note how much you drink and how often you go for two days.
-  seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy.
+  seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy. See a doctor if it lasts over a week.
 - id: bloating
   title: bloating
   keywords: [bloated, bloating, gassy, ibs, irritable bowel]
@@ -231,13 +231,13 @@
     - Cut back on alcohol, coffee and rich food to find your triggers.
   seek_care: Chest pressure with sweating or breathlessness is an emergency. See a doctor if food sticks or heartburn lasts three weeks.
 - id: nausea
-  title: nausea
-  keywords: [nausea, nauseous, nauseated, queasy, feel sick]
+  title: nausea and vomiting
+  keywords: [nausea, nauseous, nauseated, queasy, feel sick, vomit, vomiting, throwing up, threw up]
   markers: {alt: high, calcium: high, sodium: low, egfr: low}
   summary: Infections, reflux, migraine, anxiety and early pregnancy are the common causes.
   tips:
     - Eat small, plain meals and sip fluids between them.
-  seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow.
+  seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow. See a doctor if it lasts over a week.
 - id: bruising
   title: easy bruising
   keywords: [bruise, bruising, nosebleeds, bleeding gums]
@@ -248,7 +248,7 @@
   seek_care: Get care today for large unexplained bruises, pinpoint red spots or bleeding that will not stop.
 - id: frequent_infections
   title: frequent infections
-  keywords: [keep getting sick, always sick, getting sick, "colds + keep|always|frequent|many", immune system, immunity]
+  keywords: [keep getting sick, always sick, getting sick, "keep getting|keep catching|always getting|always catching|frequent|many + colds", weak immune system, "boost|improve|strengthen + immune system|immunity"]
   markers: {leukocytes: low, hba1c: high, vitamin_d: low, ferritin: low}
   signals: [sleep]
   summary: Two to four colds a year is normal for an adult, and more if you live with young children.
@@ -258,12 +258,12 @@
   seek_care: See a doctor if infections are severe, last for weeks or keep returning to the same spot.
 - id: cold_and_flu
   title: a cold or flu
-  keywords: [have a cold, got a cold, flu, sore throat, cough, fever, runny nose, covid]
+  keywords: [have a cold, got a cold, flu, sore throat, cough, fever, runny nose, covid, coughing]
   summary: Most colds clear in seven to ten days, though a cough can linger for three weeks. An infection also distorts several blood results for a while.
   tips:
     - Rest, drink plenty, and leave hard exercise until the fever has gone.
     - Wait two weeks after you recover before a routine draw.
-  seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days.
+  seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
   title: dry skin and brittle nails
   keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|breaking|ridges|weak|break"]
@@ -296,17 +296,17 @@
   summary: Mild swelling in both ankles by evening usually comes from long sitting or standing, heat or salty food.
   tips:
     - Walk for a few minutes each hour, and raise your feet when you rest.
-  seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant.
+  seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant. See a doctor if it lasts over a few days.
 - id: cravings
   title: cravings and energy dips
-  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals"]
+  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals"]
   markers: {glucose: any, hba1c: high, insulin: high, ferritin: low}
   signals: [sleep]
   summary: Short sleep and meals that are low in protein and fiber are the main drivers. A mild dip after lunch is part of the normal body clock.
   tips:
     - Put protein and fiber in breakfast and lunch.
     - Walk for ten minutes after eating.
-  seek_care: See a doctor if you get shaky, sweaty or confused between meals, or crave ice.
+  seek_care: See a doctor if you get shaky, sweaty or confused between meals.
 - id: heavy_periods
   title: heavy periods
   keywords: ["period + heavy|heavier|clots|painful|cramps", heavy bleeding, menorrhagia]
@@ -348,9 +348,8 @@
   seek_care: See a doctor this week. Black stools, heavy bleeding or feeling faint is an emergency.
 - id: swollen_glands
   title: a lump or swollen glands
-  keywords: [lump, swollen glands, lymph nodes, mole]
-  related_markers: [leukocytes]
-  summary: Tender glands during an infection settle in two to three weeks. Any other lump or changing mole can only be judged by an examination, whatever your blood results show.
+  keywords: [lump, swollen glands, lymph nodes, "glands|neck|armpit + swollen|swelling"]
+  summary: Most lumps are harmless, but only an examination can tell, whatever your blood results show. Glands that are tender during an infection should settle in two to three weeks.
   seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats.
 - id: blurred_vision
   title: blurred vision
@@ -382,3 +381,98 @@
   tips:
     - Use a soft toothbrush, and avoid sharp or acidic food until it heals.
   seek_care: See a doctor or dentist about any ulcer that lasts three weeks.
+- id: changing_mole
+  title: a changing mole
+  keywords: [mole, "spot|freckle|sore + changing|changed|wont heal|not healing"]
+  summary: No blood test can tell whether a mole or skin spot is harmless. A change in size, shape or color, or any itching or bleeding, needs a doctor to look at it.
+  tips:
+    - Photograph it beside a ruler, so that any further change shows.
+  seek_care: See a doctor within two weeks.
+- id: breast_changes
+  title: a breast change
+  keywords: ["breast|nipple + lump|pain|sore|tender|discharge|dimpling|hurts"]
+  summary: Most breast lumps and pain are harmless, and tenderness that follows your cycle is common. Blood results cannot rule anything out, so a new lump, a skin change or discharge always needs an examination.
+  seek_care: Call your doctor now to be seen within two weeks, and today if the breast is red and hot or you have a fever.
+- id: dark_stools
+  title: dark stools
+  keywords: ["stool|poop|poo + dark|darker|black|tarry"]
+  related_markers: [hemoglobin, ferritin]
+  summary: Foods such as beets and blueberries can darken stools, but so can bleeding in the stomach or bowel. That matters more when iron stores or hemoglobin are low.
+  seek_care: Call a doctor today. Black, sticky stools, vomiting blood or feeling faint is an emergency.
+- id: ice_craving
+  title: a craving for ice
+  keywords: ["craving|crave|chewing|chew|eating + ice cubes", craving ice, crave ice, chewing ice, pica]
+  markers: {ferritin: low, hemoglobin: low}
+  summary: Craving ice is a classic sign of low iron stores, and it usually fades as they recover.
+  seek_care: Tell a doctor within a couple of weeks, and get care today if you feel faint or breathless.
+- id: pale_skin
+  title: pale skin
+  keywords: [look pale, looking pale, so pale, pale skin, paler]
+  markers: {hemoglobin: low, ferritin: low, vitamin_b12: low}
+  summary: Skin color is a poor guide by itself, and a blood count is the way to check for anemia.
+  seek_care: See a doctor this week if it is new, and today if you are also breathless or faint.
+- id: jaundice
+  title: yellow skin or eyes
+  keywords: [jaundice, "yellow|yellowish + skin|eyes"]
+  summary: Yellow skin or eyes can mean a problem with the liver, the bile ducts or the red cells. An earlier blood result cannot rule that out.
+  seek_care: Get care today, and emergency care if you also have fever, belly pain or confusion.
+- id: chest_discomfort
+  title: chest discomfort
+  keywords: ["chest + pain|tight|tightness|pressure|ache|hurts|discomfort|twinge|heavy"]
+  summary: Muscles and reflux cause many chest pains, but neither I nor a routine blood panel can rule out the heart or lungs.
+  seek_care: Call emergency services if it is happening now, lasts over a few minutes, or comes with sweating or breathlessness. Otherwise call a doctor today.
+- id: fainting
+  title: fainting
+  keywords: [fainted, passed out, blacked out, fainting]
+  related_markers: [hemoglobin, glucose]
+  summary: Standing for long, heat, pain and dehydration cause most faints. A heart rhythm problem can too, and blood results do not show that.
+  seek_care: Call a doctor today, and don't drive until then. Fainting during exercise, with chest pain or in pregnancy is an emergency.
+- id: tremor
+  title: shaky hands
+  keywords: [tremor, trembling, "hands + shake|shaky|shaking"]
+  markers: {tsh: low, free_t4: high, glucose: low}
+  summary: Caffeine, short sleep, anxiety and missed meals all bring out a fine tremor.
+  tips:
+    - Halve your caffeine for two weeks and compare.
+  seek_care: See a doctor if it lasts over two weeks, affects one side or happens at rest.
+- id: swallowing
+  title: trouble swallowing
+  keywords: [swallowing, hard to swallow, food gets stuck, hoarse]
+  summary: Most throat trouble comes from a cold or from reflux. Blood tests cannot examine the throat.
+  seek_care: See a doctor this week if food sticks, or if hoarseness has lasted three weeks. Being unable to swallow saliva is an emergency.
+- id: calf_pain
+  title: calf pain
+  keywords: ["calf + pain|hurts|sore|swollen|tender|ache"]
+  summary: A strain is the usual cause, but a clot can feel the same, above all after a long trip, surgery or time in bed. A routine panel does not show one.
+  seek_care: Get care today if one calf is swollen, warm or red, or hurts without an injury. With chest pain or breathlessness, it is an emergency.
+- id: irregular_bleeding
+  title: bleeding between periods
+  keywords: [spotting, "bleeding|bleed + between periods|after sex|after menopause"]
+  summary: Hormone shifts, pregnancy, polyps and infections can all cause it, and it takes an examination to tell which.
+  seek_care: See a doctor within two weeks, and this week if you are past menopause. If you could be pregnant, get care today.
+- id: pelvic_symptoms
+  title: pelvic or vaginal symptoms
+  keywords: [pelvic pain, endometriosis, thrush, yeast infection, "vaginal|vagina + discharge|dryness|itching|pain", "sex + painful|hurts"]
+  summary: Infections, endometriosis, cysts and falling estrogen are common causes. They need an examination or a swab, since a blood panel does not show them.
+  seek_care: See a doctor within a week or two. Severe or one-sided pain, fever or possible pregnancy needs care now.
+- id: premenstrual_symptoms
+  title: premenstrual symptoms
+  keywords: [pms, pmdd, premenstrual]
+  summary: Premenstrual symptoms come from sensitivity to normal hormone swings, so blood tests are usually normal.
+  tips:
+    - Record how you feel each day for two months, since the timing is what confirms it.
+    - Keep up exercise and regular sleep, and cut back on alcohol in that week.
+  seek_care: See a doctor if they disrupt work or relationships. If you ever feel unsafe, tap Get urgent help below.
+- id: injury
+  title: a minor injury
+  keywords: [sprain, sprained, twisted my, pulled a muscle, shin splints, plantar fasciitis, tendonitis]
+  summary: Most sprains and overuse injuries ease within two to six weeks, and blood tests say nothing about them.
+  tips:
+    - Rest it for a day or two, then move it gently within comfort.
+  seek_care: Get care today if you can't walk, or the limb is numb or out of shape. See a doctor if it is no better in two weeks.
+- id: unlisted_symptom
+  title: symptoms in general
+  is_broad: true
+  keywords: [pain, painful, hurts, hurting, ache, aching, sore, swollen, swelling, bleeding, discharge, stiff, toothache, unwell, feel ill, feel awful, feel terrible]
+  summary: I have no guide to that symptom, so I can't say what is behind it. Normal blood results would not rule out a problem.
+  seek_care: Get care today if it is severe, came on suddenly or comes with fever. See a doctor if it lasts over a week or keeps returning.

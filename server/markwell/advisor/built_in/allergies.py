@@ -1,0 +1,78 @@
+"""Warns when a question names a food or a medicine that the member is allergic to."""
+
+import re
+from functools import cache
+
+from markwell.advisor.answers import Answer
+from markwell.advisor.context import MemberContext
+from markwell.advisor.knowledge import read_data_file
+from markwell.advisor.phrases import tokenize
+from markwell.advisor.questions import Question
+from markwell.phrasing import join_words
+from markwell.profiles.food_restrictions import extract_food_stems, extract_stems, find_synonym_tags
+
+_STATED_ALLERGY = re.compile(
+    r"(?<!not )(?<!no longer )allergic to (?P<object>.+)|have an? (?P<modifier>.+) allergy",
+    re.IGNORECASE,
+)
+# Stating an allergy is not asking about the allergen, and ovaries do not hold food.
+_OTHER_MENTION = re.compile(
+    r"allergic to \w+|\w+ allergy|freez\w* (?:my )?eggs|eggs? (?:count|freezing|quality|left)",
+    re.IGNORECASE,
+)
+
+
+def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Question) -> None:
+    stated_allergies = (name for name in _list_stated_allergies(context) if not _find_family(name))
+    allergies = dict.fromkeys(map(str.lower, (*context.food_allergies, *stated_allergies)))
+    question_stems = extract_stems([_OTHER_MENTION.sub("", question.text)])
+    named_allergies = [
+        allergy.replace("_", " ")
+        for allergy in allergies
+        if _is_allergen_named(allergy, question_stems)
+    ]
+    if named_allergies:
+        answer.add_reasoning("Checked the question against your allergies.")
+        answer.paragraphs.insert(
+            0,
+            f"**You've told us that you're allergic to {join_words(named_allergies)}.** Stay "
+            "away from that in any form, whatever the general advice says.",
+        )
+
+
+def warn_of_drug_allergies(answer: Answer, context: MemberContext, question: Question) -> None:
+    question_words = set(tokenize(_OTHER_MENTION.sub("", question.text)))
+    stated_allergies = filter(_find_family, _list_stated_allergies(context))
+    for allergy in (*context.medication_allergies, *stated_allergies):
+        if question_words & {*tokenize(allergy)[:1], *_find_family(allergy)}:
+            answer.add_paragraph(
+                f"**You've told us that you're allergic to {allergy.lower()}, and you are asking "
+                "about the same medicine or a related one.** Don't take it until your prescriber "
+                "or pharmacist has confirmed that it is safe for you. If you already have, call "
+                "them now, and call emergency services for swelling or trouble breathing."
+            )
+
+
+def _is_allergen_named(allergy: str, question_stems: set[str]) -> bool:
+    """Also true for a food of the same group, such as prawns for a shrimp allergy."""
+    stems = extract_food_stems(allergy)
+    # A profile's choice, such as "tree_nuts", is a tag itself.
+    tags = {allergy, *find_synonym_tags(stems)}
+    return bool(stems & question_stems or tags & find_synonym_tags(question_stems))
+
+
+def _list_stated_allergies(context: MemberContext) -> list[str]:
+    matches = filter(None, map(_STATED_ALLERGY.search, context.memory_facts))
+    return [match["object"] or match["modifier"] for match in matches]
+
+
+def _find_family(allergy: str) -> set[str]:
+    """Return every name in the drug families that `allergy` mentions."""
+    words = tokenize(allergy)
+    families = (family for family in _load_drug_families() if not family.isdisjoint(words))
+    return {name for family in families for name in family}
+
+
+@cache
+def _load_drug_families() -> tuple[frozenset[str], ...]:
+    return tuple(frozenset(tokenize(names)) for names in read_data_file("drug_families").values())

@@ -1,0 +1,168 @@
+"""Works out what a question is about, and what it wants to know."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from typing import Any
+
+from markwell.advisor.context import Turn
+from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.phrases import KeywordMatch, tokenize
+from markwell.advisor.questions import Question
+from markwell.advisor.sentences import Sentence, is_question, split_double_question, split_sentences
+from markwell.advisor.subjects import Mention, list_mentions, rank_topics, select_marker_groups
+from markwell.advisor.vocabulary import Intent, MarkerGroup, load_vocabulary
+from markwell.biomarkers.catalogue import get_biomarker
+
+MAX_ELLIPTICAL_WORDS = 4
+MIN_LONG_MESSAGE_WORDS = 30
+
+CONVERSATIONAL_INTENTS = frozenset(
+    {
+        Intent.FORGET,
+        Intent.MEMORY,
+        Intent.CAPABILITIES,
+        Intent.CLINICIAN,
+        Intent.THANKS,
+        Intent.GREETING,
+    }
+)
+
+
+def parse_question(
+    text: str, marker_code: str | None = None, earlier_turns: Sequence[Turn] = ()
+) -> Question:
+    """Parse `text`, with the attached marker or the previous turn's subject if it needs one."""
+    question = _parse_text(text)
+    if parts := _parse_halves(question):
+        return replace(question, parts=parts)
+    if marker_code and not question.marker_groups:
+        label = get_biomarker(marker_code).short_name
+        group = MarkerGroup(label=label, keywords=(), marker_codes=(marker_code,))
+        return replace(question, marker_groups=(group,))
+    if not earlier_turns or not _depends_on_previous_turn(question):
+        return question
+    *older_turns, previous_turn = earlier_turns
+    if previous_turn.urgent_text and not question.has_subject:
+        return replace(question, referenced_turn_count=1)
+    previous = parse_question(previous_turn.question, previous_turn.marker_code, older_turns)
+    answers = (*previous.referenced_answers, previous_turn.answer)
+    return _merge_with_previous(replace(question, referenced_answers=answers), previous)
+
+
+def _parse_text(text: str) -> Question:
+    vocabulary = load_vocabulary()
+    sentences = split_sentences(text)
+    mentions: list[Mention] = []
+    intents: list[tuple[Intent, Sentence]] = []
+    mentions_all_results = False
+    unknown_word_count = 0
+    for sentence in sentences:
+        subject_matches = vocabulary.subjects.find_matches(sentence.tokens)
+        intent_matches = vocabulary.intents.find_matches(sentence.tokens)
+        overview_matches = vocabulary.overview.find_matches(sentence.tokens)
+        mentions += list_mentions(sentence, subject_matches)
+        intents += ((match.value, sentence) for match in intent_matches)
+        mentions_all_results |= bool(overview_matches)
+        matches: list[KeywordMatch[Any]] = [*subject_matches, *intent_matches, *overview_matches]
+        unknown_word_count += _count_unknown_words(sentence, matches)
+    tokens = tuple(token for sentence in sentences for token in sentence.tokens)
+    is_long_message = len(tokens) >= MIN_LONG_MESSAGE_WORDS
+    topics = rank_topics(mentions, is_long_message)
+    return Question(
+        text=text,
+        intent=_choose_intent(intents, is_long_message),
+        marker_groups=select_marker_groups(mentions),
+        topics=tuple(topic for topic in topics if topic.kind is not TopicKind.MEDICATION),
+        medication_topics=_select_medication_topics(topics),
+        mentions_all_results=mentions_all_results,
+        unknown_word_count=unknown_word_count,
+        has_reference_word=any(match.value for match in vocabulary.references.find_matches(tokens)),
+        is_long_message=is_long_message,
+    )
+
+
+def _parse_halves(question: Question) -> tuple[Question, ...]:
+    """Return the halves of `question` if each can be answered without the other."""
+    halves = split_double_question(question.text)
+    if halves is None or question.is_long_message or question.medication_topics:
+        return ()
+    first, second = map(_parse_text, halves)
+    is_independent = (
+        is_question(first.text)
+        and (first.has_subject or first.is_overview)
+        and second.has_subject
+        and not second.has_reference_word
+    )
+    return (first, second) if is_independent else ()
+
+
+def _count_unknown_words(sentence: Sentence, matches: Sequence[KeywordMatch[Any]]) -> int:
+    matched_indexes = {index for match in matches for index in match.token_indexes}
+    filler_words = load_vocabulary().filler_words
+    return sum(
+        index not in matched_indexes and token not in filler_words and not token.isdigit()
+        for index, token in enumerate(sentence.tokens)
+    )
+
+
+def _choose_intent(
+    matches: Sequence[tuple[Intent, Sentence]], is_long_message: bool
+) -> Intent | None:
+    """Return the first intent in declaration order. A long message's statements do not count."""
+    asked = [(intent, sentence) for intent, sentence in matches if sentence.is_question]
+    matches = asked if is_long_message else asked or matches
+    intents = {intent for intent, _ in matches}
+    if {Intent.CAUSE, Intent.IMPROVE} <= intents:
+        return Intent.CAUSE_AND_IMPROVE
+    if any(sentence.tokens[0] == "why" for _, sentence in matches):
+        return Intent.CAUSE
+    return next((intent for intent in Intent if intent in intents), None)
+
+
+def _select_medication_topics(topics: Sequence[Topic]) -> tuple[Topic, ...]:
+    medication_topics = [topic for topic in topics if topic.kind is TopicKind.MEDICATION]
+    return tuple([topic for topic in medication_topics if not topic.is_broad] or medication_topics)
+
+
+def _depends_on_previous_turn(question: Question) -> bool:
+    if question.intent in CONVERSATIONAL_INTENTS and not question.has_reference_word:
+        return False
+    if question.has_subject:
+        return question.has_reference_word or _is_elliptical(question)
+    return question.has_reference_word or not question.mentions_all_results
+
+
+def _is_elliptical(question: Question) -> bool:
+    """Whether the question only swaps the subject, as in "What about TSH?"."""
+    tokens = tokenize(question.text)
+    has_opener = tokens[:1] == ("and",) or tokens[1:2] == ("about",)
+    return has_opener and len(tokens) <= MAX_ELLIPTICAL_WORDS
+
+
+def _merge_with_previous(question: Question, previous: Question) -> Question:
+    turn_count = previous.referenced_turn_count + 1
+    if question.has_subject:
+        is_elliptical = _is_elliptical(question)
+        # "Could it be my thyroid?" keeps the symptom that "it" stands for.
+        return replace(
+            question,
+            intent=question.intent or (previous.intent if is_elliptical else None),
+            topics=question.topics or (previous.topics if previous.is_about_symptom else ()),
+            referenced_turn_count=turn_count,
+        )
+    if question.unknown_word_count:
+        # The previous subject would turn an unrelated question into a confident wrong answer.
+        is_related = question.has_reference_word or question.unknown_word_count == 1
+        return replace(question, referenced_turn_count=turn_count if is_related else 0)
+    if question.intent in CONVERSATIONAL_INTENTS:
+        return question
+    return replace(
+        question,
+        # After "Could it be my thyroid?", the subject is still the symptom.
+        marker_groups=() if previous.is_about_symptom else previous.marker_groups,
+        topics=previous.topics if previous.has_subject else question.topics,
+        medication_topics=previous.medication_topics,
+        mentions_all_results=previous.is_overview,
+        inherits_subject=True,
+        referenced_turn_count=turn_count,
+    )

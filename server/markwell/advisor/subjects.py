@@ -1,0 +1,83 @@
+"""Selects the topics and markers that a message asks about, from those that it mentions."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.phrases import KeywordMatch
+from markwell.advisor.sentences import Sentence
+from markwell.advisor.vocabulary import MarkerGroup, Subject
+
+SubjectMatch = KeywordMatch[Subject | None]
+
+_DENIAL = re.compile(
+    r"\b(?:no|not|without|(?:not|dont|never|havent) (?:feel|feeling|felt|have|had|get|been))"
+    r"(?: (?:a|any|really|particularly))?$"
+)
+# Having none of these is the complaint, so "no energy" denies nothing.
+_DESIRABLE_WORDS = frozenset(
+    {"energy", "libido", "sex", "concentration", "concentrate", "immunity"}
+)
+
+
+@dataclass(frozen=True)
+class Mention:
+    subject: Subject
+    word_count: int
+    is_in_question: bool
+
+
+def list_mentions(sentence: Sentence, matches: Sequence[SubjectMatch]) -> Iterator[Mention]:
+    """Yield `matches`, except denied symptoms and topics that a longer topic match contains."""
+    topic_matches = [match for match in matches if isinstance(match.value, Topic)]
+    for match in matches:
+        is_contained = isinstance(match.value, Topic) and any(
+            match.token_indexes < other.token_indexes for other in topic_matches
+        )
+        if match.value and not is_contained and not _is_denied_symptom(sentence, match):
+            yield Mention(match.value, len(match.token_indexes), sentence.is_question)
+
+
+def select_marker_groups(mentions: Sequence[Mention]) -> tuple[MarkerGroup, ...]:
+    groups = (item.subject for item in mentions if isinstance(item.subject, MarkerGroup))
+    return tuple(dict.fromkeys(groups))
+
+
+def rank_topics(mentions: Sequence[Mention], is_long_message: bool) -> list[Topic]:
+    """Order topics: symptoms first, specific before broad, then by words matched, then by kind."""
+    foreground = [mention for mention in mentions if not _is_background(mention)]
+    has_symptom = any(_is_symptom(mention.subject) for mention in mentions)
+    if has_symptom or (is_long_message and foreground):
+        mentions = foreground
+    kinds = list(TopicKind)
+    candidates = [(m.subject, m.word_count) for m in mentions if isinstance(m.subject, Topic)]
+    candidates.sort(
+        key=lambda item: (
+            not _is_symptom(item[0]),
+            item[0].is_broad,
+            # Members lead with their main symptom, so symptoms keep the order of the text.
+            0 if _is_symptom(item[0]) else -item[1],
+            kinds.index(item[0].kind),
+        )
+    )
+    return list({topic.id: topic for topic, _ in candidates}.values())
+
+
+def _is_symptom(subject: Subject | None) -> bool:
+    return isinstance(subject, Topic) and subject.kind is TopicKind.SYMPTOM
+
+
+def _is_background(mention: Mention) -> bool:
+    """Whether `mention` may only set the scene, as "I run twice a week" does before a question."""
+    topic = mention.subject
+    is_general = isinstance(topic, Topic) and topic.kind in (TopicKind.GENERAL, TopicKind.APP)
+    is_always_relevant = isinstance(topic, Topic) and topic.is_always_relevant
+    return is_general and not is_always_relevant and not mention.is_in_question
+
+
+def _is_denied_symptom(sentence: Sentence, match: SubjectMatch) -> bool:
+    start = min(match.token_indexes)
+    if not _is_symptom(match.value) or sentence.tokens[start] in _DESIRABLE_WORDS:
+        return False
+    return _DENIAL.search(" ".join(sentence.tokens[:start])) is not None

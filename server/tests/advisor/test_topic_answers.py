@@ -1,0 +1,58 @@
+import pytest
+
+from markwell.advisor.context import Signal, SignalKind
+from tests.advisor.contexts import answer_question
+
+
+def test_food_question_without_results_gets_general_advice():
+    assert "Fill half of each plate" in answer_question("What should I eat?", results=[]).text
+
+
+def test_food_that_a_restriction_excepts_is_still_suggested():
+    facts = ("I don't eat meat, only fish",)
+
+    assert "sardines" in answer_question("What should I eat for iron?", memory_facts=facts).text
+
+
+@pytest.mark.parametrize("text", ["Can stress raise my LDL?", "Can gardening cause high LDL?"])
+def test_unknown_link_to_a_marker_is_admitted(text):
+    assert answer_question(text).text.startswith("I don't have anything on that exactly")
+
+
+def test_question_about_one_week_says_that_figures_are_averages():
+    sleep = Signal(SignalKind.SLEEP, "wearable", recent=438, baseline=440)
+
+    assert "30-day averages" in answer_question("How did I sleep this week?", signals=(sleep,)).text
+
+
+def test_bmi_question_opens_with_the_bmi():
+    assert answer_question("What's my BMI?", bmi=22.74).text.startswith("Your **BMI is 22.7**")
+
+
+def test_two_joined_topics_are_both_covered():
+    text = answer_question("Are eggs and coffee bad for me?").text
+
+    assert "An egg a day" in text
+    assert "cups of coffee" in text
+
+
+def test_general_advice_in_pregnancy_carries_a_caution():
+    assert "maternity team" in answer_question("I'm pregnant, can I use a sauna?").text
+
+
+def test_question_about_the_app_offers_no_clinician():
+    answer = answer_question("How do I connect my shiny silver Oura?")
+
+    assert answer.text.startswith("Open Connections")
+    assert not answer.offers_clinician
+
+
+def test_request_to_forget_points_to_settings():
+    assert "Advisor memory" in answer_question("Forget that I'm vegan").text
+
+
+def test_draft_lists_the_medications_that_the_member_asks_for():
+    answer = answer_question("What medications am I on?", medications=("Levothyroxine",))
+
+    assert "- Levothyroxine" in answer.text
+    assert answer.needs_clinician
