@@ -36,7 +36,8 @@ _LASTING_STATEMENT = re.compile(
         |blood\ pressure|family\ history)
     |i{_ADVERB}\ (?:take(?!\ it\b)|smoke|vape|donate|give\ blood|work\ (?:night|shift|as|out)|run
         |cycle|swim|lift|train|follow|drink|eat|avoid|quit|gave\ up|stopped|gave\ birth
-        |had\ a\ baby|no\ longer|(?:hate|dislike)(?!\ (?:this|it|that|you|my|how|feeling)\b)
+        |had\ a\ baby|no\ longer|(?:hate|dislike|don'?t\ like)
+        (?!\ (?:this|it|that|you|my|how|feeling)\b)
         |(?:don't|dont|do\ not|can't|cant|cannot|never|rarely)\ (?:eat|drink|smoke))
     |my\ (?:mother|father|mom|mum|dad|brother|sister|parents?|family)\ (?:has|have|had|died
         |was\ diagnosed)\ .*(?:heart|stroke|diabetes|cancer|cholesterol|thyroid|dementia)

@@ -91,7 +91,8 @@ def _parse_halves(question: Question) -> tuple[Question, ...]:
         is_question(first.text)
         and (first.has_subject or first.is_overview)
         and second.has_subject
-        and not second.has_reference_word
+        # The review gate must read the earlier turn that either half refers to.
+        and not question.has_reference_word
     )
     return (first, second) if is_independent else ()
 

@@ -1,6 +1,7 @@
 """Tokenization, spelling correction and keyword matching."""
 
 import re
+import sys
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -18,6 +19,8 @@ MIN_TWO_EDIT_LENGTH = 9
 ORDINARY_WORD_COUNT = 30_000
 # The parts of a combination must be this close to its first part, in tokens.
 MAX_COMBINATION_DISTANCE = 10
+# Bounds the work for a sentence that repeats one phrase.
+MAX_OCCURRENCE_COUNT = 4
 
 ValueT = TypeVar("ValueT")
 Phrase = tuple[str, ...]
@@ -97,7 +100,7 @@ class KeywordIndex(Generic[ValueT]):
         return [match.value for match in self.find_matches(tokenize(text))]
 
     def _add_keyword(self, keyword: str, value: ValueT) -> None:
-        parts = [tuple(map(tokenize, part.split("|"))) for part in keyword.split(" + ")]
+        parts = [tuple(map(_tokenize_keyword, part.split("|"))) for part in keyword.split(" + ")]
         for phrase in chain.from_iterable(parts):
             self.words.update(phrase)
             self._max_phrase_length = max(self._max_phrase_length, len(phrase))
@@ -109,10 +112,12 @@ class KeywordIndex(Generic[ValueT]):
                 self._values_by_phrase[phrase].append(value)
 
     def _locate_phrases(self, tokens: Phrase) -> dict[Phrase, list[range]]:
-        ranges_by_phrase = defaultdict(list)
+        ranges_by_phrase: dict[Phrase, list[range]] = defaultdict(list)
         for start in range(len(tokens)):
             for end in range(start + 1, min(start + self._max_phrase_length, len(tokens)) + 1):
-                ranges_by_phrase[tokens[start:end]].append(range(start, end))
+                token_ranges = ranges_by_phrase[tokens[start:end]]
+                if len(token_ranges) < MAX_OCCURRENCE_COUNT:
+                    token_ranges.append(range(start, end))
         return ranges_by_phrase
 
     def _find_combinations(
@@ -122,6 +127,11 @@ class KeywordIndex(Generic[ValueT]):
             for (parts, value), anchor in product(self._combinations.get(phrase, ()), token_ranges):
                 if indexes := _match_parts(anchor, parts, ranges_by_phrase):
                     yield KeywordMatch(value, indexes)
+
+
+def _tokenize_keyword(keyword: str) -> Phrase:
+    """Intern the words, because many keywords share them."""
+    return tuple(map(sys.intern, tokenize(keyword)))
 
 
 def _match_parts(

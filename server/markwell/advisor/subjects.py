@@ -12,7 +12,7 @@ from markwell.advisor.vocabulary import MarkerGroup, Subject
 SubjectMatch = KeywordMatch[Subject | None]
 
 _DENIAL = re.compile(
-    r"\b(?:no|not|without|(?:not|dont|never|havent) (?:feel|feeling|felt|have|had|get|been))"
+    r"\b(?:no|not|without|(?:not|dont|havent) (?:feel|feeling|felt|have|had|get|been))"
     r"(?: (?:a|any|really|particularly))?$"
 )
 # Having none of these is the complaint, so "no energy" denies nothing.
@@ -29,12 +29,9 @@ class Mention:
 
 
 def list_mentions(sentence: Sentence, matches: Sequence[SubjectMatch]) -> Iterator[Mention]:
-    """Yield `matches`, except denied symptoms and topics that a longer topic match contains."""
-    topic_matches = [match for match in matches if isinstance(match.value, Topic)]
+    """Yield `matches`, except denied symptoms and parts of a longer match."""
     for match in matches:
-        is_contained = isinstance(match.value, Topic) and any(
-            match.token_indexes < other.token_indexes for other in topic_matches
-        )
+        is_contained = any(_is_part_of(match, other) for other in matches)
         if match.value and not is_contained and not _is_denied_symptom(sentence, match):
             yield Mention(match.value, len(match.token_indexes), sentence.is_question)
 
@@ -66,6 +63,13 @@ def rank_topics(mentions: Sequence[Mention], is_long_message: bool) -> list[Topi
 
 def _is_symptom(subject: Subject | None) -> bool:
     return isinstance(subject, Topic) and subject.kind is TopicKind.SYMPTOM
+
+
+def _is_part_of(match: SubjectMatch, other: SubjectMatch) -> bool:
+    """A marker stays named inside a topic, unless that is a symptom, as in "my heart races"."""
+    if not isinstance(other.value, Topic) or not match.token_indexes < other.token_indexes:
+        return False
+    return isinstance(match.value, Topic) or _is_symptom(other.value)
 
 
 def _is_background(mention: Mention) -> bool:

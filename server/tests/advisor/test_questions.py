@@ -130,3 +130,17 @@ def test_double_question_needs_the_markers_of_both_halves():
 
 def test_named_supplement_does_not_load_the_markers_of_all_supplements():
     assert "ferritin" not in parse_question("How much vitamin D should I take?").marker_codes
+
+
+def test_body_system_inside_a_symptom_is_not_a_named_marker():
+    assert parse_question("My heart keeps racing").marker_groups == ()
+
+
+def test_double_question_still_refers_to_the_earlier_turn():
+    text = "Is that safe for my liver and do I need to fast before a test?"
+
+    assert parse_question(text, None, [Turn("Can I take ibuprofen?")]).is_follow_up
+
+
+def test_unprecedented_symptom_is_not_denied():
+    assert parse_question("I've never had headaches like these").topic.id == "headache"

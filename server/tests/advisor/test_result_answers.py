@@ -106,3 +106,9 @@ def test_doubt_is_answered_with_the_source():
     answer = answer_question("Are you sure?", turns=[Turn("How is my ferritin?")])
 
     assert answer.text.startswith("The numbers are copied from your own records")
+
+
+def test_normal_enzymes_do_not_rule_out_a_fatty_liver():
+    text = answer_question("Do I have fatty liver?", [build_result("alt", 15)]).text
+
+    assert text.startswith("Blood results cannot rule out")

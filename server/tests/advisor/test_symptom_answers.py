@@ -46,3 +46,7 @@ def test_suspected_cause_of_a_symptom_is_addressed():
     text = answer_question("Could my tiredness be perimenopause?").text
 
     assert TOPICS["menopause"].summary in text
+
+
+def test_unexplained_symptom_names_the_untested_causes():
+    assert "I have no result for prolactin" in answer_question("My period is late").text

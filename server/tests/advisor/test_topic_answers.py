@@ -1,6 +1,7 @@
 import pytest
 
 from markwell.advisor.context import Signal, SignalKind
+from markwell.advisor.memory_extraction import extract_facts
 from tests.advisor.contexts import answer_question
 
 
@@ -56,3 +57,26 @@ def test_draft_lists_the_medications_that_the_member_asks_for():
 
     assert "- Levothyroxine" in answer.text
     assert answer.needs_clinician
+
+
+def test_disliked_food_is_remembered_and_left_out():
+    facts = tuple(extract_facts("I don't like lentils"))
+
+    assert "lentils" not in answer_question("What should I eat for iron?", memory_facts=facts).text
+
+
+def test_statement_without_a_subject_is_only_acknowledged():
+    facts = ("I don't eat meat",)
+
+    answer = answer_question(facts[0], memory_facts=facts, new_memory_facts=facts)
+
+    assert answer.paragraphs[0] == "Thanks, I'll remember that."
+    assert answer.cited_results == []
+
+
+def test_stated_allergy_gets_no_advice_to_eat_the_food():
+    facts = ("I'm allergic to shrimp",)
+
+    answer = answer_question(facts[0], memory_facts=facts, new_memory_facts=facts)
+
+    assert "servings" not in answer.text

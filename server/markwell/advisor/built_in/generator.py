@@ -13,12 +13,14 @@ from markwell.advisor.built_in.marker_answers import (
 )
 from markwell.advisor.built_in.medication_drafts import write_medication_draft
 from markwell.advisor.built_in.overview_answers import write_overview_answer
+from markwell.advisor.built_in.personalization import states_aversion
 from markwell.advisor.built_in.summaries import write_plain_summary, write_sources
 from markwell.advisor.built_in.symptom_answers import write_symptom_answer
 from markwell.advisor.built_in.topic_answers import write_general_answer
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
 from markwell.advisor.questions import Question
+from markwell.advisor.sentences import is_question
 from markwell.advisor.vocabulary import Intent
 from markwell.profiles.choices import Depth
 
@@ -47,9 +49,7 @@ def generate_answer(
     answer = Answer()
     if question.intent is Intent.MORE:
         context = replace(context, depth=Depth.DEEP)
-    if question.intent is Intent.FORGET:
-        write_conversational_answer(answer, context, question)
-    elif (
+    if (
         is_about_treatment
         or question.medication_topics
         or question.intent is Intent.MEDICATION_LIST
@@ -57,6 +57,8 @@ def generate_answer(
         write_medication_draft(answer, context, question)
     elif question.is_about_other_person and not context.new_memory_facts:
         answer.add_paragraph(OTHER_PERSON_TEXT)
+    elif _needs_only_acknowledgement(context, question):
+        write_conversational_answer(answer, context, question)
     elif question.parts:
         for part in question.parts:
             _write_subject_answer(answer, _narrow_signals(context, part), part)
@@ -70,8 +72,7 @@ def generate_answer(
 
     if not answer.needs_clinician and not asks_clinician:
         _remove_repetition(answer, question)
-    if not context.new_memory_facts or "?" in question.text:
-        warn_of_food_allergies(answer, context, question)
+    warn_of_food_allergies(answer, context, question)
     cautions.note_differing_values(answer, context, question)
     cautions.warn_of_critical_results(answer, context)
     _record_sources(answer, context, question)
@@ -79,6 +80,24 @@ def generate_answer(
     if question.unknown_word_count > 1 and not context.new_memory_facts and not is_about_app:
         answer.offers_clinician = True
     return answer
+
+
+def _needs_only_acknowledgement(context: MemberContext, question: Question) -> bool:
+    """Whether advice would be unwanted, as it is on lentils after "I don't like lentils"."""
+    if question.is_about_symptom:
+        return False
+    if question.intent is Intent.FORGET:
+        return True
+    if question.topic and question.topic.is_always_relevant:
+        return False
+    has_aversion = any(map(states_aversion, context.new_memory_facts))
+    return _is_plain_statement(context, question) and (has_aversion or not question.has_subject)
+
+
+def _is_plain_statement(context: MemberContext, question: Question) -> bool:
+    """Whether the message only tells the advisor something to remember."""
+    asks_something = is_question(question.text) or question.is_long_message
+    return bool(context.new_memory_facts) and not asks_something
 
 
 def _narrow_signals(context: MemberContext, question: Question) -> MemberContext:
@@ -139,7 +158,7 @@ def _write_topic_answer(
 
 def _is_partly_covered(context: MemberContext, question: Question, topic: Topic) -> bool:
     """Whether the question asks for more than `topic` says, as "Does soy affect my TSH?" does."""
-    if question.is_long_message or (context.new_memory_facts and "?" not in question.text):
+    if question.is_long_message or _is_plain_statement(context, question):
         return False
     is_marker_covered = not set(question.named_marker_codes).isdisjoint(topic.marker_codes)
     # A topic without data of its own, such as fasting before a draw, applies to any marker.
@@ -150,7 +169,8 @@ def _is_partly_covered(context: MemberContext, question: Question, topic: Topic)
 
 def _remove_repetition(answer: Answer, question: Question) -> None:
     """Drop what the earlier answers already said, unless the member asks for it again."""
-    if not question.is_follow_up or question.intent in REPEATING_INTENTS:
+    has_same_subject = question.inherits_subject or question.is_about_symptom
+    if not has_same_subject or question.intent in REPEATING_INTENTS:
         return
     said = "\n\n".join(question.referenced_answers).split("\n\n")
     answer.paragraphs = [paragraph for paragraph in answer.paragraphs if paragraph not in said]
@@ -164,6 +184,5 @@ def _record_sources(answer: Answer, context: MemberContext, question: Question) 
         answer.add_reasoning(f"Used Markwell's guide to {' and to '.join(answer.guide_titles)}.")
     if context.new_memory_facts:
         answer.add_reasoning("Saved what you said about yourself to Memory.")
-        is_statement = "?" not in question.text and not question.is_long_message
-        if is_statement and not answer.needs_clinician:
+        if _is_plain_statement(context, question) and not answer.needs_clinician:
             answer.paragraphs.insert(0, "Thanks, I'll remember that.")

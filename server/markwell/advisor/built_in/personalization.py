@@ -18,9 +18,10 @@ MAX_FACTOR_COUNT = 2
 _NEGATION = re.compile(r"\b(?:not|no longer|don'?t|never|quit|stopped|gave up)\b", re.IGNORECASE)
 _FOOD_RESTRICTION = re.compile(
     r"allerg|intoleran|vegan|vegetarian|pescatarian|co?eliac|avoid|hate|dislike|gave up"
-    r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink)",
+    r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink|like)",
     re.IGNORECASE,
 )
+_AVERSION = re.compile(r"allerg|intoleran|hate|dislike|n'?t like", re.IGNORECASE)
 # What follows is still eaten, as in "I don't eat meat, only fish".
 _EXCEPTION = re.compile(r",\s*(?:only|just)\b|\b(?:except|apart from|other than)\b", re.IGNORECASE)
 
@@ -57,6 +58,10 @@ def _load_factor_index() -> KeywordIndex[tuple[PersonalFactor, bool]]:
         for factor in load_personal_factors()
         for keyword in (*factor.keywords, *factor.negated_keywords)
     )
+
+
+def states_aversion(fact: str) -> bool:
+    return _AVERSION.search(fact) is not None
 
 
 def suggest_foods(answer: Answer, topic: Topic, context: MemberContext) -> str:

@@ -45,5 +45,7 @@ def write_plain_summary(answer: Answer, context: MemberContext, question: Questi
             )
     elif results and all(result.flag is Flag.NORMAL for result in results):
         answer.add_paragraph("In short, these results are where they should be.")
+    else:
+        answer.add_paragraph("In short, I have no result here that I can judge against a range.")
     if question.topic:
         answer.add_paragraph(question.topic.seek_care)

@@ -112,6 +112,7 @@ def _write_unexplained_symptom(
         answer.add_paragraph(
             f"**I don't see a cause of {topic.title} in your results.**",
             f"Your {wording.describe_in_range(in_range)}.",
+            _describe_untested_causes(context, topic),
             sections.describe_staleness(context, in_range),
         )
     elif topic.markers and not candidates:
@@ -126,6 +127,13 @@ def _write_unexplained_symptom(
         answer.add_paragraph(topic.detail)
     tip_count = len(topic.tips) if intent is Intent.IMPROVE else sections.TIP_COUNTS[context.depth]
     sections.add_advice(answer, context, topic, tip_count)
+
+
+def _describe_untested_causes(context: MemberContext, topic: Topic) -> str:
+    names = [
+        wording.format_marker_name(code) for code in topic.markers if code not in context.results
+    ]
+    return f"I have no result for {join_words(names, 'or')}." if names else ""
 
 
 def _describe_causes(

@@ -45,8 +45,8 @@
   summary: Some answers go to a clinician before you see them. They usually reply within 24 hours, in this chat, and you get a notification. Don't wait for that if you feel unwell.
 - id: logging
   title: logs and check-ins
-  keywords: [how do i log, how can i log, where do i log, how do i check in, daily check in, keychain]
-  summary: The Log tab records workouts, meals, weight, sleep and more, even offline. The daily check-in is on Home, and a keychain code from Settings opens it with one scan.
+  keywords: [how do i log, how can i log, where do i log, how do i check in, daily check in, keychain, what did i eat, what did i log]
+  summary: The Log tab records and lists your workouts, meals, weight, sleep and more, even offline. I don't see single entries. The daily check-in is on Home, and a keychain code from Settings opens it with one scan.
 - id: settings
   title: settings
   keywords: [dark mode, notifications, focus areas, "change|switch + units|mmol", "change|update|edit + profile"]

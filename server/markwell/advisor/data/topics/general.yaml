@@ -44,6 +44,11 @@
   tips:
     - Sleep on your side and avoid evening alcohol.
   seek_care: Ask a doctor about a sleep study if this sounds like you, and don't drive when sleepy.
+- id: screens
+  title: screens before bed
+  keywords: ["phone|screen|tv|scrolling + bed|sleep|bedtime", blue light]
+  signals: [sleep]
+  summary: Screens delay sleep mostly by keeping you engaged, and a little through their light. Putting the phone out of reach for the last half hour usually helps more than a filter does.
 - id: naps
   title: naps
   keywords: [nap, napping]
@@ -156,12 +161,22 @@
     - Keep coffee and tea an hour from meals if your iron stores are low.
     - Use a paper filter if your LDL is high.
 - id: sugar
-  title: sugar and sweeteners
-  keywords: [added sugar, sugar, sweets, sweetener, soda, dessert]
+  title: sugar
+  keywords: [added sugar, sugar, sweets, soda, dessert]
   related_markers: [hba1c, triglycerides]
   summary: Sugar in drinks does the most harm, because it arrives fast and does not fill you up. Whole fruit is not a concern for most people.
   tips:
     - Replace sweet drinks first, and keep dessert for after a meal.
+- id: sweeteners
+  title: sweeteners
+  keywords: [sweetener, diet soda, diet coke, aspartame, stevia, sucralose]
+  summary: Approved sweeteners are considered safe in ordinary amounts, and a diet drink is a better choice than a sugary one. Their long-term effects are less certain, so water is still the best everyday drink.
+- id: calories
+  title: calories
+  keywords: [calories]
+  uses_bmi: true
+  signals: [weight]
+  summary: Most women need about 1,800 to 2,400 calories a day and most men 2,200 to 3,000, depending on size and activity. A steady weight is the best sign that you are eating the right amount.
 - id: salt
   title: salt
   keywords: [salt, salty]
@@ -198,7 +213,7 @@
 - id: weight_loss
   title: losing weight
   uses_bmi: true
-  keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, calories, overweight]
+  keywords: [lose weight, losing weight, "lose|losing + kg|kilos|pounds|lbs|stone", weight loss, belly fat, lose fat, overweight]
   related_markers: [hba1c, tsh, triglycerides]
   signals: [weight, steps]
   summary: A pace of up to 1% of body weight a week is the easiest to keep. Losing 5 to 10% improves blood sugar, blood pressure and triglycerides in people who carry extra weight.
@@ -336,6 +351,10 @@
   title: eating around exercise
   keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run"]
   summary: Sessions under an hour need no special fuel. For longer ones, eat some carbohydrate one to three hours before, and have a meal with protein within a few hours after.
+- id: exercise_timing
+  title: when to exercise
+  keywords: ["exercise|workout|work out|train|run + morning or evening|morning or night|best time|time of day|before bed"]
+  summary: Exercise does you about as much good at any hour. Only a hard workout late at night tends to disturb sleep.
 - id: mobility
   title: stretching and mobility
   keywords: [stretching, stretch, yoga, pilates, mobility, flexibility]
@@ -352,7 +371,7 @@
   is_always_relevant: true
   keywords: [conceive, conceiving, get pregnant, getting pregnant, fertility, fertile, "trying|try + baby", ttc, infertility, ivf]
   related_markers: [tsh, ferritin, vitamin_d, hba1c, amh]
-  summary: Thyroid, iron stores and blood sugar are the results worth getting in range before pregnancy. No blood test can say whether you will conceive.
+  summary: Thyroid, iron stores and blood sugar are the results worth getting in range before pregnancy. No blood test can say whether you will conceive. Age predicts it best, and the chance falls faster from about 35.
   tips:
     - Have sex every one to two days in the six days that end with ovulation.
     - Avoid alcohol and tobacco, and book a preconception visit.
@@ -434,7 +453,7 @@
     - Drink a couple of glasses of water that morning, and rebook if you are unwell.
 - id: fasting_for_a_draw
   title: fasting before a draw
-  keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs"]
+  keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs", while fasting, break my fast]
   summary: Fast for 8 to 12 hours, with plain water only, so leave coffee and tea until afterwards. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, ApoB or ferritin.
   seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
 - id: alcohol_before_a_draw
@@ -454,6 +473,7 @@
   summary: Once a year is enough for results that are in range. After a change in habits, most markers need about three months to show it.
 - id: needle_fear
   title: nerves about needles
+  is_always_relevant: true
   keywords: [needle, "faint|scared|afraid|nervous|hurt + draw|blood test"]
   summary: A draw takes a couple of minutes, and feeling nervous about it is very common.
   tips:
@@ -487,6 +507,10 @@
   title: timing a draw
   keywords: ["morning|afternoon|evening + matter|better + test|draw|bloodwork"]
   summary: Morning is best. Cortisol, testosterone, serum iron and TSH all change through the day, so a similar time makes your draws comparable.
+- id: draw_volume
+  title: how much blood is drawn
+  keywords: [how much blood, how many tubes, how many vials]
+  summary: A panel needs a few small tubes, usually under a tenth of a blood donation. That is too little to affect your results or your energy.
 - id: after_a_draw
   title: care after a draw
   keywords: ["after|from + draw|blood test|needle + bruise|bruising|sore|arm|exercise|lift|drive"]
@@ -553,6 +577,18 @@
   tips:
     - Measure your blood pressure at home for a week.
   seek_care: Ask a clinician to work out your overall risk, sooner if a close relative had heart disease before 60.
+- id: heart_scans
+  title: heart scans
+  keywords: [calcium score, coronary calcium, calcium scan, cac, heart scan]
+  related_markers: [apolipoprotein_b, ldl_cholesterol, lipoprotein_a]
+  summary: A coronary calcium scan looks for plaque in the heart's arteries, which no blood test shows. It is most useful from about 40, when heart risk is unclear from the usual measures.
+  seek_care: Ask your doctor whether the result would change your care.
+- id: familial_cholesterol
+  title: familial hypercholesterolemia
+  keywords: [familial hypercholesterolemia, familial hypercholesterolaemia, fh]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  summary: This inherited condition affects about 1 in 250 people. It usually puts LDL above 190 mg/dL (4.9 mmol/L) from youth, often with early heart disease in the family.
+  seek_care: Ask a doctor about it if your LDL has ever been that high, or a relative has the condition.
 - id: blood_pressure
   title: blood pressure
   keywords: [blood pressure, hypertension, bp]

@@ -141,8 +141,9 @@
   seek_care: Talk to a clinician now if you could become pregnant.
 - id: liver
   title: looking after your liver
-  keywords: [fatty liver, liver enzymes, nafld, masld]
+  keywords: [fatty liver, nafld, masld]
   markers: {alt: high, ast: high, ggt: high}
+  indication: {marker_code: alt, flag: high, text: "A raised ALT fits a fatty liver, but it takes a scan to confirm one.", otherwise: "Blood results cannot rule out a fatty liver, which only a scan shows."}
   summary: Mildly raised liver enzymes most often come from fat in the liver, alcohol, or hard exercise in the week before the draw.
   tips:
     - Go without alcohol for a month.

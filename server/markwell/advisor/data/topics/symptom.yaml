@@ -1,7 +1,7 @@
 # Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
 - id: tiredness
   title: tiredness
-  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary]
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
   signals: [sleep, energy]
   summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
@@ -71,7 +71,7 @@
   seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss.
 - id: palpitations
   title: palpitations
-  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|skips|skipping", skipped beats]
+  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats]
   markers: {tsh: low, hemoglobin: low, ferritin: low, potassium: any, magnesium: low}
   signals: [resting_heart_rate]
   summary: Brief flutters are often set off by caffeine, alcohol, poor sleep or stress. Only a heart tracing can show the rhythm itself.
@@ -101,7 +101,7 @@
   seek_care: See a doctor promptly if you gain weight within days and have swollen legs or breathlessness.
 - id: unexplained_weight_loss
   title: unplanned weight loss
-  keywords: ["weight + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite]
+  keywords: ["weight|kg|kilos|pounds|lbs + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite]
   markers: {tsh: low, hba1c: high, hemoglobin: low, hs_crp: high, albumin: low}
   signals: [weight]
   summary: Stress and low mood can blunt appetite, but weight that falls without a reason always deserves an examination.
@@ -240,7 +240,7 @@
   seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow. See a doctor if it lasts over a week.
 - id: bruising
   title: easy bruising
-  keywords: [bruise, bruising, nosebleeds, bleeding gums]
+  keywords: [bruise, bruising, nosebleeds, bleeding gums, "gums + bleed|bleeding"]
   markers: {platelets: low, alt: high, albumin: low}
   summary: Small bruises on the shins and forearms are common, and become more so as skin thins with age.
   tips:
@@ -265,7 +265,7 @@
     - Wait two weeks after you recover before a routine draw.
   seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
-  title: dry skin and brittle nails
+  title: dry or itchy skin and brittle nails
   keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|breaking|ridges|weak|break"]
   markers: {tsh: high, ferritin: low, total_bilirubin: high, egfr: low}
   summary: Dry air, hot showers and frequent hand washing are the usual causes.
@@ -309,13 +309,20 @@
   seek_care: See a doctor if you get shaky, sweaty or confused between meals.
 - id: heavy_periods
   title: heavy periods
-  keywords: ["period + heavy|heavier|clots|painful|cramps", heavy bleeding, menorrhagia]
+  keywords: ["period + heavy|heavier|clots", heavy bleeding, menorrhagia]
   markers: {tsh: high, platelets: low}
   related_markers: [ferritin, hemoglobin]
   summary: Heavy periods are the most common reason for low iron stores before menopause. Fibroids and hormone shifts are frequent causes, and both can be checked.
   tips:
     - Track the days you bleed and how often you change protection, for two cycles.
   seek_care: Get care now if you soak a pad an hour for two hours or feel faint. See a doctor if periods last over seven days.
+- id: period_pain
+  title: period pain
+  keywords: ["period + painful|pain|cramps|cramping|hurts", menstrual cramps]
+  summary: Cramps in the first day or two of a period are common and don't show on a blood test. Pain that keeps you from daily life can point to endometriosis or fibroids.
+  tips:
+    - Warmth on the belly and gentle movement both help.
+  seek_care: See a doctor if it disrupts your life or is getting worse. Sudden severe pain, fever or possible pregnancy needs care now.
 - id: irregular_periods
   title: irregular periods
   keywords: ["period|cycle + irregular|missed|late|stopped|missing"]
@@ -395,7 +402,7 @@
   seek_care: Call your doctor now to be seen within two weeks, and today if the breast is red and hot or you have a fever.
 - id: dark_stools
   title: dark stools
-  keywords: ["stool|poop|poo + dark|darker|black|tarry"]
+  keywords: ["stool|poop|poo + dark|darker|black|tarry", bleeding internally, internal bleeding]
   related_markers: [hemoglobin, ferritin]
   summary: Foods such as beets and blueberries can darken stools, but so can bleeding in the stomach or bowel. That matters more when iron stores or hemoglobin are low.
   seek_care: Call a doctor today. Black, sticky stools, vomiting blood or feeling faint is an emergency.
@@ -436,7 +443,7 @@
     - Halve your caffeine for two weeks and compare.
   seek_care: See a doctor if it lasts over two weeks, affects one side or happens at rest.
 - id: swallowing
-  title: trouble swallowing
+  title: throat trouble
   keywords: [swallowing, hard to swallow, food gets stuck, hoarse]
   summary: Most throat trouble comes from a cold or from reflux. Blood tests cannot examine the throat.
   seek_care: See a doctor this week if food sticks, or if hoarseness has lasted three weeks. Being unable to swallow saliva is an emergency.
@@ -468,7 +475,7 @@
   keywords: [sprain, sprained, twisted my, pulled a muscle, shin splints, plantar fasciitis, tendonitis]
   summary: Most sprains and overuse injuries ease within two to six weeks, and blood tests say nothing about them.
   tips:
-    - Rest it for a day or two, then move it gently within comfort.
+    - Rest for a day or two, then return to gentle movement.
   seek_care: Get care today if you can't walk, or the limb is numb or out of shape. See a doctor if it is no better in two weeks.
 - id: unlisted_symptom
   title: symptoms in general
