@@ -144,3 +144,16 @@ def test_double_question_still_refers_to_the_earlier_turn():
 
 def test_unprecedented_symptom_is_not_denied():
     assert parse_question("I've never had headaches like these").topic.id == "headache"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"),
+    [
+        ("How do I change the time of my appointment?", "changing_a_booking"),
+        ("Can my employer see my results?", "privacy"),
+        ("Can I drink water the morning of the test?", "fasting_for_a_draw"),
+        ("I sleep 8 hours but wake up unrefreshed", "tiredness"),
+    ],
+)
+def test_specific_topic_outranks_a_word_that_it_shares(text, expected_id):
+    assert parse_question(text).topic.id == expected_id

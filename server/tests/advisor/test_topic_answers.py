@@ -80,3 +80,7 @@ def test_stated_allergy_gets_no_advice_to_eat_the_food():
     answer = answer_question(facts[0], memory_facts=facts, new_memory_facts=facts)
 
     assert "servings" not in answer.text
+
+
+def test_advice_on_hard_intervals_considers_low_iron_stores():
+    assert "ferritin fell" in answer_question("Is it safe for me to do HIIT?").text

@@ -13,13 +13,13 @@ intents:
   target: [optimal, ideal, target, aim for, aiming for, should it be, should really be, "what should my + be", good level, healthy level, good number, good range]
   effect: [good for, bad for, affect, good idea, lead to, linked, related to, connected to]
   food: [eat, eating, food, diet, meal, recipe]
-  improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities, anything i can, i can do, deal with, get rid of, turn it around, reverse it, i should do, get there, where do i start]
+  improve: [improve, improving, raise, raising, lower, lowering, reduce, increase, boost, fix, bring down, bring it down, bring up, bring it up, get it up, get it down, can i do, should i do, do i do, what to do, what helps, would help, can help, tips, advice, naturally, next steps, what now, what next, focus on, work on, priority, priorities, anything i can, i can do, deal with, get rid of, turn it around, reverse it, i should do, get there, where do i start, to help my]
   concern: [worry, worried, worrying, concern, concerned, concerning, serious, dangerous, how bad, bad, see a doctor, need a doctor, urgent, scared, most important, biggest problem, freaking out, ignore, do nothing, need to do anything, big deal, see someone, go to the doctor, see my doctor, see my gp, anxious about, nervous about]
   cause: [why, cause, caused, causing, reason, how come, genetic, hereditary, explain it]
   history: [ago, history, last year, last summer, last winter, last spring, last fall, last autumn, what was it, what were they, was it before, used to be, always been, ever been, first test, first draw, first one, first results, earliest, highest, lowest, over the years, since i started, since i joined, past results, previous results, old results, been stable, "was my + before|earlier|high|low"]
   better: [improved, got better, gotten better, getting better, good news, anything good, doing well, doing right]
   worse: [got worse, gotten worse, getting worse, is worse, its worse, worsened, worsening, bad news, wrong way, wrong direction]
-  change: [change, changed, changing, trend, trending, over time, since last, compare, compared, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, lab error, mistake, fluke, real, noise, previous, last time, progress]
+  change: [change, changed, changing, trend, trending, over time, since last, compare, compared, drop, dropped, dropping, fell, falling, rose, rising, gone up, gone down, going up, going down, went up, went down, lab error, mistake, fluke, real, noise, previous, last time, progress, better or worse, moved, slipping, creeping]
   more: [tell me more, more detail, explain more, go on, elaborate, go deeper, what else, anything else]
   define: [why should i care, why does it matter, what is, what are, what does, explain, meaning, mean, measure]
   status: [what is my, what are my]
@@ -77,3 +77,4 @@ marker_groups:
   - {label: immune, keywords: [immune system], marker_codes: [leukocytes, neutrophil_count, lymphocyte_count, hs_crp]}
   - {label: hemoglobin, keywords: [hb], marker_codes: [hemoglobin]}
   - {label: liver enzyme, keywords: [liver enzymes], marker_codes: [alt, ast, ggt]}
+  - {label: red cell size, keywords: ["red cells|red blood cells + small|large|big|size"], marker_codes: [mcv]}

@@ -5,7 +5,7 @@
   summary: Choose Book a draw in the menu, then a lab visit or an at-home visit. Your membership includes one baseline panel a year, and Membership lists the add-ons that fit your focus areas.
 - id: changing_a_booking
   title: changing a booking
-  keywords: [reschedule, "cancel|move|rebook + draw|appointment|booking|visit"]
+  keywords: [reschedule, "cancel|move|rebook + draw|appointment|booking|visit", "change + my appointment|my booking"]
   summary: Open Your draws in the menu and pick the visit, then Reschedule or Cancel draw. If you cancel before the draw, your tests go back to your account.
 - id: pending_results
   title: waiting for results
@@ -33,7 +33,7 @@
   summary: In Settings, Summary for your doctor makes a short PDF to take along, and Export your data gives you everything in one file, with a PDF of each draw.
 - id: privacy
   title: privacy
-  keywords: [privacy, confidential, "who + see|read|access + data|results|chat|messages|information|this", "data|information + private|sell|sold|secure|shared|safe"]
+  keywords: [privacy, confidential, "who + see|read|access + data|results|chat|messages|information|this", "data|information + private|sell|sold|secure|shared|safe", "employer|insurer|insurance|anyone|anybody + see|access|find out"]
   summary: A Markwell clinician can open your record only to review something for you, such as a held answer or an urgent alert, and each look is logged. The privacy policy, linked in Membership, has the full terms. You can export or delete your data in Settings.
 - id: deleting_the_account
   title: deleting your account

@@ -13,6 +13,7 @@
     - Keep caffeine to the morning, and alcohol three hours from bed.
     - Keep the bedroom dark, quiet and cool.
   detail: A week of short nights measurably raises blood sugar and appetite, so sleep often shows up in your bloodwork.
+  seek_care: See a doctor if you sleep badly or wake unrefreshed for more than a month.
 - id: insomnia
   title: trouble falling asleep
   is_always_relevant: true
@@ -313,11 +314,13 @@
 - id: aerobic_fitness
   title: zone 2 and VO2 max
   keywords: [zone 2, vo2, vo2max, hiit, intervals, cardio]
+  related_markers: [ferritin, hemoglobin]
   signals: [workout, resting_heart_rate]
   summary: Aerobic fitness is one of the strongest predictors of a long life. Zone 2 is the pace at which you can still speak in full sentences.
   tips:
     - Do two or three easy sessions of 30 to 60 minutes a week.
-    - Once that feels routine, add one session of four hard four-minute efforts.
+    - Once that feels routine, add one session of four hard four-minute efforts. With low iron stores or anemia, stay with the easy sessions.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
 - id: recovery
   title: recovery and overtraining
   keywords: [recovery, recover, overtraining, overtrained, rest day, readiness, soreness, doms]
@@ -453,7 +456,7 @@
     - Drink a couple of glasses of water that morning, and rebook if you are unwell.
 - id: fasting_for_a_draw
   title: fasting before a draw
-  keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs", while fasting, break my fast]
+  keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs", while fasting, break my fast, "eat|coffee|drink|water|breakfast + morning of|day of + test|draw"]
   summary: Fast for 8 to 12 hours, with plain water only, so leave coffee and tea until afterwards. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, ApoB or ferritin.
   seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
 - id: alcohol_before_a_draw

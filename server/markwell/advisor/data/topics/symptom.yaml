@@ -1,7 +1,7 @@
 # Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
 - id: tiredness
   title: tiredness
-  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning]
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning, unrefreshed]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
   signals: [sleep, energy]
   summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
@@ -13,7 +13,7 @@
   seek_care: See a doctor if it lasts over a month. Get care today if you feel faint or breathless.
 - id: hair_loss
   title: hair shedding
-  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose", bald, balding, alopecia]
+  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia]
   markers: {ferritin: low, tsh: any, vitamin_d: low, zinc: low}
   summary: Shedding often begins two to three months after an illness, a birth, fast weight loss or a stressful stretch, and settles within about six months.
   tips:
@@ -71,7 +71,7 @@
   seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss.
 - id: palpitations
   title: palpitations
-  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats]
+  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats, "chest + flutter|fluttery|fluttering|pounding|thumping"]
   markers: {tsh: low, hemoglobin: low, ferritin: low, potassium: any, magnesium: low}
   signals: [resting_heart_rate]
   summary: Brief flutters are often set off by caffeine, alcohol, poor sleep or stress. Only a heart tracing can show the rhythm itself.
@@ -110,7 +110,7 @@
   seek_care: See a doctor within two weeks if you have lost 5% of your weight in six months without trying.
 - id: low_mood
   title: low mood
-  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable]
+  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable, tearful, crying, snappy, zero motivation]
   markers: {tsh: any, vitamin_b12: low, ferritin: low, vitamin_d: low}
   signals: [mood, sleep]
   summary: Low mood is real whatever your results show, and no blood test can confirm or exclude depression.
@@ -200,7 +200,7 @@
   seek_care: See a doctor if it happens most days for three weeks, or comes with weight loss or blood in your stool. Severe pain needs care now.
 - id: stomach_pain
   title: stomach pain
-  keywords: ["stomach|tummy|belly|abdominal|abdomen + ache|pain|upset|hurts|cramps", stomachache]
+  keywords: ["stomach|tummy|belly|abdominal|abdomen|ribs + ache|pain|upset|hurts|cramps", stomachache]
   summary: Mild pain after meals is most often indigestion, constipation or a food intolerance. A routine blood panel cannot rule out gallstones, ulcers, celiac disease or appendicitis.
   tips:
     - Log where it hurts and what you ate, and don't cut gluten out before a doctor has tested for celiac disease.
@@ -266,7 +266,7 @@
   seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
   title: dry or itchy skin and brittle nails
-  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|breaking|ridges|weak|break"]
+  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break"]
   markers: {tsh: high, ferritin: low, total_bilirubin: high, egfr: low}
   summary: Dry air, hot showers and frequent hand washing are the usual causes.
   tips:
@@ -359,8 +359,8 @@
   summary: Most lumps are harmless, but only an examination can tell, whatever your blood results show. Glands that are tender during an infection should settle in two to three weeks.
   seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats.
 - id: blurred_vision
-  title: blurred vision
-  keywords: [blurry, blurred, dry eyes, eye strain, eyesight]
+  title: blurred vision or dry eyes
+  keywords: [blurry, blurred, dry eyes, eye strain, eyesight, "eyes + dry|gritty"]
   markers: {hba1c: high, glucose: high, tsh: any}
   summary: Gradual blurring is usually dry eyes, screen strain or a need for new glasses.
   tips:
@@ -382,7 +382,7 @@
   seek_care: See a doctor if you wheeze, or have face pain with fever or for over ten days.
 - id: mouth_sores
   title: mouth ulcers
-  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips]
+  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips, "tongue|mouth + sore"]
   markers: {ferritin: low, vitamin_b12: low, folate: low}
   summary: Single ulcers usually follow a small injury or stress, and heal within two weeks.
   tips:
