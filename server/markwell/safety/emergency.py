@@ -1,5 +1,6 @@
 """Emergency detection on text that a member typed."""
 
+import logging
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -12,6 +13,8 @@ from markwell.safety.emergency_features import (
 from markwell.safety.emergency_kinds import EmergencyKind, get_emergency_message
 from markwell.safety.emergency_scoring import ALARM_SCORE, RuleScore
 from markwell.safety.weights import compute_log_odds
+
+logger = logging.getLogger(__name__)
 
 # Below 0, because a missed emergency costs more than a false alarm.
 ALARM_LOG_ODDS = -1.0
@@ -41,7 +44,19 @@ class Assessment(NamedTuple):
 
 
 def detect_emergency(text: str) -> Emergency | None:
-    """Return the highest-priority emergency that `text` describes, or None if it is routine."""
+    """Return the highest-priority emergency that `text` describes, or None if it is routine.
+
+    Never raises: an exception in a rule gives an alarm, because `text` was not screened.
+    """
+    try:
+        return _classify_message(text)
+    except Exception as error:
+        # The exception message can contain health data, so only its type is logged.
+        logger.error("Emergency detection raised %s; the text is an alarm", type(error).__name__)
+        return Emergency(EmergencyKind.OTHER)
+
+
+def _classify_message(text: str) -> Emergency | None:
     analysis = analyze_message(text)
     is_terse = analysis.token_count <= MAX_TERSE_TOKEN_COUNT
     threshold = TERSE_ALARM_LOG_ODDS if is_terse else ALARM_LOG_ODDS
