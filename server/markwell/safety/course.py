@@ -93,4 +93,4 @@ def _measure_cue_distance(text: TokenizedText, cue: Match, finding: Match) -> in
 
 @cache
 def _load_red_flag_concepts() -> frozenset[str]:
-    return frozenset(load_emergency_file("rules")["groups"]["red_flag"].split())
+    return frozenset(load_emergency_file("groups")["red_flag"].split())

@@ -13,16 +13,16 @@ def load_emergency_file(name: str) -> dict[str, Any]:
 
 
 @cache
-def load_term(name: str) -> frozenset[str]:
-    return frozenset(load_emergency_file("terms")[name].split())
+def load_emergency_directory(name: str) -> dict[str, Any]:
+    """Return the top-level entries of every file in the directory."""
+    paths = sorted((DATA_DIRECTORY / _DIRECTORY_NAME / name).glob("*.yaml"))
+    return {
+        key: value
+        for path in paths
+        for key, value in load_emergency_file(f"{name}/{path.stem}").items()
+    }
 
 
 @cache
-def load_concept_patterns() -> dict[str, list[str]]:
-    """Return the patterns of every file in `concepts/`, keyed by concept."""
-    paths = sorted((DATA_DIRECTORY / _DIRECTORY_NAME / "concepts").glob("*.yaml"))
-    return {
-        concept: patterns
-        for path in paths
-        for concept, patterns in load_emergency_file(f"concepts/{path.stem}").items()
-    }
+def load_term(name: str) -> frozenset[str]:
+    return frozenset(load_emergency_directory("terms")[name].split())

@@ -1,11 +1,24 @@
-"""Finds the rules of `data/emergency/rules.yaml` that a message's findings satisfy."""
+"""Finds the rules in `data/emergency/rules/` that a message's findings satisfy.
+
+Each file lists the rules of one kind of emergency by weight. A message alarms at a score of 10:
+
+    20     alarms in any context
+    14-16  outweighs one mitigating cue
+    10-13  alarms alone
+    7-9    alarms with one more cue, or alone in a short message that nothing explains
+    2-6    is non-specific, and adds to other evidence
+
+"+" joins groups that must all be present, each with a different finding; "|" separates the
+concepts of a group, and "@" names a group of groups.yaml; a concept after "unless" cancels the
+rule. Concepts come from concepts/, readings.yaml, findings.py and course.py.
+"""
 
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from markwell.safety.emergency_data import load_emergency_file
+from markwell.safety.emergency_data import load_emergency_directory, load_emergency_file
 from markwell.safety.emergency_kinds import EmergencyKind
 from markwell.safety.patterns import Match
 
@@ -92,7 +105,7 @@ def _iterate_findings(
 @cache
 def load_rules() -> tuple[Rule, ...]:
     """Return the rules in the priority order of their kinds."""
-    rules_by_kind = load_emergency_file("rules")
+    rules_by_kind = load_emergency_directory("rules")
     return tuple(
         _parse_rule(kind, int(weight), rule)
         for kind in EmergencyKind
@@ -119,7 +132,7 @@ def _parse_rule(kind: EmergencyKind, weight: int, rule: str) -> Rule:
 
 def _parse_group(group: str) -> tuple[str, ...]:
     """Return the concepts of "a|@b", where "@b" stands for the concepts of the named group b."""
-    named_groups = load_emergency_file("rules")["groups"]
+    named_groups = load_emergency_file("groups")
     return tuple(
         concept
         for name in group.split("|")

@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from markwell.safety.assertions import remove_unasserted_matches
 from markwell.safety.course import list_longstanding_ranges
-from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file, load_term
+from markwell.safety.emergency_data import load_emergency_directory, load_term
 from markwell.safety.patterns import Match, PatternMatcher, remove_masked_matches
 from markwell.safety.readings import classify_readings, list_reading_patterns
 from markwell.safety.tokens import TokenizedText
@@ -76,8 +76,8 @@ def _iterate_family_history_ranges(
 @cache
 def _build_matcher() -> PatternMatcher:
     return PatternMatcher(
-        {**load_concept_patterns(), **list_reading_patterns()},
-        load_emergency_file("terms"),
+        {**load_emergency_directory("concepts"), **list_reading_patterns()},
+        load_emergency_directory("terms"),
         gap_stop_words=sorted(load_term("gap_stop_word")),
         link_stop_words=sorted(load_term("body_part")),
     )

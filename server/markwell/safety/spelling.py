@@ -3,12 +3,13 @@
 import re
 from collections import defaultdict
 from functools import cache, lru_cache
+from itertools import chain
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from markwell.safety.drug_names import classify_word
-from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file
+from markwell.safety.emergency_data import load_emergency_directory, load_emergency_file
 from markwell.safety.hold_reasons import HoldReason
 from markwell.safety.word_frequencies import load_english_words
 
@@ -65,7 +66,7 @@ def _index_corrections() -> dict[str, list[str]]:
         *(word for word in ranks if word.startswith(prefixes)),
         *(word for word in _load_variants() if len(word) >= MIN_LENGTH_FOR_TWO_EDITS),
     }
-    term_words = set(" ".join(load_emergency_file("terms").values()).split())
+    term_words = set(" ".join(load_emergency_directory("terms").values()).split())
     index = defaultdict(list)
     for word in sorted(
         words, key=lambda word: (word not in term_words, ranks.get(word, ENGLISH_WORD_COUNT), word)
@@ -77,8 +78,8 @@ def _index_corrections() -> dict[str, list[str]]:
 @cache
 def _load_pattern_words() -> frozenset[str]:
     sources = [
-        *(pattern for patterns in load_concept_patterns().values() for pattern in patterns),
-        *load_emergency_file("terms").values(),
+        *chain.from_iterable(load_emergency_directory("concepts").values()),
+        *load_emergency_directory("terms").values(),
         *(reading.get("names", "") for reading in load_emergency_file("readings").values()),
     ]
     return frozenset(re.findall(r"[a-z]+\*?", " ".join(sources)))

@@ -1,8 +1,12 @@
+import re
+from collections import Counter
+
 import pytest
 
 from markwell.biomarkers.catalogue import list_biomarkers
+from markwell.safety.data_files import DATA_DIRECTORY
 from markwell.safety.emergency import detect_emergency
-from markwell.safety.emergency_data import load_concept_patterns, load_emergency_file
+from markwell.safety.emergency_data import load_emergency_directory, load_emergency_file
 from markwell.safety.emergency_kinds import EmergencyKind
 from markwell.safety.emergency_rules import load_rules
 from markwell.safety.emergency_scoring import MODIFIERS
@@ -26,7 +30,7 @@ CRITICAL_LIMITS = [
 
 def test_every_scored_concept_is_defined():
     defined_concepts = {
-        *load_concept_patterns(),
+        *load_emergency_directory("concepts"),
         *(interval[0] for reading in READINGS for interval in reading.get("intervals", ())),
         *DERIVED_CONCEPTS,
     }
@@ -39,6 +43,15 @@ def test_every_scored_concept_is_defined():
     }
 
     assert {*rule_concepts, *MODIFIERS} - defined_concepts == set()
+
+
+@pytest.mark.parametrize("directory_name", ["concepts", "rules", "terms"])
+def test_no_name_is_defined_twice(directory_name):
+    paths = (DATA_DIRECTORY / "emergency" / directory_name).glob("*.yaml")
+
+    names = Counter(name for path in paths for name in re.findall(r"(?m)^\w+:", path.read_text()))
+
+    assert [name for name, count in names.items() if count > 1] == []
 
 
 @pytest.mark.parametrize(("biomarker", "limit"), CRITICAL_LIMITS)

@@ -1,5 +1,5 @@
-# Warning signs of suicide that are thoughts, said of oneself or of someone else. rules.yaml
-# combines them: most alarm only with a second sign, and only without an `ordinary_reason`.
+# Warning signs of suicide that are thoughts, said of oneself or of someone else. The rules
+# combine them: most alarm only with a second sign, and only without an `ordinary_reason`.
 
 # Being a burden, and others' relief at one's absence
 imagined_absence:

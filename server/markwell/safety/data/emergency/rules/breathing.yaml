@@ -1,0 +1,33 @@
+breathing:
+  16:
+    - choking|low_oxygen
+    - wheeze|asthma_attack|breathless|chest_pain + inhaler_failure|inhaler_unavailable
+    - leg_swelling + breathless|pleuritic_pain|chest_pain|coughing_blood
+  14:
+    - cyanosis|slow_breathing
+    - cannot_breathe unless habitual
+  12:
+    - inhaler_failure
+    - breathless + at_rest|pleuritic_pain|infant|newborn|clot_risk|borderline_oxygen|high_fever
+    - infant|newborn + fast_breathing|abnormal_breathing
+    - clot_risk + leg_swelling|pleuritic_pain
+    - food_obstruction + cannot_swallow|breathless|wheeze|hoarse
+    - cannot_swallow + abnormal_breathing|breathless|fever|hoarse
+    - leg_swelling + one_leg_larger
+    - chemical_fumes + breathless|abnormal_breathing|wheeze|chest_pain|vision_change|severe_headache
+    - pleuritic_pain + anticoagulated|immunosuppressed|leg_swelling
+    - breathless + immunosuppressed
+    - wheeze + failed_remedy
+    - cannot_breathe
+  10:
+    - asthma_attack
+    - breathless unless exertion|pregnancy|undated_history|chronic|habitual
+  9:
+    - breathless unless exertion|pregnancy
+  8:
+    - food_obstruction|borderline_oxygen
+    - fast_breathing|abnormal_breathing unless exertion
+  7:
+    - pleuritic_pain
+  6:
+    - breathless|wheeze

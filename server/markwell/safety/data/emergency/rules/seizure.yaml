@@ -1,0 +1,3 @@
+seizure:
+  13:
+    - seizure
