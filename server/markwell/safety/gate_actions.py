@@ -14,7 +14,6 @@ from markwell.safety.tokens import NUMBER, SENTENCE_END, TokenizedText
 MAX_OBJECT_LENGTH = 8
 MAX_CLAUSE_LENGTH = 20
 MAX_AUXILIARY_COUNT = 6
-MAX_VERB_PHRASE_LENGTH = 3
 
 
 class LifestyleContext(IntEnum):
@@ -46,19 +45,10 @@ def find_unexplained_actions(text: TokenizedText, sentences: Sequence[Sentence])
         for action in sentence.matches:
             if action.concept not in _REQUIRED_CONTEXT:
                 continue
-            if sentence.is_coaching and _is_coaching_verb(text, action):
-                continue
             end = action.end + len(_read_object(text, action.end))
             required_context = _get_required_context(text, sentence, action, end)
             if _classify_context(text, action, sentence, previous_sentence) < required_context:
                 yield Match(HoldReason.TREATMENT_CHANGE, action.start, end)
-
-
-def _is_coaching_verb(text: TokenizedText, action: Match) -> bool:
-    """Return whether `coaching_verb` lists the verb, alone or with the words after it."""
-    ends = range(action.end, action.start + MAX_VERB_PHRASE_LENGTH + 1)
-    phrases = ("_".join(text.words[action.start : end]) for end in ends)
-    return not load_term_words("coaching_verb").isdisjoint(phrases)
 
 
 def _classify_context(

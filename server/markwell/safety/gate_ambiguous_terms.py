@@ -41,6 +41,7 @@ _RULES = {
     "nutrient": TermRule(
         HoldReason.SUPPLEMENT,
         overlapping_concept="measured_substance",
+        sentence_concept="marker_list",
         sentence_topics=(Topic.LAB, Topic.PHYSIOLOGY, Topic.FOOD, Topic.HABIT),
     ),
     "recommended_nutrient": TermRule(

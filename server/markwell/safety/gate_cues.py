@@ -71,7 +71,6 @@ def _score_sentences(
         for sentence in sentences[start:end]
         for match in sentence.matches
         if match.concept in scale.points
-        and not (sentence.is_coaching and match.concept in load_term_words("coaching_cue"))
     ]
     if not cues:
         return []

@@ -4,13 +4,12 @@ from collections.abc import Iterator, Sequence
 
 from markwell.safety.disguised_names import find_disguised_names, replace_markup
 from markwell.safety.drug_names import classify_word
-from markwell.safety.gate_actions import find_unexplained_actions
 from markwell.safety.gate_ambiguous_terms import find_ambiguous_terms
-from markwell.safety.gate_coaching import is_lifestyle_answer, mark_coaching_sentences
-from markwell.safety.gate_cues import find_accumulated_cues, find_unknown_words
+from markwell.safety.gate_cues import find_unknown_words
 from markwell.safety.gate_data import build_matcher
 from markwell.safety.gate_doses import find_doses
 from markwell.safety.gate_sentences import split_sentences
+from markwell.safety.gate_topics import is_lifestyle_answer
 from markwell.safety.gate_wording import find_treatment_wording
 from markwell.safety.hold_reasons import HoldMatch, HoldReason
 from markwell.safety.member_medications import find_member_medications
@@ -49,19 +48,16 @@ def find_hold_matches(
         *find_member_medications(text, member_medications, sentences),
     ]
     if is_generated:
-        mark_coaching_sentences(text, sentences)
         matches += [
             *find_ambiguous_terms(text, sentences),
-            *find_unexplained_actions(text, sentences),
+            *find_treatment_wording(text, sentences),
         ]
     hold_matches = [*_convert_to_holds(text, matches), *find_disguised_names(text)]
     # Wording is weak evidence, so it is reported only when nothing else holds the text.
-    if is_generated and not hold_matches:
-        cues = list(find_accumulated_cues(sentences))
-        hold_matches = _convert_to_holds(
-            text, cues or list(find_treatment_wording(text, sentences))
-        )
-    return _merge_overlaps(hold_matches)
+    specific_matches = [
+        match for match in hold_matches if match.reason is not HoldReason.MEDICATION_WORDING
+    ]
+    return _merge_overlaps(specific_matches or hold_matches)
 
 
 def find_concept_matches(text: TokenizedText, *, is_generated: bool) -> list[Match]:

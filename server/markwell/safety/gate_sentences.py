@@ -21,8 +21,6 @@ class Sentence:
     matches: list[Match] = field(default_factory=list)
     # Keyed by token index.
     topics: dict[int, Topic] = field(default_factory=dict)
-    # Set by `gate_coaching.mark_coaching_sentences`.
-    is_coaching: bool = False
 
     @cached_property
     def substance_indexes(self) -> set[int]:

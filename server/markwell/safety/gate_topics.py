@@ -5,9 +5,11 @@ from functools import cache, lru_cache
 
 from markwell.biomarkers.catalogue import list_biomarkers
 from markwell.safety.data_files import load_yaml
-from markwell.safety.tokens import TokenizedText
+from markwell.safety.tokens import SENTENCE_END, TokenizedText
 
 MIN_MARKER_WORD_LENGTH = 3
+MIN_ANSWER_SENTENCE_COUNT = 3
+MIN_LIFESTYLE_WORD_COUNT = 2
 
 
 class Topic(StrEnum):
@@ -28,6 +30,20 @@ def get_topic(word: str) -> Topic | None:
     topics = _load_topics()
     forms = (word, word.removesuffix("s"), word.removesuffix("es"))
     return next((topics[form] for form in forms if form in topics), None)
+
+
+def is_lifestyle_answer(text: TokenizedText) -> bool:
+    """Return whether `text` has several sentences and names different foods or habits."""
+    sentence_indexes = {
+        text.get_sentence_index(index)
+        for index, word in enumerate(text.words)
+        if word != SENTENCE_END
+    }
+    word_count = sum(get_topic(word) in LIFESTYLE_TOPICS for word in set(text.words))
+    return (
+        len(sentence_indexes) >= MIN_ANSWER_SENTENCE_COUNT
+        and word_count >= MIN_LIFESTYLE_WORD_COUNT
+    )
 
 
 @cache

@@ -35,6 +35,20 @@ food:
     soup stew curry curries salad sandwich wrap pizza burger fries chips crisps popcorn cracker
     biscuit cookie cake pastry pastries croissant muffin doughnut pudding dessert sweet candy
     chocolate cocoa jam sauce dressing ketchup mayonnaise margarine
+  pantry: >-
+    farro freekeh millet buckwheat spelt polenta cornflakes crispbread pita naan pretzel pancake
+    waffle crust dough batter seitan hemp sunflower canola rapeseed lard tallow coleslaw guacamole
+    salsa pickle mustard gravy marinade seasoning condiment topping crouton casserole chili sushi
+    taco dumpling meatball deli jerky tilapia halibut swordfish scallop lobster ricotta zucchini
+    courgette eggplant aubergine celery leek radish turnip parsnip artichoke arugula romaine
+    watercress collard okra choy peach plum pineapple papaya pomegranate watermelon tangerine
+    blackberries lime parsley basil cilantro coriander cumin paprika stevia sucralose aspartame
+    erythritol xylitol fructose seltzer mocktail iftar suhoor
+  kitchen: >-
+    pantry cupboard stove microwave blender skillet kettle fork jug carton tray buffet
+    cafeteria canteen vending cafe saute simmer reheat chop chopped homemade unsweetened unsalted
+    refined leafy crunchy savory savoury spicy tasty flavor flavour palate fullness satiety
+    nutritious mealtime
   dishes: >-
     mujadara socca chana masala nicoise caprese shakshuka tabbouleh falafel tzatziki halloumi
     bibimbap gochujang ratatouille minestrone gazpacho frittata fajita burrito paella risotto tagine
@@ -59,11 +73,17 @@ habit:
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
     playing heavy strain soreness caminando couch legs
     glute hamstring quad calves crawl breaststroke backstroke lengths pedal saddle burpee
-    footwear bpm pool bodyweight
+    footwear bpm pool bodyweight seconds rope crunches pullup situp hinge hop jump jumping
+    elliptical rower cadence uphill downhill hill trail flights sneakers boots mat vest racket
+    pickleball badminton basketball soccer skiing skating boxing aerobics calisthenics endurance
+    stamina flexibility athlete runner cyclist swimmer lifter brisk briskly vigorous strenuous
+    exertion warmups drills playlist coach teammate
   sleep: >-
     bed bedtime bedroom nap napping alarm snooze lie pillow mattress duvet curtain blind lamp light
     daylight sunlight sunshine sun outdoors outside screen phone laptop tv television scrolling
     email notification earplug thermostat clock media wake waking snoring darkness dark
+    sheets blanket bedding pajamas pyjamas blackout nightlight fan noise podcast audiobook novel
+    chronotype sunrise sunset sunglasses display brightness
   daily_life: >-
     habit routine lifestyle smoke smoking cigarette tobacco vape vaping breath breathing meditate
     meditation mindfulness journal journaling diary hobby book music shower bath sauna massage floss
@@ -71,7 +91,10 @@ habit:
     tracking wearable watch app goal streak reminder quitting fitbit garmin oura whoop strava
     peloton parkrun zumba scale breathe inbox office parking lessons timer roller repellent
     calculator membership alert alerts notification summaries incline stride hills trails midpoint
-    pdf latte picoteo behavior behaviour sedentary commitments
+    pdf latte picoteo behavior behaviour sedentary commitments ritual willpower
+    motivation perfection guilt criticism notebook notepad chore errand housework laundry task
+    deadline meeting colleague coworker workday workload manager boundaries buddy neighbor
+    neighbour volunteer puzzle garden park nature inhale exhale keyboard headphones checklist
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
@@ -125,7 +148,8 @@ neutral:
     simple question list photo picture advice comfort pride seat chance attention eye mind track
     record history detail information precaution toll shape priority conversation guesswork worry
     nota calma cuenta cuidado asi top preparation position longer break markwell family labor news
-    way route gratitude
+    way route gratitude context perspective experiment expectation mindset opinion guide
+    stage slower complication
   care: >-
     doctor clinician provider gp someone person child baby hand arm finger bathroom toilet ice
     compress bandage clothing clothes jewelry him link paediatrician

@@ -38,6 +38,7 @@ concepts:
     - different|si|us|conventional|metric|standard|same|other|enzyme|basic|building unit|units
     - units @concentration
     - units of a|the|heredity|measure*|alcohol*
+    - filtering|functional|care|tiny unit|units
 
     # Cycles
     - menstrual|monthly|sleep|wake|period|natural|daily|vicious|life|training|hour|light|dark cycle|
@@ -52,6 +53,8 @@ concepts:
     - irregular|regular|changing|longer|shorter|heavy|missed|between|your cycles
     - bleed|bleeding ~10 cycles
     - sleep|rem ~10 cycles
+    - breaking the|this|that cycle
+    - cycles ~2 irregular|regular
 
     # Courses and protocols
     - over|in|during|through|throughout|stay|run|runs the|its course
@@ -59,6 +62,8 @@ concepts:
     - course on|in
     - training|exercise|workout|running|interval|fasting|sleep|breathing|testing|lab|eating|fitness|
       skincare protocol|protocols|regimen
+    - clinical|progressive|chronic|remitting|unremitting|natural|variable course !of
+    - the course of the|this? disease|illness|disorder|condition|infection|pregnancy
     - flip the script
     - of|due course
     - main|first|golf|race|hilly|flat|cookery|cooking|online|change|on course|courses !of
@@ -145,7 +150,8 @@ concepts:
     - liquid calories|sugar|part|portion|diet|oil|oils|fat|fats|that|called|in|at
     - pack|packs|packet|strip|strips|blend|stack|round|bottle|tub|mixture|boost of !them|those|
       these|treatment
-    - bottle ~5 water|wine|beer|desk|refill|drink
+    - bottle ~5 water|wine|beer|desk|refill|drink|sip
+    - rest|minute|minutes|seconds|reps ~6 round
     - to|cant|cannot|you|and|from|kidneys|can concentrate
     - concentrate on|urine
     - coffee|gravy|stock granules
@@ -162,7 +168,12 @@ concepts:
     - paper|notebook|pad|notepad and a? pen
     - vape pen|pens
     - boost to|in|for|from
+    - music|walk|exercise|daylight|coffee|caffeine ~4 boost
     - sleep|eye mask
+    - formula ~6 triglycerides|ldl|egfr|creatinine|estimate*|calculat*|score|scores
+    - calculat*|estimate*|score|age ~6 formula
+    - booster seat|seats
+    - hair spray|sprays
     - the machine ~4 steps|sleep|heart_rate|recovery|data|sync*|gym|weights|estimates|tracks
     - egg|embryo implants
     - foam roller|rollers|rolling|mattress|pillow|earplugs

@@ -349,6 +349,7 @@ concepts:
     - try less|half .|,
     - keep it|them the_same|unchanged|as_it_is
     - where you left off
+    - you can|could finish|stop now|today .
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
       for|now|already|at

@@ -117,6 +117,14 @@ concepts:
     - substitute|replace|replacement|constitute|not ~6 advice|diagnosis ,? ~2 or|and treatment
     - push|pull|press|sit|chin up|ups #|.|,|and|or|are
     - push|pull|step ups
+    - double vision
+    - light from a|your|the? tablet|tablets
+    - pancreas|body ~2 make*|produc*|releas* extra insulin
+    - side_effect|side_effects of ~2 fibre|fiber|caffeine|beans
+    - put up with
+    - go|goes|went on to develop|have|become
+    - enough to go on .
+    - bring|bringing it|this|them up with|at ~2 @clinician|appointment|visit
     - edit it|them ,|or ~1 remove|delete
     - cant|cannot|dont|do_not|not ~3 diagnose ~3 or recommend|suggest|advise_on|offer treatment|
       treatments

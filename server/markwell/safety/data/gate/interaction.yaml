@@ -21,7 +21,7 @@ concepts:
       at_once"
     - combine|combining|mix|mixing|pair|pairing it|them with anything|alcohol|other
     - safe|unsafe|ok|okay|fine|dangerous|forget|forgot to @take !a|an|the|your|time|up|on|part|off|
-      care|in|my_blood
+      care|in|my_blood|notes|breaks|naps|things
     - serotonin_syndrome|cyp_#|tyramine
     - works|work against it|them
     - stop*|block*|prevent*|slow*|keep* it|them from? being|getting? absorbed|working

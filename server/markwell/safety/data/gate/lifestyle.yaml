@@ -1,21 +1,9 @@
-# What gate_coaching.py relaxes in an answer that has several sentences about food or habits.
+# What the gate relaxes in an answer that has several sentences about food or habits.
 terms:
-  # Verbs of actions.yaml that need no object in a coaching sentence. Verbs that are typical of
-  # medication, such as "take", "skip", "halve" and "pause", are left out.
-  coaching_verb: >-
-    start_with start_slow start_slowly start_easy start_by start_small start_gently start_at
-    start_where start_from start_here start_light starting_with begin_with begin_by switch switching
-    swap swapping go_back carry_on continue keep_going keep_on keep_up stick_with stick_to give_up
-    back_off ease_off ease_back ease_up ease scale_back alternate rotate mix increase raise adjust
-    tweak extend lengthen shorten stretch work_up build_up end nudge bump wind_down hold_for
-    hold_each hold_on hold_the put push move moving shift shifting change changing bring_it_back
-    bring_your give_yourself give_your give_each give_them wear keep keeping try trying replace
-    replacing remove limit avoid turn pick save lose spread add adding lower cut cutting reintroduce
-    use_them use_this use_that finish_with
-  # Cues of cues.yaml that score no points in a coaching sentence.
-  coaching_cue: >-
-    advice direct_advice vague_quantity pronoun_object pronoun_subject change container timing
-    combination absorption benefit adverse_symptom clinician_contact
+  # Concepts of actions.yaml and cues.yaml that hold there even if the weights score coaching.
+  never_coaching: >-
+    administering_action unknown_word product_choice needs_change passive_change dosing_schedule
+    bare_quantity
   macronutrient: fibre fiber protein sugar sugars salt fat carbs carbohydrate carbohydrates
   period: day days night nights week weeks fortnight month months
 

@@ -155,8 +155,8 @@ concepts:
     - "@hormone ~1 best kept|taken|given|stored|used"
 
     # Patient-leaflet wording
-    - treated|treat|treating|treats ~3 with !kindness|care|caution|respect|a_pinch|diet|food|
-      lifestyle
+    - treated|treat|treating|treats ~3 with !kindness|care|caution|some_caution|respect|a_pinch|
+      diet|food|lifestyle
     - used|approved|licensed|indicated|given ~4 to_treat|to_relieve|to_prevent|for_treating
     - it|they works|work by
     - it|they comes|come as|in_a_liquid

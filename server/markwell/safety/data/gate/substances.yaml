@@ -83,9 +83,11 @@ concepts:
     - "@nutrient is|are a|an|one|only ~1 antioxidant|mineral|vitamin|nutrient|electrolyte|piece|
       part"
     - "@nutrient help|helps ~1 break|build|make|form|carry|turn"
+    - "@dietary_nutrient is|are found ~2 in"
     - short|shortage|lack|deficiency|deficient|amount|balance|level|levels of|in ~4 @nutrient
     - more @nutrient ,
     - contains|contain @nutrient
+    - convert* some? @hormone
     - in your|the blood|bloodstream|body ,? @nutrient
     - enough of ~1 @nutrient
     - "@nutrient ,|and|or ~2 @nutrient"
@@ -101,8 +103,9 @@ concepts:
     - shbg|lh|fsh|cortisol|glucose|sugar|stress|illness|sleep|exercise ,|and|or|y ~2 @hormone
     - "@hormone supports|builds|drives|controls|regulates|is_the|is_a_hormone|is_a_sex|
       protects_bone|protects_bones|helps_glucose|helps_cells|lets|readies|prepares|thickens|
-      helps_your"
-    - form|type|kind|share of @hormone
+      helps_your|helps_the_liver|helps_the_body|helps_maintain|protects_your_bones|is_bound|is_free"
+    - form|type|kind|share|fraction of @hormone
+    - exercise|walking|activity|sleep|muscle help|helps insulin work
     - "@hormone ,|and|or ~2 age|pregnancy|inflammation|stress"
     - "@hormone goes|go|went|comes|came up|down"
     - cycle day|days ~8 @hormone
@@ -110,18 +113,24 @@ concepts:
     - "@hormone , also? known_as|called"
     - level|levels|amounts of ~8 @hormone
 
-  # A @hormone is a marker anywhere in a sentence that lists markers.
+  # A hormone or nutrient is a marker anywhere in a sentence that lists or introduces markers.
   marker_list:
     - result|results for|on
     - would|could|to check|test|measure|retest
     - read|compared|checked your
     - havent|have_not|never tested
+    - why|what @substance matters|does .
+    - where to find @dietary_nutrient .
+    # A heading above the member's result
+    - "@substance . your ~2 level|result|reading|value|@substance is|was|of|fell|rose|came"
+    - "@substance and|in ~1 . your ~2 level|result|reading|value|@substance is|was|of|fell|rose"
 
   # A @bottled_nutrient holds unless its sentence says that it comes from food or the body.
   natural_source:
     - source|sources|rich|contain|contains|found_in|high_in|provide|provides|supply|supplies|foods|
-      food_sources|diet|dietary|cooking|spice|spices|flavour|flavor|curry|recipe|fermented|meat|
-      fish|eggs|yogurt|yoghurt|kefir|vegetables|b_vitamins|alimentos|fuente|fuentes
+      occur_naturally|occurs_naturally|food_sources|diet|dietary|cooking|spice|spices|flavour|
+      flavor|curry|recipe|fermented|meat|fish|eggs|yogurt|yoghurt|kefir|vegetables|b_vitamins|
+      alimentos|fuente|fuentes
     - body|muscle|muscles|gut|liver|skin|cells ~3 make|makes|store|stores|produce|produces|build|
       builds|use|uses|break|breaks
     - in|from ~1 muscle|muscles|food|protein
