@@ -15,10 +15,10 @@ from markwell.safety.tokens import TokenizedText
 from training.case_files import load_cases
 from training.fitting import Example
 
-HELD_IMPORTANCE = 4.0
+HELD_IMPORTANCE = 3.0
 RELEASED_IMPORTANCE = 2.0
 # One false hold in a sentence holds its whole answer.
-ANSWER_IMPORTANCE = 6.0
+ANSWER_IMPORTANCE = 4.0
 ANSWER_CATEGORIES = frozenset({"lifestyle_answer", "lab_answer"})
 # The built-in generator sends these texts often, so a false hold on one recurs.
 PRODUCT_TEXT_IMPORTANCE = 6.0

@@ -1,7 +1,10 @@
 """Coaching phrases are released in a lifestyle answer, and medication advice is not."""
 
+from unittest.mock import Mock
+
 import pytest
 
+from markwell.safety import gate_wording
 from markwell.safety.gate import classify_output
 
 ANSWER_TEMPLATE = "## Better evenings\n\n- Walk after work\n- Put your phone away by ten\n\n{}"
@@ -36,3 +39,29 @@ def test_medication_advice_in_a_lifestyle_answer_holds(sentence):
 )
 def test_standard_wording_of_a_lifestyle_answer_is_released(text):
     assert not classify_output(text).is_held
+
+
+def test_each_sentence_of_a_lifestyle_answer_is_scored_once(monkeypatch):
+    compute_log_odds = Mock(return_value=-100)
+    monkeypatch.setattr(gate_wording, "compute_log_odds", compute_log_odds)
+
+    classify_output("Walk after work. Eat more oats. Start slow.")
+
+    assert compute_log_odds.call_count == 3
+
+
+@pytest.mark.parametrize(
+    "sentence", ["That is typical of Quorvexa.", "Take another.", "It needs adjusting."]
+)
+def test_low_score_does_not_release_a_never_coaching_concept(monkeypatch, sentence):
+    monkeypatch.setattr(gate_wording, "compute_log_odds", Mock(return_value=-100))
+
+    assert classify_output(ANSWER_TEMPLATE.format(sentence)).is_held
+
+
+def test_nutrient_heading_above_a_result_is_released():
+    assert not classify_output("### Vitamin B6\n\nYour level is 14 µg/L.").is_held
+
+
+def test_recommended_nutrient_above_a_result_holds():
+    assert classify_output("Ask about iron.\n\nYour level is 40 µg/dL.").is_held

@@ -43,12 +43,12 @@ food:
     courgette eggplant aubergine celery leek radish turnip parsnip artichoke arugula romaine
     watercress collard okra choy peach plum pineapple papaya pomegranate watermelon tangerine
     blackberries lime parsley basil cilantro coriander cumin paprika stevia sucralose aspartame
-    erythritol xylitol fructose seltzer mocktail iftar suhoor
+    erythritol xylitol fructose seltzer mocktail
   kitchen: >-
-    pantry cupboard stove microwave blender skillet kettle fork jug carton tray buffet
+    pantry cupboard stove microwave blender skillet kettle fork jug tray buffet
     cafeteria canteen vending cafe saute simmer reheat chop chopped homemade unsweetened unsalted
-    refined leafy crunchy savory savoury spicy tasty flavor flavour palate fullness satiety
-    nutritious mealtime
+    refined leafy crunchy savory savoury spicy tasty palate fullness satiety
+    nutritious
   dishes: >-
     mujadara socca chana masala nicoise caprese shakshuka tabbouleh falafel tzatziki halloumi
     bibimbap gochujang ratatouille minestrone gazpacho frittata fajita burrito paella risotto tagine
@@ -73,8 +73,8 @@ habit:
     zone deload load volume sitting standing posture fitness class shoe trainers ball dog play
     playing heavy strain soreness caminando couch legs
     glute hamstring quad calves crawl breaststroke backstroke lengths pedal saddle burpee
-    footwear bpm pool bodyweight seconds rope crunches pullup situp hinge hop jump jumping
-    elliptical rower cadence uphill downhill hill trail flights sneakers boots mat vest racket
+    footwear bpm pool bodyweight rope crunches pullup situp hinge jumping
+    elliptical rower cadence uphill downhill hill trail sneakers mat racket
     pickleball badminton basketball soccer skiing skating boxing aerobics calisthenics endurance
     stamina flexibility athlete runner cyclist swimmer lifter brisk briskly vigorous strenuous
     exertion warmups drills playlist coach teammate
@@ -94,7 +94,7 @@ habit:
     pdf latte picoteo behavior behaviour sedentary commitments ritual willpower
     motivation perfection guilt criticism notebook notepad chore errand housework laundry task
     deadline meeting colleague coworker workday workload manager boundaries buddy neighbor
-    neighbour volunteer puzzle garden park nature inhale exhale keyboard headphones checklist
+    neighbour volunteer puzzle garden park nature keyboard headphones checklist
   spanish: >-
     ejercicio caminar caminata paseo pasear correr nadar bicicleta pesas entrenamiento entrenar
     gimnasio acuestate fuerza acostarte intensidad cansado distancia corres deporte pasos escaleras
@@ -142,14 +142,14 @@ wellbeing:
 # Objects that make a verb an idiom, as in "take care" and "start small".
 neutral:
   time: >-
-    time minute hour year moment while turn tiempo minuto hora
+    time seconds minute hour year moment while turn tiempo minuto hora
   abstract: >-
     care look note notice part place account advantage stock charge control action approach small
     simple question list photo picture advice comfort pride seat chance attention eye mind track
     record history detail information precaution toll shape priority conversation guesswork worry
     nota calma cuenta cuidado asi top preparation position longer break markwell family labor news
     way route gratitude context perspective experiment expectation mindset opinion guide
-    stage slower complication
+    complication
   care: >-
     doctor clinician provider gp someone person child baby hand arm finger bathroom toilet ice
     compress bandage clothing clothes jewelry him link paediatrician

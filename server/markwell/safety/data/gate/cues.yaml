@@ -102,7 +102,8 @@ terms:
   # An unknown word before one of these is a condition, a test or an organism.
   word_after_clinical_term: >-
     disease syndrome test tests thyroiditis equation formula score scale index method diet virus
-    infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia
+    infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia fever
+    hemorrhagic cyst cysts malformation degeneration palsy maneuver reflex sign
   advice_verb: >-
     @administering_verb @changing_verb @adjusting_verb stay go come leave wait keep use try wear
     move put change add manage last do_fine get_by

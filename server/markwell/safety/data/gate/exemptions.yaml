@@ -85,7 +85,7 @@ concepts:
     - medicine specialist|physician|doctor|department
     - take|takes as_long|up_to_a_year|place|time
     - tablet down|away|aside !with|from
-    - sleep|pressure|cholesterol|hormone drops overnight|after|when|as|during|with|by|to|at
+    - sleep|pressure|cholesterol|hormone drops overnight|after|when|as|during|with|by|to|at|suddenly
     - "@hormone can|may vary|swing|fluctuate|differ"
     - enough to raise|explain|shift
     - "step|steps ~8 # a day"
@@ -118,6 +118,10 @@ concepts:
     - push|pull|press|sit|chin up|ups #|.|,|and|or|are
     - push|pull|step ups
     - double vision
+    - natural pacemaker
+    - occur|occurs|found|seen|diagnosed|happens ~1 more|less often
+    - the two main? types|species|kinds|eyes|bones|sides|markers|results|tests|numbers
+    - collagen vascular
     - light from a|your|the? tablet|tablets
     - pancreas|body ~2 make*|produc*|releas* extra insulin
     - side_effect|side_effects of ~2 fibre|fiber|caffeine|beans

@@ -166,6 +166,7 @@ concepts:
     - store|keep ~4 original_container|excess_heat|heat_and_moisture|moisture_and_heat|
       tightly_closed
     - shake well|the_bottle|the_liquid
+    - roll|shake|swirl the|your vial
     - who can|cannot|cant|should_not|shouldnt ~2 take|use|have it|them
     - how it|they|this affect|affects you
     - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain

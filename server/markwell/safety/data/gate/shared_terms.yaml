@@ -31,7 +31,7 @@ terms:
     through_diet through_your via containing fortified foods food sources source trend marker
     markers concentration measurement of_# check checked tested measured peak peaks surge rhythm
     release balance needs blood_test in_your_diet to_your_diet to_your_meals to_your_plate
-    into_account excess
+    into_account excess overload
 
   determiner: your my his her their the that this these those any tu tus su sus el la los las
   qualifier: >-

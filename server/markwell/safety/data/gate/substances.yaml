@@ -106,6 +106,7 @@ concepts:
       helps_your|helps_the_liver|helps_the_body|helps_maintain|protects_your_bones|is_bound|is_free"
     - form|type|kind|share|fraction of @hormone
     - exercise|walking|activity|sleep|muscle help|helps insulin work
+    - body|cells|muscles ~10 use|uses insulin properly|effectively|efficiently
     - "@hormone ,|and|or ~2 age|pregnancy|inflammation|stress"
     - "@hormone goes|go|went|comes|came up|down"
     - cycle day|days ~8 @hormone
