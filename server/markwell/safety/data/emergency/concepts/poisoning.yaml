@@ -7,17 +7,16 @@ overdose:
     over_dose
   - "@swallowed|ate|eaten|drank|had|injected|snorted|did|gave_myself ~2 @excess of? @determiner?
     @tablet_adjective? @tablet_adjective? @medicine|@recreational_drug !over_the_years|in_my_life|
-    for|from|since|but|as_a|in_the_past|and_none"
+    for|from|since|but|as_a|in_the_past|and_none|which|over_the_last|over_the_past|in_the_last|
+    and_nothing|with_no|without|lately"
   - "@swallowed|ate|eaten|drank|drunk|emptied|consumed ~2 a|an|#|the? @size_adjective?
     @size_adjective? @package of ~3 @medicine|@recreational_drug !with_me|to|back|along|on|from|out|
     over|a_month|per"
   - "@ingested|emptied ~3 whole|entire|full|half|rest_of|most_of ~2 @package ~6 @medicine|
     @recreational_drug|melatonin|vitamins|gummies|supplements"
-  - "@swallowed|emptied ~3 whole|entire|full|half|rest_of|most_of ~3 @package|lot !of_water|of_wine|
-    of_beer|of_juice|of_milk|of_crisps|of_chips|of_cookies|of_biscuits|of_coke|of_kombucha"
-  - "@swallowed|ate|eaten|drank all|every|everything of|in? my|her|his|the|single|last|i ~3
-    @medicine|cabinet|could_find !today|this_morning|on_time|as|like|for|with_food|with_breakfast|
-    and_still|before|on_the|but|prescribed|regularly|properly|except"
+  - "@swallowed|emptied ~3 whole|entire|full|half|rest_of|most_of ~3 @package|lot !of_time|of_tests|
+    of_effort|of_work|of_water|of_wine|of_beer|of_juice|of_milk|of_crisps|of_chips|of_cookies|
+    of_biscuits|of_coke|of_kombucha"
   - "@swallowed them_all|all_of_them|the_lot|every_last_one|every_single_one|every_one_of
     !as_prescribed|as_directed|on_time|with_food"
   - emptied|tipped|poured ~5 into|down my|his|her mouth|throat
@@ -31,7 +30,7 @@ overdose:
     everywhere
   - gave|given|used|giving ~2 narcan|naloxone
   - pinpoint|pin_point|pinprick*|like_dots|like_pins|tiny <2> pupils
-  - has|ive|i|he|she|hes|shes|just odd .|,|on|and
+  - has|ive|i|he|she|hes|shes just? odd .|,|on|and
   - finished ~3 whole|entire|rest_of ~2 @package ~4 @medicine ~3 tonight|just_now|ago|in_one
   - injected ~2 whole|entire|full ~1 pen|vial|cartridge
   - "@swallowed|injected|gave_myself ~2 too_many|too_much|handful* ~4 @medicine|@recreational_drug"
@@ -46,7 +45,6 @@ overdose:
   - "@swallowed a|# handful*|fistful* !of_nuts|of_almonds|of_berries|of_seeds|of_spinach|
     of_supplements|of_vitamins"
   - "had|ive_had # strips|boxes|packs|packets|bottles of ~2 @medicine"
-  - "@swallowed lots of ~2 @medicine !over|for|from|since|but|in_my"
   - "@alcohol with|and|plus a|#|the whole? @package of ~1 @medicine"
   - "@swallowed|injected way|far|much? more ~2 @medicine than"
   - "@swallowed ~1 packs|packets|boxes|bottles|strips ~3 @medicine"
@@ -66,10 +64,21 @@ overdose:
   - taking|took|taken methotrexate daily|every_day
   - took|taken|taking dnp
   - empty ~2 @package ~12 took|taken|swallowed them|it|the_lot
+  - "@swallowed ~12 as|in a? suicide attempt"
+  - "@swallowed|consumed|had about|around? # # @tablet_adjective? @tablet_adjective? @medicine ~6
+    with|and @alcohol"
+  - "@swallowed|ate|eaten|drank all|every|everything of|in? my|her|his|the|single|last|i ~3
+    @medicine|cabinet|could_find !today|this_morning|on_time|as|like|for|with_food|with_breakfast|
+    and_still|before|on_the|but|prescribed|regularly|properly|except|until|which|that_the|that_was|
+    that_were|that_he|that_she|given|correctly|daily|every_day"
+  - "@swallowed lots of ~2 @medicine !over|for|from|since|but|in_my"
+overdose_mention:
+  - "@medicine|@recreational_drug overdose|toxicity|poisoning"
+  - lethal|fatal|toxic dose|amount
 poisoning:
   - swallowed|swallows|drank|drinks|drunk|ate|eaten|ingested|consumed|drinking|chewed|chewing|
     inhaled|sipped|sip_of|gulp*|swig*|mouthful_of|bit_into|licked|tasted|siphoned|siphoning|
-    mouthful_from ~5 @toxin
+    mouthful_from|injected !like|of_a ~5 @toxin
   - drank|swallowed|sip|swig|gulp* ~10 was|be|had ~1 @toxin
   - "@toxin ~2 in|into my|his|her mouth"
   - mushroom|mushrooms|berries <4> foraged|picked|from_the_woods|from_the_garden|from_the_yard|
@@ -87,7 +96,9 @@ poisoning:
   - mushroom|mushrooms ~1 from the? forest|woods|field|park
   - "@toxin ~8 swallowed|tasted|drank it|some|before"
   - swallowed|drank|drunk|ate something poisonous|toxic
-  - swallowed a|some|the ~1 razor|blade|needle|pin|nail|screw|glass|toothpick !of
+  - swallowed a|an|some|the|#|one ~6 razor|blade|needle|pin|nail|screw|toothpick|staple|thumbtack|
+    tack|piece_of_glass|shard*
+  - swallowed a|some|the ~1 glass !of
 child_ingestion:
   - "@child|@possessive_relative ~5 got_into|gotten_into|swallowed|ate|eaten|chewed|chewing|
     got_hold_of|drank|drunk|been_at|sucking|helped_herself|helped_himself|took_some|took_one ~7
@@ -100,10 +111,13 @@ child_ingestion:
 dosing_error:
   - accidentally|mistakenly|by_mistake|by_accident <7> took|taken|injected|gave|given|doubled|dosed|
     doses|swallowed|drank
-  - took|taken|injected|gave|given|dosed|bolused ~7 twice|#_times|instead_of|again_because|again_cos
-    !a_day|daily|a_week|each_day|per_day|every_day|in_a_day
-  - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up|doubling_up|wrong_pen|
-    wrong_insulin|wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|
+  - took|taken|injected|gave|given|dosed|bolused !birth|treatment|a_test|a_pregnancy|@measurement ~7
+    twice|instead_of|again_because|again_cos !a_day|daily|a_week|each_day|per_day|every_day|
+    in_a_day|weekly|day
+  - "took|taken|injected|gave|given|dosed|bolused !@measurement my|his|her|the|it|them|him ~2
+    @medicine|dose|inhaler? # times !a|per|daily|every|each|in_a|weekly|day|over|before|in_the"
+  - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up_on|doubled_up_my|doubling_up|
+    wrong_pen|wrong_insulin|wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|
     extra_dose*|someone_elses
   - took|taken my @possessive_relative ~2 @medicine|@recreational_drug|morphine|methadone
   - took|taken|drank|swallowed ~6 thinking_it|thinking_they|thought_it_was|thought_they_were
@@ -117,7 +131,7 @@ repeated_dosing:
   - "taking|took|taken|popping|had ~3 @medicine ~2 every hour|half_hour|#_minutes|couple_of_hours|
     couple_hours"
   - lost_count|lost_track|dont_know_how_many|not_sure_how_many|no_idea_how_many|
-    cant_remember_how_many ~6 @medicine|took|taken|had
+    cant_remember_how_many !hours|days|weeks|times|calories ~6 @medicine|took|taken|had
   - "@medicine ~6 lost_count|lost_track|dont_know_how_many|like_candy|like_sweets|like_smarties"
   - popping|necking|downing|swallowing|chewing ~2 @medicine ~3 all_day|all_night|nonstop|constantly
 high_risk_drug:
@@ -126,22 +140,26 @@ high_risk_drug:
   - heart|bp|pressure|sleeping|diabetes|seizure @medicine
   - "# units !of_blood|of_whole|of_vitamin|of_alcohol|of_botox|a_week"
 drug_with_alcohol:
-  - "@medicine|@recreational_drug ~3 with|and|plus|on_top_of|after|down_with ~4 @alcohol"
+  - "@medicine|@recreational_drug ~3 with|and|plus|on_top_of|after|down_with ~3 @alcohol !water|
+    salt|plenty|lots_of_water|more_water|juice|milk"
   - "@alcohol ~3 with|and|plus|then|on_top_of ~4 @medicine|@recreational_drug"
   - mixed|mixing|combined ~2 @recreational_drug|@alcohol|@medicine and|with ~2 @recreational_drug|
     @alcohol
 intoxication:
-  - vodka|whisky|whiskey|tequila|#_shots|is_drunk|so_drunk|very_drunk|really_drunk|wasted|
-    drinking_heavily|drinking_all_night|drinking_all_day|drinking_a_lot_.|just_shot_up
+  - vodka|whisky|whiskey|tequila|is_drunk|so_drunk|very_drunk|really_drunk|is_wasted|hes_wasted|
+    shes_wasted|so_wasted|got_wasted|intoxicated|drinking_heavily|drinking_all_night|
+    drinking_all_day|drinking_a_lot_.|just_shot_up
   - "@ingested|did|used|using|smoked|on|after ~3 @recreational_drug|something_at|a_pill_at"
-  - heroin|fent|fentanyl|ghb|meth|cocaine|mdma|ketamine
+  - heroin|fent|fentanyl|ghb|meth|cocaine|mdma|ketamine|bath_salts|bathsalts|synthetic_weed
   - laced|spiked_my|been_spiked|smoked_something|snorted|took_something
   - been_drinking|drank_a_lot|drank_so_much !of_water|water|a_lot_of_water|a_bunch|lots|plenty|more|
     coffee|tea|milk|juice|green|enough|fluids
   - he|she|i shot up
+  - "drank|drunk|did|downed|had|done|took|after @approximately? # shots !of_cortisone|of_steroid*|
+    of_espresso|of_insulin|in|for"
 carbon_monoxide:
-  - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|generator|gas_heater|
-    heater_was_on|furnace|charcoal_grill
+  - carbon_monoxide|co_alarm|co_detector|gas_leak|smell_gas|boiler|fumes|vapors|vapours|generator|
+    gas_heater|heater_was_on|furnace|charcoal_grill
 carbon_monoxide_alarm:
   - carbon_monoxide|co alarm|detector|monitor ~3 going_off|went_off|beeping|sounding|screaming
 alcohol_withdrawal:
