@@ -7,6 +7,7 @@ overdose:
   12:
     - dosing_error + high_risk_drug|fainting|near_fainting|drowsy|confusion|palpitations|low_pulse|
       low_pressure|vomiting|jaundice
+    - overdose_mention + ingestion|vomiting|drowsy|dizziness|confusion|jaundice
     - repeated_dosing
     - carbon_monoxide + headache|dizziness|vomiting|nausea|drowsy|confusion
   8:
