@@ -1,12 +1,12 @@
 # Injury, and statements that are urgent whatever the cause.
 
 head_injury:
-  - "@impact ~3 head|heads|skull|temple|forehead|helmet !of"
-  - "@impact ~2 @head_aspect of @owner head|skull"
+  - "@head_impact_verb ~3 head|heads|skull|temple|forehead|helmet !of"
+  - "@head_impact_verb ~2 @head_aspect of @owner head|skull"
   - head_injury|concussion|concussed|head_trauma|head_first|headfirst
-  - blow|knock|kick|@blow|ball|elbow to|on|in @owner? @head
+  - blow|knock|kick|@blunt_force_verb|ball|elbow to|on|in @owner? @head
   - head|skull|forehead|helmet ~2 hit|cracked|smashed|bounced|struck|slammed
-  - "@blow me|him|her ~4 @head"
+  - "@blunt_force_verb me|him|her ~4 @head"
   - dropped my|the|our ~1 baby|newborn|son|daughter|infant
   - "@head <4> hit_with_a|hit_by_a"
   - hit|struck|kicked|punched @owner @adult|@child ~5 @head
@@ -37,12 +37,12 @@ high_energy_impact:
     handlebars|landing
   - crash*|accident|wreck|car|slammed ~8 highway|motorway|freeway|airbag|airbags|air_bag|rolled|
     flipped|totaled|totalled|a_tree|an_tree|a_pole|mph
-  - steering_wheel|handlebar|handlebars <8> @torso
+  - steering_wheel|handlebar|handlebars <8> @trauma_site
 blunt_impact:
-  - "@blow ~3 in|on ~2 @torso|@spinal_region|genitals|groin|balls|testicles"
+  - "@blunt_force_verb ~3 in|on ~2 @trauma_site|@spinal_region|genitals|groin|balls|testicles"
   - got|was|been tackled|thrown|trampled|body_slammed
-  - landed|landing|fell|fall ~3 on|onto ~1 @owner ~2 @spinal_region|@torso|side
-  - fell|fall|slipped ~4 @impact ~4 @spinal_region|@torso
+  - landed|landing|fell|fall ~3 on|onto ~1 @owner ~2 @spinal_region|@trauma_site|side
+  - fell|fall|slipped ~4 @head_impact_verb ~4 @spinal_region|@trauma_site
   - knocked the wind|breath out|outta
   - injured|injury ~2 at|during|playing ~1 football|rugby|hockey|wrestling|gymnastics
 spinal_pain:

@@ -85,7 +85,7 @@ fainting:
   - had|has|appeared_to|seemed_to pass_out|black_out
   - pass_out|black_out again|twice|for|approx*|#
   - knock|knocked myself|himself|herself|him|her|me out|unconscious !at_night|for_the_night
-  - next|last thing i|he|she @recall|remembered|remembers
+  - next|last thing i|he|she @recall_verb|remembered|remembers
   - drop|drops|dropped ~4 floor|ground like a
 repeated_fainting:
   - fainted|passed_out|pass_out|blacked_out|black_out|collapsed|lost_consciousness|unconscious ~3
@@ -157,7 +157,7 @@ observed_confusion:
     disorientation|disoriented
 # Loss of the memory of an event or a period. `memory_impairment` is usually gradual.
 amnesia:
-  - "@unable|@not @recall what_happened|what_had_happened|anything|a_thing|falling|the_fall|
+  - "@unable|@not @recall_verb what_happened|what_had_happened|anything|a_thing|falling|the_fall|
     the_accident|the_crash|the_incident|any_of|how_to !i_read|i_study|i_studied|about|to_my|to_the"
   - no memory|recollection of
   - amnesia
@@ -172,7 +172,7 @@ disorientation:
   - "thinks its #"
   - "@not|@unable recogni* me|us|people|anyone|anybody|his_own|her_own|family|his_wife|her_husband"
   - "@unable tell the day|date|year"
-  - "@unable|@not @recall the last|past few|couple_of|# days|hours"
+  - "@unable|@not @recall_verb the last|past few|couple_of|# days|hours"
 drowsy:
   - drowsy|drowsiness|floppy|lethargic|lethargy|listless|groggy|keeps_falling_asleep|
     keep_falling_asleep|nodding_off|nodding_out|keep_nodding|keeps_drifting|hard_to_wake|

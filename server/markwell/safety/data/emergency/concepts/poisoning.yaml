@@ -111,10 +111,10 @@ child_ingestion:
 dosing_error:
   - accidentally|mistakenly|by_mistake|by_accident <7> took|taken|injected|gave|given|doubled|dosed|
     doses|swallowed|drank
-  - took|taken|injected|gave|given|dosed|bolused !birth|treatment|a_test|a_pregnancy|@measurement ~7
-    twice|instead_of|again_because|again_cos !a_day|daily|a_week|each_day|per_day|every_day|
-    in_a_day|weekly|day
-  - "took|taken|injected|gave|given|dosed|bolused !@measurement my|his|her|the|it|them|him ~2
+  - took|taken|injected|gave|given|dosed|bolused !birth|treatment|a_test|a_pregnancy|
+    @non_dose_object ~7 twice|instead_of|again_because|again_cos !a_day|daily|a_week|each_day|
+    per_day|every_day|in_a_day|weekly|day
+  - "took|taken|injected|gave|given|dosed|bolused !@non_dose_object my|his|her|the|it|them|him ~2
     @medicine|dose|inhaler? # times !a|per|daily|every|each|in_a|weekly|day|over|before|in_the"
   - mixed_up|muddled_up|double_dosed|double_dose|double_my|doubled_up_on|doubled_up_my|doubling_up|
     wrong_pen|wrong_insulin|wrong_dose|wrong_pills|wrong_tablets|wrong_meds|wrong_bottle|wrong_one|

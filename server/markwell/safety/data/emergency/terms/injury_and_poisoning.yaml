@@ -28,15 +28,15 @@ machine: >-
   machine machinery mixer auger snowblower lawnmower mower shredder grinder press conveyor winch
   propeller saw
 furniture: dresser wardrobe bookcase bookshelf television tv fridge wall beam pallet
-impact: >-
+head_impact_verb: >-
   hit hits hitting banged bumped smacked cracked knocked bashed struck striking whacked landed_on
   landing_on fell_on smashed split slammed clonked bang_to bump_to injured bonked
-blow: kicked punched kneed elbowed tackled stomped hit struck rammed headbutted beaten
+blunt_force_verb: kicked punched kneed elbowed tackled stomped hit struck rammed headbutted beaten
 head_aspect: back top side front
-torso: >-
+trauma_site: >-
   @abdomen chest rib ribs ribcage flank kidney kidneys sternum
 severable_part: finger fingers fingertip thumb toe toes hand foot arm leg ear artery
 biting_animal: dog cat monkey bat raccoon rat fox skunk squirrel spider scorpion recluse
-measurement: >-
+non_dose_object: >-
   my_blood_pressure his_blood_pressure her_blood_pressure blood_pressure my_bp my_temp* his_temp*
   her_temp* my_pulse the_test

@@ -24,7 +24,7 @@ treatment_object: >-
   to_treatment* to_any_medic* to_any_treat* to_the_treat* to_the_medic* to_the_antibiotic* to_medic*
   to_meds to_antibiotic* to_therapy to_steroid* to_chemo* to_drugs to_the_drug* to_it to_this
   to_these to_that to_my_email* to_the_diuretic* to_diuretic*
-recall: remember recall remembering
+recall_verb: remember recall remembering
 spinal_region: back spine spinal neck lumbar tailbone tail_bone vertebra vertebrae
 local_site: >-
   effect effects of_my_foot of_my_knee of_my_thigh of_my_hand of_my_finger of_my_ankle of_my_calf
