@@ -536,7 +536,7 @@ loss_of_continence:
     without_realising|without_realizing|.|,
   - "@unable hold|control my|his|her? urine|bladder|bowels|pee|wee|water"
   - urine|stool ~2 passing|leaking|coming by_itself|on_its_own
-sphincter_disturbance:
+neurogenic_sphincter:
   - bladder|bowel|bowels|bowls <3> problem|problems|trouble|changes|issues|dysfunction|accidents
   - "@difficulty|@unable ~1 urinating|peeing|emptying_my_bladder|empty_my_bladder|to_urinate|to_pee|
     passing_urine"

@@ -30,17 +30,17 @@ injury:
       cannot_swallow|spinal_pain|numbness + acute|acute_time
     - fall|blunt_impact + abdominal_pain|breathless|abnormal_breathing + recent
     - high_energy_impact + back_pain|spinal_pain|abdominal_pain|chest_pain|head_injury|severe_pain
-    - sphincter_disturbance + leg_weakness + spinal_disease|back_pain
+    - neurogenic_sphincter + leg_weakness + spinal_disease|back_pain
     - foot_drop + back_pain|spinal_disease + recent|acute|acute_time|injury
     - tetanus_sign + animal_bite|deep_cut
     - electrical_injury + numbness|limb_deficit|palpitations|chest_pain|fainting
   10:
-    - sphincter_disturbance + spinal_disease|back_pain + injury|blunt_impact|acute
+    - neurogenic_sphincter + spinal_disease|back_pain + injury|blunt_impact|acute
     - animal_bite + vision_change|breathless|vomiting|limb_deficit|purple_rash|dizziness
   8:
     - skull_fracture_sign|high_energy_impact
   6:
     - head_injury|fall|stopped_sweating|fracture_sign|electrical_injury
-    - sphincter_disturbance|leg_weakness + spinal_disease|back_pain
+    - neurogenic_sphincter|leg_weakness + spinal_disease|back_pain
   4:
     - blunt_impact|animal_bite
