@@ -31,6 +31,7 @@ _LAST_NUMBER = "last_number"
 _TokenKey = str | float
 
 _UNIT_PATTERN = re.compile(r" {0,20}([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b", re.IGNORECASE)
+_LETTER_AND_DIGIT_PATTERN = re.compile(r"[a-z]\d", re.IGNORECASE)
 _LINKS = " @reading_link?" * 7
 _VALUE = " # !@other_quantity"
 # Each follows a reading's name: "is 6.8", "on the new report is 6.8", "was 4.4 and now 6.8".
@@ -45,7 +46,8 @@ def list_reading_patterns() -> dict[str, list[str]]:
     """Return the patterns of each reading, keyed by concept, for the pattern matcher."""
     patterns = {}
     for name, reading in load_emergency_file("readings").items():
-        patterns[f"{_FIRST_NUMBER}:{name}"] = reading.get("patterns", [])
+        prefix = _LAST_NUMBER if reading.get("number") == "last" else _FIRST_NUMBER
+        patterns[f"{prefix}:{name}"] = reading.get("patterns", [])
         if names := reading.get("names"):
             patterns[f"{_LAST_NUMBER}:{name}"] = [
                 *(names + suffix for suffix in _NAME_SUFFIXES),
@@ -68,21 +70,63 @@ def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator
         for match in remove_masked_matches(matches, "fluid_symptom")
         if match.concept == "fluid_result"
     }
+    superseded_indexes = {
+        index
+        for match in longest_matches.values()
+        if not load_term("reading_update").isdisjoint(text.words[match.start : match.end])
+        for index in _list_number_indexes(text, match)[:-1]
+    }
     for match in longest_matches.values():
         prefix, _, name = match.concept.partition(":")
-        indexes = [index for index in range(match.start, match.end) if text.words[index] == NUMBER]
+        indexes = _list_number_indexes(text, match)
         number_index = indexes[0] if prefix == _FIRST_NUMBER else indexes[-1]
         if number_index in marker_codes or number_index in fluid_result_indexes:
             continue
         reading = _select_reading(name, marker_codes.get(match.start))
-        if reading is None:
+        if reading is None or not _meets_conditions(text, reading, indexes):
             continue
-        if "unnamed" in reading and not _is_unnamed_value(text, number_index):
-            continue
-        if "antecedent" in reading and not _has_antecedent(text, number_index, reading):
+        if "antecedent" in reading and number_index in superseded_indexes:
             continue
         for concept in _classify_reading(text, reading, number_index):
             yield Match(concept, match.start, match.end)
+
+
+def _list_number_indexes(text: TokenizedText, match: Match) -> list[int]:
+    return [index for index in range(match.start, match.end) if text.words[index] == NUMBER]
+
+
+def _meets_conditions(
+    text: TokenizedText, reading: Mapping[str, Any], number_indexes: Sequence[int]
+) -> bool:
+    """Return whether the numbers of a match satisfy the optional conditions of `reading`."""
+    first_index = number_indexes[0]
+    return (
+        ("unnamed" not in reading or _is_unnamed_value(text, first_index))
+        and ("antecedent" not in reading or _has_antecedent(text, first_index, reading))
+        and ("not_after" not in reading or not _follows_term(text, first_index, reading))
+        and ("ratio" not in reading or _has_ratio(text, number_indexes, reading))
+        and ("marker_code" not in reading or not _is_name_suffix(text, number_indexes[-1]))
+    )
+
+
+def _follows_term(text: TokenizedText, number_index: int, reading: Mapping[str, Any]) -> bool:
+    """Return whether the one or two words before the number are in the `not_after` term."""
+    words = text.words[max(number_index - 2, 0) : number_index]
+    return not load_term(reading["not_after"]).isdisjoint([*words[-1:], "_".join(words)])
+
+
+def _has_ratio(
+    text: TokenizedText, number_indexes: Sequence[int], reading: Mapping[str, Any]
+) -> bool:
+    """Return whether the first number divided by the last is in the `ratio` interval."""
+    first, last = text.parse_number(number_indexes[0]), text.parse_number(number_indexes[-1])
+    return bool(first and last and _is_in_interval(first / last, reading["ratio"]))
+
+
+def _is_name_suffix(text: TokenizedText, number_index: int) -> bool:
+    """Return whether the number is one digit attached to one letter, as in "K2"."""
+    start, end = text.get_source_span(max(number_index - 1, 0), number_index + 1)
+    return _LETTER_AND_DIGIT_PATTERN.fullmatch(text.source, start, end) is not None
 
 
 def _index_named_markers(text: TokenizedText) -> dict[int, str]:
@@ -161,17 +205,22 @@ def _classify_reading(
     text: TokenizedText, reading: Mapping[str, Any], number_index: int
 ) -> Iterator[str]:
     value = text.parse_number(number_index)
-    if "units" in reading and _parse_unit(text, number_index) not in (None, *reading["units"]):
+    unit = _parse_unit(text, number_index)
+    if "units" in reading and unit not in (None, *reading["units"]):
         return
-    if value and "marker_code" in reading:
-        biomarker = get_biomarker(reading["marker_code"])
-        candidates = _convert_typed_value(biomarker, value, _parse_unit(text, number_index))
+    biomarker = get_biomarker(reading["marker_code"]) if "marker_code" in reading else None
+    if value and biomarker:
+        candidates = _convert_typed_value(biomarker, value, unit)
+        if "decimal_scale" in reading and not unit and not value.is_integer():
+            candidates.append(value * float(reading["decimal_scale"]))
         value = _select_plausible_value(biomarker, candidates, reading["possible"])
-        if value and is_critical(biomarker, value):
-            yield "critical_value"
-    for concept, *interval in reading.get("intervals", ()):
-        if value and _is_in_interval(value, interval):
-            yield concept
+    if not value:
+        return
+    intervals = reading.get("intervals", ())
+    concepts = [concept for concept, *interval in intervals if _is_in_interval(value, interval)]
+    if biomarker and is_critical(biomarker, value) and "gradual_critical_value" not in concepts:
+        yield "critical_value"
+    yield from concepts
 
 
 def _is_in_interval(value: float, interval: Sequence[str]) -> bool:

@@ -1,17 +1,22 @@
 # Numbers typed in a message. `names` is a pattern that the number follows; in `patterns` the
-# first number is read. An interval is [concept, low, high], inclusive.
+# first number is read, or the last with `number: last`. An interval is [concept, low, high],
+# inclusive.
 #
-# With `marker_code`, the value is converted to the catalogue's canonical unit and checked against
-# its critical limits. A value outside `possible` is not a blood result ("sodium under 1500").
-# With `units`, a value typed in another unit is ignored. With `unnamed`, the number is read only
-# if the message names no other biomarker. With `antecedent`, it is read only if the nearest
-# preceding name of a quantity is a word of that term.
+# marker_code    The value is converted to the catalogue's canonical unit. Past a critical limit it
+#                is a critical_value, unless an interval makes it a gradual_critical_value.
+# possible       A value outside this interval is not a blood result ("sodium under 1500").
+# decimal_scale  A value with a fraction and no unit may be in this multiple of the canonical unit.
+# units          A value typed in another unit is ignored.
+# unnamed        The message must name no other biomarker.
+# antecedent     The nearest preceding name of a quantity must be a word of this term.
+# not_after      The number must not follow a word or two-word phrase of this term.
+# ratio          The first number divided by the last must be in this interval.
 
 # Electrolytes
 potassium:
   marker_code: potassium
   names: potassium|potasio|kalium|k
-  possible: [1, 12]
+  possible: [1.1, 12]
   patterns: ["a|with # potassium"]
 sodium: { marker_code: sodium, names: sodium|sodio|na|salt_level*, possible: [90, 200] }
 chloride: { marker_code: chloride, names: chloride|cl, possible: [50, 160] }
@@ -41,10 +46,13 @@ platelets:
   marker_code: platelets
   names: platelets|platelet|plt|plts|thrombocytes
   possible: [1, 3000]
+  decimal_scale: 100 # Lakhs per microlitre.
+  intervals: [[low_platelets, 1, 50]]
 leukocytes:
   marker_code: leukocytes
   names: wbc|wbcs|wcc|tlc|leukocytes|white_count|white_cell*|white_blood_cell*|white_blood_count
   possible: [0.1, 500]
+  intervals: [[gradual_critical_value, 25, 500]]
 neutrophils:
   marker_code: neutrophil_count
   names: anc|neutrophils|neutrophil|neuts
@@ -54,9 +62,21 @@ aptt: { marker_code: aptt, names: aptt|ptt, possible: [10, 300] }
 fibrinogen: { marker_code: fibrinogen, names: fibrinogen, possible: [15, 1500] }
 
 # Kidney, liver and iron
-creatinine: { marker_code: creatinine, names: creatinine|creat, possible: [0.25, 30] }
-urea_nitrogen: { marker_code: urea_nitrogen, names: bun|urea_nitrogen, possible: [2, 350] }
-urea: { marker_code: urea, names: urea, possible: [4, 700] }
+creatinine:
+  marker_code: creatinine
+  names: creatinine|creat
+  possible: [0.25, 30]
+  intervals: [[gradual_critical_value, 6, 30]]
+urea_nitrogen:
+  marker_code: urea_nitrogen
+  names: bun|urea_nitrogen
+  possible: [2, 350]
+  intervals: [[gradual_critical_value, 100, 350]]
+urea:
+  marker_code: urea
+  names: urea
+  possible: [4, 700]
+  intervals: [[gradual_critical_value, 214, 700]]
 uric_acid: { marker_code: uric_acid, names: uric_acid|urate, possible: [0.5, 30] }
 bilirubin: { marker_code: total_bilirubin, names: bilirubin|bili, possible: [0.1, 60] }
 iron: { marker_code: iron, names: serum_iron|iron_level, possible: [5, 2000] }
@@ -69,13 +89,18 @@ lead: { marker_code: lead, names: lead_level|blood_lead|my_lead, possible: [0.1,
 # Glucose
 glucose:
   marker_code: glucose
-  names: glucose|sugar|sugars|bloods|bg|bgs|bgl|bsl|bs|fbs|@glucose_meter|glucosa|azucar
+  names: "@glucose_name|@glucose_meter|bloods|bgs|bs|glucosa|azucar"
   possible: [10, 2000]
   intervals: &glucose_intervals
     - [very_low_glucose, 1, 54]
     - [low_glucose, 1, 69]
     - [high_glucose, 250, 2000]
+    - [marked_high_glucose, 380, 2000]
     - [very_high_glucose, 450, 2000]
+implied_glucose:
+  antecedent: glucose_name
+  patterns: ["is|its|was|at|to|reads|read|now|over|hit # !@other_quantity|calories|kcal|mg|ml|g"]
+  intervals: [[high_glucose, 300, 900], [marked_high_glucose, 380, 900]]
 diabetic_glucose:
   marker_code: glucose
   patterns: ["diabetic|insulin ~6 hes|shes|im|is|am|now at|down_to # .|,|and"]
@@ -161,8 +186,13 @@ pulse:
   intervals:
     - [slow_pulse, 15, 40]
     - [low_pulse, 15, 48]
+    - [raised_pulse, 110, 320]
     - [fast_pulse, 125, 320]
     - [very_fast_pulse, 160, 320]
+implied_pulse:
+  antecedent: pulse_name
+  patterns: ["@implied_link # !@other_quantity|over"]
+  intervals: [[raised_pulse, 110, 240], [fast_pulse, 125, 240]]
 respiratory_rate:
   names: respiratory_rate|breathing_rate
   patterns:
@@ -173,13 +203,28 @@ systolic_pressure:
   patterns:
     - "bp|bps|pressure|pressures|cuff|b_/_p ~7 # /|over|on|by #"
     - "# /|over # bp|mmhg|blood_pressure"
-  intervals:
+  intervals: &systolic_intervals
     - [low_pressure, 40, 89]
+    - [raised_pressure, 140, 300]
     - [pregnancy_high_pressure, 155, 300]
     - [high_pressure, 180, 300]
     - [very_high_pressure, 200, 300]
+implied_systolic_pressure:
+  patterns: ["# /|over # !/|mg|mcg|vision"]
+  ratio: [1.15, 2.6]
+  antecedent: pressure_name
+  intervals: *systolic_intervals
+diastolic_pressure:
+  patterns: ["# /|over # !/|mg|mcg"]
+  number: last
+  ratio: [1.15, 2.6]
+  antecedent: pressure_name
+  intervals: [[pregnancy_high_pressure, 110, 190], [high_pressure, 120, 190]]
+lone_systolic_pressure:
+  names: bp|blood_pressure|systolic
+  intervals: [[high_pressure, 190, 290]]
 temperature:
-  names: temperature|temp|fever|thermometer
+  names: "@temperature_name"
   patterns:
     - "# f|c|degree|degrees|of? fever|temp|temperature|rectally|rectal"
     - "# f|c|degree|degrees? on the ~1 thermometer"
@@ -190,8 +235,18 @@ temperature:
     - [fever, 100.4, 110]
     - [high_fever, 39, 44]
     - [high_fever, 102.2, 110]
+    - [marked_fever, 39.9, 44]
+    - [marked_fever, 103.8, 110]
     - [very_high_fever, 40.3, 44]
     - [very_high_fever, 104.5, 110]
+implied_temperature:
+  antecedent: temperature_name
+  patterns: ["@implied_link|fever # !@other_quantity|mg|ml|%|over|bpm|pounds|and_weigh*"]
+  intervals:
+    - [high_fever, 39, 42]
+    - [high_fever, 102.2, 108]
+    - [marked_fever, 39.9, 42]
+    - [marked_fever, 103.8, 108]
 
 # Amounts taken
 tablet_count:
@@ -241,30 +296,51 @@ bare_number:
 # Ages
 gestation_weeks:
   patterns:
-    - "# weeks|week|with and_#_days? pregnant|along|gone|gestation"
+    - "# #? weeks|week|with ,|and? #_days|#_day? pregnan*|along|gone|gestation|in_her_pregnancy|
+      into_my_pregnancy|of_pregnancy"
     - "im|i_am|shes|she_is|wife_is|partner_is|girlfriend_is|currently|pregnant
       only|about|almost|nearly? # weeks !post|into|in|out|off|sober|late|postpartum|after|on|from|
       old|away"
-    - "at # weeks !@ago|old|age|of|after|post|into|on|off|since|sober|in"
-    - "# weeks|with !@ago|old|of|after|post|into|on|off|since|a|an|my ~12 @obstetric_word"
-  intervals:
+  intervals: &gestation_intervals
     - [pregnancy, 4, 43]
     - [vulnerable, 4, 43]
     - [late_pregnancy, 20, 43]
     - [preterm_pregnancy, 18, 36]
+implied_gestation_weeks:
+  not_after: duration_prefix
+  patterns:
+    - "at # weeks !@ago|old|age|of|after|post|into|on|off|since|sober|in"
+    - "# weeks|with !@ago|old|of|after|post|into|on|off|since|a|an|my ~12 @obstetric_word"
+  intervals: *gestation_intervals
+gestation_months:
+  patterns: ["# th? month|months pregnant|along|gone|of_pregnancy|pregnancy"]
+  intervals: [[late_pregnancy, 5, 9], [preterm_pregnancy, 5, 8]]
 # People seldom count more than 20 weeks of anything but a pregnancy.
 bare_gestation_weeks:
+  not_after: duration_prefix
   patterns: ["# #? weeks and|with|today|tomorrow|,|.|i|im|my"]
   intervals: [[pregnancy, 20, 42], [late_pregnancy, 20, 42], [preterm_pregnancy, 20, 36]]
 infant_age_weeks:
-  patterns: ["# week|weeks old", "baby|son|daughter|grandbaby ~1 is|age only? # weeks"]
-  intervals: [[newborn, 1, 13]]
+  not_after: age_prefix
+  patterns: ["# week|weeks old|baby", "@child ~1 is|age|aged|of only? # weeks"]
+  intervals: [[newborn, 1, 13], [young_child, 1, 17]]
 infant_age_days:
-  patterns: ["# day|days old"]
-  intervals: [[newborn, 1, 90]]
+  not_after: age_prefix
+  patterns: ["# day|days old|baby"]
+  intervals: [[newborn, 1, 90], [young_child, 1, 90]]
 infant_age_months:
-  patterns: ["# month|months|mo old"]
-  intervals: [[newborn, 1, 2], [infant, 1, 24]]
+  not_after: age_prefix
+  patterns:
+    - "# month|months|mo|moths old|ol|baby|son|daughter|boy|girl"
+    - "@child ~1 is|age|aged|of only|of|now? # month|months !pregnant|along|@ago"
+  intervals: [[newborn, 1, 2.9], [infant, 1, 24], [young_child, 1, 60]]
+child_age_years:
+  patterns:
+    - "# year|years|yr old|and_#_month*|#_month*"
+    - "# yo"
+    - "# # / # year|years|yr|month|months old"
+    - "@child ~1 is|age|aged almost|only? # year*|yr|.|,|and"
+  intervals: [[infant, 1, 1.9], [young_child, 1, 5.9]]
 elderly_age:
   patterns:
     - "@adult ,|is|aged|who_is? # !@other_quantity|%"

@@ -11,14 +11,16 @@ exertion:
     walking|burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|
     squats|parkrun
   - running|run|runs !a_fever|a_temp*|a_high|out|down|like|low|high|tests|in_the_family|
-    in_my_family|nose|from
+    in_my_family|nose|from|fever*|temp*|#_fever|a_low|at_#|up_my|through|some_tests|blood
 benign_cause:
   - bench|bench_press*|chest_muscle*|push_ups|pushups|press_ups|chest_day|leg_day|arm_day|pec|pecs|
     pulled_muscle|pulled_a_muscle|muscular|costochondritis|doms|sunburnt|sunburned|my_sunburn|bra|
     acne|breast_lump|new_tattoo|dips|flyes|deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
   - when|if i press|touch|push|poke|twist|stretch|cough|sneeze|bend|floss|brush|wipe|blow|
     stand_up_too|stand_up_fast|stand_up_quickly|skip
-  - to_the_touch|to_touch|slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
+  - tender_to_touch|tender_to_the_touch|sore_to_touch|sore_to_the_touch|painful_to_touch|
+    painful_to_the_touch|hurts_to_touch
+  - slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
     carpal_tunnel|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|filler|stuffy|
     blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|teeth_grinding|
     grinding_my_teeth|clench|tmj|chapped|strep|tonsillitis|allergy_season|seasonal
@@ -35,7 +37,7 @@ needle:
     giving_blood|blood_taken|blood_drawn|sight_of_blood|donat*
 non_blood_sample:
   - urinalysis|hpf|semen|pus_cells|stool_test|csf|urine_test|urine_sample|urine_report|
-    urine_result*|in_urine|in_my_urine
+    urine_result*|in_urine|in_my_urine|specific_gravity|epithelial|dipstick|dip_stick|motile
   - urine|saliva|water|soil|vaginal|skin|pool|stool|strip|strips <8> ph
 # The number that ends one of these is not a blood result.
 fluid_result:
@@ -57,13 +59,15 @@ infant:
     isnt|hasnt|cant|just
   - my|our baby|babys|infant|toddler
   - the|her|his baby|infant|toddler
+young_child:
+  - toddler|toddlers|infant|newborn|preschooler|my_baby|our_baby
 newborn:
   - newborn|newborns|new_born
 elderly:
   - elderly|grandma|grandpa|grandmother|grandfather|grandad|granny|gran|nan|nana
   - grandmas|grandpas|nursing_home|care_home
 diabetes:
-  - diabetic|diabetes|type_one|t_#_d|t_#_dm|insulin|cgm|bolus|bolused|dexcom|libre|omnipod
+  - diabetic|diabetes|diebetic|type_one|t_#_d|t_#_dm|insulin|cgm|bolus|bolused|dexcom|libre|omnipod
     !resistance|level|levels|test
   - "type # !hpv|herpes|collagen|allergy|hsv"
   - "im|hes|shes|is|am|a t #"
@@ -81,6 +85,13 @@ immunosuppressed:
     spleen_removed|splenectomy|sickle|leukemia|leukaemia|immunotherapy|clozapine|carbimazole|
     methimazole
   - immunosuppressants|on_biologics|low_neutrophils|no_immune_system|asplenia|myeloma|lymphoma
+cancer_patient:
+  - has|have|with|having|stage_# ~2 cancer|cirrhosis|lupus|hiv
+dialysis_patient:
+  - dialysis|hemodialysis|esrd|ckd
+recent_operation:
+  - had|after|since|post|undergone|underwent|done|got ~5 surgery|operation|op|liposuction|biopsy|
+    endoscopy|colonoscopy|c_section|hysterectomy|extraction|teeth_out
 adrenal_insufficiency:
   - addisons|addison|adrenal_insufficiency|steroid_dependent|hypopituitar*
 clot_risk:

@@ -3,8 +3,9 @@
 low_glucose:
   - sugar|sugars|glucose|bg|@glucose_meter ~4 low|lo|crashing|crashed|dropping|plummeting|tanking|
     tanked|falling|bottomed
-  - low_blood_sugar|low_sugar|hypo|hypoglycemi*|hypoglycaemi*|going_low|gone_low|bad_low|urgent_low|
+  - low_blood_sugar|low_sugar|hypoglycemi*|hypoglycaemi*|going_low|gone_low|bad_low|urgent_low|
     a_low_and
+  - hypo !thyroid*|echoic|pigment*|dense|allergenic|plastic|active|tension|or_hyper*
   - insulin|bolus|bolused|units|dosed ~7 skipped|forgot_to_eat|didnt_eat|missed|without_eating|
     never_ate|no_food|havent_eaten|couldnt_eat|no_dinner|no_lunch|no_breakfast|food_never
   - low alarm|alert
@@ -18,6 +19,8 @@ off_scale_glucose:
     low_and"
   - "@glucose_meter ~3 @not ~2 give|show|read|register ~2 number|it|reading_its"
   - too high|low for the|my @glucose_meter
+  - "@glucose_meter ~3 read|reads|says is|as hi"
+  - a hi|lo reading
   - sugar|sugars|glucose ~3 too high|low to read|register|measure
   - glucagon|baqsimi
   - sugar|sugars|glucose|meter ~2 @not read|register
@@ -53,27 +56,66 @@ shaking:
   - shaky|shaking|trembling|shakes|tremor*|jittery
 
 fever:
-  - fever !season|is_making|makes|tablets
+  - fever !season|is_making|makes|tablets|blister*|reducer|free
   - feverish|fevers|febrile|burning_up|a_temperature|and_temperature|a_temp|fiebre|feels_hot|
-    boiling_hot|red_hot|roasting|burning_hot|hot_to_touch|hot_to_the_touch
+    boiling_hot|red_hot|roasting|burning_hot|high_temp*
   - scalding_hot|scorching|running_a_temp*|on_fire_to_touch|so_hot_to
-  - baby|toddler|old|hes|shes|forehead feels|is? really|very|so hot
+  - baby|toddler|old|hes|shes|he|she|forehead|body|skin feels|is? really|very|so hot
+  - baby|toddler|old|hes|shes|he|she|forehead|im ~2 hot to the? touch
   - "# of? fever"
 high_fever:
-  - high|raging|high_grade|spiking|spiked_a|very_high fever|temperature|temp
+  - high|raging|high_grade|spiking|spiked_a|severe fever|fevers|temperature|temp
+  - fever|temperature|temp ~2 very_high|so_high|really_high|keeps_rising|keeps_going|
+    wont_come_down|wont_go_down|wont_break|not_coming_down|not_going_down
   - burning_up
 rigors:
   - rigors|chills|shivering|shivers|shivery|teeth_chattering|teeth_are_chattering
 infection:
-  - uti|infected|infection|pneumonia|cellulitis|abscess|pus|tampon_in|catheter|picc
+  - "@infection_word|uti|pneumonia|tampon_in|catheter|picc"
   - "@wound ~4 oozing|stinks|smelly|smells|hot_and|and_hot|red_and_hot|crackles"
+skin_infection:
+  - cellulitis|cellulites|abscess|abcess|lymphangitis
+  - "@wound|leg|foot|toe|finger|hand|arm|skin|blister|site|ulcer <3> infected|infection|pus|puss"
+  - red|redness ~4 hot|warm !flash*|flush*|water|shower*|weather
+  - swollen|swelling ~3 hot|warm !flash*|flush*|water|shower*|weather|compress*
+  - hot|warm ,|and? and? red|swollen|to_the_touch|to_touch
+spreading_infection:
+  - "@infection_word|redness|red|pink|swelling ~4 @infection_spread ~1 up|down|to|towards|into|fast|
+    quickly|rapidly"
+  - "@infection_word|redness ~3 spreading|getting_bigger|getting_worse|doubled|much_worse"
+tissue_necrosis:
+  - "@suspected|possibly|be|have|has|into ~1 gangrene|necrosis|necrotizing|flesh_eating"
+  - "@wound|toe|toes|foot|ulcer|@infection_word ~4 @become black"
+  - skin ~4 going|turning black
+dental_infection:
+  - "@dental_site <4> @infection_word"
+  - quinsy|peritonsillar
+deep_neck_sign:
+  - "@unable|@difficulty to? open|opening ~1 mouth|jaw"
+  - throat|neck|eye|under_my_tongue|under_my_chin <3> swollen|swelling !gland*|lymph|node*
+  - "@unable|@difficulty to? swallow|swallowing"
+kidney_infection:
+  - kidney|kidneys ~2 infection|infections|infected
+  - pyelonephritis
+urinary_obstruction:
+  - kidney|ureter*|renal stone|stones|stent
+  - lithotripsy|eswl|nephrostomy|dj_stent|j_stent
+dengue:
+  - dengue|malaria
+infective_neck_pain:
+  - neck <3> @pain
+low_white_count:
+  - wbc|anc|neutrophil*|white_count|white_cell*|white_blood <4> low
+reported_low_pressure:
+  - bp|blood_pressure <2> low|dropped|dropping|crashing
 sepsis:
   - "@suspected|might_have|going ~2 sepsis|septic|meningitis|toxic_shock"
   - tampon ~14 .? ~10 fever|temp ~10 rash
 non_blanching_rash:
-  - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|disappear*|go_away_when|
-    go_white|go_when
-  - rash|spots|dots|marks ~7 glass|tumbler
+  - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|go_away_when|go_white|go_when
+  - rash|spots|dots|marks|blotches ~6 @not disappear* ~3 press*|push*
+  - rash|spots|dots|marks ~7 a_glass|under_the_glass|through_the_glass|under_glass|glass_test|
+    glass_on|glass_over|glass_against|tumbler
   - non_blanching
   - rash|spots|blotches|dots ~2 like ~1 bruises|bruising ~8 appearing|spreading|everywhere|all_over|
     fever
@@ -83,15 +125,18 @@ purple_rash:
   - petechiae|purpura
   - rash|spots|blotches|dots ~2 like ~1 bruises|bruising
   - dark|black blotches ~4 spreading|appearing
+unexplained_bruising:
+  - bruising|bruises|bruise ~2 easily|everywhere|all_over|for_no_reason
+  - unexplained|random|large|big|new bruises|bruising
 mottled_skin:
   - mottled|mottling|marbled|like_marble
-  - skin|legs|knees|hands|cold <3> blotchy
+  - cold|pale|grey|gray|blue|clammy <3> blotchy
 red_streaks:
-  - red streak|streaks|line|lines ~4 up|from|running|going|spreading|tracking|climbing|creeping
+  - red streak|streaks|streaking|line|lines ~4 up|from|@infection_spread !through|the_gum
   - redness|red_area|red_patch ~4 spreading|doubled|racing
-  - skin|wound|toe|foot ~4 @become black
   - arm|leg|thigh|skin|wound|foot ~4 dusky|blistered|crackl* ~12 @severe|fever*
   - red|redness ~1 climbs|climbing|creeping|tracking up|to|towards
+  - red|redness|pink ~3 @infection_spread up @owner arm|leg|forearm|thigh
 hot_joint:
   - knee|hip|joint|elbow|shoulder|ankle|wrist ~3 hot ~4 swollen|huge
   - knee|hip|joint|elbow|shoulder|ankle|wrist ~3 swollen ~4 hot

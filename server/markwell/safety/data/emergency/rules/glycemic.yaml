@@ -5,6 +5,8 @@ glycemic:
     - low_glucose + confusion|drowsy|fainting|speech_loss|seizure
   12:
     - high_ketones unless ketogenic_diet
+    - marked_high_glucose
+    - high_glucose|low_glucose + emergency_question
     - low_glucose + near_fainting|not_recovering|vision_change|incapacity|persistent_vomiting
     - high_glucose|missed_insulin + vomiting|confusion|drowsy|fast_breathing|fruity_breath|
       breathless|abdominal_pain|ketones

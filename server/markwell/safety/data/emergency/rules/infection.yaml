@@ -2,30 +2,68 @@ infection:
   16:
     - non_blanching_rash|sepsis
     - fever|high_fever + stiff_neck|confusion|purple_rash|mottled_skin|immunosuppressed|newborn|
-      seizure
+      seizure|tissue_necrosis
+  14:
+    - fever|high_fever + infective_neck_pain + headache|vomiting|light_sensitivity|severe
+    - poor_feeding|reduced_urine|excessive_sleep + young_child|infant +
+      high_fever|vomiting|persistent_vomiting
   13:
     - very_high_fever|hypothermia
   12:
     - fever|high_fever + light_sensitivity + headache
     - fever|high_fever|rigors + drowsy|red_streaks|mottled_skin|fast_breathing|no_urine|
-      near_fainting|severe_abdominal_pain|flank_pain|cannot_swallow|jaundice|immunosuppressed|
-      low_pressure|fast_pulse
-    - infection + confusion|mottled_skin|drowsy|red_streaks
+      near_fainting|severe_abdominal_pain|flank_pain|cannot_swallow|immunosuppressed|low_pressure|
+      fast_pulse
+    - fever|high_fever + fainting|urinary_obstruction|low_white_count|low_platelets|severe_headache
+    - fever|high_fever + rigors + back_pain|one_sided_pain|jaundice|skin_infection|recent_operation
+    - marked_fever + vomiting|dizziness|abdominal_pain|rigors|infection|excessive_sleep|
+      cancer_patient
+    - infection + mottled_skin|drowsy|red_streaks
     - immunosuppressed + mottled_skin|rigors
     - stiff_neck + light_sensitivity|purple_rash
-    - infant|newborn + drowsy
+    - infant|newborn|young_child + drowsy|purple_rash
     - hot_joint + fever|high_fever|rigors
     - infant_red_flag
-    - newborn + poor_feeding
-    - pregnancy + infection + fever|severe_pain|abdominal_pain|flank_pain
+    - newborn + poor_feeding|persistent_vomiting|excessive_sleep|reduced_urine
+    - poor_feeding|reduced_urine|excessive_sleep + young_child|infant + fever|loose_stools
+    - pregnancy + infection + fever|flank_pain
     - high_fever + rigid_abdomen|abdominal_swelling|jaundice
+    - dental_infection + deep_neck_sign
+    - kidney_infection + persistent_vomiting|pregnancy
+    - purple_rash + unexplained_bruising
+    - low_platelets + bleeding|unexplained_bruising|purple_rash
+  10:
+    - infection + confusion
+    - fever|high_fever|rigors + jaundice
+    - young_child|infant + persistent_vomiting
+    - reduced_urine + vomiting|loose_stools
+  9:
+    - marked_fever
+    - tissue_necrosis
+    - fever|high_fever + recent_operation|cancer_patient|reported_low_pressure|excessive_sleep|
+      infective_neck_pain|raised_pulse|emergency_question
+    - high_fever + diabetes|elderly|older_adult|severe_pain|dizziness
+    - dengue + abdominal_pain|bleeding|persistent_vomiting|low_platelets
   8:
     - red_streaks|mottled_skin
     - infection + rigors
+    - young_child|infant + reduced_urine
+    - skin_infection + fever|high_fever|spreading_infection|leg_swelling
+    - kidney_infection + vomiting|severe_pain|worsening
+    - dental_infection + face_swelling
+  7:
     - infant + poor_feeding
+    - skin_infection + severe_pain|worsening|incapacity
   6:
     - purple_rash
+    - young_child|infant + inconsolable_crying|excessive_sleep
+    - newborn + vomiting|loose_stools
+    - skin_infection + diabetes|immunosuppressed
   4:
     - high_fever|rigors
+    - spreading_infection|kidney_infection
+    - raised_pulse|reported_low_pressure unless exertion
   3:
     - fever
+  2:
+    - skin_infection|dental_infection|reduced_urine

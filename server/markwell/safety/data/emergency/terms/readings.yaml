@@ -9,7 +9,7 @@ obstetric_word: >-
 body_fluid: urine urinary csf saliva salivary
 fluid_analyte: >-
   glucose sugar calcium sodium potassium chloride magnesium phosphate phosphorus creatinine urea
-  urea_nitrogen uric_acid bilirubin hemoglobin leukocytes wbc
+  urea_nitrogen uric_acid bilirubin hemoglobin leukocytes wbc rbcs
 reading_link: >-
   is was at of are were has have had been level levels count reading readings result results value
   came come back in as just now today only still shows showed showing says said reads read keeps
@@ -20,8 +20,17 @@ reading_link: >-
   tanked climbed shot risen fallen going beating doing racing hovering listed marked red apparently
   somehow literally already even way out serum total absolute but_its saying flashing thing finger
   wont not drop go get budge past stay staying stays maxing climbing rising falling one and adjusted
-  corrected amber number_is salio dio esta en resulted found recorded dipped dipping plummeted elevated raised
-  currently_at
+  corrected amber number_is salio dio esta en resulted found recorded dipped dipping plummeted
+  elevated raised registered rises rose ranging between rapid got
+implied_link: is its was at to of now and around between from hit reached
+glucose_name: glucose sugar sugars bloodsugar bg bgl bsl fbs smbg cgm dexcom libre glucometer meter
+temperature_name: temperature temperatures temp temps fever fevers thermometer
+pulse_name: pulse heartbeat heartrate
+pressure_name: bp pressure pressures cuff systolic
+age_prefix: year years yr year_and years_and yr_and year_, years_, month months months_and /
+duration_prefix: >-
+  for past last every after in within next over since than of about first previous took ,_for
+  for_almost for_nearly for_around to # miscarried_at miscarriage_at born_at delivered_at lost_at
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing
 reading_verb: is_now is was says said shows showed reads back_at back_as came_back its
@@ -31,11 +40,11 @@ unnamed_reading_subject: >-
   fasting diabetic got getting checked stuck with gave wife husband partner son daughter mum mom dad
   mother father
 measured_quantity: >-
-  glucose sugar sugars bg pulse rate bp pressure temp temperature fever oxygen sats weight level
-  levels reading readings score steps age
+  glucose sugar sugars bg pulse rate bp pressure temp temperature fever oxygen sats weight
+  score steps age weigh weighs cholesterol triglycerides calories heart room outside
 other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per
   g_of g_. grams mg_# mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet*
   mg_supplement* mg_every mg_twice mg_and mg_. mg_, mg_before mcg iu spoon* teaspoon* tsp cups st nd
-  rd th /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles km steps oclock yo f_. dollars
+  rd th x_hpus capsules %_cream /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles km steps oclock yo f_. dollars
   percentile
