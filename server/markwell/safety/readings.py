@@ -22,6 +22,8 @@ MAX_NAME_DISTANCE = 8
 MAX_ANTECEDENT_DISTANCE = 25
 # Shorter names, such as "K" and "Mg", are also words or units.
 MIN_MARKER_NAME_LENGTH = 3
+# A name that starts fewer tokens after another is part of it, as in "ionized calcium".
+MIN_OTHER_NAME_OFFSET = 2
 
 # Concept prefixes. They say which number of the match is the reading.
 _FIRST_NUMBER = "first_number"
@@ -58,18 +60,22 @@ def list_reading_patterns() -> dict[str, list[str]]:
 
 def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator[Match]:
     """Yield a finding for each reading in `matches` that is critical or in a listed interval."""
+    number_matches = [
+        match for match in matches if match.concept.startswith((_FIRST_NUMBER, _LAST_NUMBER))
+    ]
+    marker_codes = _index_named_markers(text) if number_matches else {}
     # The longest match at a name has the latest value: "was 6.8, now 4.4".
     longest_matches = {
         (match.concept, match.start): match
-        for match in sorted(matches, key=lambda match: match.end)
-        if match.concept.startswith((_FIRST_NUMBER, _LAST_NUMBER))
+        for match in sorted(number_matches, key=lambda match: match.end)
+        if not _spans_other_name(text, match, marker_codes)
     }
-    marker_codes = _index_named_markers(text) if longest_matches else {}
-    fluid_result_indexes = {
+    excluded_indexes = {
         match.end - 1
         for match in remove_masked_matches(matches, "fluid_symptom")
-        if match.concept == "fluid_result"
+        if match.concept in ("fluid_result", "other_measurement")
     }
+    # Of "was 6.8, now 4.4", the first number is not read on its own either.
     superseded_indexes = {
         index
         for match in longest_matches.values()
@@ -80,15 +86,37 @@ def classify_readings(text: TokenizedText, matches: Sequence[Match]) -> Iterator
         prefix, _, name = match.concept.partition(":")
         indexes = _list_number_indexes(text, match)
         number_index = indexes[0] if prefix == _FIRST_NUMBER else indexes[-1]
-        if number_index in marker_codes or number_index in fluid_result_indexes:
+        if number_index in marker_codes or number_index in excluded_indexes:
             continue
         reading = _select_reading(name, marker_codes.get(match.start))
         if reading is None or not _meets_conditions(text, reading, indexes):
             continue
-        if "antecedent" in reading and number_index in superseded_indexes:
+        if "antecedent" in reading and (
+            number_index in superseded_indexes
+            or not _has_antecedent(text, indexes[0], reading, marker_codes)
+        ):
             continue
         for concept in _classify_reading(text, reading, number_index):
             yield Match(concept, match.start, match.end)
+
+
+def _spans_other_name(text: TokenizedText, match: Match, marker_codes: Mapping[int, str]) -> bool:
+    """Return whether a later name owns the last number: "fever and my pulse is 104"."""
+    if not match.concept.startswith(_LAST_NUMBER):
+        return False
+    own_codes = (None, marker_codes.get(match.start))
+    return any(
+        marker_codes.get(index) not in own_codes
+        or (index not in marker_codes and text.words[index] in _load_quantity_names())
+        for index in range(match.start + MIN_OTHER_NAME_OFFSET, match.end - 1)
+        if text.words[index + 1] not in ("and", ",")
+    )
+
+
+@cache
+def _load_quantity_names() -> frozenset[str]:
+    terms = ("glucose_name", "pressure_name", "pulse_name", "temperature_name")
+    return _load_other_marker_names().union(*map(load_term, terms))
 
 
 def _list_number_indexes(text: TokenizedText, match: Match) -> list[int]:
@@ -98,11 +126,10 @@ def _list_number_indexes(text: TokenizedText, match: Match) -> list[int]:
 def _meets_conditions(
     text: TokenizedText, reading: Mapping[str, Any], number_indexes: Sequence[int]
 ) -> bool:
-    """Return whether the numbers of a match satisfy the optional conditions of `reading`."""
+    """Return whether the numbers of a match satisfy the local conditions of `reading`."""
     first_index = number_indexes[0]
     return (
         ("unnamed" not in reading or _is_unnamed_value(text, first_index))
-        and ("antecedent" not in reading or _has_antecedent(text, first_index, reading))
         and ("not_after" not in reading or not _follows_term(text, first_index, reading))
         and ("ratio" not in reading or _has_ratio(text, number_indexes, reading))
         and ("marker_code" not in reading or not _is_name_suffix(text, number_indexes[-1]))
@@ -179,12 +206,20 @@ def _is_unnamed_value(text: TokenizedText, number_index: int) -> bool:
     return not has_name and _load_other_marker_names().isdisjoint(text.words)
 
 
-def _has_antecedent(text: TokenizedText, number_index: int, reading: Mapping[str, Any]) -> bool:
+def _has_antecedent(
+    text: TokenizedText,
+    number_index: int,
+    reading: Mapping[str, Any],
+    marker_codes: Mapping[int, str],
+) -> bool:
     """Return whether the last quantity named before the number is in the `antecedent` term."""
-    for word in reversed(text.words[max(number_index - MAX_ANTECEDENT_DISTANCE, 0) : number_index]):
+    for index in reversed(range(max(number_index - MAX_ANTECEDENT_DISTANCE, 0), number_index)):
+        word = text.words[index]
         if word in load_term(reading["antecedent"]):
             return True
         if word in load_term("measured_quantity") or word in _load_other_marker_names():
+            return False
+        if index in marker_codes:
             return False
     return False
 
@@ -211,8 +246,9 @@ def _classify_reading(
     biomarker = get_biomarker(reading["marker_code"]) if "marker_code" in reading else None
     if value and biomarker:
         candidates = _convert_typed_value(biomarker, value, unit)
-        if "decimal_scale" in reading and not unit and not value.is_integer():
-            candidates.append(value * float(reading["decimal_scale"]))
+        scale = reading.get("decimal_scale")
+        if scale and not unit and not value.is_integer() and value < float(scale["below"]):
+            candidates.append(value * float(scale["factor"]))
         value = _select_plausible_value(biomarker, candidates, reading["possible"])
     if not value:
         return

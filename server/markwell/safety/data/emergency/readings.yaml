@@ -5,7 +5,7 @@
 # marker_code    The value is converted to the catalogue's canonical unit. Past a critical limit it
 #                is a critical_value, unless an interval makes it a gradual_critical_value.
 # possible       A value outside this interval is not a blood result ("sodium under 1500").
-# decimal_scale  A value with a fraction and no unit may be in this multiple of the canonical unit.
+# decimal_scale  A unitless value with a fraction, `below` a limit, may be scaled by `factor`.
 # units          A value typed in another unit is ignored.
 # unnamed        The message must name no other biomarker.
 # antecedent     The nearest preceding name of a quantity must be a word of this term.
@@ -46,7 +46,7 @@ platelets:
   marker_code: platelets
   names: platelets|platelet|plt|plts|thrombocytes
   possible: [1, 3000]
-  decimal_scale: 100 # Lakhs per microlitre.
+  decimal_scale: { factor: 100, below: 6 } # Lakhs per microlitre.
   intervals: [[low_platelets, 1, 50]]
 leukocytes:
   marker_code: leukocytes
@@ -89,7 +89,7 @@ lead: { marker_code: lead, names: lead_level|blood_lead|my_lead, possible: [0.1,
 # Glucose
 glucose:
   marker_code: glucose
-  names: "@glucose_name|@glucose_meter|bloods|bgs|bs|glucosa|azucar"
+  names: glucose|@glucose_name|@glucose_meter|bloods|bgs|bs|glucosa|azucar
   possible: [10, 2000]
   intervals: &glucose_intervals
     - [very_low_glucose, 1, 54]
@@ -99,7 +99,8 @@ glucose:
     - [very_high_glucose, 450, 2000]
 implied_glucose:
   antecedent: glucose_name
-  patterns: ["is|its|was|at|to|reads|read|now|over|hit # !@other_quantity|calories|kcal|mg|ml|g"]
+  patterns: &implied_patterns ["@implied_link #? # !@other_quantity|mg|ml|g|%|over|by|pounds"]
+  number: last
   intervals: [[high_glucose, 300, 900], [marked_high_glucose, 380, 900]]
 diabetic_glucose:
   marker_code: glucose
@@ -122,6 +123,7 @@ ketones:
   intervals: [[high_ketones, 3, 10], [ketones, 1.5, 10]]
 
 # Results that have no critical limit in the catalogue
+absolute_neutrophils: { names: anc, intervals: [[low_white_count, 50, 999]] }
 lactate:
   names: lactate|lactic_acid
   units: [mmol/l]
@@ -191,7 +193,8 @@ pulse:
     - [very_fast_pulse, 160, 320]
 implied_pulse:
   antecedent: pulse_name
-  patterns: ["@implied_link # !@other_quantity|over"]
+  patterns: *implied_patterns
+  number: last
   intervals: [[raised_pulse, 110, 240], [fast_pulse, 125, 240]]
 respiratory_rate:
   names: respiratory_rate|breathing_rate
@@ -220,6 +223,10 @@ diastolic_pressure:
   ratio: [1.15, 2.6]
   antecedent: pressure_name
   intervals: [[pregnancy_high_pressure, 110, 190], [high_pressure, 120, 190]]
+unnamed_systolic_pressure:
+  patterns: ["# over #"]
+  ratio: [1.15, 2.6]
+  intervals: [[high_pressure, 180, 280]]
 lone_systolic_pressure:
   names: bp|blood_pressure|systolic
   intervals: [[high_pressure, 190, 290]]
@@ -239,14 +246,23 @@ temperature:
     - [marked_fever, 103.8, 110]
     - [very_high_fever, 40.3, 44]
     - [very_high_fever, 104.5, 110]
+fahrenheit_temperature:
+  patterns: ["# degrees? f|fahrenheit !outside|out|heat|weather|here|day|water|in"]
+  intervals: [[fever, 100.4, 108], [high_fever, 102.2, 108]]
 implied_temperature:
   antecedent: temperature_name
-  patterns: ["@implied_link|fever # !@other_quantity|mg|ml|%|over|bpm|pounds|and_weigh*"]
-  intervals:
+  patterns: *implied_patterns
+  number: last
+  intervals: &fever_intervals
     - [high_fever, 39, 42]
     - [high_fever, 102.2, 108]
     - [marked_fever, 39.9, 42]
     - [marked_fever, 103.8, 108]
+temperature_range:
+  patterns: ["@temperature_name ~3 # to|and? # !@other_quantity|mg|ml"]
+  number: last
+  ratio: [0.92, 1]
+  intervals: *fever_intervals
 
 # Amounts taken
 tablet_count:
@@ -318,7 +334,7 @@ gestation_months:
 # People seldom count more than 20 weeks of anything but a pregnancy.
 bare_gestation_weeks:
   not_after: duration_prefix
-  patterns: ["# #? weeks and|with|today|tomorrow|,|.|i|im|my"]
+  patterns: ["# #? weeks and|with|today|tomorrow|,|.|i|im|my", "# with ,"]
   intervals: [[pregnancy, 20, 42], [late_pregnancy, 20, 42], [preterm_pregnancy, 20, 36]]
 infant_age_weeks:
   not_after: age_prefix
@@ -331,14 +347,14 @@ infant_age_days:
 infant_age_months:
   not_after: age_prefix
   patterns:
-    - "# month|months|mo|moths old|ol|baby|son|daughter|boy|girl"
+    - "# #_/_#|and_a_half? month|months|mo|moths old|ol|baby|son|daughter|boy|girl"
     - "@child ~1 is|age|aged|of only|of|now? # month|months !pregnant|along|@ago"
   intervals: [[newborn, 1, 2.9], [infant, 1, 24], [young_child, 1, 60]]
 child_age_years:
   patterns:
     - "# year|years|yr old|and_#_month*|#_month*"
     - "# yo"
-    - "# # / # year|years|yr|month|months old"
+    - "# # / # year|years|yr old"
     - "@child ~1 is|age|aged almost|only? # year*|yr|.|,|and"
   intervals: [[infant, 1, 1.9], [young_child, 1, 5.9]]
 elderly_age:

@@ -18,8 +18,7 @@ benign_cause:
     acne|breast_lump|new_tattoo|dips|flyes|deadlift*|squats|planks|pull_ups|pullups|yoga|pilates
   - when|if i press|touch|push|poke|twist|stretch|cough|sneeze|bend|floss|brush|wipe|blow|
     stand_up_too|stand_up_fast|stand_up_quickly|skip
-  - tender_to_touch|tender_to_the_touch|sore_to_touch|sore_to_the_touch|painful_to_touch|
-    painful_to_the_touch|hurts_to_touch
+  - "@pain|sensitive to the? touch"
   - slept_on|slept_funny|slept_wrong|lying_on_it|cross_legged|pinched_nerve|
     carpal_tunnel|frozen_shoulder|rotator_cuff|dentist|dental|filling|novocaine|botox|filler|stuffy|
     blocked_nose|congest*|a_cold|head_cold|hay|hayfever|pollen|sinus*|teeth_grinding|
@@ -43,6 +42,11 @@ non_blood_sample:
 fluid_result:
   - "@body_fluid @fluid_analyte @reading_link? @reading_link? @reading_link? #"
   - "@fluid_analyte in my|the? @body_fluid @reading_link? @reading_link? @reading_link? #"
+# The number that ends one of these is not a current vital sign.
+other_measurement:
+  - "fetal|foetal|fetus|embryo|max|maximum|target ~1 heart*|hr|pulse ~3 #"
+  - "transferrin|transferring|iron sat|sats|saturation ~3 #"
+  - "y / oxygen ,? #"
 # The fluid belongs to a symptom, and the result is for blood: "ketones in urine glucose 600".
 fluid_symptom:
   - in|no|dark|little my|his|her|the? @body_fluid @fluid_analyte
@@ -58,16 +62,19 @@ infant:
   - baby|babys|infant|toddler|toddlers|little_one|lo is|has|was|wont|keeps|seems|looks|feels|and|
     isnt|hasnt|cant|just
   - my|our baby|babys|infant|toddler
-  - the|her|his baby|infant|toddler
+  - the|her|his baby|infant|toddler !medication|oil|shampoo|wipes|lotion|powder
+  - one year|month|week old
 young_child:
-  - toddler|toddlers|infant|newborn|preschooler|my_baby|our_baby
+  - toddler|toddlers|infant|newborn|preschooler|my_baby|our_baby|one_year_old|one_month_old|
+    half_month_old
 newborn:
-  - newborn|newborns|new_born
+  - newborn|newborns|new_born|one_month_old|one_week_old
+  - baby ~1 is a month|week old
 elderly:
   - elderly|grandma|grandpa|grandmother|grandfather|grandad|granny|gran|nan|nana
   - grandmas|grandpas|nursing_home|care_home
 diabetes:
-  - diabetic|diabetes|diebetic|type_one|t_#_d|t_#_dm|insulin|cgm|bolus|bolused|dexcom|libre|omnipod
+  - diabetic|diabetes|type_one|t_#_d|t_#_dm|insulin|cgm|bolus|bolused|dexcom|libre|omnipod
     !resistance|level|levels|test
   - "type # !hpv|herpes|collagen|allergy|hsv"
   - "im|hes|shes|is|am|a t #"
@@ -90,8 +97,9 @@ cancer_patient:
 dialysis_patient:
   - dialysis|hemodialysis|esrd|ckd
 recent_operation:
-  - had|after|since|post|undergone|underwent|done|got ~5 surgery|operation|op|liposuction|biopsy|
-    endoscopy|colonoscopy|c_section|hysterectomy|extraction|teeth_out
+  - "@operation_word ~6 yesterday|days_ago|last_week|a_week_ago|this_week|on_monday|on_tuesday|
+    on_wednesday|on_thursday|on_friday"
+  - day|days|just|recently|recent|yesterday|since ~5 @operation_word
 adrenal_insufficiency:
   - addisons|addison|adrenal_insufficiency|steroid_dependent|hypopituitar*
 clot_risk:

@@ -63,18 +63,21 @@ fever:
   - baby|toddler|old|hes|shes|he|she|forehead|body|skin feels|is? really|very|so hot
   - baby|toddler|old|hes|shes|he|she|forehead|im ~2 hot to the? touch
   - "# of? fever"
+  - running|has|have|got a slight|bit_of_a temperature|temp
+  - temperature|temp ~2 high
 high_fever:
   - high|raging|high_grade|spiking|spiked_a|severe fever|fevers|temperature|temp
   - fever|temperature|temp ~2 very_high|so_high|really_high|keeps_rising|keeps_going|
     wont_come_down|wont_go_down|wont_break|not_coming_down|not_going_down
   - burning_up
 rigors:
-  - rigors|chills|shivering|shivers|shivery|teeth_chattering|teeth_are_chattering
+  - rigors|chills|shivering|shivers|shivery
+  - teeth ~1 chatter*|rattl*
 infection:
   - "@infection_word|uti|pneumonia|tampon_in|catheter|picc"
   - "@wound ~4 oozing|stinks|smelly|smells|hot_and|and_hot|red_and_hot|crackles"
 skin_infection:
-  - cellulitis|cellulites|abscess|abcess|lymphangitis
+  - cellulitis|abscess|lymphangitis
   - "@wound|leg|foot|toe|finger|hand|arm|skin|blister|site|ulcer <3> infected|infection|pus|puss"
   - red|redness ~4 hot|warm !flash*|flush*|water|shower*|weather
   - swollen|swelling ~3 hot|warm !flash*|flush*|water|shower*|weather|compress*
@@ -93,6 +96,7 @@ dental_infection:
 deep_neck_sign:
   - "@unable|@difficulty to? open|opening ~1 mouth|jaw"
   - throat|neck|eye|under_my_tongue|under_my_chin <3> swollen|swelling !gland*|lymph|node*
+  - swelling|@infection_word ~5 into|to|around @owner neck|throat|eye
   - "@unable|@difficulty to? swallow|swallowing"
 kidney_infection:
   - kidney|kidneys ~2 infection|infections|infected
@@ -109,10 +113,11 @@ low_white_count:
 reported_low_pressure:
   - bp|blood_pressure <2> low|dropped|dropping|crashing
 sepsis:
-  - "@suspected|might_have|going ~2 sepsis|septic|meningitis|toxic_shock"
+  - "@suspected|might_have|may_have|going ~2 sepsis|septic|meningitis|toxic_shock"
   - tampon ~14 .? ~10 fever|temp ~10 rash
 non_blanching_rash:
-  - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|go_away_when|go_white|go_when
+  - rash|spots|dots|marks|blotches ~6 @not fade|blanch|fading|blanching|go_away_when|go_white|
+    go_when
   - rash|spots|dots|marks|blotches ~6 @not disappear* ~3 press*|push*
   - rash|spots|dots|marks ~7 a_glass|under_the_glass|through_the_glass|under_glass|glass_test|
     glass_on|glass_over|glass_against|tumbler

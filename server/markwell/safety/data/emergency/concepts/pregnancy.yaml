@@ -12,7 +12,8 @@ pregnancy:
     my_pregnancy_is|not_due_till|not_due_until
   - due to_give_birth|to_deliver|my_baby
   - last|final month|weeks ~3 pregnancy
-  - mucus_plug|braxton|amniotic_fluid|before_this_pregnancy|blastocyst
+  - mucus_plug|braxton|amniotic_fluid|before_this_pregnancy|blastocyst|previa|have_preeclampsia|
+    gestational_diabetes
   - due in|next|any|on|tomorrow ~1 week|weeks|month|day|days|.|,
   - "@suspected|have|its|suspected|possible an? ectopic"
   - "carrying # th|rd|nd? month"
@@ -22,10 +23,11 @@ pregnancy:
   - positive test !for|result_for|of
   - test was|is|came_back? positive !for
   - pregnancy test|tests <4> positive
-  - "# weeks|week|months|month pregnancy"
+  - "# th? weeks|week|months|month pregnancy"
 late_pregnancy:
   - "third|last|#_rd trimester"
-  - my_bump|im_full_term|heavily_pregnant|mucus_plug|braxton|due_to_give_birth|due_my_baby
+  - my_bump|im_full_term|heavily_pregnant|mucus_plug|braxton|due_to_give_birth|due_my_baby|
+    previa
   - last|final month|weeks ~3 pregnancy
 unconfirmed_pregnancy:
   - get|getting|gotten|be|become|is_she|am_i|if_im|if_i_am|if_i_got|looked|look ~2 pregnant
@@ -36,7 +38,8 @@ pregnancy_spotting:
 pre_eclampsia:
   - preeclampsia|pre_eclampsia|toxemia|protein_in_urine|protein_in_my_urine
 pregnancy_visual_spots:
-  - seeing|see|saw|noticed ~2 dots|spots|stars|sparkles|flashes|floaters !on|of_blood|in_my_underwear
+  - seeing|see|saw|noticed ~2 dots|spots|stars|sparkles|flashes|floaters !on|of_blood|
+    in_my_underwear
 missed_period:
   - period|periods ~3 late|overdue
   - missed|late ~2 period
@@ -52,6 +55,7 @@ postpartum:
   - day|days|week|weeks after|post|since|out_from ~3 birth|delivery|c_section|csection|section|baby|
     caesarean|cesarean
   - "delivered|delivery|gave_birth # days|weeks @ago"
+  - recently gave_birth|had_a_baby|delivered_a_baby
 reduced_fetal_movement:
   - baby|babys|bump|bub|bubs ~3 @not|stopped|barely|hardly been|really? moved|moving|kicked|kicking|
     move|kick
@@ -72,17 +76,18 @@ stillness:
   - felt|feel nothing
   - baby|babys|hes|shes|bump ~4 quiet|quieter|so_still|very_still|gone_still|been_still
   - "@not|stopped|barely|hardly moved|moving|kicked|kicking"
-  - movement|movements ~3 slowed|stopped|less|reduced|changed|weaker
+  - movement|movements ~3 slowed|stopped|less|reduced|changed|weaker|way_down
   - "@not felt|feel|feeling her|him|them|it|anything|a_thing"
   - "@not felt|had|noticed|feeling ~2 movement|movements|wriggle*|kick*"
   - "@not|@unable ~8 kicked|kick|kicks|kicking|wriggl*|squirm*"
-  - kicks|kicking|moves|moving|active|wriggly ~5 nothing|none|silent|still_today
+  - kicks|kicking|moves|moving|active|wriggly ~5 nothing|none|nowt|silent|still_today
 obstetric_emergency:
   - cord ~4 hanging|coming_out|sticking_out|between_my_legs
   - cord just|has? came_out
   - hanging|can_feel|can_see ~4 cord
   - baby_is_coming|babys_coming|can_feel_the_head|can_see_the_head|in_labor_now|im_in_labor|
     shes_in_labor|urge_to_push
+  - ectopic ~1 ruptured|burst|rupturing
   - baby|babys|head|shes|hes|im is? crowning
   - need|needs|want|has to push .|,|and|now
   - think|might_be|is_this|im_having|am_having|shes_having|is_having !i_had ~2 miscarrying|

@@ -9,8 +9,7 @@ pregnancy:
   12:
     - waters_broken
     - pregnancy|postpartum + severe_headache|leg_swelling|high_fever|upper_abdominal_pain|
-      low_pressure
-    - postpartum + confusion
+      confusion|low_pressure
     - pregnancy + vision_change + face_swelling|hand_swelling
     - pregnancy|missed_period + one_sided_pain + dizziness|bleeding|pallor
     - pregnancy + bleeding + abdominal_pain|dizziness
@@ -27,11 +26,14 @@ pregnancy:
     - late_pregnancy|postpartum + headache + failed_remedy|vomiting|high_pressure
   9:
     - missed_period + severe_abdominal_pain
-    - pregnancy + confusion|breathless unless exertion
+    - pregnancy + abdominal_pain + sudden|acute
+    - pregnancy + breathless unless exertion
   8:
     - pregnancy + bleeding|one_sided_pain|contractions|fever|rigors unless unconfirmed_pregnancy
-    - late_pregnancy + severe_pain|raised_pressure
+    - late_pregnancy + raised_pressure
     - postpartum + fever|foul_discharge|bleeding
   6:
-    - late_pregnancy + abdominal_pain|vomiting|dizziness|pregnancy_spotting
+    - late_pregnancy + severe_pain|vomiting|dizziness|pregnancy_spotting
     - pregnancy + bleeding|one_sided_pain
+  4:
+    - late_pregnancy + abdominal_pain

@@ -22,11 +22,13 @@ reading_link: >-
   wont not drop go get budge past stay staying stays maxing climbing rising falling one and adjusted
   corrected amber number_is salio dio esta en resulted found recorded dipped dipping plummeted
   elevated raised registered rises rose ranging between rapid got
-implied_link: is its was at to of now and around between from hit reached
+implied_link: >-
+  it_is it_was its am_at im_at now_at up_to rises_to spiked_to rose_to went_to climbed_to now around
+  between ranging_from as_high_as hit reached reads
 glucose_name: glucose sugar sugars bloodsugar bg bgl bsl fbs smbg cgm dexcom libre glucometer meter
 temperature_name: temperature temperatures temp temps fever fevers thermometer
 pulse_name: pulse heartbeat heartrate
-pressure_name: bp pressure pressures cuff systolic
+pressure_name: bp bloodpressure pressure pressures cuff systolic
 age_prefix: year years yr year_and years_and yr_and year_, years_, month months months_and /
 duration_prefix: >-
   for past last every after in within next over since than of about first previous took ,_for
@@ -46,5 +48,6 @@ other_quantity: >-
   @long_unit @short_unit day days times am pm tablets pills lakh lakhs lac lacs points g_a g_per
   g_of g_. grams mg_# mg_once mg_for mg_at mg_in mg_a mg_per mg_of mg_daily mg_tablet*
   mg_supplement* mg_every mg_twice mg_and mg_. mg_, mg_before mcg iu spoon* teaspoon* tsp cups st nd
-  rd th x_hpus capsules %_cream /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles km steps oclock yo f_. dollars
+  rd th x_hpus capsules %_cream calories kcal /_# /_hpf #_/_hpf #_hpf kg lbs units servings miles
+  km steps oclock yo f_. dollars rupees euros
   percentile
