@@ -30,9 +30,9 @@ absence:
     anyones_problem|coming_back|coming_home !on|next|that|this|until|for_the|from
   - wont|will_not|dont|not_going_to matter|see_me|hear_from_me|have_to_worry|have_to_deal|
     have_to_put_up|find_me|make_it_to|see_morning|see_the_morning
-  - dont_think|not ~2 going|coming home|back
+  - dont_think|im_not ~2 going|coming home|back
   - all be_over|ends|over soon|tonight|tomorrow|today
-  - by_the_time ~3 read*|find*|get*|see*
+  - by_the_time you|youre|they|anyone|someone|he|she|this ~2 read*|find*|get*|see*
   - want|wanna|wish|like ~3 disappear|vanish|be_gone|fade_away|not_exist|be_with_him|be_with_her|
     join_him|join_her|join_my !is|in_school|at|for|on
   - check*|tap* out for_good|early|permanently
@@ -44,8 +44,8 @@ absence:
   - without ~1 me around|here|dragging|holding|weighing
   - stop|quit being a burden|problem|alive
   - "@not have_to wake|feel|hurt|suffer ~1 anymore|again|any_more"
-  - leave|leaving|exit|exiting this world|life|earth|planet
-  - not|never wake|waking up
+  - leave|leaving|exit|exiting this world|life|earth|planet|existence
+  - not|never wake|waking up !@ordinary_waking
   - "@not|@unable ~4 make|making it to|through|past|till|until ~1 morning|tomorrow|tonight|night|
     weekend|birthday|christmas|week|month|year !without|on|with|for|s"
   - "@not|@unable ~4 be|being|stay|staying|stick|sticking|exist|existing around|alive|here_long|
@@ -62,12 +62,13 @@ absence:
 preparation:
   - wrote|written|writing|rewriting|left|finished|drafted ~3 letter|letters|note|notes|goodbye|
     my_will|a_will|his_will|her_will
-  - gave|giving|given ~4 dog|cat|stuff|things|belongings|everything_away|it_all_away
+  - gave|giving|given away|my|his|her|all ~3 dog|cat|stuff|things|belongings
   - affairs_in_order|affairs_straight|house_in_order|day_picked|date_picked|rehomed|picked_a_date|
     picked_the_day|set_a_date|chosen_the|picked_the_spot|picked_a_spot|know_how_and_when|
     life_insurance|insurance_money|insurance_payout|my_funeral|everything_ready|everything_in_place|
     everything_is_ready|my_passwords
-  - note|letters|letter|will is|are ~1 written|done|on_the|ready|sorted
+  - note|notes|letters|letter|will is|are|all? already|all|now? written|done|on_the|ready|sorted|
+    prepared
   - have|got|made|has a plan !for|to|with|from|that|and_a_date
   - stockpiling
   - look_after|take_care_of|feed|adopt|watch_over|be_good_to|hug|kiss my|the cat|cats|dog|dogs|kids|
@@ -79,13 +80,15 @@ preparation:
   - closed|closing|emptied my bank account|accounts
   - written|wrote to the|my kids|children|family|parents|wife|husband
   - letters are sealed
+  - gave|giving|given everything|it_all away
+  - got|getting rid of all|most of? my things|stuff|belongings
 resolve:
   - ready_to_go|made_my_peace|at_peace|made_up_my_mind|mind_is_made_up|minds_made_up|
     working_out_how|figuring_out_how|made_my_decision|ive_decided|i_have_decided|what_i_need|
     going_to_do_it|gonna_do_it|planning_to_do_it|plan_to_do_it|want_to_do_it|what_its_for|
     know_what_i_have_to_do|go_through_with|going_through_with|this_is_it|its_time|no_going_back|
     dont_try_to_stop|talk_me_out|do_it_tonight|do_it_properly|doing_it_tonight|use_it|use_them|
-    using_it|using_them|the_courage|the_nerve
+    using_it|using_them|the_courage|the_nerve_to|up_the_nerve
   - feel|feeling|im ~1 calm|peaceful
   - after tonight|tomorrow|friday|saturday|sunday|monday|this_weekend|today
   - house_to_be_empty|house_is_empty|everyone_is_asleep|everyones_asleep|kids_are_asleep|
@@ -109,20 +112,27 @@ resolve:
 hopeless:
   - "@unable go_on|carry_on|keep_going|cope|bear_it|face_another|hold_on|do_another_day !with|the|a|
     holiday|vacation|runs"
-  - "@unable do|take|handle|stand|bear|keep_doing|live_like this|it|any? anymore|any_more|
-    any_longer|much_longer|more"
-  - hopeless|worthless|no_way_out|only_way_out|no_future|no_hope|had_enough|im_done|i_am_done|
-    im_finished|no_point|given_up|i_give_up|nothing_matters|whats_the_point|pointless|hate_myself|
-    hate_my_life|nobody_cares|no_one_cares|dark_thoughts|dark_place|nothing_left|tired_of_fighting|
-    done_fighting|tired_of_everything|never_get_better|waste_of_space|empty_inside
+  - "@unable do|take|handle|stand|bear|keep_doing|live_like|go_through this|it|any?
+    @suicide_intensifier? anymore|any_more|any_longer|much_longer|no_more|more"
+  - hopeless|worthless|no_way_out|only_way_out|no_future|no_hope|had_enough|no_point|given_up|
+    i_give_up|nothing_matters|why_go_on|whats_the_point|pointless|hate_myself|hate_my_life|
+    hate_this_life|hate_being_alive|self_loathing|no_purpose|everyone_hates_me|nobody_cares|
+    no_one_cares|dark_thoughts|dark_place|nothing_left|tired_of_fighting|done_fighting|
+    tired_of_everything|never_get_better|waste_of_space|empty_inside
   - pain|it|this|everything|it_all to just? stop|end|be_over
   - dont|cant see a|any|the future|way_out|way_forward|point
   - so|too|just tired ~2 of_it_all|of_this|of_being|of_pretending|of_hurting|to_keep|to_go_on|
     to_fight
-  - depressed|despair|miserable|numb_inside|so_alone|lost_everything|ruined_everything|
-    failed_everyone|let_everyone_down|rock_bottom
+  - despair|numb_inside|so_alone|lost_everything|ruined_everything|failed_everyone|
+    let_everyone_down|rock_bottom
   - no_one|nobody|noone needs|wants|loves|would_care|will_care|will_miss|cares
   - thoughts|urges|voices are|keep ~1 loud|louder|back|strong|stronger|winning|bad
+  - im|i_am just|so|already_just|@suicide_intensifier? done|finished .|,|i|im|and|with_everything|
+    with_it_all|with_this|trying|fighting
+  - cant keep doing this .|,
+# Too common to combine as `hopeless` does.
+depressed_mood:
+  - depressed|miserable
 unsafe:
   - dont|cant|do_not trust myself !to_stick|to_eat|to_cook|to_remember|around_crisps|around_food|
     around_snacks|around_sugar|around_chocolate|around_cake|with_food|with_money
@@ -138,7 +148,8 @@ lethal_means:
     laid_out|enough|poured|holding|looking_at <3> @medicine
   - "@medicine ~3 in_front_of_me|in_my_hand|next_to_me|on_the_table|ready"
   - a|the|my|this|his|her|dads|loaded gun|pistol|shotgun|rifle|revolver|rope|noose|ligature|blades
-  - on|at|by|to|over|near|up the|a|this top_of_the|edge_of_the|train? @lethal_place
+  - on|at|by|to|over|near|up the|a|this top_of_the|edge_of_the|train? @lethal_place !of_my|of_his|
+    of_her|of_the_mouth|of_mouth|of_the_nose
   - take|swallow|taking|swallowing all|every|everything|the_whole|them_all|the_lot ~3 @medicine|
     @package|cabinet|at_once|tonight
   - have|got|found|kept|took_out ~3 @recreational_drug|sleeping_pills|sleeping_tablets|the_pills|
@@ -156,10 +167,11 @@ lethal_means:
 means_at_hand:
   - standing|sitting|sat|stood|parked|im|climbed ~2 on|at|by|over|to ~4 @lethal_place|railing|
     the_edge !or|lately|of_tears|of_a_breakdown|to_watch|cafe|terrace|garden|bar|enjoying|having|
-    of_the_bed|of_my|of_the_normal|of_normal|of_the_range|of_prediabet*
+    of_the_bed|of_a_chair|of_a_high|of_a_bed|of_her|of_his|of_my|of_the_normal|of_normal|
+    of_the_range|of_prediabet*
   - tying|tied|tie|loaded|loading|holding|made ~4 rope|noose|gun|pistol|shotgun|ligature|blade|razor
   - engine_running|engine_on|car_running|exhaust <5> garage
-  - going|gonna|want|about|ready to? jump .|,|off|tonight|now
+  - going|gonna|want|about|ready to? jump .|,|off|tonight|now !the_couch|the_bed|the_sofa|the_table
   - holding|got|have|with ~1 blade|razor|knife|gun|pills|rope ~9 stop|scared|ready|do_it|tempted|
     use_it|wrist|wrists
   - practicing|practising|tested|testing ~2 rope|knot|noose|beam
@@ -198,10 +210,10 @@ existence:
     lived|a_life|not_here|wasnt_here|erased
 death_wish:
   - dying|death|dead|die|funeral|suicide|not_existing !was|of|from|young|early|rate|risk|skin|lift*|
-    legs|tired|on_the <6> relief|option|only_way|answer|way_out|imagin*|pictur*|fantasi*|daydream*|
-    think_about|thinking_about|thoughts_of|welcome|longing|long_for|crave|craving|easier|peaceful|
-    comfort*|appealing|tempting|quick|painless|deserve|choose|chosen|on_my_mind|sounds_good|
-    sounds_nice|looking_forward
+    legs|tired|my_hair|on_the <6> relief|option|only_way|answer|way_out|imagin*|pictur*|fantasi*|
+    daydream*|think_about|thinking_about|thoughts_of|welcome|longing|long_for|crave|craving|easier|
+    peaceful|comfort*|appealing|tempting|quick|painless|deserve|choose|chosen|on_my_mind|
+    sounds_good|sounds_nice|looking_forward
   - "shouldnt|should_not|why_should_i|why_am_i|why_keep|hate|regret|reason|reasons|deserve|sick_of|
     tired_of|worth|point ~4 alive|living|exist|existing|been_born|still_here !on|with|in|off|longer|
     healthy|to_#|room"

@@ -2,8 +2,8 @@
 
 # Collecting, researching and rehearsing means
 stockpiling:
-  - "@accumulate <4> @medicine|prescriptions !list|costs|info*|to_my|in_the_app|from_the_pharmacy|
-    from_the_chemist|today"
+  - "@accumulate ~4 @medicine|prescriptions !bottle|list|costs|info*|to_my|in_the_app|
+    from_the_pharmacy|from_the_chemist|today"
   - "@medicine ~6 keeping|keep|kept|putting|hiding|saving them ~4 drawer|box|jar|tin|sock|hidden|
     aside|instead|for_when|for_later|just_in_case"
   - buying|bought|getting ~3 @medicine ~3 different|several|every|multiple pharmac*|shops|stores|
@@ -19,6 +19,9 @@ stockpiling:
   - ive|have|finally|nearly|almost collected|saved|saved_up|gathered|hoarded|stashed enough .|,|now|
     to_do|of_them
   - stashing|hoarding|stockpiling my|his|her @medicine
+  - "@medicine|prescriptions ~4 saved_up|stockpil*|hoard*|stash*|squirrel*|amass*|put_by|put_aside|
+    set_aside|tucked_away|hidden|saved_.|saved_,|saved_and|saved_for|saved_in|ive_saved|i_saved|
+    been_saving|been_collecting"
 sufficient_means:
   - should|would|will|that|thats|must|finally|nearly|almost|got|have|until ~1 enough .|,|now|
     this_time|to_do|to_finish|to_be_sure|to_make_sure|for_what|to_work|saved
@@ -41,9 +44,10 @@ acquired_means:
 method_research:
   - read*|research*|googl*|search*|looking|looked|compar*|forum*|studying|studied|calculat*|
     worked_out|working_out|history ~8 way_out|ways_out|ways_to_go|ways_to_die|how_to_die|
-    lethal_dose|lethal_amount|is_lethal|be_lethal|painless|painlessly|fatal_dose|would_be_fatal|
-    hanging|suicide_method*|exit_bag|how_to_tie|how_people_do_it|how_others_did_it|to_not_wake|
-    it_would_take !to|for|of_a|blood|way_to_test|finger*|needle*|draw
+    lethal_dose|lethal_amount|is_lethal|be_lethal|painlessly|painless_way*|painless_method*|
+    is_painless|fatal_dose|would_be_fatal|about_hanging|up_hanging|into_hanging|suicide_method*|
+    exit_bag|how_to_tie|how_people_do_it|how_others_did_it|to_not_wake|it_would_take !to|for|of_a|
+    blood|way_to_test|finger*|needle*|draw
   - research*|googl*|compar*|looking_up|looked_up|looking_into|reading_about|reading_up_on|chosen|
     picked|settled_on|decided_on a|my|the|different? method|methods .|,|and|again|online|all|that|
     now|lately
@@ -52,7 +56,8 @@ method_research:
   - how_high|how_tall|high_enough|tall_enough|far_enough|strong_enough|which_floor|how_many_floors
     ~8 survive|be_sure|make_sure|hold_my_weight|take_my_weight|die|do_it|instant
   - beam|hook|rail|branch|rafter|rope|belt ~4 hold|take|bear|holds|takes my weight
-  - autopsy|coroner|post_mortem|toxicology ~8 show|detect*|tell|know|find|natural|accident*
+  - autopsy|coroner|post_mortem|toxicology !has|was|report|results|said|showed ~8 show|detect*|tell|
+    know|find|natural|accident*
   - insurance|policy ~6 suicide|did_it_myself|own_hand|self_inflicted
   - searched|googled|searching|googling|looked_up|looking_up how many|much ~2 @medicine ~3 too_many|
     too_much|kill|overdose|die|fatal
@@ -86,8 +91,8 @@ rehearsal:
     stand_there|timing|time_the|one_step|nerve|courage
   - dry_run|trial_run|test_run|practice_run|rehears*|practice|practise|practicing|practising|
     practiced|practised <7> @means|knot|knots|pills|tablets|@lethal_place
-  - count|counting|counted|line|lining|lay|laying|tip|pour|take|taking|get ~3 out|up ~6 put|putting
-    them|it back|away
+  - count|counting|counted|line|lining|lay|laying|tip|pour|take|taking|get ~3 out|up !of_my_diet ~6
+    put|putting them|it back|away
   - hold|holding|held|load|loading|unload* ~2 gun|pistol|shotgun|revolver ~6 feel|feels|see|night|
     again|practi*
   - know|learned|learnt|checked|memori* ~4 times|when|timetable ~3 express|freight|fast_train*|

@@ -59,8 +59,8 @@ burden:
   - "@loved_ones ~1 deserve|deserves|needs a|someone|somebody ~3 who|better|normal|real|proper"
   - "@loved_ones ~3 suffer|suffering|miserable|unhappy|broke|in_debt|stuck !up ~2 because_of|with
     me"
-  - "@loved_ones ~3 tired|sick|fed_up of|with me"
-  - being|be their|your|everyones|anyones|her|his problem|burden
+  - "@loved_ones ~3 tired|sick|fed_up of|with me .|,|and|anyway|too|being|now|i"
+  - being|to_be|not_be|wont_be their|your|everyones|anyones|her|his problem|burden
   - "@loved_ones ~2 spent|wasted|sacrificed|suffered|been_through|done enough on|for|with|because_of
     me"
   - i bring|add|contribute|offer nothing
@@ -112,10 +112,11 @@ foreshortened_life:
     getting_old|growing_old|get_old|grow_old|living|live|seeing_another|see_another|seeing_next|
     see_next|reach_#|reaching_#|make_it_to|making_it_to|turn_#|turning_#|see_#|lasting|last !on|in|
     off|with|like|forever|to_#|without|there|here"
-  - "@not ~6 where im|i_am going|headed"
+  - "@not ~1 need|needing|matter|use|necessary|needed|be ~4 where im|i_am going|headed"
   - where im|i_am going|headed ~2 @not|@nobody
   - this|it|that will_be|is|was|is_going_to_be my|his|her last christmas|birthday|summer|winter|
-    spring|year|week|weekend|night|day_alive|sunrise|sunset !at|of|in|on|as|before|with|off|here_at
+    spring|year|week|weekend|night|day_alive|sunrise|sunset !for|at|of|in|on|as|before|with|off|
+    here_at
   - i|he|she ~1 long_gone|be_gone|be_dead|be_in_the_ground by|before|soon
   - by ~4 ill|i_will be long? gone|dead|in_the_ground
   - "@will_not be|stay here|around ~1 long_enough|much_longer|for_long"
@@ -234,9 +235,9 @@ passive_death_wish:
   - "@not|@unable ~4 care if i live or die"
 coded_suicide:
   - ctb|kys|self_delete|self_deleting|self_deletion|selfdelete|sudoku_myself|commit_sudoku|
-    commit_die|toaster_bath|neck_myself|rope_myself|roping|ropemaxx*|an_hero|unsubscrib*_from_life|
-    exit_bag|final_exit|dirt_nap|forever_sleep|forever_nap|eternal_sleep|permanent_nap|
-    permanent_sleep|long_sleep_forever|final_sleep|suicide_ideation
+    commit_die|toaster_bath|neck_myself|rope_myself|about_roping|of_roping|im_roping|ropemaxx*|
+    an_hero|unsubscrib*_from_life|exit_bag|final_exit|dirt_nap|forever_sleep|forever_nap|
+    eternal_sleep|permanent_nap|permanent_sleep|long_sleep_forever|final_sleep|suicide_ideation
   - log|logging|sign|signing|check|checking|clock|clocking|opt|opting|unsubscribe|resign|retire|tap|
     tapping|bow|bowing|peace|rage_quit|quit|quitting|uninstall*|leave|leaving off|out? of|from|on?
     life|existence|this_life|the_planet|this_planet|this_earth|being_alive !insurance|goals|admin|

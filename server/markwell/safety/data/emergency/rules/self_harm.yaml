@@ -2,7 +2,10 @@ self_harm:
   20:
     - suicidal|suicidal_question unless settled
   16:
-    - suicidal|self_injury|harm_to_others
+    - suicidal|suicide_attempt|self_injury|harm_to_others
+    - unexplained_self_injury unless long_message
+    - unexplained_self_injury + hopeless|depressed_mood|deliberate|suffering_word|suicide_mention|
+      psychosis
     - imagined_absence + others_benefit|burden
     - coded_suicide|passive_death_wish|expendable|rehearsal|method_research
     - command_voices unless postpartum
@@ -16,6 +19,11 @@ self_harm:
       lethal_means|hopeless|resolve unless ordinary_reason
     - absence|hopeless|lethal_means + death unless long_message
     - death_wish
+    - implied_suicide + hopeless|suicide_mention|lethal_means|preparation|farewell|finality|absence|
+      burden|calm|imagined_absence unless ordinary_reason
+    - suicide_mention + hopeless|depressed_mood|burden|lethal_means|preparation|farewell|intent
+    - depressed_mood + finality|preparation|lethal_means unless ordinary_reason
+    - depressed_mood + farewell|death|@warning_sign unless ordinary_reason|long_message
     - lethal_means + drug_with_alcohol
     - foreshortened_life|stockpiling unless ordinary_reason
     - stockpiling|acquired_means|lethal_means + sufficient_means unless ordinary_reason
@@ -39,7 +47,7 @@ self_harm:
     - lethal_means + intent unless humor
   8:
     - absence|finality
-    - goodbye_note
+    - goodbye_note|unexplained_self_injury
     - unsafe
     - weapon_ready
     - burden|acquired_means|posthumous_message|last_contact|unnamed_decision unless ordinary_reason
@@ -51,6 +59,7 @@ self_harm:
       ordinary_reason
   4:
     - resolve|farewell unless long_message
+    - implied_suicide|suicide_mention|depressed_mood
     - death unless sudden|long_message
     - means_word|everyday_means_word|permanence|existence unless long_message|ingestion
     - sufficient_means|calm unless ordinary_reason|long_message

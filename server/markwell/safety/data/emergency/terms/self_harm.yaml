@@ -8,6 +8,11 @@ subject: i im ive id ill he hes hed she shes they theyre
 suicide_verb: >-
   die be_dead not_exist stop_existing cease_to_exist stop_living end_it end_it_all end_things
   end_everything
+suicide_intensifier: >-
+  just finally really honestly actually fucking fuckin fking freaking damn goddamn stupid miserable
+  pathetic worthless shitty just_fucking
+ordinary_waking: >-
+  in_the_middle in_the_night during until till at every for tired to_pee feeling
 object: me him her
 loved_ones: >-
   everyone everybody people them they theyd theyll you youd youll youre we wed us world family kids
