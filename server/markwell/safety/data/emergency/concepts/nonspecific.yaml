@@ -1,4 +1,4 @@
-# Open classes. They name no particular sign, so unfamiliar wording still adds to a score.
+# Open classes, which name no particular sign, and circumstances that apply to any body system.
 
 vital_function:
   - chest|breathing|breathe|breath|throat|tongue|speech|vision|lungs|heart|pulse|face|lips|smile|
@@ -37,9 +37,30 @@ vital_dysfunction:
     day|work|is_fine|is_ok|smells|smell|stinks|infection <6> @abnormal !say_i|say_ive|understand|
     find_the|believe|wait|afford|remember|decide|tell|sync*|figure"
   - "@side side|arm|leg|hand|eye <5> @abnormal|buckled|not_there|not_mine|isnt_there"
-  - "@side side ~4 not_there|not_mine|isnt_there"
 gushing:
-  - pouring|gushing|gushed|streaming|flooding|soaking|soaked|dripping|pooling|puddle
+  - pouring|gushing|gushed|streaming|flooding|soaking|soaked|dripping|pooling|puddle !it|in_warm|
+    in_epsom|in_salt
 severe_pain:
-  - "@severe <2> @pain"
-  - "agony|screaming|crying_in_pain|in_tears_with|pain_is_a_#"
+  - "@pain_intensity <2> @pain"
+  - "agony|screaming|crying_in_pain|in_tears_with|pain_is_a_#|in_a_lot_of_pain|in_alot_of_pain|
+    in_so_much_pain"
+extreme_pain:
+  - "@pain_extreme <3> @pain"
+  - worst ~1 pain
+  - in agony
+  - screaming|crying|rolling|moaning ~1 in|with|from the? pain
+recent_procedure:
+  - "@invasive_procedure ~8 @recent_day"
+  - had|got ~4 removed ~3 @recent_day
+  - just|recently had|underwent ~4 @invasive_procedure
+  - day|days post|after|since ~3 @invasive_procedure
+dangerous_diagnosis:
+  - have|has|got|found|shows|showed|say_its|said_its|says_its|diagnosed_with|suspects ~3
+    pneumothorax|gangrene|cord_compression|cauda_equina|bowel_obstruction|blocked_bowel|
+    detached_retina|retinal_detachment|aortic_dissection|peritonitis|perforated_bowel|
+    strangulated_hernia|internal_bleeding
+  - obstruction|blockage in ~2 bowel|intestine*
+  - suffering from appendicitis|gangrene|peritonitis
+hospital_refusal:
+  - refus*|@not ~2 go|going ~2 er|a_e|emergency|hospital
+  - get|convince|persuade him|her|them to ~3 hospital|er|a_e
