@@ -8,16 +8,23 @@ bleeding:
     - black_stool unless dark_stool_cause
     - dark_stool + bleeding_risk|anticoagulated|vomiting_blood|bleeding unless dark_stool_cause
     - dark_stool + near_fainting|fainting|pallor unless dark_stool_cause
-    - heavy_bleeding unless period
-    - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain|pallor
-    - bleeding|deep_cut + failed_remedy
+    - rectal_bleeding + dizziness|near_fainting|fainting|anticoagulated|severe_abdominal_pain|
+      pallor|heavy_bleeding|fever|vomiting|immunosuppressed|weakness
+    - rectal_bleeding + abdominal_pain + recent|acute|acute_time
+    - bleeding|deep_cut + failed_remedy unless long_message
+    - bleeding + fainting
+    - extensive_bruising + fever|purple_rash|dizziness
     - injury|deep_cut + gushing
+  11:
+    - heavy_bleeding unless period|minor_bleeding_source
   8:
-    - bleeding + anticoagulated|near_fainting|deep_cut
+    - bleeding|bloody_urine + anticoagulated|near_fainting|deep_cut
   7:
     - heavy_bleeding|deep_cut
   6:
     - rectal_bleeding unless dark_stool_cause
+  5:
+    - extensive_bruising unless exertion|needle|diabetes
   4:
-    - bleeding unless undated_history
+    - bleeding|bloody_urine unless undated_history
     - gushing unless long_message
