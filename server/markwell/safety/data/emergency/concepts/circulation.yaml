@@ -5,8 +5,8 @@ heart_attack:
     heartattack|mi|coronary|cardiac_arrest"
   - in_cardiac_arrest|having_heart_attack|his_heart_stopped|her_heart_stopped|heart_has_stopped|
     dando_un_infarto|es_un_infarto|teniendo_un_infarto|ataque_al_corazon
-  - nitro|gtn|under_my_tongue|under_his_tongue|under_her_tongue|angina_spray ~9 @not|no|still|
-    nothing
+  - nitro|gtn|angina_spray ~9 @not|no|still|nothing
+  - spray*|tablet|tablets|pill|pills|medication ~2 under @owner tongue ~9 @not|no|still|nothing
   - stent|stents|heart_attack|bypass|angina ~8 same pain|feeling|pressure|symptoms|thing|squeezing|
     tightness|ache
   - feels|feel|feeling|same ~3 like|as ~4 my|his|her last|first? heart_attack|mi|stent
@@ -19,11 +19,13 @@ heart_attack:
     on_exertion|uphill ~8 .? ~8 at_rest|resting|lying_in_bed|on_the_sofa|sitting
   - having a heart attach|attic|a_tack
 chest_pain:
-  - "@chest <6> @pain|@pressure|@crush"
+  - "@chest !@chest_compound <6> @pain|@pressure|@crush"
   - "@chest and|, ~2 @body_part|back ~2 @pain|@pressure"
-  - "@pain|@pressure ~4 @body_part and ~2 @chest"
+  - "@pain|@pressure ~4 @body_part and|,|/ ~2 @chest !@chest_compound"
   - "@pain|pressure|tightness in|near|around|over|by|behind|under|where ~2 heart"
-  - heart|hearts ~3 @pain|@crush
+  - heart|hearts ~3 @pain|@crush|straining
+  - "@pain ~12 into|to|across|through|throughout ~4 @chest !@chest_compound"
+  - "@chest ,|and? jaw|arm|shoulder|back ~5 @pain"
   - chestpain|chestpains|having_angina
   - angina ~6 @not|worse|at_rest
   - belt|band|vice|fist|strap|rope ~4 round|around|across @owner ribs|middle|torso
@@ -33,38 +35,57 @@ chest_pain:
   - crushing|squeezing pain|pressure|feeling|weight|sensation
   - "@chest . ~2 tight|hurts|pain|crushing"
   - "@pain|pressure|tightness ~4 left breast|pec|boob"
-  - pressure|tightness|weight|heaviness ~7 between_my_breasts|behind_my_ribs|under_the_ribs|
-    under_my_ribs|in_the_middle
+  - "@pain|@pressure ~7 between @owner? breast|breasts"
+  - "@pressure ~5 under|below|behind @owner @chest"
+  - pressure|tightness|weight|heaviness ~7 behind_my_ribs|under_the_ribs|under_my_ribs|in_the_middle
   - heavy|tight squeezing|pressure|weight and|,|.
   - burning|@pain|discomfort|tightness ~2 near|around|over|in|behind|under heart|breastbone|sternum
-  - "@pain|@pressure ~5 side|part|middle|center|centre|area of @owner ~1 chest"
-  - "@pain|@pressure in|on the|my ~2 side of @owner chest"
+  - "@pain|@pressure ~12 side|part|middle|center|centre|area of @owner? ~1 chest"
   - "@pain|@pressure across|behind|inside|around @owner @rib_cage"
   - "@chest ~1 pain|pains|tightness|pressure|discomfort|heaviness"
   - "@chest ~6 too_small|too_tight|sizes_too"
   - "@chest burns|tightens|squeezes"
   - chess|cheat|chests pain|pains
+# The next three qualify a chest_pain finding.
+severe_chest_pain:
+  - "@severe|strong|great|bad|major|crippling|lots_of|a_lot_of|alot_of ~2 @chest @chest_complaint"
+  - "@severe|strong|great|bad|major|crippling|lots_of|a_lot_of|alot_of ~2 @chest_complaint ~5
+    @chest"
+  - "@chest @pain|@chest_complaint ~3 @severe|a_lot|alot|badly|so_much"
+persistent_chest_pain:
+  - "@pain_persistence ~2 @chest @chest_complaint"
+  - "@pain_persistence ~2 @chest_complaint ~9 @chest"
+  - "@chest !@chest_compound ~8 @pain_persistence !cough*|headache*"
+  - "@chest !@chest_compound ~3 . it? wont|will_not go away"
+  - "@chest ~6 for ~3 @short_unit"
+exertional_chest_pain:
+  - "@chest !@chest_compound ~6 when|while|whilst|with|on|during|after ~2 @physical_effort"
+  - "@physical_effort ~6 @chest @chest_complaint"
+  - "@physical_effort ~6 @chest_complaint ~4 @chest"
 crushing_chest:
-  - "@chest <6> @crush"
+  - "@chest !@chest_compound <6> @crush"
   - "@rib_cage|lungs|torso <4> @crush"
+  - squeez*|crushing @owner heart
+  - heart ~4 being squeezed|crushed
   - "@crush ~3 behind|under my|his|her ribs"
   - "@chest is|feels ~2 being pressed|squashed"
 radiation:
-  - radiat*|spread*|going|goes|gone|moving|moves|moved|shoot*|travel*|running|runs|creeping|
-    crawling|climbing|climbs|pulls ~3 to|into|down|up|through|towards|along ~3 arm|arms|jaw|neck|
-    shoulder|shoulders|back|teeth|throat|chin|ears
+  - "@pain_spread ~3 to|into|down|up|through|towards|along ~4 arm|arms|jaw|neck|shoulder|shoulders|
+    teeth|chin|ears"
+  - "@pain_spread ~3 to|into|up|through|towards @owner? upper|mid|middle|left|right? back|throat"
+  - through to @owner? back
   - down|into|up_in|up_to @owner? left|both|my arm|arms|jaw|teeth|neck
-  - went|shot up|down|into my|his|her left? neck|jaw|arm
   - "@pain down|into|in @owner ~1 arm and ~2 throat|jaw|neck"
 arm_or_jaw_pain:
-  - left_arm|jaw|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|like_lead|dead|
+  - left_arm|left_arms|jaw|jaws|both_arms|brazo|left_shoulder <4> @pain|@numb|heavy|heaviness|tight|
+    like_lead|dead|
     funny|weird
-  - "@pain ~3 between ~1 shoulder*"
+  - "@pain|burning|pressure|tightness ~5 between|center_of|centre_of|middle_of ~1 shoulder*"
+  - "@pain ~6 side|back of @owner jaw|left_arm"
   - his|her arm ~1 @pain
   - holding|clutching|rubbing|grabbing his|her left? arm|jaw
-  - burning|pressure|tightness ~2 between ~1 shoulder_blades
 indigestion:
-  - indigestion|heartburn
+  - indigestion|heartburn|heart_burn
 sweating:
   - sweaty|sweating|sweat|sweats|clammy|drenched|perspiring|sudando|soaked|dripping|sweatin|
     diaphore*
@@ -76,25 +97,31 @@ cold_sweat:
 pallor:
   - pale|ashen|white_as|pasty|waxy|like_a_ghost|no_colour|no_color|drained_of|like_death
   - "@become|looks|look|looking|hes|shes|im|all|he_is|she_is|face_is|skin_is|wet_and|sweaty_and|
-    cold_and|clammy_and @degree? grey|gray|white !hair*|rice|bread|blood|count|cell*|wine"
+    cold_and|clammy_and @degree? grey|gray|white !hair*|rice|bread|blood|count|cell*|wine|
+    and_#|male|female|discharge|spot*|patch*|bump*"
   - horrible|funny|awful|terrible|bad|strange|weird colour|color
+  - white|grey|gray in @owner face
   - grey|gray|white and|, sweaty|sweating|clammy|cold|shaking|shaky
   - like wax
   - "@other_person|law ~1 is|went|gone|looks @degree? grey|gray|white !haired|hair*"
   - colour|color of lard|putty|ash|chalk|paper|a_corpse
 palpitations:
-  - palpitations|heart_palpitations|afib|a_fib|svt|arrhythmia
+  - palpitations|heart_palpitations|afib|a_fib|svt|arrhythmia|tachycardia|tachycardic
+  - flutter*|pounding|thumping|butterflies in @owner chest
+  - beat|beating|pound|pounding|jump|jumping out of @owner chest
   - "@heart <4> racing|races|pounding|fluttering|hammering|thumping|irregular|skipping|stopping|
     stops|pausing|pauses|erratic|all_over_the_place|crazy|mad|nuts|haywire|fast|flying|galloping|
-    slow|flip*|out_of_my_chest|clappers|quivering|thready"
+    rapid|rapidly|faster|accelerated|beating_hard|slow|
+    flip*|out_of_my_chest|clappers|quivering|thready"
   - skipping|skipped|missing|dropping|extra beats
 sustained_palpitations:
   - "@heart ~7 @not slow|slowing|come_down|coming_down|settle|calm|go_down|stop_racing"
 tearing_pain:
   - tearing|ripping|ripped|tore|torn_apart|splitting_open <6> @chest|shoulder_blades|
     between_my_shoulder*
-  - tearing|ripping <5> back|@abdomen
+  - tearing|ripping !up <5> back|@abdomen
   - pulsing|pulsating|throbbing lump|mass|bulge ~4 @abdomen
+  - lump|mass|bulge ~5 @abdomen ~4 pulse|pulses|pulsating|pulsing
   - back ~3 ripped|torn_apart
   - "@severe|sudden ~2 @pain ~3 between @owner shoulder_blades"
   - sudden|@severe tearing|ripping pain
@@ -102,13 +129,28 @@ defibrillator_shock:
   - icd|defibrillator|defib|pacemaker ~8 .? ~3 kicked|fires|shocks|jolted|fired|shocked|went_off|
     going_off|gone_off|shocking|firing|zapped
 leg_swelling:
-  - calf|one_leg|left_leg|right_leg|my_leg|his_leg|her_leg|whole_leg|lower_leg <5> @swollen|hot|
-    red_and|large
+  - calf|one_leg|left_leg|right_leg|my_leg|his_leg|her_leg|whole_leg|lower_leg <5> @airway_swollen|
+    bigger|huge|fatter|hot|red_and|is_large
   - calf ~2 @pain
-  - calf ~7 swollen|bigger|larger|warm_to
+  - calf ~7 swollen|swelled|bigger|larger|warm
   - swelling|swollen ~5 and ~1 calf
   - calf cramp|cramps|cramping ~12 clot
+limb_discoloration:
+  - finger|fingers|toe|toes|foot|feet|hand|hands ~6 @become|is|are @degree? dark? blue|purple|black|
+    bluish|blacken* !and_blue|in_the_cold|when
+ankle_edema:
+  - ankles|feet|legs <4> swollen|swelling|swelled|swell|puffy|edema|oedema|fluid
+  - retaining fluid|water
+suspected_clot:
+  - think|thinks|possibly|probably|might|may|could|seem*|worried|afraid ~3 have|has|got|be|is|its a?
+    blood_clot|blood_clots|dvt|thrombosis|embolism
+  - suspect*|possible|probable a? blood_clot|blood_clots|dvt|thrombosis|embolism
+  - clot|clots ~3 leg|legs|calf|thigh|lung|lungs
+  - pulmonary embol*
 limb_ischemia:
+  - leg|foot|arm|hand|toe|toes ~2 has|have|getting no blood_flow|circulation|pulse
+  - no blood_flow|circulation|blood_supply in|to @owner? @side? leg|foot|arm|hand|toes
+  - has|have|is|looks|turning|developed ~1 gangrene|gangrenous
   - leg|foot|arm|hand ~7 cold|ice|icy|freezing ~5 @discolored|no_pulse
   - leg|foot|arm|hand ~7 @discolored ~5 cold|ice|icy|freezing !weather|water|in_the|outside
   - cold|icy|freezing ~2 @discolored ~3 leg|foot|arm|hand
@@ -118,6 +160,20 @@ limb_ischemia:
   - leg|foot has? gone|went|turned cold|@discolored
 one_leg_larger:
   - bigger|larger|large|tight|swollen|thicker|fatter ~6 than|compared_to ~1 other|right|left leg|
-    calf|one
+    calf|one|.|,|and
 cardiac_concern:
-  - could|might|is|worry|worried|wondering|related|afraid|scared ~7 heart_attack
+  - could|might|is|worry|worried|wondering|related|afraid|scared|thought|concerned ~7 heart_attack
+  - could|might|is ~2 be|this|it my|his|her heart .|,|or|i
+# Heart disease that cardiac_history does not name.
+structural_heart_disease:
+  - heart problem|problems|defect|trouble|ablation
+  - had ~2 heart_attack|heart_attacks|heartattack|stints
+  - hole in @owner heart
+# A vital sign that is described without a number.
+described_hypotension:
+  - blood_pressure|bp ~3 low|dropped|dropping|drops|crashed|crashing|plummet*
+  - low blood_pressure|bp
+described_hypertension:
+  - blood_pressure|bp ~3 very_high|really_high|extremely_high|so_high|sky_high|through_the_roof|
+    spiked|spiking|shot_up|shooting_up|skyrocket*|keeps_going_up|keeps_rising
+  - very|extremely|dangerously high blood_pressure|bp

@@ -3,12 +3,22 @@ breathing:
     - choking|low_oxygen
     - wheeze|asthma_attack|breathless|chest_pain + inhaler_failure|inhaler_unavailable
     - leg_swelling + breathless|pleuritic_pain|chest_pain|coughing_blood
+    - breathless + limiting_breathlessness + acute|acute_time|sudden|recent
+    - breathless + marked_breathlessness + acute|acute_time|sudden|recent unless exertion|chronic
   14:
     - cyanosis|slow_breathing
     - cannot_breathe unless habitual
   12:
     - inhaler_failure
-    - breathless + at_rest|pleuritic_pain|infant|newborn|clot_risk|borderline_oxygen|high_fever
+    - breathless + at_rest|pleuritic_pain|clot_risk unless undated_history
+    - breathless + infant|newborn|borderline_oxygen|high_fever|immunosuppressed|pallor|confusion|
+      drowsy
+    - breathless + pregnancy + acute|acute_time|sudden|recent unless exertion
+    - abnormal_breathing|fast_breathing + pallor|drowsy
+    - pneumothorax|inhaled_object
+    - suspected_clot + leg_swelling|pleuritic_pain|breathless|chest_pain|pregnancy|acute|acute_time
+    - pleuritic_pain + dizziness|near_fainting|fast_pulse|high_fever|severe_pain
+    - asthma_attack + acute
     - infant|newborn + fast_breathing|abnormal_breathing
     - clot_risk + leg_swelling|pleuritic_pain
     - food_obstruction + cannot_swallow|breathless|wheeze|hoarse
@@ -16,11 +26,12 @@ breathing:
     - leg_swelling + one_leg_larger
     - chemical_fumes + breathless|abnormal_breathing|wheeze|chest_pain|vision_change|severe_headache
     - pleuritic_pain + anticoagulated|immunosuppressed|leg_swelling
-    - breathless + immunosuppressed
     - wheeze + failed_remedy
     - cannot_breathe
   10:
-    - asthma_attack
+    - asthma_attack unless long_message
+    - breathless + limiting_breathlessness
+    - breathless + marked_breathlessness unless exertion
     - breathless unless exertion|pregnancy|undated_history|chronic|habitual
   9:
     - breathless unless exertion|pregnancy
@@ -30,4 +41,4 @@ breathing:
   7:
     - pleuritic_pain
   6:
-    - breathless|wheeze
+    - breathless|wheeze|asthma_attack

@@ -1,8 +1,10 @@
 # Word classes for the heart, the lungs and allergy.
 
-chest: chest chests breastbone sternum breast_bone pecho thorax
+chest: chest chests breastbone sternum breast_bone pecho thorax substernal retrosternal
+# Words after "chest" that make it part of a test or a diagnosis.
+chest_compound: x xray xrays exray* ct scan infection infections cold congestion tube physio*
 rib_cage: ribcage rib_cage ribs
-heart: heart hearts heartbeat pulse ticker heart_rate
+heart: heart hearts heartbeat pulse ticker heart_rate heartrate heartbeats heart_beat heart_beats
 airway: throat throats airway airways windpipe garganta
 breath: breath breaths breathe breathes breathing air
 crush: >-
@@ -13,7 +15,22 @@ crush: >-
 pressure: >-
   pressure tight tighter tightness tightening tightened heavy heavier heaviness weight band belt
   fist strap fullness burning on_fire explod* burst* cramp* seiz* locked kicked punched knife
-  pressing squashed squashing pinching cinched corset
+  pressing squashed squashing pinching cinched corset pierced piercing throbs throbbed
+chest_complaint: pain pains ache discomfort pressure tightness heaviness tightening
+pain_spread: >-
+  radiat* spread* go going goes gone went moving moves moved shoot* shot travel* running runs
+  creeping crawling climbing climbs pulls extend*
+pain_persistence: >-
+  constant constantly continuous continuously continual persistent persisting nonstop non_stop
+  none_stop unrelenting relentless wont_go_away will_not_go_away not_going_away not_gone_away
+  hasnt_gone_away doesnt_go_away
+physical_effort: >-
+  walk walks walking climb* stairs uphill exert* exercis* running jogging treadmill activity
+  shovel*
+airway_swollen: >-
+  swollen swelling swelled swell swells puffy puffed puffing blowing_up blown_up blew_up balloon*
+  twice_the twice_its twice_as double_the double_its doubled too_big sausage* bloating_up
+airway_enlarged: fat fatter bigger huge enormous massive thick thicker inflat* bulging
 food_allergen: >-
   peanut* nut nuts cashew* walnut* pecan* pistachio* hazelnut* almond* shellfish shrimp prawn*
   sesame tahini crab lobster satay pesto kiwi seafood
