@@ -7,9 +7,9 @@ cannot_breathe:
     better"
   - "@unable|not|isnt|arent even|seem_to? get|getting|catch|take|draw|pull|find !a_full|a_deep|
     a_good|deep|a_satisfying|a_real|my_full|short|shortness|out_of ~3 air|breath|oxygen"
-  - gasping|gasps|suffocating|suffocate|suffocation|respiratory_distress|respiratory_failure|
-    retracting|smothering|being_smothered|no_puedo_respirar|
-    no_puede_respirar|stridor|starved_of_air|gulping_air|gulping_for
+  - gasping|gasps|suffocating|suffocate|suffocation|in_respiratory_distress|in_respiratory_failure|
+    smothering|being_smothered|no_puedo_respirar|no_puede_respirar|stridor|starved_of_air|
+    gulping_air|gulping_for
   - fight*|struggl*|gasp*|stop|stopping|pause|gulp*|claw*|desperate|starving|reaching|straining for|
     to_get air|breath
   - "finish|complete|speak|talk|say|get_out|manage|string ~4 sentence|sentences|few_words|#_words ~5
@@ -18,7 +18,7 @@ cannot_breathe:
     sentences|words|word"
   - too breathless|wheezy|out_of_breath|winded|puffed to talk|speak|walk|stand|move|eat|feed
   - ribs|chest|skin|neck|throat|tummy|belly ~4 sucking|sucks_in|pulls_in|pulling_in|indrawing|
-    retractions|sucked_in|caving_in|tugging|sinking_in|going_in
+    retract*|sucked_in|caving_in|tugging|sinking_in|going_in
   - feel|feels|like|im ~2 drowning !in
   - air ~2 @not go|going|get|getting|come|coming|move|moving
   - breathing|breathe !and|,|problem*|which ~3 getting_harder|a_struggle|really_hard|so_hard|
@@ -30,15 +30,15 @@ cannot_breathe:
   - high_pitched|grunting|crowing|squeak*|rasping|harsh <5> @breath
   - every|each breath ~3 fight|struggle|effort|battle
   - nostrils ~1 flaring
+  - "@other_person|still is|has? retracting|retractions"
   - fighting|struggling|working for|on ~1 breath|breaths
   - "@unable fill|inflate|expand|empty ~1 lungs|chest"
   - breathing|breath !after|and|when ~2 stopped|stopping|failing|giving_out
   - running|run out of air|oxygen
-  - no air ~2 getting|going|coming|in
   - breathing|breathe|breath ~4 all_my|so_much|huge|real effort|energy|work
   - sucking|pulling|tugging in ~3 ribs|neck|chest
   - high_pitched|squeaky|whistling noise|sound ~4 breath*|inhal*|throat
-  - hardly|barely|no any? air ~1 moving|going|getting|coming
+  - hardly|barely|no any? air ~2 moving|going|getting|coming|in
   - "@severe|severely|very|so|really short_of_breath|shortness_of_breath|breathless|breathlessness|
     out_of_breath ~6 @unable"
   - "@severe breathlessness|shortness_of_breath|difficulty_breathing|trouble_breathing|
@@ -56,24 +56,18 @@ cannot_breathe:
   - skin ~3 pulls|pulling|sucks|sucking|sinks ~2 between|under ~1 ribs
 breathless:
   - short|shortness|out of breath|breathe|puff|air
+  - short|shortness in|on? breath|breaths|breathes
   - breathless*|dyspnea|dyspnoea|falta_el_aire|falta_mucho_el_aire|falta_de_aire|air_hunger|winded|
     puffed_out|get_puffed|puffing|huffing
-  - "@difficulty in|to|with? @owner? breathe|breathing|breath|catching_my_breath"
+  - "@difficulty in|to|with|while? @owner? breathe|breathing|breath|catching_my_breath"
   - "@difficulty to? get|getting|pull|draw|take|taking|catch ~2 air|breath|breaths|breathes"
   - breathing ~3 difficult*|hard|harder|labored|laboured|trouble|problem*|issue*|struggle|worse|bad|
     tight|heavy
-  - breath ~3 labored|laboured
   - lose|losing|loosing|lost @owner breath
-  - "@difficulty while|when|on|in_chest_and breathing"
   - "@unable|seem_to_be_able_to|being_able_to ~1 breathe|breath deep|deeply|properly|well|fully|
     easily"
-  - s . oxygen . b
-  - labored|laboured breathing
-  - loss_of_breath|short_breath|short_on_breath|short_breaths|short_breathes|not_breathe_well|
-    not_breath_well|
-    breathing_is_not_proper
-  - shortness_in_breath|short_in_breath
-  - labors|labours|laboring|labouring ~2 breathing
+  - labored|laboured|labors|labours|laboring|labouring <3> breathing|breath
+  - loss_of_breath|not_breathe_well|not_breath_well|breathing_is_not_proper
   - harder|hard|difficult for me|him|her to ~3 breathe|breath|breaths
   - sob on|at|with|and|when|since
   - with|have|having|has sob
@@ -90,7 +84,6 @@ limiting_breathlessness:
     around_the_house|about_the_house|to_the_bathroom|to_the_toilet|getting_dressed|just_walking|
     just_talking|just_standing|just_doing|slightest|minimal|least_effort
   - "@unable lie|lay|sleep flat|down|on_my_back|on_his_back|on_her_back ~5 @breath"
-  - sleep|sleeping|sleeps ~2 sitting_up|upright|propped_up ~6 @breath
 marked_breathlessness:
   - very|extremely|so|really|severely|increasingly short_of_breath|breathless|out_of_breath
   - very|extremely|so|really hard|difficult time|for_me|for_him|for_her? to? breathe|breath|
@@ -108,16 +101,14 @@ abnormal_breathing:
   - breathing ~2 whistle|whistles|rattle|groaning|grunting
   - whistle|whistling|squeak when ~1 inhale|inhales|breathe_in|breathes_in
   - noisy|shallow breaths|breathing
-  - breathe|breath shallow
   - barking|seal_like|croupy ~1 cough
 fast_breathing:
-  - breathing|breaths|breathes|breath ~3 fast|faster|rapid*|quick*|heavily|deep !vein|sleep
+  - breathing|breaths|breathes ~3 fast|faster|rapid*|quick*|heavily|deep !vein|sleep
   - rapid|fast|quick|deep shallow|heavy? breathing
   - panting|hyperventilating
   - belly|tummy|chest ~3 pumping|heaving|going_in_and_out|going_up_and_down ~4 fast|quick*
   - head bobs|bobbing ~2 breath*
 slow_breathing:
-  - breathe|breathes slow|slowly|very_slowly !and|in|through|to
   - breathing|breaths ~4 slow|slowly|slowed|slowing|gurgl*|rattl*|stops|keeps_stopping|pauses
   - snoring_noise*|snoring_sound*|snoring_weird*|snoring_strange*|weird_snoring|agonal|death_rattle
   - long pauses|gaps ~3 breath*
@@ -149,40 +140,35 @@ asthma_attack:
   - asthma ~3 worse|playing_up|flaring|acting_up ~6 cant|inhaler|breath*
 inhaler_failure:
   - inhaler|inhalers|puffer|nebulizer|reliever|puffs|nebs|asthma_pump ~5 @not|stopped|barely
-    working|helping|help|work|touching|touch|helped|worked|doing|done|lasting|cutting|making|made
-  - inhaler|inhalers|puffer|puffs|nebulizer|reliever|nebs ~6 still|no_better|nothing|no_relief|
-    no_help|no_effect|no_improvement|no_difference|no_change|useless|worse
-  - neb|nebs|nebulizer|puffs|pumps ~4 still ~2 tight|wheez*|breathless|struggling
-  - inhaler|puffer|nebulizer|reliever ~2 every hour|half_hour|#_minutes|#_hours_or_less|couple
-  - inhaler|puffer|nebulizer|reliever ~3 @not seem|seems to help|work|be_helping|be_working
+    seem_to|seems_to? working|helping|help|work|touching|touch|helped|worked|doing|done|lasting|
+    cutting|making|made|moved|shifted|changed
+  - inhaler|inhalers|puffer|puffs|pumps|nebulizer|reliever|neb|nebs ~6 still|no_better|nothing|
+    no_relief|no_help|no_effect|no_improvement|no_difference|no_change|useless|worse
+  - inhaler|puffer|nebulizer|reliever ~2 every hour|half_hour|#_minutes|#_hours_or_less
   - peak_flow ~2 @not ~1 register
-  - inhaler|nebulizer|reliever @not moved|shifted|changed
 inhaler_unavailable:
   - inhaler|puffer|reliever <4> empty|ran_out|run_out|lost|cant_find|no|left
 cyanosis:
   - lips|lip|face <4> @blue !hair*|bubble|cyst|spot*|vein*|light|from_the_berries|beard|bump*|mark*|
     dot*|lump*|bruis*
-  - tongue|mouth|gums is|are|has|have|look|looks|looking? @become? @intensifier? blue|bluish|
-    blueish|
-    dusky !spot*|vein*|bump*
+  - tongue|mouth|gums is|are|has|have|look|looks|looking? @become? @intensifier? blue|bluish|dusky
   - blue|bluish tongue|mouth
   - tongue|mouth ~4 @airway_swollen ~2 @blue
   - "@other_person|im ~3 @become @degree? purple !from|with_rage|when_i"
   - is|and|now going|getting|turning purple
-  - "@become @degree? blue|bluish|dusky !in_the_cold|black|when_i|with_rage|from|and_black|
+  - "@become|go @degree? blue|bluish|dusky !in_the_cold|black|when_i|with_rage|from|and_black|
     and_yellow|and_green"
   - "@other_person ~8 looks|looking|is|hes|shes blue|bluish"
   - nails|fingertips|nail_beds|fingernails <3> blue|bluish !in_the_cold|polish
   - blue|bluish|grey|gray|purple tinge|tint? around|round the|his|her|my? lips|mouth
   - cyanosis|cyanotic|cyanosed|esta_morado|labios_morados|labios_azules
   - skin ~3 turned|turning|gone|is greyish|grayish? blue|bluish
-  - goes|going|go blue !in_the_cold
   - face ~1 turning|going dark
   - cold ,|and blue
 choking:
-  - is|hes|shes|im|still|keeps|started|baby|help choking !her|him|me|the|up|back|my
-  - choking|choked on ~9 cant|wont|not|still|silent|no_sound|stuck
+  - is|hes|shes|im|still|keeps|started|baby|help|now choking !her|him|me|the|up|back|my
   - choking on
+  - choked on ~9 cant|wont|not|still|silent|stuck
   - stuck|lodged|caught <3> windpipe|airway
   - clutching|grabbing|holding|clawing at? @owner throat
   - heimlich|back_blows|back_slaps
@@ -190,16 +176,15 @@ choking:
   - choked|choking ~10 gurgling|@blue|limp|cant_cough|cant_cry|no_noise
   - stuck|lodged|hung|caught in his|her|my throat ~8 no_sound|cant_breathe|cant_speak|cant_talk|
     cant_cough|silent|@blue
-  - now choking
   - and choking .|,|help|please|now
-  - choked|choking|swallowed|swallow ~8 no|no_more sound|noise
-  - choked with|on ~10 no_more|no sound|noise
+  - choked|choking|swallowed|swallow ~10 no|no_more sound|noise
   - "@child ~9 choked"
   - stuck|lodged|hung|caught in his|her throat ~5 @not making ~1 sound|noise
+paralytic_toxin:
+  - octopus|pufferfish|fugu|cone_snail
 inhaled_object:
   - inhaled|aspirated|breathed_in ~4 pill|tablet|some_food|piece|nut|peanut|seed|bead|popcorn|bone|
-    coin|
-    kernel|rice|candy|sweet|pin|tooth
+    coin|kernel|rice|candy|sweet|pin|tooth
   - stuck|lodged ~3 lung|lungs|wind_pipe|trachea
 food_obstruction:
   - food|steak|meat|bone|chicken|something|grape|sweet|candy|pill|piece ~5 stuck|lodged|
@@ -219,18 +204,18 @@ anaphylaxis:
   - second|another|#_nd|both epipen|epi_pen|adrenaline|epi|auto_injector
   - had|need|needed|having|about to use ~1 epipen|epi_pen|auto_injector
 airway_swelling:
-  - "@airway <5> closing|closed|close_up|closes|shut|shutting|narrow*|constrict*|cerrando|
-    seizing|shrinking|smaller|tighter|strangl*|swollen_shut|pinhole|is_blocked|feels_blocked"
+  - "@airway <5> closing|closed|close_up|closes|shut|shutting|narrow*|constrict*|cerrando|seizing|
+    shrinking|smaller|tighter|strangl*|swollen_shut|pinhole|is_blocked|feels_blocked"
   - "@airway|tongue ~3 is|are|keeps|starting_to|started|started_to ~1 swelling|swell|tightening"
   - tongue|tongues|uvula <5> filling|fills|blocking|doubled|twice_the|twice_its|balloon*
-  - tongue ~3 @not fit
   - tongue feels @intensifier? thick|fat|too_big|huge
+  - tongue ~3 @not fit
   - "@unable swallow ~3 spit|saliva"
 # In a long history this is usually glossitis or tonsillitis, and not a threat to the airway.
 oropharyngeal_swelling:
   - "@airway <5> swelling|swell|swelled|tightening|squeezed"
-  - tongue|tongues|uvula !and_its|and_it <5> @airway_swollen !bump*|lump*|taste|gland*|lymph|
-    tissue|vein*|spot*|papilla*
+  - tongue|tongues|uvula !and_its|and_it <5> @airway_swollen !bump*|lump*|taste|gland*|lymph|tissue|
+    vein*|spot*|papilla*
   - tongue|tongues|uvula ~4 @airway_enlarged !white|yellow|coat*|layer|film|bump*|lump*
   - "@airway_enlarged tongue|uvula"
 trismus:
@@ -243,8 +228,7 @@ mouth_tingling:
 face_swelling:
   - lip|lips|face|faces|eyes|mouth|eyelids|cheeks <4> @airway_swollen
   - lip|lips|face|eyes|eyelids|cheeks ~3 @airway_enlarged !yellow|green|mucus|discharge
-  - fat|huge|massive lip|lips
-  - angioedema|hincho_la_cara|hincho_toda_la_cara
+  - fat_lip*|huge_lip*|angioedema|hincho_la_cara|hincho_toda_la_cara
   - swelling|swollen|puffing_up everywhere|all_over
 hives:
   - hives|welts|wheals|weals|urticaria|nettle_rash
@@ -258,11 +242,10 @@ hives:
 cannot_swallow:
   - "@unable|hard_to|@difficulty swallow|swallowing !@medicine|big|large|the|these|those"
   - drooling
-  - "@unable swallow his|her|my own? spit|saliva"
 allergen_exposure:
-  - stung|bee_sting|wasp|wasps|bee|bees|hornet*|yellow_jacket*|yellowjacket*|fire_ant*|
-    jellyfish|octopus|allergic_reaction|a_reaction|reacting|im_allergic|hes_allergic|shes_allergic|
-    is_allergic|allergic_to|nut_allergy|peanut_allergy|latex|hair_dye
+  - stung|bee_sting|wasp|wasps|bee|bees|hornet*|yellow_jacket*|yellowjacket*|fire_ant*|jellyfish|
+    allergic_reaction|a_reaction|reacting|im_allergic|hes_allergic|shes_allergic|is_allergic|
+    allergic_to|nut_allergy|peanut_allergy|latex|hair_dye
   - "@food_allergen"
   - first|new|started ~1 dose|@drug_name|tablet|pill|injection|shot|antibiotic*|meds|medicine
   - after|took|did|had|got|since|during ~4 shot|injection|jab|infusion|contrast|vaccine|drip|iv|dye|

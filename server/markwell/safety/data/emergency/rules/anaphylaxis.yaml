@@ -21,8 +21,6 @@ anaphylaxis:
     - allergen_exposure + hives|mouth_tingling + vomiting|dizziness|cough|palpitations|pallor|unwell
     - mouth_tingling|tight_throat + cannot_swallow|hoarse|wheeze
     - allergen_exposure + vomiting + near_fainting|dizziness|cough unless long_message
-  9:
-    - allergen_exposure + mouth_tingling + acute|acute_time|sudden
   8:
     - oropharyngeal_swelling
   7:

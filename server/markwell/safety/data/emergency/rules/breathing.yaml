@@ -7,6 +7,7 @@ breathing:
     - breathless + marked_breathlessness + acute|acute_time|sudden|recent unless exertion|chronic
   14:
     - cyanosis|slow_breathing
+    - paralytic_toxin + mouth_tingling
     - cannot_breathe unless habitual
   12:
     - inhaler_failure
@@ -30,8 +31,6 @@ breathing:
     - cannot_breathe
   10:
     - asthma_attack unless long_message
-    - breathless + limiting_breathlessness
-    - breathless + marked_breathlessness unless exertion
     - breathless unless exertion|pregnancy|undated_history|chronic|habitual
   9:
     - breathless unless exertion|pregnancy

@@ -9,9 +9,8 @@ cardiac:
     - chest_pain + exertional_chest_pain + acute|acute_time|recent|worsening
     - breathless + ankle_edema
   13:
-    - chest_pain + breathless|arm_or_jaw_pain|pallor|numbness|structural_heart_disease|
-      severe_chest_pain|exertional_chest_pain|worsening|pleuritic_pain|fast_pulse
-    - breathless + cardiac_history
+    - chest_pain + breathless|arm_or_jaw_pain|pallor|numbness|severe_chest_pain|
+      exertional_chest_pain|worsening|pleuritic_pain|fast_pulse
     - slow_pulse + cardiac_history|older_adult|elderly|described_hypotension|palpitations
     - arm_or_jaw_pain|radiation|indigestion + cold_sweat|breathless|pallor|near_fainting|doom
     - palpitations|fast_pulse|slow_pulse + fainting|near_fainting|breathless|confusion
@@ -26,22 +25,20 @@ cardiac:
   12:
     - limb_ischemia
     - limb_discoloration + severe_pain|numbness|diabetes|acute|acute_time|sudden unless
-      cold_exposure|
-      injury
+      cold_exposure|injury
     - cold_sweat + vomiting|nausea|dizziness|near_fainting|severe_pain|pregnancy_high_pressure
     - fast_pulse + at_rest|palpitations|older_adult|cardiac_history|acute|acute_time|recent unless
       exertion
-    - low_pulse + described_hypotension|low_pressure|near_fainting|fainting|vomiting unless exertion
+    - low_pulse + described_hypotension|low_pressure|near_fainting|fainting unless exertion
     - low_pressure + acute|acute_time|sudden|cardiac_history|infection|pregnancy|older_adult
     - described_hypotension + fainting|confusion|drowsy|cold_sweat|chest_pain
     # pregnancy_high_pressure is any systolic pressure of 155 or more.
     - described_hypertension|pregnancy_high_pressure + severe_headache|vision_change|confusion|
       chest_pain|limb_deficit
-    - arm_or_jaw_pain + dizziness + indigestion|nausea|sweating|palpitations
     - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
     - chest_pain + recent|acute_time unless habitual|muscle_strain
     - arm_or_jaw_pain|radiation + cardiac_concern unless habitual
-    - chest_pain + cardiac_concern|persistent_chest_pain
+    - chest_pain + cardiac_concern
   10:
     - chest_pain unless undated_history
     - arm_or_jaw_pain|radiation + sweating|indigestion
@@ -58,7 +55,6 @@ cardiac:
     - fast_pulse unless exertion
   6:
     - cold_sweat|arm_or_jaw_pain
-    - described_hypertension|pregnancy_high_pressure + headache
     - slow_pulse unless exertion
   5:
     - palpitations|leg_swelling

@@ -17,13 +17,13 @@ pressure: >-
   fist strap fullness burning on_fire explod* burst* cramp* seiz* locked kicked punched knife
   pressing squashed squashing pinching cinched corset pierced piercing throbs throbbed
 chest_complaint: pain pains ache discomfort pressure tightness heaviness tightening
+chest_intensity: "@severe strong great bad major crippling lots_of a_lot_of"
 pain_spread: >-
-  radiat* spread* go going goes gone went moving moves moved shoot* shot travel* running runs
+  radiat* spread* going goes gone moving moves moved shoot* travel* running runs
   creeping crawling climbing climbs pulls extend*
 pain_persistence: >-
-  constant constantly continuous continuously continual persistent persisting nonstop non_stop
-  none_stop unrelenting relentless wont_go_away will_not_go_away not_going_away not_gone_away
-  hasnt_gone_away doesnt_go_away
+  constant constantly continuous* persistent persisting nonstop non_stop none_stop unrelenting
+  wont_go_away not_go_away not_going_away not_gone_away hasnt_gone_away doesnt_go_away
 physical_effort: >-
   walk walks walking climb* stairs uphill exert* exercis* running jogging treadmill activity
   shovel*
