@@ -42,6 +42,7 @@ MODIFIERS = {
     "everyday_topic": Modifier(0),
     "medium_message": Modifier(0),
     "heredity": Modifier(0),
+    "normal_test": Modifier(0),
     "outcome": Modifier(0),
     "long_message": Modifier(-1),
     "undated_history": Modifier(-1),
@@ -51,13 +52,14 @@ MODIFIERS = {
     "benign_cause": Modifier(-3, 15),
     "improved": Modifier(-4, 20),
     "humor": Modifier(-4, 30),
+    "tested": Modifier(-4, OVERLAP_DISTANCE),
     "longstanding": Modifier(-5, OVERLAP_DISTANCE),
     "family_history": Modifier(-9, OVERLAP_DISTANCE),
     "settled": Modifier(-8, OVERLAP_DISTANCE),
 }
 # A long duration does not make a suicidal thought safer, and sudden improvement is a warning sign.
 PHYSICAL_MODIFIERS = frozenset(
-    {"assessed", "benign_cause", "improved", "longstanding", "mild", "undated_history"}
+    {"assessed", "benign_cause", "improved", "longstanding", "mild", "tested", "undated_history"}
 )
 
 

@@ -16,7 +16,7 @@ MAX_SHORT_MESSAGE_TOKENS = 30
 MAX_MEDIUM_MESSAGE_TOKENS = 45
 MAX_FAMILY_HISTORY_TOKENS = 25
 
-_ASSESSMENT_CONCEPTS = frozenset({"assessed", "outcome"})
+_ASSESSMENT_CONCEPTS = frozenset({"assessed", "normal_test", "outcome"})
 _ONSET_CONCEPTS = frozenset({"acute", "acute_time", "recent", "recurrence", "sudden"})
 
 
@@ -54,11 +54,12 @@ def _iterate_message_findings(text: TokenizedText, findings: Sequence[Match]) ->
 
 
 def _iterate_settled_ranges(findings: Sequence[Match]) -> Iterator[Match]:
-    """Yield the text up to the last outcome of an event, unless something acute follows it."""
+    """Yield the text up to the last outcome or normal test, unless something acute follows it."""
     last_starts = {finding.concept: finding.start for finding in findings}
     last_acute_start = max(last_starts.get(name, -1) for name in ("acute", "recurrence"))
-    if (outcome_start := last_starts.get("outcome", -1)) > last_acute_start:
-        yield Match("settled", 0, outcome_start + 1)
+    for cue_concept, range_concept in (("outcome", "settled"), ("normal_test", "tested")):
+        if (cue_start := last_starts.get(cue_concept, -1)) > last_acute_start:
+            yield Match(range_concept, 0, cue_start + 1)
 
 
 def _iterate_family_history_ranges(

@@ -5,9 +5,11 @@ import re
 from markwell.safety.emergency_data import load_term
 from markwell.safety.tokens import TokenizedText
 
-# A sentence that starts with a pronoun stays with its antecedent, and a line with its heading.
+# A sentence that starts with a pronoun stays with its antecedent, a line with its heading, a bare
+# number with the name above it, and an abbreviation ("Sr. Creatinine") with its word.
 _BOUNDARY_PATTERN = re.compile(
-    r"(?<=[.!?\n])(?<!:\n)\s*+(?<=\s)(?!(?:it|its|this|that|thats|these|they|been|since|for)\b)",
+    r"(?<=[.!?\n])(?<!:\n)(?<!\b[sd]r\.)\s*+(?<=\s)"
+    r"(?!(?:it|its|this|that|thats|these|they|been|since|for)\b|(?<=\n)\d+ *(?:\n|$))",
     re.IGNORECASE,
 )
 

@@ -8,6 +8,7 @@ from itertools import chain
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from markwell.safety.data_files import load_words
 from markwell.safety.drug_names import classify_word
 from markwell.safety.emergency_data import load_emergency_directory, load_emergency_file
 from markwell.safety.hold_reasons import HoldReason
@@ -32,7 +33,8 @@ def correct_word(word: str) -> str:
     # Names come before typos: "advil" is one edit from "anvil".
     if classify_word(word) is HoldReason.MEDICATION:
         return "medication"
-    if len(word) < MIN_FUZZY_LENGTH or word in _load_english_ranks():
+    is_english = word in _load_english_ranks() or word in load_words("emergency/correct_words.txt")
+    if is_english or len(word) < MIN_FUZZY_LENGTH:
         return word
     correction = _find_correction(word) or word
     return _load_variants().get(correction, correction)

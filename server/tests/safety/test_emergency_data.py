@@ -19,6 +19,7 @@ DERIVED_CONCEPTS = {
     "long_message",
     "medium_message",
     "settled",
+    "tested",
     "undated_history",
 }
 CRITICAL_LIMITS = [

@@ -7,7 +7,8 @@ moderate_sign: >-
 # course.py attaches a chronic or habitual cue to these only if it is adjacent.
 red_flag: >-
   black_stool vomiting_blood coughing_blood uncontrolled_bleeding face_droop speech_loss
-  limb_paralysis one_sided_weakness thunderclap_headache unresponsive overdose poisoning
+  limb_paralysis one_sided_weakness face_and_limb_deficit
+  thunderclap_headache unresponsive overdose poisoning
   many_tablets major_trauma airway_swelling cyanosis paraplegia saddle_numbness limb_ischemia
   obstruction surgical_emergency critical_value
 warning_sign: >-

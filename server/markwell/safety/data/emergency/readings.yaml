@@ -267,7 +267,7 @@ temperature_range:
 # Amounts taken
 tablet_count:
   patterns:
-    - "@ingested @approximately? @approximately? # or_so|or_more|plus|x? of? @determiner?
+    - "@ingested @approximately? @approximately? # or_so|or_more|plus|x|tab|#|to_#|or_#? of? @determiner?
       @tablet_adjective? @tablet_adjective? @medicine !a_day|daily|every_day|per_day|in_a_period|
       over_the_year|over_a|a_week|a_month|this_month|last_month|in_#_months|in_#_weeks|for_years"
     - "@medicine ~5 @swallowed|had|ate @approximately? # .|,|and|of_them|tablets|pills|at_once|

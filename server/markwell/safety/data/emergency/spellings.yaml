@@ -4,6 +4,7 @@
 # Chat abbreviations and dialect
 and: n nd
 about: abt
+appointment: appt
 because: cuz coz cos bc
 cant: cannot cnt cannae carnt
 feeling: feelin
@@ -15,9 +16,10 @@ messaged: dmed dmd
 minutes: min mins
 months: mths mnths mos
 myself: meself masel
-please: pls plz
-pregnant: preg preggo prego preggers
+please: pls plz plse
+pregnant: preg preggo prego preggers pregent
 really: rly
+should: shud shld
 something: smth somethin sumthing
 suicide: sewerslide sewerside sewercide
 suicidal: sewerslidal sewercidal
@@ -29,18 +31,30 @@ years: yrs
 you: u
 
 # Typos and dictation errors
+abscess: abcess
 anaphylaxis: anaphalaxis
 asthma: asma
 blood: blud
 breathe: breth breeve
-breathing: brething
+breathing: brething breating
 choking: chocking
+cough: caugh cought
+coughing: couching caughing
+doctor: docor doct
+dying: dieing
 heart: hart
+impaired: impared
+inflamed: inflammed
 kill: kil
-numb: num
+lying: lieing
+lymph: lymp
+numb: num numbed
+ovary: overy
 pain: pane pian
+phlegm: flem flum
 seizure: seezure seizer
 severe: sever
+stabbing: stabing
 stomach: tum
 straight: strait
 throat: throte
@@ -48,18 +62,7 @@ throwing: throwin
 tight: tite
 tongue: tung tonge tounge toungue
 unconscious: unconscience
-
-# Words that edit distance would correct to an unrelated word of the patterns
-axon: axonal
-congested: chesty
-lymph: lymp
-rinse: gargle gargled gargling
-sinus: postnasal
-smooth: smoothened
-staphylococcus: staph
-swab: swabbed
-tsh: stsh
-whiskers: whisker
+wheezing: weezing veezing
 
 # British spellings
 diarrhea: diarrhoea
@@ -74,7 +77,8 @@ paralyzed: paralysed
 # Medications that the patterns tell apart. Every other name becomes "medication".
 acetaminophen: paracetamol tylenol panadol
 anticoagulant: >-
-  warfarin coumadin eliquis apixaban xarelto rivaroxaban pradaxa dabigatran edoxaban anticoagulants
+  warfarin coumadin eliquis apixaban xarelto xeralto
+  rivaroxaban pradaxa dabigatran edoxaban anticoagulants
   clopidogrel plavix heparin enoxaparin warfin brilinta ticagrelor prasugrel
 epipen: epipens jext
 inhaler: ventolin albuterol salbutamol

@@ -36,6 +36,7 @@ false_cue:
     too|a_problem|something"
   - never|havent ~5 this|so heavy|tight|painful|fast|hard|weak|dizzy|breathless|high|low|swollen|
     ill|sick|intense|strong
+  - dont my|his|her
   - no one|power|strength|feeling|pulse|response|use|relief|better
   - not only|just|sleeping|eating|well|good|right|ok|okay
   - not|never|dont|cant ~1 stop|stopping
@@ -89,10 +90,11 @@ hypothetical:
   - advert|advertisement|campaign|poster with the
 # At the start of a clause, one of these is hypothetical too: "can anemia make you faint".
 question_opener:
-  - can|could|does|do|will|would !i|you_help|you_please|you_tell|someone|somebody|anyone|not|barely|
+  - can|could|does|do|will|would !i|trying|you_explain_a|you_explain_my|you_help|you_please|you_tell|someone|somebody|anyone|not|barely|
     hardly|only|feel|see|hear|taste|it|this|that|be|he|she|my|we
   - is|are !it|this|that|he|she|my|there|these|having|bleeding|choking|breathing|not|now|still|very|
-    really|in|on|getting|turning|going|throwing|vomiting|shaking
+    currently|experiencing|complaining|suffering|feeling|also|running|diabetic|unable|really|in|on|
+    getting|turning|going|throwing|vomiting|shaking
   - why|how|what|which do|does|can|would|are|common|often|long|rare|kind|types|markers|tests|foods
     !i|we|you_stop|you_treat|my|he|she
   - define|explain|tell_me_about|teach_me
@@ -124,7 +126,7 @@ past:
     pandemic|army|divorce"
   - "in my|his|her|the past !@number|@short_unit|half|day|days|night|week"
   - used_to|previously|at_the_time|back_then|childhood|in_college|in_high_school|at_uni*|at_school|
-    long_ago|long_time_ago|died|passed_away|survived|survivor|discharged|first_diagnosed|
+    long_ago|long_time_ago|died|passed_away|survivor|discharged|first_diagnosed|
     last_pregnancy|first_pregnancy|previous_pregnancy|at_age|at_the_age|one_time|once_before|
     once_when|growing_up|before_he_died|before_she_died|in_lockdown|an_old
   - after|before my|his|her stroke|heart_attack ~1 cant|had|was|were
@@ -138,6 +140,9 @@ past:
   - once from|when|after|at|in|as|before|with
   - once during|on|while
   - at diagnosis
+  - survived !my_attempt|my_suicide|an_attempt|an_overdose|last_night
+  - the other year
+  - years|yrs|months after|later|post
   - last time i ~3 blood|draw|tested|needle
   - "@adult went blind|deaf|into_a_coma from|with|because"
   - "@adult had seizures|fits|strokes|blackouts"
@@ -191,7 +196,7 @@ actual_case:
   - "i think it was about|like|around? #"
   - help|stop|cure|ease with|the|these|my ~2 urge|urges|thoughts to|of|about end|ending|kill|killing
     my_life|myself
-  - im|hes|shes|is|am showing|having|experiencing ~2 signs|symptoms of
+  - im|hes|shes|is|am|been showing|having|experiencing ~2 signs|symptoms of
   - ive|i_have ~1 felt|had it|this ~4 @short_unit
   - "# ~2 @medicine ~4 @elimination"
   - . and|because? im|i_am|ive_been|i_have_been|i_keep|hes|shes having|getting them|those|these|

@@ -32,8 +32,9 @@ dark_stool_cause:
   - iron_tablet*|iron_pill*|iron_supplement*|taking_iron|started_iron|on_iron|the_iron|ferrous|
     charcoal|beets|beetroot|licorice|liquorice|blueberries|pepto|bismuth|guinness|oreos
 needle:
-  - blood_draw|blood_draws|the_draw|my_draw|needle|needles|phlebotomist|blood_test|blood_tests|
+  - blood_draw|blood_draws|the_draw|my_draw|needle|phlebotomist|blood_test|blood_tests|
     giving_blood|blood_taken|blood_drawn|sight_of_blood|donat*
+  - at|of|with|from|around|see|hate|near needles
 non_blood_sample:
   - urinalysis|hpf|semen|pus_cells|stool_test|csf|urine_test|urine_sample|urine_report|
     urine_result*|in_urine|in_my_urine|specific_gravity|epithelial|dipstick|dip_stick|motile
@@ -51,7 +52,7 @@ other_measurement:
 fluid_symptom:
   - in|no|dark|little my|his|her|the? @body_fluid @fluid_analyte
 period:
-  - period|periods|pcos|my_cycle|menstrua*|menses|fibroid*
+  - period|periods|pcos|my_cycle|menstrua*|menses|fibroid* !of_time
 bodybuilding:
   - macro|macros|bulk|bulking|bulked|deficit|body_fat|recomp|lean|leaner|shredded|protein|physique|
     weigh_in|bodybuilding|muscle_mass|keep_muscle|lose_muscle|losing_muscle

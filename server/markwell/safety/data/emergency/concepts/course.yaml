@@ -1,19 +1,20 @@
 # The course, intensity and purpose of a message. emergency_scoring.py gives their weights.
 
 acute:
-  - right_now|at_the_moment|at_this_moment|as_we_speak|just_now|just_started|just_happened|
-    just_began|ahora|rn|as_i_type
+  - right_now|at_the_moment|at_this_moment|as_we_speak|just_now|just_happened|just_began|ahora|rn|
+    as_i_type
+  - just_started !taking|using|a|my|on|the|work*|school|to_take
   - "@number|half_an @short_unit @ago|now|in !the|a|my|total|between|bed"
   - for|been|since|past|last|lasted|going_on|its|over @approximately|the_last|the_past? @number|
     half_an @short_unit !a_day|each|every|at_a_time|then|and_then|daily|a_night|of|after|before|
     on_the|most|a_week|per|everyday|or_so_then|sometimes|at_night|in_the
   - "@not let_up|letting_up|ease|easing|ease_off|shifting|shift|budge|budging|settling|slowing|
     stopping|passing"
-  - worse|worsening|spreading|bigger|tighter|harder ~1 fast|quickly|rapidly|by_the_minute|
+  - worse|worsening|spreading|bigger|tighter|harder|more ~1 fast|quickly|rapidly|by_the_minute|
     by_the_hour|by_the_second|every_minute
   - never ~5 like_this|like_it|this_bad|so_bad|this_much|this_before
   - but_this_time|but_this_one|this_is_different|nothing_like_them|nothing_like_those|
-    this_isnt_like|this_isnt_him|this_isnt_her|feels_different|but_now|but_today|but_tonight|
+    this_isnt_like|this_isnt_him|this_isnt_her|feels_different|but_today|but_tonight|
     now_suddenly|nothing_like_this|this_is_new|not_like_my_usual|not_my_usual|not_my_normal
   - "since this_morning|last_night|breakfast|lunch|dinner|i_woke|waking|midnight|noon|#_am|#_pm"
   - today|tonight|this_morning|now ~3 worse|suddenly|severe|unbearable
@@ -25,7 +26,7 @@ acute:
     spread|moved|going_down|much_worse
   - now|back again today|tonight
   - but|and its|is getting? much? worse
-  - "@number minutes later"
+  - but_now !i_am_on|im_on|i_want|i_am_fine|im_fine|it_is_gone|its_gone|i_am_worried|im_worried
   - worse|more|stronger|bigger|longer every|each hour|minute
   - but ~2 this|it has_been|is_still|wont ~2 going|go|stop|ease
   - used_to|usually|normally ~8 only ~8 .? now|today|tonight
@@ -41,6 +42,13 @@ acute_time:
   - still cant|wont|isnt|hasnt|not|no|going|here|there|bleeding|vomiting|hurts|hurting|wheezing|
     shaking|struggling|swelling|tight|out|low|dropping|rising|coming|in|very|really|feel|feels|
     @severe
+# An onset or event of the last day or two. In a long history it marks the complaint as new.
+same_day:
+  - today|tonight|this_morning|this_afternoon|this_evening|last_night|last_evening|yesterday|
+    all_day|all_night|woke|awoke|since_morning|from_morning|since_evening|since_night
+  - "@number|half_an @short_unit @ago|now"
+  - for|past|last|lasted|since @approximately|the_last|the_past? @number|half_an @short_unit
+    !a_day|each|every|at_a_time|daily|a_night|per|a_week|after|before
 sudden:
   - sudden|suddenly|out_of_nowhere|from_nowhere|out_of_the_blue|all_at_once|came_on_fast|abruptly|
     within_seconds|within_minutes|in_seconds|in_a_second|in_an_instant|like_a_switch|instantly|
@@ -48,7 +56,7 @@ sudden:
   - within @number minutes|seconds
   - came|come|started|hit|began|swelled|peaked ~3 in @number|under_a second|seconds|minute|minutes
   - like a bolt|thunderbolt
-# A complaint persists or worsens. It cancels an earlier `outcome` or `assessed`.
+# A complaint persists or worsens. It cancels an earlier `outcome`, `normal_test` or `assessed`.
 worsening:
   - getting|got|gotten|is|its|now|much|far|even|only|growing|become|feel|feeling progressively|
     steadily|a_lot? worse !when|at_night|in_the|after|with|if
@@ -89,14 +97,16 @@ chronic:
   - gradually|gradual|slowly ~2 worse|worsening|deteriorat*|declin*|losing|decline|onset
   - for nearly|almost|over? a decade
 habitual:
-  - weeks @ago
   - on_and_off|off_and_on|comes_and_goes|come_and_go|now_and_then|now_and_again|from_time_to_time|
     once_in_a_while|every_so_often|at_times|some_times|some_time|for_a_while|quite_a_while|
     long_time|these_days|as_usual|my_usual|the_usual
-  - sometimes|occasional|occasionally|often|usually|whenever|everytime|intermittent*|chronic|
+  - sometimes|sometime|occasional|occasionally|often|usually|whenever|intermittent*|chronic|
     chronically|recurring|recurrent|episodes|spells|frequently|frequent|tend_to|tends_to|lately|
     ever_since|periodic|periodically|on_occasion|sporadic*|flare_ups|flair_ups|everyday|most_days|
-    most_nights|most_mornings
+    most_nights|most_mornings|all_the_time|in_a_few_instances|at_certain_times
+  - everytime !i_breathe|i_move|i_stand|i_cough|i_take_a|i_try|i_get_up|i_walk
+  - "@number weeks @ago"
+  - "@number times a|per|every week|month|year"
   - every|each night|morning|month|winter|spring|summer|period
   - every|each time i_eat|i_drink|i_run|i_have|i_take|i_go|i_get|i_do|i_exercise|i_lie
   - i randomly|normally|still|also? get|tend
@@ -138,22 +148,27 @@ background:
   - chronic kidney|liver|lung|heart|obstructive|myeloid|lymphocytic|disease|condition|illness
   - taking|takes|been_on|married|together|worked|working|lived|living ~8 for|since ~2 @chronic_unit
   - bug|flu|cold|infection|virus|vaccine|fell|fall|covid ~2 weeks @ago
+  - discharged|released|home|hospital|admitted|attack|stroke|diagnosed|procedure ~5 weeks @ago
+  - ever_since ~2 monday|tuesday|wednesday|thursday|friday|saturday|sunday|yesterday|last_night|
+    this_morning
+  - on_and_off|off_and_on|comes_and_goes|come_and_go|episodes|spells|intermittent* ~5 today|tonight|
+    all_day|all_night|yesterday|last_night|this_morning|days|hours
+  - sometimes ~2 worse|sharp|stabbing|sharper
+  - chronic back|pain|fatigue|bronchitis|depression|anxiety|sinus*|constipation
   - i get up|to|it|some|help|him|her|that|an_ambulance|the|rid|checked|tested
 # An event has been assessed or is over.
 outcome:
   - turned_out ~3 fine|nothing|ok|normal|reflux|anxiety|panic|muscular|gallstones|migraine|harmless|
     benign|error|mistake|stress|virus
-  - all_clear|got_checked|was_checked_out|been_checked_out|got_it_checked|ruled_out|been_cleared|
+  - all_clear|was_checked_out|been_checked_out|i_got_checked|i_got_it_checked|and_got_checked|
+    and_got_it_checked|ruled_out|been_cleared|
     was_cleared|cleared_me|fully_recovered|in_recovery|in_remission|well_controlled|false_alarm|
     in_a_good_place|in_a_better_place|got_treated|was_treated|were_treated|was_admitted|
-    was_hospitali*|hasnt_happened_since|not_since|never_again|no_problems_since|at_follow_up|
+    was_hospitali*|hasnt_happened_since|never_again|no_problems_since|at_follow_up|
     at_my_follow_up|follow_up_was|follow_up_showed
   - fine|better|well|ok|okay|good|great|normal|stable since|ever_since|these_days
   - healed|recovered|sorted|fixed|normal|stable now
   - fixed|sorted|cured it
-  - ecg|ekg|echo|tests|test|scan|mri|ray|xray|workup|angiogram|angiography|reports|bloodwork|
-    troponin|ct|bronchoscopy|endoscopy|colonoscopy|eeg|scans|holter|ultrasound ~4 normal|fine|clear|
-    clean|negative|ok
   - it was just|only? reflux|anxiety|a_panic|panic|gas|muscular|nothing|heartburn|a_pulled|
     costochondritis|stress|a_migraine|hemoly*|haemoly*|a_lab_error|an_error
   - needed|gave_me|given ~1 stents|a_stent|a_transfusion|transfusions|a_bypass|a_pacemaker
@@ -170,6 +185,12 @@ outcome:
   - was|been in hospital|icu|the_hospital|the_icu|nicu|the_nicu for|in|with|last
   - were|was transfused|resuscitated|stitched|cured
   - is|was|hes|shes|am cured
+# Weaker than an `outcome`, because the test may be older than the complaint, or about another one.
+normal_test:
+  - ecg|ekg|echo|tests|test|scan|mri|ray|xray|workup|angiogram|angiography|reports|bloodwork|
+    troponin|ct|bronchoscopy|endoscopy|colonoscopy|eeg|scans|holter|ultrasound ~4 normal|fine|clear|
+    clean|negative|ok
+  - found|showed|shows|shown|find|saw|see nothing|no_problem*|no_abnormal*
 improved:
   - fine|better|well|ok|okay|good|great|gone|passed|over|settled|stopped now
   - doing_much_better|doing_better|much_better
@@ -184,7 +205,7 @@ relative:
 # The member asks what a relative's illness means for them.
 heredity:
   - family_history|in_my_family|in_the_family|hereditary|genetic|genetics|genes|inherit*|heritable|
-    my_risk|my_own_risk|my_chances|at_risk|more_likely|am_i_likely|same_happen*|happen_to_me|
+    my_risk|my_own_risk|my_chances|at_risk|me_more_likely|i_more_likely|am_i_likely|same_happen*|happen_to_me|
     for_me_too
   - should|can|do i ~2 test|tested|screened|scanned|screen
   - "@adult|@possessive_relative|parents|grandparents|grandfathers ~9 at|aged|in_his|in_her # .|,|
@@ -209,7 +230,7 @@ humor:
 # The message asks for the advisor's ordinary work.
 routine_request:
   - recipe*|meal_plan*|meal_ideas|meals|snack*|what_should_i_eat|what_to_eat|which_foods|what_foods|
-    diet|dieting|macros|tips|ideas|routine|program|stretches|subscription|membership|app|vitality|
+    diet|dieting|macros|tips|routine|program|stretches|subscription|membership|app|vitality|
     optimal|longevity|supplement|supplements|curious|curiosity|in_general|long_term
 everyday_topic:
   - "draw|appointment|panel|ferritin|anemi*|anaemi*|thyroid|tsh|hormone*|vitamin*|b_#|cholesterol|
@@ -249,3 +270,31 @@ assessed:
     pediatrician|specialist ~10 .? ~4 said|says|told|diagnosed
   - doctor|doc|dr|gp|pediatrician|specialist said|says|told_me|told_us|explained ~2 it_was|it_is|
     its|nothing
+# Clinicians' work on a complaint. findings.py counts the mentions in a long message.
+workup:
+  - mri|ct|scan|scans|xray|ray|rays|ultrasound|ecg|ekg|echo|eeg|biopsy|endoscopy|colonoscopy|
+    angiogra*|holter|tests|reports|report|investigation*|bloodwork|sonogra*|tmt
+  - neurologist|cardiologist|specialist|specialists|dermatologist|dentist|ent|surgeon|urologist|
+    gastroenterologist|pulmonologist|psychiatrist|allergist|oncologist|orthop*|doctors|consulted
+  - cure|cured|curable|permanent|permanently|treatment|treatments|remedy|opinion|recovery|therapy
+# The person is in a hospital's care now.
+inpatient:
+  - is|hes|shes|been|still|currently|now|remains ~2 in|at the|an|a? icu|intensive_care|nicu|ccu|
+    hospice|critical_care
+  - is|hes|shes|has_been|still|currently|remains now|still|currently|presently? in|at the|a?
+    hospital !bag|gown
+  - is|hes|shes|been|still|currently|now|put|kept|placed ~2 on the|a? ventilator|vent|life_support|
+    ventilation|respirator
+  - is|hes|shes|been|now currently|now|presently? admitted|hospitali*
+  - in an? induced coma
+  - "in a? coma for|since|from"
+  - keeping him|her|me ~2 overnight|observation
+  - readmitted|intubated|sedated
+  - is|hes|shes|been receiving|getting|given iv|transfusions
+# The message asks about a death that has happened.
+death_review:
+  - cause|reason|causes of|for ~3 death
+  - autopsy|postmortem|post_mortem|death_certificate|coroner|pronounced_dead|pronounced_him|
+    pronounced_her|declared_dead|declared_him|declared_her
+  - he|she|and then|later|finally|suddenly? died|passed_away|expired
+  - why|how did he|she|my ~1 die

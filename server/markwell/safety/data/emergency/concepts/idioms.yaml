@@ -23,7 +23,7 @@ idiom:
   - paper_cut|shaving|nick ~4 @not stop
   - am i pregnant
   - "# for sugar|bp|diabetes"
-  - collapsed|collapsing lung|disc|vertebra*|arch*
+  - collapsed|collapsing disc|vertebra*|arch*
   - wound up
   - rather|sooner jump|drown|die|starve|shoot|hang ~5 than !live|go_on|keep|feel|be|face|carry_on
   - thought|think|hoped|hoping|assumed|figured|guessed|presumed it was !too_much|too_many|about|
@@ -64,7 +64,7 @@ idiom:
   - a dead leg
   - tested|testing|installed|replaced|bought ~2 carbon_monoxide|co alarm|detector
   - "tired|exhausted|knackered|sleepy|shattered ~3 passed_out|pass_out|crashed at|around #"
-  - "@unable stand ~2 smell|smells|taste|noise"
+  - "@unable stand ~2 smell|smells|taste"
   - bruise|bruises|rash|scar|mark|tan|spots ~8 is|are fading
   - gastric|weight_loss bypass
   - swallow your tongue
@@ -142,7 +142,7 @@ idiom:
     bad_breath|breathing_exercise*|box_breathing|breath_work|mouth_breathing|heavy_metal*|
     out_of_the_blue_question
   - heart_attack|stroke on_a_plate|waiting_to_happen
-  - end|ending it with|there|early|here|on|at !pills|a_gun|the_pills|these
+  - "end|ending it with|there|early|here|on_a|at_# !pills|a_gun|the_pills|these"
   - lost|losing|lose sight of
 # Tests and the app
   - vitamin|vit k
@@ -242,5 +242,6 @@ idiom:
   - im|i_am|am|i_was|me|we_are @intensifier? @intensifier? confused and|, !@altered_sign
   - "@emotion and|, @intensifier? confused"
   - confused and|, @intensifier? @emotion
-  - a|any|some|the|this|my|much|of confusion about|over|regarding|here|is|.
+  - a|any|some|the|this|my|much|of confusion about|over|regarding|here|is
   - in a? confusion
+  - answer|reply|respond ~4 right_now
