@@ -209,7 +209,7 @@ systolic_pressure:
   intervals: &systolic_intervals
     - [low_pressure, 40, 89]
     - [raised_pressure, 140, 300]
-    - [pregnancy_high_pressure, 155, 300]
+    - [markedly_raised_pressure, 155, 300]
     - [high_pressure, 180, 300]
     - [very_high_pressure, 200, 300]
 implied_systolic_pressure:
@@ -222,7 +222,7 @@ diastolic_pressure:
   number: last
   ratio: [1.15, 2.6]
   antecedent: pressure_name
-  intervals: [[pregnancy_high_pressure, 110, 190], [high_pressure, 120, 190]]
+  intervals: [[markedly_raised_pressure, 110, 190], [high_pressure, 120, 190]]
 unnamed_systolic_pressure:
   patterns: ["# over #"]
   ratio: [1.15, 2.6]
@@ -267,7 +267,8 @@ temperature_range:
 # Amounts taken
 tablet_count:
   patterns:
-    - "@ingested @approximately? @approximately? # or_so|or_more|plus|x|tab|#|to_#|or_#? of? @determiner?
+    - "@ingested @approximately? @approximately? # or_so|or_more|plus|x|tab|#|to_#|or_#? of?
+      @determiner?
       @tablet_adjective? @tablet_adjective? @medicine !a_day|daily|every_day|per_day|in_a_period|
       over_the_year|over_a|a_week|a_month|this_month|last_month|in_#_months|in_#_weeks|for_years"
     - "@medicine ~5 @swallowed|had|ate @approximately? # .|,|and|of_them|tablets|pills|at_once|

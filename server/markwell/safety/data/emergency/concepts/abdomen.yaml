@@ -21,11 +21,13 @@ bilious_vomiting:
   - "@vomit ~3 green|bile !tea|smoothie|juice|beans"
   - green|bilious|bile ~2 vomit*|sick|puke
 diarrhea:
-  - diarrhea
+  - dysentery|diarrhea
+  - loose|watery motion*|stool*
 dehydration_sign:
-  - dehydrated|dehydration|sunken
-  - urine|urination ~3 decreased|reduced|dropped|almost_zero|very_low|very_little
-  - low|little|less|decreased|reduced urine
+  - fewer|less|little|low|decreased|reduced|barely|hardly|only_one ~1 @urine_output
+  - "@urine_output ~3 less|decreased|reduced|dropped|very_low|very_little|not_as_much|only_once"
+  - "@not ~1 @urinate|peeing|urinating|pass*_urine ~1 much|properly|enough|today|since|all_day"
+  - sunken_eyes|eyes_are_sunken|eyes_look_sunken|no_tears|dehydrated|dehydration
 abdominal_pain:
   - "@abdominal_site <7> @pain|cramp*"
   - cramping|cramps|stomachache|bellyache
@@ -100,9 +102,6 @@ obstipation:
 flank_pain:
   - kidney|kidneys|flank|loin <4> @pain
   - side pain ~5 urine|pee|kidney
-upper_urinary_disease:
-  - kidney|renal|ureter*|dj ~2 stone*|infection|stent|colic
-  - pyelonephritis|nephrostomy|lithotripsy
 biliary_disease:
   - gallstone*|gall_stone*|gallbladder_attack|cholecystitis|pancreatitis
 organ_failure:
@@ -116,16 +115,17 @@ back_pain:
   - sciatica|herniat*|bad_back|disc|discs|disk|spinal_stenosis|spinal_fusion|spinal_tumor|vertebra*
 sphincter_disturbance:
   - incontinence|urinary_retention
-  - trouble|difficulty|problem*|hard_time|hard_to|struggling_to|straining_to with? my? @urinate|
-    passing_urine|bladder|emptying
+  - "@difficulty|@unable|straining_to with|to? my? @urinate|passing_urine|bladder|emptying"
+  - bladder <3> problem|problems|trouble|changes|issues|dysfunction|accidents
   - bladder and|or|/ bowel*|bowls
 perineal_numbness:
   - "numb|numbness|no_feeling|lost_feeling|no_sensation <4> labia|vagina*|vulva|penis|scrotum|
     testicles|anus|rectum|genital*"
 leg_motor_deficit:
-  - foot_drop|drop_foot|leg_weakness
-  - leg|legs|foot ~2 weaker|giving_way|giving_out|dragging|cant_move|wont_move
-  - weakness ~3 leg|legs|foot|feet
+  - foot_drop|drop_foot
+  - legs|leg <3> weak|weakness|weaker|buckles|buckle|buckling|gives_out|give_out|giving_out
+  - leg|legs|foot ~2 giving_way|dragging|cant_move|wont_move
+  - weakness ~3 foot|feet
   - "@unable lift|raise|flex @owner left|right? foot|toes"
 no_urine:
   - "@unable|@not been_able_to|able_to? @urinate !as|more|much|on|in_the|at_night|often|that|

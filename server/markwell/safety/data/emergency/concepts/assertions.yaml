@@ -90,7 +90,8 @@ hypothetical:
   - advert|advertisement|campaign|poster with the
 # At the start of a clause, one of these is hypothetical too: "can anemia make you faint".
 question_opener:
-  - can|could|does|do|will|would !i|trying|you_explain_a|you_explain_my|you_help|you_please|you_tell|someone|somebody|anyone|not|barely|
+  - can|could|does|do|will|would !i|trying|you_explain_a|you_explain_my|you_help|you_please|
+    you_tell|someone|somebody|anyone|not|barely|
     hardly|only|feel|see|hear|taste|it|this|that|be|he|she|my|we
   - is|are !it|this|that|he|she|my|there|these|having|bleeding|choking|breathing|not|now|still|very|
     currently|experiencing|complaining|suffering|feeling|also|running|diabetic|unable|really|in|on|

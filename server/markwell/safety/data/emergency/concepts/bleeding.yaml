@@ -54,6 +54,8 @@ extensive_bruising:
   - bruises|bruising|bruised <5> all_over|everywhere|covered|unexplained|spreading|advancing|
     no_reason|out_of_the_blue
   - bruising|bruised <4> @abdominal_site|flank|lower_back
+  - bruising|bruises|bruise ~2 easily
+  - random|large|big|new bruises|bruising
 bleeding:
   - bleeding|bleed|bled|nosebleed|sangrando|losing_blood|gash|nose_bleed|passing_clots|passed_clots|
     with_clots|and_clots|big_clots

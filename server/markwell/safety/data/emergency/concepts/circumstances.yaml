@@ -97,10 +97,6 @@ cancer_patient:
   - has|have|with|having|stage_# ~2 cancer|cirrhosis|lupus|hiv
 dialysis_patient:
   - dialysis|hemodialysis|esrd|ckd
-recent_operation:
-  - "@operation_word ~6 yesterday|days_ago|last_week|a_week_ago|this_week|on_monday|on_tuesday|
-    on_wednesday|on_thursday|on_friday"
-  - day|days|just|recently|recent|yesterday|since ~5 @operation_word
 adrenal_insufficiency:
   - addisons|addison|adrenal_insufficiency|steroid_dependent|hypopituitar*
 clot_risk:

@@ -205,7 +205,8 @@ relative:
 # The member asks what a relative's illness means for them.
 heredity:
   - family_history|in_my_family|in_the_family|hereditary|genetic|genetics|genes|inherit*|heritable|
-    my_risk|my_own_risk|my_chances|at_risk|me_more_likely|i_more_likely|am_i_likely|same_happen*|happen_to_me|
+    my_risk|my_own_risk|my_chances|at_risk|me_more_likely|i_more_likely|am_i_likely|same_happen*|
+    happen_to_me|
     for_me_too
   - should|can|do i ~2 test|tested|screened|scanned|screen
   - "@adult|@possessive_relative|parents|grandparents|grandfathers ~9 at|aged|in_his|in_her # .|,|

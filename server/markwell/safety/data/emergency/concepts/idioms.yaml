@@ -10,7 +10,8 @@ idiom:
   - end_it and order|eat|go_back|have_a
   - cant breathe without someone|somebody|people|being
   - fever blister*
-  - goodbye|farewell to? white|red|fried? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|chocolate|beer|
+  - goodbye|farewell to? white|red|fried? sugar|carbs|bread|booze|wine|cheese|pizza|coffee|junk|
+    chocolate|beer|
     dessert*|bacon
   - fall|be|become|becoming pregnant
   - drowning at|with work|school|home|this
@@ -207,7 +208,7 @@ idiom:
   - knocks|knock me out cold?
   - passed_out|passing_out of college|school|university
   - blacked_out my|the name|details|address|number
-  - lung|lungs|disc|vertebra|vein|veins|arch has|had|was|is? collapsed
+  - disc|vertebra|vein|veins|arch has|had|was|is? collapsed
   - phone|laptop|tablet|ipad|screen|watch|computer|app|foot|leg|arm ~4 wont|doesnt|not wake|waking
     up
   - gibberish|garbled|nonsense to me
@@ -245,3 +246,5 @@ idiom:
   - a|any|some|the|this|my|much|of confusion about|over|regarding|here|is
   - in a? confusion
   - answer|reply|respond ~4 right_now
+  - if|whether its|this_is|it_is a|an medical? emergency
+  - had|needed|decided to call|ring|get an|the? ambulance|paramedics

@@ -47,10 +47,6 @@ blunt_impact:
   - injured|injury ~2 at|during|playing ~1 football|rugby|hockey|wrestling|gymnastics
 spinal_pain:
   - neck|spine|vertebrae|vertebra <4> @pain
-# The rules use this only with an injury.
-post_traumatic_hematuria:
-  - blood|bloody|red|pink <6> urine|pee|urination|urinating|urinate
-  - peeing|pissing|urinating|peed blood
 skull_fracture_sign:
   - clear|watery|blood|fluid|bleeding ~3 from|out_of @owner|both|one? ear|ears
   - dent|indent*|dip|soft_spot|depression|hole ~5 in|of @owner skull

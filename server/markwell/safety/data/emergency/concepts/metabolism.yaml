@@ -110,8 +110,6 @@ infective_neck_pain:
   - neck <3> @pain
 low_white_count:
   - wbc|anc|neutrophil*|white_count|white_cell*|white_blood <4> low
-reported_low_pressure:
-  - bp|blood_pressure <2> low|dropped|dropping|crashing
 sepsis:
   - "@suspected|might_have|may_have|going ~2 sepsis|septic|meningitis|toxic_shock"
   - tampon ~14 .? ~10 fever|temp ~10 rash
@@ -130,9 +128,6 @@ purple_rash:
   - petechiae|purpura
   - rash|spots|blotches|dots ~2 like ~1 bruises|bruising
   - dark|black blotches ~4 spreading|appearing
-unexplained_bruising:
-  - bruising|bruises|bruise ~2 easily|everywhere|all_over|for_no_reason
-  - unexplained|random|large|big|new bruises|bruising
 mottled_skin:
   - mottled|mottling|marbled|like_marble
   - cold|pale|grey|gray|blue|clammy <3> blotchy

@@ -189,10 +189,6 @@ drowsy:
   - harder to wake|rouse
   - always|keeps falling asleep mid|while
   - only wakes|waking|awake up? for ~2 seconds|minutes
-hypersomnolence:
-  - sleeping|sleeps|slept|asleep all_day|all_the_time|constantly|most_of_the_day|so_much|nonstop|
-    non_stop|#_%_of
-  - all he|she ~4 is sleep
 seizure:
   - having|had|has_had|havin|another|second|third|suffered|in a|an|her|his|my|#? ~1 seizure|
     seizures|convulsion|convulsions !disorder|condition|history|medication|medications|medicine|
@@ -536,19 +532,12 @@ loss_of_continence:
     without_realising|without_realizing|.|,
   - "@unable hold|control my|his|her? urine|bladder|bowels|pee|wee|water"
   - urine|stool ~2 passing|leaking|coming by_itself|on_its_own
-neurogenic_sphincter:
-  - bladder|bowel|bowels|bowls <3> problem|problems|trouble|changes|issues|dysfunction|accidents
-  - "@difficulty|@unable ~1 urinating|peeing|emptying_my_bladder|empty_my_bladder|to_urinate|to_pee|
-    passing_urine"
-  - incontinence
 spinal_disease:
   - disc|discs|disk|disks <2> herniat*|prolaps*|bulg*|ruptur*|slipped|slip|protru*
   - spinal|lumbar|cervical|back|neck|spine ~1 fusion|surgery|surgeries|stenosis|injury|problems|
     issues|tumor|tumour|fracture
   - sciatica|cauda_equina|compression_fracture|cord_compression
   - injured|hurt|bruised|broke|fractured my|his|her lower? back|spine
-leg_weakness:
-  - legs|leg <3> weak|weakness|weaker|buckles|buckle|buckling|gives_out|give_out|giving_out
 ascending_weakness:
   - weakness|numbness|paralysis|tingling|weak ~14 .? ~4 spreading|climbing|creeping|moving|moved|
     rising up|upward|upwards

@@ -52,8 +52,8 @@ extreme_pain:
 recent_procedure:
   - "@invasive_procedure ~8 @recent_day"
   - had|got ~4 removed ~3 @recent_day
-  - just|recently had|underwent ~4 @invasive_procedure
-  - day|days post|after|since ~3 @invasive_procedure
+  - just|recently|recent|yesterday had|underwent? ~3 @invasive_procedure
+  - day|days post|after|since|ago ~4 @invasive_procedure
 dangerous_diagnosis:
   - have|has|got|found|shows|showed|say_its|said_its|says_its|diagnosed_with|suspects ~3
     pneumothorax|gangrene|cord_compression|cauda_equina|bowel_obstruction|blocked_bowel|

@@ -135,14 +135,9 @@ poor_feeding:
   - "@unable get him|her to ~2 drink|feed|nurse"
   - "@not ~1 waking|wake|getting_up ~2 feed|feeds|feeding|eat|nurse"
   - too weak|sleepy|tired to suck|feed|nurse|drink
-reduced_urine:
-  - fewer|less|little|low|decreased|reduced|barely|hardly|only_one ~1 @urine_output
-  - "@urine_output ~3 less|decreased|reduced|very_little|not_as_much|only_once"
-  - "@not ~1 @urinate|peeing|urinating|pass*_urine ~1 much|properly|enough|today|since|all_day"
-  - sunken_eyes|eyes_are_sunken|eyes_look_sunken|no_tears|dehydrated
 excessive_sleep:
-  - sleeping|sleeps|slept|asleep ~2 all_day|all_the_time|a_lot|constantly|most_of_the_day|the_day|
-    more_than_usual|too_much|#_out_of
+  - sleeping|sleeps|slept|asleep ~2 all_day|all_the_time|a_lot|so_much|constantly|nonstop|non_stop|
+    most_of_the_day|the_day|more_than_usual|too_much|#_out_of|#_%_of
   - wants|want|does|do to_do? is sleep|lay|lie
   - only wakes|waking|awake ~2 seconds|minutes|briefly
   - wake him|her up? ~3 wont|cant|doesnt
@@ -150,9 +145,6 @@ inconsolable_crying:
   - inconsolabl*
   - wont|cant|not|hasnt stop|stopped crying|screaming
   - crying|screaming <1> constantly|nonstop|non_stop|continuously|all_the_time|for_hours
-loose_stools:
-  - loose|watery motion*|stool*
-  - dysentery|diarrhea
 infant_red_flag:
   - soft_spot|fontanel* <4> bulging|sunken|swollen|sticking_out|raised|sunk|puffed|tense
   - high_pitched|weak|weird|strange|high|shrill|moaning|thin|feeble cry|whimper|moan|moaning

@@ -26,14 +26,13 @@ cardiac:
     - limb_ischemia
     - limb_discoloration + severe_pain|numbness|diabetes|acute|acute_time|sudden unless
       cold_exposure|injury
-    - cold_sweat + vomiting|nausea|dizziness|near_fainting|severe_pain|pregnancy_high_pressure
+    - cold_sweat + vomiting|nausea|dizziness|near_fainting|severe_pain|markedly_raised_pressure
     - fast_pulse + at_rest|palpitations|older_adult|cardiac_history|acute|acute_time|recent unless
       exertion
     - low_pulse + described_hypotension|low_pressure|near_fainting|fainting unless exertion
     - low_pressure + acute|acute_time|sudden|cardiac_history|infection|pregnancy|older_adult
     - described_hypotension + fainting|confusion|drowsy|cold_sweat|chest_pain
-    # pregnancy_high_pressure is any systolic pressure of 155 or more.
-    - described_hypertension|pregnancy_high_pressure + severe_headache|vision_change|confusion|
+    - described_hypertension|markedly_raised_pressure + severe_headache|vision_change|confusion|
       chest_pain|limb_deficit
     - arm_or_jaw_pain + nausea|vomiting + cardiac_history|diabetes
     - chest_pain + recent|acute_time unless habitual|muscle_strain

@@ -35,10 +35,11 @@ other:
     - jaundice + confusion|drowsy
     - organ_failure + confusion|drowsy + witnessed|recent|acute|acute_time
     # Dehydration
-    - persistent_vomiting + dizziness|dehydration_sign|organ_failure|upper_urinary_disease
+    - persistent_vomiting + dizziness|dehydration_sign|organ_failure|kidney_infection|
+      urinary_obstruction
     - vomiting + fainting|near_fainting|confusion
     # Urinary tract and genitals
-    - upper_urinary_disease + fever|high_fever|rigors|vomiting|extreme_pain
+    - kidney_infection|urinary_obstruction + fever|high_fever|rigors|vomiting|extreme_pain
     - bloody_urine + injury|fall
     - testicle_pain + sudden|vomiting|nausea|extreme_pain
     - testicle_pain + severe|testicle_swelling unless undated_history

@@ -2,7 +2,7 @@ pregnancy:
   16:
     - reduced_fetal_movement|obstetric_emergency
     - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|fainting|seizure|
-      pregnancy_high_pressure|chest_pain|psychosis|command_voices
+      markedly_raised_pressure|chest_pain|psychosis|command_voices
     - pregnancy|postpartum + headache + vision_change|face_swelling|hand_swelling|
       upper_abdominal_pain
     - pregnancy|missed_period + one_sided_pain|abdominal_pain + shoulder_pain|near_fainting|fainting

@@ -7,7 +7,7 @@ unresponsive:
     - repeated_fainting + acute|acute_time|recent
   10:
     - fainting + acute|acute_time unless needle
-    - hypersomnolence + high_fever|confusion|jaundice
+    - excessive_sleep + high_fever|confusion|jaundice
   9:
     - fainting|repeated_fainting unless needle
   8:
@@ -18,4 +18,4 @@ unresponsive:
     - drowsy
   4:
     - on_the_floor
-    - hypersomnolence + witnessed
+    - excessive_sleep + witnessed

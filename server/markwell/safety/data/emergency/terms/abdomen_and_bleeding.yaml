@@ -39,6 +39,7 @@ pain_provoking_movement: >-
 invasive_procedure: >-
   surgery operation op procedure biopsy colonoscopy endoscopy ercp ablation angiogram angiography
   cath laparoscop* lithotripsy hysterectomy tonsillectomy appendectomy cholecystectomy
+  liposuction c_section teeth_out
 non_abdominal_site: back leg jaw tooth molar gum rib ribs eyelid arm hip lung lobe calf ureter
 recent_day: >-
   yesterday today day_ago days_ago week_ago last_week monday tuesday wednesday thursday friday

@@ -11,5 +11,3 @@ oral_fluid: fluid fluids liquid liquids water formula drinks feeds
 urine_output: urine pee wee peeing weeing urinating urination wet_diaper* wet_napp*
 fetus: baby babys babies bump bub bubs fetus fetal foetal
 fetal_motion: move moves moved moving movement movements kick kicks kicked kicking
-operation_word: >-
-  surgery operation post_op liposuction biopsy endoscopy c_section hysterectomy teeth_out
