@@ -1,7 +1,9 @@
-"""English lists and dates in the text that members read."""
+"""English lists, dates and marker names in the text that members read."""
 
 from collections.abc import Iterable
 from datetime import date
+
+from markwell.biomarkers.catalogue import get_biomarker
 
 
 def join_words(words: Iterable[str], conjunction: str = "and") -> str:
@@ -12,3 +14,10 @@ def join_words(words: Iterable[str], conjunction: str = "and") -> str:
 
 def format_short_date(value: date) -> str:
     return f"{value.day} {value:%b %Y}"
+
+
+def format_marker_name(marker_code: str) -> str:
+    """Return the name as it is written inside a sentence: "ferritin", "vitamin D", "ApoB"."""
+    name = get_biomarker(marker_code).short_name
+    first_word = name.split()[0]
+    return name[0].lower() + name[1:] if first_word.isalpha() and first_word.istitle() else name

@@ -1,13 +1,14 @@
 """Suggested first questions, drawn from the member's own results."""
 
 from markwell.advisor.built_in.overview_answers import rank_flagged_results
-from markwell.advisor.built_in.wording import choose_verb, format_marker_name
+from markwell.advisor.built_in.wording import choose_verb
 from markwell.advisor.context import MarkerResult
 from markwell.advisor.context_loader import load_results
 from markwell.advisor.schemas import StarterList
 from markwell.auth.principal import Principal
 from markwell.biomarkers.catalogue import find_biomarker
 from markwell.errors import NotFoundError
+from markwell.phrasing import format_marker_name
 from markwell.results.flags import Flag
 
 MAX_STARTER_COUNT = 4

@@ -7,11 +7,11 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
-from markwell.advisor.built_in.wording import format_marker_name
 from markwell.next_steps.foods import format_food_list
 from markwell.next_steps.library import ANY_MARKER, StepTemplate, Topic, Trait, list_topics
 from markwell.next_steps.models import StepCategory
 from markwell.next_steps.traits import classify_finding
+from markwell.phrasing import format_marker_name
 from markwell.profiles.choices import Area, Depth
 from markwell.results.schemas import ResultItem
 from markwell.results.trends import LARGE_CHANGES

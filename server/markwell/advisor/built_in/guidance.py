@@ -8,6 +8,7 @@ from markwell.advisor.built_in.personalization import describe_personal_factors
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, find_improvement_topic
 from markwell.advisor.vocabulary import Intent
+from markwell.phrasing import format_marker_name
 from markwell.profiles.choices import Depth
 
 ADVICE_INTENTS = (Intent.IMPROVE, Intent.FOOD, Intent.CAUSE_AND_IMPROVE)
@@ -104,7 +105,7 @@ def _list_doctor_questions(answer: Answer, flagged: Sequence[MarkerResult]) -> N
         topic = find_improvement_topic(result)
         results_by_subject.setdefault(topic.id if topic else result.marker_code, result)
     questions = (
-        f"What is behind my {result.flag} {wording.format_marker_name(result.marker_code)}, and "
+        f"What is behind my {result.flag} {format_marker_name(result.marker_code)}, and "
         "what should we do about it?"
         for result in results_by_subject.values()
     )

@@ -10,7 +10,7 @@ from markwell.advisor.knowledge import Topic, TopicKind, load_topics
 from markwell.advisor.questions import Question
 from markwell.advisor.vocabulary import Intent, MarkerGroup
 from markwell.biomarkers.catalogue import get_biomarker
-from markwell.phrasing import join_words
+from markwell.phrasing import format_marker_name, join_words
 from markwell.profiles.choices import Depth
 
 MAX_LISTED_RESULTS = 6
@@ -76,7 +76,7 @@ def describe_untested_groups(context: MemberContext, groups: Sequence[MarkerGrou
     ]
     if not codes:
         return ""
-    names = join_words(map(wording.format_marker_name, codes[:MAX_UNTESTED_NAMES]), "or")
+    names = join_words(map(format_marker_name, codes[:MAX_UNTESTED_NAMES]), "or")
     return f"That is only part of the picture, because I have no result for {names} from you."
 
 
@@ -102,7 +102,7 @@ def _describe_histories(answer: Answer, results: Sequence[MarkerResult]) -> None
         return
     for result in compared:
         measurements = (*result.earlier, result.latest)
-        name = wording.format_marker_name(result.marker_code)
+        name = format_marker_name(result.marker_code)
         answer.add_list(
             *(wording.describe_dated_value(item, result.unit) for item in measurements),
             heading=f"Your last {len(measurements)} {name} results",
@@ -187,7 +187,7 @@ def _write_untested_answer(
 ) -> None:
     named_codes = marker_codes[:MAX_UNTESTED_NAMES]
     sections.record_untested_markers(answer, context, named_codes)
-    names = join_words(map(wording.format_marker_name, named_codes), "or")
+    names = join_words(map(format_marker_name, named_codes), "or")
     if len(marker_codes) <= 2 or intent is Intent.DEFINE:
         answer.add_paragraph(get_biomarker(marker_codes[0]).explanation.about)
     answer.add_paragraph(

@@ -8,6 +8,7 @@ from markwell.advisor.built_in.guidance import write_guidance
 from markwell.advisor.built_in.marker_answers import ACTION_INTENTS
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.vocabulary import Intent
+from markwell.phrasing import format_marker_name
 from markwell.results.flags import Flag
 
 MAX_LISTED_RESULTS = 6
@@ -71,7 +72,7 @@ def _describe_flags(answer: Answer, context: MemberContext, flagged: list[Marker
     first = flagged[0]
     reason = ", because it also moved more than usual" if first.has_large_change else ""
     answer.add_paragraph(
-        f"I'd look at {wording.format_marker_name(first.marker_code)} first{reason}.",
+        f"I'd look at {format_marker_name(first.marker_code)} first{reason}.",
         getattr(first.biomarker.explanation, str(first.flag)),
         sections.describe_staleness(context, listed),
     )

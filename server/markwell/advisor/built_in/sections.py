@@ -8,7 +8,7 @@ from markwell.advisor.built_in.personalization import suggest_foods
 from markwell.advisor.built_in.signal_wording import SIGNAL_STYLES, describe_signal
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, find_improvement_topic
-from markwell.phrasing import format_short_date, join_words
+from markwell.phrasing import format_marker_name, format_short_date, join_words
 from markwell.profiles.choices import Depth
 from markwell.results.flags import OUT_OF_RANGE_FLAGS, Flag
 
@@ -39,7 +39,7 @@ def record_results_read(answer: Answer, results: Sequence[MarkerResult]) -> None
 
 
 def record_untested_markers(answer: Answer, context: MemberContext, codes: Iterable[str]) -> None:
-    names = [wording.format_marker_name(code) for code in codes if code not in context.results]
+    names = [format_marker_name(code) for code in codes if code not in context.results]
     if names:
         answer.add_reasoning(f"Found no result for {join_words(names, 'or')}.")
 

@@ -6,6 +6,7 @@ from markwell.advisor.built_in.overview_answers import rank_flagged_results
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import find_improvement_topic
 from markwell.advisor.questions import Question
+from markwell.phrasing import format_marker_name
 from markwell.results.flags import Flag
 
 MAX_SUMMARIZED_RESULTS = 2
@@ -35,7 +36,7 @@ def write_plain_summary(answer: Answer, context: MemberContext, question: Questi
         answer.cite_results(*flagged)
         for result in flagged:
             name, topic = (
-                wording.format_marker_name(result.marker_code),
+                format_marker_name(result.marker_code),
                 find_improvement_topic(result),
             )
             answer.add_paragraph(

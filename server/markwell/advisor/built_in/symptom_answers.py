@@ -11,7 +11,7 @@ from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, matches_direction
 from markwell.advisor.questions import Question
 from markwell.advisor.vocabulary import Intent
-from markwell.phrasing import join_words
+from markwell.phrasing import format_marker_name, join_words
 from markwell.profiles.choices import Depth
 from markwell.results.flags import Flag
 
@@ -116,7 +116,7 @@ def _write_unexplained_symptom(
             sections.describe_staleness(context, in_range),
         )
     elif topic.markers and not candidates:
-        names = join_words(map(wording.format_marker_name, list(topic.markers)[:4]))
+        names = join_words(map(format_marker_name, list(topic.markers)[:4]))
         answer.add_paragraph(f"For {topic.title} I would check {names}, which you haven't tested.")
     answer.add_paragraph(
         topic.summary,
@@ -130,9 +130,7 @@ def _write_unexplained_symptom(
 
 
 def _describe_untested_causes(context: MemberContext, topic: Topic) -> str:
-    names = [
-        wording.format_marker_name(code) for code in topic.markers if code not in context.results
-    ]
+    names = [format_marker_name(code) for code in topic.markers if code not in context.results]
     return f"I have no result for {join_words(names, 'or')}." if names else ""
 
 

@@ -1,12 +1,12 @@
 """Answers about a general topic, set against the member's own data."""
 
 from markwell.advisor.answers import Answer
-from markwell.advisor.built_in import sections, wording
+from markwell.advisor.built_in import sections
 from markwell.advisor.built_in.personalization import describe_personal_factors
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
 from markwell.advisor.questions import PREGNANCY_TOPIC_ID, Question
-from markwell.phrasing import join_words
+from markwell.phrasing import format_marker_name, join_words
 from markwell.profiles.choices import Depth
 
 PREGNANCY_TEXT = "Advice can differ in pregnancy, so check with your maternity team."
@@ -50,6 +50,6 @@ def _describe_missing_data(topic: Topic) -> str:
     if topic.signals:
         return "I have no recent wearable, log or check-in data on this from you."
     if topic.related_markers:
-        names = join_words(map(wording.format_marker_name, topic.related_markers), "or")
+        names = join_words(map(format_marker_name, topic.related_markers), "or")
         return f"I don't have a result for {names} from you yet."
     return ""

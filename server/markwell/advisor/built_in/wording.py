@@ -5,8 +5,7 @@ from datetime import date
 from itertools import pairwise
 
 from markwell.advisor.context import MarkerResult, Measurement
-from markwell.biomarkers.catalogue import get_biomarker
-from markwell.phrasing import join_words
+from markwell.phrasing import format_marker_name, join_words
 from markwell.results.flags import Flag
 
 # Beyond this, a month name alone could mean either of two years.
@@ -17,13 +16,6 @@ MIN_DRIFT_LENGTH = 4
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
-
-
-def format_marker_name(marker_code: str) -> str:
-    """Return the name as it is written inside a sentence: "ferritin", "vitamin D", "ApoB"."""
-    name = get_biomarker(marker_code).short_name
-    first_word = name.split()[0]
-    return name[0].lower() + name[1:] if first_word.isalpha() and first_word.istitle() else name
 
 
 def join_marker_names(results: Iterable[MarkerResult]) -> str:
