@@ -11,6 +11,7 @@ from markwell.advisor.citations import build_citations
 from markwell.advisor.context import MemberContext, Turn
 from markwell.advisor.context_loader import depends_on_critical_draw, load_context
 from markwell.advisor.conversations import load_earlier_turns
+from markwell.advisor.emergency_follow_ups import REMINDER_TEXT, find_routine_question
 from markwell.advisor.model_generator import generate_model_answer
 from markwell.advisor.models import Generator, Message, MessageStatus, ReviewStatus
 from markwell.advisor.parsing import parse_question
@@ -42,6 +43,7 @@ class Request:
     question: Question
     context: MemberContext
     referenced_turns: Sequence[Turn]
+    follows_emergency: bool
 
     @property
     def referenced_texts(self) -> list[str]:
@@ -60,9 +62,14 @@ def complete_answer(
     question: Message, answer: Message, model: LanguageModel | None, new_facts: Sequence[str] = ()
 ) -> None:
     """Fill in the pending `answer`. Commits only before a model call; the caller commits last."""
-    request = _build_request(question, new_facts, uses_model=model is not None)
-    if urgent_text := _find_urgent_text(request):
-        answer.text, answer.status = urgent_text, MessageStatus.URGENT
+    turns = load_earlier_turns(question)
+    parsed_question = _parse_message(question, turns)
+    if parsed_question is None:
+        answer.text, answer.status = turns[-1].urgent_text, MessageStatus.URGENT
+        return
+    request = _build_request(question, parsed_question, turns, new_facts, model is not None)
+    if depends_on_critical_draw(question.user_id, request.context):
+        answer.text, answer.status = CRITICAL_DRAW_TEXT, MessageStatus.URGENT
         return
     if model is not None:
         model_answer = _request_model_answer(model, request)
@@ -81,9 +88,24 @@ def raise_alarm(question: Message, answer: Message, text: str) -> None:
     open_urgent_alert(question.user_id, ReviewItemType.URGENT_MESSAGE, question.id, question.text)
 
 
-def _build_request(message: Message, new_facts: Sequence[str], uses_model: bool) -> Request:
-    turns = load_earlier_turns(message)
-    question = parse_question(message.text, message.marker_code, turns)
+def _ends_in_emergency(turns: Sequence[Turn]) -> bool:
+    return bool(turns) and turns[-1].urgent_text not in ("", CRITICAL_DRAW_TEXT)
+
+
+def _parse_message(message: Message, turns: Sequence[Turn]) -> Question | None:
+    """Return None if `message` continues an emergency, as "What should I do?" does."""
+    if _ends_in_emergency(turns):
+        return find_routine_question(message.text, message.marker_code, turns)
+    return parse_question(message.text, message.marker_code, turns)
+
+
+def _build_request(
+    message: Message,
+    question: Question,
+    turns: Sequence[Turn],
+    new_facts: Sequence[str],
+    uses_model: bool,
+) -> Request:
     turn_count = question.referenced_turn_count
     if message.asks_clinician:
         turn_count = max(turn_count, 2)
@@ -91,17 +113,8 @@ def _build_request(message: Message, new_facts: Sequence[str], uses_model: bool)
     needs_all_results = question.needs_all_results or (uses_model and not question.has_subject)
     context = load_context(message.user_id, question, needs_all_results)
     context = replace(context, new_memory_facts=tuple(new_facts))
-    return Request(message, question, context, turns[max(0, len(turns) - turn_count) :])
-
-
-def _find_urgent_text(request: Request) -> str:
-    """Return the fixed text that replaces a generated answer, or "" if none does."""
-    # "What should I do?" after an emergency must not be answered as a routine question.
-    previous_text = request.referenced_turns[-1].urgent_text if request.referenced_turns else ""
-    if previous_text not in ("", CRITICAL_DRAW_TEXT):
-        return previous_text
-    is_blocked = depends_on_critical_draw(request.message.user_id, request.context)
-    return CRITICAL_DRAW_TEXT if is_blocked else ""
+    referenced_turns = turns[max(0, len(turns) - turn_count) :]
+    return Request(message, question, context, referenced_turns, _ends_in_emergency(turns))
 
 
 def _request_model_answer(model: LanguageModel, request: Request) -> Answer | None:
@@ -140,6 +153,8 @@ def _apply_answer(request: Request, message: Message, answer: Answer, generator:
     if answer.is_emergency:
         raise_alarm(request.message, message, URGENT_MESSAGE)
         return
+    if request.follows_emergency:
+        answer.paragraphs.insert(0, REMINDER_TEXT)
     draft = Draft(
         text=answer.text,
         reasoning=answer.reasoning,

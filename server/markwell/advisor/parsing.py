@@ -42,8 +42,8 @@ def parse_question(
     if not earlier_turns or not _depends_on_previous_turn(question):
         return question
     *older_turns, previous_turn = earlier_turns
-    if previous_turn.urgent_text and not question.has_subject:
-        return replace(question, referenced_turn_count=1)
+    if previous_turn.urgent_text:
+        return replace(question, referenced_turn_count=0 if question.has_subject else 1)
     previous = parse_question(previous_turn.question, previous_turn.marker_code, older_turns)
     answers = (*previous.referenced_answers, previous_turn.answer)
     return _merge_with_previous(replace(question, referenced_answers=answers), previous)

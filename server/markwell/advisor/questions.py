@@ -27,7 +27,7 @@ _OTHER_PERSON = re.compile(
 _RECENT_PERIOD = re.compile(
     r"\b(?:today|yesterday|last night|this morning|(?:this|last|past) week)\b", re.IGNORECASE
 )
-_YES_OR_NO_OPENERS = frozenset(tokenize("can could does do is would will"))
+_YES_OR_NO_OPENERS = frozenset(tokenize("am are can could do does is may should will would"))
 _OWN_RISK = re.compile(
     r"\b(?:am i|will i|could i|do i have|my (?:own|risk)|(?:for|affect) me|i am|i['’]m|i feel)\b",
     re.IGNORECASE,

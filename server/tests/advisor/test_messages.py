@@ -8,6 +8,7 @@ from hypothesis import strategies as st
 from sqlalchemy.exc import SQLAlchemyError
 
 from markwell.advisor import answering, events, service, tasks
+from markwell.advisor.emergency_follow_ups import REMINDER_TEXT
 from markwell.safety import gate
 from markwell.safety.emergency_kinds import URGENT_MESSAGE
 from tests.advisor.chat import Chat, store_falling_ferritin
@@ -125,6 +126,21 @@ def test_new_subject_after_an_emergency_is_answered(chat):
     chat.ask_question(EMERGENCY_TEXT)
 
     assert chat.ask_question("What is ApoB?")["status"] == "complete"
+
+
+def test_answer_after_an_emergency_opens_with_a_reminder(chat):
+    chat.ask_question(EMERGENCY_TEXT)
+
+    answer = chat.ask_question("Sorry, that was last year. What does my ApoB mean?")
+
+    assert answer["text"].startswith(f"{REMINDER_TEXT}\n\nApoB")
+
+
+def test_emergency_text_is_repeated_for_each_follow_up(chat):
+    chat.ask_question(EMERGENCY_TEXT)
+    chat.ask_question("ok")
+
+    assert chat.ask_question("I'm fine, thanks")["text"] == URGENT_MESSAGE
 
 
 def test_emergency_in_an_overlong_message_is_detected(chat):

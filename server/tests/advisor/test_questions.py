@@ -157,3 +157,9 @@ def test_unprecedented_symptom_is_not_denied():
 )
 def test_specific_topic_outranks_a_word_that_it_shares(text, expected_id):
     assert parse_question(text).topic.id == expected_id
+
+
+def test_subject_of_an_urgent_turn_is_not_inherited():
+    turns = [Turn("My chest hurts", urgent_text="Call 911."), Turn("That is over. What is ApoB?")]
+
+    assert parse_question("How do I lower it?", None, turns).topic is None
