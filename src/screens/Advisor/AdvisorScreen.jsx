@@ -16,9 +16,9 @@ import { useIsOnline } from '../../store/connection';
 import { ChatSkeleton } from './components/ChatSkeleton';
 import { ChatWelcome } from './components/ChatWelcome';
 import { Composer } from './components/Composer';
-import { FalseAlarmNote } from './components/FalseAlarmNote';
 import { LapsedNotice } from './components/LapsedNotice';
 import { MessageList } from './components/MessageList';
+import { NewTopicNote } from './components/NewTopicNote';
 import { UrgentHelpLink } from './components/UrgentHelpLink';
 import { isTooLongError, isUndelivered } from './messages';
 import { useConversation } from './useConversation';
@@ -57,7 +57,7 @@ function Chat({
 
   function renderListFooter() {
     if (messages[0].status === 'urgent') {
-      return hasAccess && <FalseAlarmNote />;
+      return hasAccess && <NewTopicNote />;
     }
     return !hasAccess && <LapsedNotice />;
   }

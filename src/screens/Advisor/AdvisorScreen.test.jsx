@@ -253,7 +253,13 @@ test('an urgent answer closes the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
-test('after a false alarm, the member can start a new conversation', async () => {
+test('the note under an urgent answer puts help first', async () => {
+  await renderStoredChat(URGENT_ANSWER);
+
+  expect(await screen.findByText(/^Please get help first/)).toBeVisible();
+});
+
+test('after an urgent answer, the member can start a new conversation', async () => {
   await renderStoredChat(URGENT_ANSWER);
 
   await userEvent.press(await screen.findByText('Start a new conversation'));

@@ -6,15 +6,15 @@ import { v4 as createId } from 'uuid';
 import { Chip, Text } from '../../../components';
 import { useAppTheme } from '../../../context/AppThemeContext';
 
-/** The server repeats an urgent answer for follow-ups, so a false alarm needs a new conversation. */
-export function FalseAlarmNote() {
+/** Shown under the emergency, crisis and critical-result texts, so it must not cast doubt on them. */
+export function NewTopicNote() {
   const { t } = useTranslation('advisor');
   const { tw } = useAppTheme();
   const navigation = useNavigation();
   return (
     <View style={tw`items-start gap-2`}>
       <Text variant="caption" color="muted">
-        {t('answer.falseAlarm')}
+        {t('answer.newTopic')}
       </Text>
       <Chip
         role="button"
