@@ -16,6 +16,8 @@ class Answer:
     guide_titles: list[str] = field(default_factory=list)
     offers_clinician: bool = False
     suggested_questions: list[str] = field(default_factory=list)
+    # True if the text only says that there are no grounds for an answer.
+    is_declined: bool = False
     # A language model can add a hold or an alarm with these. Nothing can remove one.
     needs_clinician: bool = False
     is_emergency: bool = False
@@ -45,3 +47,14 @@ class Answer:
 
     def cite_results(self, *results: MarkerResult) -> None:
         self.cited_results += [result for result in results if result not in self.cited_results]
+
+    def extend(self, other: "Answer") -> None:
+        """Append `other`, the answer to the next part of a double question."""
+        for paragraph in other.paragraphs:
+            self.add_paragraph(paragraph)
+        for step in other.reasoning_steps:
+            self.add_reasoning(step)
+        self.cite_results(*other.cited_results)
+        self.cited_signals = list(dict.fromkeys((*self.cited_signals, *other.cited_signals)))
+        self.guide_titles = list(dict.fromkeys((*self.guide_titles, *other.guide_titles)))
+        self.offers_clinician |= other.offers_clinician

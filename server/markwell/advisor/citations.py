@@ -31,12 +31,13 @@ def _cite_result(result: MarkerResult) -> Citation:
 
 
 def _cite_signal(signal: Signal, today: date) -> Citation:
+    day_count = signal.period.day_count if signal.period else SIGNAL_WINDOW_DAYS
     return Citation(
         kind=signal.source,
         subject=to_camel(signal.kind),
         label=SIGNAL_STYLES[signal.kind].label,
         value=format_signal_value(signal, signal.recent),
         unit="",
-        measured_on=today,
-        period_days=None if signal.source == "vitality" else SIGNAL_WINDOW_DAYS,
+        measured_on=signal.period.get_bounds(today)[1] if signal.period else today,
+        period_days=None if signal.source == "vitality" or day_count == 1 else day_count,
     )

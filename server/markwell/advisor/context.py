@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
+from markwell.advisor.periods import Period
 from markwell.biomarkers.catalogue import get_biomarker
 from markwell.biomarkers.definitions import Biomarker
 from markwell.profiles.choices import Depth
@@ -98,6 +99,8 @@ class Signal:
     unit: str = ""
     # False if Oura contributed, because its terms bar input to AI models.
     allows_language_model: bool = True
+    # If set, `recent` is the mean of this period, and `baseline` that of the last window.
+    period: Period | None = None
 
 
 @dataclass(frozen=True, slots=True)

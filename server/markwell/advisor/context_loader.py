@@ -68,7 +68,9 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
         bmi=_compute_bmi(member.height_cm, member.weight_kg),
         depth=_choose_depth(question, member.depths_by_area or {}),
         results=load_results(user_id, member.lab_unit_system, marker_codes),
-        signals=load_signals(user_id, question.signal_kinds, today, member.unit_system),
+        signals=load_signals(
+            user_id, question.signal_kinds, today, member.unit_system, question.period
+        ),
         medications=_merge_names(member.medications, logged_medications),
         supplements=_merge_names(member.supplements, logged_supplements),
         medication_allergies=tuple(member.medication_allergies or ()),

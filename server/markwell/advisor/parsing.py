@@ -56,6 +56,8 @@ def _parse_text(text: str) -> Question:
     intents: list[tuple[Intent, Sentence]] = []
     mentions_all_results = False
     unknown_word_count = 0
+    content_words: set[str] = set()
+    asked_words: set[str] = set()
     for sentence in sentences:
         subject_matches = vocabulary.subjects.find_matches(sentence.tokens)
         intent_matches = vocabulary.intents.find_matches(sentence.tokens)
@@ -64,18 +66,27 @@ def _parse_text(text: str) -> Question:
         intents += ((match.value, sentence) for match in intent_matches)
         mentions_all_results |= bool(overview_matches)
         matches: list[KeywordMatch[Any]] = [*subject_matches, *intent_matches, *overview_matches]
-        unknown_word_count += _count_unknown_words(sentence, matches)
+        unknown_word_count += len(_list_unmatched_words(sentence, matches))
+        # A topic's words stay, because the answer may be about another topic.
+        matches = [match for match in matches if not _is_topic_match(match)]
+        content_words.update(_list_unmatched_words(sentence, matches))
+        if sentence.is_question:
+            asked_words.update(_list_unmatched_words(sentence, matches, sentence.question_index))
     tokens = tuple(token for sentence in sentences for token in sentence.tokens)
     is_long_message = len(tokens) >= MIN_LONG_MESSAGE_WORDS
-    topics = rank_topics(mentions, is_long_message)
+    topics = rank_topics(mentions, is_long_message, mentions_all_results)
+    marker_groups = select_marker_groups(mentions)
+    # "Is that ok?" has no words of its own, so it asks about the statement before it.
+    is_self_contained = asked_words or (is_question(text) and marker_groups)
     return Question(
         text=text,
         intent=_choose_intent(intents, is_long_message),
-        marker_groups=select_marker_groups(mentions),
+        marker_groups=marker_groups,
         topics=tuple(topic for topic in topics if topic.kind is not TopicKind.MEDICATION),
         medication_topics=_select_medication_topics(topics),
         mentions_all_results=mentions_all_results,
         unknown_word_count=unknown_word_count,
+        content_words=frozenset(asked_words if is_self_contained else content_words),
         has_reference_word=any(match.value for match in vocabulary.references.find_matches(tokens)),
         is_long_message=is_long_message,
     )
@@ -97,13 +108,20 @@ def _parse_halves(question: Question) -> tuple[Question, ...]:
     return (first, second) if is_independent else ()
 
 
-def _count_unknown_words(sentence: Sentence, matches: Sequence[KeywordMatch[Any]]) -> int:
+def _list_unmatched_words(
+    sentence: Sentence, matches: Sequence[KeywordMatch[Any]], start_index: int = 0
+) -> list[str]:
     matched_indexes = {index for match in matches for index in match.token_indexes}
     filler_words = load_vocabulary().filler_words
-    return sum(
-        index not in matched_indexes and token not in filler_words and not token.isdigit()
-        for index, token in enumerate(sentence.tokens)
-    )
+    return [
+        token
+        for index, token in enumerate(sentence.tokens[start_index:], start_index)
+        if index not in matched_indexes and token not in filler_words and not token[0].isdigit()
+    ]
+
+
+def _is_topic_match(match: KeywordMatch[Any]) -> bool:
+    return isinstance(match.value, Topic)
 
 
 def _choose_intent(
@@ -151,12 +169,19 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
             topics=question.topics or (previous.topics if previous.is_about_symptom else ()),
             referenced_turn_count=turn_count,
         )
-    if question.unknown_word_count:
+    describes_symptom = previous.is_about_symptom and not is_question(question.text)
+    refers_back = question.has_reference_word or describes_symptom or _is_elliptical(question)
+    if question.unknown_word_count and not refers_back:
         # The previous subject would turn an unrelated question into a confident wrong answer.
-        is_related = question.has_reference_word or question.unknown_word_count == 1
+        is_related = question.unknown_word_count == 1
         return replace(question, referenced_turn_count=turn_count if is_related else 0)
     if question.intent in CONVERSATIONAL_INTENTS:
         return question
+    is_previous_unknown = previous.unknown_word_count and not previous.has_subject
+    if is_previous_unknown and not previous.is_overview and question.intent is Intent.CONCERN:
+        # "Should I worry?" is about what was not understood, and not about the results.
+        unknown_count = previous.unknown_word_count
+        return replace(question, unknown_word_count=unknown_count, referenced_turn_count=turn_count)
     return replace(
         question,
         # After "Could it be my thyroid?", the subject is still the symptom.

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from markwell.advisor.context import SignalKind
 from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.periods import Period, find_period
 from markwell.advisor.phrases import tokenize
 from markwell.advisor.vocabulary import Intent, MarkerGroup
 
@@ -17,25 +18,28 @@ _OWN_DATA_OPENER = re.compile(
     re.IGNORECASE,
 )
 _RELATIVE = (
-    r"my (?:[\w-]+[ -](?:years?|months?)[ -]old|husband|wife|partner|boyfriend|girlfriend|friend"
-    r"|son|daughter|child|kid|toddler|baby|mom|mum|mother|dad|father|brother|sister|dog|cat)"
+    r"(?:my|our) (?:\w+ )?(?:[\w-]+[ -](?:years?|months?)[ -]old|husband|wife|partner|boyfriend"
+    r"|girlfriend|friend|son|daughter|child|kid|toddler|teenager|baby|mom|mum|mother|dad|father"
+    r"|brother|sister|grand\w+|aunt|uncle|cousin|colleague|coworker|neighbou?r|dog|cat)s?"
 )
 _OTHER_PERSON = re.compile(
-    rf"\b(?:{_RELATIVE}(?:['’]s| has| is| keeps| gets| feels)|(?:should|can|does) {_RELATIVE})\b",
+    rf"\b(?:{_RELATIVE}(?:['’]s| has| had| is| was| got| keeps| gets| feels| takes| wants)"
+    rf"|(?:should|can|does|for|give|feed) {_RELATIVE}|for a friend|(?:dog|cat|baby) food"
+    rf"|(?:what|how) about {_RELATIVE}|(?:should|can|could|does|is) s?he"
+    r"|for (?:an? )?(?:kid|child|children|toddler|teen|teenager|babies|dog|cat)s?)\b",
     re.IGNORECASE,
-)
-_RECENT_PERIOD = re.compile(
-    r"\b(?:today|yesterday|last night|this morning|(?:this|last|past) week)\b", re.IGNORECASE
 )
 _YES_OR_NO_OPENERS = frozenset(tokenize("am are can could do does is may should will would"))
 _OWN_RISK = re.compile(
-    r"\b(?:am i|will i|could i|do i have|my (?:own|risk)|(?:for|affect) me|i am|i['’]m|i feel)\b",
+    r"\b(?:am i|will i|could i|do i have|(?:for|affect) me|i am|i['’]m|i feel|mine|i .* too"
+    r"|my (?:own|risk|results|labs|bloods|numbers|levels)|i (?:get|be) (?:tested|checked))\b",
     re.IGNORECASE,
 )
 
 OVERVIEW_INTENTS = frozenset(
     {
         Intent.BETTER,
+        Intent.BORDERLINE,
         Intent.WORSE,
         Intent.CHANGE,
         Intent.CONCERN,
@@ -59,6 +63,8 @@ class Question:
     mentions_all_results: bool
     # Words that no keyword explains. An answer may miss what they ask.
     unknown_word_count: int
+    # What an answer has to cover: the words that are not filler, an intent or a marker's name.
+    content_words: frozenset[str]
     has_reference_word: bool
     # How many of the latest turns the question depends on.
     referenced_turn_count: int = 0
@@ -97,12 +103,8 @@ class Question:
         return not _YES_OR_NO_OPENERS.isdisjoint(tokenize(self.text)[:1])
 
     @property
-    def has_conjunction(self) -> bool:
-        return not {"and", "or"}.isdisjoint(tokenize(self.text))
-
-    @property
-    def names_recent_period(self) -> bool:
-        return _RECENT_PERIOD.search(self.text) is not None
+    def period(self) -> Period | None:
+        return find_period(self.text)
 
     @property
     def is_about_other_person(self) -> bool:
@@ -132,8 +134,10 @@ class Question:
         if self.has_subject or self.intent in (Intent.FORGET, Intent.MEMORY, Intent.CAPABILITIES):
             return False
         if self.mentions_all_results:
-            return self.unknown_word_count <= 1
-        return self.intent in OVERVIEW_INTENTS and not self.unknown_word_count
+            return self.unknown_word_count <= 1 or self.is_long_message
+        # "Is it ok to eat the same thing every day?" does not ask what to eat for the results.
+        is_about_habit = self.intent is Intent.FOOD and self.is_yes_or_no
+        return self.intent in OVERVIEW_INTENTS and not (self.unknown_word_count or is_about_habit)
 
     @property
     def marker_codes(self) -> tuple[str, ...]:

@@ -5,6 +5,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, Signal, SignalKind
+from markwell.advisor.periods import Period
 from markwell.check_ins.history import compute_check_in_averages
 from markwell.clock import get_utc_now
 from markwell.logs.history import LogTotals, compute_log_totals
@@ -31,10 +32,14 @@ _LOG_KINDS = frozenset({SignalKind.SLEEP, SignalKind.WEIGHT, SignalKind.WORKOUT}
 
 
 def load_signals(
-    user_id: UUID, kinds: Sequence[SignalKind], today: date, unit_system: UnitSystem
+    user_id: UUID,
+    kinds: Sequence[SignalKind],
+    today: date,
+    unit_system: UnitSystem,
+    period: Period | None,
 ) -> tuple[Signal, ...]:
     """Return each of `kinds` that has recent data. A wearable's sleep outranks logged sleep."""
-    signals = list(_load_wearable_signals(user_id, _METRICS_BY_KIND.keys() & kinds, today))
+    signals = list(_load_wearable_signals(user_id, _METRICS_BY_KIND.keys() & kinds, today, period))
     remaining_kinds = set(kinds) - {signal.kind for signal in signals}
     signals += _load_check_in_signals(user_id, remaining_kinds & _CHECK_IN_KINDS, today)
     signals += _load_log_signals(user_id, remaining_kinds & _LOG_KINDS, unit_system)
@@ -49,7 +54,7 @@ def _list_windows(today: date) -> list[tuple[date, date]]:
 
 
 def _load_wearable_signals(
-    user_id: UUID, kinds: Collection[SignalKind], today: date
+    user_id: UUID, kinds: Collection[SignalKind], today: date, period: Period | None
 ) -> Iterator[Signal]:
     if not kinds:
         return
@@ -58,7 +63,10 @@ def _load_wearable_signals(
     for kind in kinds:
         metric = _METRICS_BY_KIND[kind]
         recent, baseline = (compute_average(series[metric], *window) for window in windows)
-        if recent is None or recent.day_count < MIN_DAY_COUNT:
+        period_average = period and compute_average(series[metric], *period.get_bounds(today))
+        if period_average:
+            recent, baseline = period_average, recent
+        if recent is None or (recent.day_count < MIN_DAY_COUNT and not period_average):
             continue
         averages = [MetricAverage(metric=metric, **vars(a)) for a in (recent, baseline) if a]
         yield Signal(
@@ -67,6 +75,7 @@ def _load_wearable_signals(
             recent=recent.value,
             baseline=baseline.value if baseline and baseline.day_count >= MIN_DAY_COUNT else None,
             allows_language_model=all(average.allows_language_model for average in averages),
+            period=period if period_average else None,
         )
 
 

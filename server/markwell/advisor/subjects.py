@@ -15,6 +15,7 @@ _DENIAL = re.compile(
     r"\b(?:no|not|without|(?:not|dont|havent) (?:feel|feeling|felt|have|had|get|been))"
     r"(?: (?:a|any|really|particularly))?$"
 )
+_AVERSION = re.compile(r"\b(?:dont (?:like|eat|drink)|hate|dislike|allergic to|gave up)$")
 # Having none of these is the complaint, so "no energy" denies nothing.
 _DESIRABLE_WORDS = frozenset(
     {"energy", "libido", "sex", "concentration", "concentrate", "immunity"}
@@ -29,10 +30,10 @@ class Mention:
 
 
 def list_mentions(sentence: Sentence, matches: Sequence[SubjectMatch]) -> Iterator[Mention]:
-    """Yield `matches`, except denied symptoms and parts of a longer match."""
+    """Yield `matches`, except denied symptoms, avoided foods and parts of a longer match."""
     for match in matches:
         is_contained = any(_is_part_of(match, other) for other in matches)
-        if match.value and not is_contained and not _is_denied_symptom(sentence, match):
+        if match.value and not is_contained and not _is_denied(sentence, match):
             yield Mention(match.value, len(match.token_indexes), sentence.is_question)
 
 
@@ -41,11 +42,13 @@ def select_marker_groups(mentions: Sequence[Mention]) -> tuple[MarkerGroup, ...]
     return tuple(dict.fromkeys(groups))
 
 
-def rank_topics(mentions: Sequence[Mention], is_long_message: bool) -> list[Topic]:
+def rank_topics(
+    mentions: Sequence[Mention], is_long_message: bool, mentions_all_results: bool
+) -> list[Topic]:
     """Order topics: symptoms first, specific before broad, then by words matched, then by kind."""
     foreground = [mention for mention in mentions if not _is_background(mention)]
     has_symptom = any(_is_symptom(mention.subject) for mention in mentions)
-    if has_symptom or (is_long_message and foreground):
+    if has_symptom or (is_long_message and (foreground or mentions_all_results)):
         mentions = foreground
     kinds = list(TopicKind)
     candidates = [(m.subject, m.word_count) for m in mentions if isinstance(m.subject, Topic)]
@@ -69,7 +72,9 @@ def _is_part_of(match: SubjectMatch, other: SubjectMatch) -> bool:
     """A marker stays named inside a topic, unless that is a symptom, as in "my heart races"."""
     if not isinstance(other.value, Topic) or not match.token_indexes < other.token_indexes:
         return False
-    return isinstance(match.value, Topic) or _is_symptom(other.value)
+    if isinstance(match.value, Topic):
+        return not (other.value.is_broad and _is_symptom(match.value))
+    return _is_symptom(other.value)
 
 
 def _is_background(mention: Mention) -> bool:
@@ -80,8 +85,12 @@ def _is_background(mention: Mention) -> bool:
     return is_general and not is_always_relevant and not mention.is_in_question
 
 
-def _is_denied_symptom(sentence: Sentence, match: SubjectMatch) -> bool:
+def _is_denied(sentence: Sentence, match: SubjectMatch) -> bool:
     start = min(match.token_indexes)
-    if not _is_symptom(match.value) or sentence.tokens[start] in _DESIRABLE_WORDS:
-        return False
-    return _DENIAL.search(" ".join(sentence.tokens[:start])) is not None
+    preceding_text = " ".join(sentence.tokens[:start])
+    if _is_symptom(match.value):
+        return sentence.tokens[start] not in _DESIRABLE_WORDS and bool(
+            _DENIAL.search(preceding_text)
+        )
+    is_food = isinstance(match.value, Topic) and match.value.kind is TopicKind.GENERAL
+    return is_food and bool(_AVERSION.search(preceding_text))

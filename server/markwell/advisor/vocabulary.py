@@ -23,6 +23,7 @@ class Intent(StrEnum):
     SIMPLIFY = "simplify"
     DOCTOR_VISIT = "doctor_visit"
     DRAW_DATE = "draw_date"
+    BORDERLINE = "borderline"
     RETEST = "retest"
     TARGET = "target"
     EFFECT = "effect"

@@ -1,5 +1,8 @@
 import pytest
 
+from markwell.advisor.built_in.allergies import GLUTEN_TEXT
+from markwell.advisor.knowledge import read_data_file
+from markwell.profiles.choices import Allergen
 from tests.advisor.contexts import answer_question
 
 WARNING_OPENING = "**You've told us that you're allergic to"
@@ -33,3 +36,39 @@ def test_draft_about_an_unrelated_drug_gets_no_warning():
     text = "I'm allergic to penicillin, can I take doxycycline?"
 
     assert WARNING_OPENING not in answer_question(text, medication_allergies=("Penicillin",)).text
+
+
+@pytest.mark.parametrize(
+    ("text", "fields"),
+    [
+        ("Can I have chicken satay?", {"food_allergies": ("peanuts",)}),
+        ("Is pesto healthy?", {"food_allergies": ("tree_nuts",)}),
+        ("Can I eat pad thai?", {"memory_facts": ("I have a peanut allergy",)}),
+    ],
+)
+def test_dish_that_often_contains_an_allergen_opens_with_a_warning(text, fields):
+    assert "often contains that" in answer_question(text, **fields).paragraphs[0]
+
+
+def test_dish_without_the_allergen_gets_no_warning():
+    assert WARNING_OPENING not in answer_question("Is pesto ok?", food_allergies=("soy",)).text
+
+
+def test_warning_replaces_a_declined_answer():
+    assert len(answer_question("Is baklava ok?", food_allergies=("tree_nuts",)).paragraphs) == 1
+
+
+def test_dish_with_wheat_opens_with_a_warning_in_celiac_disease():
+    answer = answer_question("Can I eat couscous?", profile_facts=("Condition: Celiac disease",))
+
+    assert answer.paragraphs[0] == GLUTEN_TEXT
+
+
+def test_celiac_disease_in_the_family_gives_no_warning():
+    answer = answer_question("Can I eat couscous?", memory_facts=("My mum has celiac disease",))
+
+    assert GLUTEN_TEXT not in answer.paragraphs
+
+
+def test_dishes_are_listed_for_every_allergen():
+    assert set(read_data_file("dishes")) == set(Allergen)

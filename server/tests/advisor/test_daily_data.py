@@ -96,3 +96,21 @@ def test_earlier_answer_that_quoted_oura_does_not_go_to_the_model(chat, model_sc
     prompt = json.dumps(model_script.requests[-1])
     assert "How is my sleep?" in prompt
     assert get_sleep_value(built_in_answer) not in prompt
+
+
+def test_answer_about_one_day_cites_that_day(chat):
+    store_wearable_history(chat.member, Provider.WHOOP)
+
+    answer = chat.ask_question("How did I sleep yesterday?")
+
+    (citation,) = [item for item in answer["citations"] if item["subject"] == "sleep"]
+    assert (citation["measuredOn"], citation["periodDays"]) == (str(get_past_date(1)), None)
+    assert f"**{citation['value']}** yesterday" in answer["text"]
+
+
+def test_one_day_of_oura_data_does_not_go_to_the_model(chat, model_script):
+    store_wearable_history(chat.member, Provider.OURA)
+
+    chat.ask_question("How did I sleep yesterday?")
+
+    assert "[sleep]" not in json.dumps(model_script.requests)

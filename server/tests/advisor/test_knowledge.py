@@ -130,6 +130,11 @@ def test_targets_pass_the_review_gate():
         ("Compare my results with my first test", "Hello"),
         ("How are my TSH and testosterone?", "Hello"),
         ("My ALT is 90", "Hello"),
+        ("Which markers are borderline?", "Hello"),
+        ("What does a high TSH mean?", "Hello"),
+        ("Can I have satay?", "Hello"),
+        ("Can gardening cause high LDL?", "Hello"),
+        ("Write a poem about iron", "Hello"),
     ],
 )
 def test_composed_answer_passes_the_review_gate(text, previous_text):

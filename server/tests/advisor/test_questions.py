@@ -163,3 +163,46 @@ def test_subject_of_an_urgent_turn_is_not_inherited():
     turns = [Turn("My chest hurts", urgent_text="Call 911."), Turn("That is over. What is ApoB?")]
 
     assert parse_question("How do I lower it?", None, turns).topic is None
+
+
+def test_intensifier_does_not_break_a_keyword():
+    assert parse_question("I feel really low").topic.id == "low_mood"
+
+
+def test_specific_symptom_outranks_a_complaint_about_a_body_part():
+    assert parse_question("My foot feels tingly and weird").topic.id == "tingling"
+
+
+def test_disliked_food_is_not_the_subject_of_a_follow_up():
+    turns = [Turn("What should I have for breakfast?"), Turn("I don't like oats")]
+
+    assert parse_question("Anything else?", None, turns).topic.id == "breakfast"
+
+
+def test_detail_of_a_symptom_keeps_the_symptom_as_the_subject():
+    turns = [Turn("I have headaches"), Turn("Mostly behind my eyes")]
+
+    assert parse_question("Should I see someone?", None, turns).topic.id == "headache"
+
+
+def test_long_message_about_the_results_is_an_overview():
+    assert parse_question(
+        "Sorry if this is a silly question, as I am new to all this. My membership began in the "
+        "autumn, and my results show a few things in orange. Do I need to call a doctor?"
+    ).is_overview
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Asking for a friend, is a TSH of 7 high?",
+        "My grandad is on warfarin, can he eat spinach?",
+        "Is it normal for a teenager to sleep 12 hours?",
+    ],
+)
+def test_question_for_another_person_is_recognized(text):
+    assert parse_question(text).is_about_other_person
+
+
+def test_relative_mentioned_as_background_is_not_the_subject():
+    assert not parse_question("My sister has anemia, do my results show it?").is_about_other_person

@@ -112,3 +112,30 @@ def test_normal_enzymes_do_not_rule_out_a_fatty_liver():
     text = answer_question("Do I have fatty liver?", [build_result("alt", 15)]).text
 
     assert text.startswith("Blood results cannot rule out")
+
+
+def test_borderline_question_lists_only_in_range_results_near_a_limit():
+    near_limit = build_result("hemoglobin", 12.2, ref_low="12", ref_high="16")
+    mid_range = build_result("tsh", 2, ref_low="0.5", ref_high="4")
+
+    answer = answer_question("Which markers are borderline?", [near_limit, mid_range])
+
+    assert answer.cited_results == [near_limit]
+
+
+def test_result_near_zero_is_not_borderline():
+    result = build_result("basophil_count", 0.01, ref_low="0", ref_high="0.2")
+
+    assert answer_question("Which markers are borderline?", [result]).text.startswith("None of")
+
+
+def test_question_about_a_supposed_flag_explains_that_flag():
+    assert "If your TSH were high" in answer_question("What does a high TSH mean?").text
+
+
+def test_follow_up_question_is_answered_even_if_that_repeats_the_last_answer():
+    first_answer = answer_question("How is my TSH?")
+
+    answer = answer_question("What's mine?", turns=[Turn("How is my TSH?", first_answer.text)])
+
+    assert "TSH is 1.8" in answer.text

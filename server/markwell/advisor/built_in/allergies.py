@@ -6,11 +6,23 @@ from functools import cache
 from markwell.advisor.answers import Answer
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import read_data_file
-from markwell.advisor.phrases import tokenize
+from markwell.advisor.phrases import KeywordIndex, tokenize
 from markwell.advisor.questions import Question
 from markwell.phrasing import join_words
+from markwell.profiles.choices import Allergen
 from markwell.profiles.food_restrictions import extract_food_stems, extract_stems, find_synonym_tags
 
+NAMED_ALLERGEN_TEXT = "Stay away from that in any form, whatever the general advice says."
+HIDDEN_ALLERGEN_TEXT = (
+    "The food that you mention often contains that, so avoid it unless the label or the cook "
+    "confirms that it doesn't."
+)
+GLUTEN_TEXT = (
+    "**You've told us that you have celiac disease.** The food that you mention usually contains "
+    "gluten, so choose only a version that is labeled gluten-free."
+)
+
+_STATED_CELIAC = re.compile(r"(?:I|Condition:)(?!.*\b(?:not|no)\b).*co?eliac", re.IGNORECASE)
 _STATED_ALLERGY = re.compile(
     r"(?<!not )(?<!no longer )allergic to (?P<object>.+)|have an? (?P<modifier>.+) allergy",
     re.IGNORECASE,
@@ -26,18 +38,20 @@ def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Que
     stated_allergies = (name for name in _list_stated_allergies(context) if not _find_family(name))
     allergies = dict.fromkeys(map(str.lower, (*context.food_allergies, *stated_allergies)))
     question_stems = extract_stems([_OTHER_MENTION.sub("", question.text)])
-    named_allergies = [
-        allergy.replace("_", " ")
-        for allergy in allergies
-        if _is_allergen_named(allergy, question_stems)
-    ]
-    if named_allergies:
-        answer.add_reasoning("Checked the question against your allergies.")
-        answer.paragraphs.insert(
-            0,
-            f"**You've told us that you're allergic to {join_words(named_allergies)}.** Stay "
-            "away from that in any form, whatever the general advice says.",
-        )
+    named_allergies = [name for name in allergies if _is_allergen_named(name, question_stems)]
+    dish_tags = set(_load_dish_index().find_values(question.text))
+    hidden_allergies = [name for name in allergies if dish_tags & _find_tags(name)]
+    if not named_allergies and not hidden_allergies:
+        return
+    names = join_words(name.replace("_", " ") for name in named_allergies or hidden_allergies)
+    advice = NAMED_ALLERGEN_TEXT if named_allergies else HIDDEN_ALLERGEN_TEXT
+    _open_with_warning(answer, f"**You've told us that you're allergic to {names}.** {advice}")
+
+
+def warn_of_gluten(answer: Answer, context: MemberContext, question: Question) -> None:
+    has_celiac = any(map(_STATED_CELIAC.match, (*context.memory_facts, *context.profile_facts)))
+    if has_celiac and Allergen.WHEAT in _load_dish_index().find_values(question.text):
+        _open_with_warning(answer, GLUTEN_TEXT)
 
 
 def warn_of_drug_allergies(answer: Answer, context: MemberContext, question: Question) -> None:
@@ -53,12 +67,28 @@ def warn_of_drug_allergies(answer: Answer, context: MemberContext, question: Que
             )
 
 
+def _open_with_warning(answer: Answer, warning: str) -> None:
+    answer.add_reasoning("Checked the question against what you need to avoid.")
+    answer.paragraphs = [warning] if answer.is_declined else [warning, *answer.paragraphs]
+
+
 def _is_allergen_named(allergy: str, question_stems: set[str]) -> bool:
     """Also true for a food of the same group, such as prawns for a shrimp allergy."""
+    is_named = not extract_food_stems(allergy).isdisjoint(question_stems)
+    return is_named or not _find_tags(allergy).isdisjoint(find_synonym_tags(question_stems))
+
+
+def _find_tags(allergy: str) -> set[str]:
     stems = extract_food_stems(allergy)
-    # A profile's choice, such as "tree_nuts", is a tag itself.
-    tags = {allergy, *find_synonym_tags(stems)}
-    return bool(stems & question_stems or tags & find_synonym_tags(question_stems))
+    # A profile's choice, such as "tree_nuts", is a tag itself, and "peanut" is its singular.
+    own_tags = (tag for tag in Allergen if extract_food_stems(tag) <= stems)
+    return {*own_tags, *find_synonym_tags(stems)}
+
+
+@cache
+def _load_dish_index() -> KeywordIndex[str]:
+    dishes_by_tag = read_data_file("dishes").items()
+    return KeywordIndex((dish, tag) for tag, dishes in dishes_by_tag for dish in dishes)
 
 
 def _list_stated_allergies(context: MemberContext) -> list[str]:

@@ -13,8 +13,9 @@ CAPABILITIES_TEXT = (
     "training, fertility and preparing for a draw."
 )
 NO_GROUNDS_TEXT = (
-    "I don't have reliable information on that, and I'd rather not guess. If it's about your "
-    "health, a clinician can answer it. Get care today if you feel unwell or are getting worse."
+    "I don't have reliable information on that, and I'd rather not guess. I can help with your "
+    "results, common symptoms, sleep, food, training and fertility. For any other health question, "
+    "ask a clinician, and get care today if you feel unwell or are getting worse."
 )
 CLINICIAN_TEXT = "Of course. Tap **Ask a clinician** below and I'll pass this conversation on."
 FORGET_TEXT = (
@@ -49,7 +50,7 @@ def write_conversational_answer(answer: Answer, context: MemberContext, question
         case _:
             answer.add_reasoning("Found no marker or guidance that covers this question.")
             answer.add_paragraph(NO_GROUNDS_TEXT)
-            answer.offers_clinician = True
+            answer.offers_clinician = answer.is_declined = True
 
 
 def _recall_facts(answer: Answer, context: MemberContext) -> None:

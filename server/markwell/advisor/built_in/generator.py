@@ -4,9 +4,11 @@ from dataclasses import replace
 
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import cautions
-from markwell.advisor.built_in.allergies import warn_of_food_allergies
+from markwell.advisor.built_in.allergies import warn_of_food_allergies, warn_of_gluten
 from markwell.advisor.built_in.conversational_answers import write_conversational_answer
+from markwell.advisor.built_in.coverage import qualify_answer
 from markwell.advisor.built_in.marker_answers import (
+    describe_supposed_flag,
     describe_untested_groups,
     write_condition_answer,
     write_marker_answer,
@@ -24,7 +26,6 @@ from markwell.advisor.sentences import is_question
 from markwell.advisor.vocabulary import Intent
 from markwell.profiles.choices import Depth
 
-PARTIAL_GROUNDS_TEXT = "I don't have anything on that exactly, but here is the general picture."
 EXHAUSTED_TEXT = "That's all I reliably know about this. A clinician can take it further."
 OTHER_PERSON_TEXT = (
     "I only have your records, and my guidance is written for adults, so I can't judge this for "
@@ -49,21 +50,21 @@ def generate_answer(
     answer = Answer()
     if question.intent is Intent.MORE:
         context = replace(context, depth=Depth.DEEP)
-    if (
+    if _is_for_other_person(context, question):
+        answer.add_paragraph(OTHER_PERSON_TEXT)
+    elif (
         is_about_treatment
         or question.medication_topics
         or question.intent is Intent.MEDICATION_LIST
     ):
         write_medication_draft(answer, context, question)
-    elif question.is_about_other_person and not context.new_memory_facts:
-        answer.add_paragraph(OTHER_PERSON_TEXT)
     elif _needs_only_acknowledgement(context, question):
         write_conversational_answer(answer, context, question)
     elif question.parts:
         for part in question.parts:
-            _write_subject_answer(answer, _narrow_signals(context, part), part)
+            answer.extend(_build_subject_answer(_narrow_signals(context, part), part))
     elif question.is_overview or question.topic or question.marker_groups:
-        _write_subject_answer(answer, context, question)
+        answer = _build_subject_answer(context, question)
     elif asks_clinician:
         answer.add_reasoning("You asked for a clinician to read this.")
         answer.add_paragraph(ESCALATION_DRAFT_TEXT)
@@ -72,14 +73,17 @@ def generate_answer(
 
     if not answer.needs_clinician and not asks_clinician:
         _remove_repetition(answer, question)
+    warn_of_gluten(answer, context, question)
     warn_of_food_allergies(answer, context, question)
     cautions.note_differing_values(answer, context, question)
     cautions.warn_of_critical_results(answer, context)
     _record_sources(answer, context, question)
-    is_about_app = question.topic is not None and question.topic.kind is TopicKind.APP
-    if question.unknown_word_count > 1 and not context.new_memory_facts and not is_about_app:
-        answer.offers_clinician = True
     return answer
+
+
+def _is_for_other_person(context: MemberContext, question: Question) -> bool:
+    """Without a question, "My dad has diabetes" is family history to remember."""
+    return question.is_about_other_person and not _is_plain_statement(context, question)
 
 
 def _needs_only_acknowledgement(context: MemberContext, question: Question) -> bool:
@@ -105,7 +109,8 @@ def _narrow_signals(context: MemberContext, question: Question) -> MemberContext
     return replace(context, signals=signals)
 
 
-def _write_subject_answer(answer: Answer, context: MemberContext, question: Question) -> None:
+def _build_subject_answer(context: MemberContext, question: Question) -> Answer:
+    answer = Answer()
     if question.is_follow_up and question.intent is Intent.SOURCES:
         write_sources(answer, context)
     elif question.is_follow_up and question.intent is Intent.SIMPLIFY:
@@ -116,6 +121,10 @@ def _write_subject_answer(answer: Answer, context: MemberContext, question: Ques
         _write_topic_answer(answer, context, question, question.topic)
     else:
         _write_named_marker_answer(answer, context, question)
+    is_about_app = question.topic is not None and question.topic.kind is TopicKind.APP
+    if is_about_app or _is_plain_statement(context, question):
+        return answer
+    return qualify_answer(answer, question)
 
 
 def _needs_general_advice(context: MemberContext, question: Question) -> bool:
@@ -125,14 +134,9 @@ def _needs_general_advice(context: MemberContext, question: Question) -> bool:
 
 
 def _write_named_marker_answer(answer: Answer, context: MemberContext, question: Question) -> None:
-    intent = question.intent
-    asks_about_link = intent is Intent.EFFECT or (intent is Intent.CAUSE and question.is_yes_or_no)
-    if asks_about_link and question.unknown_word_count and not question.is_long_message:
-        answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
-        answer.offers_clinician = True
-    if intent is Intent.EFFECT:
-        intent = Intent.IMPROVE
+    intent = Intent.IMPROVE if question.intent is Intent.EFFECT else question.intent
     write_marker_answer(answer, context, intent, question.named_marker_codes)
+    answer.add_paragraph(describe_supposed_flag(context, question))
     answer.add_paragraph(describe_untested_groups(context, question.marker_groups))
 
 
@@ -145,26 +149,14 @@ def _write_topic_answer(
         case TopicKind.APP:
             answer.add_reasoning("Used Markwell's help for the app.")
             answer.add_paragraph(topic.summary)
+            for other_topic in question.other_topics:
+                answer.add_paragraph(other_topic.summary if other_topic.kind is topic.kind else "")
         case TopicKind.IMPROVEMENT if question.marker_groups and not topic.indication:
             _write_named_marker_answer(answer, context, question)
         case TopicKind.IMPROVEMENT:
             write_condition_answer(answer, context, question, topic)
         case _:
-            if _is_partly_covered(context, question, topic):
-                answer.add_paragraph(PARTIAL_GROUNDS_TEXT)
-                answer.offers_clinician = True
             write_general_answer(answer, context, question, topic)
-
-
-def _is_partly_covered(context: MemberContext, question: Question, topic: Topic) -> bool:
-    """Whether the question asks for more than `topic` says, as "Does soy affect my TSH?" does."""
-    if question.is_long_message or _is_plain_statement(context, question):
-        return False
-    is_marker_covered = not set(question.named_marker_codes).isdisjoint(topic.marker_codes)
-    # A topic without data of its own, such as fasting before a draw, applies to any marker.
-    if question.marker_groups and (topic.marker_codes or topic.signals) and not is_marker_covered:
-        return True
-    return topic.is_broad and question.unknown_word_count > 0
 
 
 def _remove_repetition(answer: Answer, question: Question) -> None:
@@ -173,9 +165,10 @@ def _remove_repetition(answer: Answer, question: Question) -> None:
     if not has_same_subject or question.intent in REPEATING_INTENTS:
         return
     said = "\n\n".join(question.referenced_answers).split("\n\n")
-    answer.paragraphs = [paragraph for paragraph in answer.paragraphs if paragraph not in said]
-    if not answer.paragraphs:
-        answer.add_paragraph(EXHAUSTED_TEXT)
+    if new_paragraphs := [paragraph for paragraph in answer.paragraphs if paragraph not in said]:
+        answer.paragraphs = new_paragraphs
+    elif question.intent is Intent.MORE or not is_question(question.text):
+        answer.paragraphs = [EXHAUSTED_TEXT]
         answer.offers_clinician = True
 
 

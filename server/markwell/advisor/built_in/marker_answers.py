@@ -1,5 +1,6 @@
 """Answers about one marker, several markers or a body system."""
 
+import re
 from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
@@ -18,6 +19,8 @@ MAX_DATED_HISTORIES = 2
 MAX_UNTESTED_NAMES = 3
 # These ask what to do, so their answer states the values only briefly.
 ACTION_INTENTS = (*ADVICE_INTENTS, Intent.RETEST, Intent.CONCERN, Intent.DOCTOR_VISIT)
+
+_SUPPOSED_FLAG = re.compile(r"\b(?:an?|causes?|do|does|if .*|would) (low|high)\b", re.IGNORECASE)
 
 
 def write_marker_answer(
@@ -61,6 +64,16 @@ def write_condition_answer(
         answer.add_paragraph(topic.summary)
     marker_codes = question.named_marker_codes or topic.marker_codes
     write_marker_answer(answer, context, None if intent is Intent.DEFINE else intent, marker_codes)
+
+
+def describe_supposed_flag(context: MemberContext, question: Question) -> str:
+    """Answer "What does a low MCH mean?" for a member whose own result is not low."""
+    match, code = _SUPPOSED_FLAG.search(question.text), question.named_marker_codes[0]
+    flag = match[1].lower() if match else None
+    if flag is None or (code in context.results and context.results[code].flag == flag):
+        return ""
+    explanation = getattr(get_biomarker(code).explanation, flag)
+    return f'If your {format_marker_name(code)} were {flag}, I would tell you: "{explanation}"'
 
 
 def describe_untested_groups(context: MemberContext, groups: Sequence[MarkerGroup]) -> str:

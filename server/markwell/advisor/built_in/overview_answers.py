@@ -1,5 +1,6 @@
 """Answers about the member's results as a whole."""
 
+import math
 from collections.abc import Sequence
 
 from markwell.advisor.answers import Answer
@@ -12,6 +13,8 @@ from markwell.phrasing import format_marker_name
 from markwell.results.flags import Flag
 
 MAX_LISTED_RESULTS = 6
+# A share of the range's width, or of its only bound.
+BORDERLINE_MARGIN = 0.1
 
 
 def rank_flagged_results(results: Sequence[MarkerResult]) -> list[MarkerResult]:
@@ -39,6 +42,8 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
         _describe_good_news(answer, context, results)
     elif intent is Intent.WORSE:
         _describe_bad_news(answer, context, flagged)
+    elif intent is Intent.BORDERLINE:
+        _describe_borderline_results(answer, results, flagged)
     elif intent is Intent.DRAW_DATE:
         answer.add_paragraph(_describe_last_draw(context))
     elif not flagged:
@@ -47,7 +52,7 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
             "habits and retest in a year. See a doctor if you feel unwell, whatever the numbers "
             "say."
         )
-    elif intent in ACTION_INTENTS:
+    elif intent in (*ACTION_INTENTS, Intent.CAUSE):
         answer.add_paragraph(
             sections.describe_results(answer, context, flagged[:MAX_LISTED_RESULTS])
         )
@@ -83,6 +88,34 @@ def _describe_last_draw(context: MemberContext) -> str:
     return (
         f"Your last draw was on {draw_date.day} {wording.format_month(draw_date, context.today)}."
     )
+
+
+def _describe_borderline_results(
+    answer: Answer, results: Sequence[MarkerResult], flagged: Sequence[MarkerResult]
+) -> None:
+    in_range = sorted((r for r in results if r.flag is Flag.NORMAL), key=_compute_margin)
+    listed = [r for r in in_range if _compute_margin(r) <= BORDERLINE_MARGIN][:MAX_LISTED_RESULTS]
+    answer.cite_results(*listed, *flagged[:MAX_LISTED_RESULTS])
+    answer.add_list(
+        *map(wording.describe_list_item, listed), heading="In range, nearest to a limit"
+    )
+    answer.add_paragraph(
+        "Being near a limit is common, and matters mainly if a result keeps moving that way."
+        if listed
+        else "None of your in-range results is near a limit."
+    )
+    answer.add_list(
+        *map(wording.describe_list_item, flagged[:MAX_LISTED_RESULTS]), heading="Out of range"
+    )
+
+
+def _compute_margin(result: MarkerResult) -> float:
+    """Return the distance to the nearest bound. Zero is no bound, since nothing is below it."""
+    bounds = [bound for bound in (result.low_bound, result.high_bound) if bound]
+    if not bounds or math.isnan(result.latest.value):
+        return math.inf
+    width = (max(bounds) - min(bounds)) or bounds[0]
+    return min(abs(result.latest.value - bound) for bound in bounds) / width
 
 
 def _describe_good_news(

@@ -21,7 +21,7 @@ _FOOD_RESTRICTION = re.compile(
     r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink|like)",
     re.IGNORECASE,
 )
-_AVERSION = re.compile(r"allerg|intoleran|hate|dislike|n'?t like", re.IGNORECASE)
+_AVERSION = re.compile(r"allerg|intoleran|co?eliac|hate|dislike|n'?t like", re.IGNORECASE)
 # What follows is still eaten, as in "I don't eat meat, only fish".
 _EXCEPTION = re.compile(r",\s*(?:only|just)\b|\b(?:except|apart from|other than)\b", re.IGNORECASE)
 

@@ -3,6 +3,7 @@
 from typing import NamedTuple
 
 from markwell.advisor.context import SIGNAL_WINDOW_DAYS, Signal, SignalKind
+from markwell.advisor.periods import Period
 
 
 class SignalStyle(NamedTuple):
@@ -45,6 +46,8 @@ def describe_signal(signal: Signal) -> str:
     recent = format_signal_value(signal, signal.recent) + style.suffix
     if signal.kind is SignalKind.VITALITY_AGE:
         return f"Your vitality age is **{recent}**, against a real age of {signal.baseline:.1f}."
+    if signal.period:
+        return _describe_period_signal(signal, signal.period)
     if signal.baseline is None:
         return f"Your {style.subject} averaged {recent} over the last {SIGNAL_WINDOW_DAYS} days."
     if abs(signal.recent - signal.baseline) < style.min_change:
@@ -52,3 +55,13 @@ def describe_signal(signal: Signal) -> str:
     verb = "risen" if signal.recent > signal.baseline else "dropped"
     baseline = format_signal_value(signal, signal.baseline)
     return f"Your {style.subject} has {verb} from {baseline} to {recent} in the past month."
+
+
+def _describe_period_signal(signal: Signal, period: Period) -> str:
+    verb = "was" if period.day_count == 1 else "averaged"
+    value = format_signal_value(signal, signal.recent)
+    statement = f"Your {SIGNAL_STYLES[signal.kind].subject} {verb} **{value}** {period.label}"
+    if signal.baseline is None:
+        return f"{statement}."
+    baseline = format_signal_value(signal, signal.baseline)
+    return f"{statement}, against a {SIGNAL_WINDOW_DAYS}-day average of {baseline}."

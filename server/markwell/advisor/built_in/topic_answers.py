@@ -3,16 +3,14 @@
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections
 from markwell.advisor.built_in.personalization import describe_personal_factors
-from markwell.advisor.context import SIGNAL_WINDOW_DAYS, MemberContext
+from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
 from markwell.advisor.questions import PREGNANCY_TOPIC_ID, Question
 from markwell.phrasing import format_marker_name, join_words
 from markwell.profiles.choices import Depth
 
 PREGNANCY_TEXT = "Advice can differ in pregnancy, so check with your maternity team."
-AVERAGES_TEXT = (
-    f"I only see {SIGNAL_WINDOW_DAYS}-day averages. Single days are on Home and in the Log tab."
-)
+MISSING_PERIOD_TEXT = "I have no wearable data from {period}, so these are your recent averages."
 
 
 def write_general_answer(
@@ -28,9 +26,8 @@ def write_general_answer(
         describe_personal_factors(answer, context, [], topic),
     )
     if question.asks_about_own_data:
+        answer.add_paragraph(_describe_missing_period(context, question))
         answer.add_paragraph(*own_data if any(own_data) else [_describe_missing_data(topic)])
-        has_averages = any(signal.source != "vitality" for signal in context.signals)
-        answer.add_paragraph(AVERAGES_TEXT if has_averages and question.names_recent_period else "")
     answer.add_paragraph(topic.summary)
     answer.add_paragraph(*own_data)
     if context.depth is Depth.DEEP:
@@ -39,11 +36,17 @@ def write_general_answer(
     sections.add_advice(answer, context, topic, tip_count)
     answer.add_paragraph(topic.seek_care)
     for other_topic in question.other_topics:
-        is_asked_for = question.has_conjunction or other_topic.is_always_relevant
-        if other_topic.kind is TopicKind.GENERAL and is_asked_for:
+        if other_topic.kind is TopicKind.GENERAL:
             sections.add_topic_outline(answer, other_topic)
     if question.mentions_pregnancy and topic.id != PREGNANCY_TOPIC_ID:
         answer.add_paragraph(PREGNANCY_TEXT)
+
+
+def _describe_missing_period(context: MemberContext, question: Question) -> str:
+    averages = [signal for signal in context.signals if signal.source != "vitality"]
+    if question.period is None or not averages or any(signal.period for signal in averages):
+        return ""
+    return MISSING_PERIOD_TEXT.format(period=question.period.label.removeprefix("over "))
 
 
 def _describe_missing_data(topic: Topic) -> str:

@@ -13,7 +13,7 @@
   summary: Your draws, in the menu, shows each draw's progress, and you get a notification when results arrive. I can't see how long the lab will need.
 - id: panels
   title: what the panels cover
-  keywords: [add on, addon, "what|which + in the baseline|baseline cover|baseline include|panel cover|panel include", "what|which + other test|more test|extra test"]
+  keywords: [add on, addon, "what|which + in the baseline|baseline cover|baseline include|panel cover|panel include", "what|which + other test|more test|extra test", "do you|does markwell|can you|can i + test for|offer", "what + else should i test|is missing|havent i tested"]
   summary: The baseline panel covers cholesterol, blood sugar, thyroid, iron, blood count, inflammation, liver, kidneys, electrolytes and two vitamins. Membership, in the menu, lists each add-on with its markers and suggests the ones that fit your focus areas.
 - id: membership
   title: membership and billing
@@ -29,7 +29,7 @@
   summary: You can add past results from any lab in the Results tab. Choose a PDF, a CSV file or a health record export, or enter them by hand. You check every value before it is saved. Photos and scans can't be read.
 - id: sharing_results
   title: sharing and exporting
-  keywords: [export, download, "share|send|print|email + results|report|labs|pdf"]
+  keywords: [export, download, "share|send|print|email + results|report|labs|pdf", "share|send|give|show|forward + my doctor|my gp", "copy|pdf + results|report"]
   summary: In Settings, Summary for your doctor makes a short PDF to take along, and Export your data gives you everything in one file, with a PDF of each draw.
 - id: privacy
   title: privacy
@@ -47,9 +47,13 @@
   title: logs and check-ins
   keywords: [how do i log, how can i log, where do i log, how do i check in, daily check in, keychain, what did i eat, what did i log]
   summary: The Log tab records and lists your workouts, meals, weight, sleep and more, even offline. I don't see single entries. The daily check-in is on Home, and a keychain code from Settings opens it with one scan.
+- id: finding_results
+  title: finding your results
+  keywords: ["where + see|find|view + results|history|report|trend|graph|chart"]
+  summary: The Results tab lists every marker, and tapping one shows its history on a chart. To set two draws side by side, open the menu in Results and choose Compare two draws.
 - id: settings
   title: settings
-  keywords: [dark mode, notifications, focus areas, "change|switch + units|mmol", "change|update|edit + profile"]
+  keywords: [dark mode, "notifications + turn|stop|change|enable|disable|off", focus areas, "change|switch + units|mmol", "change|update|edit + profile", "change|update + email|name|password", sign out, log out]
   summary: Settings, in the menu, has your profile, appearance, notifications and the choice of US or metric measures. Focus areas, also in the menu, sets how much detail you get on each subject.
 - id: meal_plans
   title: meal plans

@@ -1,7 +1,7 @@
 # How to move a marker. `markers` maps each marker to the direction that the advice corrects.
 - id: iron_stores
   title: rebuilding iron stores
-  keywords: [iron rich, iron deficiency, iron deficient, iron stores, iron absorption]
+  keywords: [iron rich, iron deficiency, iron deficient, iron stores, iron absorption, "which|what + fish|meat|vegetables|fruit|nuts + iron"]
   markers: {ferritin: low, transferrin_saturation: low, iron: low}
   related_markers: [hemoglobin]
   summary: Iron stores fall when losses outpace what you absorb. Periods, blood donation, endurance training and a low-meat diet are the common reasons.

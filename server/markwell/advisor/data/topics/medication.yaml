@@ -39,6 +39,7 @@
   title: statins and other cholesterol medicines
   keywords: [statin, atorvastatin, rosuvastatin, simvastatin, pravastatin, lipitor, crestor, ezetimibe, red yeast rice, "cholesterol + medication|meds|pill|tablet|medicine|drug"]
   related_markers: [ldl_cholesterol, apolipoprotein_b, lipoprotein_a, alt]
+  indication: {marker_code: ldl_cholesterol, flag: high, text: "A raised LDL is a reason to review your heart risk, and does not by itself mean that you need a medicine.", otherwise: "I see no raised LDL in your results."}
   summary: Whether a statin is worthwhile depends on your overall heart risk, including age, blood pressure, smoking and family history, not on one number. If you already take one, continue until you have spoken to your prescriber.
   tips:
     - Statins lower LDL by about 30 to 50%, and lipids are rechecked after 4 to 12 weeks.
@@ -176,6 +177,18 @@
   keywords: [biotin]
   related_markers: [tsh, free_t4]
   summary: Biotin rarely helps hair unless you are deficient, and it can falsify thyroid and other hormone tests. Pause it for at least two days before a draw.
+- id: antihistamines
+  title: antihistamines
+  keywords: [antihistamine, cetirizine, loratadine, fexofenadine, zyrtec, claritin, allegra]
+  summary: Non-drowsy antihistamines at the label dose suit most adults and do not affect routine blood results. Ask a pharmacist first if you are pregnant or have kidney disease.
+- id: probiotics_and_collagen
+  title: probiotics, collagen and greens powders
+  keywords: [probiotic, collagen, greens powder, ag1]
+  summary: These are generally safe for healthy adults, but evidence of benefit is limited, and none of them corrects a flagged result. Check with your prescriber if you are pregnant or your immune system is weakened.
+- id: supplements_before_a_draw
+  title: supplements before a draw
+  keywords: ["vitamins|supplements|medication|meds|pills|tablets + before + test|draw|bloods|bloodwork|labs"]
+  summary: Keep taking prescribed medicines unless your prescriber says otherwise. Pause biotin for at least two days before a draw, because it distorts thyroid and other tests, and leave iron and other supplements until after it on the day.
 - id: prenatal_vitamins
   title: prenatal vitamins
   keywords: [prenatal, folic acid]

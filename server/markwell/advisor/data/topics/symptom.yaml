@@ -1,7 +1,7 @@
 # Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
 - id: tiredness
   title: tiredness
-  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning, unrefreshed]
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning, unrefreshed, no energy, zero energy, drowsy, zonked, spent all day, wrecked, running on empty, running on fumes, like a zombie, keep my eyes open, cant get out of bed, groggy, nodding off, dozing off, fatiuge, pooped, depleted, "like + wading|treacle|hit by a truck|hit by a bus", flagging, listless, tird]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
   signals: [sleep, energy]
   summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
@@ -13,7 +13,7 @@
   seek_care: See a doctor if it lasts over a month. Get care today if you feel faint or breathless.
 - id: hair_loss
   title: hair shedding
-  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia]
+  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia, "hair + coming out|comes out|falls|fall out|shed|sheds|shower|brush|drain|receding|breaking", hairline, "ponytail + thinner|thin", "eyebrows|eyelashes + thinning|falling|thin"]
   markers: {ferritin: low, tsh: any, vitamin_d: low, zinc: low}
   summary: Shedding often begins two to three months after an illness, a birth, fast weight loss or a stressful stretch, and settles within about six months.
   tips:
@@ -23,7 +23,7 @@
   seek_care: See a doctor if you have bald patches, or a sore or scaly scalp.
 - id: brain_fog
   title: brain fog
-  keywords: [brain fog, foggy, concentrate, concentration, cant focus, forgetful, memory problems, cant think, forgetting things, keep forgetting, "my memory + worse|bad|terrible|poor"]
+  keywords: [brain fog, foggy, concentrate, concentration, cant focus, forgetful, memory problems, cant think, forgetting things, keep forgetting, "my memory + worse|bad|terrible|poor", "brain|head|mind + fuzzy|mush|cloudy|slow|hazy", spaced out, spacey, lose my train of thought, "forget|forgetting + words|names", "trouble|hard|struggle|struggling + focus|focusing|remembering", forgetting, "losing|lose + keys|words|track"]
   markers: {ferritin: low, vitamin_b12: low, tsh: any, hemoglobin: low, hba1c: high}
   signals: [sleep, mood]
   summary: Poor sleep, stress, alcohol and the years around menopause are common causes that blood tests miss.
@@ -33,7 +33,7 @@
   seek_care: Sudden confusion, slurred speech or one-sided weakness is an emergency. See a doctor if memory lapses keep getting worse.
 - id: headache
   title: headaches
-  keywords: [headache, migraine, head hurts, head ache, sore head]
+  keywords: [headache, migraine, head hurts, head ache, sore head, "head + pounding|throbbing|splitting|killing|aches|pain|pressure"]
   markers: {hemoglobin: any, ferritin: low, tsh: any, glucose: any}
   signals: [sleep]
   summary: Most headaches are tension headaches or migraine, and neither shows on a blood test. Short sleep, missed meals, alcohol and swings in caffeine are the usual triggers.
@@ -43,8 +43,8 @@
     - Check your blood pressure if you have not this year.
   seek_care: A sudden severe headache, or one with fever, a stiff neck, weakness or vision loss, is an emergency. See a doctor if they are new, frequent or getting worse.
 - id: dizziness
-  title: lightheadedness
-  keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush, feel faint, feeling faint]
+  title: dizziness
+  keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush, feel faint, feeling faint, room spins, room spinning, "stand up|standing up + stars|spots|dark|wobbly|faint|black", off balance, unsteady, giddy]
   markers: {hemoglobin: low, ferritin: low, glucose: low, sodium: low, vitamin_b12: low}
   summary: Feeling light-headed on standing usually comes from too little fluid, a missed meal or low blood pressure. A spinning feeling more often comes from the inner ear.
   tips:
@@ -53,7 +53,7 @@
   seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness. See a doctor this week if it keeps happening.
 - id: feeling_cold
   title: sensitivity to cold
-  keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing]
+  keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing, cant get warm, never get warm, chilly, "hands|feet + like ice|icy|ice blocks", colder than, raynauds]
   markers: {tsh: high, free_t4: low, ferritin: low, hemoglobin: low, vitamin_b12: low}
   summary: Eating too little, low body weight and sensitive blood vessels in the fingers are other common causes.
   tips:
@@ -62,7 +62,7 @@
   seek_care: See a doctor if your fingers turn white or blue, or develop sores.
 - id: sweating
   title: sweating and feeling hot
-  keywords: [night sweats, sweating, sweaty, always hot, heat intolerance, overheating, "sweat|sweating|drenched + night", "sweat|sweating|drenched + wake|waking|woke + night"]
+  keywords: [night sweats, sweating, sweaty, always hot, heat intolerance, overheating, "sweat|sweating|drenched + night", "sweat|sweating|drenched + wake|waking|woke + night", "wake|waking|woke + drenched|soaked|sweat|sweats|soaking", "sheets|pyjamas|pajamas + soaked|drenched|wet", sweat a lot, sweat so much, feel hot]
   markers: {tsh: low, free_t4: high, glucose: low, leukocytes: high, hs_crp: high}
   summary: A warm bedroom, alcohol, anxiety and the hormone swings around menopause are the most common causes.
   tips:
@@ -71,7 +71,7 @@
   seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss.
 - id: palpitations
   title: palpitations
-  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats, "chest + flutter|fluttery|fluttering|pounding|thumping"]
+  keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats, "chest + flutter|fluttery|fluttering|pounding|thumping", "heart + flip|flops|skip|skipped|jumps|thuds|flutter|hammering|race", "feel|hear + my heartbeat"]
   markers: {tsh: low, hemoglobin: low, ferritin: low, potassium: any, magnesium: low}
   signals: [resting_heart_rate]
   summary: Brief flutters are often set off by caffeine, alcohol, poor sleep or stress. Only a heart tracing can show the rhythm itself.
@@ -81,7 +81,7 @@
   seek_care: Get emergency care if they come with chest pain, breathlessness or fainting. See a doctor if they keep returning.
 - id: breathlessness
   title: breathlessness on effort
-  keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed]
+  keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed, catch my breath, huffing, puffing, panting, "breathing|breathe + harder|heavy|stairs"]
   markers: {hemoglobin: low, ferritin: low, tsh: any}
   signals: [resting_heart_rate]
   summary: Lost fitness, asthma and heart problems can all cause it, and a blood panel cannot rule those out.
@@ -91,7 +91,7 @@
   seek_care: New breathlessness needs a doctor this week. At rest, or with chest pain or a swollen calf, it is an emergency.
 - id: weight_gain
   title: weight gain
-  keywords: [weight gain, "gain|gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier]
+  keywords: [weight gain, "gain|gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier, "gain|gaining|gained|put on|putting on + pounds|lbs|kg|kilos", "weight|scale + wont budge|creeping|going up|wont shift|stuck|plateau", getting fat]
   markers: {tsh: high, hba1c: high, insulin: high, glucose: high}
   signals: [weight, sleep, steps]
   summary: Gradual gain mostly comes from small shifts in food, movement and sleep. Hormones explain only a small share of cases.
@@ -110,7 +110,7 @@
   seek_care: See a doctor within two weeks if you have lost 5% of your weight in six months without trying.
 - id: low_mood
   title: low mood
-  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable, tearful, crying, snappy, zero motivation]
+  keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable, tearful, crying, snappy, zero motivation, feel flat, feeling flat, feel blah, feeling blah, moody, grumpy, down in the dumps, "no|lost + interest|joy", winter blues, lonely, cant be bothered, feel empty, feel hopeless, "been + low lately|down lately"]
   markers: {tsh: any, vitamin_b12: low, ferritin: low, vitamin_d: low}
   signals: [mood, sleep]
   summary: Low mood is real whatever your results show, and no blood test can confirm or exclude depression.
@@ -130,7 +130,7 @@
   seek_care: See a doctor if worry gets in the way of work, sleep or relationships.
 - id: muscle_cramps
   title: muscle cramps
-  keywords: [muscle cramps, leg cramps, cramps, cramping, "muscle|calf + twitch|twitching", spasms, charley horse]
+  keywords: [muscle cramps, leg cramps, cramps, cramping, "muscle|calf + twitch|twitching", spasms, charley horse, "calves|calf|feet|foot|toes + cramp|seize|seizing|lock up"]
   markers: {magnesium: low, potassium: any, calcium: low, sodium: low, tsh: high}
   summary: Most cramps come from tired muscles, heavy sweating or long spells in one position.
   tips:
@@ -139,7 +139,7 @@
   seek_care: Get care today if one calf is swollen, warm or red. See a doctor if cramps keep disturbing your sleep.
 - id: muscle_aches
   title: muscle aches and weakness
-  keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness, "sore|aching + workout|training|gym|lifting|ran|hike|muscles"]
+  keywords: ["muscle + ache|pain|weak|weakness|aching|hurt", body aches, achy, feel weak, weakness, "sore|aching + workout|training|gym|lifting|ran|hike|muscles", "sore|aching|stiff + leg day|run|class|squats|session|exercise|legs"]
   markers: {vitamin_d: low, tsh: any, potassium: any, hs_crp: high, ferritin: low}
   signals: [workout]
   summary: New or harder exercise and viral infections cause most aches, and both clear within a week or so.
@@ -148,7 +148,7 @@
   seek_care: Get care today if your urine turns dark brown or the weakness is getting worse.
 - id: joint_pain
   title: joint pain
-  keywords: ["joint|knee|hip|shoulder|wrist|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis]
+  keywords: ["joint|knee|hip|shoulder|wrist|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis, "joint|knee|hip|shoulder|wrist|elbow|fingers|knuckles|ankle + click|clicking|crack|cracking|creak|creaky|pop|popping|stiffness|hurting|achy|killing|aches"]
   markers: {hs_crp: high, uric_acid: high, vitamin_d: low}
   summary: Pain that follows use and eases with rest is usually mechanical. Morning stiffness that lasts over half an hour suggests inflammation.
   tips:
@@ -157,7 +157,7 @@
   seek_care: Get care today for a hot, swollen joint, especially with fever. See a doctor if pain lasts over six weeks.
 - id: back_pain
   title: back pain
-  keywords: [back pain, back hurts, backache, sore back, lower back, sciatica]
+  keywords: [back pain, back hurts, backache, sore back, lower back, sciatica, "back + aching|aches|killing|stiff|tweaked|spasm"]
   summary: Most back pain is a strain that eases within six weeks, and blood tests say little about it.
   tips:
     - Keep walking and doing ordinary things, since bed rest slows recovery.
@@ -165,7 +165,7 @@
   seek_care: Numbness between the legs, leg weakness or loss of bladder control is an emergency. See a doctor promptly if you also have fever or weight loss.
 - id: tingling
   title: tingling
-  keywords: [tingling, tingle, pins and needles, numb, numbness, burning feet, neuropathy]
+  keywords: [tingling, tingle, pins and needles, numb, numbness, burning feet, neuropathy, "hands|feet|fingers|toes|arm + fall asleep|falling asleep|go dead|prickly|buzzing|tingly", tingly, "buzzing|prickling|prickly|vibrating + foot|feet|hand|leg|arm|fingers|toes"]
   markers: {vitamin_b12: low, hba1c: high, tsh: high, calcium: low, folate: low}
   summary: Tingling in one hand or foot is usually pressure on a nerve. Tingling in both feet is more likely to have a cause in the blood.
   tips:
@@ -173,7 +173,7 @@
   seek_care: Sudden numbness on one side of the body is an emergency. See a doctor if tingling is constant or spreading.
 - id: restless_legs
   title: restless legs
-  keywords: [restless legs, "legs + restless|jumpy|twitchy"]
+  keywords: [restless legs, "legs + restless|jumpy|twitchy", "legs + crawly|crawling|fidgety|keep still|urge to move|wont stay still"]
   markers: {ferritin: low, transferrin_saturation: low, egfr: low}
   signals: [sleep]
   summary: Restless legs are closely tied to iron stores, even at levels that a lab still calls normal. Caffeine and alcohol make them worse.
@@ -183,7 +183,7 @@
   seek_care: See a doctor if it disturbs your sleep on two or more nights a week.
 - id: thirst
   title: thirst and frequent urination
-  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth, "pee|peeing + all the time|constantly"]
+  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth, "pee|peeing + all the time|constantly", parched, "up|waking + to pee|to wee|to the toilet|to the bathroom", "wee|weeing + lot|often|night|constantly"]
   markers: {hba1c: high, glucose: high, calcium: high, sodium: high, egfr: low}
   summary: Salty food, heat, caffeine and evening drinks are the harmless causes. Constant thirst is a classic sign of high blood sugar.
   tips:
@@ -191,7 +191,7 @@
   seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy. See a doctor if it lasts over a week.
 - id: bloating
   title: bloating
-  keywords: [bloated, bloating, gassy, ibs, irritable bowel]
+  keywords: [bloated, bloating, gassy, ibs, irritable bowel, gas, farting, flatulence, burping, "stomach|belly|tummy + swells|distended|balloon|gurgling|puffy", "stomach|belly|tummy + huge|gets big|blows up|swollen", bloat]
   markers: {tsh: high, hs_crp: high}
   summary: Constipation, fizzy drinks, fast eating and fermentable foods such as onions and beans cause most bloating. Celiac disease is worth excluding when iron stores are low too.
   tips:
@@ -207,7 +207,7 @@
   seek_care: Get care now if it is severe or worsening, or comes with fever, vomiting or possible pregnancy. See a doctor if it keeps returning.
 - id: constipation
   title: constipation
-  keywords: [constipated, constipation, hard stools, cant poop]
+  keywords: [constipated, constipation, hard stools, cant poop, backed up, "havent|not|barely + pooped|pooping|pooed"]
   markers: {tsh: high, calcium: high, potassium: low}
   summary: Too little fiber, fluid or movement is the usual cause.
   tips:
@@ -216,7 +216,7 @@
   seek_care: See a doctor if the change lasts over three weeks, or you notice blood or weight loss.
 - id: diarrhea
   title: diarrhea
-  keywords: [diarrhea, diarrhoea, loose stools]
+  keywords: [diarrhea, diarrhoea, loose stools, the runs, "stool|poop|poo + loose|watery|runny"]
   markers: {tsh: low, hs_crp: high}
   summary: Most bouts are infections that pass within a week. Longer spells can come from a food intolerance, celiac disease or bowel inflammation.
   tips:
@@ -224,7 +224,7 @@
   seek_care: Get care today for blood, a high fever or very little urine. See a doctor if it lasts over a week.
 - id: heartburn
   title: heartburn
-  keywords: [heartburn, reflux, gerd, indigestion]
+  keywords: [heartburn, reflux, gerd, indigestion, "acid + throat|stomach"]
   summary: Heartburn is stomach acid rising into the gullet, and it does not show on a blood panel.
   tips:
     - Finish eating three hours before bed, and keep evening meals small.
@@ -239,7 +239,7 @@
     - Eat small, plain meals and sip fluids between them.
   seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow. See a doctor if it lasts over a week.
 - id: bruising
-  title: easy bruising
+  title: easy bruising or bleeding
   keywords: [bruise, bruising, nosebleeds, bleeding gums, "gums + bleed|bleeding"]
   markers: {platelets: low, alt: high, albumin: low}
   summary: Small bruises on the shins and forearms are common, and become more so as skin thins with age.
@@ -248,7 +248,7 @@
   seek_care: Get care today for large unexplained bruises, pinpoint red spots or bleeding that will not stop.
 - id: frequent_infections
   title: frequent infections
-  keywords: [keep getting sick, always sick, getting sick, "keep getting|keep catching|always getting|always catching|frequent|many + colds", weak immune system, "boost|improve|strengthen + immune system|immunity"]
+  keywords: [keep getting sick, always sick, getting sick, "keep getting|keep catching|always getting|always catching|frequent|many + colds", weak immune system, "boost|improve|strengthen + immune system|immunity", "every|third|fourth|another + bug|virus", sick all the time, always ill, "catch|catching + every cold|everything"]
   markers: {leukocytes: low, hba1c: high, vitamin_d: low, ferritin: low}
   signals: [sleep]
   summary: Two to four colds a year is normal for an adult, and more if you live with young children.
@@ -257,7 +257,7 @@
     - Wash your hands before meals, and leave recovery days between hard workouts.
   seek_care: See a doctor if infections are severe, last for weeks or keep returning to the same spot.
 - id: cold_and_flu
-  title: a cold or flu
+  title: colds and flu
   keywords: [have a cold, got a cold, flu, sore throat, cough, fever, runny nose, covid, coughing]
   summary: Most colds clear in seven to ten days, though a cough can linger for three weeks. An infection also distorts several blood results for a while.
   tips:
@@ -266,7 +266,7 @@
   seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
   title: dry or itchy skin and brittle nails
-  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break"]
+  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break", "nails + splitting|split|peeling|peel|cracking|chipping|soft|thin|flaking|snap|snapping", "skin|heels|hands + cracked|cracking|peeling|scaly|rough", dandruff, "fingernails|toenails + brittle|breaking|splitting|peeling|ridges|weak"]
   markers: {tsh: high, ferritin: low, total_bilirubin: high, egfr: low}
   summary: Dry air, hot showers and frequent hand washing are the usual causes.
   tips:
@@ -274,7 +274,7 @@
   seek_care: See a doctor if you itch all over with no rash, and the same day if your skin or eyes look yellow.
 - id: acne
   title: adult acne
-  keywords: [acne, breakouts, pimples, facial hair]
+  keywords: [acne, breakouts, pimples, facial hair, breaking out, zits, "chin|jaw|jawline + spots|hairs|hair"]
   markers: {testosterone: high, insulin: high}
   summary: Most adults with acne have normal hormone levels. With irregular periods or coarse facial hair, it can point to polycystic ovary syndrome.
   tips:
@@ -282,7 +282,7 @@
   seek_care: See a doctor if spots are painful or leave scars.
 - id: low_libido
   title: low sex drive
-  keywords: [libido, sex drive, erectile, erections]
+  keywords: [libido, sex drive, erectile, erections, "interest|interested|mood + sex", never in the mood]
   markers: {testosterone: low, prolactin: high, tsh: any, ferritin: low, hba1c: high}
   signals: [sleep, mood]
   summary: Tiredness, stress, alcohol and relationship strain affect desire more often than hormones do.
@@ -291,7 +291,7 @@
   seek_care: See a doctor if it lasts for months or troubles you. Erection problems can be an early sign of artery disease.
 - id: swelling
   title: swollen ankles
-  keywords: ["ankles|legs|feet + swollen|swelling|puffy", water retention, edema]
+  keywords: ["ankles|legs|feet + swollen|swelling|puffy", water retention, edema, puffy face, "face|fingers|hands|eyes + puffy", sock marks]
   markers: {albumin: low, egfr: low, tsh: high}
   summary: Mild swelling in both ankles by evening usually comes from long sitting or standing, heat or salty food.
   tips:
@@ -299,7 +299,7 @@
   seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant. See a doctor if it lasts over a few days.
 - id: cravings
   title: cravings and energy dips
-  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals"]
+  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals", "crash|slump|hit a wall + day|2pm|3pm|4pm|lunch", hungry all the time, hangry, food coma, crave, "shaky + eat|meal|hungry|eaten"]
   markers: {glucose: any, hba1c: high, insulin: high, ferritin: low}
   signals: [sleep]
   summary: Short sleep and meals that are low in protein and fiber are the main drivers. A mild dip after lunch is part of the normal body clock.
@@ -309,7 +309,7 @@
   seek_care: See a doctor if you get shaky, sweaty or confused between meals.
 - id: heavy_periods
   title: heavy periods
-  keywords: ["period + heavy|heavier|clots", heavy bleeding, menorrhagia]
+  keywords: ["period + heavy|heavier|clots", heavy bleeding, menorrhagia, "soak|soaking|bleed through|bleeding through|flooding + pad|tampon|cup|period", "period + days long|lasts|lasting|lasted|wont stop|dragging on"]
   markers: {tsh: high, platelets: low}
   related_markers: [ferritin, hemoglobin]
   summary: Heavy periods are the most common reason for low iron stores before menopause. Fibroids and hormone shifts are frequent causes, and both can be checked.
@@ -325,7 +325,7 @@
   seek_care: See a doctor if it disrupts your life or is getting worse. Sudden severe pain, fever or possible pregnancy needs care now.
 - id: irregular_periods
   title: irregular periods
-  keywords: ["period|cycle + irregular|missed|late|stopped|missing"]
+  keywords: ["period|cycle + irregular|missed|late|stopped|missing", "period|cycle + all over the place|shorter|longer|skipped|unpredictable|lighter|disappeared", no period, "havent had + period"]
   markers: {tsh: any, prolactin: high, testosterone: high, fsh: high}
   summary: Pregnancy is the first thing to exclude. After that, stress, eating too little for your training, polycystic ovary syndrome and perimenopause are the common causes.
   tips:
@@ -360,7 +360,7 @@
   seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats.
 - id: blurred_vision
   title: blurred vision or dry eyes
-  keywords: [blurry, blurred, dry eyes, eye strain, eyesight, "eyes + dry|gritty"]
+  keywords: [blurry, blurred, dry eyes, eye strain, eyesight, "eyes + dry|gritty", "vision + fuzzy|worse"]
   markers: {hba1c: high, glucose: high, tsh: any}
   summary: Gradual blurring is usually dry eyes, screen strain or a need for new glasses.
   tips:
@@ -368,7 +368,7 @@
   seek_care: Sudden vision loss, flashes or a painful red eye is an emergency. Otherwise book an eye exam.
 - id: ear_symptoms
   title: ear trouble
-  keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache]
+  keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache, "ear + pulse|heartbeat|whooshing|buzzing|full|muffled"]
   summary: Ear symptoms mostly come from wax, congestion, infection or loud noise, and someone needs to look inside to tell which.
   tips:
     - Keep cotton swabs out of the ear, and protect it from loud noise.
@@ -381,8 +381,8 @@
     - Shower after time outdoors, and keep windows shut on high-pollen days.
   seek_care: See a doctor if you wheeze, or have face pain with fever or for over ten days.
 - id: mouth_sores
-  title: mouth ulcers
-  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips, "tongue|mouth + sore"]
+  title: a sore mouth or tongue
+  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips, "tongue|mouth + sore", "tongue + smooth|burning|swollen|red", "corners + mouth|lips"]
   markers: {ferritin: low, vitamin_b12: low, folate: low}
   summary: Single ulcers usually follow a small injury or stress, and heal within two weeks.
   tips:
@@ -414,7 +414,7 @@
   seek_care: Tell a doctor within a couple of weeks, and get care today if you feel faint or breathless.
 - id: pale_skin
   title: pale skin
-  keywords: [look pale, looking pale, so pale, pale skin, paler]
+  keywords: [look pale, looking pale, so pale, pale skin, paler, "look|looking|skin|face + pale|pasty|washed out|grey"]
   markers: {hemoglobin: low, ferritin: low, vitamin_b12: low}
   summary: Skin color is a poor guide by itself, and a blood count is the way to check for anemia.
   seek_care: See a doctor this week if it is new, and today if you are also breathless or faint.
@@ -464,7 +464,7 @@
   seek_care: See a doctor within a week or two. Severe or one-sided pain, fever or possible pregnancy needs care now.
 - id: premenstrual_symptoms
   title: premenstrual symptoms
-  keywords: [pms, pmdd, premenstrual]
+  keywords: [pms, pmdd, premenstrual, before my period, week before my period]
   summary: Premenstrual symptoms come from sensitivity to normal hormone swings, so blood tests are usually normal.
   tips:
     - Record how you feel each day for two months, since the timing is what confirms it.
@@ -472,14 +472,115 @@
   seek_care: See a doctor if they disrupt work or relationships. If you ever feel unsafe, tap Get urgent help below.
 - id: injury
   title: a minor injury
-  keywords: [sprain, sprained, twisted my, pulled a muscle, shin splints, plantar fasciitis, tendonitis]
+  keywords: [sprain, sprained, twisted my, pulled a muscle, shin splints, plantar fasciitis, tendonitis, "pulled|strained|tweaked|rolled + hamstring|ankle|groin|quad|shoulder|calf", achilles]
   summary: Most sprains and overuse injuries ease within two to six weeks, and blood tests say nothing about them.
   tips:
     - Rest for a day or two, then return to gentle movement.
   seek_care: Get care today if you can't walk, or the limb is numb or out of shape. See a doctor if it is no better in two weeks.
+- id: hiccups
+  title: hiccups
+  keywords: [hiccups, hiccoughs]
+  summary: Short bouts follow fizzy drinks, large meals or reflux, and pass by themselves.
+  seek_care: See a doctor if they last more than two days.
+- id: bladder_leaks
+  title: bladder leaks
+  keywords: ["leak|leaking + pee|urine|wee|sneeze|cough|jump|laugh", incontinence, pelvic floor]
+  summary: Leaking with a cough or a jump is common, especially after a birth, and three months of daily pelvic floor exercises help most people.
+  seek_care: See a doctor if it continues. A sudden loss of control with back pain or numbness is an emergency.
+- id: varicose_veins
+  title: visible veins
+  keywords: [varicose, spider veins, bulging veins]
+  summary: Varicose veins run in families and are usually harmless. Walking and raising your legs ease the aching.
+  seek_care: A painful, swollen calf needs care today. See a doctor if the skin over a vein changes or breaks.
+- id: wheezing
+  title: wheezing
+  keywords: [wheeze, wheezing, wheezy, asthma]
+  summary: Wheezing usually comes from asthma, an allergy or a chest infection, and it takes a breathing test to tell.
+  seek_care: See a doctor this week about new wheezing. Struggling to breathe or speak is an emergency.
+- id: flushing
+  title: flushing
+  keywords: ["face|cheeks + red|flush|flushed|flushing|burning", rosacea]
+  summary: Heat, alcohol, spicy food, rosacea and the years around menopause are the usual causes.
+  seek_care: See a doctor if it persists, and today if it comes with fever, wheezing or a racing heart.
+- id: side_stitch
+  title: a side stitch
+  keywords: [stitch]
+  summary: A stitch is harmless, and is more likely after a large meal or drink in the two hours before exercise. Slow down and breathe deeply until it passes.
+  seek_care: Pain in the chest, or pain that continues at rest, needs urgent care.
+- id: floaters
+  title: floaters and flashes
+  keywords: [floaters, "flashes + vision|eye|seeing"]
+  summary: A few long-standing floaters are common and harmless, but only an eye examination can check the retina.
+  seek_care: A sudden shower of floaters, flashes or a shadow over your vision needs an eye doctor today.
+- id: eye_irritation
+  title: an irritated eye
+  keywords: [stye, pink eye, conjunctivitis, "eye + red|itchy|watery|watering|bloodshot|crusty"]
+  summary: Styes and red or watery eyes mostly come from a blocked gland, an allergy or a mild infection, and blood results say little about them. A warm, clean compress helps a stye.
+  seek_care: Get care today for eye pain, a change in vision, or a red eye while you wear contact lenses.
+- id: nail_marks
+  title: marks on the nails
+  keywords: ["nails|fingernails|toenails + white spots|spots|lines|yellow|thick|dark|streak|fungus"]
+  summary: White spots come from small knocks and grow out, and they are not a sign of a deficiency. Thick yellow nails are usually fungal.
+  seek_care: See a doctor within two weeks about a new dark streak under a nail.
+- id: foot_pain
+  title: foot and heel pain
+  keywords: ["foot|heel|arch|toe|feet + pain|hurts|hurt|sore|ache|throbbing|killing"]
+  markers: {uric_acid: high}
+  summary: Heel or arch pain usually follows more walking or running, or worn shoes. A suddenly hot, swollen big toe suggests gout.
+  seek_care: Get care today for a hot, swollen joint, if you can't bear weight, or if you have diabetes. See a doctor if it lasts over two weeks.
+- id: bowel_changes
+  title: a change in bowel habit
+  keywords: [bowel habits, bowel movements, "stool|poop|poo + pale|floating|floats|greasy|green|yellow|thin|mucus|changed"]
+  related_markers: [hemoglobin, ferritin]
+  summary: Food changes the color and form of stool from day to day. A change that lasts is what matters, and blood results cannot rule out a bowel problem.
+  seek_care: See a doctor if it lasts three weeks, and today for blood, black stools, or pale stools with yellow skin.
+- id: falling_performance
+  title: a drop in training performance
+  keywords: ["runs|pace|workouts|rides|lifts|training|running + slower|harder|sluggish|tanked|suffering|struggling", "legs + heavy|like lead|dead", "performance + dropped|worse|declining|tanked", getting slower, "legs + concrete|cement|jelly", "pace + fallen|dropped|slowed|dropping|off"]
+  markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_d: low}
+  signals: [recovery, resting_heart_rate]
+  summary: Too little rest, sleep or food, and a recent infection, are the usual causes that blood tests miss.
+  seek_care: See a doctor if two easy weeks don't help. Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+- id: taste_and_smell
+  title: a change in taste, smell or breath
+  keywords: [metallic taste, bad breath, sense of smell, sense of taste, "taste + mouth|metal|funny|weird|lost"]
+  markers: {vitamin_b12: low, zinc: low, egfr: low}
+  summary: Gum disease, a dry mouth, reflux and a recent cold are the usual causes.
+  seek_care: See a dentist or doctor if it lasts more than a few weeks.
+- id: slow_healing
+  title: slow healing
+  keywords: ["cuts|wounds|scratches|grazes + heal|healing"]
+  markers: {hba1c: high, glucose: high, zinc: low, hemoglobin: low}
+  summary: Smoking, poor circulation and too little protein also slow healing.
+  seek_care: Get care today for spreading redness, pus or fever, and see a doctor about a wound that is still open after three weeks.
+- id: dark_circles
+  title: dark circles
+  keywords: [dark circles, eye bags, bags under my eyes]
+  markers: {hemoglobin: low}
+  signals: [sleep]
+  summary: Dark circles mostly come from genes, thin skin, allergies and short sleep.
+  seek_care: See a doctor if you are also pale, breathless or swollen around the eyes.
+- id: neck_pain
+  title: neck and jaw pain
+  keywords: ["neck + stiff|pain|sore|ache|hurts|crick|tight", "jaw + clench|clenching|clicks|clicking", "teeth + grind|grinding"]
+  summary: Posture, sleeping position, clenching and stress are the usual causes, and blood tests say little about them. Gentle movement helps more than rest.
+  seek_care: A stiff neck with fever or a severe headache is an emergency, as is jaw pain with chest pressure. See a doctor or dentist if it lasts over two weeks.
+- id: urine_changes
+  title: a change in your urine
+  keywords: ["pee|urine|wee + foamy|frothy|bubbly|dark|cloudy|smell|smells|smelly|orange|brown|color|colour"]
+  related_markers: [egfr, creatinine, glucose]
+  summary: Dark or strong-smelling urine usually means too little fluid. Urine that stays foamy can contain protein, and cloudy urine can mean an infection. Both need a urine test, because blood results can be normal.
+  seek_care: See a doctor this week if it continues, and today with fever, back pain, swelling, or red or brown urine.
+- id: muscle_twitches
+  title: muscle twitches
+  keywords: ["eyelid|eye|thumb|face + twitch|twitching|twitches|jumping|flickering", twitching]
+  markers: {magnesium: low, calcium: low}
+  signals: [sleep]
+  summary: Small twitches, most often of an eyelid, usually follow short sleep, stress or a lot of caffeine, and fade within days to weeks.
+  seek_care: See a doctor if it lasts over two weeks or comes with weakness. A drooping face is an emergency.
 - id: unlisted_symptom
   title: symptoms in general
   is_broad: true
-  keywords: [pain, painful, hurts, hurting, ache, aching, sore, swollen, swelling, bleeding, discharge, stiff, toothache, unwell, feel ill, feel awful, feel terrible]
+  keywords: [pain, painful, hurts, hurting, ache, aching, sore, swollen, swelling, bleeding, discharge, stiff, toothache, unwell, feel ill, feel awful, feel terrible, "my + eye|nose|throat|tooth|teeth|jaw|neck|arm|hand|finger|thumb|leg|foot|feet|toe|heel|skin|scalp|lips|tongue|voice|stomach|belly|groin|testicle + feels|feel|keeps|keep|looks|look|weird|funny|strange|odd|gone|goes|turned|burning|tight|locks|smell|smells", throbbing, stabbing, stinging, tender, bump, blister]
   summary: I have no guide to that symptom, so I can't say what is behind it. Normal blood results would not rule out a problem.
   seek_care: Get care today if it is severe, came on suddenly or comes with fever. See a doctor if it lasts over a week or keeps returning.

@@ -1,0 +1,10 @@
+# Foods that often contain an allergen without naming it.
+peanuts: [satay, pad thai, kung pao, gado gado, mole sauce, trail mix, granola, protein bar, snickers, reeses, bamba, thai food, thai curry, massaman, spring roll]
+tree_nuts: [pesto, marzipan, praline, nutella, baklava, nougat, frangipane, macaron, korma, romesco, dukkah, waldorf, trail mix, granola, muesli, protein bar, amaretto, vegan cheese, bakewell]
+milk: [pesto, korma, tikka masala, pizza, lasagna, lasagne, risotto, alfredo, carbonara, caesar, ranch, tzatziki, raita, custard, gelato, latte, cappuccino, kefir, skyr, paneer, feta, parmesan, mozzarella, halloumi, quiche, pancake, croissant, chocolate, protein shake, protein powder]
+eggs: [mayo, aioli, hollandaise, caesar, carbonara, omelet, omelette, frittata, quiche, meringue, custard, tiramisu, pancake, waffle, cake, brioche, french toast, fried rice, pad thai, shakshuka, fresh pasta, macaron]
+fish: [caesar, worcestershire, pad thai, thai food, thai curry, pho, kimchi, dashi, miso soup, puttanesca, nicoise, sushi, sashimi, poke, paella, surimi, kedgeree, bouillabaisse]
+shellfish: [paella, gumbo, jambalaya, bisque, chowder, laksa, tom yum, pad thai, thai food, thai curry, kimchi, scampi, calamari, dim sum, bouillabaisse, sushi, krill]
+soy: [miso, tempeh, natto, teriyaki, tamari, hoisin, stir fry, ramen, sushi, veggie burger, protein bar]
+wheat: [bread, toast, sourdough, sandwich, pasta, spaghetti, lasagna, lasagne, noodle, ramen, udon, pizza, couscous, bulgur, tabbouleh, farro, seitan, soy sauce, teriyaki, tempura, pancake, cake, croissant, bagel, cracker, beer]
+sesame: [hummus, houmous, halva, baba ganoush, falafel, zaatar, dukkah, everything bagel, stir fry, sushi, poke, bibimbap]
