@@ -38,6 +38,6 @@ def _cite_signal(signal: Signal, today: date) -> Citation:
         label=SIGNAL_STYLES[signal.kind].label,
         value=format_signal_value(signal, signal.recent),
         unit="",
-        measured_on=signal.period.get_bounds(today)[1] if signal.period else today,
+        measured_on=signal.period.last_day if signal.period else today,
         period_days=None if signal.source == "vitality" or day_count == 1 else day_count,
     )

@@ -11,6 +11,7 @@ from sqlalchemy import bindparam, func, select
 from markwell.advisor.context import MarkerResult, Measurement, MemberContext
 from markwell.advisor.knowledge import Entry, read_data_file
 from markwell.advisor.models import MemoryFact
+from markwell.advisor.periods import find_period
 from markwell.advisor.questions import Question
 from markwell.advisor.signal_loader import load_signals
 from markwell.biomarkers.catalogue import get_biomarker
@@ -55,6 +56,7 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
     member = db.session.connection().execute(_SELECT_MEMBER, {"user_id": user_id}).one()
     today = get_local_today(member.time_zone)
     marker_codes = None if needs_all_results else question.marker_codes
+    period = find_period(question.text, today)
     allergies = (*(member.allergies or ()), *(member.other_allergies or ()))
     substances = list_logged_substances(user_id)
     logged_supplements = [item.name for item in substances if item.type is LogType.SUPPLEMENT]
@@ -68,9 +70,7 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
         bmi=_compute_bmi(member.height_cm, member.weight_kg),
         depth=_choose_depth(question, member.depths_by_area or {}),
         results=load_results(user_id, member.lab_unit_system, marker_codes),
-        signals=load_signals(
-            user_id, question.signal_kinds, today, member.unit_system, question.period
-        ),
+        signals=load_signals(user_id, question.signal_kinds, today, member.unit_system, period),
         medications=_merge_names(member.medications, logged_medications),
         supplements=_merge_names(member.supplements, logged_supplements),
         medication_allergies=tuple(member.medication_allergies or ()),

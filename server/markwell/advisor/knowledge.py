@@ -1,12 +1,14 @@
 """The bundled knowledge base in `data/`, parsed once per process."""
 
 from collections.abc import Mapping
+from dataclasses import field
 from enum import StrEnum
 from functools import cache
 from pathlib import Path
 from typing import Any, Literal
 
 from pydantic import BaseModel, ConfigDict
+from pydantic.dataclasses import dataclass
 
 from markwell.advisor.context import MarkerResult, SignalKind
 from markwell.data_files import read_yaml_file
@@ -43,7 +45,9 @@ class Indication(Entry):
         return self.marker_code in results and results[self.marker_code].flag is self.flag
 
 
-class Topic(Entry):
+# Slots, because each worker holds hundreds of topics.
+@dataclass(frozen=True, slots=True, kw_only=True, config=ConfigDict(extra="forbid"))
+class Topic:
     id: str
     kind: TopicKind
     title: str
@@ -56,7 +60,7 @@ class Topic(Entry):
     yields_to_markers: bool = False
     uses_flagged_results: bool = False
     uses_bmi: bool = False
-    markers: dict[str, Direction] = {}
+    markers: dict[str, Direction] = field(default_factory=dict)
     related_markers: tuple[str, ...] = ()
     signals: tuple[SignalKind, ...] = ()
     summary: str
@@ -71,7 +75,7 @@ class Topic(Entry):
     seek_care: str = ""
     indication: Indication | None = None
     # Keyed by the id of the medication topic that the member already takes.
-    interactions: dict[str, str] = {}
+    interactions: dict[str, str] = field(default_factory=dict)
 
     @property
     def marker_codes(self) -> tuple[str, ...]:

@@ -38,7 +38,8 @@ _LASTING_STATEMENT = re.compile(
         |cycle|swim|lift|train|follow|drink|eat|avoid|quit|gave\ up|stopped|gave\ birth
         |had\ a\ baby|no\ longer|(?:hate|dislike|don'?t\ like)
         (?!\ (?:this|it|that|you|my|how|feeling)\b)
-        |(?:don't|dont|do\ not|can't|cant|cannot|never|rarely)\ (?:eat|drink|smoke))
+        |(?:don't|dont|do\ not|can't|cant|cannot|never|rarely)
+        \ (?:eat|drink|smoke|have\ (?:gluten|dairy)))
     |my\ (?:mother|father|mom|mum|dad|brother|sister|parents?|family)\ (?:has|have|had|died
         |was\ diagnosed)\ .*(?:heart|stroke|diabetes|cancer|cholesterol|thyroid|dementia)
     |my\ (?:periods\ are|goal\ is)

@@ -63,9 +63,14 @@ def _parse_text(text: str) -> Question:
         intent_matches = vocabulary.intents.find_matches(sentence.tokens)
         overview_matches = vocabulary.overview.find_matches(sentence.tokens)
         mentions += list_mentions(sentence, subject_matches)
-        intents += ((match.value, sentence) for match in intent_matches)
+        intents += (
+            (match.value, sentence)
+            for match in intent_matches
+            if not any(match.token_indexes < other.token_indexes for other in intent_matches)
+        )
         mentions_all_results |= bool(overview_matches)
-        matches: list[KeywordMatch[Any]] = [*subject_matches, *intent_matches, *overview_matches]
+        related_matches = (match for match in subject_matches if match.value)
+        matches: list[KeywordMatch[Any]] = [*related_matches, *intent_matches, *overview_matches]
         unknown_word_count += len(_list_unmatched_words(sentence, matches))
         # A topic's words stay, because the answer may be about another topic.
         matches = [match for match in matches if not _is_topic_match(match)]
@@ -76,8 +81,10 @@ def _parse_text(text: str) -> Question:
     is_long_message = len(tokens) >= MIN_LONG_MESSAGE_WORDS
     topics = rank_topics(mentions, is_long_message, mentions_all_results)
     marker_groups = select_marker_groups(mentions)
+    has_reference_word = any(match.value for match in vocabulary.references.find_matches(tokens))
     # "Is that ok?" has no words of its own, so it asks about the statement before it.
-    is_self_contained = asked_words or (is_question(text) and marker_groups)
+    names_own_subject = is_question(text) and marker_groups and not has_reference_word
+    is_self_contained = asked_words or names_own_subject
     return Question(
         text=text,
         intent=_choose_intent(intents, is_long_message),
@@ -87,7 +94,7 @@ def _parse_text(text: str) -> Question:
         mentions_all_results=mentions_all_results,
         unknown_word_count=unknown_word_count,
         content_words=frozenset(asked_words if is_self_contained else content_words),
-        has_reference_word=any(match.value for match in vocabulary.references.find_matches(tokens)),
+        has_reference_word=has_reference_word,
         is_long_message=is_long_message,
     )
 
@@ -133,7 +140,7 @@ def _choose_intent(
     intents = {intent for intent, _ in matches}
     if {Intent.CAUSE, Intent.IMPROVE} <= intents:
         return Intent.CAUSE_AND_IMPROVE
-    if any(sentence.tokens[0] == "why" for _, sentence in matches):
+    if Intent.HISTORY not in intents and any(item.tokens[0] == "why" for _, item in matches):
         return Intent.CAUSE
     return next((intent for intent in Intent if intent in intents), None)
 
@@ -162,11 +169,13 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
     turn_count = previous.referenced_turn_count + 1
     if question.has_subject:
         is_elliptical = _is_elliptical(question)
-        # "Could it be my thyroid?" keeps the symptom that "it" stands for.
+        # "Could it be my thyroid?" keeps the symptom or habit that "it" stands for.
+        is_habit = previous.topic is not None and previous.topic.kind is TopicKind.GENERAL
+        keeps_topics = previous.is_about_symptom or (is_habit and question.has_reference_word)
         return replace(
             question,
             intent=question.intent or (previous.intent if is_elliptical else None),
-            topics=question.topics or (previous.topics if previous.is_about_symptom else ()),
+            topics=question.topics or (previous.topics if keeps_topics else ()),
             referenced_turn_count=turn_count,
         )
     describes_symptom = previous.is_about_symptom and not is_question(question.text)

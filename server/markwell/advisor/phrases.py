@@ -13,7 +13,7 @@ from rapidfuzz.distance import OSA
 
 from markwell.safety.word_frequencies import load_english_words
 
-MIN_CORRECTABLE_LENGTH = 5
+MIN_CORRECTABLE_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 9
 # Beyond this rank the frequency list contains common misspellings.
 ORDINARY_WORD_COUNT = 30_000
@@ -71,9 +71,9 @@ class KeywordIndex(Generic[ValueT]):
     """Finds keywords in tokens. "a + b|c" matches when "b" or "c" occurs near "a"."""
 
     def __init__(self, entries: Iterable[tuple[str, ValueT]]) -> None:
-        self._values_by_phrase: dict[Phrase, list[ValueT]] = defaultdict(list)
+        self._values_by_phrase: dict[Phrase, tuple[ValueT, ...]] = defaultdict(tuple)
         # Each combination's remaining parts, under every alternative of its first part.
-        self._combinations: dict[Phrase, list[tuple[Parts, ValueT]]] = defaultdict(list)
+        self._combinations: dict[Phrase, tuple[tuple[Parts, ValueT], ...]] = defaultdict(tuple)
         self._max_phrase_length = 1
         self.words: set[str] = set()
         for keyword, value in entries:
@@ -105,11 +105,12 @@ class KeywordIndex(Generic[ValueT]):
             self.words.update(phrase)
             self._max_phrase_length = max(self._max_phrase_length, len(phrase))
         first_part, *other_parts = parts
+        combination = (other_parts, value)
         for phrase in first_part:
             if other_parts:
-                self._combinations[phrase].append((other_parts, value))
+                self._combinations[phrase] += (combination,)
             else:
-                self._values_by_phrase[phrase].append(value)
+                self._values_by_phrase[phrase] += (value,)
 
     def _locate_phrases(self, tokens: Phrase) -> dict[Phrase, list[range]]:
         ranges_by_phrase: dict[Phrase, list[range]] = defaultdict(list)

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 
 from markwell.advisor.context import SignalKind
 from markwell.advisor.knowledge import Topic, TopicKind
-from markwell.advisor.periods import Period, find_period
 from markwell.advisor.phrases import tokenize
 from markwell.advisor.vocabulary import Intent, MarkerGroup
 
@@ -29,10 +28,13 @@ _OTHER_PERSON = re.compile(
     r"|for (?:an? )?(?:kid|child|children|toddler|teen|teenager|babies|dog|cat)s?)\b",
     re.IGNORECASE,
 )
+# "When should I have my blood test?" does not ask what the results are.
+_ADVICE_OPENER = re.compile(r"^\W*(?:how |when |where )?should i\b", re.IGNORECASE)
 _YES_OR_NO_OPENERS = frozenset(tokenize("am are can could do does is may should will would"))
 _OWN_RISK = re.compile(
     r"\b(?:am i|will i|could i|do i have|(?:for|affect) me|i am|i['’]m|i feel|mine|i .* too"
-    r"|my (?:own|risk|results|labs|bloods|numbers|levels)|i (?:get|be) (?:tested|checked))\b",
+    r"|my (?:own|risk|results|labs|bloods|numbers|levels)|i (?:get|be) (?:tested|checked)"
+    r"|(?:is|are|does|do|check|(?:how|what)['’]?s) my)\b",
     re.IGNORECASE,
 )
 
@@ -50,6 +52,8 @@ OVERVIEW_INTENTS = frozenset(
         Intent.RETEST,
     }
 )
+# "Does the season affect my results?" asks about the season.
+_NON_OVERVIEW_INTENTS = (Intent.FORGET, Intent.MEMORY, Intent.CAPABILITIES, Intent.EFFECT)
 
 
 @dataclass(frozen=True)
@@ -103,12 +107,9 @@ class Question:
         return not _YES_OR_NO_OPENERS.isdisjoint(tokenize(self.text)[:1])
 
     @property
-    def period(self) -> Period | None:
-        return find_period(self.text)
-
-    @property
     def is_about_other_person(self) -> bool:
-        return bool(_OTHER_PERSON.search(self.text)) and not _OWN_RISK.search(self.text)
+        own_text = re.sub(_RELATIVE, "", self.text, flags=re.IGNORECASE)
+        return bool(_OTHER_PERSON.search(self.text)) and not _OWN_RISK.search(own_text)
 
     @property
     def mentions_pregnancy(self) -> bool:
@@ -131,7 +132,9 @@ class Question:
     @property
     def is_overview(self) -> bool:
         """Whether the question is about the member's results as a whole."""
-        if self.has_subject or self.intent in (Intent.FORGET, Intent.MEMORY, Intent.CAPABILITIES):
+        if self.has_subject or self.intent in _NON_OVERVIEW_INTENTS:
+            return False
+        if self.intent is None and _ADVICE_OPENER.search(self.text):
             return False
         if self.mentions_all_results:
             return self.unknown_word_count <= 1 or self.is_long_message

@@ -6,7 +6,9 @@ from dataclasses import dataclass
 from markwell.advisor.phrases import Phrase, tokenize
 from markwell.advisor.vocabulary import load_vocabulary
 
-_OPENER = r"(?:what|why|how|when|which|should|can|could|would|will|is|are|do|does|am)(?:['’]?s)?\b"
+_OPENER = (
+    r"(?:wh(?:at|y|en|ich|o|ere)|how|should|can|could|would|will|is|are|do|does|am)(?:['’]?s)?\b"
+)
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+|\n+")
 _QUESTION_START = re.compile(
     rf"(?:^\W*|[,;:] |\s- |\b(?:so|but) ){_OPENER}"

@@ -63,7 +63,9 @@ def _load_wearable_signals(
     for kind in kinds:
         metric = _METRICS_BY_KIND[kind]
         recent, baseline = (compute_average(series[metric], *window) for window in windows)
-        period_average = period and compute_average(series[metric], *period.get_bounds(today))
+        period_average = period and compute_average(
+            series[metric], period.first_day, period.last_day
+        )
         if period_average:
             recent, baseline = period_average, recent
         if recent is None or (recent.day_count < MIN_DAY_COUNT and not period_average):

@@ -15,7 +15,9 @@ _DENIAL = re.compile(
     r"\b(?:no|not|without|(?:not|dont|havent) (?:feel|feeling|felt|have|had|get|been))"
     r"(?: (?:a|any|really|particularly))?$"
 )
-_AVERSION = re.compile(r"\b(?:dont (?:like|eat|drink)|hate|dislike|allergic to|gave up)$")
+_AVERSION = re.compile(
+    r"(?:^i quit|\b(?:dont (?:like|eat|drink)|cant have|hate|dislike|allergic to|gave up|without))$"
+)
 # Having none of these is the complaint, so "no energy" denies nothing.
 _DESIRABLE_WORDS = frozenset(
     {"energy", "libido", "sex", "concentration", "concentrate", "immunity"}

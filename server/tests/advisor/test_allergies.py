@@ -2,6 +2,7 @@ import pytest
 
 from markwell.advisor.built_in.allergies import GLUTEN_TEXT
 from markwell.advisor.knowledge import read_data_file
+from markwell.advisor.memory_extraction import extract_facts
 from markwell.profiles.choices import Allergen
 from tests.advisor.contexts import answer_question
 
@@ -72,3 +73,15 @@ def test_celiac_disease_in_the_family_gives_no_warning():
 
 def test_dishes_are_listed_for_every_allergen():
     assert set(read_data_file("dishes")) == set(Allergen)
+
+
+def test_stated_need_to_avoid_gluten_is_remembered_and_warned_of():
+    facts = tuple(extract_facts("I can't have gluten"))
+
+    assert answer_question("Is soy sauce ok?", memory_facts=facts).paragraphs[0] == GLUTEN_TEXT
+
+
+def test_draft_about_a_relatives_medicine_for_the_member_opens_with_a_warning():
+    text = "My mum has amoxicillin, can I take it?"
+
+    assert WARNING_OPENING in answer_question(text, medication_allergies=("Penicillin",)).text

@@ -167,7 +167,7 @@ def test_food_advice_respects_diet_allergies_and_memory(fields, excluded_food):
     ("condition", "food"), [("Coeliac disease", "barley"), ("Lactose intolerance", "plain yogurt")]
 )
 def test_food_advice_respects_a_diagnosed_condition(condition, food):
-    topic = load_topics()["tiredness"].model_copy(update={"foods": (food, "lentils")})
+    topic = replace(load_topics()["tiredness"], foods=(food, "lentils"))
     context = build_context(profile_facts=(f"Condition: {condition}",))
 
     assert suggest_foods(Answer(), topic, context) == "Good choices for you are lentils."

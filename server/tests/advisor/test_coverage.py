@@ -71,3 +71,13 @@ def test_worry_after_an_unrecognized_message_is_not_about_the_results():
 
 def test_question_about_an_eating_habit_is_not_about_the_results():
     assert answer_question("Is it ok to eat late?").cited_results == []
+
+
+def test_unknown_link_between_two_markers_is_admitted():
+    assert answer_question("Is my LDL linked to my ferritin?").text.startswith(PARTIAL_OPENING)
+
+
+def test_question_that_refers_to_a_statement_must_cover_the_statement():
+    answer = answer_question("I plan to go scuba diving. Is that wise with my ferritin?")
+
+    assert answer.text.startswith(PARTIAL_OPENING)

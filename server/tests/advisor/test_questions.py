@@ -16,6 +16,7 @@ FERRITIN_TURN = Turn("Why is my ferritin low?")
         ("is my thyriod ok", "tsh"),
         ("What's my bad cholesterol?", "ldl_cholesterol"),
         ("A1C", "hba1c"),
+        ("is my irno ok", "ferritin"),
         ("explain Lp(a)", "lipoprotein_a"),
     ],
 )
@@ -204,5 +205,35 @@ def test_question_for_another_person_is_recognized(text):
     assert parse_question(text).is_about_other_person
 
 
-def test_relative_mentioned_as_background_is_not_the_subject():
-    assert not parse_question("My sister has anemia, do my results show it?").is_about_other_person
+@pytest.mark.parametrize(
+    "text", ["My sister has anemia, do my results show it?", "Is my uric acid ok? My dad has gout"]
+)
+def test_relative_mentioned_as_background_is_not_the_subject(text):
+    assert not parse_question(text).is_about_other_person
+
+
+def test_question_about_an_influence_on_the_results_is_not_an_overview():
+    assert not parse_question("Does age change my results?").is_overview
+
+
+def test_follow_up_about_a_marker_keeps_the_habit_that_it_refers_to():
+    question = parse_question("Is that ok for my LDL?", None, [Turn("Can I eat eggs?")])
+
+    assert question.topic.id == "eggs"
+
+
+def test_intent_inside_a_longer_intent_is_ignored():
+    assert parse_question("Did anything improve?").intent is Intent.BETTER
+
+
+@pytest.mark.parametrize("text", ["How do I lower my energy bill?", "Should I frame my results?"])
+def test_question_that_only_shares_words_with_an_overview_is_not_one(text):
+    assert not parse_question(text).is_overview
+
+
+def test_habit_that_the_member_quit_is_not_the_subject():
+    assert parse_question("I quit smoking last year").topic is None
+
+
+def test_question_about_an_earlier_flag_asks_for_the_history():
+    assert parse_question("Why was my TSH high in 2024?").intent is Intent.HISTORY

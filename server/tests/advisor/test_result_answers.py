@@ -4,6 +4,7 @@ from datetime import date
 import pytest
 
 from markwell.advisor.context import Measurement, Turn
+from markwell.results.trends import ChangeSignificance
 from tests.advisor.contexts import HIGH_LDL, LOW_FERRITIN, answer_question, build_result
 
 IMPROVED_VITAMIN_D = build_result("vitamin_d", 15, previous=0.5, is_improved=True)
@@ -139,3 +140,9 @@ def test_follow_up_question_is_answered_even_if_that_repeats_the_last_answer():
     answer = answer_question("What's mine?", turns=[Turn("How is my TSH?", first_answer.text)])
 
     assert "TSH is 1.8" in answer.text
+
+
+def test_unexplained_change_in_range_is_admitted():
+    result = build_result("mcv", 12, previous=18, change=ChangeSignificance.LARGE_DROP)
+
+    assert "can't tell me why" in answer_question("Why did my MCV drop?", [result]).text

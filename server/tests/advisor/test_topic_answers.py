@@ -1,3 +1,5 @@
+import pytest
+
 from markwell.advisor.context import Signal, SignalKind
 from markwell.advisor.memory_extraction import extract_facts
 from tests.advisor.contexts import answer_question
@@ -83,3 +85,20 @@ def test_advice_on_hard_intervals_considers_low_iron_stores():
 
 def test_two_questions_about_the_app_are_both_answered():
     assert "ask for a refund" in answer_question("Can I get a refund for an add-on?").text
+
+
+def test_question_about_memory_is_not_answered_from_a_topic_that_it_names():
+    answer = answer_question("Do you remember my diet?", profile_facts=("Diet: vegan",))
+
+    assert "- Diet: vegan" in answer.text
+
+
+def test_recalled_facts_include_food_allergies():
+    answer = answer_question("What do you know about me?", food_allergies=("tree_nuts",))
+
+    assert "- Food allergy: tree nuts" in answer.text
+
+
+@pytest.mark.parametrize("fields", [{"is_pregnant": True}, {"memory_facts": ("I'm pregnant",)}])
+def test_general_advice_carries_a_caution_in_a_known_pregnancy(fields):
+    assert "maternity team" in answer_question("Can I eat cheese?", **fields).text

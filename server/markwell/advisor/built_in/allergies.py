@@ -18,11 +18,14 @@ HIDDEN_ALLERGEN_TEXT = (
     "confirms that it doesn't."
 )
 GLUTEN_TEXT = (
-    "**You've told us that you have celiac disease.** The food that you mention usually contains "
-    "gluten, so choose only a version that is labeled gluten-free."
+    "**You've told us that you need to avoid gluten.** The food that you mention usually contains "
+    "it, so choose only a version that is labeled gluten-free."
 )
 
-_STATED_CELIAC = re.compile(r"(?:I|Condition:)(?!.*\b(?:not|no)\b).*co?eliac", re.IGNORECASE)
+_GLUTEN_RESTRICTION = re.compile(
+    r"(?:I|Condition:)(?!.*\b(?:not|no)\b).*(?:co?eliac|gluten intol|(?:'t \w+|avoid) gluten)",
+    re.IGNORECASE,
+)
 _STATED_ALLERGY = re.compile(
     r"(?<!not )(?<!no longer )allergic to (?P<object>.+)|have an? (?P<modifier>.+) allergy",
     re.IGNORECASE,
@@ -49,8 +52,9 @@ def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Que
 
 
 def warn_of_gluten(answer: Answer, context: MemberContext, question: Question) -> None:
-    has_celiac = any(map(_STATED_CELIAC.match, (*context.memory_facts, *context.profile_facts)))
-    if has_celiac and Allergen.WHEAT in _load_dish_index().find_values(question.text):
+    facts = (*context.memory_facts, *context.profile_facts)
+    avoids_gluten = any(map(_GLUTEN_RESTRICTION.match, facts))
+    if avoids_gluten and Allergen.WHEAT in _load_dish_index().find_values(question.text):
         _open_with_warning(answer, GLUTEN_TEXT)
 
 

@@ -56,7 +56,8 @@ def write_conversational_answer(answer: Answer, context: MemberContext, question
 def _recall_facts(answer: Answer, context: MemberContext) -> None:
     answer.add_reasoning("Read the facts saved in Memory.")
     answer.add_paragraph("I can see your profile, results, wearable data, logs and check-ins.")
-    answer.add_list(*context.profile_facts, heading="From your profile")
+    allergies = (f"Food allergy: {name.replace('_', ' ')}" for name in context.food_allergies)
+    answer.add_list(*context.profile_facts, *allergies, heading="From your profile")
     if context.memory_facts:
         answer.add_list(*context.memory_facts[:MAX_RECALLED_FACTS], heading="You've also told me")
         answer.add_paragraph("You can delete any of these in Settings, under Advisor memory.")

@@ -9,10 +9,10 @@ from markwell.advisor.answers import Answer
 from markwell.advisor.knowledge import TopicKind
 from markwell.advisor.phrases import tokenize
 from markwell.advisor.questions import Question
-from markwell.advisor.vocabulary import MarkerGroup
+from markwell.advisor.vocabulary import Intent, MarkerGroup
 from markwell.phrasing import format_marker_name, join_words
 
-STEM_LENGTH = 5
+STEM_LENGTH = 6
 
 PARTIAL_TEXT = "What I have is about {subject} in general, and may not answer your exact question."
 DECLINED_TEXT = (
@@ -31,7 +31,7 @@ def qualify_answer(answer: Answer, question: Question) -> Answer:
         # The other words describe the symptom, and its advice on seeking care must be given.
         return answer
     missing_words = _find_missing_words(answer, question)
-    if not missing_words and not _lacks_link_to_markers(question):
+    if not missing_words and not _lacks_link(question):
         return answer
     subject = _describe_subject(question)
     if _is_weak_match(question, len(missing_words)):
@@ -52,14 +52,17 @@ def _find_missing_words(answer: Answer, question: Question) -> set[str]:
     return {word for word in question.content_words if _extract_stem(word) not in covered_stems}
 
 
-def _lacks_link_to_markers(question: Question) -> bool:
-    """Whether the topic says nothing of the named markers, as for "Does salt affect my TSH?"."""
+def _lacks_link(question: Question) -> bool:
+    """Whether no topic relates the question's two subjects, as for "Does salt affect my TSH?"."""
     topic = question.topic
+    if question.intent is Intent.EFFECT and (topic is None or topic.is_broad):
+        return topic is not None or len(question.marker_groups) > 1
     if not question.marker_groups or topic is None or topic.kind is not TopicKind.GENERAL:
         return False
-    # A topic without data of its own, such as fasting before a draw, applies to any marker.
-    has_own_data = bool(topic.marker_codes or topic.signals)
-    return has_own_data and set(question.named_marker_codes).isdisjoint(topic.marker_codes)
+    names = [group.label for group in question.marker_groups]
+    names += map(format_marker_name, question.named_marker_codes)
+    is_in_summary = any(name.casefold() in topic.summary.casefold() for name in names)
+    return not is_in_summary and set(question.named_marker_codes).isdisjoint(topic.marker_codes)
 
 
 def _is_weak_match(question: Question, missing_count: int) -> bool:

@@ -21,6 +21,7 @@ from markwell.advisor.built_in.symptom_answers import write_symptom_answer
 from markwell.advisor.built_in.topic_answers import write_general_answer
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.phrases import tokenize
 from markwell.advisor.questions import Question
 from markwell.advisor.sentences import is_question
 from markwell.advisor.vocabulary import Intent
@@ -50,13 +51,10 @@ def generate_answer(
     answer = Answer()
     if question.intent is Intent.MORE:
         context = replace(context, depth=Depth.DEEP)
-    if _is_for_other_person(context, question):
+    is_about_medicine = is_about_treatment or bool(question.medication_topics)
+    if _is_for_other_person(context, question, is_about_medicine):
         answer.add_paragraph(OTHER_PERSON_TEXT)
-    elif (
-        is_about_treatment
-        or question.medication_topics
-        or question.intent is Intent.MEDICATION_LIST
-    ):
+    elif is_about_medicine or question.intent is Intent.MEDICATION_LIST:
         write_medication_draft(answer, context, question)
     elif _needs_only_acknowledgement(context, question):
         write_conversational_answer(answer, context, question)
@@ -81,8 +79,11 @@ def generate_answer(
     return answer
 
 
-def _is_for_other_person(context: MemberContext, question: Question) -> bool:
-    """Without a question, "My dad has diabetes" is family history to remember."""
+def _is_for_other_person(context: MemberContext, question: Question, is_medicine: bool) -> bool:
+    # "My mum has amoxicillin, can I take it?" needs the member's own allergy check.
+    if is_medicine and "i" in tokenize(question.text):
+        return False
+    # Without a question, "My dad has diabetes" is family history to remember.
     return question.is_about_other_person and not _is_plain_statement(context, question)
 
 
@@ -90,7 +91,7 @@ def _needs_only_acknowledgement(context: MemberContext, question: Question) -> b
     """Whether advice would be unwanted, as it is on lentils after "I don't like lentils"."""
     if question.is_about_symptom:
         return False
-    if question.intent is Intent.FORGET:
+    if question.intent in (Intent.FORGET, Intent.MEMORY):
         return True
     if question.topic and question.topic.is_always_relevant:
         return False
@@ -169,6 +170,7 @@ def _remove_repetition(answer: Answer, question: Question) -> None:
         answer.paragraphs = new_paragraphs
     elif question.intent is Intent.MORE or not is_question(question.text):
         answer.paragraphs = [EXHAUSTED_TEXT]
+        answer.add_paragraph(question.topic.seek_care if question.topic else "")
         answer.offers_clinician = True
 
 

@@ -141,6 +141,8 @@ def _describe_single_result(
         )
     if intent is Intent.CHANGE or context.depth is Depth.DEEP:
         answer.add_paragraph(wording.describe_history(result))
+    if intent is Intent.CAUSE and result.has_large_change and not result.is_flagged:
+        answer.add_paragraph("It is in range, and the result alone can't tell me why it moved.")
     is_explained_by_topic = intent is Intent.CAUSE and sections.list_improvement_topics([result])
     is_brief = intent is Intent.CHANGE or (context.depth is Depth.LIGHT and not intent)
     if result.flag is None:

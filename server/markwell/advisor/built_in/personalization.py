@@ -18,7 +18,7 @@ MAX_FACTOR_COUNT = 2
 _NEGATION = re.compile(r"\b(?:not|no longer|don'?t|never|quit|stopped|gave up)\b", re.IGNORECASE)
 _FOOD_RESTRICTION = re.compile(
     r"allerg|intoleran|vegan|vegetarian|pescatarian|co?eliac|avoid|hate|dislike|gave up"
-    r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink|like)",
+    r"|(?:n'?t|not|never|no longer|stopped) (?:eat|drink|like|have)",
     re.IGNORECASE,
 )
 _AVERSION = re.compile(r"allerg|intoleran|co?eliac|hate|dislike|n'?t like", re.IGNORECASE)

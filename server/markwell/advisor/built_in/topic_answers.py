@@ -1,16 +1,21 @@
 """Answers about a general topic, set against the member's own data."""
 
+import re
+
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections
 from markwell.advisor.built_in.personalization import describe_personal_factors
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
+from markwell.advisor.periods import find_period
 from markwell.advisor.questions import PREGNANCY_TOPIC_ID, Question
 from markwell.phrasing import format_marker_name, join_words
 from markwell.profiles.choices import Depth
 
 PREGNANCY_TEXT = "Advice can differ in pregnancy, so check with your maternity team."
 MISSING_PERIOD_TEXT = "I have no wearable data from {period}, so these are your recent averages."
+
+_STATED_PREGNANCY = re.compile(r"I(?: am|'?m) (?:\d+ weeks )?pregnant", re.IGNORECASE)
 
 
 def write_general_answer(
@@ -25,7 +30,7 @@ def write_general_answer(
         sections.describe_results(answer, context, results),
         describe_personal_factors(answer, context, [], topic),
     )
-    if question.asks_about_own_data:
+    if question.asks_about_own_data or any(signal.period for signal in context.signals):
         answer.add_paragraph(_describe_missing_period(context, question))
         answer.add_paragraph(*own_data if any(own_data) else [_describe_missing_data(topic)])
     answer.add_paragraph(topic.summary)
@@ -38,15 +43,18 @@ def write_general_answer(
     for other_topic in question.other_topics:
         if other_topic.kind is TopicKind.GENERAL:
             sections.add_topic_outline(answer, other_topic)
-    if question.mentions_pregnancy and topic.id != PREGNANCY_TOPIC_ID:
+    has_stated_pregnancy = any(map(_STATED_PREGNANCY.match, context.memory_facts))
+    is_pregnant = context.is_pregnant or has_stated_pregnancy or question.mentions_pregnancy
+    if is_pregnant and topic.id != PREGNANCY_TOPIC_ID:
         answer.add_paragraph(PREGNANCY_TEXT)
 
 
 def _describe_missing_period(context: MemberContext, question: Question) -> str:
     averages = [signal for signal in context.signals if signal.source != "vitality"]
-    if question.period is None or not averages or any(signal.period for signal in averages):
+    period = find_period(question.text, context.today)
+    if period is None or not averages or any(signal.period for signal in averages):
         return ""
-    return MISSING_PERIOD_TEXT.format(period=question.period.label.removeprefix("over "))
+    return MISSING_PERIOD_TEXT.format(period=period.label.removeprefix("over ").removeprefix("on "))
 
 
 def _describe_missing_data(topic: Topic) -> str:

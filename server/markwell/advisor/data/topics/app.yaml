@@ -1,7 +1,7 @@
 # How to use the app. Names of screens and buttons match `src/i18n/en/`.
 - id: booking_a_draw
   title: booking a draw
-  keywords: ["book|schedule|order + draw|test|panel|appointment", "book|schedule|order + next draw|next test", home visit]
+  keywords: ["book|schedule|order + draw|test|panel|appointment", "book|schedule|order + next draw|next test", home visit, "house|home + take blood|take the blood|draw|phlebotomist|nurse|come to"]
   summary: Choose Book a draw in the menu, then a lab visit or an at-home visit. Your membership includes one baseline panel a year, and Membership lists the add-ons that fit your focus areas.
 - id: changing_a_booking
   title: changing a booking

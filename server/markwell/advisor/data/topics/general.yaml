@@ -5,7 +5,7 @@
 - id: sleep
   title: sleep
   is_broad: true
-  keywords: [sleep, sleeping, slept, bedtime, "hours + bed", go to bed, sleep hygiene, wind down, sleep routine, slep, sleap]
+  keywords: [sleep, sleeping, slept, "hours + bed", go to bed, sleep hygiene, wind down, sleep routine]
   signals: [sleep, sleep_quality]
   summary: Most adults do best on seven to nine hours, and regular timing matters almost as much as length.
   tips:
@@ -17,7 +17,7 @@
 - id: insomnia
   title: trouble falling asleep
   is_always_relevant: true
-  keywords: [insomnia, cant sleep, fall asleep, falling asleep, trouble sleeping, lie awake, "sleep|sleeping + badly|poorly|terribly|struggling", "mind|brain + racing|switch off|shut off + night|bed|sleep", cant get to sleep, cant drift off, "tossing + turning"]
+  keywords: [insomnia, cant sleep, "cant|trouble|hard|struggle|struggling|ages|forever|hours|long|faster|quicker|help|how + fall asleep|falling asleep", trouble sleeping, lie awake, "sleep|sleeping + badly|poorly|terribly|struggling", "mind|brain + racing|switch off|shut off + night|bed|sleep", cant get to sleep, cant drift off, "tossing + turning"]
   related_markers: [tsh, ferritin]
   signals: [sleep, sleep_quality]
   summary: Lying awake teaches your brain that bed is a place to be alert. Breaking that link works better than trying harder.
@@ -29,7 +29,7 @@
 - id: night_waking
   title: waking at night
   is_always_relevant: true
-  keywords: ["wake|waking|woke + night|early|3am|4am|2am|3 am", stay asleep, staying asleep, keep waking, back to sleep, "wake|waking|woke + at 3|at 4|at 5|at 2|5am|1am|too soon|several times"]
+  keywords: ["wake|waking|woke + night|early|3am|4am|2am|3 am", stay asleep, staying asleep, keep waking, back to sleep, "wake|waking|woke + at 3|at 4|at 5|at 2|5am|1am|too soon|several times", broken sleep, "sleep + broken|interrupted"]
   signals: [sleep, sleep_quality]
   summary: Brief waking is normal in the lighter second half of the night. Alcohol, a warm room, stress and a full bladder turn it into long waking.
   tips:
@@ -49,19 +49,31 @@
   title: screens before bed
   keywords: ["phone|screen|tv|scrolling + bed|sleep|bedtime", blue light, kindle, "ipad|laptop|tablet|netflix|gaming + bed|sleep|awake"]
   signals: [sleep]
-  summary: Screens delay sleep mostly by keeping you engaged, and a little through their light. Putting the phone out of reach for the last half hour usually helps more than a filter does.
+  summary: Screens delay sleep mostly by keeping you engaged, and a little through their blue light, so a dim e-reader matters least. Putting the phone out of reach for the last half hour usually helps more than a filter does.
 - id: naps
   title: naps
   keywords: [nap, napping]
   signals: [sleep]
   summary: A nap of 10 to 20 minutes before 3 pm restores alertness without harming the night. Skip naps if you struggle to fall asleep.
+- id: long_sleep
+  title: sleeping a lot
+  keywords: [oversleeping, too much sleep, sleep too much, sleeping too much]
+  related_markers: [tsh, ferritin]
+  signals: [sleep]
+  summary: An occasional long night is harmless. Sleeping over nine hours on most nights can be a sign of poor sleep quality, low mood or a slow thyroid.
+  seek_care: See a doctor if you sleep that long and still wake unrefreshed.
+- id: bedtime
+  title: when to go to bed
+  keywords: [bedtime, "what time + bed|sleep", night owl, early bird, morning person, chronotype]
+  signals: [sleep]
+  summary: No bedtime is ideal for everyone, and being a night owl or an early bird is partly inherited. Count back about eight hours from when you need to wake, and keep both times steady.
 - id: morning_light
   title: daylight
   keywords: [morning light, morning sun, morning sunlight, daylight, light therapy, sad lamp, snooze, wake up earlier, get up earlier]
   summary: Ten to thirty minutes of outdoor light soon after waking steadies your body clock and helps sleep and mood. To wake earlier, move your alarm by about 20 minutes every few days.
 - id: exercise_and_sleep
   title: exercise and sleep
-  keywords: ["exercise|exercising|workout|training|running + help|improve|affect|better + sleep"]
+  keywords: ["exercise|exercising|workout|training|running + help|improve|affect|better + sleep", "working out|workout|exercise|exercising|gym + night|late|evening + sleep"]
   signals: [sleep, workout]
   summary: Regular exercise helps most people fall asleep sooner and sleep more deeply. Only a hard workout late at night tends to disturb sleep.
 - id: food_and_sleep
@@ -84,7 +96,7 @@
   summary: A large meal in the two or three hours before bed can disturb sleep, worsen reflux and raise overnight blood sugar. A light snack is fine.
 - id: sleep_debt
   title: catching up on sleep
-  keywords: [sleep debt, "catch up + sleep", sleep in, sleeping in, lie in, oversleeping, too much sleep, sleep too much]
+  keywords: [sleep debt, "catch up + sleep", sleep in, sleeping in, lie in]
   signals: [sleep]
   summary: Sleeping in at the weekend repays only part of a short week, and makes Monday harder. Earlier nights with a steady wake time work better.
   seek_care: See a doctor if you often need more than nine hours and still wake unrefreshed.
@@ -95,12 +107,12 @@
   seek_care: See a doctor if you snore loudly or can't breathe through your nose.
 - id: sleep_environment
   title: the bedroom and evening routine
-  keywords: ["bath|shower|reading + bed|bedtime|sleep", bedroom, room temperature, "temperature + sleep|room", white noise, weighted blanket, eye mask, earplugs, blackout, mattress]
+  keywords: ["bath|shower|reading + bed|bedtime|sleep", bedroom, room temperature, "temperature + sleep|room", white noise, weighted blanket, eye mask, earplugs, blackout, mattress, "podcast|music|audiobook|radio + sleep|asleep|bed", "temperature + sleeping|bed"]
   signals: [sleep]
-  summary: A dark, quiet bedroom at about 18°C (65°F) suits most people, and an eye mask, earplugs or white noise help where it isn't. A warm bath or shower an hour or two before bed, or quiet reading, helps you fall asleep sooner. Evidence for weighted blankets and special mattresses is thin.
+  summary: A dark, quiet bedroom at about 18°C (65°F) suits most people, and an eye mask, earplugs or white noise help where it isn't. A warm bath or shower an hour or two before bed helps you fall asleep sooner, as can reading or calm audio on a timer. Evidence for weighted blankets and special mattresses is thin.
 - id: body_clock
   title: jet lag and shift work
-  keywords: [jet lag, jetlag, shift work, night shift, time zones, body clock, circadian, work nights, working nights, night owl, early bird, morning person, chronotype, daylight saving]
+  keywords: [jet lag, jetlag, shift work, night shift, time zones, body clock, circadian, work nights, working nights, daylight saving]
   summary: Your body clock moves about an hour a day, and light is its strongest signal.
   tips:
     - Seek morning light to shift earlier, and evening light to shift later.
@@ -135,7 +147,7 @@
     - If your iron stores are low, have coffee or tea an hour later.
 - id: meal_ideas
   title: meal ideas
-  keywords: [lunch, dinner, supper, snack]
+  keywords: [lunch, dinner, supper, snack, "instead of + crisps|chips|biscuits|cookies|candy"]
   related_markers: [ldl_cholesterol, ferritin, hba1c]
   summary: A good meal is half vegetables, a quarter protein and a quarter whole grains. For a snack, pair fruit with some protein.
   foods: [salmon, lentils, tofu, chickpeas, leafy greens, barley]
@@ -154,7 +166,7 @@
   title: bread, pasta and rice
   keywords: [bread, pasta, white rice, eat rice, is rice, potatoes, "sourdough + healthy|healthier|better|good|ok", noodles, sweet potato]
   related_markers: [hba1c, triglycerides]
-  summary: Starchy food is fine for most people at about a quarter of the plate. Whole-grain versions, eaten with protein and vegetables, raise blood sugar more gently.
+  summary: Bread, pasta, rice and potatoes are fine for most people at about a quarter of the plate. Whole-grain versions, eaten with protein and vegetables, raise blood sugar more gently.
 - id: detox
   title: detoxes and cleanses
   keywords: [detox, cleanse, juice cleanse, toxins]
@@ -187,7 +199,7 @@
     - Build up over a few weeks, and drink more water as you do.
 - id: alcohol
   title: alcohol
-  keywords: [alcohol, wine, beer, booze, hangover, cocktails, "drinks + week|night|weekend|few|couple", whisky, vodka, gin, dry january, sober, binge drinking, tequila]
+  keywords: [alcohol, wine, beer, booze, hangover, cocktails, "drinks + week|night|weekend|few|couple", whisky, vodka, gin, dry january, sober, binge drinking, tequila, nightcap, hungover, "drink + weekend|socially"]
   related_markers: [alt, ggt, triglycerides]
   summary: No amount of alcohol improves health, and risk climbs clearly above about one drink a day. It raises triglycerides, liver enzymes and blood pressure, and breaks up sleep.
   tips:
@@ -196,7 +208,7 @@
   seek_care: If you drink heavily every day, see a doctor before you quit, since sudden withdrawal is dangerous.
 - id: caffeine
   title: coffee and caffeine
-  keywords: [coffee, caffeine, espresso, energy drinks, tea, latte, decaf, matcha, red bull, cold brew]
+  keywords: [coffee, caffeine, espresso, tea, latte, cold brew]
   related_markers: [ferritin, ldl_cholesterol]
   signals: [sleep]
   summary: Three or four cups of coffee a day are fine for most adults, and about half that in pregnancy or while trying to conceive. Half of the caffeine is still in your body five hours later.
@@ -208,7 +220,7 @@
   title: sugar
   keywords: [added sugar, sugar, sweets, soda, dessert, candy, honey, maple syrup, cake, cookies, ice cream, biscuits, sweet tooth, coke]
   related_markers: [hba1c, triglycerides]
-  summary: Sugar in drinks does the most harm, because it arrives fast and does not fill you up. Whole fruit is not a concern for most people.
+  summary: Sugar in drinks does the most harm, because it arrives fast and does not fill you up. Honey and syrups count as sugar too. Cake, ice cream and sweets are fine as occasional treats, and whole fruit is not a concern for most people.
   tips:
     - Replace sweet drinks first, and keep dessert for after a meal.
 - id: sweeteners
@@ -224,23 +236,23 @@
 - id: salt
   title: salt
   keywords: [salt, salty]
-  summary: Most salt comes from bread, processed meat, sauces and restaurant food. It raises blood pressure, but your blood sodium reflects water balance and not how much salt you eat.
+  summary: The usual limit is about a teaspoon of salt a day, and most of it comes from bread, processed meat, sauces and restaurant food. It raises blood pressure, but your blood sodium reflects water balance and not how much salt you eat.
   tips:
     - Compare labels on the foods you buy most, and season with herbs, lemon and spices.
 - id: hydration
   title: hydration
-  keywords: [hydration, hydrated, dehydrated, dehydration, "water + drink|drinking|much|enough", electrolyte drink, "water + day|daily|litres|liters"]
+  keywords: [hydration, hydrated, dehydrated, dehydration, "water + drink|drinking|much|enough", "water + day|daily|litres|liters", "drink + litres|liters"]
   related_markers: [sodium, urea_nitrogen]
-  summary: Thirst and pale yellow urine are good guides. For most adults that means six to eight glasses of fluid a day, and more in heat or training.
+  summary: Thirst and pale yellow urine are good guides. For most adults that means six to eight glasses of fluid a day, or about two liters, and more in heat or training.
 - id: plant_based
   title: plant-based eating
   keywords: [vegan, vegetarian, plant based, pescatarian]
   related_markers: [vitamin_b12, ferritin, vitamin_d]
-  summary: Eating little or no meat tends to lower LDL. The results to watch are B12, iron stores and vitamin D.
+  summary: A vegetarian or vegan diet tends to lower LDL. The results to watch are B12, iron stores and vitamin D.
   foods: [lentils, tofu, chickpeas, pumpkin seeds, fortified nutritional yeast]
 - id: low_carb
   title: low-carb diets
-  keywords: [keto, ketogenic, low carb, carnivore, carbs, atkins]
+  keywords: [keto, ketogenic, low carb, carnivore, atkins, "cut|cutting|no|fewer|less + carbs"]
   related_markers: [ldl_cholesterol, apolipoprotein_b, hba1c, triglycerides]
   summary: Cutting carbohydrate usually lowers triglycerides and blood sugar, but it can raise LDL and ApoB sharply, so it is a poor fit when those are already high.
   tips:
@@ -248,7 +260,7 @@
   seek_care: Ask a clinician first if you have diabetes or kidney disease, or are pregnant.
 - id: intermittent_fasting
   title: intermittent fasting
-  keywords: [intermittent fasting, time restricted, eating window, skip breakfast, skipping breakfast, omad]
+  keywords: [intermittent fasting, time restricted, eating window, omad, "fasting + good for|benefits|healthy|weight"]
   related_markers: [hba1c, glucose]
   summary: Intermittent fasting works about as well as any other way of eating less, so it is worth doing only if you find it easier.
   tips:
@@ -279,40 +291,95 @@
   summary: An egg a day has little effect on most people's LDL, and saturated fat matters more. If your LDL is high, three or four yolks a week is a sensible limit.
 - id: dietary_fats
   title: fats and oils
-  keywords: [butter, coconut oil, seed oils, olive oil, cheese, healthy fats, ghee, canola, margarine, lard, tallow, cooking oil, vegetable oil, mct]
+  keywords: [butter, coconut oil, seed oils, olive oil, healthy fats, ghee, canola, margarine, lard, tallow, cooking oil, vegetable oil, mct]
   related_markers: [ldl_cholesterol, apolipoprotein_b]
-  summary: Butter, coconut oil, cheese and fatty meat raise LDL. Olive oil and seed oils lower it when they replace them, and trials do not show that seed oils cause inflammation.
+  summary: Butter, ghee, lard, coconut oil and fatty meat raise LDL. Olive, canola and other seed oils, and soft spreads made from them, lower it when they replace those. Trials do not show that seed oils cause inflammation.
 - id: gluten
   title: gluten and celiac disease
-  keywords: [gluten, celiac, coeliac, food intolerance, lactose]
+  keywords: [gluten, celiac, coeliac]
   related_markers: [ferritin, vitamin_b12, vitamin_d]
   summary: Celiac disease affects about 1 in 100 people and can show up only as low iron stores. It needs its own antibody test, which works only while you are still eating gluten.
   seek_care: See a doctor for that test before you cut gluten out.
 - id: whole_grains
   title: oats and whole grains
-  keywords: [oats, oatmeal, porridge, whole grains, barley, brown rice, quinoa, cereal, granola, popcorn]
+  keywords: [oats, oatmeal, porridge, whole grains, barley, brown rice, quinoa, popcorn]
   related_markers: [ldl_cholesterol, hba1c]
   summary: Whole grains, such as oats, barley, brown rice, quinoa and plain popcorn, raise blood sugar more gently than refined ones. The soluble fiber in oats and barley also lowers LDL, by about 5% at a large bowl a day.
 - id: nuts_and_seeds
   title: nuts, seeds and avocado
   keywords: [nuts, peanuts, peanut butter, nut butter, almond butter, cashews, almonds, walnuts, seeds, flaxseed, chia, avocado]
   related_markers: [ldl_cholesterol]
-  summary: Unless you are allergic, a daily handful of nuts or seeds lowers LDL a little, most of all when it replaces cheese or baked snacks. Avocado works the same way.
+  summary: Unless you are allergic, a daily handful of nuts or seeds lowers LDL a little, most of all when it replaces cheese or baked snacks. Avocado works the same way. They are rich in calories, but sensible portions are not fattening.
 - id: legumes_and_greens
   title: legumes and greens
-  keywords: [beans, lentils, legumes, chickpeas, spinach, kale, vegetables, veggies, veg, broccoli, salad, leafy greens, hummus]
+  keywords: [beans, lentils, legumes, chickpeas, spinach, kale, leafy greens, hummus]
   related_markers: [ferritin, ldl_cholesterol]
   summary: Legumes and leafy greens supply fiber, folate and iron. Their iron is harder to absorb than the kind in meat or fish, so eat them with peppers, citrus or tomatoes.
 - id: fruit
   title: fruit
-  keywords: [fruit, bananas, juice, smoothie, berries, blueberries, apple, oranges, grapes, mango]
+  keywords: [fruit, bananas, berries, blueberries, apple, oranges, grapes, mango]
   related_markers: [hba1c, potassium]
-  summary: Two or three servings of whole fruit a day are linked with less diabetes and heart disease. Juice has the sugar without the fiber, so keep it to a small glass. With high potassium or kidney disease, ask a clinician how much is safe.
+  summary: Two or three servings of whole fruit a day, bananas and berries included, are linked with less diabetes and heart disease. Its fiber slows the sugar down. With high potassium or kidney disease, ask a clinician how much is safe.
 - id: dairy
   title: dairy and soy
   keywords: [dairy, milk, yogurt, soy, tofu, kefir, cottage cheese, greek yogurt, yoghurt, cream]
   related_markers: [ldl_cholesterol]
   summary: Unless you are allergic, milk, yogurt and soy foods are all sound sources of protein, and ordinary amounts of soy do not disturb hormones. Butter and cream are the dairy foods that raise LDL most.
+- id: plant_protein
+  title: protein without meat
+  keywords: ["protein + without meat|vegan|vegetarian|plant|meat free"]
+  foods: [tofu, lentils, beans, chickpeas, plain yogurt, eggs, pumpkin seeds]
+  summary: A varied diet without meat supplies all the protein that you need, if each meal has a source of it.
+- id: sugar_and_fat
+  title: sugar and fat
+  keywords: ["sugar|carbs + fat + worse|or|versus|vs"]
+  related_markers: [ldl_cholesterol, triglycerides, hba1c]
+  summary: Saturated fat is what raises LDL, and added sugar mainly raises triglycerides and blood sugar. Limit both, and favor unsaturated fats and whole grains in their place.
+- id: carbohydrates
+  title: carbohydrates
+  keywords: [carbs, carbohydrates]
+  related_markers: [hba1c, triglycerides]
+  summary: The kind and amount of carbs matter more than the hour at which you eat them. Whole grains, legumes and fruit support health and weight, while sweet drinks and refined starch are the ones to limit.
+- id: heart_healthy_food
+  title: heart-healthy food
+  keywords: ["heart healthy + food|diet|eat|meal|snack|recipe"]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  foods: [oats, beans, olive oil, salmon, walnuts, leafy greens]
+  summary: Food that is good for the heart is high in fiber and unsaturated fat, and low in saturated fat and salt.
+- id: energy_drinks
+  title: energy drinks
+  keywords: [energy drinks, red bull]
+  signals: [sleep]
+  summary: A can has as much caffeine as one or two coffees, and often a lot of sugar. Daily use can disturb sleep and raise blood pressure, and the sugary kinds can raise triglycerides and blood sugar.
+  seek_care: See a doctor if you notice palpitations.
+- id: tea_and_decaf
+  title: tea and decaf
+  keywords: [green tea, herbal tea, decaf, matcha, peppermint tea, rooibos]
+  related_markers: [ferritin]
+  summary: Tea and decaf are good everyday drinks. Green tea has about a third of the caffeine of coffee, and decaf almost none. All of them reduce the iron that you absorb from a meal, so enjoy them between meals.
+- id: skipping_breakfast
+  title: skipping breakfast
+  keywords: [skip breakfast, skipping breakfast, no breakfast, skip meals, skipping meals]
+  summary: Skipping breakfast does no harm if you feel well and eat enough later. Have it if going without leaves you shaky or overeating at night.
+  seek_care: Ask a clinician first if you have diabetes or are pregnant.
+- id: cereal
+  title: breakfast cereal
+  keywords: [cereal, granola, muesli]
+  summary: Choose a cereal with a whole grain as its first ingredient and little added sugar. Many granolas are as sweet as a dessert, and fortified cereals are a useful source of iron.
+- id: juice
+  title: juice and smoothies
+  keywords: [juice, smoothie, juicing]
+  related_markers: [hba1c]
+  summary: Juice has the sugar of fruit without the fiber, so keep it to a small glass a day. A smoothie keeps the fiber, and is more filling with some vegetables and protein in it.
+- id: vegetables
+  title: vegetables
+  keywords: [vegetables, veggies, veg, broccoli, salad, five a day]
+  summary: Aim for at least five handfuls of vegetables and fruit a day, with vegetables as the larger share. Raw, cooked, frozen and salad all count, and variety matters more than any one kind.
+- id: cheese
+  title: cheese
+  keywords: [cheese, brie, cheddar, feta]
+  related_markers: [ldl_cholesterol, apolipoprotein_b]
+  summary: Cheese raises LDL, though less than butter does. With a high LDL, about a matchbox-sized piece of cheese a day is a sensible limit.
 - id: blood_sugar_foods
   title: food and blood sugar
   keywords: ["snack|breakfast|food|meal|fruit|eat + spike|spiking|steady|stable", glycemic, glycaemic, low gi]
@@ -342,7 +409,7 @@
 - id: sparkling_water
   title: sparkling and tap water
   keywords: [sparkling water, fizzy water, seltzer, tap water, bottled water, coconut water]
-  summary: Plain sparkling, tap and bottled water hydrate equally well. Coconut water does too, with a little sugar.
+  summary: Plain sparkling, tap and bottled water hydrate equally well, and plain fizz does little harm to teeth. Coconut water hydrates too, with a little sugar.
 - id: budget_meals
   title: quick and cheap meals
   keywords: ["cheap|budget|busy|prep + meals|food|eat|eating|healthy", meal prep]
@@ -364,7 +431,7 @@
   summary: Repeating meals is fine if they are balanced. Rotate the vegetables, fruit and protein from week to week, so that no nutrient is missed.
 - id: frozen_food
   title: frozen and canned food
-  keywords: [frozen, canned, tinned, microwave, raw or cooked]
+  keywords: [canned, tinned, microwave, raw or cooked, "frozen + veg|vegetables|fruit|berries|fresh|fish"]
   summary: Frozen and canned vegetables and fruit are about as nutritious as fresh, and steaming or microwaving keeps their nutrients well. Choose kinds without added salt or sugar.
 - id: spicy_food
   title: spicy food
@@ -385,7 +452,7 @@
   summary: Oily fish is the richest source of omega-3 fats. Some seeds and nuts supply a plant form, of which the body converts only a little.
 - id: food_sensitivity
   title: food sensitivities
-  keywords: [food sensitivity, food sensitivities, lactose intolerant, lactose intolerance, fodmap, elimination diet, allergy test, allergy testing]
+  keywords: [food sensitivity, food sensitivities, lactose intolerant, lactose intolerance, fodmap, elimination diet, allergy test, allergy testing, food intolerance, lactose]
   summary: Routine blood results don't show food allergies or intolerances, and IgG sensitivity tests are not reliable. A diary of food and symptoms for two weeks is the best start.
   seek_care: See a doctor before you cut out a whole food group. Swelling of the lips or throat, or trouble breathing, is an emergency.
 - id: anti_inflammatory_diet
@@ -408,7 +475,7 @@
 - id: food_remedies
   title: superfoods
   keywords: [apple cider vinegar, vinegar, celery juice, lemon water, bone broth, superfoods, cinnamon, garlic, ginger, alkaline, beet juice]
-  summary: These are fine as food, but their effects on blood results in trials are small or absent. Your overall pattern of eating matters far more.
+  summary: Cider vinegar, lemon water, celery juice, bone broth, garlic, ginger and cinnamon are fine as food, but their effects on blood results in trials are small or absent. Your overall pattern of eating matters far more.
 - id: fermented_foods
   title: fermented foods
   keywords: [fermented, kimchi, sauerkraut, kombucha]
@@ -424,26 +491,26 @@
   related_markers: [ldl_cholesterol]
   summary: Chicken and turkey without the skin are lean sources of protein. They have less saturated fat than red meat, and less iron.
 - id: plant_milks
-  title: plant milks
-  keywords: [oat milk, almond milk, soy milk, plant milk, coconut milk, cows milk]
+  title: kinds of milk
+  keywords: [oat milk, almond milk, soy milk, plant milk, coconut milk, cows milk, "best|which|skim|skimmed|whole|low fat + milk"]
   related_markers: [ldl_cholesterol]
-  summary: Cow's milk and soy milk have the most protein. Oat and almond milks have little protein but also little saturated fat, which suits a high LDL, while coconut milk has more. Choose unsweetened, fortified kinds that fit any allergy.
+  summary: Cow's milk and soy milk have the most protein. Skim, soy, oat and almond milks have little saturated fat, which suits a high LDL, while whole and coconut milk have more. Choose unsweetened, fortified kinds that fit any allergy.
 - id: processed_food
   title: processed food
-  keywords: [processed food, ultra processed, junk food, fast food, takeout, fried food, bacon, takeaway, pizza, chips, fries, sausage, ham, deli meat, crisps, mcdonalds, cheat meal, hot dog, air fryer, frying, deep fried]
+  keywords: [processed food, ultra processed, junk food, fast food, takeout, fried food, bacon, takeaway, pizza, chips, fries, sausage, ham, deli meat, crisps, mcdonalds, cheat meal, hot dog, air fryer, frying, deep fried, frozen meals, ready meals, microwave meals]
   related_markers: [ldl_cholesterol, triglycerides, hba1c]
-  summary: Heavily processed and deep-fried food makes it easy to overeat, and processed meat and sweet drinks show the clearest harm. Baking, grilling or an air fryer uses far less oil. What you eat on most days matters far more than an occasional meal.
+  summary: Takeout, deep-fried and heavily processed food make it easy to overeat, and processed meat, such as bacon and ham, shows the clearest harm. Baking, grilling or an air fryer uses far less oil. What you eat on most days matters far more than an occasional meal.
 - id: oily_fish
   title: oily fish
   keywords: [oily fish, fish, salmon, sardines, tuna, seafood, sushi, mackerel]
   related_markers: [triglycerides]
-  summary: Unless you are allergic, two servings of fish a week, one of them oily, support heart health. Swordfish, shark and bigeye tuna are high in mercury. Other tuna has some, so keep it to two or three servings a week. Raw fish is best avoided in pregnancy.
+  summary: Unless you are allergic, two servings of fish a week, one of them oily such as salmon or sardines, support heart health. Swordfish, shark and bigeye tuna are high in mercury. Other tuna has some, so keep it to two or three servings a week. Raw fish, as in sushi, is best avoided in pregnancy.
 
 # Training
 - id: exercise
   title: exercise
   is_broad: true
-  keywords: [exercise, exercising, workout, work out, working out, training, train, gym, fitness, get fit]
+  keywords: [exercise, exercising, workout, work out, working out, training, train, gym, fitness, get fit, exersize, excercise]
   related_markers: [ferritin, hemoglobin]
   signals: [workout, steps]
   summary: The target is 150 minutes of moderate activity a week, plus two strength sessions. Daily exercise is fine if hard days alternate with easy ones. If your iron stores are low, keep most of it easy until they recover.
@@ -453,19 +520,19 @@
   seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
 - id: strength_training
   title: strength training
-  keywords: [strength training, lifting, lift weights, build muscle, gain muscle, resistance training, weight training, get stronger, lift, squat, deadlift, bench press, muscle mass, crossfit, kettlebell, put on muscle, push ups, bulk up]
+  keywords: [strength training, lifting, lift weights, build muscle, gain muscle, resistance training, weight training, get stronger, lift, squat, deadlift, bench press, muscle mass, crossfit, kettlebell, put on muscle, push ups, bulk up, strength routine, strength work, strength program, strength exercises, how many sets, how many reps]
   signals: [workout]
   related_markers: [ferritin]
-  summary: Two or three full-body sessions a week build muscle and bone, and improve blood sugar. Rest one to three minutes between sets, and a day between hard sessions for the same muscles.
+  summary: Two or three full-body sessions a week build muscle and bone at any age, and improve blood sugar. Bulk comes only with years of heavy lifting and extra food. Rest one to three minutes between sets, and a day between hard sessions for the same muscles.
   tips:
     - Cover a squat, a hinge, a push and a pull, with two or three sets of 6 to 12 repetitions.
     - Finish each set with a couple of repetitions to spare, and add weight when that gets easy.
 - id: endurance
   title: endurance training
-  keywords: [running, runner, keep running, i run, my run, a run, to run, marathon, cycling, triathlon, endurance, 10k, 5k, jogging, swimming, run, ran, half marathon, long runs, ultra, ironman, race day, rowing, spin class, biking, mileage, hiking, jog]
+  keywords: [running, runner, keep running, i run, my run, a run, to run, marathon, triathlon, endurance, 10k, 5k, jogging, run, ran, half marathon, long runs, ultra, ironman, race day, mileage, jog]
   related_markers: [ferritin, hemoglobin]
   signals: [workout, resting_heart_rate]
-  summary: Endurance depends on iron, and distance training uses it up. Low stores make a familiar pace feel harder well before anemia appears.
+  summary: Running is excellent for the heart, and builds best with mostly easy miles and a gradual rise in distance. Endurance depends on iron, and distance training uses it up. Low stores make a familiar pace feel harder well before anemia appears.
   tips:
     - Keep about 80% of your time easy, and postpone hard blocks while iron stores are low.
     - Eat enough to match your training, especially carbohydrate around long sessions.
@@ -482,15 +549,15 @@
   seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
 - id: recovery
   title: recovery and overtraining
-  keywords: [recovery, recover, overtraining, overtrained, rest day, readiness, soreness, doms, deload, strain, days off, "rest + days"]
+  keywords: [recovery, recover, overtraining, overtrained, rest day, readiness, deload, strain, days off, "rest + days"]
   related_markers: [ferritin, hs_crp]
   signals: [recovery, resting_heart_rate, sleep]
-  summary: Falling performance, a rising resting heart rate and poor sleep together mean that you are doing more than you recover from. Eating too little is often the hidden cause.
+  summary: Most people need one or two rest days a week, and a week or two of easy days after a long race. Falling performance, a rising resting heart rate and poor sleep together mean that you are doing more than you recover from. No blood test proves overtraining, and eating too little is often the hidden cause.
   tips:
     - Keep at least one full rest day a week, and a lighter week every month.
 - id: heart_rate
   title: resting heart rate
-  keywords: [resting heart rate, heart rate, pulse, rhr]
+  keywords: [resting heart rate, heart rate, pulse, rhr, resting hr]
   related_markers: [tsh, hemoglobin]
   signals: [resting_heart_rate, recovery]
   summary: A resting rate of 60 to 100 is normal, and fit people often sit lower. A change from your own baseline says more than the number.
@@ -511,8 +578,8 @@
     - If you are below that, add 1,000 steps a day each week, ideally after meals.
 - id: workout_fuel
   title: eating around exercise
-  keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run"]
-  summary: Sessions under an hour need no special fuel. For longer ones, eat some carbohydrate one to three hours before, and have a meal with protein within a few hours after.
+  keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run", "eating|meal + before|after + exercise|workout|run|gym"]
+  summary: Sessions under an hour need no special fuel. For longer ones, eat some carbohydrate beforehand. Leave two to three hours after a large meal, or about an hour after a snack, and have a meal with protein within a few hours of finishing.
 - id: exercise_timing
   title: when to exercise
   keywords: ["exercise|workout|work out|train|run + morning or evening|morning or night|best time|time of day|before bed"]
@@ -520,7 +587,51 @@
 - id: mobility
   title: stretching and mobility
   keywords: [stretching, stretch, yoga, pilates, mobility, flexibility]
-  summary: Stretching and yoga improve range of motion and balance, and help many people unwind. They add to aerobic and strength training instead of replacing it.
+  summary: Stretching, yoga and Pilates improve flexibility and balance, build some strength, and help many people unwind. They add to aerobic and strength training instead of replacing it.
+- id: walking_after_meals
+  title: walking after meals
+  keywords: ["walk|walking + after + dinner|lunch|meal|eating"]
+  related_markers: [glucose, hba1c]
+  summary: A walk of 10 to 15 minutes soon after a meal lowers the rise in blood sugar that follows it.
+- id: running_faster
+  title: running faster
+  keywords: ["faster|quicker|pb|improve my time|pace + 5k|10k|run|running|marathon"]
+  related_markers: [ferritin]
+  signals: [workout]
+  summary: Speed comes from regular easy running plus one harder session a week, such as a tempo run or intervals. Running on consecutive days is fine if one of them is easy. Low iron stores hold back progress.
+- id: muscle_soreness
+  title: soreness after training
+  keywords: [soreness, doms, "train|exercise|work out|run + if + sore", "train|exercise|work out|run + when|while + sore"]
+  summary: Soreness peaks one to three days after new or hard exercise, and easy movement helps. It is not a measure of a good workout.
+  seek_care: Severe swelling, weakness or cola-colored urine needs care today.
+- id: kinds_of_cardio
+  title: swimming, cycling and other cardio
+  keywords: [swimming, swim, cycling, rowing, spin class, biking, hiking, dancing, elliptical, tennis, pickleball]
+  related_markers: [ferritin]
+  signals: [workout]
+  summary: Swimming, cycling, rowing, hiking, dancing and racket sports all train the heart about as well as running at the same effort, so choose what you enjoy. Swimming and cycling spare the joints but do little for bone.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+- id: exercise_and_blood_pressure
+  title: exercise and blood pressure
+  keywords: ["exercise|exercising|cardio|walking|lifting + blood pressure|bp"]
+  summary: Regular aerobic exercise lowers blood pressure by about 5 to 8 points in people with a high reading. Strength work and holds such as wall sits also help.
+  seek_care: Ask a doctor before hard exercise if your readings are very high.
+- id: intervals_or_steady
+  title: intervals and steady cardio
+  keywords: ["hiit|intervals + better|versus|vs|steady|zone 2"]
+  related_markers: [ferritin]
+  summary: Intervals raise fitness in less time, and steady cardio is easier to recover from. Both are good for the heart, and about one hard session to every three easy ones works well. With low iron stores, keep to the easy ones.
+- id: training_plateau
+  title: a training plateau
+  keywords: [not getting stronger, not getting fitter, not getting faster, not building muscle, not gaining muscle, plateaued, "no progress + gym|training|lifting"]
+  related_markers: [ferritin, tsh]
+  signals: [sleep, workout]
+  summary: Progress stalls when the load no longer rises, or when sleep, protein or total food fall short. Low iron stores also hold back endurance.
+- id: injury_prevention
+  title: avoiding injury
+  keywords: ["avoid|prevent|without + injury|injuries|injured", injury prevention]
+  summary: Most overuse injuries follow a sudden jump in training. Add about 10% a week at most, keep rest days, and do strength work twice a week.
+  seek_care: See a doctor about pain in a bone, or pain that makes you limp.
 - id: exercise_order
   title: cardio and weights together
   keywords: ["cardio + weights|lifting|strength"]
@@ -551,18 +662,18 @@
   summary: Hard training raises creatine kinase, AST, ALT and hs-CRP for several days. More muscle also raises creatinine, which makes eGFR look lower without any harm to the kidneys.
 - id: exercise_heart_rate
   title: heart rate during exercise
-  keywords: ["heart rate|hr + run|runs|running|exercise|workout|training|max|maximum|target"]
+  keywords: ["heart rate|hr + run|runs|running|exercise|workout|training|max|maximum|target", "heart rate + train|zone"]
   related_markers: [ferritin, hemoglobin]
   signals: [resting_heart_rate]
   summary: Maximum heart rate is roughly 220 minus your age, and an easy effort is about 60 to 70% of that. Heat, short sleep, caffeine, dehydration and low iron stores all push it higher at the same pace.
   seek_care: Chest pain, faintness or an irregular beat during exercise needs urgent care.
 - id: wearable_accuracy
   title: how accurate wearables are
-  keywords: ["oura|whoop|polar|wearable|watch|tracker|ring + accurate|trust|reliable"]
-  summary: Wearables measure resting heart rate, steps and total sleep fairly well, and sleep stages and calories only roughly. Trends say more than any one day.
+  keywords: ["oura|whoop|polar|wearable|watch|tracker|ring + accurate|trust|reliable", "sleep trackers|fitness trackers + work|accurate|worth"]
+  summary: Wearables and sleep trackers measure resting heart rate, steps and total sleep fairly well, and sleep stages and calories only roughly. Trends say more than any one day.
 - id: warming_up
   title: warming up
-  keywords: [warm up, warming up, cool down, foam rolling, foam roller, massage]
+  keywords: [warm up, warming up, cool down, foam rolling, foam roller, massage, "stretch|stretching + before|after"]
   summary: Five to ten minutes of easy movement prepares you for a hard session better than static stretching. Foam rolling and massage ease soreness for a while, without speeding repair.
 - id: fasted_training
   title: training before breakfast
@@ -593,22 +704,22 @@
   seek_care: See a doctor after a year of trying, after six months from age 35, and straight away from 40.
 - id: ovarian_reserve
   title: ovarian reserve
-  keywords: [ovarian reserve, egg count, egg freezing, "freeze + eggs", egg quality, eggs left]
+  keywords: [ovarian reserve, egg count, egg freezing, "freeze + eggs", egg quality, eggs left, "fsh|amh + fertility|fertile"]
   related_markers: [amh, fsh]
-  summary: AMH estimates how many eggs remain and how the ovaries would respond in IVF. It does not measure egg quality or your chance of conceiving naturally, which age predicts better.
+  summary: AMH and FSH estimate how many eggs remain and how the ovaries would respond in IVF. They do not measure egg quality or your chance of conceiving naturally, which both fall with age, faster from about 35.
   tips:
     - Egg freezing works best before about 35, and success falls steeply after 40.
   seek_care: A fertility clinic can give you the odds for your age, and it is worth asking soon if you are over 35.
 - id: cycle_timing
   title: ovulation and cycle timing
-  keywords: [ovulation, ovulating, cycle day, day of my cycle, menstrual cycle, luteal, "period|cycle + test|draw|results", fertile window, ovulate, "progesterone|estradiol|fsh|lh|hormones + cycle|which day|what day", "period + bloods|bloodwork|blood test"]
+  keywords: [ovulation, ovulating, cycle day, day of my cycle, menstrual cycle, luteal, "period|cycle + test|draw|results", fertile window, ovulate, "progesterone|estradiol|fsh|lh|hormones + cycle|which day|what day", "period + bloods|bloodwork|blood test", "day|when + test + hormones"]
   related_markers: [fsh, estradiol, progesterone]
-  summary: Ovulation comes about 14 days before a period, and the fertile window is the six days that end with it. FSH and estradiol are read on cycle days 2 to 4, and progesterone about a week before your period is due. Most other markers can be drawn on any day, including during a period.
+  summary: Ovulation comes about 14 days before a period, and clear, stretchy mucus or a home LH test signals it. The fertile window is the six days that end with it. FSH and estradiol are read on cycle days 2 to 4, and progesterone about a week before your period is due. Most other markers can be drawn on any day, including during a period.
 - id: pcos
   title: polycystic ovary syndrome
   keywords: [pcos, polycystic]
   related_markers: [testosterone, hba1c, insulin, amh]
-  summary: PCOS is diagnosed from two of three findings, which are irregular cycles, raised androgens and polycystic ovaries. Blood results alone cannot confirm it.
+  summary: PCOS is diagnosed from two of three findings, which are irregular cycles, raised androgens and polycystic ovaries. Blood results alone cannot confirm it, and no special diet has proved better for it than balanced eating.
   tips:
     - Regular exercise and fiber-rich meals help the insulin resistance that often comes with it.
   seek_care: See a doctor if your cycles are longer than 35 days.
@@ -635,10 +746,22 @@
 - id: postpartum
   title: recovery after birth
   is_always_relevant: true
-  keywords: [postpartum, post partum, after birth, giving birth, breastfeeding, had a baby]
+  keywords: [postpartum, post partum, after birth, giving birth, had a baby]
   related_markers: [ferritin, hemoglobin, tsh]
   summary: Low iron stores and thyroid swings are both common in the year after a birth, and easy to mistake for ordinary tiredness.
   seek_care: Heavy bleeding, fever or a severe headache needs care now. Tell a doctor if low mood lasts two weeks.
+- id: stress_and_cycles
+  title: stress and your cycle
+  keywords: ["stress|stressed + ovulating|ovulation|period|cycle|fertility|conceive"]
+  summary: Severe stress, eating too little or very hard training can delay ovulation and make a period late. Everyday stress has not been shown to cause infertility.
+  seek_care: Do a pregnancy test if a period is late, and see a doctor after three months without one.
+- id: breastfeeding
+  title: food after a birth
+  keywords: [breastfeeding, breastfeed, nursing, milk supply]
+  is_always_relevant: true
+  related_markers: [ferritin, tsh]
+  summary: Breastfeeding needs a little extra food and water, and few foods are off limits. Limit alcohol, caffeine and high-mercury fish.
+  seek_care: A red, painful breast with fever needs care today.
 - id: age_and_fertility
   title: age and fertility
   keywords: ["too old|too late|my age|at 35|at 38|at 40|after 35|over 35|over 40|biological clock + baby|kids|pregnant|conceive|fertility|children"]
@@ -668,7 +791,7 @@
   keywords: [miscarriage, miscarried, pregnancy loss]
   is_always_relevant: true
   related_markers: [tsh, hba1c, ferritin]
-  summary: If this has happened to you, I'm sorry. Most early losses come from a chance chromosome error and not from anything that you did, and most people go on to have a healthy pregnancy.
+  summary: If this has happened to you, I'm sorry. Most early losses come from a chance chromosome error and not from anything that you did, and most people go on to have a healthy pregnancy. After an early loss, you can usually try again once the bleeding has ended and you feel ready.
   seek_care: See a doctor about tests after two losses. Heavy bleeding, fever or severe pain needs care now.
 - id: menopause
   title: perimenopause and menopause
@@ -691,8 +814,8 @@
 # Test preparation
 - id: draw_preparation
   title: preparing for a blood draw
-  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs", "time of day|best time + test|draw|tested|bloodwork", what to expect at the draw, "before + bloods"]
-  summary: Food, alcohol, hard exercise and illness all shift results, so the aim is to arrive in the same state each time.
+  keywords: ["prepare|prep|preparation|ready + test|draw|panel|bloodwork|blood work|labs", "before + test|draw|bloodwork|blood work|labs", "time of day|best time + test|draw|tested|bloodwork", what to expect at the draw, "before + bloods", "wear|bring|expect + draw|blood test|lab visit"]
+  summary: Food, alcohol, hard exercise and illness all shift results, so the aim is to arrive in the same state each time. Wear loose sleeves, and bring a snack for afterwards.
   tips:
     - Book a morning slot, and have only water for 8 to 12 hours before it.
     - Avoid alcohol and hard exercise for two days.
@@ -700,7 +823,7 @@
 - id: fasting_for_a_draw
   title: fasting before a draw
   keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs", while fasting, break my fast, "eat|coffee|drink|water|breakfast + morning of|day of + test|draw", "gum|mint|brush my teeth|smoke|vape|snack + fast|fasting|fasted|test|draw", wasnt fasting, wasnt fasted, non fasting, not fasting, "cigarette|smoke|vape|gum|eat|coffee + before + bloods|test|draw", "fast|fasting + hours|do i|need|required|overnight"]
-  summary: Fast for 8 to 12 hours, with plain water only, so leave coffee, tea, milk, gum and cigarettes until afterwards. Brushing your teeth is fine. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, ApoB or ferritin. If you slip, tell the phlebotomist.
+  summary: Fast for 8 to 12 hours, with plain water only, so leave coffee, tea, milk, gum and cigarettes until afterwards. Brushing your teeth is fine. Food mainly affects glucose, insulin, triglycerides and serum iron, and hardly changes HbA1c, cholesterol, ApoB, ferritin or thyroid results. If you slip, tell the phlebotomist.
   seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
 - id: alcohol_before_a_draw
   title: alcohol before a draw
@@ -720,7 +843,7 @@
 - id: needle_fear
   title: needles and fainting at a draw
   is_always_relevant: true
-  keywords: [needle, "faint|scared|afraid|nervous|hurt + draw|blood test", "fainted|faint|pass out|passed out|fainting|dizzy|woozy + took blood|take blood|blood taken|blood drawn|draw|needle|blood test|sight of blood", "hard|difficult|small|bad|find + veins", hard stick]
+  keywords: [needle, "faint|scared|afraid|nervous|hurt + draw|blood test", "fainted|faint|pass out|passed out|fainting|dizzy|woozy + took blood|take blood|blood taken|blood drawn|draw|needle|blood test|sight of blood", "hard|difficult|small|bad|find + veins", hard stick, "how long + appointment|draw + take|last"]
   summary: A draw takes a couple of minutes, and hurts about as much as a pinch. Nerves, faintness and hard-to-find veins are all common, and drinking water beforehand helps.
   tips:
     - Tell the phlebotomist, ask to lie down and look away.
@@ -751,20 +874,31 @@
   summary: I have no data on other people, so I can't rank you. The lab's range is the nearest guide, and your own trend usually says more than an average does.
 - id: test_timing
   title: timing a draw
-  keywords: ["morning|afternoon|evening + matter|better + test|draw|bloodwork", "afternoon|evening|what time + test|tested|draw|bloodwork"]
-  summary: Morning is best. Cortisol, testosterone, serum iron and TSH all change through the day, so a similar time makes your draws comparable.
+  keywords: ["morning|afternoon|evening + matter|better + test|draw|bloodwork", "afternoon|evening|what time + test|tested|draw|bloodwork", same time of day, "time|when + my blood test|my draw + should"]
+  summary: Morning is best. Cortisol, testosterone, serum iron and TSH all change through the day, so a similar time makes your draws comparable. If you work nights, book for the morning after a night of normal sleep.
 - id: draw_volume
   title: how much blood is drawn
   keywords: [how much blood, how many tubes, how many vials]
   summary: A panel needs a few small tubes, usually under a tenth of a blood donation. That is too little to affect your results or your energy.
 - id: after_a_draw
   title: care after a draw
-  keywords: ["after|from + draw|blood test|needle + bruise|bruising|sore|arm|exercise|lift|drive"]
-  summary: A small bruise or a tender arm is common after a draw and fades within about ten days. Press on the spot for a few minutes, and leave heavy lifting until the next day.
+  keywords: ["after|from + draw|blood test|needle + bruise|bruising|sore|arm|exercise|lift|drive", "took blood|blood taken|giving the sample|blood was drawn|after the draw|after my draw|after the test + bruise|bruised|sore|arm|drive|lump|eat|work out", "draw|needle + bruised"]
+  summary: A small bruise or a tender arm is common after a draw and fades within about ten days. Press on the spot for a few minutes, and leave heavy lifting until the next day. You can eat, drive home and work straight away, unless you feel faint.
   seek_care: Get care today for spreading redness, a growing swelling or numbness in the hand.
+- id: alcohol_and_the_liver
+  title: alcohol and the liver
+  keywords: ["alcohol|wine|beer|drinking + liver|alt|ggt|ast|liver enzymes", "drink + liver"]
+  related_markers: [ggt, alt, ast]
+  summary: Regular drinking raises the liver enzymes, GGT first, and they usually fall within weeks without alcohol. Normal results do not prove that your drinking is harmless.
+  seek_care: If you drink heavily every day, see a doctor before you quit, since sudden withdrawal is dangerous.
+- id: seasons_and_results
+  title: the time of year
+  keywords: ["time of year|season|winter|summer + results|labs|bloodwork"]
+  related_markers: [vitamin_d]
+  summary: The time of year matters mainly for your vitamin D result, which is lowest in late winter. Cholesterol and HbA1c also run slightly higher in winter.
 - id: travel
   title: flying and altitude
-  keywords: [flying, flight, altitude]
+  keywords: [flying, flight, altitude, "hike|trek|trail|climb + high up|mountain"]
   related_markers: [hemoglobin]
   summary: Flying does not change most results, and weeks at altitude raise hemoglobin a little. On a long flight, drink water and walk about every hour or two.
   seek_care: Ask a doctor before you fly with marked anemia. A swollen, painful calf after a flight needs care today.
@@ -773,7 +907,7 @@
   keywords: [different lab, another lab, other lab, two labs, different ranges, "ranges + differ|different"]
   summary: Labs use different methods and ranges, so the same sample can give slightly different numbers and flags. Trends are clearest when you use the same lab each time.
 - id: surgery
-  title: results before surgery
+  title: preparing for an operation
   keywords: [surgery, operation, anesthetic, anaesthetic, anesthesia]
   related_markers: [hemoglobin, ferritin, platelets]
   summary: I can't judge your fitness for surgery from blood results. Share your results with your surgeon early, because low iron stores or anemia take weeks to correct.
@@ -792,11 +926,11 @@
   summary: Being dehydrated concentrates the blood, which nudges up BUN, creatinine, albumin and hemoglobin. A couple of glasses of water beforehand prevent that.
 - id: sleep_before_a_draw
   title: sleep before a draw
-  keywords: ["slept|sleep|night shift + before + draw|test|bloodwork"]
+  keywords: ["slept|sleep|night shift + before + draw|test|bloodwork", "sleep|slept + affect|mess up|change + test|results|draw"]
   summary: One poor night can nudge your glucose and cortisol results up. It hardly changes HbA1c, cholesterol or ferritin, so there is rarely a need to rebook.
 - id: illness_and_a_draw
   title: illness around a draw
-  keywords: ["sick|ill|a cold|flu|covid|infection|virus + draw|blood test|my test|the test|bloodwork|skew|affect my results"]
+  keywords: ["sick|ill|a cold|flu|covid|infection|virus + draw|blood test|my test|the test|bloodwork|skew|affect my results", "been ill|been sick + tell|mention"]
   summary: An infection raises hs-CRP, white cells and ferritin, and can lower serum iron and cholesterol. For a routine draw, wait until two weeks after you recover.
 
 # How markers relate
@@ -855,6 +989,18 @@
   related_markers: [ferritin]
   summary: Women who have periods need a little over twice as much iron from their food as men do. Two or three iron-rich foods a day usually cover it, though food alone rebuilds low stores slowly.
   foods: [lean beef, mussels, sardines, lentils, tofu, chickpeas, pumpkin seeds]
+- id: thyroid_and_iron
+  title: the thyroid and iron
+  keywords: ["thyroid|tsh|hypothyroidism + iron|ferritin + link|linked|related|connected|connection|affect|cause"]
+  related_markers: [tsh, ferritin]
+  summary: Low iron stores and an underactive thyroid often occur together, and share symptoms such as tiredness and hair shedding. A slow thyroid can make periods heavier, and celiac disease, which lowers iron stores, is more common with thyroid autoimmunity.
+  seek_care: Ask your doctor to consider the two together.
+- id: exercise_and_iron
+  title: training and iron stores
+  keywords: ["exercise|exercising|training|train|running|run|workout|marathon|gym|lifting + iron|ferritin", "hike|cycling|swimming + iron|ferritin"]
+  related_markers: [ferritin, hemoglobin]
+  summary: Heavy training, above all running, drains iron through sweat, the gut and foot strike. With low iron stores and a normal hemoglobin, easy and moderate exercise is usually fine, but expect hard efforts to feel harder, and don't race for a time.
+  seek_care: See a doctor before a long race if your ferritin is low. Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
 - id: seasons_and_vitamin_d
   title: sunlight and the seasons
   keywords: ["vitamin d|vit d + winter|summer|season|sun|sunscreen|sunlight|outside"]
@@ -895,7 +1041,7 @@
 # Long-term health
 - id: heart_risk
   title: heart risk
-  keywords: [heart disease, heart attack, heart risk, heart health, cardiovascular, heart attack risk, "risk + heart|stroke", plaque, arteries, heart healthy, "heart + problems|trouble"]
+  keywords: [heart disease, heart attack, heart risk, heart health, cardiovascular, heart attack risk, "risk + heart|stroke", plaque, arteries, "heart + problems|trouble", "heart + healthy + my", "ldl|cholesterol|apob + stroke"]
   related_markers: [apolipoprotein_b, ldl_cholesterol, lipoprotein_a, hs_crp, hba1c]
   summary: Blood results are only part of heart risk. Blood pressure, smoking, age and family history count as much, so I can't give you a risk figure from these alone.
   tips:
@@ -935,9 +1081,9 @@
   summary: Vitality age adjusts your real age using sleep, resting heart rate, HbA1c, ApoB, hs-CRP and BMI. It is an estimate for tracking progress, and its card on Home shows the years that each input adds or removes.
 - id: stress
   title: stress
-  keywords: [stress, stressed, overwhelmed, adrenal fatigue, relax, meditation, cortisol face, breathwork, mindfulness, meditate, stressful]
+  keywords: [stress, stressed, overwhelmed, relax, meditation, cortisol face, breathwork, mindfulness, meditate, stressful]
   signals: [mood, sleep]
-  summary: No blood test measures everyday stress, and a single cortisol result says little about it. Its effects show mostly through sleep, appetite and blood pressure.
+  summary: No blood test measures everyday stress, and a single cortisol result says little about it. Its effects show mostly through sleep, appetite and blood pressure. Exercise, meditation and time with other people all ease it.
   tips:
     - Walk outdoors daily, and set a fixed time when work ends.
     - Breathe slowly for five minutes, with a longer out-breath.
@@ -967,6 +1113,19 @@
   keywords: [screening, mammogram, colonoscopy, pap smear, smear test]
   summary: At average risk, US guidance begins cervical screening at 21, mammograms at 40 and bowel screening at 45. A family history can bring each of those forward.
   seek_care: Ask your doctor which checks are due for you.
+- id: adrenal_fatigue
+  title: adrenal fatigue
+  keywords: [adrenal fatigue, adrenals]
+  related_markers: [cortisol]
+  summary: Adrenal fatigue is not a recognized diagnosis, and the tiredness usually has another cause that can be found. True adrenal failure is rare and has its own tests.
+  seek_care: See a doctor for tiredness with weight loss, faintness or darkening skin.
+- id: family_history
+  title: family history
+  keywords: [family history, in my family, in the family, runs in my family, run in my family, runs in the family]
+  is_broad: true
+  yields_to_markers: true
+  summary: A parent or sibling with heart disease before about 60, diabetes or a thyroid condition raises your own risk, so results that are slightly off matter more. Your family history is under Profile in Settings.
+  seek_care: Tell your doctor about it, since it can bring tests and screening forward.
 - id: environmental_exposure
   title: mold, plastics and other exposures
   keywords: [mold, mould, microplastics, pfas, parasites, lyme]

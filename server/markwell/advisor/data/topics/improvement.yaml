@@ -36,7 +36,7 @@
   seek_care: See a doctor if it stays high, or if iron overload runs in your family.
 - id: ldl_particles
   title: lowering LDL and ApoB
-  keywords: [high cholesterol, saturated fat]
+  keywords: [saturated fat]
   markers: {apolipoprotein_b: high, ldl_cholesterol: high, non_hdl_cholesterol: high, total_cholesterol: high}
   summary: LDL and related particles build plaque in artery walls over decades. Genes set much of your level, and food can typically lower it by 10 to 20%.
   foods: [oats, beans, lentils, barley, walnuts, tofu, olive oil, apples]
@@ -110,7 +110,7 @@
   seek_care: See a doctor if it stays high on a repeat, or you have fever or swollen joints.
 - id: vitamin_d
   title: low vitamin D
-  keywords: [sunlight, sunshine, sun exposure]
+  keywords: [sunlight, sunshine, sun exposure, more sun, the sun, sunbathing, tanning]
   markers: {vitamin_d: low}
   summary: Most of your vitamin D is made in skin exposed to sun, so levels are lowest in late winter. Food supplies only a small part.
   foods: [salmon, trout, sardines, eggs, fortified milk, UV-grown mushrooms]

@@ -1,7 +1,7 @@
 # Symptoms. `markers` maps each marker to the direction in which it can explain the symptom.
 - id: tiredness
   title: tiredness
-  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning, unrefreshed, no energy, zero energy, drowsy, zonked, spent all day, wrecked, running on empty, running on fumes, like a zombie, keep my eyes open, cant get out of bed, groggy, nodding off, dozing off, fatiuge, pooped, depleted, "like + wading|treacle|hit by a truck|hit by a bus", flagging, listless, tird]
+  keywords: [tired, tiredness, fatigue, fatigued, exhausted, exhaustion, drained, sluggish, lethargic, run down, worn out, wiped out, knackered, so tried, energy, sleepy, burned out, burnout, dragging myself, no stamina, shattered, weary, yawning, unrefreshed, no energy, zero energy, drowsy, zonked, spent all day, wrecked, running on empty, running on fumes, like a zombie, keep my eyes open, cant get out of bed, groggy, nodding off, dozing off, fatiuge, pooped, depleted, "like + wading|treacle|hit by a truck|hit by a bus", flagging, listless, feel hungover, get up and go, yawn, felt off, feel off, not myself]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_b12: low, vitamin_d: low, hba1c: high}
   signals: [sleep, energy]
   summary: Short or broken sleep, stress, low mood and a recent infection are the usual causes that blood tests miss.
@@ -13,9 +13,9 @@
   seek_care: See a doctor if it lasts over a month. Get care today if you feel faint or breathless.
 - id: hair_loss
   title: hair shedding
-  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia, "hair + coming out|comes out|falls|fall out|shed|sheds|shower|brush|drain|receding|breaking", hairline, "ponytail + thinner|thin", "eyebrows|eyelashes + thinning|falling|thin"]
+  keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia, "hair + coming out|comes out|falls|fall out|shed|sheds|shower|brush|drain|receding|breaking", hairline, "ponytail + thinner|thin", "eyebrows|eyelashes + thinning|falling|thin", "hair + dry|brittle|dull", "hair + pillow|plughole"]
   markers: {ferritin: low, tsh: any, vitamin_d: low, zinc: low}
-  summary: Shedding often begins two to three months after an illness, a birth, fast weight loss or a stressful stretch, and settles within about six months.
+  summary: Shedding often begins two to three months after an illness, a birth, fast weight loss or a stressful stretch. It settles within about six months, and the hair usually grows back.
   tips:
     - Include protein at every meal and avoid crash diets.
     - Photograph your parting once a month in the same light.
@@ -53,7 +53,7 @@
   seek_care: Get emergency care if you faint, or also have chest pain, slurred speech or weakness. See a doctor this week if it keeps happening.
 - id: feeling_cold
   title: sensitivity to cold
-  keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing, cant get warm, never get warm, chilly, "hands|feet + like ice|icy|ice blocks", colder than, raynauds]
+  keywords: [always cold, feel cold, feeling cold, so cold, "cold + hands|feet|fingers|toes", cold all the time, cold intolerance, freezing, cant get warm, never get warm, chilly, "hands|feet + like ice|icy|ice blocks", colder than, raynauds, "hands|feet + blocks of ice|frozen"]
   markers: {tsh: high, free_t4: low, ferritin: low, hemoglobin: low, vitamin_b12: low}
   summary: Eating too little, low body weight and sensitive blood vessels in the fingers are other common causes.
   tips:
@@ -81,7 +81,7 @@
   seek_care: Get emergency care if they come with chest pain, breathlessness or fainting. See a doctor if they keep returning.
 - id: breathlessness
   title: breathlessness on effort
-  keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed, catch my breath, huffing, puffing, panting, "breathing|breathe + harder|heavy|stairs"]
+  keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed, catch my breath, huffing, puffing, panting, "breathing|breathe + harder|heavy|stairs", out of puff]
   markers: {hemoglobin: low, ferritin: low, tsh: any}
   signals: [resting_heart_rate]
   summary: Lost fitness, asthma and heart problems can all cause it, and a blood panel cannot rule those out.
@@ -101,7 +101,7 @@
   seek_care: See a doctor promptly if you gain weight within days and have swollen legs or breathlessness.
 - id: unexplained_weight_loss
   title: unplanned weight loss
-  keywords: ["weight|kg|kilos|pounds|lbs + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite]
+  keywords: ["weight|kg|kilos|pounds|lbs + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite, "lost|losing|dropped + wasnt trying|not trying|without meaning"]
   markers: {tsh: low, hba1c: high, hemoglobin: low, hs_crp: high, albumin: low}
   signals: [weight]
   summary: Stress and low mood can blunt appetite, but weight that falls without a reason always deserves an examination.
@@ -120,7 +120,7 @@
   seek_care: See a doctor if it lasts two weeks or more. If you ever feel unsafe, tap Get urgent help below.
 - id: anxiety
   title: anxiety
-  keywords: [anxious, anxiety, panic, nervous, on edge, jittery]
+  keywords: [anxious, anxiety, panic, on edge, jittery, feel nervous, always nervous, feeling nervous]
   markers: {tsh: low, free_t4: high, glucose: low, ferritin: low}
   signals: [mood, sleep]
   summary: Anxiety rarely has a cause in the blood. Caffeine, alcohol and short sleep all make it stronger.
@@ -173,7 +173,7 @@
   seek_care: Sudden numbness on one side of the body is an emergency. See a doctor if tingling is constant or spreading.
 - id: restless_legs
   title: restless legs
-  keywords: [restless legs, "legs + restless|jumpy|twitchy", "legs + crawly|crawling|fidgety|keep still|urge to move|wont stay still"]
+  keywords: [restless legs, "legs + restless|jumpy|twitchy", "legs + crawly|crawling|fidgety|keep still|urge to move|wont stay still", "legs + keep moving|have to move|need to move"]
   markers: {ferritin: low, transferrin_saturation: low, egfr: low}
   signals: [sleep]
   summary: Restless legs are closely tied to iron stores, even at levels that a lab still calls normal. Caffeine and alcohol make them worse.
@@ -183,7 +183,7 @@
   seek_care: See a doctor if it disturbs your sleep on two or more nights a week.
 - id: thirst
   title: thirst and frequent urination
-  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth, "pee|peeing + all the time|constantly", parched, "up|waking + to pee|to wee|to the toilet|to the bathroom", "wee|weeing + lot|often|night|constantly"]
+  keywords: [thirsty, thirst, "peeing|pee|urinating|urination + lot|often|frequent|night", dry mouth, "pee|peeing + all the time|constantly", parched, "up|waking + to pee|to wee|to the toilet|to the bathroom", "wee|weeing + lot|often|night|constantly", "peeing|pee|urinating|weeing + more|loads"]
   markers: {hba1c: high, glucose: high, calcium: high, sodium: high, egfr: low}
   summary: Salty food, heat, caffeine and evening drinks are the harmless causes. Constant thirst is a classic sign of high blood sugar.
   tips:
@@ -191,7 +191,7 @@
   seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy. See a doctor if it lasts over a week.
 - id: bloating
   title: bloating
-  keywords: [bloated, bloating, gassy, ibs, irritable bowel, gas, farting, flatulence, burping, "stomach|belly|tummy + swells|distended|balloon|gurgling|puffy", "stomach|belly|tummy + huge|gets big|blows up|swollen", bloat]
+  keywords: [bloated, bloating, gassy, ibs, irritable bowel, gas, farting, flatulence, burping, "stomach|belly|tummy + swells|distended|balloon|gurgling|puffy", "stomach|belly|tummy + huge|gets big|blows up|swollen", bloat, bad wind, trapped wind, windy]
   markers: {tsh: high, hs_crp: high}
   summary: Constipation, fizzy drinks, fast eating and fermentable foods such as onions and beans cause most bloating. Celiac disease is worth excluding when iron stores are low too.
   tips:
@@ -200,7 +200,7 @@
   seek_care: See a doctor if it happens most days for three weeks, or comes with weight loss or blood in your stool. Severe pain needs care now.
 - id: stomach_pain
   title: stomach pain
-  keywords: ["stomach|tummy|belly|abdominal|abdomen|ribs + ache|pain|upset|hurts|cramps", stomachache]
+  keywords: ["stomach|tummy|belly|abdominal|abdomen|ribs + ache|pain|upset|hurts|cramps", stomachache, "side|low down|gut + pain|pains|ache|hurts"]
   summary: Mild pain after meals is most often indigestion, constipation or a food intolerance. A routine blood panel cannot rule out gallstones, ulcers, celiac disease or appendicitis.
   tips:
     - Log where it hurts and what you ate, and don't cut gluten out before a doctor has tested for celiac disease.
@@ -224,7 +224,7 @@
   seek_care: Get care today for blood, a high fever or very little urine. See a doctor if it lasts over a week.
 - id: heartburn
   title: heartburn
-  keywords: [heartburn, reflux, gerd, indigestion, "acid + throat|stomach"]
+  keywords: [heartburn, reflux, gerd, indigestion, "acid + throat|stomach", "burning|burn + chest|throat + eat|eating|dinner|meal|meals|lie down|lying down"]
   summary: Heartburn is stomach acid rising into the gullet, and it does not show on a blood panel.
   tips:
     - Finish eating three hours before bed, and keep evening meals small.
@@ -266,7 +266,7 @@
   seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
   title: dry or itchy skin and brittle nails
-  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break", "nails + splitting|split|peeling|peel|cracking|chipping|soft|thin|flaking|snap|snapping", "skin|heels|hands + cracked|cracking|peeling|scaly|rough", dandruff, "fingernails|toenails + brittle|breaking|splitting|peeling|ridges|weak"]
+  keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break", "nails + splitting|split|peeling|peel|cracking|chipping|soft|thin|flaking|snap|snapping", "skin|heels|hands + cracked|cracking|peeling|scaly|rough", dandruff, "fingernails|toenails + brittle|breaking|splitting|peeling|ridges|weak", "scalp + flaky|itchy|dry"]
   markers: {tsh: high, ferritin: low, total_bilirubin: high, egfr: low}
   summary: Dry air, hot showers and frequent hand washing are the usual causes.
   tips:
@@ -299,7 +299,7 @@
   seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant. See a doctor if it lasts over a few days.
 - id: cravings
   title: cravings and energy dips
-  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals", "crash|slump|hit a wall + day|2pm|3pm|4pm|lunch", hungry all the time, hangry, food coma, crave, "shaky + eat|meal|hungry|eaten"]
+  keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals", "crash|slump|hit a wall + day|2pm|3pm|4pm|lunch", hungry all the time, hangry, food coma, crave, "shaky + eat|meal|hungry|eaten", "shaky|jittery + sweaty|breakfast|lunch|hours after", cant stop eating, cant stop snacking, overeating, binge eating]
   markers: {glucose: any, hba1c: high, insulin: high, ferritin: low}
   signals: [sleep]
   summary: Short sleep and meals that are low in protein and fiber are the main drivers. A mild dip after lunch is part of the normal body clock.
@@ -325,7 +325,7 @@
   seek_care: See a doctor if it disrupts your life or is getting worse. Sudden severe pain, fever or possible pregnancy needs care now.
 - id: irregular_periods
   title: irregular periods
-  keywords: ["period|cycle + irregular|missed|late|stopped|missing", "period|cycle + all over the place|shorter|longer|skipped|unpredictable|lighter|disappeared", no period, "havent had + period"]
+  keywords: ["period|cycle + irregular|missed|late|stopped|missing", "period|cycle + all over the place|shorter|longer|skipped|unpredictable|lighter|disappeared", no period, "havent had + period", "cycle + short|long|days"]
   markers: {tsh: any, prolactin: high, testosterone: high, fsh: high}
   summary: Pregnancy is the first thing to exclude. After that, stress, eating too little for your training, polycystic ovary syndrome and perimenopause are the common causes.
   tips:
@@ -334,7 +334,7 @@
   seek_care: See a doctor after three missed periods. A late period with one-sided pain is an emergency.
 - id: rash
   title: a rash
-  keywords: [rash, hives, eczema, psoriasis, red spots, welts]
+  keywords: [rash, hives, eczema, psoriasis, red spots, welts, "patch|patches + skin|itchy|scaly|red|dry"]
   summary: Blood tests rarely explain a rash, and I can't see it. Most come from an irritant, an allergy, eczema or a passing virus.
   tips:
     - Photograph it today, and think about new soaps, foods or plants.
@@ -368,7 +368,7 @@
   seek_care: Sudden vision loss, flashes or a painful red eye is an emergency. Otherwise book an eye exam.
 - id: ear_symptoms
   title: ear trouble
-  keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache, "ear + pulse|heartbeat|whooshing|buzzing|full|muffled"]
+  keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache, "ear + pulse|heartbeat|whooshing|buzzing|full|muffled", "ear + popping|pop|itchy"]
   summary: Ear symptoms mostly come from wax, congestion, infection or loud noise, and someone needs to look inside to tell which.
   tips:
     - Keep cotton swabs out of the ear, and protect it from loud noise.
@@ -382,7 +382,7 @@
   seek_care: See a doctor if you wheeze, or have face pain with fever or for over ten days.
 - id: mouth_sores
   title: a sore mouth or tongue
-  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips, "tongue|mouth + sore", "tongue + smooth|burning|swollen|red", "corners + mouth|lips"]
+  keywords: [mouth ulcers, canker sores, sore tongue, mouth sores, cracked lips, "tongue|mouth + sore", "tongue + smooth|burning|swollen|red", "corners + mouth|lips", chapped]
   markers: {ferritin: low, vitamin_b12: low, folate: low}
   summary: Single ulcers usually follow a small injury or stress, and heal within two weeks.
   tips:
@@ -397,7 +397,7 @@
   seek_care: See a doctor within two weeks.
 - id: breast_changes
   title: a breast change
-  keywords: ["breast|nipple + lump|pain|sore|tender|discharge|dimpling|hurts"]
+  keywords: ["breast|nipple + lump|pain|sore|tender|discharge|dimpling|hurts", "boobs + sore|tender|hurt|lump|pain"]
   summary: Most breast lumps and pain are harmless, and tenderness that follows your cycle is common. Blood results cannot rule anything out, so a new lump, a skin change or discharge always needs an examination.
   seek_care: Call your doctor now to be seen within two weeks, and today if the breast is red and hot or you have a fever.
 - id: dark_stools
@@ -436,7 +436,7 @@
   seek_care: Call a doctor today, and don't drive until then. Fainting during exercise, with chest pain or in pregnancy is an emergency.
 - id: tremor
   title: shaky hands
-  keywords: [tremor, trembling, "hands + shake|shaky|shaking"]
+  keywords: [tremor, trembling, "hands + shake|shaky|shaking", tremble, "hand|fingers + shakes|wobble|unsteady"]
   markers: {tsh: low, free_t4: high, glucose: low}
   summary: Caffeine, short sleep, anxiety and missed meals all bring out a fine tremor.
   tips:
@@ -444,7 +444,7 @@
   seek_care: See a doctor if it lasts over two weeks, affects one side or happens at rest.
 - id: swallowing
   title: throat trouble
-  keywords: [swallowing, hard to swallow, food gets stuck, hoarse]
+  keywords: [swallowing, hard to swallow, food gets stuck, hoarse, "lump|stuck + throat"]
   summary: Most throat trouble comes from a cold or from reflux. Blood tests cannot examine the throat.
   seek_care: See a doctor this week if food sticks, or if hoarseness has lasted three weeks. Being unable to swallow saliva is an emergency.
 - id: calf_pain
@@ -477,6 +477,11 @@
   tips:
     - Rest for a day or two, then return to gentle movement.
   seek_care: Get care today if you can't walk, or the limb is numb or out of shape. See a doctor if it is no better in two weeks.
+- id: cold_sores
+  title: cold sores
+  keywords: [cold sores, keep getting cold sores]
+  summary: Cold sores come from a common virus that flares with sun, stress, tiredness or another infection. They heal in about ten days, and blood results don't explain them.
+  seek_care: See a doctor if they are frequent, and today if one is near your eye.
 - id: hiccups
   title: hiccups
   keywords: [hiccups, hiccoughs]
@@ -494,7 +499,7 @@
   seek_care: A painful, swollen calf needs care today. See a doctor if the skin over a vein changes or breaks.
 - id: wheezing
   title: wheezing
-  keywords: [wheeze, wheezing, wheezy, asthma]
+  keywords: [wheeze, wheezing, wheezy, "asthma + worse|flare|playing up"]
   summary: Wheezing usually comes from asthma, an allergy or a chest infection, and it takes a breathing test to tell.
   seek_care: See a doctor this week about new wheezing. Struggling to breathe or speak is an emergency.
 - id: flushing
@@ -561,9 +566,9 @@
   summary: Dark circles mostly come from genes, thin skin, allergies and short sleep.
   seek_care: See a doctor if you are also pale, breathless or swollen around the eyes.
 - id: neck_pain
-  title: neck and jaw pain
+  title: neck pain and teeth grinding
   keywords: ["neck + stiff|pain|sore|ache|hurts|crick|tight", "jaw + clench|clenching|clicks|clicking", "teeth + grind|grinding"]
-  summary: Posture, sleeping position, clenching and stress are the usual causes, and blood tests say little about them. Gentle movement helps more than rest.
+  summary: Posture, sleeping position and stress are the usual causes of a sore neck, and blood tests say little about them. A dentist can check your teeth for signs of clenching or grinding.
   seek_care: A stiff neck with fever or a severe headache is an emergency, as is jaw pain with chest pressure. See a doctor or dentist if it lasts over two weeks.
 - id: urine_changes
   title: a change in your urine
