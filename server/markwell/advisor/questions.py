@@ -23,6 +23,7 @@ _RELATIVE = (
 )
 _OTHER_PERSON = re.compile(
     rf"\b(?:{_RELATIVE}(?:['’]s| has| had| is| was| got| keeps| gets| feels| takes| wants)"
+    rf"|{_RELATIVE} (?:won|doesn|can|isn)['’]?t"
     rf"|(?:should|can|does|for|give|feed) {_RELATIVE}|for a friend|(?:dog|cat|baby) food"
     rf"|(?:what|how) about {_RELATIVE}|(?:should|can|could|does|is) s?he"
     r"|for (?:an? )?(?:kid|child|children|toddler|teen|teenager|babies|dog|cat)s?)\b",

@@ -43,6 +43,7 @@ def test_draft_about_an_unrelated_drug_gets_no_warning():
     ("text", "fields"),
     [
         ("Can I have chicken satay?", {"food_allergies": ("peanuts",)}),
+        ("Can I have miso soup?", {"food_allergies": ("soy",)}),
         ("Is pesto healthy?", {"food_allergies": ("tree_nuts",)}),
         ("Can I eat pad thai?", {"memory_facts": ("I have a peanut allergy",)}),
     ],

@@ -198,6 +198,7 @@ def test_long_message_about_the_results_is_an_overview():
     [
         "Asking for a friend, is a TSH of 7 high?",
         "My grandad is on warfarin, can he eat spinach?",
+        "My toddler won't eat vegetables",
         "Is it normal for a teenager to sleep 12 hours?",
     ],
 )

@@ -146,3 +146,7 @@ def test_unexplained_change_in_range_is_admitted():
     result = build_result("mcv", 12, previous=18, change=ChangeSignificance.LARGE_DROP)
 
     assert "can't tell me why" in answer_question("Why did my MCV drop?", [result]).text
+
+
+def test_question_about_nutrients_includes_iron_stores():
+    assert LOW_FERRITIN in answer_question("How are my nutrients?").cited_results

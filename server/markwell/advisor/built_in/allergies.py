@@ -42,7 +42,7 @@ def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Que
     allergies = dict.fromkeys(map(str.lower, (*context.food_allergies, *stated_allergies)))
     question_stems = extract_stems([_OTHER_MENTION.sub("", question.text)])
     named_allergies = [name for name in allergies if _is_allergen_named(name, question_stems)]
-    dish_tags = set(_load_dish_index().find_values(question.text))
+    dish_tags = _find_dish_tags(question.text)
     hidden_allergies = [name for name in allergies if dish_tags & _find_tags(name)]
     if not named_allergies and not hidden_allergies:
         return
@@ -54,7 +54,7 @@ def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Que
 def warn_of_gluten(answer: Answer, context: MemberContext, question: Question) -> None:
     facts = (*context.memory_facts, *context.profile_facts)
     avoids_gluten = any(map(_GLUTEN_RESTRICTION.match, facts))
-    if avoids_gluten and Allergen.WHEAT in _load_dish_index().find_values(question.text):
+    if avoids_gluten and Allergen.WHEAT in _find_dish_tags(question.text):
         _open_with_warning(answer, GLUTEN_TEXT)
 
 
@@ -89,10 +89,15 @@ def _find_tags(allergy: str) -> set[str]:
     return {*own_tags, *find_synonym_tags(stems)}
 
 
+def _find_dish_tags(text: str) -> set[str]:
+    return {tag for index in _load_dish_indexes() for tag in index.find_values(text)}
+
+
 @cache
-def _load_dish_index() -> KeywordIndex[str]:
+def _load_dish_indexes() -> tuple[KeywordIndex[str], ...]:
+    """One index per tag, because in a shared one "miso soup" (fish) would hide "miso" (soy)."""
     dishes_by_tag = read_data_file("dishes").items()
-    return KeywordIndex((dish, tag) for tag, dishes in dishes_by_tag for dish in dishes)
+    return tuple(KeywordIndex((dish, tag) for dish in dishes) for tag, dishes in dishes_by_tag)
 
 
 def _list_stated_allergies(context: MemberContext) -> list[str]:

@@ -103,7 +103,7 @@ unrelated_phrases: [i iron, iron a shirt, cast iron, pumping iron, by heart, ene
 # Lay names for several markers at once. Each body system of the catalogue is a group as well.
 marker_groups:
   - {label: cholesterol, keywords: [cholesterol, lipids, lipid panel, lipid profile], marker_codes: [ldl_cholesterol, apolipoprotein_b, hdl_cholesterol, triglycerides, total_cholesterol]}
-  - {label: iron, keywords: [iron, iron levels, iron panel, iron studies, feratin, ferratin, feriton], marker_codes: [ferritin, transferrin_saturation, iron, hemoglobin]}
+  - {label: iron, keywords: [iron, iron levels, iron panel, iron studies], marker_codes: [ferritin, transferrin_saturation, iron, hemoglobin]}
   - {label: blood sugar, keywords: [blood sugar, sugar levels, my sugar, metabolism, sugars level, my sugars, blood sugars, metabolic health], marker_codes: [hba1c, glucose, insulin]}
   - {label: HbA1c, keywords: [a1c, hb a1c, hgba1c], marker_codes: [hba1c]}
   - {label: vitamin D, keywords: [vit d, d3], marker_codes: [vitamin_d]}
@@ -112,7 +112,8 @@ marker_groups:
   - {label: ApoB, keywords: [apo b], marker_codes: [apolipoprotein_b]}
   - {label: Lp(a), keywords: [lpa, lp a, lipoprotein a], marker_codes: [lipoprotein_a, lipoprotein_a_molar]}
   - {label: blood count, keywords: [cbc, fbc, blood count, full blood count, complete blood count], marker_codes: [hemoglobin, hematocrit, mcv, leukocytes, platelets]}
-  - {label: vitamin, keywords: [vitamins, vitamin levels, nutrients], marker_codes: [vitamin_d, vitamin_b12, folate]}
+  - {label: vitamin, keywords: [vitamins, vitamin levels], marker_codes: [vitamin_d, vitamin_b12, folate]}
+  - {label: nutrient, keywords: [nutrients], marker_codes: [vitamin_d, vitamin_b12, folate, ferritin]}
   - {label: lead, keywords: [my lead, blood lead, lead level, lead result, lead test, lead exposure, lead poisoning, is lead], marker_codes: [lead]}
   - {label: cholesterol ratio, keywords: [cholesterol ratio, cholesterol to hdl, cholesterol hdl ratio], marker_codes: [cholesterol_hdl_ratio, total_cholesterol, hdl_cholesterol]}
   - {label: triglyceride ratio, keywords: [triglyceride to hdl, triglyceride hdl ratio, trig hdl], marker_codes: [triglyceride_hdl_ratio, triglycerides, hdl_cholesterol]}
