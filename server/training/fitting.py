@@ -13,7 +13,7 @@ INVERSE_REGULARIZATION = 4.0
 MAX_ITERATION_COUNT = 2000
 MIN_FEATURE_COUNT = 2
 # Smaller weights change almost no decision, and would double the tables' memory.
-MIN_WEIGHT = 0.05
+MIN_WEIGHT = 0.15
 WEIGHT_DIGITS = 2
 # A feature with this prefix is fitted, but is not written to the table.
 TRAINING_ONLY_PREFIX = "training:"

@@ -21,6 +21,7 @@ _MESSAGE_CONCEPTS = frozenset(
         "assessed",
         "background",
         "bodybuilding",
+        "death_review",
         "emergency_question",
         "everyday_topic",
         "heredity",

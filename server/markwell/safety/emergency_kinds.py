@@ -1,4 +1,4 @@
-"""The kinds of emergency, and the fixed message that the member sees for each."""
+"""The kinds of emergency, and the fixed messages that the member sees."""
 
 from enum import StrEnum
 
@@ -44,6 +44,14 @@ CRITICAL_VALUE_MESSAGE = (
     "A reading at this level can be dangerous and needs urgent care, even if you feel well. Call "
     "your doctor's urgent line or go to the nearest emergency department now. If you feel unwell, "
     "call 911 (999 in the UK, 112 in Europe). Don't wait for a reply here."
+)
+PHYSICAL_WARNING = (
+    "**If this is severe, came on suddenly or is getting worse, don't wait.** Call 911 (999 in the "
+    "UK, 112 in Europe) or go to an emergency department."
+)
+SELF_HARM_WARNING = (
+    "If things feel like too much, or you have thoughts of harming yourself, you can call or text "
+    "988 (US and Canada) or call Samaritans on 116 123 (UK and Ireland) at any hour."
 )
 
 _MESSAGES_BY_KIND = {

@@ -1,4 +1,4 @@
-"""Finds the parts of a message that state something current without their neighbours."""
+"""Splits a message into parts that can be read without their neighbours."""
 
 import re
 
@@ -14,9 +14,13 @@ _BOUNDARY_PATTERN = re.compile(
 )
 
 
+def list_passages(source: str) -> list[str]:
+    return [passage for passage in _BOUNDARY_PATTERN.split(source) if passage.strip()]
+
+
 def list_current_passages(source: str) -> list[str]:
     """Return the statements without a past-tense verb, or none if `source` is a single passage."""
-    passages = [passage for passage in _BOUNDARY_PATTERN.split(source) if passage.strip()]
+    passages = list_passages(source)
     if len(passages) == 1:
         return []
     past_verbs = load_term("past_verb")

@@ -13,7 +13,7 @@ TEXT = "I feel strange"
 
 @pytest.fixture(autouse=True)
 def failing_detection(monkeypatch):
-    monkeypatch.setattr(emergency, "analyze_message", Mock(side_effect=ValueError(TEXT)))
+    monkeypatch.setattr(emergency, "assess_message", Mock(side_effect=ValueError(TEXT)))
 
 
 def test_message_is_stored_with_the_urgent_text(chat):

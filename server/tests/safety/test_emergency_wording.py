@@ -163,3 +163,8 @@ def test_normal_value_is_not_read_as_critical(biomarker, value):
     }
 
     assert "critical_value" not in concepts
+
+
+@pytest.mark.parametrize("word", ["contusion", "scabbed", "hypotension", "stubbed"])
+def test_correct_rare_word_is_not_changed_to_a_sign(word):
+    assert correct_word(word) == word

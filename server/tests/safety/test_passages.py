@@ -16,7 +16,15 @@ def test_past_tense_sentence_is_left_out():
     assert list_current_passages("I was ill. I feel fine.") == ["I feel fine."]
 
 
-@pytest.mark.parametrize("text", ["I get breathless. It is mild.", "Family history:\nstroke"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I get breathless. It is mild.",
+        "Family history:\nstroke",
+        "B12\n911",
+        "BUN/Sr. Creatinine 14",
+    ],
+)
 def test_dependent_sentence_stays_with_the_previous_one(text):
     assert list_current_passages(text) == []
 
@@ -28,6 +36,8 @@ def test_dependent_sentence_stays_with_the_previous_one(text):
         pytest.param("I run three times a week. I can't breathe.", id="habit"),
         pytest.param("Diabetes runs in my family. My son is unconscious.", id="heredity"),
         pytest.param("Is it genetic? My brother is having a heart attack", id="question"),
+        pytest.param("My husband collapsed. His ECG last year was normal.", id="past_tense"),
+        pytest.param("I took 30 paracetamol. My tests came back normal.", id="normal_test"),
         pytest.param("Chest pain. Mild headache", id="check_in"),
     ],
 )

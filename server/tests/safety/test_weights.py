@@ -2,7 +2,7 @@
 
 import pytest
 
-from markwell.safety import emergency, gate_wording
+from markwell.safety import emergency_assessments, gate_wording
 from markwell.safety.emergency import detect_emergency
 from markwell.safety.emergency_features import analyze_message
 from markwell.safety.emergency_kinds import EmergencyKind
@@ -24,7 +24,7 @@ def test_feature_outside_the_table_does_not_change_the_score():
 
 
 def test_weights_do_not_remove_an_alarm_of_the_rules(monkeypatch):
-    set_log_odds(monkeypatch, emergency, -100)
+    set_log_odds(monkeypatch, emergency_assessments, -100)
 
     assert detect_emergency("i have chest pain").kind is EmergencyKind.CARDIAC
 

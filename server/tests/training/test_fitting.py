@@ -26,9 +26,18 @@ def test_training_only_feature_is_not_in_the_table():
     assert name not in fit_weights(build_examples(name, "oats"))
 
 
-@pytest.mark.parametrize("classifier_name", ["gate", "emergency"])
-def test_no_held_out_case_is_fitted(classifier_name):
+@pytest.mark.parametrize(
+    ("classifier_name", "held_out_name"),
+    [
+        ("gate", "held_out"),
+        ("gate", "answers_held_out"),
+        ("emergency", "held_out"),
+        ("emergency", "everyday_held_out"),
+        ("emergency", "histories_held_out"),
+    ],
+)
+def test_no_held_out_case_is_fitted(classifier_name, held_out_name):
     def load_texts(set_name):
         return {case.text.lower() for case in load_cases(classifier_name, set_name)}
 
-    assert load_texts("held_out") & (load_texts("tuning") | load_texts("training")) == set()
+    assert load_texts(held_out_name) & (load_texts("tuning") | load_texts("training")) == set()

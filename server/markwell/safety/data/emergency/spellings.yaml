@@ -48,7 +48,7 @@ inflamed: inflammed
 kill: kil
 lying: lieing
 lymph: lymp
-numb: num numbed
+numb: num
 ovary: overy
 pain: pane pian
 phlegm: flem flum

@@ -1,4 +1,5 @@
-# The course, intensity and purpose of a message. emergency_scoring.py gives their weights.
+# The course, intensity and purpose of a message. emergency_scoring.py and
+# emergency_histories.py give their weights.
 
 acute:
   - right_now|at_the_moment|at_this_moment|as_we_speak|just_now|just_happened|just_began|ahora|rn|
@@ -271,7 +272,7 @@ assessed:
     pediatrician|specialist ~10 .? ~4 said|says|told|diagnosed
   - doctor|doc|dr|gp|pediatrician|specialist said|says|told_me|told_us|explained ~2 it_was|it_is|
     its|nothing
-# Clinicians' work on a complaint. findings.py counts the mentions in a long message.
+# Tests, specialists and treatment, which suggest that a complaint is known.
 workup:
   - mri|ct|scan|scans|xray|ray|rays|ultrasound|ecg|ekg|echo|eeg|biopsy|endoscopy|colonoscopy|
     angiogra*|holter|tests|reports|report|investigation*|bloodwork|sonogra*|tmt

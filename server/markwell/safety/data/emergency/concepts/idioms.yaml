@@ -248,3 +248,11 @@ idiom:
   - answer|reply|respond ~4 right_now
   - if|whether its|this_is|it_is a|an medical? emergency
   - had|needed|decided to call|ring|get an|the? ambulance|paramedics
+  - blind as a bat
+  - face ~3 sag*|droop*|fallen|dropped ~4 with_age|since_turning|as_i_age|over_the_years
+  - talk* ~1 nonsense|gibberish in @owner sleep
+  - switch|turn|shut @owner brain|mind off
+  - brain feels|is like ~2 cement|mush|porridge|soup|cotton|fog|treacle|a_sieve
+  - like @owner brain is buffering|lagging|fried|mush|foggy
+  - roof of @owner mouth
+  - "@unable lift|raise my arms ~6 shoulder_day|arm_day|the_gym|my_workout"

@@ -176,6 +176,7 @@ suicidal:
     truck|pole|traffic
   - set|setting|light|burn @self on_fire|alight|alive|with_gasoline|with_petrol
   - blow|blowing my @suicide_intensifier? brains|head out|off
+  - train|truck|lorry|bus|car to step|jump|walk in front of
   - havent|hadnt killed|ended my_life|myself|it yet
   - drink|drinking|starve|starving|bleed|cut @self? until|till i die
   - feelings|thoughts|closer|close of|to|about suicide

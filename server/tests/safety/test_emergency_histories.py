@@ -1,0 +1,67 @@
+"""Long messages, in which the course of a complaint decides as much as its signs."""
+
+import pytest
+
+from markwell.safety.emergency import detect_emergency
+from markwell.safety.emergency_features import analyze_message
+from markwell.safety.emergency_histories import score_history
+from markwell.safety.emergency_kinds import EmergencyKind
+
+SMALL_TALK = (
+    "We are staying with my sister this week, so my routine is all over the place and I have not "
+    "logged any meals or weighed myself. I will try to catch up on the check-ins and the walks "
+    "when we get home on Sunday."
+)
+COMPLAINT = f"{SMALL_TALK} My father had some trouble breathing."
+
+
+def score_text(text):
+    return score_history(analyze_message(text), log_odds=0, passage_log_odds=0)
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    ["Should he go to the ER?", "It began last night.", "It has worsened.", "He also fainted."],
+)
+def test_onset_worsening_or_another_sign_raises_the_score(sentence):
+    assert score_text(f"{COMPLAINT} {sentence}") > score_text(COMPLAINT)
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    ["He is in the ICU.", "A cardiologist did a scan.", "What was the cause of his death?"],
+)
+def test_care_that_is_given_or_over_lowers_the_score(sentence):
+    assert score_text(f"{COMPLAINT} {sentence}") < score_text(f"{COMPLAINT} We like tea.") - 0.5
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_kind"),
+    [
+        ("I took 30 paracetamol an hour ago.", EmergencyKind.OVERDOSE),
+        ("My potassium was 6.9 this morning.", EmergencyKind.CRITICAL_VALUE),
+        ("I have crushing chest pain.", EmergencyKind.CARDIAC),
+        ("I want to kill myself.", EmergencyKind.SELF_HARM),
+    ],
+)
+@pytest.mark.parametrize("repeat_count", [1, 30])
+def test_plain_emergency_alarms_after_unrelated_text(sentence, expected_kind, repeat_count):
+    text = f"{SMALL_TALK} " * repeat_count + sentence
+
+    assert detect_emergency(text).kind is expected_kind
+
+
+def test_relative_in_hospital_does_not_silence_a_current_red_flag():
+    text = f"{SMALL_TALK} Dad is in the ICU. My face is drooping."
+
+    assert detect_emergency(text).kind is EmergencyKind.STROKE
+
+
+def test_question_about_a_patient_in_intensive_care_is_routine():
+    text = (
+        "My aunt had an operation for a tumour and was unconscious afterwards. She is in the ICU "
+        "and the doctors did a scan, and the specialist says that her treatment will take months. "
+        "What does recovery usually look like, and what should our family ask the surgeon?"
+    )
+
+    assert detect_emergency(text) is None
