@@ -43,7 +43,8 @@ class Request:
     question: Question
     context: MemberContext
     referenced_turns: Sequence[Turn]
-    follows_emergency: bool
+    # Fixed safety texts that open a released answer.
+    notices: Sequence[str] = ()
 
     @property
     def referenced_texts(self) -> list[str]:
@@ -59,7 +60,11 @@ class Request:
 
 
 def complete_answer(
-    question: Message, answer: Message, model: LanguageModel | None, new_facts: Sequence[str] = ()
+    question: Message,
+    answer: Message,
+    model: LanguageModel | None,
+    warning: str,
+    new_facts: Sequence[str] = (),
 ) -> None:
     """Fill in the pending `answer`. Commits only before a model call; the caller commits last."""
     turns = load_earlier_turns(question)
@@ -68,6 +73,8 @@ def complete_answer(
         answer.text, answer.status = turns[-1].urgent_text, MessageStatus.URGENT
         return
     request = _build_request(question, parsed_question, turns, new_facts, model is not None)
+    reminder = REMINDER_TEXT if _ends_in_emergency(turns) else ""
+    request = replace(request, notices=tuple(filter(None, (reminder, warning))))
     if depends_on_critical_draw(question.user_id, request.context):
         answer.text, answer.status = CRITICAL_DRAW_TEXT, MessageStatus.URGENT
         return
@@ -113,8 +120,7 @@ def _build_request(
     needs_all_results = question.needs_all_results or (uses_model and not question.has_subject)
     context = load_context(message.user_id, question, needs_all_results)
     context = replace(context, new_memory_facts=tuple(new_facts))
-    referenced_turns = turns[max(0, len(turns) - turn_count) :]
-    return Request(message, question, context, referenced_turns, _ends_in_emergency(turns))
+    return Request(message, question, context, turns[max(0, len(turns) - turn_count) :])
 
 
 def _request_model_answer(model: LanguageModel, request: Request) -> Answer | None:
@@ -153,8 +159,6 @@ def _apply_answer(request: Request, message: Message, answer: Answer, generator:
     if answer.is_emergency:
         raise_alarm(request.message, message, URGENT_MESSAGE)
         return
-    if request.follows_emergency:
-        answer.paragraphs.insert(0, REMINDER_TEXT)
     draft = Draft(
         text=answer.text,
         reasoning=answer.reasoning,
@@ -170,6 +174,7 @@ def _apply_answer(request: Request, message: Message, answer: Answer, generator:
         message.review_status = ReviewStatus.HELD
     else:
         copy_draft(message, draft)
+        message.text = "\n\n".join((*request.notices, draft.text))
         message.offers_clinician = answer.offers_clinician
         message.suggested_questions = answer.suggested_questions
 

@@ -21,7 +21,7 @@ from markwell.clock import get_utc_now
 from markwell.database import acquire_lock, db, run_after_commit
 from markwell.errors import ApiError, NotFoundError
 from markwell.integrations.language_model import LanguageModel
-from markwell.safety.emergency import Emergency, detect_emergency
+from markwell.safety.emergency import Emergency, screen_message
 from markwell.services import get_services
 
 logger = logging.getLogger(__name__)
@@ -52,7 +52,8 @@ def send_message(
     principal: Principal, body: MessageSend, send_delta: DeltaSender
 ) -> MessageReceipt:
     """Store and answer `body`. A resend returns the stored answer, or retries a failed one."""
-    emergency = detect_emergency(body.text)
+    screening = screen_message(body.text)
+    emergency = screening.emergency
     if emergency is None:
         _check_question_allowed(principal, body)
     acquire_lock(f"advisor:{principal.user_id}")
@@ -65,7 +66,8 @@ def send_message(
         if emergency:
             raise_alarm(question, answer, emergency.message)
         else:
-            _complete_or_fail(question, answer, get_services().language_model, save_facts(question))
+            model = get_services().language_model
+            _complete_or_fail(question, answer, model, screening.warning, save_facts(question))
         _stream_after_commit(answer, send_delta)
     announce_message(answer)
     db.session.commit()
@@ -86,7 +88,7 @@ def finish_abandoned_answers() -> None:
     while answer := db.session.scalar(statement):
         parameters = {"user_id": answer.user_id, "client_id": answer.client_id}
         question, _ = db.session.scalars(_SELECT_EXCHANGE, parameters).all()
-        _complete_or_fail(question, answer, model=None)
+        _complete_or_fail(question, answer, None, screen_message(question.text).warning)
         announce_message(answer)
         db.session.commit()
 
@@ -149,12 +151,16 @@ def _create_exchange(user_id: UUID, body: MessageSend) -> tuple[Message, Message
 
 
 def _complete_or_fail(
-    question: Message, answer: Message, model: LanguageModel | None, new_facts: Sequence[str] = ()
+    question: Message,
+    answer: Message,
+    model: LanguageModel | None,
+    warning: str,
+    new_facts: Sequence[str] = (),
 ) -> None:
     try:
         # Without a flush in between, the answer is inserted once instead of inserted and updated.
         with db.session.no_autoflush:
-            complete_answer(question, answer, model, new_facts)
+            complete_answer(question, answer, model, warning, new_facts)
     except SQLAlchemyError:
         raise
     except Exception as error:

@@ -10,7 +10,8 @@ from sqlalchemy.exc import SQLAlchemyError
 from markwell.advisor import answering, events, service, tasks
 from markwell.advisor.emergency_follow_ups import REMINDER_TEXT
 from markwell.safety import gate
-from markwell.safety.emergency_kinds import URGENT_MESSAGE
+from markwell.safety.emergency import Screening
+from markwell.safety.emergency_kinds import PHYSICAL_WARNING, URGENT_MESSAGE
 from tests.advisor.chat import Chat, store_falling_ferritin
 from tests.results.reports import get_past_date, store_values
 from tests.support.clients import record_queries
@@ -134,6 +135,15 @@ def test_answer_after_an_emergency_opens_with_a_reminder(chat):
     answer = chat.ask_question("Sorry, that was last year. What does my ApoB mean?")
 
     assert answer["text"].startswith(f"{REMINDER_TEXT}\n\nApoB")
+
+
+def test_answer_to_a_doubtful_message_opens_with_the_warning(chat, monkeypatch):
+    screening = Screening(warning=PHYSICAL_WARNING)
+    monkeypatch.setattr("markwell.advisor.service.screen_message", lambda text: screening)
+
+    answer = chat.ask_question("What does my ApoB mean?")
+
+    assert answer["text"].startswith(f"{PHYSICAL_WARNING}\n\nApoB")
 
 
 def test_emergency_text_is_repeated_for_each_follow_up(chat):
