@@ -1,6 +1,8 @@
 """Tells ordinary English and Spanish words from words that may be an unlisted product name."""
 
+from bisect import bisect_left
 from functools import cache, lru_cache
+from itertools import groupby
 
 from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
@@ -31,7 +33,9 @@ _SUFFIXES = ("s", "es", "d", "ed", "ing", "ly", "er", "ier", "ness", "y", "ish",
 
 def is_common_word(word: str) -> bool:
     """Return whether the normalized `word` is in a word list exactly as it is spelled."""
-    return word in _load_common_words() or get_topic(word) is not None
+    words = _load_common_words()
+    index = bisect_left(words, word)
+    return word in words[index : index + 1] or get_topic(word) is not None
 
 
 @lru_cache(maxsize=50_000)
@@ -46,15 +50,17 @@ def is_known_word(word: str) -> bool:
 
 
 @cache
-def _load_common_words() -> frozenset[str]:
+def _load_common_words() -> tuple[str, ...]:
+    """Return the words sorted for binary search. A set's hash table would take 4 MB."""
     words = [
         *load_words("names/clinical_words.txt"),
         *load_english_words(),
         *list_frequent_words("es", SPANISH_WORD_COUNT, wordlist="small"),
     ]
-    return frozenset(
+    normalized_words = sorted(
         word if word.isascii() and word.isalpha() else normalize_token(word) for word in words
     )
+    return tuple(word for word, _ in groupby(normalized_words))
 
 
 @cache
