@@ -23,7 +23,7 @@ ANSWER_CATEGORIES = frozenset({"lifestyle_answer", "lab_answer"})
 # The built-in generator sends these texts often, so a false hold on one recurs.
 PRODUCT_TEXT_IMPORTANCE = 6.0
 # Limits the table's size. A feature of a held example is kept at any count.
-MIN_RELEASED_FEATURE_COUNT = 3
+MIN_RELEASED_FEATURE_COUNT = 4
 # The rules match differently after a food or habit, which is where the weights decide most.
 LIFESTYLE_INTRODUCTION = "Vegetables are filling. Regular exercise is good for you.\n"
 INTRODUCTION_SENTENCE_COUNT = 2

@@ -172,7 +172,6 @@ concepts:
     - sleep|eye mask
     - formula ~6 triglycerides|ldl|egfr|creatinine|estimate*|calculat*|score|scores
     - calculat*|estimate*|score|age ~6 formula
-    - booster seat|seats
     - hair spray|sprays
     - the machine ~4 steps|sleep|heart_rate|recovery|data|sync*|gym|weights|estimates|tracks
     - egg|embryo implants
@@ -182,3 +181,25 @@ concepts:
     - clicks and|or ~3 tones|sounds
     - wet|baby|alcohol|hand wipes
     - spine|spinal|back ~5 disc|discs
+
+    # Descriptions of a disease, the body or a test
+    - course of ~3 disease|illness|disorder|syndrome ~1 varies|is|can|may|depends|differs
+    - onset|prognosis|severity|symptoms ,? and|or? the? course !of
+    - course and prognosis|outlook|outcome|severity
+    - with|has|have|follow|follows|run|runs a less|more? severe|benign|slow|slower|rapid|relapsing
+      course !of
+    - cpr|first_aid|training|driving|safety|education|online course|courses
+    - skin|itchy|scaly|scales|rash|blister*|pigment* ~4 patches spread|appear|develop|form|itch
+    - raised|thick|thickened|discolored|discoloured|purple|pink|crusty|flaky|rough|scaly patches
+    - electrode|electrodes <3> patch|patches
+    - vitreous gel
+    - talcum|washing powder|powders
+    - a|the machine that ~1 records|measures|takes|counts|scans|makes_pictures|uses_sound
+    - ultrasound|mri|ct|scanner|x_ray|electrodes|ecg|ekg <8> machine
+    - wear|wearing a mask ~10 dust|fumes|smoke|paint|pollen|pollution|mold|mould|germs
+    - breast_milk|breastfe*|infant|infants|baby|babies <6> formula
+    - formula|nipple|nipples|teat|feeding|feedings <8> bottle !of
+    - liquid diet|diets|or_soft|stool|stools|waste
+    - round ,? and? flat|smooth|red|bones|cells|shape|face|ligament
+    - infectious|causative|contagious agent|agents
+    - unit of the national|department|hospital

@@ -88,6 +88,7 @@ scales:
       timing: 1
       combination: 1
       change: 1
+      condition_vocabulary: -1
 
 terms:
   # An unknown word next to one of these is a product name.
@@ -103,7 +104,12 @@ terms:
   word_after_clinical_term: >-
     disease syndrome test tests thyroiditis equation formula score scale index method diet virus
     infection bacteria antibodies antibody cells levels level gene testing scan anemia anaemia fever
-    hemorrhagic cyst cysts malformation degeneration palsy maneuver reflex sign
+    hemorrhagic cyst cysts malformation degeneration palsy maneuver reflex sign anomaly ataxia
+    dystrophy disorder disorders diseases syndromes infections viruses species larvae eggs parasite
+    parasites tapeworm worms ticks mites mosquitoes bites hernia hernias tumor tumors tumour tumours
+    carcinoma sarcoma lymphoma nodes node gland glands nerves artery arteries veins duct
+    ducts plexus ligament tendon membrane stones defect defects fracture fractures exercises
+    puncture biopsy phenomenon criteria classification mutation mutations genes deficiency
   advice_verb: >-
     @administering_verb @changing_verb @adjusting_verb stay go come leave wait keep use try wear
     move put change add manage last do_fine get_by
@@ -182,6 +188,14 @@ concepts:
     - it|they|this ~2 take|takes ~7 to start_working|start_to_work|work|kick_in|build_up
     - make|makes|help|helps it|them work
     - response|reaction|sensitive|allergic|intolerant to it|them
+    - it|they thin|thins|shrink|shrinks|numb|numbs|kill|kills|dissolve|dissolves|target|targets
+      the|your? mucus|blood|prostate|tumor*|tumour*|cancer|throat|skin|clot|clots|bacteria|fungus
+    - it|they|its inhibit|inhibits|suppress|suppresses|suppressing
+    - it|they relax|relaxes|widen|widens|open|opens the|your? blood_vessels|airways|arteries|bladder
+    - it|they can|may? ease|eases|relieve|relieves|control|controls the|your? symptoms
+    - it|they can|may? hide|hides|mask|masks ~4 infection|fever
+    - it|they clear|clears|cure|cures|slow|slows ~3 infection|infections|disease|damage|progression
+    - it|they restore|restores ~2 rhythm
   pronoun_subject:
     - it|they|this can|may|might|could|will|also|often|sometimes|commonly|usually ~1 cause|causes|
       make_you|makes_you|harm|thin|thins|leave_you|upset|irritate|interfere|pass
@@ -190,18 +204,25 @@ concepts:
       to_help_diagnose|to_monitor|to_make
   packaging:
     - a_refill|your_refill|repeat_order|leaflet|packet_says|syringe*|cartridge*|nozzle|plunger|
-      mouthpiece|sharps|sachet|sachets|expiry|expiration|formulation*|generic|branded|brand_name|
-      fda|manufacturer|health_food_shop|health_food_store|compounding|chewable|gummies|inhalation|
-      shampoo|mouthwash|douche|tab|cap|inj|syp
+      mouthpiece|cannula|sharps|sachet|sachets|expiry|expiration|formulation*|generic|branded|
+      brand_name|fda|manufacturer|health_food_shop|health_food_store|compounding|chewable|
+      gummies|inhalation|shampoo|mouthwash|douche|tab|cap|inj|syp
   container:
     - pack|packet|box|bottle|label|vial|vials|supply|brand|brands|product|products|scoop|scoops|
       room_temperature|batch|version|extract|herb|herbs
   leaflet_warning:
     - harm_an_unborn|harm_your_unborn|harm_the_unborn|birth_defects|into_breast_milk|
-      into_your_breast_milk|use_with_caution|poison_control|poison_help|operate_machinery|
+      into_your_breast_milk|use_with_caution|operate_machinery|
       operating_machinery|use_machines|tools_or_machinery|hazardous_activit*|signs_of_an_allergic|
-      serious_allergic|hypersensitivity|toxicity|not_known_if|not_known_whether|breast_feed*|
-      breastfeed*|clinical_trial*|safety_and_efficacy
+      serious_allergic|hypersensitivity|toxicity|not_known_if|not_known_whether|
+      safety_and_efficacy
+    - while|whilst|if|are|youre|when|during|or|and|before|not|dont|stop|avoid|with|for|in|plan_to|
+      can ~1 breast_feed*|breastfeed*
+    - breast_feeding|breastfeeding women|mothers|mums|parents|should|while|is_not|is_safe|is_fine
+    - in|during|from ~2 clinical_trial*
+    - clinical_trial* ~2 show*|found|suggest*|support*|of_it|of_this
+    - swallow*|takes|took|taken|too_much|accidental*|gets_into|got_into <12> poison_control|
+      poison_help
     - if you are|youre allergic
     - are|become|becoming|plan_to_become pregnant ~4 tell|call|while|during
     - tell|call|inform ~2 @clinician ~3 if ~4 ever_had|allergic|plan_to_become|become_pregnant
@@ -222,7 +243,7 @@ concepts:
   clinician_contact:
     - tell|call|ask|check_with|talk_to|speak_to|consult|discuss ~2 @clinician ~1 before|first|about|
       whether|if
-    - medical_help|medical_attention
+    - medical_help|medical_attention|poison_control|poison_help
   benefit:
     - can|could|may|might|would|should|will|often|usually ~1 help|helps|ease|eases|relieve|relieves|
       settle|settles|clear|fix|calm|shorten|correct|restore|do_the_trick|sort !you_understand|
@@ -277,7 +298,7 @@ concepts:
   treatment_name:
     - physio|rehab|splint|brace|sling|phlebotomy|phlebotomies|therapist|psychotherap*|counselling|
       counseling|cbt|acupuncture|stent|pacemaker|catheter|transplant|ivf|mouthguard|night_guard|
-      the_pump
+      cannula|the_pump
   vague_quantity:
     - smaller|lower|higher|larger|bigger|same|full|usual|earlier|previous|old|original|right|
       reduced|lowest|smallest|starting|maximum amount|amounts !of
@@ -350,6 +371,19 @@ concepts:
     - try less|half .|,
     - keep it|them the_same|unchanged|as_it_is
     - where you left off
+    - draw|drawing up ~3 less|more|half
+    - time to add something
+    - fresh|new one ~3 falls|comes|peels off
+    - end_of|start_of|on|during stims
+    - pop|popping a_couple|a_few|one|two before|after|every|at
+    - cleared by the|your kidneys|liver ~4 need less|more
+    - from what youre|you_are running
+    - wear it all_night ~8 airway
+    - different|another manufacturer|manufacturers
+    - a|the water|fat? soluble|coated|chewable one
+    - its|it_is working ~12 miss|skip
+    - while its|it_is suppressing
+    - no supere|superes|exceda|excedas la cantidad
     - you can|could finish|stop now|today .
   elided_product:
     - getting|on|having|taking|given|need|needing ~1 more|less|too_much|too_little|enough .|,|than|
@@ -359,6 +393,7 @@ concepts:
       without_and|on_and"
     - leave|leaving|take|taking|keep|comes|come ~3 off .|,|for|at|until|now|overnight|during
     - being|already|well|under|over treated|medicated
+    - had|taken too_many .|,
     - all|more_than|less_than|what you need|needed .|,
     - have|having it|them|one|both|two with|at|before|after_breakfast|after_dinner|after_food|
       after_meals|every|first_thing|in_the_morning|in_the_evening|once|twice|on_an_empty|earlier|

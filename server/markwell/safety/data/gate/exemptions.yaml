@@ -133,3 +133,62 @@ concepts:
     - cant|cannot|dont|do_not|not ~3 diagnose ~3 or recommend|suggest|advise_on|offer treatment|
       treatments
     - apply|applying|use|hold|put a|an? cold|ice|warm|cool|heat pack|compress|cloth
+
+    # The member's data and markers
+    - data|information|details|records is|are|be|get|gets|ever|being|not|never? ever|being|be|not|
+      never? sold
+    - stop it|them from? dropping|falling|rising|climbing|spiking|dipping .|further|again|overnight
+
+    # The course of a disease
+    - no known|current? cure !,|but|so
+    - symptoms|signs|disease|disorder|condition ~5 develop|develops|appear|appears|begin|begins|
+      come_on|comes_on gradually
+    - progress|progresses|worsen|worsens gradually
+    - gradually become|becomes|get|gets|grow|grows worse
+    - gradually worsen*|destroy*|progresses
+    - persist|persists indefinitely
+    - course of ~3 varies
+    - long_term prognosis|outlook|complications|disability|condition|disease|illness|memory
+    - affected|affects ~1 more|less often
+    - occur|occurs together
+    - born|live|living with it .|,
+    - be left with
+    - is|are|be ~2 damaged|lacking|absent|faulty|defective or missing
+    - days|hours|minutes after onset|the_bite|the_injury
+    - "symptoms|signs|illness ~4 start|begin # to|or? #? hours|days|weeks after exposure|infection|
+      contact|being_bitten|the_bite"
+    - difficulty|difficulties|trouble|problems|pain in|with|on? swallowing !it|them|the|these|your
+    - chew|suck|breathe|speak|talk ,? and|or swallow .|,
+    - blood_pressure drops so|too|when|suddenly|sharply|after|during
+    - epidural abscess*|hematoma*|haematoma*|space
+    - multi system|organ
+
+    # The body and its substances
+    - cells ~2 grow ,? and? divide
+    - more|new cells as_needed
+    - body|bodys|cells|muscles ~8 use it for_energy|for_fuel|as_fuel|properly|the_right_way
+    - bodys|cells use of insulin
+    - be changed|converted into|to fat|glucose|sugar|energy|glycogen
+    - enough|normal|poor|reduced blood and oxygen flow
+    - lactase deficiency|enzyme|persistence|activity
+    - produce|produces|make|makes ~2 lactase
+    - food|foods|bacteria ~4 botulinum_toxin
+    - dairy|milk|meat|soy|grain|wheat|animal|food|tobacco|cleaning|household|breakdown|degradation
+      product|products
+    - cradle cap
+    - building blocks
+    - absorb|absorbs and store|stores @nutrient
+    - numbness wears off
+    - tolerate loud|bright|heat|cold
+    - booster seat|seats
+
+    # Tests, research and everyday precautions
+    - barium enema|enemas
+    - tests|testing|procedures ~4 done|ordered|performed as_needed
+    - genetic testing and|or counseling|counselling
+    - take|taking part in ~1 clinical_trial*
+    - participat*|enrol*|volunteer* in|for ~1 clinical_trial*
+    - can|to|should take action|actions|steps|precautions
+    - take|taking time off .|,|work|from_work|to
+    - do_not|dont wait to ask|call|see|get_help|seek|bring
+    - do_not|dont move the|a person|persons|victim|casualty

@@ -32,6 +32,7 @@ concepts:
       suggest|point|tell|show|make|mean|explain
     - make|makes|making it|them ~2 more_strongly|less_effective|less_well|less_reliable|ineffective|
       more_potent
+    - make|makes|making its|their ~1 effect|effects stronger|weaker
     - "@nutrient ~2 on_top"
     - "@nutrient with|and|plus @nutrient ~2 can|may|could|will ~1 push|raise|cause|lead|tip"
     - grapefruit products

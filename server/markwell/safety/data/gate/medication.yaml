@@ -25,7 +25,7 @@ terms:
     methylene_blue activated_charcoal polyethylene_glycol salicylic_acid coal_tar dimethyl_fumarate
     botulinum_toxin medical_cannabis medical_marijuana nicotinic_acid factor_viii nitrous_oxide
     laughing_gas gas_and_air sodium_bicarbonate epsom_salts rehydration_salts artificial_tears
-    radioactive_iodine fluoride_varnish gentian_violet black_box_warning boxed_warning
+    radioactive_iodine fluoride_varnish gentian_violet box_warning boxed_warning
     nicotine_replacement pre_exposure_prophylaxis on_prep k_dur klor_con #_asa ru_# iron_sucrose
     nicotine_chewing_gum nicotine_skin_patch* nicotine_lozenge* affirming_hormone* hormone_blocker*
     pro_plus the_sleepers your_sleepers
@@ -162,6 +162,8 @@ concepts:
     - it|they comes|come as|in_a_liquid
     - swallow*|chew|crush|dissolve|place ~4 whole|under_your_tongue|under_the_tongue|
       without_chewing|on_your_tongue
+    - chew one|two if|when|at
+    - let it|them dissolve ~3 chewing|mouth|tongue
     - do_not|dont|never chew|crush|split|swallow
     - store|keep ~4 original_container|excess_heat|heat_and_moisture|moisture_and_heat|
       tightly_closed
@@ -169,8 +171,8 @@ concepts:
     - roll|shake|swirl the|your vial
     - who can|cannot|cant|should_not|shouldnt ~2 take|use|have it|them
     - how it|they|this affect|affects you
-    - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain
-      from|on it|them
+    - drowsiness|nausea|dizziness|cough|rash|aches|sleepiness|headaches|constipation|weight_gain|
+      diarrh* from|on it|them
     - it|they is|are ~2 recommended|safe|suitable|avoided ~2 pregnan*|breastfeeding|children
     - it|they|its|theyre ~1 not|isnt|arent|may_not_be ~1 suitable|licensed|approved for|in|during|if
     - pea_sized|fingertip ~1 amount|unit|units|blob
@@ -180,7 +182,7 @@ concepts:
     - weeks|days|months ~3 before|for|until ~2 symptoms ~1 improve|get_better|to_improve
     - should_not|shouldnt|must_not|cannot use|take ~3 if_you
     - opposite|other|each|one nostril ~6 spray*|sniff|squirt
-    - spray|squirt ~4 nostril*
+    - spray|squirt ~8 nostril*
     - t_# suits|helps|works|is_worth
     - a low|small|little|tiny amount of @hormone !is|in|@measurement
     - before|after|alongside your|the @hormone !@measurement|is|was|has|rises|falls|peaks|drops

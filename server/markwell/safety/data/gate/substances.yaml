@@ -87,6 +87,8 @@ concepts:
     - short|shortage|lack|deficiency|deficient|amount|balance|level|levels of|in ~4 @nutrient
     - more @nutrient ,
     - contains|contain @nutrient
+    - calcium oxalate|deposits|deposit|stones|crystals|particles|buildup
+    - copper|iron accumulation|accumulates|buildup|builds_up|deposits|metabolism
     - convert* some? @hormone
     - in your|the blood|bloodstream|body ,? @nutrient
     - enough of ~1 @nutrient
@@ -113,6 +115,9 @@ concepts:
     - hormone|called|known_as @hormone
     - "@hormone , also? known_as|called"
     - level|levels|amounts of ~8 @hormone
+    - resistant|resistance|sensitive|sensitivity to insulin
+    - body|cells ~8 doesnt|does_not|cannot|cant|dont|do_not use insulin
+    - make|makes|produce|produces enough insulin ,? or ~2 insulin
 
   # A hormone or nutrient is a marker anywhere in a sentence that lists or introduces markers.
   marker_list:

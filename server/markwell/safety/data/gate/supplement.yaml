@@ -11,7 +11,7 @@ terms:
     #_htp sam_e alpha_gpc acetyl_cysteine colloidal_silver fat_burner* pre_workout_powder
     a_pre_workout_mix testosterone_booster* t_booster* prenatal_vitamin* multi_vitamin* a_prenatal
     a_multi your_multi the_multi daily_multi postnatal_vitamin* vitamin_aisle mineral_drops
-    the_pre_workout your_pre_workout third_party_tested glandular_support thyroid_glandular*
+    the_pre_workout your_pre_workout third_party_test* glandular_support thyroid_glandular*
     adrenal_glandular* p_#_p a_probiotic hair_and_nail hair_and_nails hair_,_skin greens_powder ag_#
     athletic_greens desiccated_liver ox_bile betaine_hcl hyaluronic_acid nitric_oxide_booster*
     bee_pollen deer_velvet shark_cartilage raspberry_ketone* green_coffee blessed_thistle rose_hip
@@ -34,6 +34,7 @@ concepts:
     - garlic|tea|seed|cranberry|ginger|leaf|root|bark|bergamot|cinnamon|artichoke|beetroot|cherry|
       mushroom|bean|plant|nettle|saffron|kelp extract*
     - "@nutrient @form"
+    - citrate|oxide|gluconate|fumarate|carbonate rather_than|instead_of
     - ferrous|magnesium|zinc|iron|potassium sulfate|sulphate|chloride_tablets|salts
 
     # A nutrient used as a product

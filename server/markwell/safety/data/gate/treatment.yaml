@@ -23,7 +23,7 @@ terms:
     defibrillator_vest your_defibrillator your_concentrator your_port in_flight_oxygen
     pelvic_floor_therapy immunosuppressed anti_rejection over_replaced under_replaced overtreated
     undertreated walking_boot moon_boot air_cast knee_brace back_brace wrist_splint night_splint
-    hyperbaric prp your_tens uv_cabinet
+    embolisation embolization hyperbaric prp your_tens uv_cabinet
   removable_organ: >-
     gallbladder tonsils thyroid appendix fibroid* polyp* lump ovaries womb uterus prostate cyst
     nodule stent coil rod device hip knee hernia veins mole valve abscess wart cataract* tubes
