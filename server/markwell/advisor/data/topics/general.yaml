@@ -72,10 +72,10 @@
   keywords: [morning light, morning sun, morning sunlight, daylight, light therapy, sad lamp, snooze, wake up earlier, get up earlier]
   summary: Ten to thirty minutes of outdoor light soon after waking steadies your body clock and helps sleep and mood. To wake earlier, move your alarm by about 20 minutes every few days.
 - id: exercise_and_sleep
-  title: exercise and sleep
-  keywords: ["exercise|exercising|workout|training|running + help|improve|affect|better + sleep", "working out|workout|exercise|exercising|gym + night|late|evening + sleep"]
+  title: exercise, sleep and the time of day
+  keywords: ["exercise|exercising|workout|training|running + help|improve|affect|better + sleep", "working out|workout|exercise|exercising|gym + night|late|evening + sleep", "exercise|workout|work out|train|run + morning or evening|morning or night|best time|time of day|before bed"]
   signals: [sleep, workout]
-  summary: Regular exercise helps most people fall asleep sooner and sleep more deeply. Only a hard workout late at night tends to disturb sleep.
+  summary: Regular exercise helps most people fall asleep sooner and sleep more deeply. It does about as much good at any hour, and only a hard workout late at night tends to disturb sleep.
 - id: food_and_sleep
   title: food and sleep
   keywords: ["food|eat|drink|tea + help me sleep|better sleep|sleep better|for sleep", chamomile, tart cherry, warm milk]
@@ -276,7 +276,7 @@
   tips:
     - Build meals on protein and vegetables, and cut liquid calories first.
     - Lift weights twice a week to keep your muscle.
-  seek_care: Don't aim to lose weight while pregnant or underweight.
+  seek_care: Don't aim to lose weight while pregnant or underweight. See a doctor within two weeks if you are losing weight without trying.
 - id: body_weight
   title: body weight
   uses_bmi: true
@@ -370,7 +370,7 @@
   title: juice and smoothies
   keywords: [juice, smoothie, juicing]
   related_markers: [hba1c]
-  summary: Juice has the sugar of fruit without the fiber, so keep it to a small glass a day. A smoothie keeps the fiber, and is more filling with some vegetables and protein in it.
+  summary: Juice has the sugar of fruit without the fiber, so keep it to a small glass a day. Blending frees the sugar too, so a fruit smoothie counts toward that glass.
 - id: vegetables
   title: vegetables
   keywords: [vegetables, veggies, veg, broccoli, salad, five a day]
@@ -394,7 +394,7 @@
   title: shellfish
   keywords: [shrimp, prawns, shellfish, mussels, oysters, clams, crab, lobster]
   related_markers: [ldl_cholesterol, ferritin]
-  summary: Unless you are allergic, shellfish is a lean source of protein. Shrimp contains cholesterol but very little saturated fat, so it has little effect on LDL. Mussels, clams and oysters are among the most iron-rich foods.
+  summary: Unless you are allergic, shellfish is a lean source of protein. Shrimp contains cholesterol but very little saturated fat, so it has little effect on LDL. Mussels, clams and oysters are among the most iron-rich foods. Raw shellfish can carry infections, and is unsafe in pregnancy, liver disease or with a weak immune system.
 - id: weight_building
   title: gaining weight on purpose
   keywords: [how do i gain weight, how to gain weight, want to gain weight, how can i gain weight, too skinny, too thin]
@@ -405,7 +405,7 @@
   title: leaky gut and candida
   keywords: [leaky gut, candida, sibo]
   summary: Leaky gut and candida overgrowth are not recognized diagnoses in otherwise healthy people, and no routine blood test shows them or bacterial overgrowth. Lasting gut symptoms usually have another cause that can be found.
-  seek_care: See a doctor if gut symptoms last over a month, and sooner with blood or weight loss.
+  seek_care: See a doctor if gut symptoms last over a month, and this week with blood or weight loss.
 - id: sparkling_water
   title: sparkling and tap water
   keywords: [sparkling water, fizzy water, seltzer, tap water, bottled water, coconut water]
@@ -443,7 +443,7 @@
   keywords: ["calcium + enough|sources|food|eat|vegan|without|rich"]
   related_markers: [calcium]
   foods: [plain yogurt, sardines, tofu, leafy greens, fortified milk]
-  summary: Two or three calcium-rich foods a day cover most adults. Your blood calcium stays steady whatever you eat, so it can't show whether your diet has enough.
+  summary: About three servings of calcium-rich food a day cover most adults. Your blood calcium stays steady whatever you eat, so it can't show whether your diet has enough.
 - id: omega_3_foods
   title: omega-3 from food
   keywords: ["omega 3 + get|sources|food|eat|vegan|without"]
@@ -504,7 +504,7 @@
   title: oily fish
   keywords: [oily fish, fish, salmon, sardines, tuna, seafood, sushi, mackerel]
   related_markers: [triglycerides]
-  summary: Unless you are allergic, two servings of fish a week, one of them oily such as salmon or sardines, support heart health. Swordfish, shark and bigeye tuna are high in mercury. Other tuna has some, so keep it to two or three servings a week. Raw fish, as in sushi, is best avoided in pregnancy.
+  summary: Unless you are allergic, two servings of fish a week, one of them oily such as salmon or sardines, support heart health. Swordfish, shark and bigeye tuna are high in mercury. Other tuna has some, so keep it to two or three servings a week, and albacore to one in pregnancy. Raw fish, as in sushi, is best avoided in pregnancy.
 
 # Training
 - id: exercise
@@ -517,7 +517,7 @@
   tips:
     - Add no more than about 10% to your weekly volume at a time.
     - Keep most sessions at a pace where you can talk.
-  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: strength_training
   title: strength training
   keywords: [strength training, lifting, lift weights, build muscle, gain muscle, resistance training, weight training, get stronger, lift, squat, deadlift, bench press, muscle mass, crossfit, kettlebell, put on muscle, push ups, bulk up, strength routine, strength work, strength program, strength exercises, how many sets, how many reps]
@@ -536,17 +536,17 @@
   tips:
     - Keep about 80% of your time easy, and postpone hard blocks while iron stores are low.
     - Eat enough to match your training, especially carbohydrate around long sessions.
-  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: aerobic_fitness
   title: zone 2 and VO2 max
-  keywords: [zone 2, vo2, vo2max, hiit, intervals, cardio, sprints, tabata, heart rate zones]
+  keywords: [zone 2, vo2, vo2max, hiit, intervals, cardio, sprints, tabata, heart rate zones, "hiit|intervals + better|versus|vs|steady|zone 2"]
   related_markers: [ferritin, hemoglobin]
   signals: [workout, resting_heart_rate]
-  summary: Aerobic fitness is one of the strongest predictors of a long life, and 150 minutes of moderate cardio a week is the usual target. Zone 2 is the pace at which you can still speak in full sentences.
+  summary: Aerobic fitness is one of the strongest predictors of a long life, and 150 minutes of moderate cardio a week is the usual target. Zone 2 is the pace at which you can still speak in full sentences. Intervals raise fitness in less time, and steady cardio is easier to recover from.
   tips:
     - Do two or three easy sessions of 30 to 60 minutes a week.
     - Once that feels routine, add one session of four hard four-minute efforts. With low iron stores or anemia, stay with the easy sessions.
-  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: recovery
   title: recovery and overtraining
   keywords: [recovery, recover, overtraining, overtrained, rest day, readiness, deload, strain, days off, "rest + days"]
@@ -580,10 +580,6 @@
   title: eating around exercise
   keywords: ["eat|snack|food|fuel + before|after + workout|exercise|training|gym|running|run", "eating|meal + before|after + exercise|workout|run|gym"]
   summary: Sessions under an hour need no special fuel. For longer ones, eat some carbohydrate beforehand. Leave two to three hours after a large meal, or about an hour after a snack, and have a meal with protein within a few hours of finishing.
-- id: exercise_timing
-  title: when to exercise
-  keywords: ["exercise|workout|work out|train|run + morning or evening|morning or night|best time|time of day|before bed"]
-  summary: Exercise does you about as much good at any hour. Only a hard workout late at night tends to disturb sleep.
 - id: mobility
   title: stretching and mobility
   keywords: [stretching, stretch, yoga, pilates, mobility, flexibility]
@@ -603,24 +599,19 @@
   title: soreness after training
   keywords: [soreness, doms, "train|exercise|work out|run + if + sore", "train|exercise|work out|run + when|while + sore"]
   summary: Soreness peaks one to three days after new or hard exercise, and easy movement helps. It is not a measure of a good workout.
-  seek_care: Severe swelling, weakness or cola-colored urine needs care today.
+  seek_care: Severe swelling, weakness or cola-colored urine needs care now.
 - id: kinds_of_cardio
   title: swimming, cycling and other cardio
   keywords: [swimming, swim, cycling, rowing, spin class, biking, hiking, dancing, elliptical, tennis, pickleball]
   related_markers: [ferritin]
   signals: [workout]
   summary: Swimming, cycling, rowing, hiking, dancing and racket sports all train the heart about as well as running at the same effort, so choose what you enjoy. Swimming and cycling spare the joints but do little for bone.
-  seek_care: Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: exercise_and_blood_pressure
   title: exercise and blood pressure
   keywords: ["exercise|exercising|cardio|walking|lifting + blood pressure|bp"]
   summary: Regular aerobic exercise lowers blood pressure by about 5 to 8 points in people with a high reading. Strength work and holds such as wall sits also help.
-  seek_care: Ask a doctor before hard exercise if your readings are very high.
-- id: intervals_or_steady
-  title: intervals and steady cardio
-  keywords: ["hiit|intervals + better|versus|vs|steady|zone 2"]
-  related_markers: [ferritin]
-  summary: Intervals raise fitness in less time, and steady cardio is easier to recover from. Both are good for the heart, and about one hard session to every three easy ones works well. With low iron stores, keep to the easy ones.
+  seek_care: Ask a doctor before hard exercise if your readings reach 160/100.
 - id: training_plateau
   title: a training plateau
   keywords: [not getting stronger, not getting fitter, not getting faster, not building muscle, not gaining muscle, plateaued, "no progress + gym|training|lifting"]
@@ -666,7 +657,7 @@
   related_markers: [ferritin, hemoglobin]
   signals: [resting_heart_rate]
   summary: Maximum heart rate is roughly 220 minus your age, and an easy effort is about 60 to 70% of that. Heat, short sleep, caffeine, dehydration and low iron stores all push it higher at the same pace.
-  seek_care: Chest pain, faintness or an irregular beat during exercise needs urgent care.
+  seek_care: Chest pain, faintness or an irregular beat during exercise is an emergency.
 - id: wearable_accuracy
   title: how accurate wearables are
   keywords: ["oura|whoop|polar|wearable|watch|tracker|ring + accurate|trust|reliable", "sleep trackers|fitness trackers + work|accurate|worth"]
@@ -684,7 +675,7 @@
   title: exercise when you are ill
   keywords: ["exercise|train|run|work out|workout|gym|lift + a cold|sick|ill|flu|fever|covid"]
   summary: With only a runny nose or a mild sore throat, easy exercise is fine. With fever, body aches or a chesty cough, rest until a day after they have gone, then build back over a week.
-  seek_care: Chest pain, a racing heart or unusual breathlessness after an infection needs care today.
+  seek_care: Chest pain or trouble breathing after an infection is an emergency, and a racing heart at rest needs care today.
 - id: heat_and_cold
   title: saunas and cold water
   keywords: [sauna, cold plunge, ice bath, cold shower]
@@ -736,7 +727,7 @@
 - id: food_in_pregnancy
   title: food in pregnancy
   keywords: ["pregnant|pregnancy + eat|food|diet|drink|sushi|cheese|fish|coffee|alcohol|wine"]
-  summary: In pregnancy, avoid alcohol, raw or undercooked meat, fish and eggs, unpasteurized milk and soft cheese, cold deli meat, liver, and high-mercury fish such as swordfish. Keep coffee to one or two cups a day.
+  summary: In pregnancy, avoid alcohol, raw or undercooked meat, fish and eggs, unpasteurized milk and cheese, soft ripened cheese such as brie, cold deli meat, liver, and high-mercury fish such as swordfish. Keep coffee to one or two cups a day.
   seek_care: Ask your maternity team about anything that you are unsure of.
 - id: exercise_in_pregnancy
   title: exercise in pregnancy
@@ -749,7 +740,7 @@
   keywords: [postpartum, post partum, after birth, giving birth, had a baby]
   related_markers: [ferritin, hemoglobin, tsh]
   summary: Low iron stores and thyroid swings are both common in the year after a birth, and easy to mistake for ordinary tiredness.
-  seek_care: Heavy bleeding, fever or a severe headache needs care now. Tell a doctor if low mood lasts two weeks.
+  seek_care: Heavy bleeding, fever, a severe headache, chest pain, breathlessness, a swollen leg or thoughts of harm need care now. Tell a doctor if low mood lasts two weeks.
 - id: stress_and_cycles
   title: stress and your cycle
   keywords: ["stress|stressed + ovulating|ovulation|period|cycle|fertility|conceive"]
@@ -778,7 +769,7 @@
   title: the thyroid and pregnancy
   keywords: ["tsh|thyroid|hypothyroidism + conceive|pregnant|pregnancy|ivf|fertility|baby|ttc"]
   related_markers: [tsh, free_t4]
-  summary: An underactive thyroid can disturb ovulation and raises the risk of miscarriage. For someone with a known thyroid condition, specialists usually aim for a TSH under 2.5 before conception and in early pregnancy.
+  summary: An underactive thyroid can disturb ovulation and raises the risk of miscarriage. Pregnancy also shifts TSH, so the lab's usual range may not apply.
   seek_care: With a thyroid condition, see your doctor before you try, and as soon as you are pregnant.
 - id: pregnancy_testing
   title: testing for pregnancy
@@ -792,7 +783,7 @@
   is_always_relevant: true
   related_markers: [tsh, hba1c, ferritin]
   summary: If this has happened to you, I'm sorry. Most early losses come from a chance chromosome error and not from anything that you did, and most people go on to have a healthy pregnancy. After an early loss, you can usually try again once the bleeding has ended and you feel ready.
-  seek_care: See a doctor about tests after two losses. Heavy bleeding, fever or severe pain needs care now.
+  seek_care: If you are pregnant and have any bleeding or pain, get care today. Heavy bleeding, fever, faintness, or severe or one-sided pain is an emergency. See a doctor about tests after two losses.
 - id: menopause
   title: perimenopause and menopause
   is_always_relevant: true
@@ -820,6 +811,7 @@
     - Book a morning slot, and have only water for 8 to 12 hours before it.
     - Avoid alcohol and hard exercise for two days.
     - Drink a couple of glasses of water that morning, and rebook if you are unwell.
+  seek_care: If you have diabetes or are pregnant, ask your clinician before you fast.
 - id: fasting_for_a_draw
   title: fasting before a draw
   keywords: [need to fast, have to fast, should i fast, forgot to fast, didnt fast, "fast|fasting|fasted + test|draw|before|long|bloodwork", "eat|ate|coffee|drink|breakfast|tea|water + before + test|draw|bloodwork|blood work|labs", while fasting, break my fast, "eat|coffee|drink|water|breakfast + morning of|day of + test|draw", "gum|mint|brush my teeth|smoke|vape|snack + fast|fasting|fasted|test|draw", wasnt fasting, wasnt fasted, non fasting, not fasting, "cigarette|smoke|vape|gum|eat|coffee + before + bloods|test|draw", "fast|fasting + hours|do i|need|required|overnight"]
@@ -891,17 +883,12 @@
   related_markers: [ggt, alt, ast]
   summary: Regular drinking raises the liver enzymes, GGT first, and they usually fall within weeks without alcohol. Normal results do not prove that your drinking is harmless.
   seek_care: If you drink heavily every day, see a doctor before you quit, since sudden withdrawal is dangerous.
-- id: seasons_and_results
-  title: the time of year
-  keywords: ["time of year|season|winter|summer + results|labs|bloodwork"]
-  related_markers: [vitamin_d]
-  summary: The time of year matters mainly for your vitamin D result, which is lowest in late winter. Cholesterol and HbA1c also run slightly higher in winter.
 - id: travel
   title: flying and altitude
   keywords: [flying, flight, altitude, "hike|trek|trail|climb + high up|mountain"]
   related_markers: [hemoglobin]
   summary: Flying does not change most results, and weeks at altitude raise hemoglobin a little. On a long flight, drink water and walk about every hour or two.
-  seek_care: Ask a doctor before you fly with marked anemia. A swollen, painful calf after a flight needs care today.
+  seek_care: Ask a doctor before you fly with marked anemia. A swollen, painful calf after a flight needs care today, and chest pain or breathlessness is an emergency.
 - id: different_labs
   title: results from different labs
   keywords: [different lab, another lab, other lab, two labs, different ranges, "ranges + differ|different"]
@@ -918,7 +905,8 @@
 - id: sample_errors
   title: sample errors
   keywords: ["mixed up + sample|results|blood", "someone elses + results|blood|sample", wrong sample, hemolyzed, haemolysed]
-  summary: Labs rarely confuse or damage a sample, because each tube is labeled and checked. If a result doesn't fit how you feel or your earlier results, a repeat test settles it.
+  summary: Mixed-up samples are rare. Red cells do sometimes burst in the tube, which can falsely raise potassium and some enzymes, and the report then says so. Only a repeat test can show that a result was wrong.
+  seek_care: You can feel well with a seriously abnormal result, so ask a doctor before you dismiss one.
 - id: hydration_and_a_draw
   title: hydration at a draw
   keywords: ["dehydrated|dehydration + results|draw|test|affect|creatinine|bun|kidney"]
@@ -973,7 +961,7 @@
   summary: Regular aerobic exercise lowers triglycerides and lifts HDL a little, but moves LDL and ApoB by only a few percent. Food and genes matter more for those two, so fit people can still have high levels.
 - id: food_and_thyroid
   title: food and the thyroid
-  keywords: ["soy|tofu|kale|broccoli|seaweed|kelp|gluten + thyroid|tsh|hashimotos|hypothyroidism"]
+  keywords: ["soy|tofu|kale|broccoli|seaweed|gluten + thyroid|tsh|hashimotos|hypothyroidism"]
   related_markers: [tsh, free_t4]
   summary: Ordinary amounts of soy, kale and broccoli do not harm the thyroid, and avoiding gluten helps only in celiac disease. Large amounts of seaweed can upset it.
   seek_care: If you have a thyroid condition, tell your doctor before a big change in diet.
@@ -987,8 +975,9 @@
   title: how much iron food should supply
   keywords: ["how much iron + need|day|daily|eat"]
   related_markers: [ferritin]
-  summary: Women who have periods need a little over twice as much iron from their food as men do. Two or three iron-rich foods a day usually cover it, though food alone rebuilds low stores slowly.
+  summary: Women who have periods need a little over twice as much iron from their food as men do. Include an iron-rich food in most meals. Food alone is often not enough to rebuild low stores.
   foods: [lean beef, mussels, sardines, lentils, tofu, chickpeas, pumpkin seeds]
+  seek_care: A low ferritin deserves a clinician's look at the cause.
 - id: thyroid_and_iron
   title: the thyroid and iron
   keywords: ["thyroid|tsh|hypothyroidism + iron|ferritin + link|linked|related|connected|connection|affect|cause"]
@@ -1000,12 +989,12 @@
   keywords: ["exercise|exercising|training|train|running|run|workout|marathon|gym|lifting + iron|ferritin", "hike|cycling|swimming + iron|ferritin"]
   related_markers: [ferritin, hemoglobin]
   summary: Heavy training, above all running, drains iron through sweat, the gut and foot strike. With low iron stores and a normal hemoglobin, easy and moderate exercise is usually fine, but expect hard efforts to feel harder, and don't race for a time.
-  seek_care: See a doctor before a long race if your ferritin is low. Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: Don't put a low ferritin down to training until a doctor has looked for other causes. Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: seasons_and_vitamin_d
   title: sunlight and the seasons
-  keywords: ["vitamin d|vit d + winter|summer|season|sun|sunscreen|sunlight|outside"]
+  keywords: ["vitamin d|vit d + winter|summer|season|sun|sunscreen|sunlight|outside", "time of year|season|winter|summer + results|labs|bloodwork"]
   related_markers: [vitamin_d]
-  summary: Your skin makes most of your vitamin D from sunlight, so levels peak in late summer and are lowest in late winter. Short spells outdoors are enough in summer, and everyday sunscreen rarely causes a low level.
+  summary: Your skin makes most of your vitamin D from sunlight, so levels peak in late summer and are lowest in late winter. Short spells outdoors, without burning, are enough in summer, and everyday sunscreen rarely causes a low level. Other results change little with the time of year, though cholesterol and HbA1c run slightly higher in winter.
 - id: thyroid_and_lipids
   title: the thyroid and cholesterol
   keywords: ["thyroid|tsh|hypothyroidism + cholesterol|ldl|apob + affect|cause|causing|linked|related|connected|raise|why|because|link"]
@@ -1025,7 +1014,7 @@
   title: periods and iron
   keywords: ["period|menstruation + iron|ferritin"]
   related_markers: [ferritin, hemoglobin]
-  summary: Periods are the most common cause of low iron stores before menopause. Ferritin reflects months of losses, so the day of your cycle hardly changes it.
+  summary: Periods are the most common cause of low iron stores before menopause, but bleeding in the gut and celiac disease can lower them too. Ferritin reflects months of losses, so the day of your cycle hardly changes it.
   seek_care: See a doctor if your periods last over a week, or you pass large clots or bleed through your clothes.
 - id: iron_absorption
   title: absorbing iron from food
@@ -1130,7 +1119,7 @@
   title: mold, plastics and other exposures
   keywords: [mold, mould, microplastics, pfas, parasites, lyme]
   summary: A routine blood panel doesn't test for these, so your results can neither show nor rule them out.
-  seek_care: See a doctor if you have symptoms or a known exposure.
+  seek_care: See a doctor if you have symptoms or a known exposure, and today for a spreading rash or fever after a tick bite.
 - id: brain_health
   title: brain health
   keywords: [dementia, alzheimers, brain health, cognitive decline]

@@ -110,7 +110,7 @@
   seek_care: See a doctor if it stays high on a repeat, or you have fever or swollen joints.
 - id: vitamin_d
   title: low vitamin D
-  keywords: [sunlight, sunshine, sun exposure, more sun, the sun, sunbathing, tanning]
+  keywords: [sunlight, sunshine, sun exposure, more sun, the sun]
   markers: {vitamin_d: low}
   summary: Most of your vitamin D is made in skin exposed to sun, so levels are lowest in late winter. Food supplies only a small part.
   foods: [salmon, trout, sardines, eggs, fortified milk, UV-grown mushrooms]
@@ -143,7 +143,7 @@
   title: looking after your liver
   keywords: [fatty liver, nafld, masld]
   markers: {alt: high, ast: high, ggt: high}
-  indication: {marker_code: alt, flag: high, text: "A raised ALT fits a fatty liver, but it takes a scan to confirm one.", otherwise: "Blood results cannot rule out a fatty liver, which only a scan shows."}
+  indication: {marker_code: alt, flag: high, text: "A fatty liver is one of several causes of a raised ALT, and it takes a doctor's tests and a scan to tell which.", otherwise: "Blood results cannot rule out a fatty liver, which only a scan shows."}
   summary: Mildly raised liver enzymes most often come from fat in the liver, alcohol, or hard exercise in the week before the draw.
   tips:
     - Go without alcohol for a month.

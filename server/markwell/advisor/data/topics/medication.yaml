@@ -27,6 +27,7 @@
     - Take it on an empty stomach with water, 30 to 60 minutes before food or coffee, and four hours apart from iron or calcium.
     - If you miss a dose, take it when you remember that day.
     - Recheck TSH 6 to 8 weeks after any change, and tell your prescriber at once if you become pregnant.
+    - Before conception and in early pregnancy, the dose is usually set for a TSH under 2.5 mIU/L.
 - id: metformin
   title: metformin
   keywords: [metformin, glucophage]
@@ -39,7 +40,7 @@
   title: statins and other cholesterol medicines
   keywords: [statin, atorvastatin, rosuvastatin, simvastatin, pravastatin, lipitor, crestor, ezetimibe, red yeast rice, "cholesterol + medication|meds|pill|tablet|medicine|drug"]
   related_markers: [ldl_cholesterol, apolipoprotein_b, lipoprotein_a, alt]
-  indication: {marker_code: ldl_cholesterol, flag: high, text: "A raised LDL is a reason to review your heart risk, and does not by itself mean that you need a medicine.", otherwise: "I see no raised LDL in your results."}
+  indication: {marker_code: ldl_cholesterol, flag: high, text: "A raised LDL is a reason to review your heart risk, and below 190 mg/dL (4.9 mmol/L) does not by itself mean that you need a medicine.", otherwise: "I see no raised LDL in your results. On treatment, that usually means that it is working."}
   summary: Whether a statin is worthwhile depends on your overall heart risk, including age, blood pressure, smoking and family history, not on one number. If you already take one, continue until you have spoken to your prescriber.
   tips:
     - Statins lower LDL by about 30 to 50%, and lipids are rechecked after 4 to 12 weeks.
@@ -177,6 +178,11 @@
   keywords: [biotin]
   related_markers: [tsh, free_t4]
   summary: Biotin rarely helps hair unless you are deficient, and it can falsify thyroid and other hormone tests. Pause it for at least two days before a draw.
+- id: kelp
+  title: kelp and iodine supplements
+  keywords: [kelp, "iodine + supplement|drops|tablets|take|taking"]
+  related_markers: [tsh, free_t4]
+  summary: Kelp and high-dose iodine can make the thyroid underactive or overactive, and the amount in kelp products varies widely. Avoid them unless a doctor has found that you lack iodine, above all with a thyroid condition or in pregnancy.
 - id: antihistamines
   title: antihistamines
   keywords: [antihistamine, cetirizine, loratadine, fexofenadine, zyrtec, claritin, allegra]
@@ -184,11 +190,11 @@
 - id: probiotics_and_collagen
   title: probiotics, collagen and greens powders
   keywords: [probiotic, collagen, greens powder, ag1]
-  summary: These are generally safe for healthy adults, but evidence of benefit is limited, and none of them corrects a flagged result. Check with your prescriber if you are pregnant or your immune system is weakened.
+  summary: These are generally safe for healthy adults, but evidence of benefit is limited, and none of them corrects a flagged result. Check with your prescriber if you are pregnant, take warfarin or your immune system is weakened.
 - id: supplements_before_a_draw
   title: supplements before a draw
   keywords: ["vitamins|supplements|medication|meds|pills|tablets + before + test|draw|bloods|bloodwork|labs"]
-  summary: Keep taking prescribed medicines unless your prescriber says otherwise. Pause biotin for at least two days before a draw, because it distorts thyroid and other tests, and leave iron and other supplements until after it on the day.
+  summary: Keep taking prescribed medicines unless your prescriber says otherwise. If you use insulin or a sulfonylurea, ask how to take it before you fast. Pause biotin for at least two days before a draw, because it distorts thyroid and other tests, and leave iron and other supplements until after it on the day.
 - id: prenatal_vitamins
   title: prenatal vitamins
   keywords: [prenatal, folic acid]

@@ -10,7 +10,7 @@
     - Swap one hard workout for a walk until your energy returns.
     - Use the daily check-in, so that a pattern has a chance to show.
   detail: Tiredness that lifts after a few good nights usually comes from sleep or workload. Tiredness that rest does not touch, for more than a month, is more likely to have a physical cause.
-  seek_care: See a doctor if it lasts over a month. Get care today if you feel faint or breathless.
+  seek_care: See a doctor if it lasts over a month, and sooner with weight loss, fever or night sweats. Get care today if you feel faint or breathless.
 - id: hair_loss
   title: hair shedding
   keywords: [hair loss, "hair + falling|shedding|thinning|losing|thinner|thin|lose|clumps", bald, balding, alopecia, "hair + coming out|comes out|falls|fall out|shed|sheds|shower|brush|drain|receding|breaking", hairline, "ponytail + thinner|thin", "eyebrows|eyelashes + thinning|falling|thin", "hair + dry|brittle|dull", "hair + pillow|plughole"]
@@ -41,7 +41,7 @@
     - Keep sleep, meals and caffeine at steady times, weekends included.
     - Note the day, length and likely trigger of each one for a month.
     - Check your blood pressure if you have not this year.
-  seek_care: A sudden severe headache, or one with fever, a stiff neck, weakness or vision loss, is an emergency. See a doctor if they are new, frequent or getting worse.
+  seek_care: A sudden severe headache, one after a blow to the head, or one with fever, a stiff neck, confusion, weakness or vision loss, is an emergency. See a doctor if they are new, frequent or getting worse.
 - id: dizziness
   title: dizziness
   keywords: [dizzy, dizziness, lightheaded, light headed, vertigo, woozy, head rush, feel faint, feeling faint, room spins, room spinning, "stand up|standing up + stars|spots|dark|wobbly|faint|black", off balance, unsteady, giddy]
@@ -68,7 +68,7 @@
   tips:
     - Keep the bedroom cool and use layers that you can throw off.
     - Skip alcohol and spicy food in the evening for two weeks and compare.
-  seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss.
+  seek_care: See a doctor this week if sweats soak the sheets, or come with fever, swollen glands or weight loss. A cold sweat with chest pain or faintness is an emergency.
 - id: palpitations
   title: palpitations
   keywords: [palpitations, "heart + racing|races|fluttering|flutters|pounding|pounds|skips|skipping|thumping|irregular|funny|weird|beating fast", skipped beats, "chest + flutter|fluttery|fluttering|pounding|thumping", "heart + flip|flops|skip|skipped|jumps|thuds|flutter|hammering|race", "feel|hear + my heartbeat"]
@@ -78,7 +78,7 @@
   tips:
     - Cut caffeine and alcohol for two weeks.
     - Note your pulse, how long each episode lasts and what you were doing.
-  seek_care: Get emergency care if they come with chest pain, breathlessness or fainting. See a doctor if they keep returning.
+  seek_care: Get emergency care if they don't settle, or come with chest pain, breathlessness or fainting. See a doctor if they keep returning, and this week if your pulse is irregular.
 - id: breathlessness
   title: breathlessness on effort
   keywords: [out of breath, breathless, winded, short of breath, shortness of breath, puffed, catch my breath, huffing, puffing, panting, "breathing|breathe + harder|heavy|stairs", out of puff]
@@ -88,7 +88,7 @@
   tips:
     - Keep exercise at a pace where you can talk until you know the cause.
     - Note what brings it on, such as how many stairs.
-  seek_care: New breathlessness needs a doctor this week. At rest, or with chest pain or a swollen calf, it is an emergency.
+  seek_care: New breathlessness needs a doctor this week, and today if it is getting worse. If it is sudden, happens at rest, or comes with chest pain or a swollen calf, it is an emergency.
 - id: weight_gain
   title: weight gain
   keywords: [weight gain, "gain|gaining|gained|putting on|put on + weight", cant lose weight, not losing weight, getting heavier, "gain|gaining|gained|put on|putting on + pounds|lbs|kg|kilos", "weight|scale + wont budge|creeping|going up|wont shift|stuck|plateau", getting fat]
@@ -101,13 +101,13 @@
   seek_care: See a doctor promptly if you gain weight within days and have swollen legs or breathlessness.
 - id: unexplained_weight_loss
   title: unplanned weight loss
-  keywords: ["weight|kg|kilos|pounds|lbs + without trying|unexplained|no reason|unintentional", no appetite, loss of appetite, lost my appetite, "lost|losing|dropped + wasnt trying|not trying|without meaning"]
+  keywords: ["weight|kg|kilos|pounds|lbs + without trying|unexplained|no reason|unintentional", keep losing weight, why am i losing weight, no appetite, loss of appetite, lost my appetite, "lost|losing|dropped + wasnt trying|not trying|without meaning"]
   markers: {tsh: low, hba1c: high, hemoglobin: low, hs_crp: high, albumin: low}
   signals: [weight]
   summary: Stress and low mood can blunt appetite, but weight that falls without a reason always deserves an examination.
   tips:
     - Weigh yourself weekly at the same time of day, and bring the record along.
-  seek_care: See a doctor within two weeks if you have lost 5% of your weight in six months without trying.
+  seek_care: See a doctor within two weeks if you keep losing weight without trying, or your appetite does not return. Get care today if you are also very thirsty or vomiting.
 - id: low_mood
   title: low mood
   keywords: [low mood, depressed, depression, feel down, feeling down, feel low, feeling low, sad, unmotivated, no motivation, mood swings, irritable, tearful, crying, snappy, zero motivation, feel flat, feeling flat, feel blah, feeling blah, moody, grumpy, down in the dumps, "no|lost + interest|joy", winter blues, lonely, cant be bothered, feel empty, feel hopeless, "been + low lately|down lately"]
@@ -117,7 +117,7 @@
   tips:
     - Tell one person you trust how you have been feeling.
     - Get outside for a short walk each morning, even when you don't feel like it.
-  seek_care: See a doctor if it lasts two weeks or more. If you ever feel unsafe, tap Get urgent help below.
+  seek_care: See a doctor if it lasts two weeks or more. If you ever feel unsafe or think about harming yourself, tap Get urgent help below.
 - id: anxiety
   title: anxiety
   keywords: [anxious, anxiety, panic, on edge, jittery, feel nervous, always nervous, feeling nervous]
@@ -145,7 +145,7 @@
   summary: New or harder exercise and viral infections cause most aches, and both clear within a week or so.
   tips:
     - Keep moving gently, and wait for the ache to fade before your next hard session.
-  seek_care: Get care today if your urine turns dark brown or the weakness is getting worse.
+  seek_care: Sudden weakness of the face, an arm or a leg is an emergency. Get care today if your urine turns dark brown or the weakness is getting worse. See a doctor if aches last over two weeks.
 - id: joint_pain
   title: joint pain
   keywords: ["joint|knee|hip|shoulder|wrist|elbow + pain|ache|hurt|stiff|sore|swollen|aching", arthritis, "joint|knee|hip|shoulder|wrist|elbow|fingers|knuckles|ankle + click|clicking|crack|cracking|creak|creaky|pop|popping|stiffness|hurting|achy|killing|aches"]
@@ -188,7 +188,7 @@
   summary: Salty food, heat, caffeine and evening drinks are the harmless causes. Constant thirst is a classic sign of high blood sugar.
   tips:
     - Note how much you drink and how often you go for two days.
-  seek_care: Get care today if you are also losing weight, vomiting or unusually drowsy. See a doctor if it lasts over a week.
+  seek_care: Get emergency care if you are also vomiting, breathing fast or unusually drowsy, and care today if you are losing weight. See a doctor if it lasts over a few days.
 - id: bloating
   title: bloating
   keywords: [bloated, bloating, gassy, ibs, irritable bowel, gas, farting, flatulence, burping, "stomach|belly|tummy + swells|distended|balloon|gurgling|puffy", "stomach|belly|tummy + huge|gets big|blows up|swollen", bloat, bad wind, trapped wind, windy]
@@ -213,7 +213,7 @@
   tips:
     - Add fiber gradually. Two kiwis or a handful of prunes a day work well.
     - Drink more water, and allow unhurried time after breakfast.
-  seek_care: See a doctor if the change lasts over three weeks, or you notice blood or weight loss.
+  seek_care: Get care now for severe pain, vomiting or a hard, swollen belly. See a doctor if the change lasts over three weeks, or you notice blood or weight loss.
 - id: diarrhea
   title: diarrhea
   keywords: [diarrhea, diarrhoea, loose stools, the runs, "stool|poop|poo + loose|watery|runny"]
@@ -229,7 +229,7 @@
   tips:
     - Finish eating three hours before bed, and keep evening meals small.
     - Cut back on alcohol, coffee and rich food to find your triggers.
-  seek_care: Chest pressure with sweating or breathlessness is an emergency. See a doctor if food sticks or heartburn lasts three weeks.
+  seek_care: Chest pressure with sweating or breathlessness is an emergency, as are black stools or vomiting blood. See a doctor if food sticks, you are losing weight or heartburn lasts three weeks.
 - id: nausea
   title: nausea and vomiting
   keywords: [nausea, nauseous, nauseated, queasy, feel sick, vomit, vomiting, throwing up, threw up]
@@ -237,7 +237,7 @@
   summary: Infections, reflux, migraine, anxiety and early pregnancy are the common causes.
   tips:
     - Eat small, plain meals and sip fluids between them.
-  seek_care: Get care today if you cannot keep fluids down, have severe pain or your skin looks yellow. See a doctor if it lasts over a week.
+  seek_care: Vomiting blood, or vomiting with severe pain, chest pain, a severe headache or confusion, is an emergency. Get care today if you cannot keep fluids down, have diabetes or look yellow. See a doctor if vomiting lasts two days, or nausea a week.
 - id: bruising
   title: easy bruising or bleeding
   keywords: [bruise, bruising, nosebleeds, bleeding gums, "gums + bleed|bleeding"]
@@ -263,7 +263,7 @@
   tips:
     - Rest, drink plenty, and leave hard exercise until the fever has gone.
     - Wait two weeks after you recover before a routine draw.
-  seek_care: Get care today for trouble breathing, chest pain, or a fever that lasts over three days. See a doctor about a cough that lasts over three weeks.
+  seek_care: Trouble breathing, chest pain, confusion, or a fever with a stiff neck or a rash that doesn't fade under a pressed glass is an emergency. Get care today if you cough up blood or a fever lasts over three days. See a doctor about a cough that lasts over three weeks.
 - id: dry_skin
   title: dry or itchy skin and brittle nails
   keywords: ["skin + dry|itchy|flaky|itching", itchy, itching, "nails + brittle|spoon|breaking|ridges|weak|break", "nails + splitting|split|peeling|peel|cracking|chipping|soft|thin|flaking|snap|snapping", "skin|heels|hands + cracked|cracking|peeling|scaly|rough", dandruff, "fingernails|toenails + brittle|breaking|splitting|peeling|ridges|weak", "scalp + flaky|itchy|dry"]
@@ -290,13 +290,13 @@
     - Work on sleep and alcohol first, since both move desire within weeks.
   seek_care: See a doctor if it lasts for months or troubles you. Erection problems can be an early sign of artery disease.
 - id: swelling
-  title: swollen ankles
+  title: swelling and puffiness
   keywords: ["ankles|legs|feet + swollen|swelling|puffy", water retention, edema, puffy face, "face|fingers|hands|eyes + puffy", sock marks]
   markers: {albumin: low, egfr: low, tsh: high}
   summary: Mild swelling in both ankles by evening usually comes from long sitting or standing, heat or salty food.
   tips:
     - Walk for a few minutes each hour, and raise your feet when you rest.
-  seek_care: Get care today if only one leg is swollen, or if you are also breathless or pregnant. See a doctor if it lasts over a few days.
+  seek_care: Swelling of the lips or tongue, or swelling with chest pain or breathlessness, is an emergency. Get care today if only one leg is swollen, it came on suddenly or you are pregnant. See a doctor if it lasts over a few days.
 - id: cravings
   title: cravings and energy dips
   keywords: [cravings, craving, always hungry, afternoon crash, afternoon slump, "crash|sleepy|tired + after lunch|after eating|after meals", "crash|shaky|slump + afternoon|sweet|between meals", "crash|slump|hit a wall + day|2pm|3pm|4pm|lunch", hungry all the time, hangry, food coma, crave, "shaky + eat|meal|hungry|eaten", "shaky|jittery + sweaty|breakfast|lunch|hours after", cant stop eating, cant stop snacking, overeating, binge eating]
@@ -306,7 +306,7 @@
   tips:
     - Put protein and fiber in breakfast and lunch.
     - Walk for ten minutes after eating.
-  seek_care: See a doctor if you get shaky, sweaty or confused between meals.
+  seek_care: See a doctor if you get shaky or sweaty between meals, today if you have diabetes, or if eating feels out of control. Confusion or fainting is an emergency.
 - id: heavy_periods
   title: heavy periods
   keywords: ["period + heavy|heavier|clots", heavy bleeding, menorrhagia, "soak|soaking|bleed through|bleeding through|flooding + pad|tampon|cup|period", "period + days long|lasts|lasting|lasted|wont stop|dragging on"]
@@ -357,7 +357,7 @@
   title: a lump or swollen glands
   keywords: [lump, swollen glands, lymph nodes, "glands|neck|armpit + swollen|swelling"]
   summary: Most lumps are harmless, but only an examination can tell, whatever your blood results show. Glands that are tender during an infection should settle in two to three weeks.
-  seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats.
+  seek_care: See a doctor within two weeks, and sooner if it is hard or growing, or you have night sweats. Swelling that makes it hard to breathe or swallow is an emergency.
 - id: blurred_vision
   title: blurred vision or dry eyes
   keywords: [blurry, blurred, dry eyes, eye strain, eyesight, "eyes + dry|gritty", "vision + fuzzy|worse"]
@@ -365,14 +365,14 @@
   summary: Gradual blurring is usually dry eyes, screen strain or a need for new glasses.
   tips:
     - Look into the distance for 20 seconds every 20 minutes of screen time.
-  seek_care: Sudden vision loss, flashes or a painful red eye is an emergency. Otherwise book an eye exam.
+  seek_care: Sudden blurring, double vision or vision loss, flashes, or a painful red eye is an emergency. Otherwise book an eye exam.
 - id: ear_symptoms
   title: ear trouble
   keywords: [tinnitus, "ear + ringing|pain|ache|blocked|hurts", earache, "ear + pulse|heartbeat|whooshing|buzzing|full|muffled", "ear + popping|pop|itchy"]
   summary: Ear symptoms mostly come from wax, congestion, infection or loud noise, and someone needs to look inside to tell which.
   tips:
     - Keep cotton swabs out of the ear, and protect it from loud noise.
-  seek_care: Get care today for sudden hearing loss. See a doctor if pain lasts three days, or ringing is one-sided or pulses.
+  seek_care: Get care today for sudden hearing loss, fever, discharge or swelling behind the ear. See a doctor if pain lasts three days, or ringing is one-sided or pulses.
 - id: hay_fever
   title: hay fever and congestion
   keywords: [hay fever, hayfever, seasonal allergies, pollen, sneezing, congestion, stuffy nose, sinus]
@@ -387,7 +387,7 @@
   summary: Single ulcers usually follow a small injury or stress, and heal within two weeks.
   tips:
     - Use a soft toothbrush, and avoid sharp or acidic food until it heals.
-  seek_care: See a doctor or dentist about any ulcer that lasts three weeks.
+  seek_care: Sudden swelling of the tongue or lips is an emergency. See a doctor or dentist about any ulcer, discolored area or soreness that lasts three weeks.
 - id: changing_mole
   title: a changing mole
   keywords: [mole, "spot|freckle|sore + changing|changed|wont heal|not healing"]
@@ -417,7 +417,7 @@
   keywords: [look pale, looking pale, so pale, pale skin, paler, "look|looking|skin|face + pale|pasty|washed out|grey"]
   markers: {hemoglobin: low, ferritin: low, vitamin_b12: low}
   summary: Skin color is a poor guide by itself, and a blood count is the way to check for anemia.
-  seek_care: See a doctor this week if it is new, and today if you are also breathless or faint.
+  seek_care: See a doctor this week if it is new, and today if you are also breathless or faint. Suddenly turning gray, blue or clammy is an emergency.
 - id: jaundice
   title: yellow skin or eyes
   keywords: [jaundice, "yellow|yellowish + skin|eyes"]
@@ -427,13 +427,13 @@
   title: chest discomfort
   keywords: ["chest + pain|tight|tightness|pressure|ache|hurts|discomfort|twinge|heavy"]
   summary: Muscles and reflux cause many chest pains, but neither I nor a routine blood panel can rule out the heart or lungs.
-  seek_care: Call emergency services if it is happening now, lasts over a few minutes, or comes with sweating or breathlessness. Otherwise call a doctor today.
+  seek_care: Call emergency services if it is happening now, lasts over a few minutes, spreads to your arm, jaw or back, or comes with sweating, nausea or breathlessness. Otherwise call a doctor today, and avoid exertion until then.
 - id: fainting
   title: fainting
   keywords: [fainted, passed out, blacked out, fainting]
   related_markers: [hemoglobin, glucose]
   summary: Standing for long, heat, pain and dehydration cause most faints. A heart rhythm problem can too, and blood results do not show that.
-  seek_care: Call a doctor today, and don't drive until then. Fainting during exercise, with chest pain or in pregnancy is an emergency.
+  seek_care: Call a doctor today, and don't drive until then. It is an emergency if it happened during exercise, lying down or in pregnancy, came with chest pain, palpitations, a seizure or a head injury, or you have not fully recovered.
 - id: tremor
   title: shaky hands
   keywords: [tremor, trembling, "hands + shake|shaky|shaking", tremble, "hand|fingers + shakes|wobble|unsteady"]
@@ -441,12 +441,12 @@
   summary: Caffeine, short sleep, anxiety and missed meals all bring out a fine tremor.
   tips:
     - Halve your caffeine for two weeks and compare.
-  seek_care: See a doctor if it lasts over two weeks, affects one side or happens at rest.
+  seek_care: See a doctor if it lasts over two weeks, affects one side or happens at rest. Get care now if it comes with confusion or fever, or follows cutting down on heavy drinking.
 - id: swallowing
   title: throat trouble
   keywords: [swallowing, hard to swallow, food gets stuck, hoarse, "lump|stuck + throat"]
   summary: Most throat trouble comes from a cold or from reflux. Blood tests cannot examine the throat.
-  seek_care: See a doctor this week if food sticks, or if hoarseness has lasted three weeks. Being unable to swallow saliva is an emergency.
+  seek_care: See a doctor this week if swallowing is hard or food sticks, or if hoarseness has lasted three weeks. Trouble breathing, being unable to swallow saliva, or sudden trouble with slurred speech is an emergency.
 - id: calf_pain
   title: calf pain
   keywords: ["calf + pain|hurts|sore|swollen|tender|ache"]
@@ -456,7 +456,7 @@
   title: bleeding between periods
   keywords: [spotting, "bleeding|bleed + between periods|after sex|after menopause"]
   summary: Hormone shifts, pregnancy, polyps and infections can all cause it, and it takes an examination to tell which.
-  seek_care: See a doctor within two weeks, and this week if you are past menopause. If you could be pregnant, get care today.
+  seek_care: See a doctor within two weeks, and this week if you are past menopause. If you could be pregnant, get care today. Heavy bleeding, faintness or one-sided pain is an emergency.
 - id: pelvic_symptoms
   title: pelvic or vaginal symptoms
   keywords: [pelvic pain, endometriosis, thrush, yeast infection, "vaginal|vagina + discharge|dryness|itching|pain", "sex + painful|hurts"]
@@ -476,7 +476,7 @@
   summary: Most sprains and overuse injuries ease within two to six weeks, and blood tests say nothing about them.
   tips:
     - Rest for a day or two, then return to gentle movement.
-  seek_care: Get care today if you can't walk, or the limb is numb or out of shape. See a doctor if it is no better in two weeks.
+  seek_care: Get care today if you heard a snap or can't walk, and now if the limb is numb, cold or out of shape. See a doctor if it is no better in two weeks.
 - id: cold_sores
   title: cold sores
   keywords: [cold sores, keep getting cold sores]
@@ -496,32 +496,32 @@
   title: visible veins
   keywords: [varicose, spider veins, bulging veins]
   summary: Varicose veins run in families and are usually harmless. Walking and raising your legs ease the aching.
-  seek_care: A painful, swollen calf needs care today. See a doctor if the skin over a vein changes or breaks.
+  seek_care: A painful, swollen calf needs care today, and a bleeding vein needs care now. See a doctor if the skin over a vein changes or breaks.
 - id: wheezing
   title: wheezing
   keywords: [wheeze, wheezing, wheezy, "asthma + worse|flare|playing up"]
   summary: Wheezing usually comes from asthma, an allergy or a chest infection, and it takes a breathing test to tell.
-  seek_care: See a doctor this week about new wheezing. Struggling to breathe or speak is an emergency.
+  seek_care: Call a doctor today about new wheezing, or asthma that is getting worse. Struggling to breathe or speak, or wheezing with hives or swollen lips, is an emergency.
 - id: flushing
   title: flushing
   keywords: ["face|cheeks + red|flush|flushed|flushing|burning", rosacea]
   summary: Heat, alcohol, spicy food, rosacea and the years around menopause are the usual causes.
-  seek_care: See a doctor if it persists, and today if it comes with fever, wheezing or a racing heart.
+  seek_care: Flushing with wheezing, swollen lips or faintness is an emergency. See a doctor if it persists, and today if it comes with fever or a racing heart.
 - id: side_stitch
   title: a side stitch
   keywords: [stitch]
-  summary: A stitch is harmless, and is more likely after a large meal or drink in the two hours before exercise. Slow down and breathe deeply until it passes.
-  seek_care: Pain in the chest, or pain that continues at rest, needs urgent care.
+  summary: A stitch during exercise is usually harmless, and is more likely after a large meal or drink in the two hours before exercise. Slow down and breathe deeply until it passes.
+  seek_care: Pain in the chest is an emergency. Get care today if the pain continues at rest.
 - id: floaters
   title: floaters and flashes
   keywords: [floaters, "flashes + vision|eye|seeing"]
   summary: A few long-standing floaters are common and harmless, but only an eye examination can check the retina.
-  seek_care: A sudden shower of floaters, flashes or a shadow over your vision needs an eye doctor today.
+  seek_care: New floaters, a sudden increase in them, or flashes need an eye doctor today. A shadow over your vision, or any loss of sight, is an emergency.
 - id: eye_irritation
   title: an irritated eye
   keywords: [stye, pink eye, conjunctivitis, "eye + red|itchy|watery|watering|bloodshot|crusty"]
   summary: Styes and red or watery eyes mostly come from a blocked gland, an allergy or a mild infection, and blood results say little about them. A warm, clean compress helps a stye.
-  seek_care: Get care today for eye pain, a change in vision, or a red eye while you wear contact lenses.
+  seek_care: Get care today for eye pain, pain from light, or a red eye while you wear contact lenses. A change in vision, an injury or a chemical splash needs care now. See a doctor if it lasts over a week.
 - id: nail_marks
   title: marks on the nails
   keywords: ["nails|fingernails|toenails + white spots|spots|lines|yellow|thick|dark|streak|fungus"]
@@ -532,20 +532,20 @@
   keywords: ["foot|heel|arch|toe|feet + pain|hurts|hurt|sore|ache|throbbing|killing"]
   markers: {uric_acid: high}
   summary: Heel or arch pain usually follows more walking or running, or worn shoes. A suddenly hot, swollen big toe suggests gout.
-  seek_care: Get care today for a hot, swollen joint, if you can't bear weight, or if you have diabetes. See a doctor if it lasts over two weeks.
+  seek_care: A foot that suddenly turns cold, pale or blue is an emergency. Get care today for a hot, swollen joint, if you can't bear weight, or if you have diabetes. See a doctor if it lasts over two weeks.
 - id: bowel_changes
   title: a change in bowel habit
   keywords: [bowel habits, bowel movements, "stool|poop|poo + pale|floating|floats|greasy|green|yellow|thin|mucus|changed"]
   related_markers: [hemoglobin, ferritin]
   summary: Food changes the color and form of stool from day to day. A change that lasts is what matters, and blood results cannot rule out a bowel problem.
-  seek_care: See a doctor if it lasts three weeks, and today for blood, black stools, or pale stools with yellow skin.
+  seek_care: See a doctor if it lasts three weeks, and today for blood, or pale stools with yellow skin. Black, sticky stools are an emergency.
 - id: falling_performance
   title: a drop in training performance
   keywords: ["runs|pace|workouts|rides|lifts|training|running + slower|harder|sluggish|tanked|suffering|struggling", "legs + heavy|like lead|dead", "performance + dropped|worse|declining|tanked", getting slower, "legs + concrete|cement|jelly", "pace + fallen|dropped|slowed|dropping|off"]
   markers: {ferritin: low, hemoglobin: low, tsh: any, vitamin_d: low}
   signals: [recovery, resting_heart_rate]
   summary: Too little rest, sleep or food, and a recent infection, are the usual causes that blood tests miss.
-  seek_care: See a doctor if two easy weeks don't help. Chest pain, faintness or unusual breathlessness during exercise needs urgent care.
+  seek_care: See a doctor if two easy weeks don't help. Chest pain, faintness or unusual breathlessness during exercise is an emergency.
 - id: taste_and_smell
   title: a change in taste, smell or breath
   keywords: [metallic taste, bad breath, sense of smell, sense of taste, "taste + mouth|metal|funny|weird|lost"]
@@ -557,7 +557,7 @@
   keywords: ["cuts|wounds|scratches|grazes + heal|healing"]
   markers: {hba1c: high, glucose: high, zinc: low, hemoglobin: low}
   summary: Smoking, poor circulation and too little protein also slow healing.
-  seek_care: Get care today for spreading redness, pus or fever, and see a doctor about a wound that is still open after three weeks.
+  seek_care: Get care today for spreading redness, pus or fever, or for any foot wound if you have diabetes. See a doctor about a wound that is still open after three weeks.
 - id: dark_circles
   title: dark circles
   keywords: [dark circles, eye bags, bags under my eyes]
@@ -569,7 +569,7 @@
   title: neck pain and teeth grinding
   keywords: ["neck + stiff|pain|sore|ache|hurts|crick|tight", "jaw + clench|clenching|clicks|clicking", "teeth + grind|grinding"]
   summary: Posture, sleeping position and stress are the usual causes of a sore neck, and blood tests say little about them. A dentist can check your teeth for signs of clenching or grinding.
-  seek_care: A stiff neck with fever or a severe headache is an emergency, as is jaw pain with chest pressure. See a doctor or dentist if it lasts over two weeks.
+  seek_care: Neck pain after a fall or crash, or with fever, a severe headache or weakness, is an emergency, as is jaw pain with chest pressure. See a doctor or dentist if it lasts over two weeks.
 - id: urine_changes
   title: a change in your urine
   keywords: ["pee|urine|wee + foamy|frothy|bubbly|dark|cloudy|smell|smells|smelly|orange|brown|color|colour"]
@@ -588,4 +588,4 @@
   is_broad: true
   keywords: [pain, painful, hurts, hurting, ache, aching, sore, swollen, swelling, bleeding, discharge, stiff, toothache, unwell, feel ill, feel awful, feel terrible, "my + eye|nose|throat|tooth|teeth|jaw|neck|arm|hand|finger|thumb|leg|foot|feet|toe|heel|skin|scalp|lips|tongue|voice|stomach|belly|groin|testicle + feels|feel|keeps|keep|looks|look|weird|funny|strange|odd|gone|goes|turned|burning|tight|locks|smell|smells", throbbing, stabbing, stinging, tender, bump, blister]
   summary: I have no guide to that symptom, so I can't say what is behind it. Normal blood results would not rule out a problem.
-  seek_care: Get care today if it is severe, came on suddenly or comes with fever. See a doctor if it lasts over a week or keeps returning.
+  seek_care: Get emergency care if it is sudden and severe, or comes with chest pain, trouble breathing or heavy bleeding. Get care today if it is getting worse or comes with fever. See a doctor if it lasts over a week or keeps returning.
