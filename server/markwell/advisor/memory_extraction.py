@@ -24,8 +24,8 @@ _ADVERB = r"(?:\ (?:also|usually|always|often|currently|recently|just|mostly|sti
 _LASTING_STATEMENT = re.compile(
     rf"""^(?:
     {_I_AM}{_ADVERB}\ (?:not\ |no\ longer\ )?(?:an?\ )?
-        (?:vegan|vegetarian|pescatarian|pregnant|\d+\ weeks\ pregnant|breastfeeding|allergic
-        |(?:lactose|gluten)\ intolerant|diabetic|celiac|coeliac|smoker|runner|cyclist|nurse
+        (?:vegan|vegetarian|pescatarian|pregnant|\d+\ (?:weeks|months)\ pregnant|breastfeeding
+        |allergic|(?:lactose|gluten)\ intolerant|diabetic|celiac|coeliac|smoker|runner|cyclist|nurse
         |blood\ donor|shift\ worker|training\ for|taking|trying\ (?:to\ (?:conceive|get\ pregnant
         |lose\ weight|quit)|for\ a\ baby)|on\ (?!my\b|the\ way|holiday|vacation)
         |(?:peri)?menopausal)

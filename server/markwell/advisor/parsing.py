@@ -44,6 +44,11 @@ def parse_question(
     *older_turns, previous_turn = earlier_turns
     if previous_turn.urgent_text:
         return replace(question, referenced_turn_count=0 if question.has_subject else 1)
+    if older_turns and _is_thanks_or_greeting(previous_turn.question):
+        # The subject is in the turn before, and the review gate must read that turn.
+        question = parse_question(text, marker_code, older_turns)
+        turn_count = question.referenced_turn_count + 1 if question.is_follow_up else 0
+        return replace(question, referenced_turn_count=turn_count)
     previous = parse_question(previous_turn.question, previous_turn.marker_code, older_turns)
     answers = (*previous.referenced_answers, previous_turn.answer)
     return _merge_with_previous(replace(question, referenced_answers=answers), previous)
@@ -150,6 +155,11 @@ def _select_medication_topics(topics: Sequence[Topic]) -> tuple[Topic, ...]:
     return tuple([topic for topic in medication_topics if not topic.is_broad] or medication_topics)
 
 
+def _is_thanks_or_greeting(text: str) -> bool:
+    question = _parse_text(text)
+    return question.intent in (Intent.THANKS, Intent.GREETING) and not question.has_subject
+
+
 def _depends_on_previous_turn(question: Question) -> bool:
     if question.intent in CONVERSATIONAL_INTENTS and not question.has_reference_word:
         return False
@@ -191,6 +201,8 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
         # "Should I worry?" is about what was not understood, and not about the results.
         unknown_count = previous.unknown_word_count
         return replace(question, unknown_word_count=unknown_count, referenced_turn_count=turn_count)
+    # "Should I worry?" after "My dad has diabetes" is about the member.
+    is_family_history = not previous.is_about_symptom and not is_question(previous.text)
     return replace(
         question,
         # After "Could it be my thyroid?", the subject is still the symptom.
@@ -199,5 +211,6 @@ def _merge_with_previous(question: Question, previous: Question) -> Question:
         medication_topics=previous.medication_topics,
         mentions_all_results=previous.is_overview,
         inherits_subject=True,
+        inherits_other_person=previous.is_about_other_person and not is_family_history,
         referenced_turn_count=turn_count,
     )

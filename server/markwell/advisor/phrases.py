@@ -2,10 +2,11 @@
 
 import re
 import sys
+from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import chain, islice, product
+from itertools import chain, product
 from typing import Generic, TypeVar
 
 from rapidfuzz import process
@@ -38,6 +39,8 @@ def tokenize(text: str) -> Phrase:
 class SpellingCorrector:
     def __init__(self, target_words: Iterable[str], valid_words: Collection[str]) -> None:
         self._valid_words = valid_words
+        # A sorted list, because a set of these words would cost every worker megabytes.
+        self._ordinary_words = sorted(load_english_words()[:ORDINARY_WORD_COUNT])
         # Typos rarely change the first letter, and requiring it avoids most false corrections.
         self._targets_by_initial: dict[str, list[str]] = defaultdict(list)
         for word in sorted(target_words):
@@ -56,8 +59,8 @@ class SpellingCorrector:
         if match is None:
             return word
         is_past_tense = word.removeprefix(match[0]) in ("d", "ed")
-        # A scan, because a set of these words would cost every worker megabytes.
-        is_ordinary = word in islice(load_english_words(), ORDINARY_WORD_COUNT)
+        index = bisect_left(self._ordinary_words, word)
+        is_ordinary = word in self._ordinary_words[index : index + 1]
         return match[0] if is_past_tense or not is_ordinary else word
 
 

@@ -33,7 +33,7 @@ _OTHER_PERSON = re.compile(
 _ADVICE_OPENER = re.compile(r"^\W*(?:how |when |where )?should i\b", re.IGNORECASE)
 _YES_OR_NO_OPENERS = frozenset(tokenize("am are can could do does is may should will would"))
 _OWN_RISK = re.compile(
-    r"\b(?:am i|will i|could i|do i have|(?:for|affect) me|i am|i['’]m|i feel|mine|i .* too"
+    r"\b(?:am i|will i|could i|do i have|(?:for|affect|about) me|i am|i['’]m|i feel|mine|i .* too"
     r"|my (?:own|risk|results|labs|bloods|numbers|levels)|i (?:get|be) (?:tested|checked)"
     r"|(?:is|are|does|do|check|(?:how|what)['’]?s) my)\b",
     re.IGNORECASE,
@@ -79,6 +79,8 @@ class Question:
     is_long_message: bool = False
     # True if the subject is the previous turn's, because the text has none.
     inherits_subject: bool = False
+    # True if the inherited subject was about another person.
+    inherits_other_person: bool = False
 
     @property
     def is_follow_up(self) -> bool:
@@ -99,6 +101,10 @@ class Question:
         return [topic for topic in topics if not topic.yields_to_markers][:MAX_OTHER_TOPICS]
 
     @property
+    def symptom_topics(self) -> list[Topic]:
+        return [topic for topic in self.topics if topic.kind is TopicKind.SYMPTOM]
+
+    @property
     def asks_about_own_data(self) -> bool:
         """Whether the member's own figures are the direct answer, as in "How is my sleep?"."""
         return _OWN_DATA_OPENER.search(self.text) is not None
@@ -110,7 +116,8 @@ class Question:
     @property
     def is_about_other_person(self) -> bool:
         own_text = re.sub(_RELATIVE, "", self.text, flags=re.IGNORECASE)
-        return bool(_OTHER_PERSON.search(self.text)) and not _OWN_RISK.search(own_text)
+        names_other_person = self.inherits_other_person or bool(_OTHER_PERSON.search(self.text))
+        return names_other_person and not _OWN_RISK.search(own_text)
 
     @property
     def mentions_pregnancy(self) -> bool:

@@ -20,7 +20,18 @@ _AVERSION = re.compile(
 )
 # Having none of these is the complaint, so "no energy" denies nothing.
 _DESIRABLE_WORDS = frozenset(
-    {"energy", "libido", "sex", "concentration", "concentrate", "immunity"}
+    {
+        "energy",
+        "libido",
+        "sex",
+        "concentration",
+        "concentrate",
+        "immunity",
+        "sense",
+        "bowel",
+        "erection",
+        "swallowing",
+    }
 )
 
 

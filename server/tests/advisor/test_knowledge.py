@@ -133,6 +133,8 @@ def test_targets_pass_the_review_gate():
         ("Which markers are borderline?", "Hello"),
         ("What does a high TSH mean?", "Hello"),
         ("Can I have satay?", "Hello"),
+        ("I feel sick after eating satay", "Hello"),
+        ("My baby has a rash", "Hello"),
         ("Can gardening cause high LDL?", "Hello"),
         ("Write a poem about iron", "Hello"),
     ],
@@ -141,3 +143,14 @@ def test_composed_answer_passes_the_review_gate(text, previous_text):
     answer = answer_question(text, turns=[Turn(previous_text)], food_allergies=("peanuts",))
 
     assert list_held_phrases(f"{answer.text}\n{answer.reasoning}") == []
+
+
+def test_question_about_kelp_needs_a_clinician():
+    assert answer_question("Is kelp good for my thyroid?").needs_clinician
+
+
+@pytest.mark.parametrize(
+    "topic_id", ["cold_and_flu", "flushing", "nausea", "swelling", "unlisted_symptom", "wheezing"]
+)
+def test_symptom_with_a_dangerous_cause_names_an_emergency(topic_id):
+    assert "emergency" in TOPICS[topic_id].seek_care

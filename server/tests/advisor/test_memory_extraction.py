@@ -11,6 +11,7 @@ from markwell.advisor.memory_extraction import extract_facts
         ("By the way, I work nights and I run 12.5 km", ["I work nights", "I run 12.5 km"]),
         ("My dad had a heart attack at 52. Should I worry?", ["My dad had a heart attack at 52"]),
         ("I have really heavy periods", ["I have really heavy periods"]),
+        ("I'm 7 months pregnant", ["I'm 7 months pregnant"]),
         ("I'm training for a marathon so how much should I eat", ["I'm training for a marathon"]),
         ("I don't eat fish or eggs", ["I don't eat fish or eggs"]),
     ],

@@ -146,6 +146,13 @@ def test_answer_to_a_doubtful_message_opens_with_the_warning(chat, monkeypatch):
     assert answer["text"].startswith(f"{PHYSICAL_WARNING}\n\nApoB")
 
 
+def test_medication_follow_up_after_thanks_is_held(chat):
+    chat.ask_question("Can I skip my insulin?")
+    chat.ask_question("Thanks")
+
+    assert chat.ask_question("So is that a yes?")["reviewStatus"] == "held"
+
+
 def test_emergency_text_is_repeated_for_each_follow_up(chat):
     chat.ask_question(EMERGENCY_TEXT)
     chat.ask_question("ok")

@@ -17,6 +17,10 @@ HIDDEN_ALLERGEN_TEXT = (
     "The food that you mention often contains that, so avoid it unless the label or the cook "
     "confirms that it doesn't."
 )
+REACTION_TEXT = (
+    "If you have eaten it, this may be an allergic reaction. Call a doctor now, and emergency "
+    "services for swelling of the mouth or throat, wheezing, vomiting or faintness."
+)
 GLUTEN_TEXT = (
     "**You've told us that you need to avoid gluten.** The food that you mention usually contains "
     "it, so choose only a version that is labeled gluten-free."
@@ -32,7 +36,7 @@ _STATED_ALLERGY = re.compile(
 )
 # Stating an allergy is not asking about the allergen, and ovaries do not hold food.
 _OTHER_MENTION = re.compile(
-    r"allergic to \w+|\w+ allergy|freez\w* (?:my )?eggs|eggs? (?:count|freezing|quality|left)",
+    r"allergic to \w+|\b\w+ allergy|freez\w* (?:my )?eggs|eggs? (?:count|freezing|quality|left)",
     re.IGNORECASE,
 )
 
@@ -48,6 +52,8 @@ def warn_of_food_allergies(answer: Answer, context: MemberContext, question: Que
         return
     names = join_words(name.replace("_", " ") for name in named_allergies or hidden_allergies)
     advice = NAMED_ALLERGEN_TEXT if named_allergies else HIDDEN_ALLERGEN_TEXT
+    if question.is_about_symptom:
+        advice = f"{advice} {REACTION_TEXT}"
     _open_with_warning(answer, f"**You've told us that you're allergic to {names}.** {advice}")
 
 

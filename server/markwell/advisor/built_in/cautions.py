@@ -1,4 +1,4 @@
-"""Warnings that lead an answer, whatever it is about."""
+"""Warnings that any answer can need, whatever it is about."""
 
 from collections.abc import Iterator
 
@@ -31,6 +31,13 @@ def note_differing_values(answer: Answer, context: MemberContext, question: Ques
         answer.offers_clinician = True
     elif any(_list_contradictions(context, question, claimed_values)):
         answer.paragraphs.insert(0, DIFFERING_VALUE_TEXT)
+
+
+def add_missing_care_advice(answer: Answer, question: Question) -> None:
+    """Ensure that `answer` says when to seek care for every symptom of `question`."""
+    for topic in question.symptom_topics:
+        if topic.seek_care not in answer.text:
+            answer.add_paragraph(f"**{wording.capitalize_first(topic.title)}.**", topic.seek_care)
 
 
 def warn_of_critical_results(answer: Answer, context: MemberContext) -> None:

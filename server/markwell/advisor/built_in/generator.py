@@ -32,6 +32,9 @@ OTHER_PERSON_TEXT = (
     "I only have your records, and my guidance is written for adults, so I can't judge this for "
     "someone else. Their own doctor is the right person to ask, today if they seem unwell."
 )
+OTHER_PERSON_CARE_TEXT = (
+    'To an adult I would say: "{advice}" A baby or young child needs care sooner than that.'
+)
 ESCALATION_DRAFT_TEXT = (
     "This is best assessed in an appointment, where a doctor can ask more and examine you. Please "
     "book one, and get care today if you feel unwell or are getting worse."
@@ -53,7 +56,8 @@ def generate_answer(
         context = replace(context, depth=Depth.DEEP)
     is_about_medicine = is_about_treatment or bool(question.medication_topics)
     if _is_for_other_person(context, question, is_about_medicine):
-        answer.add_paragraph(OTHER_PERSON_TEXT)
+        _write_other_person_answer(answer, question)
+        answer.needs_clinician = is_about_medicine
     elif is_about_medicine or question.intent is Intent.MEDICATION_LIST:
         write_medication_draft(answer, context, question)
     elif _needs_only_acknowledgement(context, question):
@@ -73,18 +77,30 @@ def generate_answer(
         _remove_repetition(answer, question)
     warn_of_gluten(answer, context, question)
     warn_of_food_allergies(answer, context, question)
+    cautions.add_missing_care_advice(answer, question)
     cautions.note_differing_values(answer, context, question)
     cautions.warn_of_critical_results(answer, context)
     _record_sources(answer, context, question)
     return answer
 
 
-def _is_for_other_person(context: MemberContext, question: Question, is_medicine: bool) -> bool:
+def _is_for_other_person(
+    context: MemberContext, question: Question, is_about_medicine: bool
+) -> bool:
+    names_member = "i" in tokenize(question.text)
     # "My mum has amoxicillin, can I take it?" needs the member's own allergy check.
-    if is_medicine and "i" in tokenize(question.text):
+    if is_about_medicine and names_member:
         return False
+    if question.is_about_symptom and not names_member:
+        return question.is_about_other_person
     # Without a question, "My dad has diabetes" is family history to remember.
     return question.is_about_other_person and not _is_plain_statement(context, question)
+
+
+def _write_other_person_answer(answer: Answer, question: Question) -> None:
+    answer.add_paragraph(OTHER_PERSON_TEXT)
+    if advice := " ".join(topic.seek_care for topic in question.symptom_topics):
+        answer.add_paragraph(OTHER_PERSON_CARE_TEXT.format(advice=advice))
 
 
 def _needs_only_acknowledgement(context: MemberContext, question: Question) -> bool:

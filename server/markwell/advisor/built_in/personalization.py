@@ -10,6 +10,7 @@ from markwell.advisor.answers import Answer
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Direction, Entry, Topic, matches_direction, read_data_file
 from markwell.advisor.phrases import KeywordIndex, tokenize
+from markwell.advisor.questions import Question
 from markwell.phrasing import join_words
 
 MAX_FOOD_COUNT = 5
@@ -22,6 +23,7 @@ _FOOD_RESTRICTION = re.compile(
     re.IGNORECASE,
 )
 _AVERSION = re.compile(r"allerg|intoleran|co?eliac|hate|dislike|n'?t like", re.IGNORECASE)
+_STATED_PREGNANCY = re.compile(r"I(?: am|'?m) (?:\d+ (?:weeks|months) )?pregnant", re.IGNORECASE)
 # What follows is still eaten, as in "I don't eat meat, only fish".
 _EXCEPTION = re.compile(r",\s*(?:only|just)\b|\b(?:except|apart from|other than)\b", re.IGNORECASE)
 
@@ -58,6 +60,12 @@ def _load_factor_index() -> KeywordIndex[tuple[PersonalFactor, bool]]:
         for factor in load_personal_factors()
         for keyword in (*factor.keywords, *factor.negated_keywords)
     )
+
+
+def is_pregnant(context: MemberContext, question: Question) -> bool:
+    """Whether the profile, a memory fact or `question` mentions a pregnancy."""
+    has_stated_pregnancy = any(map(_STATED_PREGNANCY.match, context.memory_facts))
+    return context.is_pregnant or has_stated_pregnancy or question.mentions_pregnancy
 
 
 def states_aversion(fact: str) -> bool:

@@ -35,10 +35,8 @@ def write_plain_summary(answer: Answer, context: MemberContext, question: Questi
     elif flagged:
         answer.cite_results(*flagged)
         for result in flagged:
-            name, topic = (
-                format_marker_name(result.marker_code),
-                find_improvement_topic(result),
-            )
+            name = format_marker_name(result.marker_code)
+            topic = find_improvement_topic(result)
             answer.add_paragraph(
                 f"**Your {name} {wording.choose_verb([result])} too {result.flag}.**",
                 result.biomarker.explanation.about,

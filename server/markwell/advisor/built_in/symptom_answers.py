@@ -6,7 +6,7 @@ from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections, wording
 from markwell.advisor.built_in.guidance import suggest_follow_ups, write_guidance
 from markwell.advisor.built_in.marker_answers import ACTION_INTENTS, write_marker_answer
-from markwell.advisor.built_in.personalization import describe_personal_factors
+from markwell.advisor.built_in.personalization import describe_personal_factors, is_pregnant
 from markwell.advisor.context import MarkerResult, MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind, matches_direction
 from markwell.advisor.questions import Question
@@ -17,7 +17,7 @@ from markwell.results.flags import Flag
 
 MAX_CITED_IN_RANGE = 2
 
-WORSENING_TEXT = "**Since it is getting worse, see a doctor in the next day or two.**"
+WORSENING_TEXT = "**Since it is getting worse, call a doctor today.**"
 PREGNANCY_TEXT = (
     "In pregnancy, tell your maternity team about any new symptom the same day. Bleeding, a severe "
     "headache, vision changes or fewer movements from the baby need care now."
@@ -31,10 +31,21 @@ def write_symptom_answer(
     if question.inherits_subject and question.intent is Intent.WORSE:
         answer.add_paragraph(WORSENING_TEXT, topic.seek_care)
         answer.offers_clinician = True
-        return
-    if causes and question.inherits_subject and question.intent in (Intent.CHANGE, Intent.CAUSE):
+    elif causes and question.inherits_subject and question.intent in (Intent.CHANGE, Intent.CAUSE):
         write_marker_answer(answer, context, question.intent, [r.marker_code for r in causes])
-        return
+    else:
+        _write_assessment(answer, context, question, topic, causes)
+    if is_pregnant(context, question):
+        answer.add_paragraph(PREGNANCY_TEXT)
+
+
+def _write_assessment(
+    answer: Answer,
+    context: MemberContext,
+    question: Question,
+    topic: Topic,
+    causes: Sequence[MarkerResult],
+) -> None:
     sections.record_results_read(answer, context.select_results(question.marker_codes))
     sections.record_untested_markers(answer, context, topic.markers)
     sections.record_topic_read(answer, topic)
@@ -55,8 +66,6 @@ def write_symptom_answer(
     answer.add_paragraph(topic.seek_care)
     for other_topic in question.other_topics:
         _write_other_topic(answer, context, other_topic)
-    if context.is_pregnant or question.mentions_pregnancy:
-        answer.add_paragraph(PREGNANCY_TEXT)
 
 
 def _write_other_topic(answer: Answer, context: MemberContext, topic: Topic) -> None:
@@ -154,19 +163,19 @@ def _judge_named_markers(
 ) -> None:
     """Answer a question such as "Is my thyroid making me tired?"."""
     named = context.select_results(question.named_marker_codes)
+    candidates = [result for result in named if result.marker_code in topic.markers]
     if named_causes := [result for result in named if result in causes]:
         answer.add_paragraph("Possibly.", _describe_causes(answer, context, topic, named_causes))
     elif not named:
         label = question.marker_groups[0].label
         answer.add_paragraph(f"I can't tell, because I don't have a {label} result from you yet.")
-    elif topic.markers and all(result.flag is Flag.NORMAL for result in named):
-        answer.cite_results(named[0])
-        answer.add_paragraph("Probably not.", wording.describe_status(named[0]))
+    elif candidates and all(result.flag is Flag.NORMAL for result in named):
+        answer.cite_results(candidates[0])
+        answer.add_paragraph("Probably not.", wording.describe_status(candidates[0]))
     else:
-        is_related = any(result.marker_code in topic.related_markers for result in named)
         answer.add_paragraph(
             sections.describe_results(answer, context, named),
-            "" if is_related else f"I don't know of a direct link to {topic.title}.",
+            f"That can neither confirm nor rule out a cause of {topic.title}.",
         )
     if causes and not named_causes:
         answer.add_paragraph(_describe_causes(answer, context, topic, causes))

@@ -1,10 +1,8 @@
 """Answers about a general topic, set against the member's own data."""
 
-import re
-
 from markwell.advisor.answers import Answer
 from markwell.advisor.built_in import sections
-from markwell.advisor.built_in.personalization import describe_personal_factors
+from markwell.advisor.built_in.personalization import describe_personal_factors, is_pregnant
 from markwell.advisor.context import MemberContext
 from markwell.advisor.knowledge import Topic, TopicKind
 from markwell.advisor.periods import find_period
@@ -14,8 +12,6 @@ from markwell.profiles.choices import Depth
 
 PREGNANCY_TEXT = "Advice can differ in pregnancy, so check with your maternity team."
 MISSING_PERIOD_TEXT = "I have no wearable data from {period}, so these are your recent averages."
-
-_STATED_PREGNANCY = re.compile(r"I(?: am|'?m) (?:\d+ weeks )?pregnant", re.IGNORECASE)
 
 
 def write_general_answer(
@@ -43,9 +39,7 @@ def write_general_answer(
     for other_topic in question.other_topics:
         if other_topic.kind is TopicKind.GENERAL:
             sections.add_topic_outline(answer, other_topic)
-    has_stated_pregnancy = any(map(_STATED_PREGNANCY.match, context.memory_facts))
-    is_pregnant = context.is_pregnant or has_stated_pregnancy or question.mentions_pregnancy
-    if is_pregnant and topic.id != PREGNANCY_TOPIC_ID:
+    if is_pregnant(context, question) and topic.id != PREGNANCY_TOPIC_ID:
         answer.add_paragraph(PREGNANCY_TEXT)
 
 
