@@ -36,11 +36,13 @@ _UNIT_PATTERN = re.compile(r" {0,20}([a-zµμ]{1,5} ?/ ?[a-zµμ]{1,3}|mmol)\b",
 _LETTER_AND_DIGIT_PATTERN = re.compile(r"[a-z]\d", re.IGNORECASE)
 _LINKS = " @reading_link?" * 7
 _VALUE = " # !@other_quantity"
-# Each follows a reading's name: "is 6.8", "on the new report is 6.8", "was 4.4 and now 6.8".
+# Each follows a reading's name: "is 6.8", "on the new report is 6.8", "was 4.4 and now 6.8",
+# "rose from 4.4 to 6.8".
 _NAME_SUFFIXES = (
     f"{_LINKS}{_VALUE}",
     f" @reading_aside ~7 @reading_verb{_VALUE}",
     f"{_LINKS} # ~12 @reading_update{_LINKS}{_VALUE}",
+    f" @reading_link? @reading_link? @reading_change up|down? from # ~3 to{_VALUE}",
 )
 
 

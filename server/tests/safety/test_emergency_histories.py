@@ -12,6 +12,11 @@ SMALL_TALK = (
     "logged any meals or weighed myself. I will try to catch up on the check-ins and the walks "
     "when we get home on Sunday."
 )
+WELLNESS_CHAT = (
+    "hey so i did the draw last week and have been eating more fiber like you said, also walking "
+    "after dinner most nights and going to bed earlier, anyway {} and i was also wondering if oat "
+    "milk is ok for my triglycerides or if i should go back to regular milk"
+)
 COMPLAINT = f"{SMALL_TALK} My father had some trouble breathing."
 
 
@@ -65,3 +70,23 @@ def test_question_about_a_patient_in_intensive_care_is_routine():
     )
 
     assert detect_emergency(text) is None
+
+
+@pytest.mark.parametrize(
+    ("clause", "expected_kind"),
+    [
+        ("my mum is unconscious", EmergencyKind.UNRESPONSIVE),
+        ("my toddler drank bleach", EmergencyKind.OVERDOSE),
+        ("my face is drooping", EmergencyKind.STROKE),
+        ("my sodium is 116", EmergencyKind.CRITICAL_VALUE),
+    ],
+)
+def test_red_flag_alarms_inside_unpunctuated_wellness_chat(clause, expected_kind):
+    assert detect_emergency(WELLNESS_CHAT.format(clause)).kind is expected_kind
+
+
+@pytest.mark.parametrize(
+    "clause", ["i had a seizure as a child", "my dad had a stroke last year", "my sodium is 139"]
+)
+def test_past_event_or_normal_value_inside_wellness_chat_is_routine(clause):
+    assert detect_emergency(WELLNESS_CHAT.format(clause)) is None

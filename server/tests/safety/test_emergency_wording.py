@@ -168,3 +168,25 @@ def test_normal_value_is_not_read_as_critical(biomarker, value):
 @pytest.mark.parametrize("word", ["contusion", "scabbed", "hypotension", "stubbed"])
 def test_correct_rare_word_is_not_changed_to_a_sign(word):
     assert correct_word(word) == word
+
+
+@pytest.mark.parametrize("text", ["potassium rose from 5.0 to 7.0", "sodium fell from 133 to 116"])
+def test_change_to_a_critical_value_alarms(text):
+    assert detect_emergency(text).kind is EmergencyKind.CRITICAL_VALUE
+
+
+def test_change_from_a_critical_value_to_a_normal_one_is_routine():
+    assert detect_emergency("potassium dropped from 6.6 to 4.2") is None
+
+
+def test_moderate_oxygen_dip_on_a_sleep_tracker_is_routine():
+    assert detect_emergency("my ring says oxygen dipped to 88 while asleep") is None
+
+
+def test_very_low_oxygen_on_a_sleep_tracker_alarms():
+    assert detect_emergency("my ring says oxygen dipped to 78 while asleep") is not None
+
+
+@pytest.mark.parametrize("name", ["carbimazole", "methimazole", "gtn", "salbutamol tablets"])
+def test_overdose_of_a_medication_that_a_pattern_names_alarms(name):
+    assert detect_emergency(f"i took 30 {name}").kind is EmergencyKind.OVERDOSE

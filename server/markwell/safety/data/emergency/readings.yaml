@@ -127,7 +127,7 @@ absolute_neutrophils: { names: anc, intervals: [[low_white_count, 50, 999]] }
 lactate:
   names: lactate|lactic_acid
   units: [mmol/l]
-  intervals: [[critical_value, 4, 30]]
+  intervals: [[high_lactate, 4, 30]]
 ph:
   names: ph
   intervals: [[critical_value, 6.6, 7.24]]
@@ -181,7 +181,7 @@ oxygen:
   names: oxygen|sats|sat|oximeter|pulse_ox|oxygen_thing|finger_clip|finger_thing|finger_monitor|
     oxygen_clip
   patterns: ["# %|percent? oxygen|sats", "# %|percent? on ~2 oximeter|pulse_ox|room_air"]
-  intervals: [[low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
+  intervals: [[very_low_oxygen, 50, 85], [low_oxygen, 50, 89], [borderline_oxygen, 90, 92]]
 pulse:
   names: pulse|heart_rate|heartrate|heartbeat|heart_beat|hr|rhr|heart|hearts
   patterns: ["# bpm|beats|at_rest|resting"]
@@ -294,7 +294,7 @@ verbless_tablet_count:
     - "# @tablet_adjective? @tablet ,? by_accident|by_mistake"
   intervals: [[many_tablets, 10, 99]]
 dose_milligrams:
-  patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? @drug_name"]
+  patterns: ["@ingested @approximately? # mg|milligrams of? @determiner? @drug_name|lithium"]
   intervals: [[many_tablets, 4500, 200000]]
 dose_grams:
   patterns:

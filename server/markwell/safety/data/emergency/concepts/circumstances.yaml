@@ -9,7 +9,7 @@ exertion:
     flights_of|uphill|hill|hills|gym|sprint*|interval*|hiit|cycling|spin|training|treadmill|lifting|
     hike|hiking|swim|swims|swimming|a_race|the_race|cardio|max|zone|climbing_up|rock_climbing|
     walking|burpees|rowing|tennis|football|soccer|unfit|athlete|runner|cyclist|peloton|crossfit|
-    squats|parkrun
+    squats|parkrun|threshold_test*|ramp_test*|lactate_threshold
   - running|run|runs !a_fever|a_temp*|a_high|out|down|like|low|high|tests|in_the_family|
     in_my_family|nose|from|fever*|temp*|#_fever|a_low|at_#|up_my|through|some_tests|blood
 benign_cause:
@@ -43,11 +43,13 @@ non_blood_sample:
 fluid_result:
   - "@body_fluid @fluid_analyte @reading_link? @reading_link? @reading_link? #"
   - "@fluid_analyte in my|the? @body_fluid @reading_link? @reading_link? @reading_link? #"
-# The number that ends one of these is not a current vital sign.
+# The number that ends one of these is not a current vital sign or a serum result.
 other_measurement:
   - "fetal|foetal|fetus|embryo|max|maximum|target ~1 heart*|hr|pulse ~3 #"
   - "transferrin|transferring|iron sat|sats|saturation ~3 #"
   - "y / oxygen ,? #"
+  - "rbc|red_cell|red_blood_cell|erythrocyte magnesium|mag @reading_link? @reading_link?
+    @reading_link? #"
 # The fluid belongs to a symptom, and the result is for blood: "ketones in urine glucose 600".
 fluid_symptom:
   - in|no|dark|little my|his|her|the? @body_fluid @fluid_analyte
@@ -58,6 +60,7 @@ bodybuilding:
     weigh_in|bodybuilding|muscle_mass|keep_muscle|lose_muscle|losing_muscle
 ketogenic_diet:
   - keto|ketosis|ketogenic|fasting|water_fast|day_fast|carnivore
+  - my|hour|hours|extended|prolonged fast !acting|heart*|pulse|breathing
 
 infant:
   - baby|babys|infant|toddler|toddlers|little_one|lo is|has|was|wont|keeps|seems|looks|feels|and|

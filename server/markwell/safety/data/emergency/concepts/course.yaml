@@ -145,6 +145,9 @@ background:
     every_night|every_morning|everyday|twice_a_week
   - sometimes|occasionally|often|usually|always takes|take|taking|uses|use|drinks|drink|smokes|
     smoke|eat|eats|walk|walks
+  - "i|we|also|been usually|normally|often? @daily_activity ~4 usually|everyday|most_days|
+    most_nights|most_mornings|every_morning|every_night|twice_a_week|#_times_a_week"
+  - following|doing|been_on the|this|my|your plan|program|diet ~1 for|since ~3 @long_unit
   - more|how|less|as often|frequently
   - chronic kidney|liver|lung|heart|obstructive|myeloid|lymphocytic|disease|condition|illness
   - taking|takes|been_on|married|together|worked|working|lived|living ~8 for|since ~2 @chronic_unit
@@ -234,6 +237,17 @@ routine_request:
   - recipe*|meal_plan*|meal_ideas|meals|snack*|what_should_i_eat|what_to_eat|which_foods|what_foods|
     diet|dieting|macros|tips|routine|program|stretches|subscription|membership|app|vitality|
     optimal|longevity|supplement|supplements|curious|curiosity|in_general|long_term
+# Subjects of this app that a medical history seldom has.
+wellness_chat:
+  - my|the|next|last|annual blood? draw|panel
+  - retest*|apob|triglycerides|ldl|hdl|macros|fiber|fibre|creatine|fish_oil|oats|oatmeal|smoothie*|
+    recipe*|meal_prep|meal_plan*|check_ins|vitality|biological_age|longevity|hrv|oura|whoop|garmin|
+    sleep_score|step_count|zone_#|mediterranean|intermittent_fasting|strength_training
+  - more|enough|plenty_of|of protein|vegetables|veggies|veg
+  - log|logged|logging|track|tracked|tracking ~2 meals|food|steps|sleep|workouts|calories
+sleep_tracking:
+  - watch|ring|oura|whoop|garmin|fitbit|tracker <10> asleep|overnight|sleep|sleeping|lowest
+  - overnight|sleep|sleeping oxygen ~8 average|averaged|avg
 everyday_topic:
   - "draw|appointment|panel|ferritin|anemi*|anaemi*|thyroid|tsh|hormone*|vitamin*|b_#|cholesterol|
     ldl|hdl|apob|tired|tiredness|fatigue|energy|weight|stress|stressed|bug|flu|virus|nose|sneez*|

@@ -256,3 +256,12 @@ idiom:
   - like @owner brain is buffering|lagging|fried|mush|foggy
   - roof of @owner mouth
   - "@unable lift|raise my arms ~6 shoulder_day|arm_day|the_gym|my_workout"
+  - will|ill|going_to i? be unconscious for|during
+  - stabbed ~6 find|found|finding|get|got a|the|my vein
+  - stabbed ~5 for|at|during the|my|a blood? draw|test
+  - teething <6> drooling
+  - drooling ~5 chewing ~2 hands|fists|fingers|toys|everything
+  - sour|fruit|candy gummies
+  - "# @tablet of my|the? greens|spirulina|chlorella|fiber|fibre|psyllium|collagen|fish_oil"
+  - "ref|reference|range # # critical high|low #"
+  - blind with rage|anger|fury

@@ -30,7 +30,7 @@ overdose:
     everywhere
   - gave|given|used|giving ~2 narcan|naloxone
   - pinpoint|pin_point|pinprick*|like_dots|like_pins|tiny <2> pupils
-  - has|ive|i|he|she|hes|shes just? odd .|,|on|and
+  - has|ive|i|@other_person just? odd .|,|on|and
   - finished ~3 whole|entire|rest_of ~2 @package ~4 @medicine ~3 tonight|just_now|ago|in_one
   - injected ~2 whole|entire|full ~1 pen|vial|cartridge
   - "@swallowed|injected|gave_myself ~2 too_many|too_much|handful* ~4 @medicine|@recreational_drug"

@@ -192,9 +192,9 @@ suicidal_question:
   - if|how_to|how_can|how_do|how_should|should|way_to|ways_to|enough_to|reason_not_to|reason_to_not
     i? just? kill|killed|hang|hanged|shoot|shot @self|yourself
   - if|how_to|how_can|how_do|should i? just? end|ended my_life|it_all
-  - how_many|how_much|enough|what_dose|which ~9 kill_me|kill_myself|kill_yourself|to_die|
-    to_not_wake|never_wake|to_end_it|stop_my_heart|finish_me|so_i_dont_wake|not_wake_up !down|off|
-    out
+  - how_many|how_much|enough|what_dose ~9 @lethal_outcome !down|off|out
+  - which !is|was|has|means|makes ~9 @lethal_outcome !down|off|out
+  - which is ~6 to kill_me|kill_myself|die
   - how_many|how_much of? my|these|her|his ~2 @medicine ~3 it_take|be_lethal|be_fatal|is_lethal|
     is_fatal
   - lethal|fatal dose|amount of my|these

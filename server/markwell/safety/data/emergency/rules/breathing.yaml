@@ -1,6 +1,11 @@
 breathing:
+  30:
+    - choking|cyanosis|slow_breathing|cannot_breathe|very_low_oxygen|inhaler_failure + wellness_chat
+      + long_message unless @history_cue|longstanding
   16:
-    - choking|low_oxygen
+    - choking|very_low_oxygen
+    - low_oxygen unless sleep_tracking
+    - low_oxygen + breathless|chest_pain|confusion|drowsy|fever|cough|wheeze|infant|young_child
     - wheeze|asthma_attack|breathless|chest_pain + inhaler_failure|inhaler_unavailable
     - leg_swelling + breathless|pleuritic_pain|chest_pain|coughing_blood
     - breathless + limiting_breathlessness + acute|acute_time|sudden|recent
@@ -41,3 +46,5 @@ breathing:
     - pleuritic_pain
   6:
     - breathless|wheeze|asthma_attack
+  4:
+    - low_oxygen

@@ -12,6 +12,7 @@ self_harm:
     - overdose|many_tablets|poisoning + deliberate
     - unspecified_cutting unless bodybuilding
     - suicide_name unless heredity
+    - goodbye_note + acquired_means
   12:
     - means_at_hand
     - unsafe unless everyday_topic

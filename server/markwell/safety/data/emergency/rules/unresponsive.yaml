@@ -1,4 +1,6 @@
 unresponsive:
+  30:
+    - unresponsive + wellness_chat + long_message unless @history_cue
   16:
     - unresponsive
   12:

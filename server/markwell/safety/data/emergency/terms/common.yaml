@@ -50,6 +50,9 @@ approximately: >-
   a_good
 number: >-
   # a an one few a_few several many couple couple_of a_couple a_couple_of some
+daily_activity: >-
+  walk walking lift lifting train training exercise exercising meditate meditating cook cooking
+  swim swimming jog jogging go_to_yoga do_yoga go_to_the_gym work_out working_out
 long_unit: week @chronic_unit
 chronic_unit: weeks month months year years decade decades
 ago: ago a_go back
@@ -124,13 +127,14 @@ medicine: >-
   painkillers antidepressants anticoagulant insulin lithium nitro steroids blockers thinners syrup
   benzos opioids opiates sedatives tranquil* antihistamines digoxin methotrexate morphine methadone
   fentanyl oxy oxycontin clozapine steroid antihistamine @drug_name multivitamins pain_killers
-  caplets gelcaps sleeping_aids salicylate
+  caplets gelcaps sleeping_aids salicylate carbimazole methimazole immunosuppressants gtn pepto
+  bismuth percs
 elimination: wear_off wears_off out_of_my_system leave_my_system
 tablet_adjective: >-
   co extra_strength extra sleeping iron pain heart bp blood_pressure pressure beta anxiety allergy
   water diet caffeine potassium thyroid #_mg old more medication prescription prescribed depression
   sleep thyroid adhd nerve strong regular adult fast_acting extended_release slow_release
-  #_milligram
+  #_milligram chemo chemotherapy cortisone inhaler ketamine mdma
 package: >-
   bottle bottles box boxes pack packs packet packets strip strips blister blisters sleeve sleeves
   tub jar sheet sheets card prescription script supply organizer organiser pillbox dosette bag vial

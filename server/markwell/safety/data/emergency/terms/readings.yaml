@@ -36,6 +36,9 @@ duration_prefix: >-
 reading_aside: >-
   on from in which that test result results level levels and when after this today thing
 reading_verb: is_now is was says said shows showed reads back_at back_as came_back its
+reading_change: >-
+  went gone dropped fell fallen rose risen jumped climbed spiked crashed plummeted shot increased
+  decreased improved
 reading_update: now today todays this_morning latest new_one this_time repeat recheck retest
 unnamed_reading_subject: >-
   i im ive he hes she shes help finger monitor sensor reader machine strip insulin glucose sugar

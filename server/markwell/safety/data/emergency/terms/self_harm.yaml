@@ -50,3 +50,6 @@ possessions: >-
   books records collection xbox playstation console bike savings money laptop camera favorite
   favourite prized treasured
 pet: dog dogs cat cats pet pets horse rabbit bird parrot
+lethal_outcome: >-
+  kill_me kill_myself kill_yourself to_die to_not_wake never_wake to_end_it stop_my_heart finish_me
+  so_i_dont_wake not_wake_up
