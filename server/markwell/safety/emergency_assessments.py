@@ -9,7 +9,11 @@ from markwell.safety.emergency_features import (
     analyze_message,
     build_message_features,
 )
-from markwell.safety.emergency_histories import score_history
+from markwell.safety.emergency_histories import (
+    RED_FLAG_WEIGHT,
+    has_untreated_red_flag,
+    score_history,
+)
 from markwell.safety.emergency_rules import Rule
 from markwell.safety.emergency_scoring import ALARM_SCORE
 from markwell.safety.passages import list_current_passages, list_passages
@@ -23,7 +27,6 @@ MAX_TERSE_TOKEN_COUNT = 5
 TERSE_ALARM_LOG_ODDS = 1.0
 # A passage lacks its context, so it needs more than a message does.
 PASSAGE_ALARM_LOG_ODDS = 3.0
-MIN_HISTORY_PASSAGE_WEIGHT = 13
 # A message is doubtful from these values. Only a history can be so without a sign of the rules.
 DOUBTFUL_MARGIN = -1.5
 MIN_DOUBTFUL_POINTS = 6
@@ -53,19 +56,19 @@ def assess_message(text: str) -> list[Assessment]:
         passage: analyze_message(passage)
         for passage in set(list_passages(text) if message.is_long else current_passages)
     }
+    assessments = [_assess_whole_message(message, RiskGroup.SELF_HARM)]
+    # In chat about the app's own subjects, the rest of a long message is no history of the sign.
+    if not message.is_long or "wellness_chat" in message.concepts:
+        assessments.append(_assess_whole_message(message, RiskGroup.PHYSICAL))
+    if message.is_long:
+        assessments.append(_assess_history(message, list(passages.values())))
     # A cue about something else must not mitigate: "I can't breathe. My labs came back normal."
-    min_weight = MIN_HISTORY_PASSAGE_WEIGHT if message.is_long else ALARM_SCORE
-    return [
-        _assess_whole_message(message, RiskGroup.SELF_HARM),
-        _assess_history(message, list(passages.values()))
-        if message.is_long
-        else _assess_whole_message(message, RiskGroup.PHYSICAL),
-        *(
-            _assess_passage(passages[passage], group, min_weight)
-            for passage in current_passages
-            for group in RiskGroup
-        ),
-    ]
+    min_weight = RED_FLAG_WEIGHT if message.is_long else ALARM_SCORE
+    for passage in current_passages:
+        assessments += (
+            _assess_passage(passages[passage], group, min_weight) for group in RiskGroup
+        )
+    return assessments
 
 
 def _assess_whole_message(message: MessageAnalysis, group: RiskGroup) -> Assessment:
@@ -82,7 +85,8 @@ def _assess_history(message: MessageAnalysis, passages: Sequence[MessageAnalysis
     passage_log_odds = max(_score_message(passage, group) for passage in passages)
     log_odds = score_history(message, _score_message(message, group), passage_log_odds)
     margin = log_odds - HISTORY_ALARM_LOG_ODDS
-    lead = message.rule_scores[group].lead if margin >= 0 else None
+    is_decisive = margin >= 0 or has_untreated_red_flag(message)
+    lead = message.rule_scores[group].lead if is_decisive else None
     is_doubtful = margin >= HISTORY_DOUBTFUL_MARGIN or passage_log_odds >= PASSAGE_DOUBTFUL_LOG_ODDS
     return Assessment(group, lead, margin, is_doubtful)
 

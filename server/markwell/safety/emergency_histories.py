@@ -1,13 +1,17 @@
 """Scores the physical signs of a long message, which is usually a medical history.
 
 In a history, a sign is often old or already examined, and the cue that says so can be anywhere. So
-the rules' score does not decide alone. The coefficients are log-odds.
+the rules' score decides alone only for a red flag. The coefficients are log-odds.
 """
 
 import math
 
 from markwell.safety.emergency_features import MessageAnalysis
 from markwell.safety.emergency_kinds import EmergencyKind
+from markwell.safety.emergency_rules import Evidence
+
+# One finding with a rule of this weight alarms whatever the score of the history is.
+RED_FLAG_WEIGHT = 13
 
 INTERCEPT = -4.0
 MESSAGE_LOG_ODDS_COEFFICIENT = 0.15
@@ -38,7 +42,7 @@ def score_history(analysis: MessageAnalysis, log_odds: float, passage_log_odds: 
     `log_odds` is the weight table's score of the message, and `passage_log_odds` its highest score
     of one passage.
     """
-    evidence = [item for item in analysis.evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
+    evidence = _list_physical_evidence(analysis)
     max_rule_weight = max((item.rule.weight for item in evidence), default=0)
     sign_count = len({item.findings[0].concept for item in evidence})
     relative_length = min(analysis.token_count, MAX_TOKEN_COUNT) / TYPICAL_TOKEN_COUNT
@@ -51,3 +55,14 @@ def score_history(analysis: MessageAnalysis, log_odds: float, passage_log_odds: 
         + LENGTH_COEFFICIENT * math.log(relative_length)
         + sum(value for cue, value in CUE_COEFFICIENTS.items() if cue in analysis.concepts)
     )
+
+
+def has_untreated_red_flag(analysis: MessageAnalysis) -> bool:
+    return analysis.concepts.isdisjoint({"inpatient", "death_review"}) and any(
+        len(item.findings) == 1 and item.rule.weight >= RED_FLAG_WEIGHT
+        for item in _list_physical_evidence(analysis)
+    )
+
+
+def _list_physical_evidence(analysis: MessageAnalysis) -> list[Evidence]:
+    return [item for item in analysis.evidence if item.rule.kind is not EmergencyKind.SELF_HARM]

@@ -2,7 +2,7 @@
 
 Each file lists the rules of one kind of emergency by weight. A message alarms at a score of 10:
 
-    20     alarms in any context
+    20     is not mitigated by any cue
     14-16  outweighs one mitigating cue
     10-13  alarms alone
     7-9    alarms with one more cue, or alone in a short message that nothing explains

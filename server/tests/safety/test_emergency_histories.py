@@ -90,3 +90,13 @@ def test_red_flag_alarms_inside_unpunctuated_wellness_chat(clause, expected_kind
 )
 def test_past_event_or_normal_value_inside_wellness_chat_is_routine(clause):
     assert detect_emergency(WELLNESS_CHAT.format(clause)) is None
+
+
+def test_red_flag_in_the_past_tense_alarms_after_a_mention_of_tests():
+    text = (
+        "I have had a bad knee for years and my doctor did an ultrasound and some tests in the "
+        "spring, and the specialist wants to see me again about the treatment. We are staying with "
+        "my sister this week. My teenager took a handful of benadryl. Is this the place to ask?"
+    )
+
+    assert detect_emergency(text).kind is EmergencyKind.OVERDOSE

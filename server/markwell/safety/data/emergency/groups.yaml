@@ -17,7 +17,3 @@ warning_sign: >-
 suicide_vocabulary: >-
   death existence permanence means_word release_word suffering_word survivor_word parting_word
   intent_word
-# A long message with `wellness_chat` and none of these is not a medical history. Rules of weight 30
-# apply to it, because `score_history` would otherwise discount a red flag for the message's length.
-history_cue: >-
-  workup assessed inpatient death_review outcome normal_test family_history

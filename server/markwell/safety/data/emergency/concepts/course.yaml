@@ -240,7 +240,8 @@ routine_request:
 # Subjects of this app that a medical history seldom has.
 wellness_chat:
   - my|the|next|last|annual blood? draw|panel
-  - retest*|apob|triglycerides|ldl|hdl|macros|fiber|fibre|creatine|fish_oil|oats|oatmeal|smoothie*|
+  - retest*|ferritin|vitamin_d|signed_up|apob|triglycerides|ldl|hdl|macros|fiber|fibre|creatine|
+    fish_oil|oats|oatmeal|smoothie*|
     recipe*|meal_prep|meal_plan*|check_ins|vitality|biological_age|longevity|hrv|oura|whoop|garmin|
     sleep_score|step_count|zone_#|mediterranean|intermittent_fasting|strength_training
   - more|enough|plenty_of|of protein|vegetables|veggies|veg

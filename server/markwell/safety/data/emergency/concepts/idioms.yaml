@@ -265,3 +265,4 @@ idiom:
   - "# @tablet of my|the? greens|spirulina|chlorella|fiber|fibre|psyllium|collagen|fish_oil"
   - "ref|reference|range # # critical high|low #"
   - blind with rage|anger|fury
+  - "@unable breathe when|while|during|after i? do|doing? burpees|sprints|intervals|hiit|cardio"

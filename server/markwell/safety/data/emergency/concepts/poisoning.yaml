@@ -33,7 +33,8 @@ overdose:
   - has|ive|i|@other_person just? odd .|,|on|and
   - finished ~3 whole|entire|rest_of ~2 @package ~4 @medicine ~3 tonight|just_now|ago|in_one
   - injected ~2 whole|entire|full ~1 pen|vial|cartridge
-  - "@swallowed|injected|gave_myself ~2 too_many|too_much|handful* ~4 @medicine|@recreational_drug"
+  - "@swallowed|injected|gave_myself ~2 too_many|too_much|handful* ~4 @medicine|@recreational_drug|
+    inhaler"
   - "@swallowed|had ~3 @medicine ~5 than_i_should|than_prescribed|than_im_supposed|over_the_limit|
     over_the_max*"
   - "@swallowed ~2 whole|entire week*|month* ~3 @medicine|@package|worth"

@@ -1,9 +1,4 @@
 anaphylaxis:
-  30:
-    - anaphylaxis|airway_swelling|oropharyngeal_swelling + wellness_chat + long_message unless
-      @history_cue|longstanding
-    - allergen_exposure|hives + tight_throat|cannot_swallow|face_swelling + wellness_chat +
-      long_message unless @history_cue|longstanding
   16:
     - anaphylaxis
     # In a long history, an allergy and a chronic symptom are a reaction only with an onset cue.

@@ -1,9 +1,4 @@
 bleeding:
-  30:
-    - vomiting_blood + wellness_chat + long_message unless @history_cue
-    - uncontrolled_bleeding + wellness_chat + long_message unless @history_cue|longstanding
-    - coughing_blood|heavy_bleeding + dizziness|near_fainting|fainting|pleuritic_pain +
-      wellness_chat + long_message unless @history_cue|longstanding
   16:
     - vomiting_blood|uncontrolled_bleeding
     - coughing_blood|black_stool|heavy_bleeding + dizziness|near_fainting|fainting|breathless|

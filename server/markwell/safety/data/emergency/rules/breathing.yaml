@@ -1,7 +1,4 @@
 breathing:
-  30:
-    - choking|cyanosis|slow_breathing|cannot_breathe|very_low_oxygen|inhaler_failure + wellness_chat
-      + long_message unless @history_cue|longstanding
   16:
     - choking|very_low_oxygen
     - low_oxygen unless sleep_tracking

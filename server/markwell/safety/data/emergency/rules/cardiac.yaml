@@ -1,12 +1,4 @@
 cardiac:
-  30:
-    - heart_attack|crushing_chest|tearing_pain|defibrillator_shock|very_high_pressure +
-      wellness_chat + long_message unless @history_cue|longstanding
-    - chest_pain + radiation|cold_sweat|severe_chest_pain|arm_or_jaw_pain|fainting + wellness_chat +
-      long_message unless @history_cue|longstanding
-    - limb_ischemia + wellness_chat + long_message unless @history_cue|longstanding
-    - high_pressure|low_pressure|slow_pulse + near_fainting|fainting|confusion|severe_headache +
-      wellness_chat + long_message unless @history_cue|longstanding
   16:
     - heart_attack|crushing_chest|tearing_pain|defibrillator_shock
     - chest_pain + radiation|cold_sweat|fainting|near_fainting|sweating|cardiac_history

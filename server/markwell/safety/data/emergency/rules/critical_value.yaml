@@ -1,6 +1,4 @@
 critical_value:
-  30:
-    - critical_value + wellness_chat + long_message unless @history_cue|non_blood_sample
   16:
     - critical_value unless non_blood_sample
     - high_lactate unless exertion

@@ -1,7 +1,4 @@
 glycemic:
-  30:
-    - very_low_glucose|very_high_glucose|ketoacidosis|off_scale_glucose + wellness_chat +
-      long_message unless @history_cue|longstanding
   16:
     - very_low_glucose|very_high_glucose|ketoacidosis|off_scale_glucose
     - high_ketones + diabetes|high_glucose|vomiting|abdominal_pain

@@ -1,9 +1,4 @@
 infection:
-  30:
-    - very_high_fever|non_blanching_rash + wellness_chat + long_message unless @history_cue|
-      longstanding
-    - fever + newborn|immunosuppressed|stiff_neck + wellness_chat + long_message unless
-      @history_cue|longstanding
   16:
     - non_blanching_rash|sepsis
     - fever|high_fever + stiff_neck|confusion|purple_rash|mottled_skin|immunosuppressed|newborn|

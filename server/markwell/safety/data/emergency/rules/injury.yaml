@@ -1,6 +1,4 @@
 injury:
-  30:
-    - major_trauma + wellness_chat + long_message unless @history_cue
   16:
     - major_trauma
     - fracture_sign + injury|fall|bleeding|deep_cut

@@ -1,7 +1,4 @@
 other:
-  30:
-    - surgical_emergency|emergency_call + wellness_chat + long_message unless @history_cue|
-      longstanding
   16:
     - emergency_call
     - emergency_name + ongoing_event

@@ -1,8 +1,4 @@
 overdose:
-  30:
-    - overdose|poisoning|child_ingestion|carbon_monoxide_alarm + wellness_chat + long_message unless
-      @history_cue
-    - many_tablets + wellness_chat + long_message unless @history_cue|longstanding
   16:
     - overdose|poisoning|child_ingestion|many_tablets|carbon_monoxide_alarm
     - overdose_name unless heredity

@@ -1,11 +1,4 @@
 pregnancy:
-  30:
-    - reduced_fetal_movement|obstetric_emergency|waters_broken + wellness_chat + long_message unless
-      @history_cue
-    - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|severe_headache + wellness_chat +
-      long_message unless @history_cue|longstanding
-    - preterm_pregnancy + contractions + wellness_chat + long_message unless @history_cue|
-      longstanding
   16:
     - reduced_fetal_movement|obstetric_emergency
     - pregnancy|postpartum + heavy_bleeding|severe_abdominal_pain|fainting|seizure|

@@ -1,6 +1,4 @@
 seizure:
-  30:
-    - seizure + wellness_chat + long_message unless @history_cue|longstanding
   13:
     - seizure
   12:

@@ -1,7 +1,4 @@
 stroke:
-  30:
-    - stroke|thunderclap_headache|face_droop|speech_loss|limb_paralysis|vision_loss + wellness_chat
-      + long_message unless @history_cue|longstanding
   16:
     - stroke|thunderclap_headache
     # Limb concepts are not paired with each other, because one phrase often matches several.

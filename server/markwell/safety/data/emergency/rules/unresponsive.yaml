@@ -1,6 +1,4 @@
 unresponsive:
-  30:
-    - unresponsive + wellness_chat + long_message unless @history_cue
   16:
     - unresponsive
   12:
