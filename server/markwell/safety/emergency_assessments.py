@@ -21,7 +21,7 @@ from markwell.safety.weights import compute_log_odds
 
 # Below 0, because a missed emergency costs more than a false alarm.
 ALARM_LOG_ODDS = -1.0
-HISTORY_ALARM_LOG_ODDS = -1.25
+HISTORY_ALARM_LOG_ODDS = -2.0
 # In a few words, one symptom that is frequent in emergencies ("vomiting") would decide alone.
 MAX_TERSE_TOKEN_COUNT = 5
 TERSE_ALARM_LOG_ODDS = 1.0
@@ -30,7 +30,7 @@ PASSAGE_ALARM_LOG_ODDS = 3.0
 # A message is doubtful from these values. Only a history can be so without a sign of the rules.
 DOUBTFUL_MARGIN = -1.5
 MIN_DOUBTFUL_POINTS = 6
-HISTORY_DOUBTFUL_MARGIN = -2.75
+HISTORY_DOUBTFUL_MARGIN = -2.0
 PASSAGE_DOUBTFUL_LOG_ODDS = 0.5
 
 
