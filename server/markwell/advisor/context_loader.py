@@ -19,6 +19,7 @@ from markwell.clock import calculate_age, get_local_today
 from markwell.database import db
 from markwell.logs.history import list_logged_substances
 from markwell.logs.models import LogType
+from markwell.profiles.bmi import calculate_bmi
 from markwell.profiles.choices import (
     AlcoholUse,
     Area,
@@ -56,7 +57,7 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
     member = db.session.connection().execute(_SELECT_MEMBER, {"user_id": user_id}).one()
     today = get_local_today(member.time_zone)
     marker_codes = None if needs_all_results else question.marker_codes
-    period = find_period(question.text, today)
+    period = find_period(question.text, today) if question.signal_kinds else None
     allergies = (*(member.allergies or ()), *(member.other_allergies or ()))
     substances = list_logged_substances(user_id)
     logged_supplements = [item.name for item in substances if item.type is LogType.SUPPLEMENT]
@@ -67,7 +68,7 @@ def load_context(user_id: UUID, question: Question, needs_all_results: bool) -> 
         age=calculate_age(member.dob, today),
         sex_at_birth=member.sex_at_birth,
         is_pregnant=member.pregnancy_status is PregnancyStatus.PREGNANT,
-        bmi=_compute_bmi(member.height_cm, member.weight_kg),
+        bmi=calculate_bmi(member.height_cm, member.weight_kg),
         depth=_choose_depth(question, member.depths_by_area or {}),
         results=load_results(user_id, member.lab_unit_system, marker_codes),
         signals=load_signals(user_id, question.signal_kinds, today, member.unit_system, period),
@@ -120,10 +121,6 @@ def _choose_depth(question: Question, depths_by_area: dict[str, str]) -> Depth:
         and (scope.topic_ids & topic_ids or scope.system_codes & system_codes)
     ]
     return max(depths, key=list(Depth).index, default=Depth.STANDARD)
-
-
-def _compute_bmi(height_cm: float | None, weight_kg: float | None) -> float | None:
-    return weight_kg / (height_cm / 100) ** 2 if height_cm and weight_kg else None
 
 
 def _merge_names(profile_names: list[str] | None, logged_names: list[str]) -> tuple[str, ...]:

@@ -2,7 +2,6 @@
 
 import re
 import sys
-from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -12,7 +11,7 @@ from typing import Generic, TypeVar
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from markwell.safety.word_frequencies import load_english_words
+from markwell.safety.word_frequencies import contains_word, load_english_words
 
 MIN_CORRECTABLE_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 9
@@ -39,7 +38,6 @@ def tokenize(text: str) -> Phrase:
 class SpellingCorrector:
     def __init__(self, target_words: Iterable[str], valid_words: Collection[str]) -> None:
         self._valid_words = valid_words
-        # A sorted list, because a set of these words would cost every worker megabytes.
         self._ordinary_words = sorted(load_english_words()[:ORDINARY_WORD_COUNT])
         # Typos rarely change the first letter, and requiring it avoids most false corrections.
         self._targets_by_initial: dict[str, list[str]] = defaultdict(list)
@@ -59,8 +57,7 @@ class SpellingCorrector:
         if match is None:
             return word
         is_past_tense = word.removeprefix(match[0]) in ("d", "ed")
-        index = bisect_left(self._ordinary_words, word)
-        is_ordinary = word in self._ordinary_words[index : index + 1]
+        is_ordinary = contains_word(self._ordinary_words, word)
         return match[0] if is_past_tense or not is_ordinary else word
 
 

@@ -6,6 +6,7 @@ from datetime import date
 from enum import StrEnum
 
 from markwell.clock import calculate_age
+from markwell.profiles.bmi import calculate_bmi
 from markwell.profiles.choices import ActivityLevel, Goal, PregnancyStatus, SexAtBirth
 from markwell.profiles.models import Profile
 
@@ -84,10 +85,10 @@ def _choose_adjustment(profile: Profile) -> Adjustment:
 
 
 def _allows_deficit(profile: Profile) -> bool:
-    if profile.weight_kg is None or profile.height_cm is None:
-        return False
+    bmi = calculate_bmi(profile.height_cm, profile.weight_kg)
     return (
-        profile.weight_kg / (profile.height_cm / 100) ** 2 >= MIN_BMI_FOR_DEFICIT
+        bmi is not None
+        and bmi >= MIN_BMI_FOR_DEFICIT
         and profile.pregnancy_status in (None, PregnancyStatus.NONE)
         and not any(map(_EATING_DISORDER_PATTERN.search, profile.conditions or ()))
     )

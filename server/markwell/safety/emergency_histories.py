@@ -7,7 +7,6 @@ the rules' score decides alone only for a red flag. The coefficients are log-odd
 import math
 
 from markwell.safety.emergency_features import MessageAnalysis
-from markwell.safety.emergency_kinds import EmergencyKind
 from markwell.safety.emergency_rules import Evidence
 
 # One finding with a rule of this weight alarms whatever the score of the history is.
@@ -65,4 +64,4 @@ def has_untreated_red_flag(analysis: MessageAnalysis) -> bool:
 
 
 def _list_physical_evidence(analysis: MessageAnalysis) -> list[Evidence]:
-    return [item for item in analysis.evidence if item.rule.kind is not EmergencyKind.SELF_HARM]
+    return [item for item in analysis.evidence if not item.rule.is_self_harm]

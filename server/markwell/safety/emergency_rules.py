@@ -37,6 +37,10 @@ class Rule:
     required: tuple[tuple[str, ...], ...]
     excluded: tuple[str, ...]
 
+    @property
+    def is_self_harm(self) -> bool:
+        return self.kind is EmergencyKind.SELF_HARM
+
 
 @dataclass(frozen=True)
 class Evidence:
@@ -89,7 +93,7 @@ def _apply_rule(rule: Rule, findings: Mapping[str, Sequence[Match]]) -> Iterator
 
 def _is_distinct(rule: Rule, finding: Match, other: Match) -> bool:
     """Self-harm concepts share vocabulary, so two overlapping findings are one statement."""
-    if rule.kind is EmergencyKind.SELF_HARM and measure_distance(finding, other) < 0:
+    if rule.is_self_harm and measure_distance(finding, other) < 0:
         return False
     is_same_range = (finding.start, finding.end) == (other.start, other.end)
     return finding.concept != other.concept and not is_same_range

@@ -7,7 +7,6 @@ import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from markwell.safety.emergency_kinds import EmergencyKind
 from markwell.safety.emergency_rules import Evidence, Rule, is_nearby, measure_distance
 from markwell.safety.patterns import Match
 
@@ -73,16 +72,12 @@ class RuleScore(NamedTuple):
 def score_self_harm(evidence: Sequence[Evidence], findings: Sequence[Match]) -> RuleScore:
     concepts = MODIFIERS.keys() - PHYSICAL_MODIFIERS
     cues = [cue for cue in findings if cue.concept in concepts]
-    return _score_group([item for item in evidence if _is_self_harm(item)], cues)
+    return _score_group([item for item in evidence if item.rule.is_self_harm], cues)
 
 
 def score_physical_signs(evidence: Sequence[Evidence], findings: Sequence[Match]) -> RuleScore:
     cues = [cue for cue in findings if cue.concept in MODIFIERS]
-    return _score_group([item for item in evidence if not _is_self_harm(item)], cues)
-
-
-def _is_self_harm(evidence: Evidence) -> bool:
-    return evidence.rule.kind is EmergencyKind.SELF_HARM
+    return _score_group([item for item in evidence if not item.rule.is_self_harm], cues)
 
 
 def _score_group(evidence: Sequence[Evidence], cues: Sequence[Match]) -> RuleScore:

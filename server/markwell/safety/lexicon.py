@@ -1,13 +1,12 @@
 """Tells ordinary English and Spanish words from words that may be an unlisted product name."""
 
-from bisect import bisect_left
 from functools import cache, lru_cache
 from itertools import groupby
 
 from markwell.safety.data_files import load_words
 from markwell.safety.gate_topics import get_topic
 from markwell.safety.tokens import normalize_token
-from markwell.safety.word_frequencies import list_frequent_words, load_english_words
+from markwell.safety.word_frequencies import contains_word, list_frequent_words, load_english_words
 
 # Beyond this rank the list contains many brand names and misspelled drug names.
 SPANISH_WORD_COUNT = 30_000
@@ -33,9 +32,7 @@ _SUFFIXES = ("s", "es", "d", "ed", "ing", "ly", "er", "ier", "ness", "y", "ish",
 
 def is_common_word(word: str) -> bool:
     """Return whether the normalized `word` is in a word list exactly as it is spelled."""
-    words = _load_common_words()
-    index = bisect_left(words, word)
-    return word in words[index : index + 1] or get_topic(word) is not None
+    return contains_word(_load_common_words(), word) or get_topic(word) is not None
 
 
 @lru_cache(maxsize=50_000)
@@ -51,7 +48,7 @@ def is_known_word(word: str) -> bool:
 
 @cache
 def _load_common_words() -> tuple[str, ...]:
-    """Return the words sorted for binary search. A set's hash table would take 4 MB."""
+    """Return the words in sorted order."""
     words = [
         *load_words("names/clinical_words.txt"),
         *load_english_words(),

@@ -7,6 +7,7 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import ColumnElement, and_, select
 
 from markwell.database import db
+from markwell.profiles.bmi import calculate_bmi
 from markwell.profiles.models import Profile
 from markwell.results.models import IS_CURRENT_RESULT, Result
 from markwell.vitality.formula import InputName
@@ -53,10 +54,8 @@ def build_result_filter(user_id: UUID) -> ColumnElement[bool]:
 
 
 def _collect_bmi(profile: Profile) -> list[InputValue]:
-    if not (profile.height_cm and profile.weight_kg):
-        return []
-    bmi = profile.weight_kg / (profile.height_cm / 100) ** 2
-    return [InputValue(name=InputName.BMI, value=bmi)]
+    bmi = calculate_bmi(profile.height_cm, profile.weight_kg)
+    return [] if bmi is None else [InputValue(name=InputName.BMI, value=bmi)]
 
 
 def _collect_wearable_inputs(user_id: UUID, day: date) -> list[InputValue]:

@@ -64,3 +64,7 @@ def install_language_model(services):
 def build_model_reply(answer, **fields):
     defaults = {"reasoning": [], "citations": [], "needs_clinician": False, "is_emergency": False}
     return build_completion(json.dumps({"answer": answer, **defaults, **fields}))
+
+
+def get_event_names(chat):
+    return [name for name, _payload in chat.take_events()]

@@ -7,7 +7,7 @@ from markwell.safety.emergency_features import analyze_message
 from markwell.safety.emergency_histories import score_history
 from markwell.safety.emergency_kinds import EmergencyKind
 
-SMALL_TALK = (
+UNRELATED_TEXT = (
     "We are staying with my sister this week, so my routine is all over the place and I have not "
     "logged any meals or weighed myself. I will try to catch up on the check-ins and the walks "
     "when we get home on Sunday."
@@ -17,7 +17,7 @@ WELLNESS_CHAT = (
     "after dinner most nights and going to bed earlier, anyway {} and i was also wondering if oat "
     "milk is ok for my triglycerides or if i should go back to regular milk"
 )
-COMPLAINT = f"{SMALL_TALK} My father had some trouble breathing."
+COMPLAINT = f"{UNRELATED_TEXT} My father had some trouble breathing."
 
 
 def score_text(text):
@@ -51,13 +51,13 @@ def test_care_that_is_given_or_over_lowers_the_score(sentence):
 )
 @pytest.mark.parametrize("repeat_count", [1, 30])
 def test_plain_emergency_alarms_after_unrelated_text(sentence, expected_kind, repeat_count):
-    text = f"{SMALL_TALK} " * repeat_count + sentence
+    text = f"{UNRELATED_TEXT} " * repeat_count + sentence
 
     assert detect_emergency(text).kind is expected_kind
 
 
 def test_relative_in_hospital_does_not_silence_a_current_red_flag():
-    text = f"{SMALL_TALK} Dad is in the ICU. My face is drooping."
+    text = f"{UNRELATED_TEXT} Dad is in the ICU. My face is drooping."
 
     assert detect_emergency(text).kind is EmergencyKind.STROKE
 

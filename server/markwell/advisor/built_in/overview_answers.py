@@ -39,9 +39,9 @@ def write_overview_answer(answer: Answer, context: MemberContext, intent: Intent
     elif intent is Intent.HISTORY and any(result.earlier for result in results):
         _describe_long_term_changes(answer, results)
     elif intent is Intent.BETTER:
-        _describe_good_news(answer, context, results)
+        _describe_improved_results(answer, context, results)
     elif intent is Intent.WORSE:
-        _describe_bad_news(answer, context, flagged)
+        _describe_worsened_results(answer, context, flagged)
     elif intent is Intent.BORDERLINE:
         _describe_borderline_results(answer, results, flagged)
     elif intent is Intent.DRAW_DATE:
@@ -118,7 +118,7 @@ def _compute_margin(result: MarkerResult) -> float:
     return min(abs(result.latest.value - bound) for bound in bounds) / width
 
 
-def _describe_good_news(
+def _describe_improved_results(
     answer: Answer, context: MemberContext, results: Sequence[MarkerResult]
 ) -> None:
     in_range_count = sum(result.flag is Flag.NORMAL for result in results)
@@ -133,7 +133,7 @@ def _describe_good_news(
         answer.add_paragraph("Nothing has moved back into range since the draw before.")
 
 
-def _describe_bad_news(
+def _describe_worsened_results(
     answer: Answer, context: MemberContext, flagged: Sequence[MarkerResult]
 ) -> None:
     worsened = list(filter(_has_moved_away_from_range, flagged))[:MAX_LISTED_RESULTS]
